@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { Day, Instant } from '@/types/fields';
+import { daysBetween } from '../rules/days';
+
+/** The year is left out only when the reader's `today` is known and makes it plain. */
+function yearSuffix(day: Day, today?: Day): string {
+  return day.slice(0, 4) === today?.slice(0, 4) ? '' : ', yyyy';
+}
+
+/** "Mon Mar 8" */
+export function formatDay(day: Day, today?: Day): string {
+  return format(parseISO(day), `EEE MMM d${yearSuffix(day, today)}`);
+}
+
+/** "Mar 8" */
+export function formatShortDay(day: Day, today?: Day): string {
+  return format(parseISO(day), `MMM d${yearSuffix(day, today)}`);
+}
+
+/** "March 2027", from 2027-03. */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
+/** "Mon Mar 8, 4:30 PM", in the device's time zone. */
+export function formatMoment(moment: Instant): string {
+  return format(parseISO(moment), 'EEE MMM d, h:mm a');
+}
+
+/** "today", "yesterday", "3 days ago", then "on Mar 8". */
+export function formatDaysAgo(day: Day, today: Day): string {
+  const count = daysBetween(day, today);
+  if (count <= 0) return 'today';
+  if (count === 1) return 'yesterday';
+  return count < 7 ? `${count} days ago` : `on ${formatShortDay(day, today)}`;
+}

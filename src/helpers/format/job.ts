@@ -1,0 +1,27 @@
+import type { JobSummary } from '@/types/postings';
+import type { RateUnit } from '@/types/vocabulary';
+import type { Estimate } from '../rules/estimate';
+import { formatCount, formatRate } from './money';
+
+export function joinFacts(...facts: (string | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export function formatPlace({ city, state }: Pick<JobSummary, 'city' | 'state'>): string {
+  return city ? `${city}, ${state}` : state;
+}
+
+/** "5 shifts", or "80 hours a month" for ongoing work. */
+export function formatQuantity({ quantity, isMonthly }: Estimate, unit: RateUnit): string {
+  return formatCount(quantity, unit) + (isMonthly ? ' a month' : '');
+}
+
+/** "$400/hour over 8 hours". It is never billed, so it may be approximate, and then says so. */
+export function formatHourlyEquivalent(
+  job: Pick<JobSummary, 'rateCents' | 'shiftHours'>,
+): string | null {
+  if (job.shiftHours === null) return null;
+  const hourly = job.rateCents / job.shiftHours;
+  const lead = Number.isInteger(hourly) ? '' : 'About ';
+  return `${lead}${formatRate(Math.round(hourly), 'hour')} over ${formatCount(job.shiftHours, 'hour')}`;
+}

@@ -1,0 +1,40 @@
+import type { Day, Instant } from '@/types/fields';
+
+// A calendar day is held as its midnight in UTC, where every day is equally long.
+const dayLength = 86_400_000;
+
+export function plusDays(day: Day, count: number): Day {
+  return new Date(Date.parse(day) + count * dayLength).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / dayLength;
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay();
+}
+
+/** The month of a day, as YYYY-MM. */
+export function monthOf(day: Day): string {
+  return day.slice(0, 7);
+}
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string | undefined, Intl.DateTimeFormat>();
+
+/** The calendar day at that moment in a time zone, or in the device's own. */
+export function dayAt(moment: Instant, timeZone?: string): Day {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  formatters.set(timeZone, formatter);
+  const [month, date, year] = formatter.format(new Date(moment)).split('/');
+  return `${year}-${month}-${date}`;
+}

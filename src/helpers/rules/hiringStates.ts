@@ -1,0 +1,19 @@
+import type { ApplicationStatus } from '@/types/applications';
+import type { OfferStatus } from '@/types/offers';
+import type { Transitions } from './transitions';
+
+export const applicationTransitions = {
+  offer: { from: ['applied', 'declined'], to: 'offered' },
+  accept: { from: ['offered'], to: 'accepted' },
+  decline: { from: ['offered'], to: 'declined' },
+  loseOffer: { from: ['offered'], to: 'applied' },
+} as const satisfies Transitions<ApplicationStatus>;
+export type ApplicationAction = keyof typeof applicationTransitions;
+
+export const offerTransitions = {
+  accept: { from: ['sent'], to: 'accepted' },
+  decline: { from: ['sent'], to: 'declined' },
+  expire: { from: ['sent'], to: 'expired' },
+  withdraw: { from: ['sent'], to: 'withdrawn' },
+} as const satisfies Transitions<OfferStatus>;
+export type OfferAction = keyof typeof offerTransitions;

@@ -1,0 +1,42 @@
+import type { Day } from '@/types/fields';
+import type { Schedule } from '@/types/schedule';
+import type { JobType } from '@/types/vocabulary';
+
+export type DateMode = 'range' | 'days' | 'ongoing';
+
+export const dateModesOf: Record<JobType, readonly [DateMode, ...DateMode[]]> = {
+  locum: ['range', 'days'],
+  partTime: ['ongoing', 'range', 'days'],
+  perRead: ['range', 'days', 'ongoing'],
+  permanent: ['ongoing'],
+};
+
+export function dateModeOf({ days, endOn }: Schedule): DateMode {
+  if (days) return 'days';
+  return endOn === null ? 'ongoing' : 'range';
+}
+
+/** What a tap on the calendar makes of the dates. A range takes two taps, in either order. */
+export function pickDay(
+  current: Schedule | null,
+  day: Day,
+  mode: DateMode,
+  weekdays: number[] | null,
+): Schedule | null {
+  if (mode === 'ongoing') return { startOn: day, endOn: null, weekdays, days: null };
+  if (mode === 'range') {
+    const other = current?.endOn === current?.startOn ? (current?.startOn ?? day) : day;
+    return {
+      startOn: day < other ? day : other,
+      endOn: day < other ? other : day,
+      weekdays,
+      days: null,
+    };
+  }
+  const chosen = current?.days ?? [];
+  const days = chosen.includes(day)
+    ? chosen.filter((other) => other !== day)
+    : [...chosen, day].sort();
+  const [startOn] = days;
+  return startOn ? { startOn, endOn: days.at(-1) ?? startOn, weekdays: null, days } : null;
+}

@@ -1,0 +1,41 @@
+import type { FieldError } from '@/types/contract';
+import type { Day } from '@/types/fields';
+import type { PostingTerms } from '@/types/postings';
+import { typeLabels } from '../format/labels';
+import { unitNames } from '../format/money';
+import { unitsOf } from './rates';
+import { errorIn, workErrors } from './workErrors';
+
+/** The rules that span a posting's fields, for the form and the server alike. */
+export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
+  const { type, rateUnit, shiftHours, endOn } = terms;
+  const units = unitsOf[type];
+  if (!units.includes(rateUnit)) {
+    const names = units.map((unit) => unitNames[unit]).join(' or ');
+    return errorIn('rateUnit', `${typeLabels[type]} jobs pay per ${names}.`);
+  }
+  return [
+    ...workErrors(terms, type),
+    ...errorIn(
+      'shiftHours',
+      shiftHours !== null && rateUnit !== 'shift' && 'Only shift jobs have a shift length.',
+    ),
+    ...errorIn('endOn', endOn !== null && endOn < today && 'These dates have passed.'),
+  ];
+}
+
+export type LockableField =
+  'type' | 'rateCents' | 'rateUnit' | 'shiftHours' | 'state' | 'modalities';
+
+/** The fields that decide what the rate is worth, which the first application locks. */
+export function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {
+  const always: LockableField[] = ['type', 'rateCents', 'rateUnit', 'shiftHours', 'state'];
+  return type === 'perRead' ? [...always, 'modalities'] : always;
+}
+
+export function changedLockableFields(before: PostingTerms, after: PostingTerms): LockableField[] {
+  const comparable = (value: PostingTerms[LockableField]): string => String([value].flat().sort());
+  return lockableFields(before).filter(
+    (field) => comparable(before[field]) !== comparable(after[field]),
+  );
+}

@@ -1,0 +1,27 @@
+import type { JobType, RateUnit } from '@/types/vocabulary';
+import { formatRate } from '../format/money';
+
+export const unitsOf: Record<JobType, readonly [RateUnit, ...RateUnit[]]> = {
+  locum: ['hour', 'shift'],
+  partTime: ['hour', 'shift'],
+  perRead: ['read'],
+  permanent: ['salary'],
+};
+
+const dollarBounds: Record<RateUnit, { usualLow: number; usualHigh: number; max: number }> = {
+  hour: { usualLow: 100, usualHigh: 1000, max: 5000 },
+  read: { usualLow: 3, usualHigh: 300, max: 2000 },
+  shift: { usualLow: 800, usualHigh: 10_000, max: 50_000 },
+  salary: { usualLow: 150_000, usualHigh: 1_500_000, max: 5_000_000 },
+};
+
+export function rateProblem(cents: number, unit: RateUnit): string | null {
+  const maxCents = dollarBounds[unit].max * 100;
+  if (cents <= 0) return 'The rate must be above zero.';
+  return cents > maxCents ? `The rate can be at most ${formatRate(maxCents, unit)}.` : null;
+}
+
+export function isUnusualRate(cents: number, unit: RateUnit): boolean {
+  const { usualLow, usualHigh } = dollarBounds[unit];
+  return cents < usualLow * 100 || cents > usualHigh * 100;
+}

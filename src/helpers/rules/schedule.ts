@@ -1,0 +1,52 @@
+import type { FieldError } from '@/types/contract';
+import type { Day } from '@/types/fields';
+import type { Schedule } from '@/types/schedule';
+import type { JobType } from '@/types/vocabulary';
+import { daysBetween, plusDays, weekdayOf } from './days';
+
+const maxSpanDays = 5 * 366;
+
+export function scheduleOf({ startOn, endOn, weekdays, days }: Schedule): Schedule {
+  return { startOn, endOn, weekdays, days };
+}
+
+export function isWorkDay(schedule: Schedule, day: Day): boolean {
+  if (day < schedule.startOn || (schedule.endOn !== null && day > schedule.endOn)) return false;
+  return schedule.days?.includes(day) ?? schedule.weekdays?.includes(weekdayOf(day)) ?? true;
+}
+
+/** Each day of work in order, or null when the work is ongoing. */
+export function workDays(schedule: Schedule): Day[] | null {
+  const { startOn, endOn, days } = schedule;
+  if (days) return days;
+  if (endOn === null) return null;
+  const length = Math.min(daysBetween(startOn, endOn), maxSpanDays) + 1;
+  return Array.from({ length }, (_, index) => plusDays(startOn, index)).filter((day) =>
+    isWorkDay(schedule, day),
+  );
+}
+
+export function scheduleError(schedule: Schedule, type: JobType): FieldError | null {
+  const { startOn, endOn, weekdays, days } = schedule;
+  if (type === 'permanent' && (endOn ?? days) !== null) {
+    return { field: 'endOn', message: 'A permanent role has a start date and no end.' };
+  }
+  if (type === 'locum' && endOn === null) {
+    return { field: 'endOn', message: 'A locum job needs an end date.' };
+  }
+  if (days && weekdays) {
+    return { field: 'days', message: 'Give single days or weekdays, not both.' };
+  }
+  if (days && (days[0] !== startOn || days.at(-1) !== endOn)) {
+    return { field: 'days', message: 'The first and last days must be the start and end dates.' };
+  }
+  if (endOn === null) return null;
+  if (endOn < startOn) return { field: 'endOn', message: 'The end date is before the start.' };
+  if (daysBetween(startOn, endOn) > maxSpanDays) {
+    return { field: 'endOn', message: 'Dates may span at most five years.' };
+  }
+  if (workDays(schedule)?.length === 0) {
+    return { field: 'weekdays', message: 'None of those weekdays falls between the dates.' };
+  }
+  return null;
+}

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { choices, email, id, instant, line, state, subspecialty, timeZone } from './fields';
+import { roles } from './vocabulary';
+
+export const user = z.object({
+  id,
+  email: z.string(),
+  role: z.enum(roles).nullable(),
+  facilityId: id.nullable(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof user>;
+
+export const facilityKinds = ['facility', 'group'] as const;
+
+export const facilityDetails = z.object({
+  name: line(120, "Enter the facility's name."),
+  kind: z.enum(facilityKinds, 'Choose facility or group.'),
+  city: line(80, 'Enter the city.'),
+  state,
+  timeZone,
+  billingEmail: email,
+});
+export type FacilityDetails = z.infer<typeof facilityDetails>;
+
+export const facility = facilityDetails.extend({ id });
+export type Facility = z.infer<typeof facility>;
+
+export const radiologistDetails = z.object({
+  fullName: line(120, 'Enter your name as it is on your licence.'),
+  npi: z
+    .string('Enter your NPI.')
+    .overwrite((npi) => npi.replace(/[\s-]/g, ''))
+    .regex(/^\d{10}$/, 'An NPI has 10 digits.'),
+  subspecialties: choices(subspecialty, 'Choose at least one subspecialty.'),
+  licenceStates: choices(state, 'Choose at least one state.'),
+});
+export type RadiologistDetails = z.infer<typeof radiologistDetails>;

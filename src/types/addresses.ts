@@ -1,0 +1,42 @@
+/** Every screen's address: the app's links, the browser's bar and links in mail all use these. */
+export const tabAddresses = {
+  Feed: '/jobs',
+  Applications: '/applications',
+  Postings: '/postings',
+  Conversations: '/messages',
+  Work: '/work',
+  Timesheets: '/timesheets',
+  Billing: '/billing',
+  Queue: '/queue',
+  Payments: '/payments',
+  Account: '/account',
+} as const;
+
+export const pageAddresses = {
+  Job: '/jobs/:id',
+  Application: '/applications/:id',
+  SendOffer: '/applications/:id/offer',
+  PostJob: '/post',
+  Applicants: '/postings/:id',
+  EditPosting: '/postings/:id/edit',
+  Verification: '/verification',
+} as const;
+
+export const addresses = { ...tabAddresses, ...pageAddresses };
+
+export type TabName = keyof typeof tabAddresses;
+export type PageName = keyof typeof pageAddresses;
+export type ScreenName = TabName | PageName;
+
+/** An `id` fills the address; other values follow it as a query string. */
+type Query = Partial<Record<string, string>>;
+export type ParamsOf<Name extends ScreenName> =
+  (typeof addresses)[Name] extends `${string}:id${string}`
+    ? { id: string } & Query
+    : Query | undefined;
+
+export type Destination = {
+  [Name in ScreenName]: undefined extends ParamsOf<Name>
+    ? [name: Name, params?: ParamsOf<Name>]
+    : [name: Name, params: ParamsOf<Name>];
+}[ScreenName];

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { id } from './fields';
+import type { Role } from './vocabulary';
+
+export const apiPrefix = '/api/v1';
+
+/** One route, declared once for the server, the OpenAPI document and the app's client. */
+export interface RouteContract {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Who may call it. `signedIn` includes people who have not yet picked a role. */
+  access: 'public' | 'signedIn' | readonly Role[];
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  response: z.ZodType;
+}
+
+export function route<const C extends RouteContract>(contract: C): C {
+  return contract;
+}
+
+type Part = 'params' | 'query' | 'body';
+/** What a caller passes to a route. */
+export type InputOf<C extends RouteContract> = { [P in Part & keyof C]: z.input<C[P]> };
+/** What the handler receives, with defaults filled in. */
+export type ParsedInputOf<C extends RouteContract> = { [P in Part & keyof C]: z.output<C[P]> };
+export type ReplyOf<C extends RouteContract> = z.output<C['response']>;
+
+export const byId = z.object({ id });
+export const done = z.object({});
+
+export const badCursor = 'Use the nextCursor of the page before, unchanged.';
+const badLimit = 'Ask for 1 to 100 items.';
+export const pageQuery = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/, badCursor)
+    .optional(),
+  limit: z.coerce
+    .number<number>(badLimit)
+    .int(badLimit)
+    .min(1, badLimit)
+    .max(100, badLimit)
+    .default(50),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+const fieldError = z.object({ field: z.string(), message: z.string() });
+export type FieldError = z.infer<typeof fieldError>;
+
+/** An RFC 9457 problem. */
+export const problem = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.int(),
+  detail: z.string(),
+  errors: z.array(fieldError).optional(),
+});
+export type ProblemBody = z.infer<typeof problem>;

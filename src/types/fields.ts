@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { stateCodes } from './states';
+import { modalities, subspecialties, timeZones } from './vocabulary';
+
+/** A calendar day, as YYYY-MM-DD. Days sort and compare as text. */
+export type Day = string;
+/** A moment, as an ISO string in UTC. */
+export type Instant = string;
+
+// PostgreSQL cannot store NUL or half of a surrogate pair, and no keyboard types the others.
+// eslint-disable-next-line no-control-regex
+const unstorable = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
+
+export function text(maxLength: number, missing = 'Enter text here.'): z.ZodString {
+  return z
+    .string(missing)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .refine((value) => !unstorable.test(value), 'Remove the hidden control characters.');
+}
+
+/** Required text on one line, such as a name or a title. */
+export function line(maxLength: number, missing: string): z.ZodString {
+  return text(maxLength, missing)
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .min(1, missing);
+}
+
+export function choices<T extends z.ZodType>(item: T, missing: string): z.ZodArray<T> {
+  return z
+    .array(item, missing)
+    .min(1, missing)
+    .max(400, 'Choose at most 400.')
+    .overwrite((values) => [...new Set(values)]);
+}
+
+export const id = z.guid('This is not an id.').toLowerCase();
+export const instant = z.string().meta({ format: 'date-time' });
+export const day = z.iso
+  .date('Choose a date, written as YYYY-MM-DD.')
+  .refine((value) => value >= '2000' && value < '2100', 'Choose a date from 2000 to 2099.');
+export const cents = z.int('Give the amount in whole cents.');
+
+export const email = z
+  .string('Enter an e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters.')
+  .check(z.email('Enter an e-mail address, such as name@example.com.'));
+
+export const state = z.enum(stateCodes, 'Choose a state.');
+export const timeZone = z.enum(timeZones, 'Choose a time zone.');
+export const subspecialty = z.enum(subspecialties, `Use one of: ${subspecialties.join(', ')}.`);
+export const modality = z.enum(modalities, `Use one of: ${modalities.join(', ')}.`);

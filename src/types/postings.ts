@@ -1,0 +1,155 @@
+import * as z from 'zod';
+import { byId, pageOf, pageQuery, route } from './contract';
+import { choices, id, instant, line, modality, state, subspecialty, text } from './fields';
+import { expectedQuantity, schedule } from './schedule';
+import { jobTypes, rateUnits, roles, workModes } from './vocabulary';
+
+export const jobType = z.enum(jobTypes, `Use one of: ${jobTypes.join(', ')}.`);
+export const rateUnit = z.enum(rateUnits, `Use one of: ${rateUnits.join(', ')}.`);
+export const rateCents = z.int('Give one exact rate, in whole cents.');
+
+export const postingStatus = z.enum(['draft', 'open', 'filled', 'closed']);
+export type PostingStatus = z.infer<typeof postingStatus>;
+
+const badShift = 'Enter 1 to 24 hours, in quarter hours.';
+const badOpenings = 'Enter 1 to 100 openings.';
+
+/** All that a facility says about a job. Rules that span fields are in `postingErrors`. */
+export const postingTerms = z.object({
+  type: jobType,
+  title: line(120, 'Enter a title.'),
+  rateCents,
+  rateUnit,
+  shiftHours: z
+    .number(badShift)
+    .min(1, badShift)
+    .max(24, badShift)
+    .multipleOf(0.25, badShift)
+    .nullable(),
+  ...schedule.shape,
+  expectedQuantity,
+  subspecialties: choices(subspecialty, 'Choose at least one subspecialty.'),
+  modalities: choices(modality, 'Choose at least one modality.'),
+  workMode: z.enum(workModes, `Use one of: ${workModes.join(', ')}.`),
+  city: line(80, 'Enter the city.').nullable(),
+  state,
+  openings: z.int(badOpenings).min(1, badOpenings).max(100, badOpenings),
+  descriptionText: text(20_000),
+});
+export type PostingTerms = z.infer<typeof postingTerms>;
+
+export const optionalTermDefaults = {
+  shiftHours: null,
+  endOn: null,
+  weekdays: null,
+  days: null,
+  expectedQuantity: null,
+  workMode: 'onSite',
+  city: null,
+  openings: 1,
+  descriptionText: '',
+} satisfies Partial<PostingTerms>;
+
+const draftOrOpen = z.enum(['draft', 'open'], 'Use draft or open.');
+
+export const postingChanges = postingTerms.extend({ status: draftOrOpen }).partial();
+export type PostingChanges = z.infer<typeof postingChanges>;
+
+export const newPosting = postingChanges.extend({
+  ...postingTerms.pick({
+    type: true,
+    title: true,
+    subspecialties: true,
+    state: true,
+    modalities: true,
+    rateCents: true,
+    rateUnit: true,
+    startOn: true,
+  }).shape,
+  status: draftOrOpen,
+});
+export type NewPosting = z.infer<typeof newPosting>;
+
+export const posting = postingTerms.extend({
+  id,
+  facilityId: id,
+  facilityName: z.string(),
+  status: postingStatus,
+  /** Rises whenever a field changes that decides what the rate is worth. */
+  termsVersion: z.int(),
+  /** True from the first application on. */
+  isLocked: z.boolean(),
+  openingsTaken: z.int(),
+  publishedAt: instant.nullable(),
+  createdAt: instant,
+});
+export type Posting = z.infer<typeof posting>;
+
+/** What every job card shows, wherever it appears. */
+export const jobSummary = posting.pick({
+  id: true,
+  type: true,
+  title: true,
+  facilityName: true,
+  rateCents: true,
+  rateUnit: true,
+  shiftHours: true,
+  startOn: true,
+  endOn: true,
+  weekdays: true,
+  days: true,
+  expectedQuantity: true,
+  subspecialties: true,
+  workMode: true,
+  city: true,
+  state: true,
+  status: true,
+});
+export type JobSummary = z.infer<typeof jobSummary>;
+
+export const ownPosting = jobSummary.extend({ applicantCount: z.int() });
+export type OwnPosting = z.infer<typeof ownPosting>;
+
+export const postingRoutes = {
+  create: route({
+    method: 'POST',
+    path: '/postings',
+    summary: 'Publishes a job, or saves it as a draft',
+    access: ['facility'],
+    body: newPosting,
+    response: posting,
+  }),
+  listOwn: route({
+    method: 'GET',
+    path: '/postings',
+    summary: "The facility's postings, newest first",
+    access: ['facility'],
+    query: pageQuery.extend({ status: postingStatus.optional() }),
+    response: pageOf(ownPosting),
+  }),
+  read: route({
+    method: 'GET',
+    path: '/postings/:id',
+    summary: "One posting. A draft is its facility's alone",
+    access: roles,
+    params: byId,
+    response: posting,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/postings/:id',
+    summary: 'Changes the given fields, unless an application has locked them',
+    access: ['facility'],
+    params: byId,
+    body: postingChanges,
+    response: posting,
+  }),
+  close: route({
+    method: 'POST',
+    path: '/postings/:id/close',
+    summary: 'Closes a posting and withdraws its offers',
+    access: ['facility'],
+    params: byId,
+    response: posting,
+  }),
+};

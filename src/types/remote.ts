@@ -1,0 +1,25 @@
+import type { FieldError } from './contract';
+
+/** Every way in which a call can fail, with words for the user. */
+export interface Failure {
+  /** The HTTP status, or why there is none. */
+  status: number | 'timeout' | 'unreachable';
+  message: string;
+  errors: FieldError[];
+}
+
+export type Outcome<Reply> =
+  { data: Reply; error?: undefined } | { data?: undefined; error: Failure };
+
+/** Something fetched, as hooks hand it to components. */
+export interface Remote<Data> {
+  /** Undefined until it has first arrived. */
+  data: Data | undefined;
+  failure: Failure | undefined;
+  refresh(): Promise<unknown>;
+}
+
+export interface RemoteList<Item> extends Remote<Item[]> {
+  hasMore: boolean;
+  loadMore(): void;
+}

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { choices, day } from './fields';
+
+const badWeekday = 'Use 0 for Sunday to 6 for Saturday.';
+const weekday = z.int(badWeekday).min(0, badWeekday).max(6, badWeekday);
+
+/**
+ * When work happens: a range (every day, or only `weekdays`), the single `days` between
+ * `startOn` and `endOn`, or ongoing when `endOn` is null.
+ */
+export const schedule = z.object({
+  startOn: day,
+  endOn: day.nullable(),
+  weekdays: choices(weekday, 'Choose at least one weekday.')
+    .overwrite((all) => all.sort())
+    .nullable(),
+  days: choices(day, 'Choose at least one day.')
+    .overwrite((all) => all.sort())
+    .nullable(),
+});
+export type Schedule = z.infer<typeof schedule>;
+
+/** Hours, reads or shifts for one radiologist: in all, or in a month when the work is ongoing. */
+export const expectedQuantity = z
+  .number('Enter a number.')
+  .positive('Enter a number above zero.')
+  .max(1_000_000, 'Enter at most 1,000,000.')
+  .nullable();

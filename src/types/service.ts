@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { route } from './contract';
+
+export const serviceRoutes = {
+  health: route({
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers while the process is up, without the database',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
+  about: route({
+    method: 'GET',
+    path: '/about',
+    summary: 'Says whether this server is the demo',
+    access: 'public',
+    response: z.object({ isDemo: z.boolean() }),
+  }),
+};
