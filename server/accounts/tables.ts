@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { FacilityDetails } from '@/types/accounts';
+import type { State } from '@/types/states';
+import type { Role, Subspecialty, TimeZone } from '@/types/vocabulary';
+import { instant, primaryId } from '../platform/columns';
+
+export const facilities = pgTable('facilities', {
+  id: primaryId(),
+  name: text().notNull(),
+  kind: text().$type<FacilityDetails['kind']>().notNull(),
+  city: text().notNull(),
+  state: text().$type<State>().notNull(),
+  timeZone: text().$type<TimeZone>().notNull(),
+  billingEmail: text().notNull(),
+  suspendedAt: instant(),
+  createdAt: instant().notNull(),
+});
+
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    email: text().notNull().unique(),
+    role: text().$type<Role>(),
+    facilityId: uuid().references(() => facilities.id),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (table) => [
+    index().on(table.facilityId),
+    check(
+      'members_have_a_facility',
+      sql`(${table.role} is not distinct from 'facility') = (${table.facilityId} is not null)`,
+    ),
+  ],
+);
+
+export const radiologists = pgTable('radiologists', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  fullName: text().notNull(),
+  npi: text().notNull(),
+  subspecialties: text().array().$type<Subspecialty[]>().notNull(),
+  licenceStates: text().array().$type<State[]>().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    tokenHash: text().notNull().unique(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    signedInAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  guesses: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,0 +1,31 @@
+import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { ApplicationStatus } from '@/types/applications';
+import { facilities, users } from '../accounts/tables';
+import { instant, position, primaryId } from '../platform/columns';
+import { postings } from '../postings/tables';
+
+export const applications = pgTable(
+  'applications',
+  {
+    id: primaryId(),
+    position: position(),
+    postingId: uuid()
+      .notNull()
+      .references(() => postings.id),
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    note: text().notNull(),
+    status: text().$type<ApplicationStatus>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('one_application_per_posting').on(table.radiologistId, table.postingId),
+    index().on(table.postingId, table.position),
+    index().on(table.radiologistId, table.position),
+    index().on(table.facilityId),
+  ],
+);

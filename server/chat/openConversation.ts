@@ -1,0 +1,11 @@
+import type { ApplicationRow } from '../applications/applications';
+import type { Context } from '../platform/context';
+import { conversations } from './tables';
+
+/** An application keeps its one conversation, also when it is made again. */
+export async function openConversation(ctx: Context, application: ApplicationRow): Promise<void> {
+  await ctx.db
+    .insert(conversations)
+    .values({ applicationId: application.id, lastMessageAt: ctx.clock.now() })
+    .onConflictDoNothing();
+}

@@ -1,0 +1,16 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { demoCommand } from './commands/demo';
+import { StartupError } from './platform/problems';
+
+program.name('radiology-marketplace').addCommand(demoCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // System and database errors, such as a port in use, carry a code and explain themselves.
+  const explainsItself =
+    error instanceof StartupError || (error instanceof Error && 'code' in error);
+  console.error(explainsItself ? error.message || String(error) : error);
+  process.exit(1);
+}

@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { OfferStatus } from '@/types/offers';
+import type { RateUnit } from '@/types/vocabulary';
+import { facilities, users } from '../accounts/tables';
+import { applications } from '../applications/tables';
+import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import { postings } from '../postings/tables';
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: primaryId(),
+    position: position(),
+    applicationId: uuid()
+      .notNull()
+      .references(() => applications.id),
+    postingId: uuid()
+      .notNull()
+      .references(() => postings.id),
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    sentBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    rateCents: integer().notNull(),
+    rateUnit: text().$type<RateUnit>().notNull(),
+    feeCents: integer().notNull(),
+    ...scheduleColumns(),
+    expectedQuantity: numeric({ mode: 'number' }),
+    terms: text().notNull(),
+    status: text().$type<OfferStatus>().notNull(),
+    declineReason: text(),
+    sentAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => {
+    const isLive = sql`${table.status} = 'sent'`;
+    return [
+      uniqueIndex('one_live_offer').on(table.applicationId).where(isLive),
+      index('live_offers_by_posting').on(table.postingId).where(isLive),
+      index('live_offers_by_expiry').on(table.expiresAt).where(isLive),
+      index().on(table.applicationId, table.position),
+    ];
+  },
+);

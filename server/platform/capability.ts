@@ -1,0 +1,49 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { ParsedInputOf, ReplyOf, RouteContract } from '@/types/contract';
+import type { TabCounts } from '@/types/tabCounts';
+import type { Actor, ActorFor } from './actor';
+import type { Context } from './context';
+import type { JobHandler } from './jobs';
+
+interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+interface RouteOptions {
+  /**
+   * Leaves transactions and the audit entry to the handler, and stores no reply. For writes that
+   * must commit before refusing, answer with a token, or wait on something slow.
+   */
+  unmanaged?: true;
+}
+
+export interface Route extends RouteOptions {
+  contract: RouteContract;
+  run(ctx: Context, call: Exchange & { actor: Actor | null }): Promise<unknown>;
+}
+
+/** Binds a contract to its handler. A write commits with its idempotency record and audit entry. */
+export function handle<C extends RouteContract>(
+  contract: C,
+  run: (
+    ctx: Context,
+    call: Exchange & ParsedInputOf<C> & { actor: ActorFor<C['access']> },
+  ) => Promise<ReplyOf<C>>,
+  options: RouteOptions = {},
+): Route {
+  return { contract, run: run as Route['run'], ...options };
+}
+
+/** Does all that is due by now, so that a missed, repeated or concurrent run does no harm. */
+export type Sweep = (ctx: Context) => Promise<void>;
+
+export interface Capability {
+  routes?: Route[];
+  jobs?: JobHandler[];
+  sweeps?: Sweep[];
+  /** What waits for the caller here, shown as badges on the tabs. */
+  countWaiting?(ctx: Context, actor: Actor): Promise<TabCounts>;
+  /** For what is not a JSON route, such as a socket or a public page. */
+  mount?(app: FastifyInstance, ctx: Context): Promise<void> | void;
+}

@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database, Queryable } from './database';
+import type { JobQueue } from './jobs';
+import type { SendMail } from './mail';
+import type { Settings } from './settings';
+
+/** Everything outside the process that a use case may touch. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  sendMail: SendMail;
+  settings: Settings;
+  log: Logger;
+}
+
+export interface Context extends Services {
+  /** The open transaction, if there is one. */
+  readonly db: Queryable;
+  transaction<T>(work: () => Promise<T>): Promise<T>;
+  jobs: JobQueue;
+}
+
+export function createContext(services: Services, jobs: JobQueue): Context {
+  const { database } = services;
+  return {
+    ...services,
+    jobs,
+    get db() {
+      return database.current;
+    },
+    transaction: (work) => database.transaction(work),
+  };
+}

@@ -1,0 +1,91 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
+import { productName } from '@/helpers/format/labels';
+import { apiPrefix } from '@/types/contract';
+import type { Capability } from '../capability';
+import type { Context } from '../context';
+import { Problem } from '../problems';
+import { replyWithProblem } from './errors';
+import { registerRoute, type Authenticate } from './registerRoute';
+import { serveWebApp } from './webApp';
+
+const maxBodyBytes = 256 * 1024;
+const requestsPerMinute = 6000;
+
+/** Many clients send a JSON content type with every POST, also with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : void parseJson(request, body, done),
+  );
+}
+
+export async function buildApp(
+  ctx: Context,
+  capabilities: Capability[],
+  authenticate: Authenticate,
+): Promise<FastifyInstance> {
+  const { proxyHops, publicUrl, demo } = ctx.settings;
+  const isHttps = publicUrl.startsWith('https:');
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: maxBodyBytes,
+    requestTimeout: 300_000,
+    trustProxy: (_address, hop) => hop < proxyHops,
+    frameworkErrors: replyWithProblem,
+  });
+  app.decorateRequest('actor', null);
+  app.setErrorHandler(replyWithProblem);
+  app.setValidatorCompiler(validatorCompiler);
+  // Parsing drops every field that the contract does not name.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  acceptEmptyJson(app);
+
+  await app.register(cookie);
+  await app.register(helmet, {
+    hsts: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+  // A flood guard in each process. Limits that must hold across processes use `spend`.
+  await app.register(rateLimit, {
+    max: requestsPerMinute * (demo?.rateLimitFactor ?? 1),
+    timeWindow: 60_000,
+    errorResponseBuilder: (_request, { after }) =>
+      new Problem(429, `Too many requests. Try again in ${after}.`),
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: productName, version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+  });
+  app.get(`${apiPrefix}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+
+  for (const capability of capabilities) {
+    await capability.mount?.(app, ctx);
+    for (const route of capability.routes ?? []) registerRoute(app, ctx, authenticate, route);
+  }
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,110 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { apiPrefix, problem, type RouteContract } from '@/types/contract';
+import type { Role } from '@/types/vocabulary';
+import type { Actor } from '../actor';
+import { audit } from '../audit';
+import type { Route } from '../capability';
+import type { Context } from '../context';
+import { once } from '../idempotency';
+import { invalid, refused } from '../problems';
+
+/** Gives the caller, or refuses with 401. */
+export type Authenticate = (request: FastifyRequest) => Promise<Actor>;
+
+const audiences: Record<Role, string> = {
+  facility: 'facilities',
+  radiologist: 'radiologists',
+  operator: 'operators',
+};
+
+function requireAccess(access: RouteContract['access'], actor: Actor): void {
+  if (typeof access === 'string') return;
+  if (actor.role === null) throw refused('Finish setting up your account first.');
+  if (!access.includes(actor.role)) {
+    throw refused(`This is only for ${access.map((role) => audiences[role]).join(' and ')}.`);
+  }
+}
+
+const withId = z.object({ id: z.string() });
+
+function writeManaged(
+  ctx: Context,
+  request: FastifyRequest,
+  actor: Actor,
+  run: () => Promise<unknown>,
+): Promise<unknown> {
+  const { method, url, body, params, routeOptions } = request;
+  const write = async (): Promise<unknown> => {
+    const result = await run();
+    const resultId = withId.safeParse(result).data?.id ?? null;
+    const subjectId = withId.safeParse(params).data?.id ?? resultId;
+    await audit(ctx, {
+      actorId: actor.userId,
+      action: `${method} ${routeOptions.url?.slice(apiPrefix.length)}`,
+      subjectId,
+      details: resultId === subjectId ? undefined : { resultId },
+    });
+    return result;
+  };
+  const key = request.headers['idempotency-key'];
+  if (key === undefined) return ctx.transaction(write);
+  if (typeof key !== 'string' || key.length === 0 || key.length > 200) {
+    throw invalid([{ field: 'Idempotency-Key', message: 'Use 1 to 200 characters.' }]);
+  }
+  return ctx.transaction(() =>
+    once(ctx, { userId: actor.userId, key, request: [method, url, body] }, write),
+  );
+}
+
+export function registerRoute(
+  app: FastifyInstance,
+  ctx: Context,
+  authenticate: Authenticate,
+  route: Route,
+): void {
+  const { method, path, summary, access, params, query, body, response } = route.contract;
+  const isManagedWrite = method !== 'GET' && !route.unmanaged;
+
+  app.route({
+    method,
+    url: apiPrefix + path,
+    schema: {
+      summary,
+      ...(access === 'public' && { security: [] }),
+      ...(typeof access !== 'string' && { description: `For: ${access.join(', ')}.` }),
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { 200: response, '4xx': problem },
+    },
+    // Before the body is read, so that strangers cost nothing.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (access === 'public') return;
+      const actor = await authenticate(request);
+      requireAccess(access, actor);
+      request.setDecorator('actor', actor);
+    },
+    preValidation(request, _reply, next) {
+      if (body) request.body ??= {};
+      next();
+    },
+    handler(request, reply) {
+      const actor = request.getDecorator<Actor | null>('actor');
+      const call = {
+        actor,
+        request,
+        reply,
+        params: request.params,
+        query: request.query,
+        body: request.body,
+      };
+      if (!isManagedWrite || !actor) return route.run(ctx, call);
+      // Parsed before the commit, so that a stored reply holds only what the contract names.
+      return writeManaged(ctx, request, actor, async () =>
+        response.parse(await route.run(ctx, call)),
+      );
+    },
+  });
+}

@@ -1,0 +1,112 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle, PgBoss, type Job, type JobResult } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from './context';
+import type { Database } from './database';
+
+export interface JobKind<Data> {
+  name: string;
+  /** Jobs that someone is waiting for go ahead of the rest. */
+  isUrgent?: boolean;
+  /** Never set: it only carries the type. */
+  data?: Data;
+}
+
+export interface JobHandler {
+  name: string;
+  run(ctx: Context, data: unknown): Promise<void>;
+}
+
+/** A job may run more than once, and is retried with backoff for about two days if it throws. */
+export function onJob<Data>(
+  kind: JobKind<Data>,
+  run: (ctx: Context, data: Data) => Promise<void>,
+): JobHandler {
+  return { name: kind.name, run: run as JobHandler['run'] };
+}
+
+interface Envelope {
+  name: string;
+  data: unknown;
+}
+
+const workQueue = 'work';
+const sweepQueue = 'sweep';
+
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private workerId?: string;
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: Logger,
+  ) {
+    this.boss = new PgBoss(database.driver.jobOptions);
+    this.boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
+  }
+
+  async open(): Promise<void> {
+    await this.boss.start();
+    await this.boss.createQueue(workQueue, {
+      retryLimit: 100,
+      retryDelay: 2,
+      retryBackoff: true,
+      retryDelayMax: 1800,
+      heartbeatSeconds: 30,
+      deleteAfterSeconds: 3600,
+    });
+    await this.boss.createQueue(sweepQueue, {
+      policy: 'exclusive',
+      retryLimit: 0,
+      heartbeatSeconds: 30,
+      deleteAfterSeconds: 3600,
+    });
+    // pg-boss looks a queue up on first use, which must not happen inside one of our transactions.
+    await this.boss.findJobs(workQueue, { key: 'none' });
+  }
+
+  /** Queues jobs in the caller's transaction: they exist if and only if it commits. */
+  async enqueue<Data>(kind: JobKind<Data>, ...each: Data[]): Promise<void> {
+    if (each.length === 0) return;
+    await this.boss.insert(
+      workQueue,
+      each.map((data) => ({ data: { name: kind.name, data }, priority: kind.isUrgent ? 1 : 0 })),
+      { db: fromDrizzle(this.database.current, sql) },
+    );
+    if (kind.isUrgent) {
+      this.database.afterCommit(() => this.workerId && this.boss.notifyWorker(this.workerId));
+    }
+  }
+
+  /** Starts taking jobs. One of the processes on the database also sweeps, once a minute. */
+  async work(ctx: Context, handlers: JobHandler[], sweep: () => Promise<void>): Promise<void> {
+    const byName = new Map(handlers.map((handler) => [handler.name, handler]));
+    const attempt = async ({ id, data: { name, data } }: Job<Envelope>): Promise<JobResult> => {
+      try {
+        const handler = byName.get(name);
+        if (!handler) throw new Error('No handler is registered for it.');
+        await handler.run(ctx, data);
+        return { id, status: 'completed' };
+      } catch (error) {
+        this.log.error({ err: error, job: name }, 'A job failed and will be tried again');
+        return { id, status: 'failed' };
+      }
+    };
+    this.workerId = await this.boss.work(
+      workQueue,
+      { batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds: 0.5, perJobResults: true },
+      (jobs: Job<Envelope>[]) => Promise.all(jobs.map(attempt)),
+    );
+    await this.boss.work(sweepQueue, { pollingIntervalSeconds: 10 }, sweep);
+    await this.boss.schedule(sweepQueue, '* * * * *');
+  }
+
+  /** Resolves once no job is ready to run. */
+  async drain(): Promise<void> {
+    await this.boss.drain(workQueue);
+  }
+
+  async close(): Promise<void> {
+    await this.boss.stop({ graceful: true, timeout: 20_000 });
+  }
+}

@@ -1,0 +1,9 @@
+import { eq, type Column, type SQL } from 'drizzle-orm';
+import type { Party } from './actor';
+
+/** Limits a query to the rows in which the caller is one of the two sides. */
+export function involves(table: { facilityId: Column; radiologistId: Column }, party: Party): SQL {
+  return party.role === 'facility'
+    ? eq(table.facilityId, party.facilityId)
+    : eq(table.radiologistId, party.userId);
+}

@@ -1,0 +1,49 @@
+import { lt, sql } from 'drizzle-orm';
+import { formatCount } from '@/helpers/format/money';
+import { after } from './clock';
+import type { Context } from './context';
+import { only } from './database';
+import { sha256 } from './hash';
+import { Problem } from './problems';
+import { rateLimitWindows } from './tables';
+
+export interface RateLimit {
+  /** Completes "Too many …", and keeps this limit's counts apart from the others'. */
+  what: string;
+  max: number;
+  minutes: number;
+}
+
+/** Counts one use in the database, so that the limit holds across server processes. */
+export async function spend(ctx: Context, limit: RateLimit, by: string): Promise<void> {
+  const now = ctx.clock.realNow();
+  const isOver = lt(rateLimitWindows.endsAt, now);
+  const window = only(
+    await ctx.db
+      .insert(rateLimitWindows)
+      .values({
+        key: sha256(`${limit.what}\n${by}`),
+        count: 1,
+        endsAt: after(now, { minutes: limit.minutes }),
+      })
+      .onConflictDoUpdate({
+        target: rateLimitWindows.key,
+        set: {
+          count: sql`case when ${isOver} then 1 else ${rateLimitWindows.count} + 1 end`,
+          endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateLimitWindows.endsAt} end`,
+        },
+      })
+      .returning(),
+  );
+  if (window.count > limit.max * (ctx.settings.demo?.rateLimitFactor ?? 1)) {
+    const minutes = Math.ceil((Date.parse(window.endsAt) - Date.parse(now)) / 60_000);
+    throw new Problem(
+      429,
+      `Too many ${limit.what}. Try again in ${formatCount(minutes, 'minute')}.`,
+    );
+  }
+}
+
+export async function forgetOldWindows(ctx: Context): Promise<void> {
+  await ctx.db.delete(rateLimitWindows).where(lt(rateLimitWindows.endsAt, ctx.clock.realNow()));
+}

@@ -1,0 +1,39 @@
+import { index, integer, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, position } from './columns';
+
+/** Facts about the database itself, such as whether it is a demo. */
+export const installation = pgTable('installation', {
+  key: text().primaryKey(),
+  value: text().notNull(),
+});
+
+export const idempotencyRecords = pgTable(
+  'idempotency_records',
+  {
+    userId: uuid().notNull(),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    reply: json(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
+);
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    position: position().primaryKey(),
+    at: instant().notNull(),
+    actorId: uuid(),
+    action: text().notNull(),
+    subjectId: text(),
+    details: jsonb(),
+  },
+  (table) => [index().on(table.subjectId)],
+);
+
+export const rateLimitWindows = pgTable('rate_limit_windows', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  endsAt: instant().notNull(),
+});

@@ -1,0 +1,63 @@
+import { and, eq, getTableColumns, isNotNull, or } from 'drizzle-orm';
+import type { TimeZone } from '@/types/vocabulary';
+import { facilities } from '../accounts/tables';
+import type { Actor, FacilityMember } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { absent, found } from '../platform/problems';
+import { postings } from './tables';
+
+export type PostingRow = typeof postings.$inferSelect & {
+  facilityName: string;
+  timeZone: TimeZone;
+};
+
+/** Select these from postings joined to facilities. */
+export const postingColumns = {
+  ...getTableColumns(postings),
+  facilityName: facilities.name,
+  timeZone: facilities.timeZone,
+};
+
+export const withItsFacility = eq(facilities.id, postings.facilityId);
+
+/** What was never published is its facility's alone. */
+export async function readPosting(ctx: Context, actor: Actor, id: string): Promise<PostingRow> {
+  const isVisible = or(
+    isNotNull(postings.publishedAt),
+    actor.facilityId ? eq(postings.facilityId, actor.facilityId) : undefined,
+  );
+  return found(
+    await ctx.db
+      .select(postingColumns)
+      .from(postings)
+      .innerJoin(facilities, withItsFacility)
+      .where(and(eq(postings.id, id), isVisible)),
+    'posting',
+  );
+}
+
+/**
+ * Every write to a posting, its applications or its offers takes this lock first,
+ * so that they happen one after another and cannot deadlock.
+ */
+export async function lockPosting(ctx: Context, id: string): Promise<PostingRow> {
+  return found(
+    await ctx.db
+      .select(postingColumns)
+      .from(postings)
+      .innerJoin(facilities, withItsFacility)
+      .where(eq(postings.id, id))
+      .for('no key update', { of: postings }),
+    'posting',
+  );
+}
+
+export async function lockOwnPosting(
+  ctx: Context,
+  member: FacilityMember,
+  id: string,
+): Promise<PostingRow> {
+  const posting = await lockPosting(ctx, id);
+  if (posting.facilityId !== member.facilityId) throw absent('posting');
+  return posting;
+}

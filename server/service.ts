@@ -1,0 +1,61 @@
+import type { AddressInfo } from 'node:net';
+import { createAuthenticator } from './accounts/authenticate';
+import { capabilities } from './capabilities';
+import type { Capability } from './platform/capability';
+import { createContext, type Context, type Services } from './platform/context';
+import { buildApp } from './platform/http/buildApp';
+import { JobQueue } from './platform/jobs';
+
+export interface RunningService {
+  port: number;
+  /** Finishes the requests and jobs under way, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+export async function openContext(services: Services): Promise<Context> {
+  const jobs = new JobQueue(services.database, services.log);
+  await jobs.open();
+  return createContext(services, jobs);
+}
+
+export async function closeContext(ctx: Context): Promise<void> {
+  await ctx.jobs.close();
+  await ctx.database.driver.close();
+}
+
+/** Runs every sweep. One that fails does not hold up the others, and is reported at the end. */
+export async function sweep(ctx: Context): Promise<void> {
+  const failures: unknown[] = [];
+  for (const run of capabilities.flatMap((capability) => capability.sweeps ?? [])) {
+    await run(ctx).catch((error: unknown) => {
+      ctx.log.error({ err: error, sweep: run.name }, 'A sweep failed');
+      failures.push(error);
+    });
+  }
+  if (failures.length > 0) throw new Error(`${failures.length} of the sweeps failed.`);
+}
+
+export async function startService(
+  ctx: Context,
+  address: { host: string; port: number },
+  extras: Capability[] = [],
+): Promise<RunningService> {
+  const all = [...capabilities, ...extras];
+  const app = await buildApp(ctx, all, createAuthenticator(ctx));
+  await app.listen(address);
+  const { port } = app.server.address() as AddressInfo;
+  if (address.port === 0)
+    ctx.settings.publicUrl = ctx.settings.publicUrl.replace(/:0$/, `:${port}`);
+  await ctx.jobs.work(
+    ctx,
+    all.flatMap((capability) => capability.jobs ?? []),
+    () => sweep(ctx),
+  );
+  return {
+    port,
+    async stop() {
+      await app.close();
+      await closeContext(ctx);
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { and, desc, eq, getTableColumns, max, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { licenceFits } from '@/helpers/rules/licences';
+import type { Application } from '@/types/applications';
+import type { Page, PageQuery } from '@/types/contract';
+import { facilities, radiologists } from '../accounts/tables';
+import { agreements } from '../agreements/tables';
+import { applications } from '../applications/tables';
+import { conversations } from '../chat/tables';
+import { offers } from '../offers/tables';
+import type { FacilityMember, Party } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { involves } from '../platform/ownership';
+import { olderThan, toPage } from '../platform/paging';
+import { absent, found } from '../platform/problems';
+import { readPosting, withItsFacility } from '../postings/readPosting';
+import { postings } from '../postings/tables';
+import { approvedLicencesOf } from '../verification/approvedLicences';
+import { packets } from '../verification/tables';
+import { jobSummaryColumns } from './jobSummaryColumns';
+
+async function selectApplications(
+  ctx: Context,
+  party: Party,
+  which: SQL | undefined,
+  limit: number,
+): Promise<(Application & { position: number })[]> {
+  const everyOffer = alias(offers, 'every_offer');
+  const latestOffer = ctx.db
+    .select({ position: max(everyOffer.position) })
+    .from(everyOffer)
+    .where(eq(everyOffer.applicationId, applications.id));
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(applications),
+      conversationId: conversations.id,
+      job: jobSummaryColumns,
+      radiologist: {
+        fullName: radiologists.fullName,
+        subspecialties: radiologists.subspecialties,
+        packetStatus: packets.status,
+      },
+      licences: approvedLicencesOf(applications.radiologistId),
+      offer: offers,
+      agreementId: agreements.id,
+    })
+    .from(applications)
+    .innerJoin(postings, eq(postings.id, applications.postingId))
+    .innerJoin(facilities, withItsFacility)
+    .innerJoin(conversations, eq(conversations.applicationId, applications.id))
+    .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
+    .innerJoin(packets, eq(packets.userId, applications.radiologistId))
+    .leftJoin(
+      offers,
+      and(eq(offers.applicationId, applications.id), eq(offers.position, latestOffer)),
+    )
+    .leftJoin(agreements, eq(agreements.offerId, offers.id))
+    .where(and(involves(applications, party), which))
+    .orderBy(desc(applications.position))
+    .limit(limit);
+  const now = ctx.clock.now();
+  return rows.map((row) => ({
+    ...row,
+    radiologist: { ...row.radiologist, licenceFit: licenceFits(row.licences, now)(row.job.state) },
+  }));
+}
+
+export async function readApplication(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<Application> {
+  return found(await selectApplications(ctx, party, eq(applications.id, id), 1), 'application');
+}
+
+export async function listApplications(
+  ctx: Context,
+  party: Party,
+  query: PageQuery,
+  which?: SQL,
+): Promise<Page<Application>> {
+  const onPage = and(which, olderThan(applications.position, query));
+  return toPage(await selectApplications(ctx, party, onPage, query.limit + 1), query);
+}
+
+export async function listApplicants(
+  ctx: Context,
+  member: FacilityMember,
+  postingId: string,
+  query: PageQuery,
+): Promise<Page<Application>> {
+  const posting = await readPosting(ctx, member, postingId);
+  if (posting.facilityId !== member.facilityId) throw absent('posting');
+  return listApplications(ctx, member, query, eq(applications.postingId, postingId));
+}

@@ -1,0 +1,42 @@
+import type { NewApplication } from '@/types/applications';
+import { readRadiologist } from '../accounts/radiologists';
+import { createApplication, type ApplicationRow } from '../applications/applications';
+import { openConversation } from '../chat/openConversation';
+import type { Radiologist } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { notify } from '../platform/notify';
+import { absent, changedMeanwhile, refused } from '../platform/problems';
+import { lockTerms, requireOpen } from '../postings/postingLife';
+import { lockPosting } from '../postings/readPosting';
+import { holdsVerifiedPacket } from '../verification/packets';
+
+export async function apply(
+  ctx: Context,
+  radiologist: Radiologist,
+  postingId: string,
+  input: NewApplication,
+): Promise<ApplicationRow> {
+  const posting = await lockPosting(ctx, postingId);
+  if (posting.publishedAt === null) throw absent('posting');
+  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
+    throw refused('Finish verification before you apply.');
+  requireOpen(ctx, posting);
+  if (input.termsVersion !== posting.termsVersion) {
+    throw changedMeanwhile(
+      "This job's terms changed while you were reading. Check the new terms, then apply again.",
+    );
+  }
+
+  const application = await createApplication(ctx, posting, radiologist.userId, input.note);
+  await lockTerms(ctx, posting);
+  await openConversation(ctx, application);
+  const { fullName } = await readRadiologist(ctx, radiologist.userId);
+  await notify(ctx, {
+    to: { facilityId: posting.facilityId },
+    topic: 'applicants',
+    title: `New applicant for ${posting.title}`,
+    body: `${fullName} applied with a verified packet.`,
+    opens: ['Applicants', { id: posting.id }],
+  });
+  return application;
+}
