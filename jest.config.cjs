@@ -1,0 +1,31 @@
+const shippedAsModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
+  moduleNameMapper: {
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${shippedAsModules.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { testTimeout: 240_000, projects: [projectFor('ios'), projectFor('android')] };

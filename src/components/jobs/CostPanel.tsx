@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { formatExactFee } from '@/helpers/format/feeLine';
+import { formatQuantity } from '@/helpers/format/job';
+import { unitNames } from '@/helpers/format/money';
+import { estimateOf, type PricedWork } from '@/helpers/rules/estimate';
+import { feeLineCents, feePercent } from '@/helpers/rules/fees';
+import type { Schedule } from '@/types/schedule';
+import { Card, Divider } from '../primitives/Card';
+import { SumRow } from '../primitives/SumRow';
+import { Text } from '../primitives/Text';
+
+interface Props extends Omit<PricedWork, keyof Schedule> {
+  /** Null while the dates are still to be chosen. */
+  schedule: Schedule | null;
+  /** In place of 15% of the rate, for a placement that carries no fee. */
+  feeCents?: number;
+}
+
+function Note({ children }: { children: string | null }): ReactNode {
+  return (
+    children && (
+      <Text variant="small" color="muted">
+        {children}
+      </Text>
+    )
+  );
+}
+
+/** What a hire costs the facility. Post a job and Send offer both show it. */
+export function CostPanel({ schedule, feeCents: givenFee, ...price }: Props): ReactNode {
+  const { rateCents, rateUnit } = price;
+  const feeCents = givenFee ?? feeLineCents(rateCents);
+  const estimate = schedule && estimateOf({ ...price, ...schedule });
+  const isPlacement = rateUnit === 'salary';
+  return (
+    <Card gap="sm" testID="cost panel">
+      <SumRow label="Radiologist receives" cents={rateCents} />
+      <SumRow
+        label={`${isPlacement ? 'Placement' : 'Platform'} fee ${feePercent}%`}
+        cents={feeCents}
+      />
+      <Note>{feeCents > 0 ? formatExactFee(rateCents, rateUnit) : null}</Note>
+      <SumRow
+        kind="total"
+        label={isPlacement ? 'You pay in the first year' : `You pay per ${unitNames[rateUnit]}`}
+        cents={rateCents + feeCents}
+      />
+      {estimate && (
+        <>
+          <Divider />
+          <SumRow
+            kind="minor"
+            label={`Work, ${formatQuantity(estimate, rateUnit)}`}
+            cents={estimate.workCents}
+          />
+          <SumRow kind="minor" label="Platform fee" cents={estimate.feeCents} />
+          <SumRow
+            kind="total"
+            label={estimate.isMonthly ? 'Estimated total a month' : 'Estimated total'}
+            cents={estimate.workCents + estimate.feeCents}
+          />
+        </>
+      )}
+      <Note>
+        {isPlacement
+          ? 'The fee is invoiced once, when your offer is accepted, with a 90-day replacement guarantee. You pay the salary directly.'
+          : `Billed monthly on the ${rateUnit}s that you confirm.`}
+      </Note>
+      <Note>The fee is due only on a hire. No exclusivity, no minimum and nothing to cancel.</Note>
+    </Card>
+  );
+}

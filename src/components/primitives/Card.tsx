@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space, type Space } from '../theme/tokens';
+import { makeStyles } from '../theme/useTheme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  children: ReactNode;
+  gap?: Space;
+  isTinted?: boolean;
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function Card({ children, gap = 'md', isTinted, onPress, testID }: Props): ReactNode {
+  const styles = useStyles();
+  const shared = {
+    testID,
+    children,
+    style: [styles.card, isTinted && styles.tinted, { gap: space[gap] }],
+  };
+  return onPress ? <Touchable {...shared} onPress={() => onPress()} /> : <View {...shared} />;
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  tinted: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
+  divider: { height: 1, backgroundColor: colors.line },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** One quiet line on a card. */
+export function FactLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <Row align="flex-start">
+      <View style={{ paddingTop: 2 }}>
+        <Icon name={icon} size={14} />
+      </View>
+      <Text variant="small" color="muted">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** A fact in a detail view, with its finer print beneath. */
+export function Fact({
+  icon,
+  text,
+  detail,
+}: {
+  icon: IconName;
+  text: string;
+  detail?: string | null;
+}): ReactNode {
+  return (
+    <Row gap="md" align="flex-start">
+      <View style={{ paddingTop: 2 }}>
+        <Icon name={icon} />
+      </View>
+      <Stack gap="none" grows>
+        <Text>{text}</Text>
+        {detail ? (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+    </Row>
+  );
+}

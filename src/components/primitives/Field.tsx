@@ -1,0 +1,60 @@
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { space } from '../theme/tokens';
+import { RevealContext } from './ScrollArea';
+import { Text } from './Text';
+
+/** What a form calls to move to a field with an error. */
+export interface Focusable {
+  focus(): void;
+}
+
+export interface FieldProps {
+  label: string;
+  hint?: string | null;
+  error?: string;
+  ref?: Ref<Focusable>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The props of any control that holds a value. `Bound` supplies them from a form. */
+export interface ControlProps<Value> extends FieldProps {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A label above a control, and its error or hint beneath. */
+export function Field({
+  label,
+  hint,
+  error,
+  ref,
+  style,
+  onFocus,
+  children,
+}: FieldProps & { children: ReactNode; onFocus?: () => void }): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      onFocus?.();
+      if (view.current) reveal(view.current);
+    },
+  }));
+
+  return (
+    <View ref={view} collapsable={false} style={[{ gap: space.xs }, style]}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" variant="small" color="danger" weight={500}>
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

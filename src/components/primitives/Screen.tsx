@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Remote } from '@/types/remote';
+import { space } from '../theme/tokens';
+import { useIsWide } from '../theme/useTheme';
+import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
+import { Stack } from './Stack';
+import { Pending } from './States';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** The second column on a desk. On a phone it follows the content. */
+  aside?: ReactNode;
+  /** The main action: pinned within thumb reach on a phone, under the last column on a desk. */
+  footer?: ReactNode;
+  isNarrow?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A scrolling page. */
+export function Screen({
+  children,
+  aside,
+  footer,
+  isNarrow,
+  onRefresh,
+  ...header
+}: Props): ReactNode {
+  const isWide = useIsWide();
+  const hasColumns = isWide && !!aside;
+  const width = hasColumns ? 'double' : isNarrow ? 'narrow' : 'single';
+  const { bottom } = useSafeAreaInsets();
+  const content = [usePageStyle(width), { paddingTop: space.xs, paddingBottom: space.xl + bottom }];
+  const inlineFooter = isWide && footer ? <Stack gap="md">{footer}</Stack> : null;
+
+  // One tree for both layouts, so that a resize keeps what was typed.
+  return (
+    <ScreenFrame {...header} width={width} footer={isWide ? undefined : footer}>
+      <ScrollArea onRefresh={onRefresh} style={styles.scroller} contentStyle={content}>
+        <Stack gap={hasColumns ? 'xxl' : 'lg'} style={hasColumns && styles.columns}>
+          <Stack grows={hasColumns}>{children}</Stack>
+          {(aside || inlineFooter) && (
+            <Stack style={hasColumns && styles.aside}>
+              {aside}
+              {inlineFooter}
+            </Stack>
+          )}
+        </Stack>
+      </ScrollArea>
+    </ScreenFrame>
+  );
+}
+
+/** The page that shows until a screen's data has arrived. */
+export function PendingScreen({
+  remote,
+  ...header
+}: HeaderProps & { remote: Remote<unknown> }): ReactNode {
+  return (
+    <Screen {...header}>
+      <Pending remote={remote} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  aside: {
+    width: '38%',
+    minWidth: 280,
+    ...Platform.select({ web: { position: 'sticky' as 'relative', top: space.xs } }),
+  },
+});

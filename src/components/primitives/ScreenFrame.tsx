@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { minTarget, space } from '../theme/tokens';
+import { makeStyles, useIsWide } from '../theme/useTheme';
+import { IconButton } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  /** Given on every screen that is not a tab. */
+  onBack?: () => void;
+  /** At the right end of the header. */
+  actions?: ReactNode;
+}
+
+const maxWidths = { narrow: 480, single: 800, double: 1120 };
+export type PageWidth = keyof typeof maxWidths;
+
+/** Centres a page's content and gives it its side margins. */
+export function usePageStyle(width: PageWidth): ViewStyle {
+  return {
+    width: '100%',
+    maxWidth: maxWidths[width],
+    alignSelf: 'center',
+    paddingHorizontal: useIsWide() ? space.xxl : space.lg,
+  };
+}
+
+interface Props extends HeaderProps {
+  width?: PageWidth;
+  children: ReactNode;
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The header and footer around a body that does its own scrolling. */
+export function ScreenFrame({
+  title,
+  onBack,
+  actions,
+  width = 'single',
+  children,
+  footer,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const page = usePageStyle(width);
+  const { bottom } = useSafeAreaInsets();
+  const frame = useRef<View>(null);
+  // The status bar and banners above vary, and the keyboard's overlap is measured from the top.
+  const [top, setTop] = useState(0);
+
+  return (
+    <View
+      ref={frame}
+      role="main"
+      style={styles.frame}
+      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.frame}>
+        <Row style={[page, styles.header, isWide && styles.headerWide]}>
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            </View>
+          )}
+          <Text
+            variant={onBack && !isWide ? 'heading' : 'title'}
+            level={1}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+        </Row>
+        {children}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+            <Stack gap="sm" style={page}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.canvas },
+  header: { minHeight: minTarget + space.lg, paddingVertical: space.sm },
+  headerWide: { paddingTop: space.xl },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
+  title: { flex: 1 },
+  footer: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../theme/tokens';
+import { makeStyles, useIsWide } from '../theme/useTheme';
+import { IconButton } from './Button';
+import { ScrollArea } from './ScrollArea';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog on a desk. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.scrimWide]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.sheet,
+            isWide ? styles.dialog : { marginTop: insets.top + space.xl },
+            { paddingBottom: Math.max(insets.bottom, space.lg) },
+          ]}
+        >
+          <Row spreads style={styles.header}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            <IconButton icon="x" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollArea style={styles.scroller} contentStyle={styles.content}>
+            {children}
+          </ScrollArea>
+          {footer && (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrimWide: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  dialog: { width: 480, maxHeight: '90%', borderRadius: radius.card },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

@@ -1,0 +1,79 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { fontOf } from '../theme/fonts';
+import { space } from '../theme/tokens';
+import { useColors } from '../theme/useTheme';
+import { Field, type ControlProps } from './Field';
+import { useInputBox } from './inputBox';
+import { Row } from './Stack';
+
+export interface TextFieldProps
+  extends ControlProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
+  /** Large and bold, for a rate. */
+  isProminent?: boolean;
+  /** Sits to the right of the input, such as a choice of unit. */
+  accessory?: ReactNode;
+}
+
+export const emailInput = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  ref,
+  style,
+  onChange,
+  isProminent,
+  accessory,
+  ...input
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const outline = useInputBox();
+  const field = useRef<TextInput>(null);
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      ref={ref}
+      style={style}
+      onFocus={() => field.current?.focus()}
+    >
+      <Row>
+        <TextInput
+          ref={field}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          accessibilityHint={error ?? hint ?? undefined}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          onChangeText={onChange}
+          {...input}
+          style={[
+            outline.box,
+            styles.input,
+            { color: colors.text },
+            input.multiline && styles.multiline,
+            isProminent && styles.prominent,
+            input.readOnly && outline.locked,
+            error !== undefined && outline.invalid,
+          ]}
+        />
+        {accessory}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Mobile Safari zooms the page when an input's text is under 16 points.
+  input: { flex: 1, minWidth: 0, fontSize: 16, ...fontOf(400) },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  prominent: { fontSize: 22, ...fontOf(700) },
+});

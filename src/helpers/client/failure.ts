@@ -1,0 +1,22 @@
+import { isAxiosError } from 'axios';
+import { problem } from '@/types/contract';
+import type { Failure } from '@/types/remote';
+
+export function toFailure(error: unknown): Failure {
+  if (!isAxiosError(error)) throw error;
+  const { response, code } = error;
+  if (response) {
+    const { detail, errors = [] } = problem.safeParse(response.data).data ?? {};
+    const message =
+      errors[0]?.message ?? detail ?? 'The service is briefly unavailable. Try again.';
+    return { status: response.status, message, errors };
+  }
+  return code === 'ECONNABORTED' || code === 'ETIMEDOUT'
+    ? { status: 'timeout', message: 'The server is slow to answer. Try again.', errors: [] }
+    : { status: 'unreachable', message: 'The server cannot be reached. Try again.', errors: [] };
+}
+
+/** True when the server gave no verdict, so that asking again may help. */
+export function isTransient({ status }: Failure): boolean {
+  return typeof status === 'string' || status >= 502;
+}

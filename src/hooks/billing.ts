@@ -1,0 +1,4 @@
+import { invoiceRoutes } from '@/types/invoices';
+import { defineList } from './store/defineList';
+
+export const useInvoices = defineList(invoiceRoutes.list, ['billing']);

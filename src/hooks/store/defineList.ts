@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { RouteInput } from '@/helpers/client/callRoute';
+import type { InputOf, Page, ReplyOf, RouteContract } from '@/types/contract';
+import type { Failure, RemoteList } from '@/types/remote';
+import { api, endpointName, type Tag } from './api';
+
+type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
+
+/** Makes the hook that reads a paged route, page after page. */
+export function defineList<C extends RouteContract>(
+  contract: C,
+  shows: Tag[],
+): (input: InputOf<C>) => RemoteList<ItemOf<C>> {
+  const name = endpointName(contract) as 'list';
+  const { useInfiniteQuery } = api.injectEndpoints({
+    endpoints: (build) => ({
+      [name]: build.infiniteQuery<Page<ItemOf<C>>, RouteInput, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => ({
+          contract,
+          input: { ...queryArg, query: { ...queryArg.query, cursor: pageParam } },
+        }),
+        providesTags: shows,
+      }),
+    }),
+  }).endpoints[name];
+
+  return function useList(input) {
+    const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
+      useInfiniteQuery(input as RouteInput);
+    return {
+      data: useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData]),
+      failure: error as Failure | undefined,
+      refresh: refetch,
+      hasMore: hasNextPage,
+      loadMore() {
+        if (hasNextPage && !isFetching) void fetchNextPage();
+      },
+    };
+  };
+}

@@ -1,0 +1,6 @@
+import { screen } from '../screenEntry';
+
+export const feedScreens = [
+  screen('Feed', 'Jobs', ['radiologist'], () => import('./FeedScreen')),
+  screen('Job', 'Job', ['radiologist'], () => import('./JobScreen')),
+];

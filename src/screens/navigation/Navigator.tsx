@@ -1,0 +1,109 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
+import { useColors, useIsWide, useScheme } from '@/components/theme/useTheme';
+import { productName } from '@/helpers/format/labels';
+import { useAccount } from '@/hooks/account';
+import { actionFor, tabsRouteName } from '@/hooks/navigation';
+import { useTabCounts } from '@/hooks/tabCounts';
+import { tabAddresses } from '@/types/addresses';
+import type { Role } from '@/types/vocabulary';
+import { screensFor } from './allScreens';
+import { linkingFor } from './linking';
+import { tabsFor } from './tabs';
+
+const Pages = createNativeStackNavigator<ParamListBase>();
+const Tabs = createBottomTabNavigator<ParamListBase>();
+
+const preloadAfterMilliseconds = 1500;
+
+/** Pages stack over the tabs. On a desk a sidebar replaces the tab bar, and stays beside pages. */
+export function Navigator({ role }: { role: Role }): ReactNode {
+  const { facility, radiologist } = useAccount();
+  const isWide = useIsWide();
+  const colors = useColors();
+  const isDark = useScheme() === 'dark';
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const counts = useTabCounts();
+  const { tabs, pages, linking } = useMemo(
+    () => ({
+      tabs: tabsFor(role),
+      pages: screensFor(role).filter(({ name }) => !(name in tabAddresses)),
+      linking: linkingFor(role),
+    }),
+    [role],
+  );
+  const [currentTab, setCurrentTab] = useState<string>();
+
+  // Once the first screen is up, so that the others open at once, also offline.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => screensFor(role).forEach(({ component }) => void component.preload()),
+      preloadAfterMilliseconds,
+    );
+    return () => clearTimeout(timer);
+  }, [role]);
+
+  function noteTab(): void {
+    const name = navigation.getCurrentRoute()?.name ?? '';
+    if (name in tabAddresses) setCurrentTab(name);
+  }
+
+  const items = tabs.map(({ name, label, icon }): NavItem => ({
+    label,
+    icon,
+    count: counts[name] ?? 0,
+    isCurrent: name === currentTab,
+    onPress: () => navigation.dispatch(actionFor(name)),
+  }));
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.canvas },
+      }}
+      documentTitle={{ formatter: (options) => `${options?.title ?? 'Home'} · ${productName}` }}
+      onReady={noteTab}
+      onStateChange={noteTab}
+    >
+      <Row gap="none" align="stretch" grows>
+        {isWide && (
+          <Sidebar title={facility?.name ?? radiologist?.fullName ?? 'Operator'} items={items} />
+        )}
+        <Stack grows>
+          <Pages.Navigator screenOptions={{ headerShown: false }}>
+            <Pages.Screen name={tabsRouteName}>
+              {() => (
+                <Tabs.Navigator
+                  screenOptions={{ headerShown: false }}
+
+                  backBehavior="history"
+                  tabBar={() => !isWide && <TabBar items={items} />}
+                >
+                  {tabs.map(({ name, title, component }) => (
+                    <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+                  ))}
+                </Tabs.Navigator>
+              )}
+            </Pages.Screen>
+            {pages.map(({ name, title, component }) => (
+              <Pages.Screen key={name} name={name} component={component} options={{ title }} />
+            ))}
+          </Pages.Navigator>
+        </Stack>
+      </Row>
+    </NavigationContainer>
+  );
+}

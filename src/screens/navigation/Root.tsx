@@ -1,0 +1,59 @@
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { deferred } from '@/components/primitives/deferred';
+import { FeedbackProvider } from '@/components/primitives/Feedback';
+import { OnlineContext } from '@/components/primitives/OnlineContext';
+import { PendingScreen } from '@/components/primitives/Screen';
+import { DemoMark, OfflineBanner } from '@/components/shell/Banners';
+import { useColors } from '@/components/theme/useTheme';
+import { productName } from '@/helpers/format/labels';
+import { AccountContext } from '@/hooks/account';
+import { useConnectionWatch, useIsOnline } from '@/hooks/connection';
+import { useAccountSync, useIsDemo, useSession } from '@/hooks/session';
+import { Navigator } from './Navigator';
+
+const SignInScreen = deferred(() => import('../signIn/SignInScreen'));
+const OnboardingScreen = deferred(() => import('../onboarding/OnboardingScreen'));
+
+/** Sign-in and onboarding show at any address, which then opens once they are done. */
+function Gate(): ReactNode {
+  const me = useAccountSync();
+  const { status, account } = useSession();
+  if (account) {
+    const { id, role } = account.user;
+    return (
+      <AccountContext value={account}>
+        {role ? <Navigator key={id} role={role} /> : <OnboardingScreen />}
+      </AccountContext>
+    );
+  }
+  if (status !== 'unknown' || me.failure?.status === 'unreachable')
+    return <SignInScreen hasExpired={status === 'expired'} />;
+  return (
+    me.failure && me.failure.status !== 401 && <PendingScreen title={productName} remote={me} />
+  );
+}
+
+export function Root(): ReactNode {
+  useConnectionWatch();
+  const isOnline = useIsOnline();
+  const isDemo = useIsDemo();
+  return (
+    <OnlineContext value={isOnline}>
+      <FeedbackProvider>
+        <SafeAreaView
+          edges={['top', 'left', 'right']}
+          style={{ flex: 1, backgroundColor: useColors().canvas }}
+        >
+          <View role="banner">
+            {isDemo && <DemoMark />}
+            {!isOnline && <OfflineBanner />}
+          </View>
+
+          <Gate />
+        </SafeAreaView>
+      </FeedbackProvider>
+    </OnlineContext>
+  );
+}

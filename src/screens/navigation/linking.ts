@@ -1,0 +1,27 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { serverUrl } from '@/helpers/device/serverUrl';
+import { tabsRouteName } from '@/hooks/navigation';
+import { addresses, tabAddresses } from '@/types/addresses';
+import type { Role } from '@/types/vocabulary';
+import { screensFor } from './allScreens';
+
+/** An address that is not for this role leads to its home. */
+export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
+  const paths = screensFor(role).map(({ name }): [string, string] => [
+    name,
+    addresses[name].slice(1),
+  ]);
+  return {
+    prefixes: ['radiologymarketplace://', serverUrl],
+    config: {
+      // Puts the tabs under a linked page, so that Back has somewhere to go.
+      initialRouteName: tabsRouteName,
+      screens: {
+        [tabsRouteName]: {
+          screens: Object.fromEntries(paths.filter(([name]) => name in tabAddresses)),
+        },
+        ...Object.fromEntries(paths.filter(([name]) => !(name in tabAddresses))),
+      },
+    } as LinkingOptions<ParamListBase>['config'],
+  };
+}

@@ -1,0 +1,28 @@
+import type { IconName } from '@/components/primitives/Icon';
+import type { TabName } from '@/types/addresses';
+import type { Role } from '@/types/vocabulary';
+import type { ScreenEntry } from '../screenEntry';
+import { screensFor } from './allScreens';
+
+/** In the order in which they appear. A role's first tab is its home. */
+const tabLooks: { name: TabName; label: string; icon: IconName }[] = [
+  { name: 'Feed', label: 'Jobs', icon: 'search' },
+  { name: 'Postings', label: 'Postings', icon: 'clipboard' },
+  { name: 'Queue', label: 'Queue', icon: 'inbox' },
+  { name: 'Applications', label: 'Applications', icon: 'file-text' },
+  { name: 'Conversations', label: 'Messages', icon: 'message-circle' },
+  { name: 'Work', label: 'Work', icon: 'clock' },
+  { name: 'Timesheets', label: 'Timesheets', icon: 'clock' },
+  { name: 'Billing', label: 'Billing', icon: 'credit-card' },
+  { name: 'Payments', label: 'Bank', icon: 'dollar-sign' },
+  { name: 'Account', label: 'Account', icon: 'user' },
+];
+
+export type Tab = Omit<ScreenEntry, 'name'> & (typeof tabLooks)[number];
+
+export function tabsFor(role: Role): Tab[] {
+  const screens = screensFor(role);
+  return tabLooks.flatMap((look) =>
+    screens.filter(({ name }) => name === look.name).map((entry) => ({ ...entry, ...look })),
+  );
+}

@@ -1,0 +1,6 @@
+import { screen } from '../screenEntry';
+
+export const postingScreens = [
+  screen('Postings', 'My postings', ['facility'], () => import('./PostingsScreen')),
+  screen('PostJob', 'Post a job', ['facility'], () => import('./PostJobScreen')),
+];

@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+import { deferred, type Deferred } from '@/components/primitives/deferred';
+import type { ScreenProps } from '@/hooks/navigation';
+import type { ScreenName } from '@/types/addresses';
+import type { Role } from '@/types/vocabulary';
+
+export interface ScreenEntry {
+  name: ScreenName;
+  /** Shown in the browser's tab and history. */
+  title: string;
+  roles: readonly Role[];
+  component: Deferred<object>;
+}
+
+/** Declares a screen. The web app fetches its code apart from the rest. */
+export function screen<Name extends ScreenName>(
+  name: Name,
+  title: string,
+  roles: readonly Role[],
+  load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>,
+): ScreenEntry {
+  return { name, title, roles, component: deferred(load) as Deferred<object> };
+}
