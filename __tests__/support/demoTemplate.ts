@@ -1,0 +1,49 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createDatabase, startPostgres } from '../../scripts/localPostgres';
+import { sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+
+/** Seeds the demo on PostgreSQL once, for tests to copy. */
+export default async function setUp() {
+  const postgres = await startPostgres();
+  const scratch = mkdtempSync(join(tmpdir(), 'marketplace-tests-'));
+  const tearDown = () => {
+    postgres.stop();
+    rmSync(scratch, { recursive: true, force: true });
+  };
+  try {
+    const databaseUrl = await createDatabase(postgres.url);
+    const demo = await startServerProcess([
+      ...sourceCommand,
+      'demo',
+      '--port=0',
+      `--data=${join(scratch, 'template')}`,
+      `--database-url=${databaseUrl}`,
+    ]);
+    await demo.stop();
+    Object.assign(process.env, { TEST_TEMPLATE_URL: databaseUrl, TEST_SCRATCH: scratch });
+  } catch (error) {
+    tearDown();
+    throw error;
+  }
+  return tearDown;
+}
+
+/** A folder that is removed when the test run ends. */
+export function scratchFolder() {
+  return mkdtempSync(join(process.env.TEST_SCRATCH!, 'folder-'));
+}
+
+export function emptyDatabase() {
+  return createDatabase(process.env.TEST_TEMPLATE_URL!);
+}
+
+export async function copyOfDemo() {
+  const data = scratchFolder();
+  cpSync(join(process.env.TEST_SCRATCH!, 'template'), data, { recursive: true });
+  return {
+    data,
+    databaseUrl: await createDatabase(process.env.TEST_TEMPLATE_URL!, { isCopy: true }),
+  };
+}

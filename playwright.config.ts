@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { provideChromium } from './scripts/programs';
+
+export default defineConfig({
+  testDir: '__tests__/e2e',
+  globalSetup: './__tests__/support/demoTemplate.ts',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: await provideChromium(),
+      args: ['--disable-background-networking', '--use-fake-device-for-media-stream'],
+    },
+  },
+});

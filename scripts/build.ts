@@ -1,0 +1,4 @@
+import { buildServer, buildWebApp } from './buildSteps';
+
+await buildServer();
+await buildWebApp();

@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import { run } from './run';
+
+const webFolder = 'dist/web';
+const webStamp = 'dist/.web-built-from';
+const webSources = [
+  'src',
+  'public',
+  'assets',
+  'App.tsx',
+  'index.ts',
+  'app.json',
+  'metro.config.cjs',
+  'package-lock.json',
+];
+
+async function filesIn(path: string): Promise<string[]> {
+  if (!existsSync(path)) return [];
+  if ((await stat(path)).isFile()) return [path];
+  const entries = await readdir(path, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort();
+}
+
+async function fingerprint(paths: string[]): Promise<string> {
+  const hash = createHash('sha256');
+  for (const path of paths)
+    for (const file of await filesIn(path)) hash.update(file).update(await readFile(file));
+  return hash.digest('hex');
+}
+
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, brotli));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+export async function buildServer(): Promise<void> {
+  await rm('dist/server', { recursive: true, force: true });
+  await build({
+    entryPoints: ['server/cli.ts'],
+    outdir: 'dist/server',
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+  console.log('✓ Server build');
+}
+
+/** Skipped when its sources are as they were at the last build. */
+export async function buildWebApp(): Promise<void> {
+  const sources = await fingerprint(webSources);
+  if (
+    existsSync(webFolder) &&
+    existsSync(webStamp) &&
+    (await readFile(webStamp, 'utf8')) === sources
+  )
+    return;
+  await run({
+    name: 'Web app build',
+    command: `expo export --platform web --output-dir ${webFolder}`,
+  });
+  await Promise.all(
+    (await filesIn(webFolder))
+      .filter((file) => /\.(m?js|css|html|ttf)$/.test(file))
+      .map(precompress),
+  );
+  await writeFile(webStamp, sources);
+}

@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const resolve = { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        resolve,
+        test: {
+          name: 'rules',
+          include: ['__tests__/rules/**/*.test.ts'],
+          setupFiles: '__tests__/support/seedProperties.ts',
+          isolate: false,
+          testTimeout: 30_000,
+        },
+      },
+      {
+        resolve,
+        test: {
+          name: 'server',
+          include: ['__tests__/server/**/*.test.ts'],
+          globalSetup: '__tests__/support/demoTemplate.ts',
+          setupFiles: '__tests__/support/seedProperties.ts',
+          isolate: false,
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});
