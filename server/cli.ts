@@ -1,9 +1,10 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { demoCommand } from './commands/demo';
+import { exclusionsCommand } from './commands/exclusions';
 import { StartupError } from './platform/problems';
 
-program.name('radiology-marketplace').addCommand(demoCommand);
+program.name('radiology-marketplace').addCommand(demoCommand).addCommand(exclusionsCommand);
 
 try {
   await program.parseAsync();

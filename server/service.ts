@@ -15,7 +15,11 @@ export interface RunningService {
 export async function openContext(services: Services): Promise<Context> {
   const jobs = new JobQueue(services.database, services.log);
   await jobs.open();
-  return createContext(services, jobs);
+  return createContext(
+    services,
+    jobs,
+    capabilities.flatMap((capability) => capability.reactions ?? []),
+  );
 }
 
 export async function closeContext(ctx: Context): Promise<void> {

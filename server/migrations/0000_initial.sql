@@ -199,7 +199,8 @@ CREATE TABLE "postings" (
 --> statement-breakpoint
 CREATE TABLE "packets" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	"is_excluded" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "verification_items" (

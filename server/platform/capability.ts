@@ -3,6 +3,7 @@ import type { ParsedInputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { TabCounts } from '@/types/tabCounts';
 import type { Actor, ActorFor } from './actor';
 import type { Context } from './context';
+import type { Reaction } from './events';
 import type { JobHandler } from './jobs';
 
 interface Exchange {
@@ -42,6 +43,9 @@ export interface Capability {
   routes?: Route[];
   jobs?: JobHandler[];
   sweeps?: Sweep[];
+  reactions?: Reaction[];
+  /** Who may read a file besides its uploader, by the kind of record that holds it. */
+  fileAccess?: Record<string, (ctx: Context, actor: Actor, holderId: string) => Promise<boolean>>;
   /** What waits for the caller here, shown as badges on the tabs. */
   countWaiting?(ctx: Context, actor: Actor): Promise<TabCounts>;
   /** For what is not a JSON route, such as a socket or a public page. */

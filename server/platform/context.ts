@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database, Queryable } from './database';
+import type { Reaction } from './events';
 import type { JobQueue } from './jobs';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
@@ -19,13 +20,15 @@ export interface Context extends Services {
   readonly db: Queryable;
   transaction<T>(work: () => Promise<T>): Promise<T>;
   jobs: JobQueue;
+  reactions: Reaction[];
 }
 
-export function createContext(services: Services, jobs: JobQueue): Context {
+export function createContext(services: Services, jobs: JobQueue, reactions: Reaction[]): Context {
   const { database } = services;
   return {
     ...services,
     jobs,
+    reactions,
     get db() {
       return database.current;
     },

@@ -2,6 +2,7 @@ import { addressOf } from '@/helpers/format/address';
 import type { Destination } from '@/types/addresses';
 import type { Topic } from '@/types/topics';
 import type { Context } from './context';
+import { announce, type EventKind } from './events';
 import type { JobKind } from './jobs';
 
 /** One person, or whoever is in a facility's team when the notice goes out. */
@@ -18,8 +19,17 @@ export interface Notice {
 export type QueuedNotice = Omit<Notice, 'opens'> & { address: string };
 export const noticeJob: JobKind<QueuedNotice> = { name: 'notice' };
 
+/** Something changed for these people, so their open screens are out of date. */
+export const screensOutdated: EventKind<Audience[]> = { name: 'screens outdated' };
+
 /** The one way to tell users something. Nothing is sent unless the caller's transaction commits. */
 export async function notify(ctx: Context, ...notices: Notice[]): Promise<void> {
+  if (notices.length === 0) return;
+  await announce(
+    ctx,
+    screensOutdated,
+    notices.map((notice) => notice.to),
+  );
   await ctx.jobs.enqueue(
     noticeJob,
     ...notices.map(({ opens, ...notice }) => ({ ...notice, address: addressOf(...opens) })),

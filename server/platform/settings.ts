@@ -5,6 +5,14 @@ export interface Settings {
   secretKey: string;
   /** How many reverse proxies stand in front, to tell clients apart behind them. */
   proxyHops: number;
+  npiRegistryUrl: string;
+  exclusionListUrl: string;
+  /** Printed on every invoice: how a facility pays. */
+  paymentInstructions: string;
+  /** Who originates direct deposits, as agreed with the bank. */
+  originator: { companyName: string; companyId: string; bankName: string; bankRouting: string };
+  /** Ties the phone apps to this domain, for passkeys and links. */
+  phoneApps: { appleAppId?: string; androidPackage?: string; androidFingerprints: string[] };
   /** Present in the demo alone. */
   demo?: {
     signInCode: string;

@@ -16,6 +16,7 @@ import type { State } from '@/types/states';
 import type { JobType, Modality, RateUnit, Subspecialty, WorkMode } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import { feedColumns, feedIndexes } from './feedLayout';
 
 export const publishOrder = pgSequence('publish_order');
 
@@ -47,10 +48,12 @@ export const postings = pgTable(
     termsVersion: integer().notNull().default(1),
     isLocked: boolean().notNull().default(false),
     publishOrder: bigint({ mode: 'number' }),
+    ...feedColumns,
     publishedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
+    ...feedIndexes(table),
     index().on(table.facilityId, table.position),
     index('postings_to_close')
       .on(table.endOn)

@@ -1,4 +1,4 @@
-import type { TabName } from '@/types/addresses';
+import type { ScreenName } from '@/types/addresses';
 import { tabCountsRoute, type TabCounts } from '@/types/tabCounts';
 import { handle, type Capability } from '../platform/capability';
 
@@ -11,7 +11,7 @@ export function tabCounts(capabilities: Capability[]): Capability {
           capabilities.map((capability) => capability.countWaiting?.(ctx, actor) ?? {}),
         );
         const total: TabCounts = {};
-        for (const [tab, count] of parts.flatMap(Object.entries) as [TabName, number][]) {
+        for (const [tab, count] of parts.flatMap(Object.entries) as [ScreenName, number][]) {
           total[tab] = (total[tab] ?? 0) + count;
         }
         return total;

@@ -1,4 +1,4 @@
-import { date, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { ItemKind, ItemStatus, PacketStatus } from '@/types/packets';
 import type { State } from '@/types/states';
 import { users } from '../accounts/tables';
@@ -9,6 +9,8 @@ export const packets = pgTable('packets', {
     .primaryKey()
     .references(() => users.id),
   status: text().$type<PacketStatus>().notNull(),
+  /** Hides the radiologist's applications from facilities. */
+  isExcluded: boolean().notNull().default(false),
 });
 
 export const verificationItems = pgTable(

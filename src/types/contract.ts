@@ -14,6 +14,8 @@ export interface RouteContract {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** For the rare body that may be larger than 256 KB. */
+  maxBodyBytes?: number;
   response: z.ZodType;
 }
 

@@ -69,6 +69,7 @@ export function registerRoute(
   app.route({
     method,
     url: apiPrefix + path,
+    bodyLimit: route.contract.maxBodyBytes,
     schema: {
       summary,
       ...(access === 'public' && { security: [] }),

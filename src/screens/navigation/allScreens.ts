@@ -1,18 +1,32 @@
 import type { Role } from '@/types/vocabulary';
 import { accountScreens } from '../account/screens';
+import { agreementScreens } from '../agreements/screens';
 import { billingScreens } from '../billing/screens';
+import { chatScreens } from '../chat/screens';
 import { feedScreens } from '../feed/screens';
+import { guaranteeScreens } from '../guarantee/screens';
 import { hiringScreens } from '../hiring/screens';
+import { moderationScreens } from '../moderation/screens';
+import { payoutScreens } from '../payouts/screens';
 import { postingScreens } from '../postings/screens';
 import type { ScreenEntry } from '../screenEntry';
+import { timesheetScreens } from '../timesheets/screens';
+import { verificationScreens } from '../verification/screens';
 
 const allScreens = [
-  ...feedScreens,
-  ...postingScreens,
-  ...hiringScreens,
-  ...billingScreens,
-  ...accountScreens,
-];
+  feedScreens,
+  postingScreens,
+  hiringScreens,
+  verificationScreens,
+  chatScreens,
+  agreementScreens,
+  timesheetScreens,
+  billingScreens,
+  payoutScreens,
+  guaranteeScreens,
+  moderationScreens,
+  accountScreens,
+].flat();
 
 export function screensFor(role: Role): ScreenEntry[] {
   return allScreens.filter((entry) => entry.roles.includes(role));

@@ -9,12 +9,13 @@ const tabLooks: { name: TabName; label: string; icon: IconName }[] = [
   { name: 'Feed', label: 'Jobs', icon: 'search' },
   { name: 'Postings', label: 'Postings', icon: 'clipboard' },
   { name: 'Queue', label: 'Queue', icon: 'inbox' },
+  { name: 'Cases', label: 'Cases', icon: 'flag' },
   { name: 'Applications', label: 'Applications', icon: 'file-text' },
   { name: 'Conversations', label: 'Messages', icon: 'message-circle' },
   { name: 'Work', label: 'Work', icon: 'clock' },
   { name: 'Timesheets', label: 'Timesheets', icon: 'clock' },
   { name: 'Billing', label: 'Billing', icon: 'credit-card' },
-  { name: 'Payments', label: 'Bank', icon: 'dollar-sign' },
+  { name: 'Bank', label: 'Bank', icon: 'dollar-sign' },
   { name: 'Account', label: 'Account', icon: 'user' },
 ];
 

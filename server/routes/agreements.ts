@@ -1,6 +1,6 @@
 import { agreementRoutes } from '@/types/agreements';
+import { readAgreement } from '../agreements/agreements';
 import { handle, type Capability } from '../platform/capability';
-import { readAgreement } from './agreements';
 
 export const agreements: Capability = {
   routes: [

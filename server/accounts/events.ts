@@ -1,0 +1,26 @@
+import type { RadiologistDetails } from '@/types/accounts';
+import type { Role } from '@/types/vocabulary';
+import type { EventKind } from '../platform/events';
+
+/** Announced before the account is anonymised. Each capability erases what it holds on them. */
+export const accountDeleted: EventKind<{
+  userId: string;
+  role: Role | null;
+  facilityId: string | null;
+  wasLastMember: boolean;
+}> = { name: 'account deleted' };
+
+/** One session ended, or with no `sessionId` all of the user's did. */
+export const accessEnded: EventKind<{ userId: string; sessionId?: string }> = {
+  name: 'access ended',
+};
+
+export const profileChanged: EventKind<{
+  userId: string;
+  before: RadiologistDetails;
+  after: RadiologistDetails;
+}> = { name: 'profile changed' };
+
+export const payoutDetailsChanged: EventKind<{ userId: string }> = {
+  name: 'payout details changed',
+};

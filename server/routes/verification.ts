@@ -1,0 +1,3 @@
+import type { Capability } from '../platform/capability';
+
+export const verification: Capability = {};
