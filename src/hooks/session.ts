@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { clearAddressBar } from '@/helpers/device/addressBar';
 import { storeToken } from '@/helpers/device/sessionToken';
+import { clearUserStorage, reopenUserStorage } from '@/helpers/device/userStorage';
 import { meRoutes, type Account } from '@/types/me';
 import type { Failure, Outcome, Remote } from '@/types/remote';
 import { serviceRoutes } from '@/types/service';
@@ -40,7 +41,8 @@ export function useIsDemo(): boolean {
 
 export function useStartSession(): (session: SignedIn) => Promise<void> {
   const dispatch = useAppDispatch();
-  return async ({ token }) => {
+  return async ({ token, user }) => {
+    reopenUserStorage(user.id);
     await storeToken(token);
     dispatch(sessionStarted());
   };
@@ -56,15 +58,25 @@ export function useSignInWithCode(): (email: string, code: string) => Promise<Fa
   };
 }
 
-export function useSignOut(): () => Promise<Outcome<object>> {
+/** Leaves nothing of the user on this device. For when the server has already ended the session. */
+export function useForgetSession(): () => Promise<void> {
   const dispatch = useAppDispatch();
+  const userId = useSession().account?.user.id;
+  return async () => {
+    await storeToken(null);
+    if (userId) await clearUserStorage(userId);
+    dispatch(signedOut());
+    clearAddressBar();
+  };
+}
+
+export function useSignOut(): () => Promise<Outcome<object>> {
   const endSession = useEndSession();
+  const forgetSession = useForgetSession();
   return async () => {
     const { error } = await endSession({});
     if (error && error.status !== 401) return { error };
-    await storeToken(null);
-    dispatch(signedOut());
-    clearAddressBar();
+    await forgetSession();
     return { data: {} };
   };
 }
