@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { FacilityDetails } from '@/types/accounts';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { refused } from '../platform/problems';
 import { facilities } from './tables';
 import { assignRole } from './users';
 
@@ -24,4 +25,19 @@ export async function registerFacility(
 
 export async function readFacility(ctx: Context, facilityId: string): Promise<FacilityRow> {
   return only(await ctx.db.select().from(facilities).where(eq(facilities.id, facilityId)));
+}
+
+/**
+ * Refuses a suspended facility. The lock lasts until the caller commits, so that a suspension
+ * waits for it, and then finds whatever it published.
+ */
+export async function requireGoodStanding(ctx: Context, facilityId: string): Promise<void> {
+  const { suspendedAt } = only(
+    await ctx.db
+      .select({ suspendedAt: facilities.suspendedAt })
+      .from(facilities)
+      .where(eq(facilities.id, facilityId))
+      .for('share'),
+  );
+  if (suspendedAt) throw refused('This facility is suspended, so it cannot hire for now.');
 }

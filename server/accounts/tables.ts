@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { FacilityDetails } from '@/types/accounts';
+import type { AccountType } from '@/types/bankDetails';
 import type { State } from '@/types/states';
 import type { Role, Subspecialty, TimeZone } from '@/types/vocabulary';
 import { instant, primaryId } from '../platform/columns';
@@ -65,4 +66,22 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text().notNull(),
   guesses: integer().notNull(),
   expiresAt: instant().notNull(),
+});
+
+export const payoutAccounts = pgTable('payout_accounts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  sealedDetails: text().notNull(),
+  accountLast4: text().notNull(),
+  accountType: text().$type<AccountType>().notNull(),
+  updatedAt: instant().notNull(),
+});
+
+/** Deleted radiologists who may still be owed money, and where to write to them about it. */
+export const keptPayees = pgTable('kept_payees', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  sealedEmail: text().notNull(),
 });

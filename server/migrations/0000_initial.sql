@@ -11,6 +11,19 @@ CREATE TABLE "facilities" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "kept_payees" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed_email" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed_details" text NOT NULL,
+	"account_last4" text NOT NULL,
+	"account_type" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "radiologists" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"full_name" text NOT NULL,
@@ -215,6 +228,8 @@ CREATE TABLE "verification_items" (
 	CONSTRAINT "one_item_of_each_kind" UNIQUE NULLS NOT DISTINCT("user_id","kind","licence_state")
 );
 --> statement-breakpoint
+ALTER TABLE "kept_payees" ADD CONSTRAINT "kept_payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "radiologists" ADD CONSTRAINT "radiologists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
