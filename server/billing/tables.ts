@@ -1,9 +1,21 @@
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { InvoiceKind, InvoiceStatus } from '@/types/invoices';
-import { facilities } from '../accounts/tables';
+import type { RateUnit } from '@/types/vocabulary';
+import { facilities, users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
-import { cents, position, primaryId } from '../platform/columns';
+import { cents, instant, position, primaryId } from '../platform/columns';
 
+/** Holds its own copy of all that it prints. Only its standing changes once it is issued. */
 export const invoices = pgTable(
   'invoices',
   {
@@ -12,30 +24,62 @@ export const invoices = pgTable(
     facilityId: uuid()
       .notNull()
       .references(() => facilities.id),
+    facilityName: text().notNull(),
     kind: text().$type<InvoiceKind>().notNull(),
     periodMonth: text(),
     lineTotalCents: cents().notNull(),
     feeCents: cents().notNull(),
-    status: text().$type<InvoiceStatus>().notNull(),
     issuedOn: date().notNull(),
     dueOn: date().notNull(),
+    paymentInstructions: text().notNull(),
+    pdfRef: uuid(),
+    mailedAt: instant(),
+    status: text().$type<InvoiceStatus>().notNull(),
+    paidOn: date(),
+    paymentReference: text(),
+    refundCents: cents().notNull().default(0),
+    /** Set while a cancelled placement waits for the operator. */
+    underReviewSince: instant(),
   },
-  (table) => [index().on(table.facilityId, table.position)],
+  (table) => [
+    index().on(table.facilityId, table.position),
+    index().on(table.status, table.position),
+    uniqueIndex('one_invoice_per_month').on(table.facilityId, table.periodMonth),
+    index('invoices_under_review')
+      .on(table.position)
+      .where(sql`${table.underReviewSince} is not null`),
+  ],
 );
 
 export const invoiceLines = pgTable(
   'invoice_lines',
   {
     id: primaryId(),
+    position: position(),
     invoiceId: uuid()
       .notNull()
       .references(() => invoices.id),
     agreementId: uuid()
       .notNull()
       .references(() => agreements.id),
-    description: text().notNull(),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    radiologistName: text().notNull(),
+    title: text().notNull(),
+    workMonth: text(),
+    quantity: numeric({ mode: 'number' }).notNull(),
+    rateCents: integer().notNull(),
+    rateUnit: text().$type<RateUnit>().notNull(),
+    offerFeeCents: integer().notNull(),
     lineTotalCents: cents().notNull(),
     feeCents: cents().notNull(),
   },
-  (table) => [index().on(table.invoiceId)],
+  (table) => [
+    index().on(table.invoiceId),
+    index().on(table.radiologistId, table.position),
+    uniqueIndex('one_placement_line')
+      .on(table.agreementId)
+      .where(sql`${table.workMonth} is null`),
+  ],
 );

@@ -99,9 +99,17 @@ CREATE TABLE "applications" (
 --> statement-breakpoint
 CREATE TABLE "invoice_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoice_lines_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"invoice_id" uuid NOT NULL,
 	"agreement_id" uuid NOT NULL,
-	"description" text NOT NULL,
+	"radiologist_id" uuid NOT NULL,
+	"radiologist_name" text NOT NULL,
+	"title" text NOT NULL,
+	"work_month" text,
+	"quantity" numeric NOT NULL,
+	"rate_cents" integer NOT NULL,
+	"rate_unit" text NOT NULL,
+	"offer_fee_cents" integer NOT NULL,
 	"line_total_cents" bigint NOT NULL,
 	"fee_cents" bigint NOT NULL
 );
@@ -110,13 +118,21 @@ CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoices_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"facility_id" uuid NOT NULL,
+	"facility_name" text NOT NULL,
 	"kind" text NOT NULL,
 	"period_month" text,
 	"line_total_cents" bigint NOT NULL,
 	"fee_cents" bigint NOT NULL,
-	"status" text NOT NULL,
 	"issued_on" date NOT NULL,
-	"due_on" date NOT NULL
+	"due_on" date NOT NULL,
+	"payment_instructions" text NOT NULL,
+	"pdf_ref" uuid,
+	"mailed_at" timestamp (3) with time zone,
+	"status" text NOT NULL,
+	"paid_on" date,
+	"payment_reference" text,
+	"refund_cents" bigint DEFAULT 0 NOT NULL,
+	"under_review_since" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -243,6 +259,7 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_facility_id_facilities_i
 ALTER TABLE "applications" ADD CONSTRAINT "applications_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -263,7 +280,12 @@ CREATE INDEX "applications_posting_id_position_index" ON "applications" USING bt
 CREATE INDEX "applications_radiologist_id_position_index" ON "applications" USING btree ("radiologist_id","position");--> statement-breakpoint
 CREATE INDEX "applications_facility_id_index" ON "applications" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "invoice_lines_invoice_id_index" ON "invoice_lines" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "invoice_lines_radiologist_id_position_index" ON "invoice_lines" USING btree ("radiologist_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_placement_line" ON "invoice_lines" USING btree ("agreement_id") WHERE "invoice_lines"."work_month" is null;--> statement-breakpoint
 CREATE INDEX "invoices_facility_id_position_index" ON "invoices" USING btree ("facility_id","position");--> statement-breakpoint
+CREATE INDEX "invoices_status_position_index" ON "invoices" USING btree ("status","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_invoice_per_month" ON "invoices" USING btree ("facility_id","period_month");--> statement-breakpoint
+CREATE INDEX "invoices_under_review" ON "invoices" USING btree ("position") WHERE "invoices"."under_review_since" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_offer" ON "offers" USING btree ("application_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_posting" ON "offers" USING btree ("posting_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'sent';--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { invoiceRoutes } from '@/types/invoices';
-import { listInvoices } from '../billing/listInvoices';
+import { listInvoices } from '../billing/readInvoices';
 import { handle, type Capability } from '../platform/capability';
 
 export const billing: Capability = {

@@ -1,36 +1,71 @@
 import * as z from 'zod';
-import { pageOf, pageQuery, route } from './contract';
-import { cents, day, id } from './fields';
+import { byId, pageOf, pageQuery, route } from './contract';
+import { cents, day, id, line } from './fields';
+import { rateUnit } from './postings';
 
 export const invoiceKind = z.enum(['monthly', 'placement']);
 export type InvoiceKind = z.infer<typeof invoiceKind>;
 
-export const invoiceStatus = z.enum(['open', 'paid', 'void', 'credited']);
+export const invoiceStatus = z.enum(
+  ['open', 'paid', 'void', 'credited'],
+  'Use open, paid, void or credited.',
+);
 export type InvoiceStatus = z.infer<typeof invoiceStatus>;
 
 export const invoiceLine = z.object({
+  id,
   agreementId: id,
-  description: z.string(),
+  radiologistName: z.string(),
+  title: z.string(),
+  /** Null on a placement. Before the invoice's own month for work that was confirmed late. */
+  workMonth: z.string().nullable(),
+  quantity: z.number(),
+  rateCents: cents,
+  rateUnit,
+  /** The fee line that the offer showed. */
+  offerFeeCents: cents,
   /** The work's value. Zero on a placement, whose salary never passes through the platform. */
   lineTotalCents: cents,
   feeCents: cents,
 });
+export type InvoiceLine = z.infer<typeof invoiceLine>;
 
 export const invoice = z.object({
   id,
   number: z.string(),
   facilityId: id,
+  facilityName: z.string(),
   kind: invoiceKind,
   periodMonth: z.string().nullable(),
   lineTotalCents: cents,
   feeCents: cents,
   totalCents: cents,
-  status: invoiceStatus,
   issuedOn: day,
   dueOn: day,
+  paymentInstructions: z.string(),
+  /** Null for the moment that it takes to make the PDF. */
+  pdfRef: id.nullable(),
+  status: invoiceStatus,
+  paidOn: day.nullable(),
+  paymentReference: z.string().nullable(),
+  /** What goes back to the facility, when an invoice that it had paid was credited. */
+  refundCents: cents,
+  isUnderReview: z.boolean(),
   lines: z.array(invoiceLine),
 });
 export type Invoice = z.infer<typeof invoice>;
+
+export const payment = z.object({
+  amountCents: cents,
+  reference: line(140, "Enter the bank's reference or the cheque's number."),
+});
+export type Payment = z.infer<typeof payment>;
+
+export const placementDecision = z.enum(['void', 'credit', 'keep'], 'Use void, credit or keep.');
+export type PlacementDecision = z.infer<typeof placementDecision>;
+
+const invoiceQuery = pageQuery.extend({ status: invoiceStatus.optional() });
+export type InvoiceQuery = z.output<typeof invoiceQuery>;
 
 export const invoiceRoutes = {
   list: route({
@@ -38,7 +73,49 @@ export const invoiceRoutes = {
     path: '/invoices',
     summary: "The facility's invoices, or everyone's for an operator, newest first",
     access: ['facility', 'operator'],
+    query: invoiceQuery,
+    response: pageOf(invoice),
+  }),
+  read: route({
+    method: 'GET',
+    path: '/invoices/:id',
+    summary: 'One invoice',
+    access: ['facility', 'operator'],
+    params: byId,
+    response: invoice,
+  }),
+  recordPayment: route({
+    method: 'POST',
+    path: '/invoices/:id/payment',
+    summary: "Records the payment of an invoice's total, which schedules its payouts",
+    access: ['operator'],
+    params: byId,
+    body: payment,
+    response: invoice,
+  }),
+  takeBackPayment: route({
+    method: 'DELETE',
+    path: '/invoices/:id/payment',
+    summary: 'Takes a payment back, until one of its payouts is in a bank file',
+    access: ['operator'],
+    params: byId,
+    response: invoice,
+  }),
+  listCancelledPlacements: route({
+    method: 'GET',
+    path: '/cancelled-placements',
+    summary: 'The invoices of cancelled placements that wait for a decision',
+    access: ['operator'],
     query: pageQuery,
     response: pageOf(invoice),
+  }),
+  decideCancelledPlacement: route({
+    method: 'POST',
+    path: '/cancelled-placements/:id/decision',
+    summary: 'Voids or credits the invoice, or keeps it because the hire took place',
+    access: ['operator'],
+    params: byId,
+    body: z.object({ decision: placementDecision }),
+    response: invoice,
   }),
 };

@@ -30,7 +30,7 @@ export function InvoiceCard({ invoice, today }: { invoice: Invoice; today: Day }
       </Row>
       <Text weight={600}>{invoice.kind === 'placement' ? 'Placement fee' : 'Monthly invoice'}</Text>
       {invoice.lines.map((line) => (
-        <Text key={line.description}>{line.description}</Text>
+        <Text key={line.id}>{joinFacts(line.radiologistName, line.title)}</Text>
       ))}
       <Text variant="small" color="muted">
         {joinFacts(invoice.number, `Due ${formatDay(invoice.dueOn, today)}`)}

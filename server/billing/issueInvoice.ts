@@ -1,0 +1,82 @@
+import { formatDay } from '@/helpers/format/dates';
+import { formatMoney } from '@/helpers/format/money';
+import { plusDays } from '@/helpers/rules/days';
+import { addCharges, type Charge } from '@/helpers/rules/fees';
+import { daysToPay } from '@/helpers/rules/invoiceStates';
+import type { Day } from '@/types/fields';
+import type { FacilityRow } from '../accounts/facilities';
+import type { AgreementRow } from '../agreements/agreements';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { notify } from '../platform/notify';
+import { numberOf, totalOf } from './readInvoices';
+import { invoiceLines, invoices } from './tables';
+
+export interface NewLine {
+  id: string;
+  agreement: Pick<
+    AgreementRow,
+    'id' | 'radiologistId' | 'radiologistName' | 'title' | 'rateCents' | 'rateUnit' | 'feeCents'
+  >;
+  workMonth: string | null;
+  quantity: number;
+  charge: Charge;
+}
+
+interface NewInvoice {
+  facility: Pick<FacilityRow, 'id' | 'name'>;
+  /** Null for a placement. */
+  periodMonth: string | null;
+  issuedOn: Day;
+  lines: NewLine[];
+}
+
+/** A statement holds at most 65,535 values. */
+const linesPerStatement = 1000;
+
+export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<void> {
+  const { facility, periodMonth, issuedOn, lines } = draft;
+  const { workCents, feeCents } = addCharges(lines.map((line) => line.charge));
+  const isOwed = workCents + feeCents > 0;
+  const invoice = only(
+    await ctx.db
+      .insert(invoices)
+      .values({
+        facilityId: facility.id,
+        facilityName: facility.name,
+        kind: periodMonth === null ? 'placement' : 'monthly',
+        periodMonth,
+        lineTotalCents: workCents,
+        feeCents,
+        issuedOn,
+        dueOn: plusDays(issuedOn, daysToPay),
+        paymentInstructions: ctx.settings.paymentInstructions,
+        status: isOwed ? 'open' : 'paid',
+      })
+      .returning(),
+  );
+  const rows = lines.map(({ id, agreement, workMonth, quantity, charge }) => ({
+    ...agreement,
+    id,
+    position: undefined,
+    invoiceId: invoice.id,
+    agreementId: agreement.id,
+    workMonth,
+    quantity,
+    offerFeeCents: agreement.feeCents,
+    lineTotalCents: charge.workCents,
+    feeCents: charge.feeCents,
+  }));
+  for (let start = 0; start < rows.length; start += linesPerStatement) {
+    await ctx.db.insert(invoiceLines).values(rows.slice(start, start + linesPerStatement));
+  }
+  await notify(ctx, {
+    to: { facilityId: facility.id },
+    topic: 'account',
+    title: `New invoice ${numberOf(invoice)}`,
+    body: isOwed
+      ? `${formatMoney(totalOf(invoice))} is due by ${formatDay(invoice.dueOn)}.`
+      : 'There is nothing to pay.',
+    opens: ['Invoice', { id: invoice.id }],
+  });
+}
