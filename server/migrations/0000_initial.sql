@@ -226,10 +226,42 @@ CREATE TABLE "postings" (
 	CONSTRAINT "openings_suffice" CHECK ("postings"."openings_taken" between 0 and "postings"."openings")
 );
 --> statement-breakpoint
+CREATE TABLE "exclusion_list" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"row_count" integer DEFAULT 0 NOT NULL,
+	"loaded_at" timestamp (3) with time zone,
+	"download_due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exclusion_rows" (
+	"npi" text,
+	"name_keys" text[] NOT NULL,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identity_shares" (
+	"user_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	CONSTRAINT "identity_shares_user_id_facility_id_pk" PRIMARY KEY("user_id","facility_id")
+);
+--> statement-breakpoint
+CREATE TABLE "npi_owners" (
+	"npi" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "npi_owners_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "packets" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"status" text NOT NULL,
-	"is_excluded" boolean DEFAULT false NOT NULL
+	"lapses_at" timestamp (3) with time zone,
+	"is_excluded" boolean DEFAULT false NOT NULL,
+	"registry_record" jsonb,
+	"registry_due_at" timestamp (3) with time zone,
+	"screened_version" integer DEFAULT 0 NOT NULL,
+	"exclusion_hits" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"cleared_rows" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "verification_items" (
@@ -238,9 +270,15 @@ CREATE TABLE "verification_items" (
 	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"licence_state" text,
+	"file_ref" uuid,
 	"expires_on" date,
+	"submitted_file_ref" uuid,
+	"submitted_expires_on" date,
 	"reason" text,
 	"checked_at" timestamp (3) with time zone,
+	"queued_at" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"reminded_of" date,
 	CONSTRAINT "one_item_of_each_kind" UNIQUE NULLS NOT DISTINCT("user_id","kind","licence_state")
 );
 --> statement-breakpoint
@@ -268,6 +306,9 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_facility_id_facilities_id_fk" FOREIG
 ALTER TABLE "offers" ADD CONSTRAINT "offers_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "npi_owners" ADD CONSTRAINT "npi_owners_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packets" ADD CONSTRAINT "packets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_items" ADD CONSTRAINT "verification_items_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -293,4 +334,8 @@ CREATE INDEX "offers_application_id_position_index" ON "offers" USING btree ("ap
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "postings_facility_id_position_index" ON "postings" USING btree ("facility_id","position");--> statement-breakpoint
-CREATE INDEX "postings_to_close" ON "postings" USING btree ("end_on") WHERE "postings"."status" = 'open';
+CREATE INDEX "postings_to_close" ON "postings" USING btree ("end_on") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "exclusion_rows_npi_index" ON "exclusion_rows" USING btree ("npi") WHERE "exclusion_rows"."npi" is not null;--> statement-breakpoint
+CREATE INDEX "exclusion_rows_name_keys_index" ON "exclusion_rows" USING gin ("name_keys");--> statement-breakpoint
+CREATE INDEX "verification_items_queued_at_index" ON "verification_items" USING btree ("queued_at") WHERE "verification_items"."queued_at" is not null;--> statement-breakpoint
+CREATE INDEX "verification_items_expires_on_index" ON "verification_items" USING btree ("expires_on") WHERE "verification_items"."status" = 'verified';

@@ -3,6 +3,7 @@ import { itemKinds, type PacketStatus } from '@/types/packets';
 import type { State } from '@/types/states';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { currentPacketStatus } from './packetStatus';
 import { packets, verificationItems } from './tables';
 
 /** Starts a packet with every item missing, and one licence for each state. */
@@ -31,7 +32,7 @@ export async function readPacketStatus(ctx: Context, userId: string): Promise<Pa
 /** For writes that need a verified packet: it cannot change until their transaction ends. */
 export async function holdsVerifiedPacket(ctx: Context, userId: string): Promise<boolean> {
   const [packet] = await ctx.db
-    .select()
+    .select({ status: currentPacketStatus(ctx.clock.now()) })
     .from(packets)
     .where(eq(packets.userId, userId))
     .for('share');

@@ -15,6 +15,11 @@ export const itemKinds = [
 ] as const;
 export type ItemKind = (typeof itemKinds)[number];
 
+/** The items that are photographs of the person, which facilities see only if they are shared. */
+export const identityKinds: readonly ItemKind[] = ['id', 'selfieMatch'];
+/** The items that the service looks up by itself. All others need a file. */
+export const lookedUpKinds: readonly ItemKind[] = ['npi', 'exclusion'];
+
 export const itemStatuses = ['missing', 'pending', 'verified', 'rejected', 'expired'] as const;
 export type ItemStatus = (typeof itemStatuses)[number];
 

@@ -1,7 +1,7 @@
 import type { Day, Instant } from '@/types/fields';
 import type { LicenceFit } from '@/types/packets';
 import { states, type State } from '@/types/states';
-import { dayAt } from './days';
+import { dayAt, daysBetween } from './days';
 
 /** A licence that the operator has approved, whether or not it has run out since. */
 export interface Licence {
@@ -9,9 +9,20 @@ export interface Licence {
   expiresOn: Day;
 }
 
-/** A licence is good through the end of its expiry day, in the state that issued it. */
-export function isCurrent({ state, expiresOn }: Licence, now: Instant): boolean {
-  return dayAt(now, states[state].timeZone) <= expiresOn;
+export const reminderDays = 30;
+
+/** Counted in the state that issued the licence. It is 0 on the expiry day. */
+export function daysLeft({ state, expiresOn }: Licence, now: Instant): number {
+  return daysBetween(dayAt(now, states[state].timeZone), expiresOn);
+}
+
+/** A licence is good through the end of its expiry day. */
+export function isCurrent(licence: Licence, now: Instant): boolean {
+  return daysLeft(licence, now) >= 0;
+}
+
+export function expiresSoon(licence: Licence, now: Instant): boolean {
+  return isCurrent(licence, now) && daysLeft(licence, now) <= reminderDays;
 }
 
 /** Works the dates out once, for use on a whole page of jobs. */
