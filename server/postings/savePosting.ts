@@ -1,51 +1,86 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { postingStatusLabels } from '@/helpers/format/labels';
-import { changedLockableFields, postingErrors } from '@/helpers/rules/postings';
+import { quantityOn } from '@/helpers/rules/estimate';
+import { changedLockableFields, lockReason, postingErrors } from '@/helpers/rules/postings';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { errorIn } from '@/helpers/rules/workErrors';
-import { optionalTermDefaults, type NewPosting, type PostingChanges } from '@/types/postings';
-import { readFacility } from '../accounts/facilities';
+import {
+  optionalTermDefaults,
+  postingTerms,
+  type NewDates,
+  type NewPosting,
+  type PostingChanges,
+} from '@/types/postings';
+import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { only } from '../platform/database';
-import { refused, requireValid } from '../platform/problems';
-import type { PostingRow } from './readPosting';
+import { changedMeanwhile, refused, requireValid } from '../platform/problems';
+import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
-
-const lockReason =
-  'Someone has applied at this rate, so the rate and the terms that set its worth are locked. Close the posting and repost it to change them.';
 
 function publication(ctx: Context): { publishedAt: string; publishOrder: SQL } {
   return { publishedAt: ctx.clock.now(), publishOrder: sql`nextval('publish_order')` };
 }
 
+/** A posting takes the id of its draft, so that no draft is published twice. */
 export async function createPosting(
   ctx: Context,
   facilityId: string,
-  input: NewPosting,
+  { draft, ...input }: NewPosting,
 ): Promise<PostingRow> {
-  const facility = await readFacility(ctx, facilityId);
+  const { timeZone } = await readFacility(ctx, facilityId);
+  if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
   const terms = { ...optionalTermDefaults, ...input };
-  requireValid(postingErrors(terms, todayIn(ctx.clock, facility.timeZone)));
-  const created = await ctx.db
+  requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
+  const [created] = await ctx.db
     .insert(postings)
     .values({
       ...terms,
       ...(input.status === 'open' && publication(ctx)),
+      id: draft?.id,
       facilityId,
       subspecialtyMask: subspecialtyMask(terms.subspecialties),
       createdAt: ctx.clock.now(),
     })
-    .returning();
-  return { ...only(created), facilityName: facility.name, timeZone: facility.timeZone };
+    .onConflictDoNothing()
+    .returning({ id: postings.id });
+  if (!created) throw changedMeanwhile('This draft has already been published.');
+  return lockPosting(ctx, created.id);
+}
+
+/** Publishes a posting's terms again, with changes. */
+export function copyPosting(
+  ctx: Context,
+  posting: PostingRow,
+  changes: Partial<NewPosting>,
+): Promise<PostingRow> {
+  const terms = postingTerms.parse(posting);
+  return createPosting(ctx, posting.facilityId, { ...terms, ...changes, status: 'open' });
+}
+
+export function duplicatePosting(
+  ctx: Context,
+  posting: PostingRow,
+  input: NewDates,
+): Promise<PostingRow> {
+  const dates = { endOn: null, weekdays: null, days: null, ...input };
+  return copyPosting(ctx, posting, { expectedQuantity: quantityOn(dates, posting), ...dates });
+}
+
+export function requireRevision(posting: PostingRow, revision = posting.revision): void {
+  if (revision !== posting.revision) {
+    throw changedMeanwhile(
+      'Someone else changed this posting meanwhile. Check it, then save again.',
+    );
+  }
 }
 
 /** Takes a posting that the caller has locked. */
 export async function editPosting(
   ctx: Context,
   posting: PostingRow,
-  changes: PostingChanges,
+  { revision, ...changes }: PostingChanges,
 ): Promise<PostingRow> {
   if (!isEditable(posting.status)) {
     throw refused(
@@ -55,7 +90,9 @@ export async function editPosting(
   if (posting.status === 'open' && changes.status === 'draft') {
     throw refused('A published posting cannot go back to being a draft. Close it instead.');
   }
+  requireRevision(posting, revision);
   const edited = { ...posting, ...changes };
+  if (edited.status === 'open') await requireGoodStanding(ctx, posting.facilityId);
   const changedTerms = changedLockableFields(posting, edited);
   if (posting.isLocked && changedTerms.length > 0) {
     throw refused(
@@ -71,15 +108,22 @@ export async function editPosting(
         'Leave at least one opening free, or close the posting.',
     ),
   ]);
-  const saved = await ctx.db
+  await ctx.db
     .update(postings)
     .set({
       ...changes,
       ...(edited.status !== posting.status && publication(ctx)),
       subspecialtyMask: subspecialtyMask(edited.subspecialties),
       termsVersion: posting.termsVersion + (changedTerms.length > 0 ? 1 : 0),
+      revision: posting.revision + 1,
     })
-    .where(eq(postings.id, posting.id))
-    .returning();
-  return { ...posting, ...only(saved) };
+    .where(eq(postings.id, posting.id));
+  return lockPosting(ctx, posting.id);
+}
+
+/** Takes a posting that the caller has locked. */
+export async function deletePosting(ctx: Context, posting: PostingRow): Promise<void> {
+  if (posting.publishedAt)
+    throw refused('A published posting cannot be deleted. Close it instead.');
+  await ctx.db.delete(postings).where(eq(postings.id, posting.id));
 }

@@ -11,9 +11,17 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { CallDuty, MalpracticeCover, ReadKind, TravelCover } from '@/types/jobDetails';
 import type { PostingStatus } from '@/types/postings';
 import type { State } from '@/types/states';
-import type { JobType, Modality, RateUnit, Subspecialty, WorkMode } from '@/types/vocabulary';
+import type {
+  JobType,
+  Modality,
+  RateUnit,
+  Subspecialty,
+  TimeZone,
+  WorkMode,
+} from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
 import { feedColumns, feedIndexes } from './feedLayout';
@@ -45,6 +53,24 @@ export const postings = pgTable(
     openings: integer().notNull(),
     openingsTaken: integer().notNull().default(0),
     descriptionText: text().notNull(),
+    attachmentRef: uuid(),
+    attachmentUrl: text(),
+    dailyStartTime: text(),
+    dailyStartZone: text().$type<TimeZone>(),
+    studiesPerDay: integer(),
+    callDuty: text().$type<CallDuty>(),
+    readKind: text().$type<ReadKind>(),
+    malpracticeCover: text().$type<MalpracticeCover>(),
+    travelCover: text().$type<TravelCover>(),
+    pacs: text(),
+    credentialingWeeks: integer(),
+    bonusCents: integer(),
+    leaveWeeks: integer(),
+    partnershipYears: integer(),
+    isPublic: boolean().notNull().default(false),
+    revision: integer().notNull().default(1),
+    /** The position of the last application that the facility has seen. */
+    applicantsSeenThrough: bigint({ mode: 'number' }).notNull().default(0),
     termsVersion: integer().notNull().default(1),
     isLocked: boolean().notNull().default(false),
     publishOrder: bigint({ mode: 'number' }),

@@ -1,25 +1,51 @@
 import { postingRoutes } from '@/types/postings';
 import { handle, type Capability } from '../platform/capability';
+import { spend, type RateLimit } from '../platform/rateLimit';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
-import { createPosting, editPosting } from '../postings/savePosting';
+import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
 import { closeEndedPostings, closePosting } from '../workflows/closePosting';
+import { markApplicantsSeen, repostPosting, revisePosting } from '../workflows/revisePosting';
+
+const newPostings: RateLimit = { what: 'new postings', max: 200, minutes: 60 };
+const edits: RateLimit = { what: 'edits to postings', max: 200, minutes: 60 };
 
 export const postings: Capability = {
   routes: [
-    handle(postingRoutes.create, (ctx, { actor, body }) =>
-      createPosting(ctx, actor.facilityId, body),
-    ),
+    handle(postingRoutes.create, async (ctx, { actor, body }) => {
+      await spend(ctx, newPostings, actor.facilityId);
+      return createPosting(ctx, actor.facilityId, body);
+    }),
     handle(postingRoutes.listOwn, (ctx, { actor, query }) =>
       listOwnPostings(ctx, actor.facilityId, query),
     ),
     handle(postingRoutes.read, (ctx, { actor, params }) => readPosting(ctx, actor, params.id)),
-    handle(postingRoutes.edit, async (ctx, { actor, params, body }) =>
-      editPosting(ctx, await lockOwnPosting(ctx, actor, params.id), body),
-    ),
+    handle(postingRoutes.edit, async (ctx, { actor, params, body }) => {
+      const posting = await lockOwnPosting(ctx, actor, params.id);
+      await spend(ctx, edits, actor.facilityId);
+      return revisePosting(ctx, posting, body);
+    }),
     handle(postingRoutes.close, async (ctx, { actor, params }) =>
-      closePosting(ctx, await lockOwnPosting(ctx, actor, params.id)),
+      closePosting(ctx, await lockOwnPosting(ctx, actor, params.id), actor.userId),
     ),
+    handle(postingRoutes.duplicate, async (ctx, { actor, params, body }) => {
+      const posting = await lockOwnPosting(ctx, actor, params.id);
+      await spend(ctx, newPostings, actor.facilityId);
+      return duplicatePosting(ctx, posting, body);
+    }),
+    handle(postingRoutes.repost, async (ctx, { actor, params, body }) => {
+      const posting = await lockOwnPosting(ctx, actor, params.id);
+      await spend(ctx, newPostings, actor.facilityId);
+      return repostPosting(ctx, posting, body, actor.userId);
+    }),
+    handle(postingRoutes.remove, async (ctx, { actor, params }) => {
+      await deletePosting(ctx, await lockOwnPosting(ctx, actor, params.id));
+      return {};
+    }),
+    handle(postingRoutes.markApplicantsSeen, async (ctx, { actor, params }) => {
+      await markApplicantsSeen(ctx, await lockOwnPosting(ctx, actor, params.id));
+      return {};
+    }),
   ],
   sweeps: [closeEndedPostings],
 };

@@ -1,6 +1,6 @@
-import { and, desc, eq } from 'drizzle-orm';
-import type { Page, PageQuery } from '@/types/contract';
-import type { OwnPosting, PostingStatus } from '@/types/postings';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { Page } from '@/types/contract';
+import type { OwnPosting, OwnPostingsQuery } from '@/types/postings';
 import { facilities } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
@@ -9,16 +9,35 @@ import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
+const searched = sql`lower(concat_ws(' ', ${postings.title}, ${postings.city}, ${postings.state},
+  array_to_string(${postings.subspecialties} || ${postings.modalities}, ' ')))`;
+
+/** Every word must be in the title, the place, the subspecialties or the modalities. */
+function matches(search = ''): SQL[] {
+  return (search.match(/[^\s,]+/g) ?? []).map(
+    (word) => sql`strpos(${searched}, lower(${word})) > 0`,
+  );
+}
+
 export async function listOwnPostings(
   ctx: Context,
   facilityId: string,
-  query: PageQuery & { status?: PostingStatus },
+  query: OwnPostingsQuery,
 ): Promise<Page<OwnPosting>> {
+  const appliedHere = eq(applications.postingId, postings.id);
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,
       position: postings.position,
-      applicantCount: ctx.db.$count(applications, eq(applications.postingId, postings.id)),
+      applicantCount: ctx.db.$count(applications, appliedHere),
+      newApplicantCount: ctx.db.$count(
+        applications,
+        and(
+          appliedHere,
+          eq(applications.status, 'applied'),
+          gt(applications.position, postings.applicantsSeenThrough),
+        ),
+      ),
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)
@@ -26,6 +45,7 @@ export async function listOwnPostings(
       and(
         eq(postings.facilityId, facilityId),
         query.status && eq(postings.status, query.status),
+        ...matches(query.search),
         olderThan(postings.position, query),
       ),
     )

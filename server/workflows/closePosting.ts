@@ -11,7 +11,11 @@ import { lockPosting, withItsFacility, type PostingRow } from '../postings/readP
 import { postings } from '../postings/tables';
 
 /** Takes a posting that the caller has locked. */
-export async function closePosting(ctx: Context, posting: PostingRow): Promise<PostingRow> {
+export async function closePosting(
+  ctx: Context,
+  posting: PostingRow,
+  _actorId: string | null = null,
+): Promise<PostingRow> {
   const closed = await markClosed(ctx, posting);
   const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, posting.id), 'withdraw');
   await notify(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { byId, pageOf, pageQuery, route } from './contract';
+import { byId, done, pageOf, pageQuery, route } from './contract';
 import { choices, id, instant, line, modality, state, subspecialty, text } from './fields';
+import { jobDetails, noJobDetails, webLink } from './jobDetails';
 import { expectedQuantity, schedule } from './schedule';
 import { jobTypes, rateUnits, roles, workModes } from './vocabulary';
 
@@ -35,6 +36,9 @@ export const postingTerms = z.object({
   state,
   openings: z.int(badOpenings).min(1, badOpenings).max(100, badOpenings),
   descriptionText: text(20_000),
+  attachmentRef: id.nullable(),
+  attachmentUrl: webLink.nullable(),
+  ...jobDetails.shape,
 });
 export type PostingTerms = z.infer<typeof postingTerms>;
 
@@ -48,14 +52,26 @@ export const optionalTermDefaults = {
   city: null,
   openings: 1,
   descriptionText: '',
+  attachmentRef: null,
+  attachmentUrl: null,
+  ...noJobDetails,
 } satisfies Partial<PostingTerms>;
 
 const draftOrOpen = z.enum(['draft', 'open'], 'Use draft or open.');
 
-export const postingChanges = postingTerms.extend({ status: draftOrOpen }).partial();
+const isPublic = z.boolean('Use true or false.');
+/** The revision that was on screen. The write is refused if the posting has changed since. */
+const revision = z.int('Give the revision that you read.');
+
+export const postingChanges = postingTerms
+  .extend({ status: draftOrOpen, isPublic, revision })
+  .partial();
 export type PostingChanges = z.infer<typeof postingChanges>;
 
-export const newPosting = postingChanges.extend({
+/** The versions of a draft that the writer has seen or sent. Any other is a colleague's. */
+export const knownVersions = z.array(id).max(20, 'Give at most 20 versions.');
+
+export const newPosting = postingChanges.omit({ revision: true }).extend({
   ...postingTerms.pick({
     type: true,
     title: true,
@@ -67,8 +83,20 @@ export const newPosting = postingChanges.extend({
     startOn: true,
   }).shape,
   status: draftOrOpen,
+  /** The unfinished draft that this posting replaces. */
+  draft: z.object({ id, knownVersions }).optional(),
 });
 export type NewPosting = z.infer<typeof newPosting>;
+
+export const correction = postingChanges.omit({ status: true });
+export type Correction = z.infer<typeof correction>;
+
+/** Left out, the expected quantity follows the number of days, and the openings stay as they were. */
+export const newDates = postingTerms
+  .pick({ endOn: true, weekdays: true, days: true, expectedQuantity: true, openings: true })
+  .partial()
+  .extend({ startOn: schedule.shape.startOn });
+export type NewDates = z.infer<typeof newDates>;
 
 export const posting = postingTerms.extend({
   id,
@@ -79,6 +107,10 @@ export const posting = postingTerms.extend({
   termsVersion: z.int(),
   /** True from the first application on. */
   isLocked: z.boolean(),
+  /** Rises with every edit. */
+  revision,
+  /** Whether anyone may read it on the web while it is open. */
+  isPublic,
   openingsTaken: z.int(),
   publishedAt: instant.nullable(),
   createdAt: instant,
@@ -107,8 +139,18 @@ export const jobSummary = posting.pick({
 });
 export type JobSummary = z.infer<typeof jobSummary>;
 
-export const ownPosting = jobSummary.extend({ applicantCount: z.int() });
+export const ownPosting = jobSummary.extend({
+  applicantCount: z.int(),
+  /** Those who applied since anyone at the facility last looked. */
+  newApplicantCount: z.int(),
+});
 export type OwnPosting = z.infer<typeof ownPosting>;
+
+export const ownPostingsQuery = pageQuery.extend({
+  status: postingStatus.optional(),
+  search: text(100).optional(),
+});
+export type OwnPostingsQuery = z.output<typeof ownPostingsQuery>;
 
 export const postingRoutes = {
   create: route({
@@ -124,7 +166,7 @@ export const postingRoutes = {
     path: '/postings',
     summary: "The facility's postings, newest first",
     access: ['facility'],
-    query: pageQuery.extend({ status: postingStatus.optional() }),
+    query: ownPostingsQuery,
     response: pageOf(ownPosting),
   }),
   read: route({
@@ -151,5 +193,39 @@ export const postingRoutes = {
     access: ['facility'],
     params: byId,
     response: posting,
+  }),
+  duplicate: route({
+    method: 'POST',
+    path: '/postings/:id/duplicate',
+    summary: 'Publishes the same job for new dates',
+    access: ['facility'],
+    params: byId,
+    body: newDates,
+    response: posting,
+  }),
+  repost: route({
+    method: 'POST',
+    path: '/postings/:id/repost',
+    summary: 'Closes a posting, publishes it corrected and invites its applicants',
+    access: ['facility'],
+    params: byId,
+    body: correction,
+    response: posting,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/postings/:id',
+    summary: 'Deletes a posting that was never published',
+    access: ['facility'],
+    params: byId,
+    response: done,
+  }),
+  markApplicantsSeen: route({
+    method: 'POST',
+    path: '/postings/:id/applicants-seen',
+    summary: "Stops counting the posting's present applicants as new",
+    access: ['facility'],
+    params: byId,
+    response: done,
   }),
 };

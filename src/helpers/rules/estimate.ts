@@ -47,3 +47,14 @@ export function estimateOf(work: PricedWork): Estimate | null {
   const total = addCharges(months.map((inMonth) => chargeFor(rateCents, inMonth)));
   return { ...total, quantity, isMonthly: days === null };
 }
+
+/** The same pace of work on other dates: 120 hours over 15 days are 40 over 5. */
+export function quantityOn(dates: Schedule, work: PricedWork): number | null {
+  const [before, after] = [workDays(work), workDays(dates)];
+  if (work.expectedQuantity === null || (!before && !after)) return work.expectedQuantity;
+  if (!before?.length || !after?.length) return null;
+  const step = stepOf(work.rateUnit);
+  return (
+    Math.max(1, Math.round((work.expectedQuantity * after.length) / before.length / step)) * step
+  );
+}

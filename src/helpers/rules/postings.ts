@@ -1,6 +1,7 @@
 import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
-import type { PostingTerms } from '@/types/postings';
+import { permanentOnlyDetails } from '@/types/jobDetails';
+import { postingTerms, type PostingTerms } from '@/types/postings';
 import { typeLabels } from '../format/labels';
 import { unitNames } from '../format/money';
 import { unitsOf } from './rates';
@@ -21,6 +22,16 @@ export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
       shiftHours !== null && rateUnit !== 'shift' && 'Only shift jobs have a shift length.',
     ),
     ...errorIn('endOn', endOn !== null && endOn < today && 'These dates have passed.'),
+    ...errorIn(
+      'dailyStartZone',
+      terms.dailyStartTime !== null && terms.dailyStartZone === null && 'Choose a time zone.',
+    ),
+    ...permanentOnlyDetails.flatMap((field) =>
+      errorIn(
+        field,
+        type !== 'permanent' && terms[field] !== null && 'This is for permanent roles only.',
+      ),
+    ),
   ];
 }
 
@@ -33,9 +44,20 @@ export function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableFi
   return type === 'perRead' ? [...always, 'modalities'] : always;
 }
 
+export const lockReason =
+  'Someone has applied at this rate, so the rate and the terms that set its worth are locked. Close the posting and repost it to change them.';
+
+type Term = keyof PostingTerms;
+
+/** Lists count as the same in any order. */
+export function changedTerms(before: PostingTerms, after: PostingTerms): Term[] {
+  const comparable = (value: PostingTerms[Term]): string => String([value].flat().sort());
+  return postingTerms
+    .keyof()
+    .options.filter((field) => comparable(before[field]) !== comparable(after[field]));
+}
+
 export function changedLockableFields(before: PostingTerms, after: PostingTerms): LockableField[] {
-  const comparable = (value: PostingTerms[LockableField]): string => String([value].flat().sort());
-  return lockableFields(before).filter(
-    (field) => comparable(before[field]) !== comparable(after[field]),
-  );
+  const changed = changedTerms(before, after);
+  return lockableFields(before).filter((field) => changed.includes(field));
 }

@@ -1,0 +1,101 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { formatPlace } from '@/helpers/format/job';
+import { workModeLabels } from '@/helpers/format/labels';
+import { formatRate } from '@/helpers/format/money';
+import { formatSchedule } from '@/helpers/format/schedule';
+import { changedTerms } from '@/helpers/rules/postings';
+import type { ApplicationStatus } from '@/types/applications';
+import type { Correction, PostingChanges } from '@/types/postings';
+import { applications } from '../applications/tables';
+import type { Context } from '../platform/context';
+import { announce } from '../platform/events';
+import { notify, type Notice } from '../platform/notify';
+import { postingReposted } from '../postings/events';
+import { requireOpen } from '../postings/postingLife';
+import type { PostingRow } from '../postings/readPosting';
+import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
+import { postings } from '../postings/tables';
+import { closePosting } from './closePosting';
+
+// Each of these takes a posting that the caller has locked.
+
+function applicantsOf(
+  ctx: Context,
+  posting: PostingRow,
+  statuses: ApplicationStatus[],
+): Promise<{ id: string; radiologistId: string }[]> {
+  return ctx.db
+    .select({ id: applications.id, radiologistId: applications.radiologistId })
+    .from(applications)
+    .where(and(eq(applications.postingId, posting.id), inArray(applications.status, statuses)));
+}
+
+function describeMove(before: PostingRow, after: PostingRow): string[] {
+  const changed = changedTerms(before, after);
+  const touches = (...fields: typeof changed): boolean =>
+    fields.some((field) => changed.includes(field));
+  const mode = workModeLabels[after.workMode].toLowerCase();
+  return [
+    touches('startOn', 'endOn', 'weekdays', 'days') && `New dates: ${formatSchedule(after)}.`,
+    touches('city', 'state', 'workMode') && `New place: ${formatPlace(after)}, ${mode}.`,
+  ].filter((sentence) => sentence !== false);
+}
+
+/** Edits a posting, and tells those who wait on it when its dates or place change. */
+export async function revisePosting(
+  ctx: Context,
+  posting: PostingRow,
+  changes: PostingChanges,
+): Promise<PostingRow> {
+  const edited = await editPosting(ctx, posting, changes);
+  const news = describeMove(posting, edited);
+  if (news.length === 0) return edited;
+  const waiting = await applicantsOf(ctx, posting, ['applied', 'offered']);
+  await notify(
+    ctx,
+    ...waiting.map(({ id, radiologistId }): Notice => ({
+      to: { userId: radiologistId },
+      topic: 'offers',
+      title: `${posting.title} has changed`,
+      body: [`${posting.facilityName} changed a job that you applied to.`, ...news].join(' '),
+      opens: ['Application', { id }],
+    })),
+  );
+  return edited;
+}
+
+/** Those who were hired, were turned down or withdrew are not invited. */
+export async function repostPosting(
+  ctx: Context,
+  posting: PostingRow,
+  { revision, ...changes }: Correction,
+  actorId: string,
+): Promise<PostingRow> {
+  requireOpen(ctx, posting);
+  requireRevision(posting, revision);
+  const invited = await applicantsOf(ctx, posting, ['applied', 'offered', 'declined']);
+  const openings = posting.openings - posting.openingsTaken;
+  const reposted = await copyPosting(ctx, posting, { openings, ...changes });
+  await closePosting(ctx, posting, actorId);
+  await announce(ctx, postingReposted, { fromId: posting.id, toId: reposted.id });
+  await notify(
+    ctx,
+    ...invited.map(({ radiologistId }): Notice => ({
+      to: { userId: radiologistId },
+      topic: 'offers',
+      title: `You are invited to apply again: ${reposted.title}`,
+      body: `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}. Your earlier application does not carry over.`,
+      opens: ['Job', { id: reposted.id }],
+    })),
+  );
+  return reposted;
+}
+
+export async function markApplicantsSeen(ctx: Context, posting: PostingRow): Promise<void> {
+  const latest = sql`(select coalesce(max(${applications.position}), 0) from ${applications}
+    where ${applications.postingId} = ${posting.id})`;
+  await ctx.db
+    .update(postings)
+    .set({ applicantsSeenThrough: latest })
+    .where(eq(postings.id, posting.id));
+}
