@@ -1,31 +1,34 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { applicationTransitions, type ApplicationAction } from '@/helpers/rules/hiringStates';
+import { allows } from '@/helpers/rules/transitions';
+import type { ApplicationStatus } from '@/types/applications';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { involves } from '../platform/ownership';
 import { changedMeanwhile, found } from '../platform/problems';
-import { lockPosting, type PostingRow } from '../postings/readPosting';
+import type { PostingRow } from '../postings/readPosting';
+import { readLocked } from './hiringLock';
 import { applications } from './tables';
+import { isSeenBy } from './visibility';
 
 export type ApplicationRow = typeof applications.$inferSelect;
 
+/** Makes the radiologist's one application to a posting, or renews the one that they withdrew. */
 export async function createApplication(
   ctx: Context,
   posting: PostingRow,
   radiologistId: string,
   note: string,
 ): Promise<ApplicationRow> {
+  const { from, to } = applicationTransitions.applyAgain;
+  const fresh = { note, status: to, createdAt: ctx.clock.now() };
   const [created] = await ctx.db
     .insert(applications)
-    .values({
-      postingId: posting.id,
-      facilityId: posting.facilityId,
-      radiologistId,
-      note,
-      status: 'applied',
-      createdAt: ctx.clock.now(),
+    .values({ ...fresh, postingId: posting.id, facilityId: posting.facilityId, radiologistId })
+    .onConflictDoUpdate({
+      target: [applications.radiologistId, applications.postingId],
+      set: fresh,
+      setWhere: inArray(applications.status, from),
     })
-    .onConflictDoNothing()
     .returning();
   if (!created) throw changedMeanwhile('You have already applied to this job.');
   return created;
@@ -37,16 +40,29 @@ export async function lockApplication(
   party: Party,
   id: string,
 ): Promise<{ application: ApplicationRow; posting: PostingRow }> {
-  const read = async (): Promise<ApplicationRow> =>
+  const { row, posting } = await readLocked(ctx, async () =>
     found(
       await ctx.db
         .select()
         .from(applications)
-        .where(and(eq(applications.id, id), involves(applications, party))),
+        .where(and(eq(applications.id, id), isSeenBy(applications, party))),
       'application',
-    );
-  const posting = await lockPosting(ctx, (await read()).postingId);
-  return { application: await read(), posting };
+    ),
+  );
+  return { application: row, posting };
+}
+
+const obstacles: Record<ApplicationStatus, string> = {
+  applied: 'This application has no offer waiting.',
+  offered: 'This applicant already has an offer waiting. Revise or withdraw that one.',
+  accepted: 'An offer was already accepted. To undo that, cancel or end the agreement.',
+  declined: 'This application has no offer waiting.',
+  withdrawn: 'This application has been withdrawn.',
+  rejected: 'This application has been declined.',
+};
+
+export function requireAllowed({ status }: ApplicationRow, action: ApplicationAction): void {
+  if (!allows(applicationTransitions[action], status)) throw changedMeanwhile(obstacles[status]);
 }
 
 export async function moveApplications(
@@ -62,4 +78,9 @@ export async function moveApplications(
     .returning({ id: applications.id });
   if (moved.length < ids.length)
     throw changedMeanwhile('This application has moved on. Open it again to see where it stands.');
+}
+
+/** For when its agreement is cancelled, with the posting locked: the facility may offer again. */
+export function releaseApplication(ctx: Context, id: string): Promise<void> {
+  return moveApplications(ctx, [id], 'loseAgreement');
 }

@@ -1,6 +1,9 @@
 import { and, eq, lte } from 'drizzle-orm';
+import { readRadiologist } from '../accounts/radiologists';
 import type { Context } from '../platform/context';
+import { notify } from '../platform/notify';
 import { lockPosting } from '../postings/readPosting';
+import { toFacility, toRadiologist } from './notices';
 import { endLiveOffers } from './offers';
 import { offers } from './tables';
 
@@ -12,8 +15,21 @@ export async function expireOffers(ctx: Context): Promise<void> {
     .where(isDue);
   for (const { postingId } of due) {
     await ctx.transaction(async () => {
-      await lockPosting(ctx, postingId);
-      await endLiveOffers(ctx, and(isDue, eq(offers.postingId, postingId)), 'expire');
+      const posting = await lockPosting(ctx, postingId);
+      const title = `Offer expired: ${posting.title}`;
+      const isHere = and(isDue, eq(offers.postingId, postingId));
+      for (const offer of await endLiveOffers(ctx, isHere, 'expire')) {
+        const { fullName } = await readRadiologist(ctx, offer.radiologistId);
+        await notify(
+          ctx,
+          toFacility(offer, title, `${fullName} did not answer in time. You can offer again.`),
+          toRadiologist(
+            offer,
+            title,
+            `The offer from ${posting.facilityName} has run out. Message them if you still want it.`,
+          ),
+        );
+      }
     });
   }
 }

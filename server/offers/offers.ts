@@ -1,13 +1,15 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { offerTransitions, type OfferAction } from '@/helpers/rules/hiringStates';
-import { allows } from '@/helpers/rules/transitions';
+import type { HiringStep } from '@/types/hiringSteps';
 import { moveApplications } from '../applications/applications';
+import { readLocked } from '../applications/hiringLock';
+import { announceStep } from '../applications/steps';
+import { isSeenBy } from '../applications/visibility';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { involves } from '../platform/ownership';
 import { changedMeanwhile, found } from '../platform/problems';
-import { lockPosting, type PostingRow } from '../postings/readPosting';
+import type { PostingRow } from '../postings/readPosting';
 import { offers } from './tables';
 
 export type OfferRow = typeof offers.$inferSelect;
@@ -18,16 +20,52 @@ export async function lockOffer(
   party: Party,
   id: string,
 ): Promise<{ offer: OfferRow; posting: PostingRow }> {
-  const read = async (): Promise<OfferRow> =>
+  const { row, posting } = await readLocked(ctx, async () =>
     found(
       await ctx.db
         .select()
         .from(offers)
-        .where(and(eq(offers.id, id), involves(offers, party))),
+        .where(and(eq(offers.id, id), isSeenBy(offers, party))),
       'offer',
-    );
-  const posting = await lockPosting(ctx, (await read()).postingId);
-  return { offer: await read(), posting };
+    ),
+  );
+  return { offer: row, posting };
+}
+
+/** An offer is over at its expiry, even before the sweep has marked it so. */
+export function requireLive(ctx: Context, { status, expiresAt }: OfferRow): void {
+  if (status === 'expired' || (status === 'sent' && expiresAt <= ctx.clock.now()))
+    throw changedMeanwhile('This offer has expired.');
+  if (status === 'withdrawn') throw changedMeanwhile('This offer has been withdrawn or revised.');
+  if (status !== 'sent') throw changedMeanwhile(`This offer was already ${status}.`);
+}
+
+const steps: Record<OfferAction, HiringStep> = {
+  accept: 'offerAccepted',
+  decline: 'offerDeclined',
+  expire: 'offerExpired',
+  withdraw: 'offerWithdrawn',
+};
+
+/** Ends live offers, moves their applications on and announces the step for each. */
+export async function endLiveOffers(
+  ctx: Context,
+  which: SQL | undefined,
+  action: OfferAction,
+  actorId: string | null = null,
+  declineReason: string | null = null,
+): Promise<OfferRow[]> {
+  const ended = await ctx.db
+    .update(offers)
+    .set({ status: offerTransitions[action].to, declineReason })
+    .where(and(which, eq(offers.status, 'sent')))
+    .returning();
+  if (ended.length === 0) return ended;
+  const ids = ended.map((offer) => offer.applicationId);
+  const isAnswer = action === 'accept' || action === 'decline';
+  await moveApplications(ctx, ids, isAnswer ? action : 'loseOffer');
+  for (const id of ids) await announceStep(ctx, id, steps[action], actorId);
+  return ended;
 }
 
 /** Records the radiologist's answer on the offer and on its application. */
@@ -37,40 +75,7 @@ export async function answerOffer(
   answer: 'accept' | 'decline',
   declineReason: string | null = null,
 ): Promise<OfferRow> {
-  const transition = offerTransitions[answer];
-  const status =
-    offer.status === 'sent' && offer.expiresAt <= ctx.clock.now() ? 'expired' : offer.status;
-  if (!allows(transition, status)) {
-    throw changedMeanwhile(
-      status === 'expired' ? 'This offer has expired.' : `This offer was already ${status}.`,
-    );
-  }
-  await moveApplications(ctx, [offer.applicationId], answer);
-  return only(
-    await ctx.db
-      .update(offers)
-      .set({ status: transition.to, declineReason })
-      .where(eq(offers.id, offer.id))
-      .returning(),
-  );
-}
-
-/** Ends live offers without an answer. Their applications wait for the facility again. */
-export async function endLiveOffers(
-  ctx: Context,
-  which: SQL | undefined,
-  action: Extract<OfferAction, 'expire' | 'withdraw'>,
-): Promise<OfferRow[]> {
-  const ended = await ctx.db
-    .update(offers)
-    .set({ status: offerTransitions[action].to })
-    .where(and(which, eq(offers.status, 'sent')))
-    .returning();
-  if (ended.length > 0)
-    await moveApplications(
-      ctx,
-      ended.map((offer) => offer.applicationId),
-      'loseOffer',
-    );
-  return ended;
+  requireLive(ctx, offer);
+  const isThis = eq(offers.id, offer.id);
+  return only(await endLiveOffers(ctx, isThis, answer, offer.radiologistId, declineReason));
 }

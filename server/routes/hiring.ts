@@ -1,11 +1,20 @@
 import { applicationRoutes } from '@/types/applications';
 import { offerRoutes } from '@/types/offers';
+import { accountDeleted } from '../accounts/events';
 import { expireOffers } from '../offers/expireOffers';
 import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
+import { radiologistExcluded } from '../verification/events';
 import { listApplicants, listApplications, readApplication } from '../views/applications';
 import { countApplicationTurns } from '../views/applicationTurns';
 import { acceptOffer, declineOffer } from '../workflows/answerOffer';
 import { apply } from '../workflows/apply';
+import { rejectApplicant, withdrawApplication } from '../workflows/endApplication';
+import {
+  endRadiologistsHiring,
+  forgetApplicant,
+  withdrawFacilitysOffers,
+} from '../workflows/leaveHiring';
 import { sendOffer } from '../workflows/sendOffer';
 
 export const hiring: Capability = {
@@ -23,6 +32,14 @@ export const hiring: Capability = {
     handle(applicationRoutes.read, (ctx, { actor, params }) =>
       readApplication(ctx, actor, params.id),
     ),
+    handle(applicationRoutes.withdraw, async (ctx, { actor, params }) => {
+      await withdrawApplication(ctx, actor, params.id);
+      return readApplication(ctx, actor, params.id);
+    }),
+    handle(applicationRoutes.reject, async (ctx, { actor, params }) => {
+      await rejectApplicant(ctx, actor, params.id);
+      return readApplication(ctx, actor, params.id);
+    }),
     handle(offerRoutes.send, (ctx, { actor, params, body }) =>
       sendOffer(ctx, actor, params.id, body),
     ),
@@ -30,6 +47,13 @@ export const hiring: Capability = {
     handle(offerRoutes.decline, (ctx, { actor, params, body }) =>
       declineOffer(ctx, actor, params.id, body.reason),
     ),
+  ],
+  reactions: [
+    onEvent(radiologistExcluded, (ctx, { userId }) => endRadiologistsHiring(ctx, userId)),
+    onEvent(accountDeleted, async (ctx, { userId, role, facilityId, wasLastMember }) => {
+      if (role === 'radiologist') await forgetApplicant(ctx, userId);
+      if (facilityId && wasLastMember) await withdrawFacilitysOffers(ctx, facilityId);
+    }),
   ],
   sweeps: [expireOffers],
   countWaiting: countApplicationTurns,

@@ -1,10 +1,10 @@
 import { and, count, eq } from 'drizzle-orm';
 import type { TabCounts } from '@/types/tabCounts';
 import { applications } from '../applications/tables';
+import { isSeenBy } from '../applications/visibility';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { involves } from '../platform/ownership';
 import { postings } from '../postings/tables';
 
 /** Applicants whom a facility has not answered, or offers that a radiologist has not. */
@@ -18,7 +18,7 @@ export async function countApplicationTurns(ctx: Context, actor: Actor): Promise
       .innerJoin(postings, eq(postings.id, applications.postingId))
       .where(
         and(
-          involves(applications, actor),
+          isSeenBy(applications, actor),
           eq(applications.status, isFacility ? 'applied' : 'offered'),
           eq(postings.status, 'open'),
         ),

@@ -6,11 +6,11 @@ import type { Page, PageQuery } from '@/types/contract';
 import { facilities, radiologists } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { applications } from '../applications/tables';
+import { isSeenBy } from '../applications/visibility';
 import { conversations } from '../chat/tables';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { involves } from '../platform/ownership';
 import { olderThan, toPage } from '../platform/paging';
 import { absent, found } from '../platform/problems';
 import { readPosting, withItsFacility } from '../postings/readPosting';
@@ -55,7 +55,7 @@ async function selectApplications(
       and(eq(offers.applicationId, applications.id), eq(offers.position, latestOffer)),
     )
     .leftJoin(agreements, eq(agreements.offerId, offers.id))
-    .where(and(involves(applications, party), which))
+    .where(and(isSeenBy(applications, party), which))
     .orderBy(desc(applications.position))
     .limit(limit);
   const now = ctx.clock.now();

@@ -1,6 +1,7 @@
 import type { NewApplication } from '@/types/applications';
 import { readRadiologist } from '../accounts/radiologists';
 import { createApplication, type ApplicationRow } from '../applications/applications';
+import { announceStep } from '../applications/steps';
 import { openConversation } from '../chat/openConversation';
 import type { Radiologist } from '../platform/actor';
 import type { Context } from '../platform/context';
@@ -30,6 +31,7 @@ export async function apply(
   const application = await createApplication(ctx, posting, radiologist.userId, input.note);
   await lockTerms(ctx, posting);
   await openConversation(ctx, application);
+  await announceStep(ctx, application.id, 'applied', radiologist.userId);
   const { fullName } = await readRadiologist(ctx, radiologist.userId);
   await notify(ctx, {
     to: { facilityId: posting.facilityId },

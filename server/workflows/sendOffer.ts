@@ -6,6 +6,7 @@ import { offerErrors, scheduleFrom } from '@/helpers/rules/offers';
 import { errorIn } from '@/helpers/rules/workErrors';
 import type { NewOffer } from '@/types/offers';
 import { lockApplication, moveApplications } from '../applications/applications';
+import { announceStep } from '../applications/steps';
 import type { OfferRow } from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { FacilityMember } from '../platform/actor';
@@ -86,6 +87,7 @@ export async function sendOffer(
       })
       .returning(),
   );
+  await announceStep(ctx, applicationId, 'offerSent', member.userId);
   await notify(ctx, {
     to: { userId: offer.radiologistId },
     topic: 'offers',

@@ -20,3 +20,13 @@ export const useAcceptOffer = defineWrite(offerRoutes.accept, [
   'conversations',
 ]);
 export const useDeclineOffer = defineWrite(offerRoutes.decline, ['applications', 'conversations']);
+export const useWithdrawApplication = defineWrite(applicationRoutes.withdraw, [
+  'applications',
+  'feed',
+  'conversations',
+]);
+export const useRejectApplicant = defineWrite(applicationRoutes.reject, [
+  'applications',
+  'postings',
+  'conversations',
+]);

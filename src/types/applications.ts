@@ -78,4 +78,20 @@ export const applicationRoutes = {
     params: byId,
     response: application,
   }),
+  withdraw: route({
+    method: 'POST',
+    path: '/applications/:id/withdraw',
+    summary: 'Withdraws an application, which declines its live offer',
+    access: ['radiologist'],
+    params: byId,
+    response: application,
+  }),
+  reject: route({
+    method: 'POST',
+    path: '/applications/:id/reject',
+    summary: 'Declines an applicant, which withdraws their live offer',
+    access: ['facility'],
+    params: byId,
+    response: application,
+  }),
 };

@@ -7,6 +7,11 @@ export const applicationTransitions = {
   accept: { from: ['offered'], to: 'accepted' },
   decline: { from: ['offered'], to: 'declined' },
   loseOffer: { from: ['offered'], to: 'applied' },
+  withdraw: { from: ['applied', 'offered', 'declined'], to: 'withdrawn' },
+  applyAgain: { from: ['withdrawn'], to: 'applied' },
+  reject: { from: ['applied', 'offered', 'declined'], to: 'rejected' },
+  // As after a declined offer: nobody owes an answer, and the facility may offer again.
+  loseAgreement: { from: ['accepted'], to: 'declined' },
 } as const satisfies Transitions<ApplicationStatus>;
 export type ApplicationAction = keyof typeof applicationTransitions;
 

@@ -1,0 +1,63 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { applicationTransitions } from '@/helpers/rules/hiringStates';
+import { lockPacket } from '../applications/hiringLock';
+import { announceStep } from '../applications/steps';
+import { applications } from '../applications/tables';
+import { withdrawalNotice } from '../offers/notices';
+import { endLiveOffers } from '../offers/offers';
+import { offers } from '../offers/tables';
+import type { Context } from '../platform/context';
+import { announce } from '../platform/events';
+import { notify, screensOutdated, type Notice } from '../platform/notify';
+import { lockPosting } from '../postings/readPosting';
+
+/**
+ * Ends the live offers and applications of someone who was excluded or has left. The caller may
+ * hold their packet, which comes after postings in the lock order, so no posting is locked here.
+ */
+export async function endRadiologistsHiring(ctx: Context, userId: string): Promise<void> {
+  await lockPacket(ctx, userId, 'no key update');
+  const endedOffers = await endLiveOffers(ctx, eq(offers.radiologistId, userId), 'withdraw');
+  const { from, to } = applicationTransitions.withdraw;
+  const ended = await ctx.db
+    .update(applications)
+    .set({ status: to })
+    .where(and(eq(applications.radiologistId, userId), inArray(applications.status, from)))
+    .returning();
+  for (const { id } of ended) await announceStep(ctx, id, 'applicationWithdrawn', null);
+  await announce(ctx, screensOutdated, [
+    { userId },
+    ...ended.map(({ facilityId }) => ({ facilityId })),
+  ]);
+  await notify(
+    ctx,
+    ...endedOffers.map(({ facilityId, postingId }): Notice => ({
+      to: { facilityId },
+      topic: 'offers',
+      title: 'An applicant is no longer available',
+      body: 'Your offer to them has been withdrawn, at no cost. You can offer the job to someone else.',
+      opens: ['Applicants', { id: postingId }],
+    })),
+  );
+}
+
+/** Also erases all that they wrote to facilities here. */
+export async function forgetApplicant(ctx: Context, userId: string): Promise<void> {
+  await endRadiologistsHiring(ctx, userId);
+  await ctx.db.update(offers).set({ declineReason: null }).where(eq(offers.radiologistId, userId));
+  await ctx.db.update(applications).set({ note: '' }).where(eq(applications.radiologistId, userId));
+}
+
+/** For a facility that has nobody left to sign an agreement. */
+export async function withdrawFacilitysOffers(ctx: Context, facilityId: string): Promise<void> {
+  const withOffers = await ctx.db
+    .selectDistinct({ postingId: offers.postingId })
+    .from(offers)
+    .where(and(eq(offers.facilityId, facilityId), eq(offers.status, 'sent')))
+    .orderBy(offers.postingId);
+  for (const { postingId } of withOffers) {
+    const posting = await lockPosting(ctx, postingId);
+    const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, postingId), 'withdraw');
+    await notify(ctx, ...withdrawn.map((offer) => withdrawalNotice(offer, posting)));
+  }
+}
