@@ -1,16 +1,36 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import {
+  agreementClauses,
+  clausesAsText,
+  consentWording,
+  type AgreedTerms,
+} from '@/helpers/format/agreementWording';
 import { scheduleOf } from '@/helpers/rules/schedule';
+import type { Side } from '@/types/agreements';
+import type { TimeZone } from '@/types/vocabulary';
 import { readRadiologist } from '../accounts/radiologists';
+import { facilities } from '../accounts/tables';
 import type { OfferRow } from '../offers/offers';
 import type { Party } from '../platform/actor';
+import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { sha256 } from '../platform/hash';
+import type { Audience } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { found } from '../platform/problems';
-import type { PostingRow } from '../postings/readPosting';
+import { lockPosting, type PostingRow } from '../postings/readPosting';
 import { agreements } from './tables';
 
 export type AgreementRow = typeof agreements.$inferSelect;
+
+export function wordingOf(
+  terms: Omit<AgreedTerms, 'state' | 'modalities'>,
+  { state, modalities }: PostingRow,
+): Pick<AgreementRow, 'clauses' | 'termsHash'> {
+  const clauses = agreementClauses({ ...terms, state, modalities });
+  return { clauses, termsHash: sha256(clausesAsText(clauses)) };
+}
 
 export async function createAgreement(
   ctx: Context,
@@ -18,6 +38,20 @@ export async function createAgreement(
   posting: PostingRow,
 ): Promise<AgreementRow> {
   const radiologist = await readRadiologist(ctx, offer.radiologistId);
+  const terms = {
+    facilityName: posting.facilityName,
+    radiologistName: radiologist.fullName,
+    title: posting.title,
+    type: posting.type,
+    rateCents: offer.rateCents,
+    rateUnit: offer.rateUnit,
+    feeCents: offer.feeCents,
+    shiftHours: posting.shiftHours,
+    ...scheduleOf(offer),
+    expectedQuantity: offer.expectedQuantity,
+    terms: offer.terms,
+  };
+  const createdAt = ctx.clock.now();
   return only(
     await ctx.db
       .insert(agreements)
@@ -27,29 +61,60 @@ export async function createAgreement(
         postingId: posting.id,
         facilityId: posting.facilityId,
         radiologistId: offer.radiologistId,
-        facilityName: posting.facilityName,
-        radiologistName: radiologist.fullName,
-        title: posting.title,
-        type: posting.type,
-        rateCents: offer.rateCents,
-        rateUnit: offer.rateUnit,
-        feeCents: offer.feeCents,
-        ...scheduleOf(offer),
-        expectedQuantity: offer.expectedQuantity,
-        terms: offer.terms,
+        ...terms,
+        ...wordingOf(terms, posting),
+        consent: consentWording,
         status: 'awaitingSignatures',
-        createdAt: ctx.clock.now(),
+        remindAt: after(createdAt, { days: 1 }),
+        createdAt,
       })
       .returning(),
   );
 }
 
-export async function readAgreement(ctx: Context, party: Party, id: string): Promise<AgreementRow> {
+export async function readAgreement(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<AgreementRow & { timeZone: TimeZone }> {
   return found(
     await ctx.db
-      .select()
+      .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
       .from(agreements)
+      .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
       .where(and(eq(agreements.id, id), involves(agreements, party))),
     'agreement',
   );
+}
+
+export interface LockedAgreement {
+  agreement: AgreementRow;
+  posting: PostingRow;
+}
+
+/** Locks the posting, then reads the agreement as it stands under that lock. */
+export async function lockAgreement(
+  ctx: Context,
+  { id, postingId }: Pick<AgreementRow, 'id' | 'postingId'>,
+): Promise<LockedAgreement> {
+  const posting = await lockPosting(ctx, postingId);
+  const agreement = only(await ctx.db.select().from(agreements).where(eq(agreements.id, id)));
+  return { agreement, posting };
+}
+
+export async function updateAgreement(
+  ctx: Context,
+  id: string,
+  changes: Partial<Omit<AgreementRow, 'position'>>,
+): Promise<AgreementRow> {
+  return only(
+    await ctx.db.update(agreements).set(changes).where(eq(agreements.id, id)).returning(),
+  );
+}
+
+export function audienceOf(
+  { facilityId, radiologistId }: Pick<AgreementRow, 'facilityId' | 'radiologistId'>,
+  side: Side,
+): Audience {
+  return side === 'facility' ? { facilityId } : { userId: radiologistId };
 }

@@ -1,5 +1,16 @@
-import { index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { AgreementStatus } from '@/types/agreements';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { AgreementStatus, Clause, Side } from '@/types/agreements';
 import type { JobType, RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
@@ -36,15 +47,37 @@ export const agreements = pgTable(
     rateCents: integer().notNull(),
     rateUnit: text().$type<RateUnit>().notNull(),
     feeCents: integer().notNull(),
+    shiftHours: numeric({ mode: 'number' }),
     ...scheduleColumns(),
     expectedQuantity: numeric({ mode: 'number' }),
     terms: text().notNull(),
+    clauses: jsonb().$type<Clause[]>().notNull(),
+    consent: text().notNull(),
+    termsHash: text().notNull(),
     status: text().$type<AgreementStatus>().notNull(),
+    facilitySignerId: uuid().references(() => users.id),
+    facilitySignature: text(),
+    facilitySignedAt: instant(),
+    radiologistSignature: text(),
+    radiologistSignedAt: instant(),
+    pdfRef: uuid(),
+    /** When whoever has not signed is next reminded. Null once there is no one to remind. */
+    remindAt: instant(),
+    closedOn: date(),
+    closedBy: text().$type<Side>(),
+    closeReason: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.facilityId, table.position),
     index().on(table.radiologistId, table.position),
     index().on(table.applicationId),
+    index('agreements_to_remind')
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
+    check(
+      'signed_by_both_sides',
+      sql`(${table.status} in ('signed', 'ended')) = (${table.facilitySignedAt} is not null and ${table.radiologistSignedAt} is not null)`,
+    ),
   ],
 );

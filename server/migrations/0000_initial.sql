@@ -74,15 +74,30 @@ CREATE TABLE "agreements" (
 	"rate_cents" integer NOT NULL,
 	"rate_unit" text NOT NULL,
 	"fee_cents" integer NOT NULL,
+	"shift_hours" numeric,
 	"start_on" date NOT NULL,
 	"end_on" date,
 	"weekdays" smallint[],
 	"days" date[],
 	"expected_quantity" numeric,
 	"terms" text NOT NULL,
+	"clauses" jsonb NOT NULL,
+	"consent" text NOT NULL,
+	"terms_hash" text NOT NULL,
 	"status" text NOT NULL,
+	"facility_signer_id" uuid,
+	"facility_signature" text,
+	"facility_signed_at" timestamp (3) with time zone,
+	"radiologist_signature" text,
+	"radiologist_signed_at" timestamp (3) with time zone,
+	"pdf_ref" uuid,
+	"remind_at" timestamp (3) with time zone,
+	"closed_on" date,
+	"closed_by" text,
+	"close_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "agreements_offerId_unique" UNIQUE("offer_id")
+	CONSTRAINT "agreements_offerId_unique" UNIQUE("offer_id"),
+	CONSTRAINT "signed_by_both_sides" CHECK (("agreements"."status" in ('signed', 'ended')) = ("agreements"."facility_signed_at" is not null and "agreements"."radiologist_signed_at" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "applications" (
@@ -243,6 +258,30 @@ CREATE TABLE "postings" (
 	CONSTRAINT "openings_suffice" CHECK ("postings"."openings_taken" between 0 and "postings"."openings")
 );
 --> statement-breakpoint
+CREATE TABLE "timesheet_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "timesheet_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"agreement_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"radiologist_id" uuid NOT NULL,
+	"work_date" date NOT NULL,
+	"hours" numeric NOT NULL,
+	"reads" integer,
+	"shifts" integer,
+	"quantity" numeric NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"dispute_reason" text,
+	"decision_reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"flags_at" timestamp (3) with time zone NOT NULL,
+	"escalates_at" timestamp (3) with time zone NOT NULL,
+	"notice_sent" text,
+	CONSTRAINT "confirmed_entries_say_when" CHECK (("timesheet_entries"."status" = 'confirmed') = ("timesheet_entries"."confirmed_at" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "exclusion_list" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL,
@@ -309,6 +348,7 @@ ALTER TABLE "agreements" ADD CONSTRAINT "agreements_application_id_applications_
 ALTER TABLE "agreements" ADD CONSTRAINT "agreements_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agreements" ADD CONSTRAINT "agreements_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agreements" ADD CONSTRAINT "agreements_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_facility_signer_id_users_id_fk" FOREIGN KEY ("facility_signer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -323,6 +363,9 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_facility_id_facilities_id_fk" FOREIG
 ALTER TABLE "offers" ADD CONSTRAINT "offers_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_entries" ADD CONSTRAINT "timesheet_entries_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_entries" ADD CONSTRAINT "timesheet_entries_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_entries" ADD CONSTRAINT "timesheet_entries_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "npi_owners" ADD CONSTRAINT "npi_owners_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +377,7 @@ CREATE INDEX "users_facility_id_index" ON "users" USING btree ("facility_id");--
 CREATE INDEX "agreements_facility_id_position_index" ON "agreements" USING btree ("facility_id","position");--> statement-breakpoint
 CREATE INDEX "agreements_radiologist_id_position_index" ON "agreements" USING btree ("radiologist_id","position");--> statement-breakpoint
 CREATE INDEX "agreements_application_id_index" ON "agreements" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "agreements_to_remind" ON "agreements" USING btree ("remind_at") WHERE "agreements"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "applications_posting_id_position_index" ON "applications" USING btree ("posting_id","position");--> statement-breakpoint
 CREATE INDEX "applications_radiologist_id_position_index" ON "applications" USING btree ("radiologist_id","position");--> statement-breakpoint
 CREATE INDEX "applications_facility_id_index" ON "applications" USING btree ("facility_id");--> statement-breakpoint
@@ -352,6 +396,10 @@ CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("s
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "postings_facility_id_position_index" ON "postings" USING btree ("facility_id","position");--> statement-breakpoint
 CREATE INDEX "postings_to_close" ON "postings" USING btree ("end_on") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "timesheet_entries_agreement_id_work_date_index" ON "timesheet_entries" USING btree ("agreement_id","work_date");--> statement-breakpoint
+CREATE INDEX "timesheet_entries_radiologist_id_work_date_index" ON "timesheet_entries" USING btree ("radiologist_id","work_date");--> statement-breakpoint
+CREATE INDEX "open_entries_by_facility" ON "timesheet_entries" USING btree ("facility_id") WHERE "timesheet_entries"."status" in ('submitted', 'disputed');--> statement-breakpoint
+CREATE INDEX "open_entries_by_deadline" ON "timesheet_entries" USING btree ("flags_at") WHERE "timesheet_entries"."status" in ('submitted', 'disputed');--> statement-breakpoint
 CREATE INDEX "exclusion_rows_npi_index" ON "exclusion_rows" USING btree ("npi") WHERE "exclusion_rows"."npi" is not null;--> statement-breakpoint
 CREATE INDEX "exclusion_rows_name_keys_index" ON "exclusion_rows" USING gin ("name_keys");--> statement-breakpoint
 CREATE INDEX "verification_items_queued_at_index" ON "verification_items" USING btree ("queued_at") WHERE "verification_items"."queued_at" is not null;--> statement-breakpoint

@@ -1,3 +1,36 @@
-import type { Capability } from '../platform/capability';
+import { timesheetRoutes } from '@/types/timesheets';
+import { handle, type Capability } from '../platform/capability';
+import { spend, type RateLimit } from '../platform/rateLimit';
+import { addEntry, correctEntry, deleteEntry } from '../timesheets/logWork';
+import { confirmEntries, confirmEntry, decideEntry, disputeEntry } from '../timesheets/reviewWork';
 
-export const timesheets: Capability = {};
+const entryLimit: RateLimit = { what: 'timesheet entries', max: 300, minutes: 60 };
+
+export const timesheets: Capability = {
+  routes: [
+    handle(timesheetRoutes.add, async (ctx, { actor, params, body }) => {
+      await spend(ctx, entryLimit, actor.userId);
+      return addEntry(ctx, actor, params.id, body);
+    }),
+    handle(timesheetRoutes.correct, async (ctx, { actor, params, body }) => {
+      await spend(ctx, entryLimit, actor.userId);
+      return correctEntry(ctx, actor, params.id, body);
+    }),
+    handle(timesheetRoutes.remove, async (ctx, { actor, params }) => {
+      await deleteEntry(ctx, actor, params.id);
+      return {};
+    }),
+    handle(timesheetRoutes.confirm, (ctx, { actor, params, body }) =>
+      confirmEntry(ctx, actor, params.id, body.version),
+    ),
+    handle(timesheetRoutes.confirmAll, (ctx, { actor, body }) =>
+      confirmEntries(ctx, actor, body.entries),
+    ),
+    handle(timesheetRoutes.dispute, (ctx, { actor, params, body }) =>
+      disputeEntry(ctx, actor, params.id, body),
+    ),
+    handle(timesheetRoutes.decide, (ctx, { actor, params, body }) =>
+      decideEntry(ctx, actor, params.id, body),
+    ),
+  ],
+};

@@ -1,11 +1,17 @@
 import * as z from 'zod';
-import { byId, route } from './contract';
-import { cents, id, instant } from './fields';
+import { byId, pageOf, pageQuery, route } from './contract';
+import { cents, day, id, instant, line, text } from './fields';
 import { jobType, rateCents, rateUnit } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 export const agreementStatus = z.enum(['awaitingSignatures', 'signed', 'cancelled', 'ended']);
 export type AgreementStatus = z.infer<typeof agreementStatus>;
+
+const side = z.enum(['facility', 'radiologist']);
+export type Side = z.infer<typeof side>;
+
+const clause = z.object({ heading: z.string(), text: z.string() });
+export type Clause = z.infer<typeof clause>;
 
 export const agreement = schedule.extend({
   id,
@@ -21,20 +27,85 @@ export const agreement = schedule.extend({
   rateCents,
   rateUnit,
   feeCents: cents,
+  shiftHours: z.number().nullable(),
   expectedQuantity,
   terms: z.string(),
+  /** The whole text that is signed. */
+  clauses: z.array(clause),
+  /** What each signer confirms. */
+  consent: z.string(),
+  /** SHA-256 of the clauses. */
+  termsHash: z.string(),
   status: agreementStatus,
+  facilitySignedAt: instant.nullable(),
+  facilitySignature: z.string().nullable(),
+  radiologistSignedAt: instant.nullable(),
+  radiologistSignature: z.string().nullable(),
+  /** Set moments after the second signature. */
+  pdfRef: id.nullable(),
+  /** The day, for the facility, on which it was cancelled or ended. */
+  closedOn: day.nullable(),
+  closedBy: side.nullable(),
+  closeReason: z.string().nullable(),
   createdAt: instant,
 });
 export type Agreement = z.infer<typeof agreement>;
 
+const agreementSummary = agreement.omit({ terms: true, clauses: true, consent: true });
+export type AgreementSummary = z.infer<typeof agreementSummary>;
+
+const missingName = 'Type your full name.';
+export const signature = z.object({
+  typedName: line(120, missingName).regex(/\p{L}/u, missingName),
+});
+export type Signature = z.infer<typeof signature>;
+
+export const closing = z.object({ reason: text(500).optional() });
+
+const forEitherSide = {
+  access: ['radiologist', 'facility'],
+  params: byId,
+  response: agreement,
+} as const;
+
 export const agreementRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/agreements',
+    summary: "The caller's agreements: those to sign, those in force, then the rest",
+    access: ['radiologist', 'facility'],
+    query: pageQuery,
+    response: pageOf(agreementSummary),
+  }),
   read: route({
+    ...forEitherSide,
     method: 'GET',
     path: '/agreements/:id',
     summary: 'One agreement, for either of its sides',
-    access: ['radiologist', 'facility'],
-    params: byId,
-    response: agreement,
+    response: agreement.extend({
+      /** The facility's day, which decides what work can be logged. */
+      today: day,
+    }),
+  }),
+  sign: route({
+    ...forEitherSide,
+    method: 'POST',
+    path: '/agreements/:id/sign',
+    summary: "Signs for the caller's side. The second signature has the PDF made",
+    body: signature,
+  }),
+  cancel: route({
+    ...forEitherSide,
+    method: 'POST',
+    path: '/agreements/:id/cancel',
+    summary: 'Cancels an agreement that both sides have not yet signed, and returns its opening',
+    body: closing,
+  }),
+  end: route({
+    ...forEitherSide,
+    method: 'POST',
+    path: '/agreements/:id/end',
+    summary: 'Ends a signed agreement today. Work already done is still confirmed and billed',
+    body: closing,
   }),
 };

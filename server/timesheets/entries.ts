@@ -1,0 +1,101 @@
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { chargeFor } from '@/helpers/rules/fees';
+import { entryTransitions, openStatuses, type EntryAction } from '@/helpers/rules/timesheets';
+import { allows } from '@/helpers/rules/transitions';
+import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
+import { agreements } from '../agreements/tables';
+import type { Operator, Party } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { involves } from '../platform/ownership';
+import { changedMeanwhile, found } from '../platform/problems';
+import { timesheetEntries } from './tables';
+
+export type EntryRow = typeof timesheetEntries.$inferSelect;
+export type EntryView = EntryRow & TimesheetEntry;
+
+export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
+
+/** Entries with what they need from their agreements. */
+export async function selectEntries(
+  ctx: Context,
+  where: SQL | undefined,
+  { orderBy = [], limit = 1 }: { orderBy?: SQL[]; limit?: number } = {},
+): Promise<EntryView[]> {
+  const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(timesheetEntries),
+      ...{ title, facilityName, radiologistName, rateCents, rateUnit },
+    })
+    .from(timesheetEntries)
+    .innerJoin(agreements, eq(agreements.id, timesheetEntries.agreementId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  const now = ctx.clock.now();
+  return rows.map((row) => {
+    const isStillOpen = allows(entryTransitions.confirm, row.status);
+    return {
+      ...row,
+      valueCents: chargeFor(row.rateCents, row.quantity).workCents,
+      isFlagged: isStillOpen && row.flagsAt <= now,
+      isWithOperator: isStillOpen && row.escalatesAt <= now,
+    };
+  });
+}
+
+export async function readEntry(ctx: Context, id: string): Promise<EntryView> {
+  return only(await selectEntries(ctx, eq(timesheetEntries.id, id)));
+}
+
+const standings: Record<EntryStatus, string> = {
+  submitted: 'This entry is waiting for the facility.',
+  confirmed: 'This entry has been confirmed, and can no longer change.',
+  disputed: 'This entry is already disputed.',
+  rejected: 'The operator has decided that this entry is not paid.',
+};
+
+/** Locks the caller's entry, if it allows the action and is still the version that they saw. */
+export async function lockEntryFor(
+  ctx: Context,
+  actor: Party | Operator,
+  id: string,
+  action: EntryAction,
+  shownVersion?: number,
+): Promise<EntryRow> {
+  const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
+  const entry = found(
+    await ctx.db
+      .select()
+      .from(timesheetEntries)
+      .where(and(eq(timesheetEntries.id, id), isTheirs))
+      .for('no key update'),
+    'entry',
+  );
+  if (!allows(entryTransitions[action], entry.status)) {
+    throw changedMeanwhile(standings[entry.status]);
+  }
+  if (shownVersion !== undefined && shownVersion !== entry.version) {
+    throw changedMeanwhile('The radiologist has just corrected this entry. Look at it again.');
+  }
+  return entry;
+}
+
+/** Takes an entry that the caller has locked for this action. */
+export async function moveEntry(
+  ctx: Context,
+  { id }: EntryRow,
+  action: EntryAction,
+  changes: Partial<Omit<EntryRow, 'position'>> = {},
+): Promise<EntryView> {
+  await ctx.db
+    .update(timesheetEntries)
+    .set({
+      ...changes,
+      status: entryTransitions[action].to,
+      confirmedAt: action === 'confirm' ? ctx.clock.now() : null,
+    })
+    .where(eq(timesheetEntries.id, id));
+  return readEntry(ctx, id);
+}

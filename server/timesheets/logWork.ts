@@ -1,0 +1,139 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { formatDay } from '@/helpers/format/dates';
+import { formatCount } from '@/helpers/format/money';
+import { wasSigned } from '@/helpers/rules/agreements';
+import { billedQuantity, entryDeadlines, entryErrors } from '@/helpers/rules/timesheets';
+import { errorIn } from '@/helpers/rules/workErrors';
+import { hoursInADay, type NewEntry } from '@/types/timesheets';
+import { readAgreement } from '../agreements/agreements';
+import type { Radiologist } from '../platform/actor';
+import { endOfDayIn, todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { notify } from '../platform/notify';
+import { refused, requireValid } from '../platform/problems';
+import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
+import { describeEntry, noticeAbout, refreshBothSides } from './notices';
+import { timesheetEntries } from './tables';
+
+async function requireRoomInDay(
+  ctx: Context,
+  { userId }: Radiologist,
+  { workDate, hours }: NewEntry,
+  replacedId?: string,
+): Promise<void> {
+  // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
+  await ctx.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`hours of ${userId} on ${workDate}`}, 0))`,
+  );
+  const { logged } = only(
+    await ctx.db
+      .select({ logged: sql`coalesce(sum(${timesheetEntries.hours}), 0)`.mapWith(Number) })
+      .from(timesheetEntries)
+      .where(
+        and(
+          eq(timesheetEntries.radiologistId, userId),
+          eq(timesheetEntries.workDate, workDate),
+          ne(timesheetEntries.status, 'rejected'),
+          replacedId ? ne(timesheetEntries.id, replacedId) : undefined,
+        ),
+      ),
+  );
+  requireValid(
+    errorIn(
+      'hours',
+      logged + hours > hoursInADay &&
+        `You have already logged ${formatCount(logged, 'hour')} on ${formatDay(workDate)}, across all your agreements. A day has ${hoursInADay}.`,
+    ),
+  );
+}
+
+/** The columns of a submitted entry, once it has passed every check. */
+async function checkedEntry(
+  ctx: Context,
+  radiologist: Radiologist,
+  agreementId: string,
+  input: NewEntry,
+  replacedId?: string,
+): Promise<typeof timesheetEntries.$inferInsert> {
+  const agreement = await readAgreement(ctx, radiologist, agreementId);
+  const { timeZone } = agreement;
+  if (agreement.type === 'permanent') {
+    throw refused('A permanent role has no timesheet: the facility pays the salary directly.');
+  }
+  if (!wasSigned(agreement)) {
+    throw refused('Work can only be logged on an agreement that both sides have signed.');
+  }
+  requireValid(entryErrors(input, agreement, todayIn(ctx.clock, timeZone)));
+  await requireRoomInDay(ctx, radiologist, input, replacedId);
+
+  const { flagAfter, escalateAfter } = entryDeadlines(input.workDate);
+  return {
+    agreementId,
+    facilityId: agreement.facilityId,
+    radiologistId: agreement.radiologistId,
+    workDate: input.workDate,
+    hours: input.hours,
+    reads: input.reads ?? null,
+    shifts: input.shifts ?? null,
+    quantity: billedQuantity(input, agreement.rateUnit),
+    note: input.note ?? '',
+    status: 'submitted',
+    submittedAt: ctx.clock.now(),
+    flagsAt: endOfDayIn(flagAfter, timeZone),
+    escalatesAt: endOfDayIn(escalateAfter, timeZone),
+  };
+}
+
+export async function addEntry(
+  ctx: Context,
+  radiologist: Radiologist,
+  agreementId: string,
+  input: NewEntry,
+): Promise<EntryView> {
+  const values = await checkedEntry(ctx, radiologist, agreementId, input);
+  const { id } = only(await ctx.db.insert(timesheetEntries).values(values).returning());
+  const entry = await readEntry(ctx, id);
+  const waiting = await ctx.db.$count(
+    timesheetEntries,
+    and(eq(timesheetEntries.agreementId, agreementId), eq(timesheetEntries.status, 'submitted')),
+  );
+  // A week logged in one sitting should be one notice, not seven.
+  if (waiting === 1) {
+    const body = `${entry.radiologistName} logged ${describeEntry(entry)}.`;
+    await notify(ctx, noticeAbout(entry, 'facility', 'Work to confirm', body));
+  }
+  await refreshBothSides(ctx, entry);
+  return entry;
+}
+
+export async function correctEntry(
+  ctx: Context,
+  radiologist: Radiologist,
+  id: string,
+  input: NewEntry,
+): Promise<EntryView> {
+  const before = await lockEntryFor(ctx, radiologist, id, 'correct');
+  const values = await checkedEntry(ctx, radiologist, before.agreementId, input, id);
+  const entry = await moveEntry(ctx, before, 'correct', {
+    ...values,
+    version: before.version + 1,
+    noticeSent: values.flagsAt === before.flagsAt ? before.noticeSent : null,
+  });
+  if (before.status === 'disputed') {
+    const body = `${entry.radiologistName} resubmitted a disputed entry as ${describeEntry(entry)}.`;
+    await notify(ctx, noticeAbout(entry, 'facility', 'Corrected entry to confirm', body));
+  }
+  await refreshBothSides(ctx, entry);
+  return entry;
+}
+
+export async function deleteEntry(
+  ctx: Context,
+  radiologist: Radiologist,
+  id: string,
+): Promise<void> {
+  const entry = await lockEntryFor(ctx, radiologist, id, 'correct');
+  await ctx.db.delete(timesheetEntries).where(eq(timesheetEntries.id, id));
+  await refreshBothSides(ctx, entry);
+}

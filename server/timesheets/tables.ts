@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { check, date, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { EntryStatus } from '@/types/timesheets';
+import { facilities, users } from '../accounts/tables';
+import { agreements } from '../agreements/tables';
+import { instant, position, primaryId } from '../platform/columns';
+
+/** A confirmed entry never changes again, and is never deleted. */
+export const timesheetEntries = pgTable(
+  'timesheet_entries',
+  {
+    id: primaryId(),
+    position: position(),
+    agreementId: uuid()
+      .notNull()
+      .references(() => agreements.id),
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    workDate: date().notNull(),
+    hours: numeric({ mode: 'number' }).notNull(),
+    reads: integer(),
+    shifts: integer(),
+    /** The hours, reads or shifts, whichever the agreement bills. */
+    quantity: numeric({ mode: 'number' }).notNull(),
+    note: text().notNull().default(''),
+    status: text().$type<EntryStatus>().notNull(),
+    version: integer().notNull().default(1),
+    disputeReason: text(),
+    decisionReason: text(),
+    submittedAt: instant().notNull(),
+    confirmedAt: instant(),
+    /** When the entry, if still open, is flagged and when it goes to the operator. */
+    flagsAt: instant().notNull(),
+    escalatesAt: instant().notNull(),
+    /** The later of those two about which people have been told. */
+    noticeSent: text().$type<'flag' | 'escalation'>(),
+  },
+  (table) => {
+    const isOpen = sql`${table.status} in ('submitted', 'disputed')`;
+    return [
+      index().on(table.agreementId, table.workDate),
+      index().on(table.radiologistId, table.workDate),
+      index('open_entries_by_facility').on(table.facilityId).where(isOpen),
+      index('open_entries_by_deadline').on(table.flagsAt).where(isOpen),
+      check(
+        'confirmed_entries_say_when',
+        sql`(${table.status} = 'confirmed') = (${table.confirmedAt} is not null)`,
+      ),
+    ];
+  },
+);
