@@ -1,0 +1,138 @@
+import type { Block, Column, Table } from './blocks';
+
+export const margin = 54;
+const cellGap = 10;
+const rowPadding = 5;
+const ruleColour = '#DFE5EC';
+
+const ink = '#0E1B2A';
+const muted = '#55657A';
+const styles = {
+  brand: { font: 'bold', size: 10, colour: '#0B6B6B' },
+  title: { font: 'bold', size: 20, colour: ink },
+  subtitle: { font: 'regular', size: 12, colour: muted },
+  heading: { font: 'bold', size: 11, colour: ink },
+  body: { font: 'regular', size: 10, colour: ink },
+  total: { font: 'bold', size: 10, colour: ink },
+  label: { font: 'regular', size: 10, colour: muted },
+  small: { font: 'regular', size: 8.5, colour: muted },
+} as const;
+type Style = keyof typeof styles;
+
+interface Cell extends Required<Omit<Column, 'title'>> {
+  text: string;
+  style: Style;
+}
+
+/** Sets blocks one under another, turning pages as they fill. */
+export class Typesetter {
+  constructor(
+    private readonly doc: PDFKit.PDFDocument,
+    private readonly printable: (text: string) => string,
+  ) {}
+
+  private get width(): number {
+    return this.doc.page.width - 2 * margin;
+  }
+
+  private styled(style: Style): PDFKit.PDFDocument {
+    const { font, size, colour } = styles[style];
+    return this.doc.font(font).fontSize(size).fillColor(colour);
+  }
+
+  /** Starts a new page if this much does not fit, and says whether it did. */
+  private makeRoom(height: number): boolean {
+    const isFull = this.doc.y + height > this.doc.page.maxY();
+    if (isFull) this.doc.addPage();
+    return isFull;
+  }
+
+  paragraph(text: string, style: Style, spaceAfter = 6): void {
+    this.styled(style).text(this.printable(text), margin, this.doc.y, { width: this.width });
+    this.doc.y += spaceAfter;
+  }
+
+  private heightOf(cells: Cell[]): number {
+    return Math.max(
+      ...cells.map(({ text, style, width }) =>
+        this.styled(style).heightOfString(this.printable(text), { width: width - cellGap }),
+      ),
+    );
+  }
+
+  private row(cells: Cell[], height: number): void {
+    const top = this.doc.y;
+    let left = margin;
+    for (const { text, style, width, align } of cells) {
+      const x = align === 'right' ? left + cellGap : left;
+      this.styled(style).text(this.printable(text), x, top, { width: width - cellGap, align });
+      left += width;
+    }
+    this.doc.y = top + height;
+  }
+
+  private facts(facts: [string, string][]): void {
+    const labelWidth = 130;
+    for (const [label, value] of facts) {
+      const cells: Cell[] = [
+        { text: label, style: 'label', width: labelWidth, align: 'left' },
+        { text: value, style: 'body', width: this.width - labelWidth, align: 'left' },
+      ];
+      const height = this.heightOf(cells) + 2;
+      this.makeRoom(height);
+      this.row(cells, height);
+    }
+    this.doc.y += 8;
+  }
+
+  private ruledRow(cells: Cell[], onNewPage?: () => void): void {
+    const height = this.heightOf(cells) + rowPadding;
+    if (this.makeRoom(height + rowPadding)) onNewPage?.();
+    this.doc.y += rowPadding;
+    this.row(cells, height);
+    const { y } = this.doc;
+    this.doc.moveTo(margin, y).lineTo(margin + this.width, y);
+    this.doc.lineWidth(0.75).stroke(ruleColour);
+  }
+
+  private table({ columns, rows, totals = [] }: Table): void {
+    const fixedWidth = columns.reduce((sum, { width = 0 }) => sum + width, 0);
+    const share = (this.width - fixedWidth) / columns.filter(({ width }) => !width).length;
+    const cellsOf = (texts: string[], style: Style): Cell[] =>
+      columns.map(({ width = share, align = 'left' }, index) => ({
+        text: texts[index] ?? '',
+        style,
+        width,
+        align,
+      }));
+    const titles = columns.map(({ title }) => title);
+    const header = (): void => this.ruledRow(cellsOf(titles, 'small'));
+
+    this.makeRoom(60);
+    header();
+    for (const texts of rows) this.ruledRow(cellsOf(texts, 'body'), header);
+    for (const texts of totals) this.ruledRow(cellsOf(texts, 'total'), header);
+    this.doc.y += 10;
+  }
+
+  block(block: Block): void {
+    if ('heading' in block) {
+      this.doc.y += 4;
+      // A heading stays with the first lines under it.
+      this.makeRoom(60);
+      this.paragraph(block.heading, 'heading', 2);
+    } else if ('text' in block) this.paragraph(block.text, 'body');
+    else if ('smallPrint' in block) this.paragraph(block.smallPrint, 'small');
+    else if ('facts' in block) this.facts(block.facts);
+    else this.table(block.table);
+  }
+
+  footers(title: string): void {
+    const { count } = this.doc.bufferedPageRange();
+    for (let page = 0; page < count; page++) {
+      this.doc.switchToPage(page);
+      const text = this.printable(`${title} · Page ${page + 1} of ${count}`);
+      this.styled('small').text(text, margin, this.doc.page.height - 40, { lineBreak: false });
+    }
+  }
+}
