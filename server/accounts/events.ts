@@ -1,4 +1,4 @@
-import type { RadiologistDetails } from '@/types/accounts';
+import type { FacilityDetails, RadiologistDetails } from '@/types/accounts';
 import type { Role } from '@/types/vocabulary';
 import type { EventKind } from '../platform/events';
 
@@ -20,6 +20,12 @@ export const profileChanged: EventKind<{
   before: RadiologistDetails;
   after: RadiologistDetails;
 }> = { name: 'profile changed' };
+
+export const facilityChanged: EventKind<{
+  facilityId: string;
+  before: FacilityDetails;
+  after: FacilityDetails;
+}> = { name: 'facility changed' };
 
 export const payoutDetailsChanged: EventKind<{ userId: string }> = {
   name: 'payout details changed',

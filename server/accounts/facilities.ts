@@ -2,7 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { FacilityDetails } from '@/types/accounts';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { announce } from '../platform/events';
+import { screensOutdated } from '../platform/notify';
 import { refused } from '../platform/problems';
+import { facilityChanged } from './events';
 import { facilities } from './tables';
 import { assignRole } from './users';
 
@@ -25,6 +28,17 @@ export async function registerFacility(
 
 export async function readFacility(ctx: Context, facilityId: string): Promise<FacilityRow> {
   return only(await ctx.db.select().from(facilities).where(eq(facilities.id, facilityId)));
+}
+
+export async function saveFacility(
+  ctx: Context,
+  facilityId: string,
+  after: FacilityDetails,
+): Promise<void> {
+  const before = await readFacility(ctx, facilityId);
+  await ctx.db.update(facilities).set(after).where(eq(facilities.id, facilityId));
+  await announce(ctx, facilityChanged, { facilityId, before, after });
+  await announce(ctx, screensOutdated, [{ facilityId }]);
 }
 
 /**

@@ -1,26 +1,119 @@
-import { signInRoutes } from '@/types/signIn';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { bankDetailsRoutes } from '@/types/bankDetails';
+import { passkeyRoutes } from '@/types/passkeys';
+import { signInRoutes, type SignedIn } from '@/types/signIn';
+import { teamRoutes } from '@/types/team';
 import { handle, type Capability } from '../platform/capability';
+import type { Context } from '../platform/context';
+import { changeBankDetails } from './changeBankDetails';
+import {
+  forgetExpiredInvitations,
+  invite,
+  mailInvitation,
+  withdrawInvitation,
+} from './invitations';
+import { forgetExpiredChallenges } from './passkeyChallenges';
+import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from './passkeys';
+import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from './passkeySignIn';
+import { serveAssociationFiles } from './phoneApps';
 import { clearSessionCookie, setSessionCookie } from './sessionCookie';
 import { endSession, forgetExpiredSessions } from './sessions';
-import { forgetExpiredCodes, mailCode, requestCode, verifyCode } from './signInCodes';
+import {
+  forgetExpiredCodes,
+  mailCode,
+  renewWithCode,
+  requestCode,
+  verifyCode,
+  type CodeAttempt,
+} from './signInCodes';
+import { readTeam, removeMember } from './team';
+
+function attemptOf({ ip, headers }: FastifyRequest, code: string): CodeAttempt {
+  return { code, clientIp: ip, idempotencyKey: headers['idempotency-key']?.toString() };
+}
+
+function handOver(ctx: Context, reply: FastifyReply, session: SignedIn): SignedIn {
+  setSessionCookie(ctx, reply, session.token);
+  return session;
+}
+
+const signIn = [
+  handle(signInRoutes.requestCode, async (ctx, { body, request }) => {
+    await requestCode(ctx, body.email, request.ip);
+    return {};
+  }),
+  handle(signInRoutes.verifyCode, async (ctx, { body, request, reply }) =>
+    handOver(ctx, reply, await verifyCode(ctx, body.email, attemptOf(request, body.code))),
+  ),
+  handle(
+    signInRoutes.renewWithCode,
+    async (ctx, { actor, body, request }) => {
+      await renewWithCode(ctx, actor, attemptOf(request, body.code));
+      return {};
+    },
+    { unmanaged: true },
+  ),
+  handle(signInRoutes.signOut, async (ctx, { actor, reply }) => {
+    await endSession(ctx, actor);
+    clearSessionCookie(reply);
+    return {};
+  }),
+];
+
+const passkeys = [
+  handle(passkeyRoutes.startSignIn, (ctx, { request }) => startPasskeySignIn(ctx, request.ip)),
+  handle(passkeyRoutes.signIn, async (ctx, { body, reply }) =>
+    handOver(ctx, reply, await signInWithPasskey(ctx, body.credential)),
+  ),
+  handle(passkeyRoutes.renew, async (ctx, { actor, body }) => {
+    await renewWithPasskey(ctx, actor, body.credential);
+    return {};
+  }),
+  handle(passkeyRoutes.list, async (ctx, { actor }) => ({
+    items: await listPasskeys(ctx, actor.userId),
+    nextCursor: null,
+  })),
+  handle(
+    passkeyRoutes.startAdding,
+    (ctx, { actor, request }) => startAddingPasskey(ctx, actor, request.ip),
+    { unmanaged: true },
+  ),
+  handle(passkeyRoutes.add, (ctx, { actor, body }) => addPasskey(ctx, actor.userId, body)),
+  handle(passkeyRoutes.remove, async (ctx, { actor, params }) => {
+    await removePasskey(ctx, actor.userId, params.id);
+    return {};
+  }),
+];
+
+const team = [
+  handle(teamRoutes.read, (ctx, { actor }) => readTeam(ctx, actor.facilityId)),
+  handle(teamRoutes.invite, async (ctx, { actor, body }) => {
+    await invite(ctx, actor, body.emails);
+    return readTeam(ctx, actor.facilityId);
+  }),
+  handle(teamRoutes.withdrawInvitation, async (ctx, { actor, params }) => {
+    await withdrawInvitation(ctx, actor.facilityId, params.id);
+    return {};
+  }),
+  handle(teamRoutes.removeMember, async (ctx, { actor, params }) => {
+    await removeMember(ctx, actor, params.id);
+    return {};
+  }),
+];
 
 export const accounts: Capability = {
   routes: [
-    handle(signInRoutes.requestCode, async (ctx, { body, request }) => {
-      await requestCode(ctx, body.email, request.ip);
-      return {};
-    }),
-    handle(signInRoutes.verifyCode, async (ctx, { body, request, reply }) => {
-      const session = await verifyCode(ctx, body, request.ip);
-      setSessionCookie(ctx, reply, session.token);
-      return session;
-    }),
-    handle(signInRoutes.signOut, async (ctx, { actor, reply }) => {
-      await endSession(ctx, actor.sessionId);
-      clearSessionCookie(reply);
-      return {};
-    }),
+    ...signIn,
+    ...passkeys,
+    ...team,
+    handle(bankDetailsRoutes.save, (ctx, { actor, body }) => changeBankDetails(ctx, actor, body)),
   ],
-  jobs: [mailCode],
-  sweeps: [forgetExpiredCodes, forgetExpiredSessions],
+  jobs: [mailCode, mailInvitation],
+  sweeps: [
+    forgetExpiredCodes,
+    forgetExpiredSessions,
+    forgetExpiredChallenges,
+    forgetExpiredInvitations,
+  ],
+  mount: serveAssociationFiles,
 };

@@ -1,19 +1,21 @@
 import { eq } from 'drizzle-orm';
-import { hasValidCheckDigit, npiCheckProblem } from '@/helpers/rules/npi';
-import type { RadiologistDetails } from '@/types/accounts';
+import { npiErrors } from '@/helpers/rules/accountForms';
+import type { RadiologistDetails, RadiologistProfile } from '@/types/accounts';
 import type { State } from '@/types/states';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { invalid } from '../platform/problems';
+import { announce } from '../platform/events';
+import { requireValid } from '../platform/problems';
+import { profileChanged } from './events';
 import { radiologists } from './tables';
-import { assignRole } from './users';
+import { assignRole, lockUser } from './users';
 
 export async function registerRadiologist(
   ctx: Context,
   userId: string,
   details: RadiologistDetails,
 ): Promise<void> {
-  if (!hasValidCheckDigit(details.npi)) throw invalid([{ field: 'npi', message: npiCheckProblem }]);
+  requireValid(npiErrors(details.npi));
   await assignRole(ctx, userId, 'radiologist');
   await ctx.db.insert(radiologists).values({ ...details, userId });
 }
@@ -29,4 +31,16 @@ export async function setLicenceStates(
   licenceStates: State[],
 ): Promise<void> {
   await ctx.db.update(radiologists).set({ licenceStates }).where(eq(radiologists.userId, userId));
+}
+
+export async function saveProfile(
+  ctx: Context,
+  userId: string,
+  profile: RadiologistProfile,
+): Promise<void> {
+  requireValid(npiErrors(profile.npi));
+  await lockUser(ctx, userId);
+  const before = await readRadiologist(ctx, userId);
+  await ctx.db.update(radiologists).set(profile).where(eq(radiologists.userId, userId));
+  await announce(ctx, profileChanged, { userId, before, after: { ...before, ...profile } });
 }

@@ -1,11 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { eq, lt } from 'drizzle-orm';
 import type { User } from '@/types/accounts';
-import type { SignedIn } from '@/types/signIn';
+import { freshSignInField, freshSignInMinutes, type SignedIn } from '@/types/signIn';
+import type { Actor } from '../platform/actor';
 import { audit } from '../platform/audit';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { announce } from '../platform/events';
 import { sha256 } from '../platform/hash';
+import { refused } from '../platform/problems';
+import { accessEnded } from './events';
 import { sessions } from './tables';
 
 export const sessionDays = 30;
@@ -23,8 +27,30 @@ export async function startSession(ctx: Context, user: User): Promise<SignedIn> 
   return { token, user };
 }
 
-export async function endSession(ctx: Context, sessionId: string): Promise<void> {
+/** For what would let someone who found an open session take money, or keep the account. */
+export function requireFreshSignIn(ctx: Context, { signedInAt }: Actor): void {
+  if (after(signedInAt, { minutes: freshSignInMinutes }) > ctx.clock.realNow()) return;
+  const message = 'Sign in again to confirm that it is you.';
+  throw refused(message, [{ field: freshSignInField, message }]);
+}
+
+/** Records that the holder of a session has proved again who they are. */
+export async function renewSession(ctx: Context, { userId, sessionId }: Actor): Promise<void> {
+  await ctx.db
+    .update(sessions)
+    .set({ signedInAt: ctx.clock.realNow() })
+    .where(eq(sessions.id, sessionId));
+  await audit(ctx, { actorId: userId, action: 'signed in again', subjectId: userId });
+}
+
+export async function endSession(ctx: Context, { userId, sessionId }: Actor): Promise<void> {
+  await announce(ctx, accessEnded, { userId, sessionId });
   await ctx.db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endAllSessions(ctx: Context, userId: string): Promise<void> {
+  await announce(ctx, accessEnded, { userId });
+  await ctx.db.delete(sessions).where(eq(sessions.userId, userId));
 }
 
 export async function forgetExpiredSessions(ctx: Context): Promise<void> {

@@ -1,15 +1,17 @@
-import { createHmac, randomInt } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { and, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import { productName } from '@/helpers/format/labels';
 import { codeLength, codeRefusal, type SignedIn } from '@/types/signIn';
+import type { Actor } from '../platform/actor';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { sha256 } from '../platform/hash';
 import { onJob, type JobKind } from '../platform/jobs';
 import { Problem } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
-import { startSession } from './sessions';
+import { renewSession, startSession } from './sessions';
 import { signInCodes } from './tables';
-import { findOrCreateUser } from './users';
+import { findOrCreateUser, readUser } from './users';
 
 const codeMinutes = 10;
 const maxGuesses = 5;
@@ -37,6 +39,7 @@ export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
   const fresh = {
     codeHash: hashCode(ctx, email, code),
     guesses: 0,
+    usedBy: null,
     expiresAt: after(ctx.clock.realNow(), { minutes: codeMinutes }),
   };
   await ctx.db
@@ -50,8 +53,17 @@ export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
   });
 });
 
-async function redeemCode(ctx: Context, email: string, code: string): Promise<boolean> {
+export interface CodeAttempt {
+  code: string;
+  clientIp: string;
+  /** Lets the one request whose answer was lost on the way be repeated. */
+  idempotencyKey?: string;
+}
+
+async function redeemCode(ctx: Context, email: string, attempt: CodeAttempt): Promise<boolean> {
+  if (attempt.code === ctx.settings.demo?.signInCode) return true;
   const forAddress = eq(signInCodes.email, email);
+  const usedBy = sha256(attempt.idempotencyKey || randomUUID());
   const [live] = await ctx.db
     .update(signInCodes)
     .set({ guesses: sql`${signInCodes.guesses} + 1` })
@@ -60,28 +72,45 @@ async function redeemCode(ctx: Context, email: string, code: string): Promise<bo
         forAddress,
         lt(signInCodes.guesses, maxGuesses),
         gt(signInCodes.expiresAt, ctx.clock.realNow()),
+        or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
       ),
     )
     .returning();
-  if (live?.codeHash !== hashCode(ctx, email, code)) return false;
-  await ctx.db.delete(signInCodes).where(forAddress);
+  if (live?.codeHash !== hashCode(ctx, email, attempt.code)) return false;
+  await ctx.db.update(signInCodes).set({ usedBy }).where(forAddress);
   return true;
 }
 
-export async function verifyCode(
+async function withCode<Result>(
   ctx: Context,
-  { email, code }: { email: string; code: string },
-  clientIp: string,
-): Promise<SignedIn> {
-  await spend(ctx, guessesPerClient, clientIp);
+  email: string,
+  attempt: CodeAttempt,
+  refusalStatus: 401 | 403,
+  onAccepted: () => Promise<Result>,
+): Promise<Result> {
+  await spend(ctx, guessesPerClient, attempt.clientIp);
   // The refusal is thrown after the commit, or a wrong guess would not count.
-  const session = await ctx.transaction(async () => {
-    const isAccepted =
-      code === ctx.settings.demo?.signInCode || (await redeemCode(ctx, email, code));
-    return isAccepted ? startSession(ctx, await findOrCreateUser(ctx, email)) : null;
-  });
-  if (!session) throw new Problem(401, codeRefusal, [{ field: 'code', message: codeRefusal }]);
-  return session;
+  const accepted = await ctx.transaction(
+    async () => (await redeemCode(ctx, email, attempt)) && { result: await onAccepted() },
+  );
+  if (accepted) return accepted.result;
+  throw new Problem(refusalStatus, codeRefusal, [{ field: 'code', message: codeRefusal }]);
+}
+
+export function verifyCode(ctx: Context, email: string, attempt: CodeAttempt): Promise<SignedIn> {
+  return withCode(ctx, email, attempt, 401, async () =>
+    startSession(ctx, await findOrCreateUser(ctx, email)),
+  );
+}
+
+/** Refuses with 403, since a 401 would say that the session itself has ended. */
+export async function renewWithCode(
+  ctx: Context,
+  actor: Actor,
+  attempt: CodeAttempt,
+): Promise<void> {
+  const { email } = await readUser(ctx, actor.userId);
+  await withCode(ctx, email, attempt, 403, () => renewSession(ctx, actor));
 }
 
 export async function forgetExpiredCodes(ctx: Context): Promise<void> {

@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { FacilityDetails } from '@/types/accounts';
 import type { AccountType } from '@/types/bankDetails';
 import type { State } from '@/types/states';
 import type { Role, Subspecialty, TimeZone } from '@/types/vocabulary';
-import { instant, primaryId } from '../platform/columns';
+import { instant, position, primaryId } from '../platform/columns';
 
 export const facilities = pgTable('facilities', {
   id: primaryId(),
+  position: position(),
   name: text().notNull(),
   kind: text().$type<FacilityDetails['kind']>().notNull(),
   city: text().notNull(),
@@ -15,6 +16,9 @@ export const facilities = pgTable('facilities', {
   timeZone: text().$type<TimeZone>().notNull(),
   billingEmail: text().notNull(),
   suspendedAt: instant(),
+  suspensionReason: text(),
+  /** When its last member deleted their account. */
+  closedAt: instant(),
   createdAt: instant().notNull(),
 });
 
@@ -65,6 +69,8 @@ export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
   guesses: integer().notNull(),
+  /** Names the request that used the code, which alone may be repeated. */
+  usedBy: text(),
   expiresAt: instant().notNull(),
 });
 
@@ -84,4 +90,44 @@ export const keptPayees = pgTable('kept_payees', {
     .primaryKey()
     .references(() => users.id),
   sealedEmail: text().notNull(),
+});
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: primaryId(),
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id),
+    email: text().notNull(),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.facilityId, table.email), index().on(table.email)],
+);
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    credentialId: text().notNull().unique(),
+    publicKey: text().notNull(),
+    counter: bigint({ mode: 'number' }).notNull(),
+    name: text().notNull(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  challenge: text().primaryKey(),
+  /** Who is adding a passkey. Null for a sign-in. */
+  userId: uuid().references(() => users.id),
+  expiresAt: instant().notNull(),
 });

@@ -4,7 +4,7 @@ import type { Role } from '@/types/vocabulary';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import type { Audience } from '../platform/notify';
-import { refused } from '../platform/problems';
+import { Problem, refused } from '../platform/problems';
 import { users } from './tables';
 
 export async function findOrCreateUser(ctx: Context, email: string): Promise<User> {
@@ -17,6 +17,21 @@ export async function findOrCreateUser(ctx: Context, email: string): Promise<Use
   );
 }
 
+export async function readUser(ctx: Context, userId: string): Promise<User> {
+  return only(await ctx.db.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Makes changes to one account take turns, so that none can follow its deletion. */
+export async function lockUser(ctx: Context, userId: string): Promise<User> {
+  const [user] = await ctx.db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('no key update');
+  if (!user) throw new Problem(401, 'This account has been deleted.');
+  return user;
+}
+
 export async function assignRole(
   ctx: Context,
   userId: string,
@@ -26,7 +41,7 @@ export async function assignRole(
   const assigned = await ctx.db
     .update(users)
     .set({ role, facilityId })
-    .where(and(eq(users.id, userId), isNull(users.role)))
+    .where(and(eq(users.id, userId), isNull(users.role), isNull(users.deletedAt)))
     .returning({ id: users.id });
   if (assigned.length === 0) throw refused('This account already has a role.');
 }

@@ -1,29 +1,35 @@
 import { eq } from 'drizzle-orm';
 import type { Account } from '@/types/me';
-import { facilities, radiologists, users } from '../accounts/tables';
+import { invitationsTo } from '../accounts/invitations';
+import { facilities, payoutAccounts, radiologists, users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { currentPacketStatus } from '../verification/packetStatus';
 import { packets } from '../verification/tables';
 
 export async function readAccount(ctx: Context, userId: string): Promise<Account> {
-  const { user, facility, radiologist, packetStatus } = only(
+  const { user, facility, radiologist, packetStatus, payoutAccount } = only(
     await ctx.db
       .select({
         user: users,
         facility: facilities,
         radiologist: radiologists,
-        packetStatus: packets.status,
+        packetStatus: currentPacketStatus(ctx.clock.now()),
+        payoutAccount: payoutAccounts,
       })
       .from(users)
       .leftJoin(facilities, eq(facilities.id, users.facilityId))
       .leftJoin(radiologists, eq(radiologists.userId, users.id))
       .leftJoin(packets, eq(packets.userId, users.id))
+      .leftJoin(payoutAccounts, eq(payoutAccounts.userId, users.id))
       .where(eq(users.id, userId)),
   );
   return {
     user,
     facility,
     radiologist: radiologist && packetStatus && { ...radiologist, packetStatus },
+    payoutAccount,
+    invitations: user.role ? [] : await invitationsTo(ctx, user.email),
     now: ctx.clock.now(),
   };
 }

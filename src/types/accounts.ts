@@ -2,6 +2,14 @@ import * as z from 'zod';
 import { choices, email, id, instant, line, state, subspecialty, timeZone } from './fields';
 import { roles } from './vocabulary';
 
+/** Numbers are copied from cards and statements with spaces, dashes and invisible marks. */
+export function withoutSeparators(typed: string): string {
+  return typed.replace(/[\s\p{Dash}\p{Cf}]/gu, '');
+}
+
+/** Stands for the name of someone who deleted their account. */
+export const deletedName = 'Deleted user';
+
 export const user = z.object({
   id,
   email: z.string(),
@@ -30,9 +38,13 @@ export const radiologistDetails = z.object({
   fullName: line(120, 'Enter your name as it is on your licence.'),
   npi: z
     .string('Enter your NPI.')
-    .overwrite((npi) => npi.replace(/[\s-]/g, ''))
+    .overwrite(withoutSeparators)
     .regex(/^\d{10}$/, 'An NPI has 10 digits.'),
   subspecialties: choices(subspecialty, 'Choose at least one subspecialty.'),
   licenceStates: choices(state, 'Choose at least one state.'),
 });
 export type RadiologistDetails = z.infer<typeof radiologistDetails>;
+
+/** Licence states are changed with their documents, on the checklist. */
+export const radiologistProfile = radiologistDetails.omit({ licenceStates: true });
+export type RadiologistProfile = z.infer<typeof radiologistProfile>;

@@ -1,13 +1,11 @@
 import * as z from 'zod';
+import { withoutSeparators } from './accounts';
 import { route } from './contract';
 import { instant, line } from './fields';
+import { freshSignInMinutes } from './signIn';
 
 export const accountTypes = ['checking', 'savings'] as const;
 export type AccountType = (typeof accountTypes)[number];
-
-export function withoutSeparators(typed: string): string {
-  return typed.replace(/[\s\p{Dash}\p{Cf}]/gu, '');
-}
 
 /** Weights 3, 7, 1. All zeros pass that sum, and are no bank's number. */
 export function isRoutingNumber(digits: string): boolean {
@@ -47,11 +45,6 @@ export const payoutAccount = z.object({
   updatedAt: instant,
 });
 export type PayoutAccount = z.infer<typeof payoutAccount>;
-
-/** How lately one must have signed in to change bank details, add a passkey or delete the account. */
-export const freshSignInMinutes = 10;
-/** The field that a refusal names when a fresh sign-in would lift it. */
-export const freshSignInField = 'freshSignIn';
 
 export const bankDetailsRoutes = {
   save: route({

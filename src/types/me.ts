@@ -1,13 +1,24 @@
 import * as z from 'zod';
-import { facility, facilityDetails, radiologistDetails, user } from './accounts';
-import { route } from './contract';
+import {
+  facility,
+  facilityDetails,
+  radiologistDetails,
+  radiologistProfile,
+  user,
+} from './accounts';
+import { bankDetails, payoutAccount } from './bankDetails';
+import { byId, done, route } from './contract';
 import { instant } from './fields';
 import { packetStatus } from './packets';
+import { invitedEmails, receivedInvitation } from './team';
 
 export const account = z.object({
   user,
-  facility: facility.nullable(),
+  facility: facility.extend({ suspensionReason: z.string().nullable() }).nullable(),
   radiologist: radiologistDetails.extend({ packetStatus }).nullable(),
+  payoutAccount: payoutAccount.nullable(),
+  /** Teams that someone with no role yet may join. */
+  invitations: z.array(receivedInvitation),
   /** The server's time, so that a wrong device clock cannot shift "today". */
   now: instant,
 });
@@ -26,7 +37,7 @@ export const meRoutes = {
     path: '/onboarding/facility',
     summary: 'Registers a facility with the caller as its first member',
     access: 'signedIn',
-    body: facilityDetails,
+    body: facilityDetails.extend({ invitations: invitedEmails.optional() }),
     response: account,
   }),
   joinAsRadiologist: route({
@@ -34,7 +45,46 @@ export const meRoutes = {
     path: '/onboarding/radiologist',
     summary: 'Makes the caller a radiologist with an empty packet',
     access: 'signedIn',
-    body: radiologistDetails,
+    body: radiologistDetails.extend({ payoutDetails: bankDetails.optional() }),
     response: account,
+  }),
+  acceptInvitation: route({
+    method: 'POST',
+    path: '/invitations/:id/accept',
+    summary: 'Joins the team that invited the caller',
+    access: 'signedIn',
+    params: byId,
+    response: account,
+  }),
+  declineInvitation: route({
+    method: 'POST',
+    path: '/invitations/:id/decline',
+    summary: 'Turns an invitation down',
+    access: 'signedIn',
+    params: byId,
+    response: done,
+  }),
+  saveRadiologist: route({
+    method: 'PUT',
+    path: '/me/radiologist',
+    summary: 'Changes the profile. A new name or NPI reopens the checks that rest on it',
+    access: ['radiologist'],
+    body: radiologistProfile,
+    response: account,
+  }),
+  saveFacility: route({
+    method: 'PUT',
+    path: '/me/facility',
+    summary: "Changes the facility's details",
+    access: ['facility'],
+    body: facilityDetails,
+    response: account,
+  }),
+  deleteAccount: route({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Deletes the account. Signed agreements, invoices and payouts are kept',
+    access: 'signedIn',
+    response: done,
   }),
 };

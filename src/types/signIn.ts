@@ -1,10 +1,20 @@
 import * as z from 'zod';
-import { user } from './accounts';
+import { user, withoutSeparators } from './accounts';
 import { done, route } from './contract';
 import { email } from './fields';
 
 export const codeLength = 6;
 export const codeRefusal = 'Code not accepted';
+
+/** How lately one must have signed in to change bank details or add a passkey. */
+export const freshSignInMinutes = 10;
+/** The field that a refusal names when a fresh sign-in would lift it. */
+export const freshSignInField = 'freshSignIn';
+
+const code = z
+  .string('Enter the code from the e-mail.')
+  .max(40, `The code has ${codeLength} digits.`)
+  .overwrite(withoutSeparators);
 
 export const codeRequest = z.object({ email });
 export const signedIn = z.object({ token: z.string(), user });
@@ -24,13 +34,16 @@ export const signInRoutes = {
     path: '/auth/verify',
     summary: 'Trades a code for a session, creating the account on first use',
     access: 'public',
-    body: codeRequest.extend({
-      code: z
-        .string('Enter the code from the e-mail.')
-        .max(40, `The code has ${codeLength} digits.`)
-        .overwrite((code) => code.replace(/[\s-]/g, '')),
-    }),
+    body: codeRequest.extend({ code }),
     response: signedIn,
+  }),
+  renewWithCode: route({
+    method: 'POST',
+    path: '/auth/renew',
+    summary: 'Makes this session count as a fresh sign-in, with a code for its address',
+    access: 'signedIn',
+    body: z.object({ code }),
+    response: done,
   }),
   signOut: route({
     method: 'POST',

@@ -1,0 +1,76 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Team } from '@/types/team';
+import type { FacilityMember } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { announce } from '../platform/events';
+import { notify, screensOutdated } from '../platform/notify';
+import { found, refused } from '../platform/problems';
+import { readFacility } from './facilities';
+import { endAllSessions } from './sessions';
+import { invitations, users } from './tables';
+
+export async function readTeam(ctx: Context, facilityId: string): Promise<Team> {
+  return {
+    members: await ctx.db
+      .select()
+      .from(users)
+      .where(eq(users.facilityId, facilityId))
+      .orderBy(users.createdAt, users.email),
+    invitations: await ctx.db
+      .select()
+      .from(invitations)
+      .where(
+        and(eq(invitations.facilityId, facilityId), gt(invitations.expiresAt, ctx.clock.now())),
+      )
+      .orderBy(invitations.email),
+  };
+}
+
+/**
+ * Makes changes to a team take turns. It is not the facility's row that is locked,
+ * because hiring takes that after a posting's, and closing a facility would take it before.
+ */
+export async function lockTeam(ctx: Context, facilityId: string): Promise<Team> {
+  await ctx.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`team ${facilityId}`}, 0))`,
+  );
+  return readTeam(ctx, facilityId);
+}
+
+/** Of two members who remove each other at once, the second is no longer one. */
+export async function lockOwnTeam(ctx: Context, actor: FacilityMember): Promise<Team> {
+  const team = await lockTeam(ctx, actor.facilityId);
+  if (!team.members.some(({ id }) => id === actor.userId))
+    throw refused('You are no longer in this team.');
+  return team;
+}
+
+export async function removeMember(
+  ctx: Context,
+  actor: FacilityMember,
+  userId: string,
+): Promise<void> {
+  const { facilityId } = actor;
+  const { members } = await lockOwnTeam(ctx, actor);
+  found(
+    members.filter(({ id }) => id === userId),
+    'member',
+  );
+  if (members.length === 1)
+    throw refused('You are the last member. Invite a colleague first, or delete your account.');
+
+  await ctx.db.update(users).set({ role: null, facilityId: null }).where(eq(users.id, userId));
+  // Or an invitation to a second address of their own would let them back in.
+  await ctx.db.delete(invitations).where(eq(invitations.invitedBy, userId));
+  await endAllSessions(ctx, userId);
+  await announce(ctx, screensOutdated, [{ facilityId }]);
+  if (userId === actor.userId) return;
+  const { name } = await readFacility(ctx, facilityId);
+  await notify(ctx, {
+    to: { userId },
+    topic: 'account',
+    title: `You were removed from ${name}`,
+    body: 'You no longer have access to its postings, messages or invoices.',
+    opens: ['Account'],
+  });
+}

@@ -1,0 +1,74 @@
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNull,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import type { Page } from '@/types/contract';
+import type { ModeratedFacility, ModeratedPosting, SearchQuery } from '@/types/moderation';
+import { facilities } from '../accounts/tables';
+import type { Context } from '../platform/context';
+import { olderThan, toPage } from '../platform/paging';
+import { withItsFacility } from '../postings/readPosting';
+import { postings } from '../postings/tables';
+
+const isOpen = eq(postings.status, 'open');
+
+function mentions({ search }: SearchQuery, ...columns: Column[]): SQL | undefined {
+  return or(...columns.map((column) => sql`strpos(lower(${column}), lower(${search})) > 0`));
+}
+
+export async function listOpenPostings(
+  ctx: Context,
+  query: SearchQuery,
+): Promise<Page<ModeratedPosting>> {
+  const rows = await ctx.db
+    .select({
+      id: postings.id,
+      position: postings.position,
+      title: postings.title,
+      facilityName: facilities.name,
+      rateCents: postings.rateCents,
+      rateUnit: postings.rateUnit,
+      descriptionStart: sql<string>`left(${postings.descriptionText}, 300)`,
+    })
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(
+      and(
+        isOpen,
+        mentions(query, postings.title, facilities.name),
+        olderThan(postings.position, query),
+      ),
+    )
+    .orderBy(desc(postings.position))
+    .limit(query.limit + 1);
+  return toPage(rows, query);
+}
+
+export async function listFacilities(
+  ctx: Context,
+  query: SearchQuery,
+): Promise<Page<ModeratedFacility>> {
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(facilities),
+      openPostings: ctx.db.$count(postings, and(withItsFacility, isOpen)),
+    })
+    .from(facilities)
+    .where(
+      and(
+        isNull(facilities.closedAt),
+        mentions(query, facilities.name, facilities.billingEmail),
+        olderThan(facilities.position, query),
+      ),
+    )
+    .orderBy(desc(facilities.position))
+    .limit(query.limit + 1);
+  return toPage(rows, query);
+}

@@ -1,0 +1,101 @@
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { facilities } from '../accounts/tables';
+import type { Operator } from '../platform/actor';
+import { audit } from '../platform/audit';
+import type { Context } from '../platform/context';
+import { notify } from '../platform/notify';
+import { absent, found } from '../platform/problems';
+import { lockPosting, withItsFacility } from '../postings/readPosting';
+import { postings } from '../postings/tables';
+import { closePosting } from './closePosting';
+
+export async function takeDownPosting(ctx: Context, id: string, reason: string): Promise<void> {
+  const posting = await lockPosting(ctx, id);
+  if (posting.publishedAt === null) throw absent('posting');
+  await closePosting(ctx, posting);
+  await notify(ctx, {
+    to: { facilityId: posting.facilityId },
+    topic: 'account',
+    title: `Posting taken down: ${posting.title}`,
+    body: `An operator closed this posting. The reason: ${reason}`,
+    opens: ['Applicants', { id }],
+  });
+}
+
+/**
+ * Closes the open postings of facilities that are suspended or have no member left. As a sweep, it
+ * also catches a filled posting that a cancelled agreement has opened again.
+ */
+export async function closeUnattendedPostings(ctx: Context, facilityId?: string): Promise<void> {
+  const unattended = await ctx.db
+    .select({ id: postings.id })
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(
+      and(
+        eq(postings.status, 'open'),
+        facilityId
+          ? eq(facilities.id, facilityId)
+          : or(isNotNull(facilities.suspendedAt), isNotNull(facilities.closedAt)),
+      ),
+    )
+    .orderBy(postings.id);
+  for (const { id } of unattended) {
+    await ctx.transaction(async () => {
+      const posting = await lockPosting(ctx, id);
+      if (posting.status === 'open') await closePosting(ctx, posting);
+    });
+  }
+}
+
+async function requireFacility(ctx: Context, id: string): Promise<void> {
+  found(await ctx.db.select().from(facilities).where(eq(facilities.id, id)), 'facility');
+}
+
+/** Commits before it closes the postings, whose locks must never be taken after a facility's. */
+export async function suspendFacility(
+  ctx: Context,
+  operator: Operator,
+  facilityId: string,
+  reason: string,
+): Promise<void> {
+  await requireFacility(ctx, facilityId);
+  await ctx.transaction(async () => {
+    const [suspended] = await ctx.db
+      .update(facilities)
+      .set({ suspendedAt: ctx.clock.now(), suspensionReason: reason })
+      .where(and(eq(facilities.id, facilityId), isNull(facilities.suspendedAt)))
+      .returning();
+    if (!suspended) return;
+    await audit(ctx, {
+      actorId: operator.userId,
+      action: 'suspended facility',
+      subjectId: facilityId,
+    });
+    await notify(ctx, {
+      to: { facilityId },
+      topic: 'account',
+      title: `${suspended.name} is suspended`,
+      body: `Its postings are closed and it cannot hire for now. Timesheets and invoices go on as before. The reason: ${reason}`,
+      opens: ['Account'],
+    });
+  });
+  await closeUnattendedPostings(ctx, facilityId);
+}
+
+export async function reinstateFacility(ctx: Context, facilityId: string): Promise<void> {
+  await requireFacility(ctx, facilityId);
+  const [reinstated] = await ctx.db
+    .update(facilities)
+    .set({ suspendedAt: null, suspensionReason: null })
+    .where(and(eq(facilities.id, facilityId), isNotNull(facilities.suspendedAt)))
+    .returning();
+  if (!reinstated) return;
+  await notify(ctx, {
+    to: { facilityId },
+    topic: 'account',
+    title: `${reinstated.name} can hire again`,
+    body: 'The suspension is lifted. Postings that were closed can be posted again.',
+    opens: ['Postings'],
+  });
+}
