@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { cp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -44,6 +44,21 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+async function copyPdfViewer(): Promise<void> {
+  const parts = [
+    'legacy/build/pdf.min.mjs',
+    'legacy/build/pdf.worker.min.mjs',
+    'standard_fonts',
+    'cmaps',
+    'wasm',
+  ];
+  for (const part of parts) {
+    await cp(join('node_modules/pdfjs-dist', part), join(webFolder, 'pdfjs', basename(part)), {
+      recursive: true,
+    });
+  }
+}
+
 export async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
@@ -73,6 +88,7 @@ export async function buildWebApp(): Promise<void> {
     name: 'Web app build',
     command: `expo export --platform web --output-dir ${webFolder}`,
   });
+  await copyPdfViewer();
   await Promise.all(
     (await filesIn(webFolder))
       .filter((file) => /\.(m?js|css|html|ttf)$/.test(file))

@@ -6,6 +6,7 @@ import { agreements } from './routes/agreements';
 import { billing } from './routes/billing';
 import { chat } from './routes/chat';
 import { feed } from './routes/feed';
+import { files } from './routes/files';
 import { guarantee } from './routes/guarantee';
 import { hiring } from './routes/hiring';
 import { me } from './routes/me';
@@ -35,4 +36,4 @@ const parts: Capability[] = [
   notifications,
 ];
 
-export const capabilities: Capability[] = [...parts, tabCounts(parts)];
+export const capabilities: Capability[] = [...parts, files(parts), tabCounts(parts)];

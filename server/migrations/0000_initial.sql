@@ -188,6 +188,23 @@ CREATE TABLE "conversations" (
 	CONSTRAINT "conversations_applicationId_unique" UNIQUE("application_id")
 );
 --> statement-breakpoint
+CREATE TABLE "file_uses" (
+	"file_ref" uuid NOT NULL,
+	"holder_kind" text NOT NULL,
+	"holder_id" uuid NOT NULL,
+	CONSTRAINT "file_uses_file_ref_holder_kind_holder_id_pk" PRIMARY KEY("file_ref","holder_kind","holder_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"unused_since" timestamp (3) with time zone,
+	"is_erased" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "offers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "offers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -392,6 +409,7 @@ ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_agreement_id_agreement
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_uses" ADD CONSTRAINT "file_uses_file_ref_files_id_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -425,6 +443,9 @@ CREATE INDEX "invoices_facility_id_position_index" ON "invoices" USING btree ("f
 CREATE INDEX "invoices_status_position_index" ON "invoices" USING btree ("status","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_month" ON "invoices" USING btree ("facility_id","period_month");--> statement-breakpoint
 CREATE INDEX "invoices_under_review" ON "invoices" USING btree ("position") WHERE "invoices"."under_review_since" is not null;--> statement-breakpoint
+CREATE INDEX "file_uses_holder_id_index" ON "file_uses" USING btree ("holder_id");--> statement-breakpoint
+CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "unused_files" ON "files" USING btree ("unused_since") WHERE not "files"."is_erased";--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_offer" ON "offers" USING btree ("application_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_posting" ON "offers" USING btree ("posting_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'sent';--> statement-breakpoint

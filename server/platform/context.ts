@@ -5,11 +5,13 @@ import type { Reaction } from './events';
 import type { JobQueue } from './jobs';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
+import type { Storage } from './storage';
 
 /** Everything outside the process that a use case may touch. */
 export interface Services {
   database: Database;
   clock: Clock;
+  storage: Storage;
   sendMail: SendMail;
   settings: Settings;
   log: Logger;

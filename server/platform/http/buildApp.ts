@@ -59,6 +59,9 @@ export async function buildApp(
     hsts: isHttps,
     contentSecurityPolicy: {
       directives: {
+        // pdf.js decodes scanned pages with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        connectSrc: ["'self'", 'data:', 'blob:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
         upgradeInsecureRequests: isHttps ? [] : null,
       },

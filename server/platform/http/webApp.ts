@@ -7,10 +7,8 @@ import { Problem } from '../problems';
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
     root: webAppFolder,
-    wildcard: false,
     preCompressed: true,
     cacheControl: false,
-    globIgnore: ['**/*.br', '**/*.gz'],
     setHeaders(response, path) {
       const isNamedByContent = /[.-][0-9a-f]{32}\./.test(path);
       response.setHeader(

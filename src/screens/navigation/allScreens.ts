@@ -4,6 +4,7 @@ import { agreementScreens } from '../agreements/screens';
 import { billingScreens } from '../billing/screens';
 import { chatScreens } from '../chat/screens';
 import { feedScreens } from '../feed/screens';
+import { fileScreens } from '../files/screens';
 import { guaranteeScreens } from '../guarantee/screens';
 import { hiringScreens } from '../hiring/screens';
 import { moderationScreens } from '../moderation/screens';
@@ -25,6 +26,7 @@ const allScreens = [
   payoutScreens,
   guaranteeScreens,
   moderationScreens,
+  fileScreens,
   accountScreens,
 ].flat();
 

@@ -1,0 +1,80 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import type { FastifyRequest } from 'fastify';
+import { maxFileBytes, tooLargeMessage, type FileInfo, type FileKind } from '@/types/files';
+import type { Actor } from '../platform/actor';
+import { audit } from '../platform/audit';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { Problem } from '../platform/problems';
+import { spend, type RateLimit } from '../platform/rateLimit';
+import { badFile, examineUpload } from './examineUpload';
+import { fileInfoColumns, ownerIdOf } from './files';
+import { files } from './tables';
+
+export const multipartLimits = { fileSize: maxFileBytes, files: 1, fields: 10, fieldSize: 1024 };
+const multipartOverhead = 64 * 1024;
+const uploadsPerUser: RateLimit = { what: 'uploads', max: 120, minutes: 60 };
+const howToSend = 'Send the file as multipart/form-data, in the field "file".';
+
+const tooLarge = (): Problem =>
+  new Problem(413, tooLargeMessage, [{ field: 'file', message: tooLargeMessage }]);
+
+/** The name is the uploader's, but the ending always tells the truth. */
+function storedName(given: string, kind: FileKind): string {
+  const stem = given
+    .replace(/[\p{Cc}\p{Cf}\p{Cs}/\\]/gu, '')
+    .replace(/\.[a-z][a-z0-9]{1,3}$/i, '')
+    .trim();
+  return `${[...stem].slice(0, 120).join('') || 'File'}.${kind}`;
+}
+
+/** Streams the upload to a path, so that memory holds only a chunk. Gives its name. */
+async function spool(request: FastifyRequest, path: string): Promise<string> {
+  const refuseMalformed = (error: NodeJS.ErrnoException): never => {
+    throw error.syscall ? error : badFile(howToSend);
+  };
+  const part = await request.file().catch(refuseMalformed);
+  if (part?.fieldname !== 'file') throw badFile(howToSend);
+  const limit = new AbortController();
+  part.file.once('limit', () => limit.abort());
+  await pipeline(part.file, createWriteStream(path), { signal: limit.signal }).catch(
+    (error: Error) => part.file.truncated || refuseMalformed(error),
+  );
+  if (part.file.truncated) throw tooLarge();
+  return part.filename ?? '';
+}
+
+export async function receiveUpload(
+  ctx: Context,
+  actor: Actor,
+  request: FastifyRequest,
+): Promise<FileInfo> {
+  if (Number(request.headers['content-length']) > maxFileBytes + multipartOverhead)
+    throw tooLarge();
+  await spend(ctx, uploadsPerUser, actor.userId);
+  const folder = await mkdtemp(join(tmpdir(), 'upload-'));
+  try {
+    const givenName = await spool(request, join(folder, 'upload'));
+    const { kind, path } = await examineUpload(join(folder, 'upload'));
+    const facts = { name: storedName(givenName, kind), kind, sizeBytes: (await stat(path)).size };
+    // The row comes first, so that the sweep for unused uploads finds whatever bytes get stored.
+    const file = await ctx.transaction(async () => {
+      const row = only(
+        await ctx.db
+          .insert(files)
+          .values({ ...facts, ownerId: ownerIdOf(actor), unusedSince: ctx.clock.now() })
+          .returning(fileInfoColumns),
+      );
+      await audit(ctx, { actorId: actor.userId, action: 'file uploaded', subjectId: row.fileRef });
+      return row;
+    });
+    await ctx.storage.put(file.fileRef, createReadStream(path));
+    return file;
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,52 @@
+import multipart from '@fastify/multipart';
+import contentDisposition from 'content-disposition';
+import { fileKinds, fileRoutes } from '@/types/files';
+import { accountDeleted } from '../accounts/events';
+import { deleteBytes, eraseUnusedUploads, eraseUploadsOf } from '../files/eraseFiles';
+import { multipartLimits, receiveUpload } from '../files/receiveUpload';
+import { audit } from '../platform/audit';
+import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
+import { readableFile, type FileAccess } from '../views/readableFile';
+
+/** Takes the other capabilities, since each says who may read the files that its records hold. */
+export function files(capabilities: Capability[]): Capability {
+  const access: FileAccess = Object.assign({}, ...capabilities.map(({ fileAccess }) => fileAccess));
+  return {
+    async mount(app) {
+      await app.register(multipart, { limits: multipartLimits });
+    },
+    routes: [
+      handle(fileRoutes.upload, (ctx, { actor, request }) => receiveUpload(ctx, actor, request), {
+        unmanaged: true,
+      }),
+      handle(fileRoutes.describe, (ctx, { actor, params }) =>
+        readableFile(ctx, actor, params.fileRef, access),
+      ),
+      handle(fileRoutes.download, async (ctx, { actor, params, reply }) => {
+        const file = await readableFile(ctx, actor, params.fileRef, access);
+        await audit(ctx, {
+          actorId: actor.userId,
+          action: 'file downloaded',
+          subjectId: file.fileRef,
+        });
+        const content = await ctx.storage.get(file.fileRef);
+        reply.headers({
+          'content-type': fileKinds[file.kind].mimeType,
+          'content-length': file.sizeBytes,
+          'content-disposition': contentDisposition(file.name),
+          'content-security-policy': "sandbox; default-src 'none'",
+        });
+        return content;
+      }),
+    ],
+    jobs: [deleteBytes],
+    sweeps: [eraseUnusedUploads],
+    reactions: [
+      onEvent(accountDeleted, async (ctx, { userId, facilityId, wasLastMember }) => {
+        await eraseUploadsOf(ctx, userId);
+        if (facilityId && wasLastMember) await eraseUploadsOf(ctx, facilityId);
+      }),
+    ],
+  };
+}

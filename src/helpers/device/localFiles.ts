@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { v4 as uuid } from 'uuid';
+import type { PickedFile } from '@/types/files';
+
+/** A copy on this device. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+}
+
+export const saveLabel: string = 'Share';
+
+const copies = (): Directory => new Directory(Paths.cache, 'opened');
+
+export function makeLocalFile(
+  name: string,
+  content: Uint8Array<ArrayBuffer> | string,
+  _mimeType: string,
+): LocalFile {
+  const file = new File(copies(), uuid(), name.replace(/[^\p{L}\p{N} ()._-]/gu, '_'));
+  file.create({ intermediates: true });
+  file.write(content);
+  return { uri: file.uri, name };
+}
+
+export function discardLocalFile({ uri }: LocalFile): void {
+  const file = new File(uri);
+  if (file.exists) file.parentDirectory.delete();
+}
+
+/** Also those that the share sheet was given, which may be read long after it closes. */
+export function discardAllLocalFiles(): void {
+  if (copies().exists) copies().delete();
+}
+
+/** Through the share sheet on a phone, and as a download on the web. */
+export async function saveLocalFile({ uri }: LocalFile): Promise<void> {
+  await shareAsync(uri);
+}
+
+export async function printLocalFile({ uri }: LocalFile): Promise<void> {
+  // iOS reports a closed print dialog as an error.
+  await printAsync({ uri }).catch(() => {});
+}
+
+export function readPickedText({ uri }: PickedFile): Promise<string> {
+  return new File(uri).text();
+}
+
+/** React Native's FormData reads the file itself. The server decides the type by content. */
+export async function uploadForm({ uri, name }: PickedFile): Promise<FormData> {
+  const form = new FormData();
+  form.append('file', { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+  return form;
+}
