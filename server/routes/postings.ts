@@ -1,6 +1,7 @@
 import { postingRoutes } from '@/types/postings';
 import { handle, type Capability } from '../platform/capability';
 import { spend, type RateLimit } from '../platform/rateLimit';
+import { mountPublicPage } from '../postings/publicPage';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
@@ -47,5 +48,6 @@ export const postings: Capability = {
       return {};
     }),
   ],
+  mount: mountPublicPage,
   sweeps: [closeEndedPostings],
 };

@@ -3,6 +3,7 @@ import type { Page } from '@/types/contract';
 import type { OwnPosting, OwnPostingsQuery } from '@/types/postings';
 import { facilities } from '../accounts/tables';
 import { applications } from '../applications/tables';
+import { isShownToFacilities } from '../applications/visibility';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { withItsFacility } from '../postings/readPosting';
@@ -24,7 +25,10 @@ export async function listOwnPostings(
   facilityId: string,
   query: OwnPostingsQuery,
 ): Promise<Page<OwnPosting>> {
-  const appliedHere = eq(applications.postingId, postings.id);
+  const appliedHere = and(
+    eq(applications.postingId, postings.id),
+    isShownToFacilities(applications.radiologistId),
+  );
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,

@@ -14,10 +14,10 @@ import { postings } from '../postings/tables';
 export async function closePosting(
   ctx: Context,
   posting: PostingRow,
-  _actorId: string | null = null,
+  actorId: string | null = null,
 ): Promise<PostingRow> {
   const closed = await markClosed(ctx, posting);
-  const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, posting.id), 'withdraw');
+  const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, posting.id), 'withdraw', actorId);
   await notify(
     ctx,
     ...withdrawn.map(({ applicationId, radiologistId }): Notice => ({

@@ -152,6 +152,9 @@ export const ownPostingsQuery = pageQuery.extend({
 });
 export type OwnPostingsQuery = z.output<typeof ownPostingsQuery>;
 
+/** A page that the server writes, for the postings that a facility makes public. */
+export const publicJobAddress = '/public/jobs/:id';
+
 export const postingRoutes = {
   create: route({
     method: 'POST',

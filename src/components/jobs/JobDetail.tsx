@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { formatDaysAgo } from '@/helpers/format/dates';
-import { formatHourlyEquivalent, formatPlace, joinFacts } from '@/helpers/format/job';
-import { modalityLabels, typeLabels, workModeLabels } from '@/helpers/format/labels';
-import { formatSchedule } from '@/helpers/format/schedule';
+import { joinFacts } from '@/helpers/format/job';
+import { jobFacts, type DescribedJob } from '@/helpers/format/jobFacts';
+import { typeLabels } from '@/helpers/format/labels';
 import { dayAt } from '@/helpers/rules/days';
 import type { Day } from '@/types/fields';
-import type { Posting, PostingTerms } from '@/types/postings';
+import type { Posting } from '@/types/postings';
 import { Badge } from '../primitives/Badge';
 import { Card } from '../primitives/Card';
 import { Fact } from '../primitives/Fact';
@@ -15,13 +15,17 @@ import { Text } from '../primitives/Text';
 import { PayCard } from './PayCard';
 
 interface Props {
-  job: PostingTerms & Pick<Posting, 'facilityName' | 'publishedAt'>;
+  job: DescribedJob & Pick<Posting, 'facilityName' | 'publishedAt'>;
   today: Day;
   badges?: ReactNode;
+  /** The job description's file and link. */
+  attachment?: ReactNode;
+  /** For a preview whose dates are still to be chosen. */
+  isUndated?: boolean;
 }
 
 /** A job in full. The facility's preview is this same view. */
-export function JobDetail({ job, today, badges }: Props): ReactNode {
+export function JobDetail({ job, today, badges, attachment, isUndated }: Props): ReactNode {
   const posted = job.publishedAt && `posted ${formatDaysAgo(dayAt(job.publishedAt), today)}`;
   return (
     <Stack gap="md">
@@ -37,17 +41,11 @@ export function JobDetail({ job, today, badges }: Props): ReactNode {
       </Row>
       <PayCard work={job} />
       <Card>
-        <Fact
-          icon="calendar"
-          text={formatSchedule(job, today)}
-          detail={formatHourlyEquivalent(job)}
-        />
-        <Fact icon="map-pin" text={formatPlace(job)} detail={workModeLabels[job.workMode]} />
-        <Fact
-          icon="monitor"
-          text={job.modalities.map((modality) => modalityLabels[modality]).join(', ')}
-        />
+        {jobFacts(job, today, isUndated).map((fact) => (
+          <Fact key={fact.icon} {...fact} />
+        ))}
       </Card>
+      {attachment}
       {job.descriptionText !== '' && (
         <Section title="About the job">
           <Text selectable>{job.descriptionText}</Text>

@@ -6,7 +6,7 @@ import type { ControlProps } from './Field';
 import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
 
-/** The calendar library is large, so the web app fetches it apart. */
+/** Few screens need it, so the web app fetches it apart. */
 export const LazyCalendar = deferred(() => import('./Calendar'));
 
 interface Props extends Omit<ControlProps<Day>, 'value'> {

@@ -42,8 +42,19 @@ export function formatPattern({ weekdays, days }: Schedule): string | null {
     : names.map((name) => name.slice(0, 3)).join(', ');
 }
 
+/** "Sat Mar 6 – Sun Mar 28 · Saturdays and Sundays" */
+export function formatDates(schedule: Schedule, today?: Day): string {
+  return [formatSpan(schedule, today), formatPattern(schedule)].filter(Boolean).join(' · ');
+}
+
+/** "8:00 AM", from 08:00. */
+export function formatClockTime(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** The dates in full, naming each single day. */
 export function formatSchedule(schedule: Schedule, today?: Day): string {
   if (schedule.days) return schedule.days.map((day) => formatDay(day, today)).join('; ');
-  return [formatSpan(schedule, today), formatPattern(schedule)].filter(Boolean).join(' · ');
+  return formatDates(schedule, today);
 }

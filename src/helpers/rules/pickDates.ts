@@ -1,6 +1,7 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
+import { workDays } from './schedule';
 
 export type DateMode = 'range' | 'days' | 'ongoing';
 
@@ -34,9 +35,26 @@ export function pickDay(
     };
   }
   const chosen = current?.days ?? [];
-  const days = chosen.includes(day)
-    ? chosen.filter((other) => other !== day)
-    : [...chosen, day].sort();
+  return onDays(
+    chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day].sort(),
+  );
+}
+
+function onDays(days: Day[]): Schedule | null {
   const [startOn] = days;
   return startOn ? { startOn, endOn: days.at(-1) ?? startOn, weekdays: null, days } : null;
+}
+
+const maxDaysKept = 100;
+
+/** Keeps what it can of the dates. A range becomes its single days, so that a holiday can be dropped. */
+export function inMode(
+  dates: Schedule,
+  mode: DateMode,
+  weekdays: number[] | null,
+): Schedule | null {
+  const days = mode === 'days' ? workDays(dates) : null;
+  return days && days.length <= maxDaysKept
+    ? onDays(days)
+    : pickDay(null, dates.startOn, mode, weekdays);
 }

@@ -1,0 +1,105 @@
+import { and, eq } from 'drizzle-orm';
+import escape from 'escape-html';
+import type { FastifyInstance } from 'fastify';
+import { addressOf } from '@/helpers/format/address';
+import { formatPlace, joinFacts } from '@/helpers/format/job';
+import { jobFacts, payFacts } from '@/helpers/format/jobFacts';
+import { sharedAddressOf } from '@/helpers/format/jobLink';
+import { productName, subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
+import { formatRate } from '@/helpers/format/money';
+import { byId } from '@/types/contract';
+import { publicJobAddress } from '@/types/postings';
+import { facilities } from '../accounts/tables';
+import { todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { jobPostingData } from './jobPostingData';
+import { hasEnded } from './postingLife';
+import { postingColumns, withItsFacility, type PostingRow } from './readPosting';
+import { postings } from './tables';
+
+const style = `
+:root{color-scheme:light dark;--canvas:#F5F7FA;--surface:#FFF;--line:#DFE5EC;--text:#0E1B2A;--muted:#55657A;--accent:#0B6B6B;--on:#FFF;--tint:#E3F3F1}
+@media(prefers-color-scheme:dark){:root{--canvas:#0B1219;--surface:#141E29;--line:#263444;--text:#E8EEF5;--muted:#9AABBF;--accent:#4FD1C0;--on:#06211E;--tint:#12332F}}
+body{margin:0;background:var(--canvas);color:var(--text);font:15px/1.5 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
+main{max-width:640px;margin:auto;padding:32px 16px;display:grid;gap:12px}
+h1{margin:0;font-size:26px;line-height:1.25}p{margin:0}small,.muted{color:var(--muted)}small{font-size:13px}
+.brand{color:var(--accent);font-weight:600}
+.pay,ul{margin:0;padding:16px;border-radius:16px}.pay{background:var(--tint)}.pay strong{font-size:28px}
+ul{display:grid;gap:12px;list-style:none;background:var(--surface);border:1px solid var(--line)}
+a{color:var(--accent)}.button{padding:13px;border-radius:12px;background:var(--accent);color:var(--on);font-weight:600;text-align:center;text-decoration:none}`;
+
+function page(title: string, head: string, body: string): string {
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${escape(title)}</title>${head}<style>${style}</style></head>
+<body><main><p class="brand">${productName}</p>${body}</main></body></html>`;
+}
+
+const gonePage = page(
+  'This job is not open',
+  '<meta name="robots" content="noindex">',
+  `<h1>This job is not open</h1><p class="muted">It may have been filled or closed.</p>
+<a class="button" href="${addressOf('Feed')}">See open jobs</a>`,
+);
+
+/** The page and its structured data share this, so that each shows all that the other does. */
+function descriptionHtml(ctx: Context, job: PostingRow): string {
+  const pay = payFacts(job);
+  const facts = jobFacts(job, todayIn(ctx.clock, job.timeZone)).map(
+    ({ text, detail }) =>
+      `<li>${escape(text)}${detail && `<br><small>${escape(detail)}</small>`}</li>`,
+  );
+  const paragraphs = job.descriptionText
+    .split(/\n\s*\n/)
+    .filter(Boolean)
+    .map((paragraph) => `<p>${escape(paragraph).replaceAll('\n', '<br>')}</p>`);
+  return `<p class="pay"><strong>${formatRate(job.rateCents, job.rateUnit)}</strong><br>
+${escape(pay.text)}<br><small>${escape(pay.detail)}</small></p>
+<ul>${facts.join('')}</ul>${paragraphs.join('')}`;
+}
+
+function jobPage(ctx: Context, job: PostingRow): string {
+  const url = ctx.settings.publicUrl + sharedAddressOf(job);
+  const description = descriptionHtml(ctx, job);
+  const title = joinFacts(job.title, formatRate(job.rateCents, job.rateUnit));
+  const byline = joinFacts(
+    job.facilityName,
+    formatPlace(job),
+    typeLabels[job.type],
+    job.subspecialties.map((one) => subspecialtyLabels[one]).join(', '),
+  );
+  // Inside a script element, only a "<" can end it or start a comment.
+  const data = JSON.stringify(jobPostingData(job, description, url)).replaceAll('<', '\\u003c');
+  const link =
+    job.attachmentUrl &&
+    `<p><a rel="nofollow ugc noreferrer" href="${escape(job.attachmentUrl)}">Full job description</a></p>`;
+  return page(
+    title,
+    `<link rel="canonical" href="${escape(url)}"><meta property="og:title" content="${escape(title)}">
+<meta name="description" property="og:description" content="${escape(byline)}">
+<script type="application/ld+json">${data}</script>`,
+    `<h1>${escape(job.title)}</h1><p class="muted">${escape(byline)}</p>${description}${link ?? ''}
+<a class="button" href="${addressOf('Job', { id: job.id })}">Apply</a>`,
+  );
+}
+
+async function findPublicJob(ctx: Context, id: string): Promise<PostingRow | undefined> {
+  const [job] = await ctx.db
+    .select(postingColumns)
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(and(eq(postings.id, id), eq(postings.status, 'open'), eq(postings.isPublic, true)));
+  return job && !hasEnded(ctx, job) ? job : undefined;
+}
+
+export function mountPublicPage(app: FastifyInstance, ctx: Context): void {
+  app.get(publicJobAddress, { schema: { hide: true } }, async (request, reply) => {
+    const id = byId.safeParse(request.params).data?.id;
+    const job = id && (await findPublicJob(ctx, id));
+    return reply
+      .code(job ? 200 : 404)
+      .header('cache-control', 'no-cache')
+      .type('text/html; charset=utf-8')
+      .send(job ? jobPage(ctx, job) : gonePage);
+  });
+}

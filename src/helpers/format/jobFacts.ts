@@ -1,0 +1,128 @@
+import type { Day } from '@/types/fields';
+import type { CallDuty, MalpracticeCover, ReadKind, TravelCover } from '@/types/jobDetails';
+import type { PostingTerms } from '@/types/postings';
+import { estimateOf, type PricedWork } from '../rules/estimate';
+import { formatHourlyEquivalent, formatPlace, formatQuantity, joinFacts } from './job';
+import { modalityLabels, timeZoneLabels, workModeLabels } from './labels';
+import { formatAmount, formatCount } from './money';
+import { formatClockTime, formatSchedule } from './schedule';
+
+export const callLabels: Record<CallDuty, string> = {
+  none: 'No call',
+  fromHome: 'Call from home',
+  onSite: 'Call on site',
+};
+
+export const readKindLabels: Record<ReadKind, string> = {
+  final: 'Final reads',
+  preliminary: 'Preliminary reads',
+  both: 'Final and preliminary reads',
+};
+
+export const malpracticeLabels: Record<MalpracticeCover, string> = {
+  facility: 'Malpractice covered',
+  facilityWithTail: 'Malpractice covered, with tail',
+  radiologist: 'Bring your own malpractice cover',
+};
+
+export const travelLabels: Record<TravelCover, string> = {
+  covered: 'Travel covered',
+  stipend: 'Travel stipend',
+  notCovered: 'Travel not covered',
+};
+
+export type DescribedJob = PostingTerms & { openingsTaken?: number };
+
+export interface JobFact {
+  icon: 'calendar' | 'clock' | 'map-pin' | 'monitor' | 'shield' | 'gift' | 'users';
+  text: string;
+  detail: string;
+}
+
+type Phrase = string | null | false;
+
+/** The first phrase that there is leads, and the others are its finer print. */
+function fact(icon: JobFact['icon'], ...phrases: Phrase[]): JobFact[] {
+  const [text, ...others] = phrases.filter((phrase): phrase is string => !!phrase);
+  return text ? [{ icon, text, detail: joinFacts(...others) }] : [];
+}
+
+function formatHours({ shiftHours, dailyStartTime, dailyStartZone }: PostingTerms): Phrase {
+  const start =
+    dailyStartTime &&
+    dailyStartZone &&
+    `${formatClockTime(dailyStartTime)} ${timeZoneLabels[dailyStartZone]}`;
+  if (shiftHours === null) return start && `Each day from ${start}`;
+  return `${shiftHours}-hour shifts${start ? ` from ${start}` : ''}`;
+}
+
+function formatOpenings({ openings, openingsTaken = 0 }: DescribedJob): Phrase {
+  if (openings === 1) return null;
+  const all = formatCount(openings, 'opening');
+  return openingsTaken > 0 ? `${openings - openingsTaken} of ${all} left` : all;
+}
+
+export function formatPacs(pacs: string): string {
+  return /\bpacs\b/i.test(pacs) ? pacs : `PACS: ${pacs}`;
+}
+
+export function formatCredentialing(weeks: number): string {
+  return `Credentialing takes about ${formatCount(weeks, 'week')}`;
+}
+
+/** All that a posting says besides its pay and description, for the app and the public page. */
+export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobFact[] {
+  const { studiesPerDay, credentialingWeeks, bonusCents, leaveWeeks, partnershipYears } = job;
+  const period = job.rateUnit === 'shift' ? 'shift' : 'day';
+  return [
+    ...fact('calendar', isUndated ? 'Dates to be chosen' : formatSchedule(job, today)),
+    ...fact(
+      'clock',
+      formatHours(job),
+      formatHourlyEquivalent(job),
+      job.callDuty && callLabels[job.callDuty],
+    ),
+    ...fact(
+      'map-pin',
+      formatPlace(job),
+      workModeLabels[job.workMode],
+      job.travelCover && travelLabels[job.travelCover],
+    ),
+    ...fact(
+      'monitor',
+      job.modalities.map((modality) => modalityLabels[modality]).join(', '),
+      job.rateUnit === 'read' && job.modalities.length > 1 && 'Each pays the same',
+      studiesPerDay !== null &&
+        `About ${formatCount(studiesPerDay, 'study', 'studies')} a ${period}`,
+      job.readKind && readKindLabels[job.readKind],
+      job.pacs && formatPacs(job.pacs),
+    ),
+    ...fact(
+      'gift',
+      bonusCents !== null && `${formatAmount(bonusCents)} bonus, on top of the salary`,
+      leaveWeeks !== null && `${formatCount(leaveWeeks, 'week')} of leave a year`,
+      partnershipYears !== null && `Partnership after ${formatCount(partnershipYears, 'year')}`,
+    ),
+    ...fact(
+      'shield',
+      job.malpracticeCover && malpracticeLabels[job.malpracticeCover],
+      credentialingWeeks !== null && formatCredentialing(credentialingWeeks),
+    ),
+    ...fact('users', formatOpenings(job)),
+  ];
+}
+
+/** What the whole job pays, that nothing comes out of it, and when it arrives. */
+export function payFacts(work: PricedWork): Omit<JobFact, 'icon'> {
+  const estimate = estimateOf(work);
+  const total = estimate
+    ? `${formatAmount(estimate.workCents)} for ${formatQuantity(estimate, work.rateUnit)}. `
+    : '';
+  return {
+    text: `${total}You keep all of it.`,
+    detail:
+      work.rateUnit === 'salary'
+        ? 'First-year base salary, paid to you by the facility.'
+        : "Paid by direct deposit once the facility pays the month's invoice.",
+  };
+}
