@@ -102,6 +102,14 @@ export async function lockAgreement(
   return { agreement, posting };
 }
 
+export async function lockOwnAgreement(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<LockedAgreement> {
+  return lockAgreement(ctx, await readAgreement(ctx, party, id));
+}
+
 export async function updateAgreement(
   ctx: Context,
   id: string,

@@ -1,20 +1,33 @@
 import { agreementTransitions, otherSide, sides } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
+import { errorIn } from '@/helpers/rules/workErrors';
 import type { Signature } from '@/types/agreements';
-import { hiringStepTaken } from '../applications/events';
+import { announceStep } from '../applications/steps';
+import { unprintableIn } from '../files/pdf/fonts';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, screensOutdated } from '../platform/notify';
-import { changedMeanwhile } from '../platform/problems';
+import { changedMeanwhile, requireValid } from '../platform/problems';
+import { agreementPdfJob } from './agreementPdf';
 import {
   audienceOf,
-  lockAgreement,
-  readAgreement,
+  lockOwnAgreement,
   updateAgreement,
   type AgreementRow,
 } from './agreements';
 import { noticeAbout, outOfStep } from './notices';
+
+async function requirePrintable(typedName: string): Promise<void> {
+  const missing = await unprintableIn(typedName);
+  requireValid(
+    errorIn(
+      'typedName',
+      missing.length > 0 &&
+        `The signed PDF cannot show ${missing.join(' ')}. Type your name in Latin, Greek, Cyrillic or Devanagari letters.`,
+    ),
+  );
+}
 
 export async function signAgreement(
   ctx: Context,
@@ -22,7 +35,8 @@ export async function signAgreement(
   id: string,
   { typedName }: Signature,
 ): Promise<AgreementRow> {
-  const { agreement } = await lockAgreement(ctx, await readAgreement(ctx, party, id));
+  await requirePrintable(typedName);
+  const { agreement } = await lockOwnAgreement(ctx, party, id);
   const side = party.role;
   const { sign } = agreementTransitions;
   if (!allows(sign, agreement.status)) throw outOfStep(agreement);
@@ -38,12 +52,9 @@ export async function signAgreement(
       : { radiologistSignature: typedName, radiologistSignedAt: now }),
     ...(isLast && { status: sign.to, remindAt: null }),
   });
-  await announce(ctx, hiringStepTaken, {
-    applicationId: signed.applicationId,
-    step: `${side}Signed`,
-    actorId: party.userId,
-  });
+  await announceStep(ctx, signed.applicationId, `${side}Signed`, party.userId);
   if (isLast) {
+    await ctx.jobs.enqueue(agreementPdfJob, { agreementId: id });
     const body = `${signed.facilityName} and ${signed.radiologistName} have both signed.`;
     await notify(ctx, ...sides.map((to) => noticeAbout(signed, to, 'Agreement signed', body)));
   } else {

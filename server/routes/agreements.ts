@@ -1,11 +1,17 @@
 import { agreementRoutes } from '@/types/agreements';
-import { readAgreement } from '../agreements/agreements';
+import { isSideOf, storeAgreementPdf } from '../agreements/agreementPdf';
+import { lockOwnAgreement, readAgreement } from '../agreements/agreements';
+import { cancelAgreement, endAgreement } from '../agreements/closeAgreement';
+import { countToSign, listAgreements } from '../agreements/listAgreements';
+import { forgetAccount, warnOfExclusion } from '../agreements/reactions';
+import { remindToSign } from '../agreements/remindToSign';
 import { signAgreement } from '../agreements/signAgreement';
 import { handle, type Capability } from '../platform/capability';
 import { todayIn } from '../platform/clock';
 
 export const agreements: Capability = {
   routes: [
+    handle(agreementRoutes.list, (ctx, { actor, query }) => listAgreements(ctx, actor, query)),
     handle(agreementRoutes.read, async (ctx, { actor, params }) => {
       const agreement = await readAgreement(ctx, actor, params.id);
       return { ...agreement, today: todayIn(ctx.clock, agreement.timeZone) };
@@ -13,5 +19,16 @@ export const agreements: Capability = {
     handle(agreementRoutes.sign, (ctx, { actor, params, body }) =>
       signAgreement(ctx, actor, params.id, body),
     ),
+    handle(agreementRoutes.cancel, async (ctx, { actor, params, body }) =>
+      cancelAgreement(ctx, await lockOwnAgreement(ctx, actor, params.id), actor, body.reason),
+    ),
+    handle(agreementRoutes.end, async (ctx, { actor, params, body }) =>
+      endAgreement(ctx, await lockOwnAgreement(ctx, actor, params.id), actor, body.reason),
+    ),
   ],
+  jobs: [storeAgreementPdf],
+  sweeps: [remindToSign],
+  reactions: [warnOfExclusion, forgetAccount],
+  fileAccess: { agreement: isSideOf },
+  countWaiting: countToSign,
 };

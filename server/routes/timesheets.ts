@@ -1,13 +1,22 @@
 import { timesheetRoutes } from '@/types/timesheets';
 import { handle, type Capability } from '../platform/capability';
 import { spend, type RateLimit } from '../platform/rateLimit';
+import { countOpenEntries, listEntries, listOpenEntries, sumByMonth } from '../timesheets/listEntries';
 import { addEntry, correctEntry, deleteEntry } from '../timesheets/logWork';
+import { noticeOverdueEntries } from '../timesheets/overdue';
 import { confirmEntries, confirmEntry, decideEntry, disputeEntry } from '../timesheets/reviewWork';
 
 const entryLimit: RateLimit = { what: 'timesheet entries', max: 300, minutes: 60 };
 
 export const timesheets: Capability = {
   routes: [
+    handle(timesheetRoutes.list, (ctx, { actor, params, query }) =>
+      listEntries(ctx, actor, params.id, query),
+    ),
+    handle(timesheetRoutes.months, async (ctx, { actor, params }) => ({
+      months: await sumByMonth(ctx, actor, params.id),
+    })),
+    handle(timesheetRoutes.listOpen, (ctx, { actor, query }) => listOpenEntries(ctx, actor, query)),
     handle(timesheetRoutes.add, async (ctx, { actor, params, body }) => {
       await spend(ctx, entryLimit, actor.userId);
       return addEntry(ctx, actor, params.id, body);
@@ -33,4 +42,6 @@ export const timesheets: Capability = {
       decideEntry(ctx, actor, params.id, body),
     ),
   ],
+  sweeps: [noticeOverdueEntries],
+  countWaiting: countOpenEntries,
 };

@@ -1,0 +1,118 @@
+import { and, asc, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { wasSigned } from '@/helpers/rules/agreements';
+import { deletedName } from '@/types/accounts';
+import { accountDeleted } from '../accounts/events';
+import { todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { onEvent } from '../platform/events';
+import { notify } from '../platform/notify';
+import { markClosed } from '../postings/postingLife';
+import { lockPosting } from '../postings/readPosting';
+import { radiologistExcluded } from '../verification/events';
+import { lockAgreement, updateAgreement, wordingOf, type LockedAgreement } from './agreements';
+import { cancelAgreement, endAgreement } from './closeAgreement';
+import { noticeAbout } from './notices';
+import { agreements } from './tables';
+
+export const warnOfExclusion = onEvent(radiologistExcluded, async (ctx, { userId }) => {
+  // No facility's day is behind American Samoa's.
+  const earliestToday = todayIn(ctx.clock, 'Pacific/Pago_Pago');
+  const live = await ctx.db
+    .select()
+    .from(agreements)
+    .where(
+      and(
+        eq(agreements.radiologistId, userId),
+        inArray(agreements.status, ['awaitingSignatures', 'signed']),
+        or(isNull(agreements.endOn), gte(agreements.endOn, earliestToday)),
+      ),
+    );
+  await notify(
+    ctx,
+    ...live.map((agreement) => {
+      const body = `${agreement.radiologistName} now matches the federal exclusion list. Review your agreement before any further work. You can cancel or end it at any time.`;
+      const notice = noticeAbout(agreement, 'facility', 'Exclusion list match', body);
+      return { ...notice, topic: 'account' as const };
+    }),
+  );
+});
+
+async function eachLocked(
+  ctx: Context,
+  where: SQL | undefined,
+  work: (locked: LockedAgreement) => Promise<void>,
+): Promise<void> {
+  const keys = await ctx.db
+    .select({ id: agreements.id, postingId: agreements.postingId })
+    .from(agreements)
+    .where(where)
+    .orderBy(asc(agreements.postingId));
+  for (const key of keys) await work(await lockAgreement(ctx, key));
+}
+
+async function forgetRadiologist(
+  ctx: Context,
+  locked: LockedAgreement,
+  userId: string,
+): Promise<void> {
+  const by = { role: 'radiologist', userId } as const;
+  const { agreement, posting } = locked;
+  if (agreement.status === 'signed') await endAgreement(ctx, locked, by);
+  if (wasSigned(agreement)) return;
+
+  // Free text may name them too.
+  const erased = { radiologistName: deletedName, terms: '', closeReason: null };
+  const anonymous = await updateAgreement(ctx, agreement.id, {
+    ...erased,
+    ...wordingOf({ ...agreement, ...erased }, posting),
+    radiologistSignature: agreement.radiologistSignature && deletedName,
+  });
+  if (anonymous.status === 'awaitingSignatures') {
+    await cancelAgreement(ctx, { agreement: anonymous, posting }, by);
+  }
+}
+
+async function closeForFacility(
+  ctx: Context,
+  locked: LockedAgreement,
+  userId: string,
+): Promise<void> {
+  const by = { role: 'facility', userId } as const;
+  if (locked.agreement.status === 'signed') await endAgreement(ctx, locked, by);
+  if (locked.agreement.status !== 'awaitingSignatures') return;
+  await cancelAgreement(ctx, locked, by);
+  // The returned opening reopens a filled posting, which no one is left to answer.
+  const posting = await lockPosting(ctx, locked.posting.id);
+  if (posting.status === 'open') await markClosed(ctx, posting);
+}
+
+/** A signature cannot stand without its name, so a colleague signs anew. */
+async function forgetSigner(ctx: Context, { agreement }: LockedAgreement): Promise<void> {
+  if (wasSigned(agreement)) return;
+  await updateAgreement(ctx, agreement.id, {
+    facilitySignerId: null,
+    facilitySignature: null,
+    facilitySignedAt: null,
+  });
+  if (agreement.status === 'awaitingSignatures') {
+    const body = 'The colleague who signed has deleted their account. Please sign in their place.';
+    await notify(ctx, noticeAbout(agreement, 'facility', 'Your turn to sign', body));
+  }
+}
+
+/** Signed agreements are records, and keep their names. The others keep nothing of the person. */
+export const forgetAccount = onEvent(accountDeleted, async (ctx, deleted) => {
+  const { userId, facilityId, wasLastMember } = deleted;
+  if (facilityId === null) {
+    return eachLocked(ctx, eq(agreements.radiologistId, userId), (locked) =>
+      forgetRadiologist(ctx, locked, userId),
+    );
+  }
+  const isTheFacilitys = eq(agreements.facilityId, facilityId);
+  if (wasLastMember) {
+    await eachLocked(ctx, isTheFacilitys, (locked) => closeForFacility(ctx, locked, userId));
+  }
+  await eachLocked(ctx, and(isTheFacilitys, eq(agreements.facilitySignerId, userId)), (locked) =>
+    forgetSigner(ctx, locked),
+  );
+});

@@ -1,0 +1,98 @@
+import { and, asc, desc, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { daysBetween } from '@/helpers/rules/days';
+import type { Page, PageQuery } from '@/types/contract';
+import type { TabCounts } from '@/types/tabCounts';
+import type { EntryStatus, MonthTotal, TimesheetEntry } from '@/types/timesheets';
+import { readAgreement } from '../agreements/agreements';
+import type { Actor, Operator, Party } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { involves } from '../platform/ownership';
+import { toPage } from '../platform/paging';
+import { isOpen, selectEntries } from './entries';
+import { timesheetEntries } from './tables';
+
+const { agreementId, workDate, quantity, status } = timesheetEntries;
+const workMonth = sql<string>`to_char(${workDate}, 'YYYY-MM')`;
+
+// One number to sort and page by: the day of the work, then the order of entry.
+const firstDay = '2000-01-01';
+const perDay = 10_000_000_000;
+const place = sql`(${workDate} - ${firstDay}::date) * ${perDay}::bigint + ${timesheetEntries.position}`;
+
+async function pageByWorkDate(
+  ctx: Context,
+  where: SQL | undefined,
+  first: 'oldest' | 'latest',
+  query: PageQuery,
+): Promise<Page<TimesheetEntry>> {
+  const [order, follows] = first === 'oldest' ? [asc, gt] : [desc, lt];
+  const entries = await selectEntries(
+    ctx,
+    and(where, query.cursor === undefined ? undefined : follows(place, query.cursor)),
+    { orderBy: [order(place)], limit: query.limit + 1 },
+  );
+  return toPage(
+    entries.map((entry) => ({
+      ...entry,
+      position: daysBetween(firstDay, entry.workDate) * perDay + entry.position,
+    })),
+    query,
+  );
+}
+
+export async function listEntries(
+  ctx: Context,
+  party: Party,
+  id: string,
+  { month, ...query }: PageQuery & { month?: string },
+): Promise<Page<TimesheetEntry>> {
+  await readAgreement(ctx, party, id);
+  const where = and(eq(agreementId, id), month ? eq(workMonth, month) : undefined);
+  return pageByWorkDate(ctx, where, 'latest', query);
+}
+
+export async function sumByMonth(ctx: Context, party: Party, id: string): Promise<MonthTotal[]> {
+  await readAgreement(ctx, party, id);
+  const quantityWhere = (condition: SQL): SQL<number> =>
+    sql`coalesce(sum(${quantity}) filter (where ${condition}), 0)`.mapWith(Number);
+  return ctx.db
+    .select({
+      month: workMonth,
+      confirmedQuantity: quantityWhere(eq(status, 'confirmed')),
+      openQuantity: quantityWhere(isOpen),
+    })
+    .from(timesheetEntries)
+    .where(eq(agreementId, id))
+    .groupBy(workMonth)
+    .orderBy(desc(workMonth));
+}
+
+function openFor(ctx: Context, actor: Party | Operator, only?: EntryStatus): SQL | undefined {
+  return and(
+    isOpen,
+    only && eq(status, only),
+    actor.role === 'operator'
+      ? lte(timesheetEntries.escalatesAt, ctx.clock.now())
+      : involves(timesheetEntries, actor),
+  );
+}
+
+export function listOpenEntries(
+  ctx: Context,
+  actor: Party | Operator,
+  query: PageQuery & { status?: EntryStatus },
+): Promise<Page<TimesheetEntry>> {
+  return pageByWorkDate(ctx, openFor(ctx, actor, query.status), 'oldest', query);
+}
+
+const turns = {
+  facility: { screen: 'Timesheets', only: 'submitted' },
+  radiologist: { screen: 'Work', only: 'disputed' },
+  operator: { screen: 'OverdueTimesheets', only: undefined },
+} as const;
+
+export async function countOpenEntries(ctx: Context, actor: Actor): Promise<TabCounts> {
+  if (actor.role === null) return {};
+  const { screen, only } = turns[actor.role];
+  return { [screen]: await ctx.db.$count(timesheetEntries, openFor(ctx, actor, only)) };
+}
