@@ -18,7 +18,9 @@ export function remindToSign(ctx: Context): Promise<void> {
       .for('no key update', { skipLocked: true });
     const unsigned = await ctx.db
       .update(agreements)
-      .set({ remindAt: sql`case when ${isRecent} then ${after(now, { days: 3 })}::timestamptz end` })
+      .set({
+        remindAt: sql`case when ${isRecent} then ${after(now, { days: 3 })}::timestamptz end`,
+      })
       .where(inArray(agreements.id, due))
       .returning();
     const notices = unsigned.flatMap((agreement) =>

@@ -10,12 +10,7 @@ import { announce } from '../platform/events';
 import { notify, screensOutdated } from '../platform/notify';
 import { changedMeanwhile, requireValid } from '../platform/problems';
 import { agreementPdfJob } from './agreementPdf';
-import {
-  audienceOf,
-  lockOwnAgreement,
-  updateAgreement,
-  type AgreementRow,
-} from './agreements';
+import { audienceOf, lockOwnAgreement, updateAgreement, type AgreementRow } from './agreements';
 import { noticeAbout, outOfStep } from './notices';
 
 async function requirePrintable(typedName: string): Promise<void> {

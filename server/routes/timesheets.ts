@@ -1,7 +1,12 @@
 import { timesheetRoutes } from '@/types/timesheets';
 import { handle, type Capability } from '../platform/capability';
 import { spend, type RateLimit } from '../platform/rateLimit';
-import { countOpenEntries, listEntries, listOpenEntries, sumByMonth } from '../timesheets/listEntries';
+import {
+  countOpenEntries,
+  listEntries,
+  listOpenEntries,
+  sumByMonth,
+} from '../timesheets/listEntries';
 import { addEntry, correctEntry, deleteEntry } from '../timesheets/logWork';
 import { noticeOverdueEntries } from '../timesheets/overdue';
 import { confirmEntries, confirmEntry, decideEntry, disputeEntry } from '../timesheets/reviewWork';

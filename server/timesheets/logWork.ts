@@ -1,8 +1,13 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { formatDay } from '@/helpers/format/dates';
 import { formatCount } from '@/helpers/format/money';
-import { wasSigned } from '@/helpers/rules/agreements';
-import { billedQuantity, entryDeadlines, entryErrors } from '@/helpers/rules/timesheets';
+import { describeEntry } from '@/helpers/format/timesheets';
+import {
+  billedQuantity,
+  entryDeadlines,
+  entryErrors,
+  noTimesheetBecause,
+} from '@/helpers/rules/timesheets';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { hoursInADay, type NewEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
@@ -13,7 +18,7 @@ import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
 import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
-import { describeEntry, noticeAbout, refreshBothSides } from './notices';
+import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
 
 async function requireRoomInDay(
@@ -58,12 +63,8 @@ async function checkedEntry(
 ): Promise<typeof timesheetEntries.$inferInsert> {
   const agreement = await readAgreement(ctx, radiologist, agreementId);
   const { timeZone } = agreement;
-  if (agreement.type === 'permanent') {
-    throw refused('A permanent role has no timesheet: the facility pays the salary directly.');
-  }
-  if (!wasSigned(agreement)) {
-    throw refused('Work can only be logged on an agreement that both sides have signed.');
-  }
+  const refusal = noTimesheetBecause(agreement);
+  if (refusal) throw refused(refusal);
   requireValid(entryErrors(input, agreement, todayIn(ctx.clock, timeZone)));
   await requireRoomInDay(ctx, radiologist, input, replacedId);
 

@@ -1,5 +1,3 @@
-import { formatDay } from '@/helpers/format/dates';
-import { formatWork } from '@/helpers/format/timesheets';
 import { sides } from '@/helpers/rules/agreements';
 import type { Side } from '@/types/agreements';
 import { audienceOf } from '../agreements/agreements';
@@ -7,10 +5,6 @@ import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { screensOutdated, type Notice } from '../platform/notify';
 import type { EntryRow, EntryView } from './entries';
-
-export function describeEntry(entry: EntryRow): string {
-  return `${formatWork(entry)} on ${formatDay(entry.workDate)}`;
-}
 
 export function noticeAbout(entry: EntryView, to: Side, title: string, body: string): Notice {
   return {

@@ -1,5 +1,5 @@
 import { and, asc, eq, inArray } from 'drizzle-orm';
-import { formatEntryCount } from '@/helpers/format/timesheets';
+import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
 import { sides } from '@/helpers/rules/agreements';
 import { entryTransitions } from '@/helpers/rules/timesheets';
 import type { Decision, WithReason } from '@/types/timesheets';
@@ -11,7 +11,7 @@ import { notify, screensOutdated, type Notice } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { refused } from '../platform/problems';
 import { lockEntryFor, moveEntry, selectEntries, type EntryView } from './entries';
-import { describeEntry, noticeAbout, refreshBothSides } from './notices';
+import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
 
 export async function confirmEntry(

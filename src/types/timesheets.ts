@@ -79,7 +79,9 @@ const decision = withReason.extend({
 });
 export type Decision = z.infer<typeof decision>;
 
-const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Write the month as YYYY-MM.');
+export const workMonth = z
+  .string()
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Write the month as YYYY-MM.');
 
 const monthTotal = z.object({
   month: z.string(),
@@ -106,7 +108,7 @@ export const timesheetRoutes = {
     summary: "An agreement's entries, latest work first",
     access: ['radiologist', 'facility'],
     params: byId,
-    query: pageQuery.extend({ month: month.optional() }),
+    query: pageQuery.extend({ month: workMonth.optional() }),
   }),
   months: route({
     method: 'GET',

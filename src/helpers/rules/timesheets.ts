@@ -4,6 +4,7 @@ import type { Day } from '@/types/fields';
 import type { EntryStatus, NewEntry } from '@/types/timesheets';
 import type { RateUnit } from '@/types/vocabulary';
 import { formatDay } from '../format/dates';
+import { wasSigned } from './agreements';
 import { monthOf, plusDays } from './days';
 import type { Transitions } from './transitions';
 import { errorIn } from './workErrors';
@@ -20,6 +21,15 @@ export const entryTransitions = {
 export type EntryAction = keyof typeof entryTransitions;
 
 export type WorkPeriod = Pick<Agreement, 'startOn' | 'endOn' | 'closedOn'>;
+
+export function noTimesheetBecause(agreement: Pick<Agreement, 'type' | 'status'>): string | null {
+  if (agreement.type === 'permanent') {
+    return 'A permanent role has no timesheet: the facility pays the salary directly.';
+  }
+  return wasSigned(agreement)
+    ? null
+    : 'Work can only be logged on an agreement that both sides have signed.';
+}
 
 export function billedQuantity(entry: NewEntry, unit: RateUnit): number {
   if (unit === 'hour') return entry.hours;

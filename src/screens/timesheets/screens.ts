@@ -1,3 +1,7 @@
-import type { ScreenEntry } from '../screenEntry';
+import { screen } from '../screenEntry';
 
-export const timesheetScreens: ScreenEntry[] = [];
+export const timesheetScreens = [
+  screen('Timesheets', 'Timesheets', ['facility'], () => import('./ToConfirmScreen')),
+  screen('Timesheet', 'Timesheet', ['radiologist', 'facility'], () => import('./TimesheetScreen')),
+  screen('OverdueTimesheets', 'Overdue timesheets', ['operator'], () => import('./OverdueScreen')),
+];

@@ -1,0 +1,48 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { typeLabels } from '@/helpers/format/labels';
+import { formatShortSpan } from '@/helpers/format/schedule';
+import { awaitsSignatureOf, otherSide } from '@/helpers/rules/agreements';
+import type { AgreementSummary, Side } from '@/types/agreements';
+import type { Day } from '@/types/fields';
+import { Rate } from '../jobs/Rate';
+import { Badge } from '../primitives/Badge';
+import { FactLine } from '../primitives/Fact';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+
+interface Props {
+  agreement: AgreementSummary;
+  reader: Side;
+  today: Day;
+}
+
+function standingOf({ agreement, reader, today }: Props): ComponentProps<typeof Badge> {
+  const { status, endOn } = agreement;
+  if (awaitsSignatureOf(agreement, reader)) return { label: 'Your turn to sign', tone: 'warning' };
+  if (status === 'awaitingSignatures') return { label: `Waiting for the ${otherSide(reader)}` };
+  if (status !== 'signed') return { label: status === 'ended' ? 'Ended' : 'Cancelled' };
+  if (endOn !== null && endOn < today) return { label: 'Completed' };
+  return { label: 'Signed', tone: 'accent', icon: 'check' };
+}
+
+/** The rate, the standing, the other side and the dates. Put it in a card. */
+export function AgreementHeading(props: Props): ReactNode {
+  const { agreement, reader, today } = props;
+  return (
+    <Stack gap="xs">
+      <Row spreads wraps>
+        <Rate rateCents={agreement.rateCents} rateUnit={agreement.rateUnit} />
+        <Badge {...standingOf(props)} />
+      </Row>
+      <Text variant="heading">{agreement.title}</Text>
+      <FactLine
+        icon={reader === 'facility' ? 'user' : 'briefcase'}
+        text={agreement[`${otherSide(reader)}Name`]}
+      />
+      <FactLine
+        icon="calendar"
+        text={`${typeLabels[agreement.type]} · ${formatShortSpan(agreement, today)}`}
+      />
+    </Stack>
+  );
+}

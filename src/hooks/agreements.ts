@@ -1,0 +1,22 @@
+import { agreementRoutes, type Side } from '@/types/agreements';
+import { useAccount } from './account';
+import { defineList } from './store/defineList';
+import { defineRead } from './store/defineRead';
+import { defineWrite } from './store/defineWrite';
+
+const changesTheHire = ['agreements', 'applications', 'conversations'] as const;
+
+export const useAgreements = defineList(agreementRoutes.list, ['agreements']);
+export const useAgreement = defineRead(agreementRoutes.read, ['agreements']);
+export const useSignAgreement = defineWrite(agreementRoutes.sign, changesTheHire);
+export const useEndAgreement = defineWrite(agreementRoutes.end, changesTheHire);
+export const useCancelAgreement = defineWrite(agreementRoutes.cancel, [
+  ...changesTheHire,
+  'postings',
+  'feed',
+]);
+
+/** For screens that both sides of an agreement share. */
+export function useSide(): Side {
+  return useAccount().facility ? 'facility' : 'radiologist';
+}

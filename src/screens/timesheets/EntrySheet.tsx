@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Bound, SubmitButton } from '@/components/primitives/Bound';
+import { DateField } from '@/components/primitives/DateField';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { Sheet } from '@/components/primitives/Sheet';
+import { SumRow } from '@/components/primitives/SumRow';
+import { TextField } from '@/components/primitives/TextField';
+import { formatCount, formatRate } from '@/helpers/format/money';
+import {
+  blankEntryForm,
+  entryFormOf,
+  readEntryForm,
+  type EntryForm,
+} from '@/helpers/rules/entryForm';
+import { chargeFor } from '@/helpers/rules/fees';
+import { billedQuantity, lastLoggableDay } from '@/helpers/rules/timesheets';
+import { readingResolver, showFailure } from '@/hooks/forms';
+import type { SheetControl } from '@/hooks/keptSheet';
+import { useAddEntry, useCorrectEntry } from '@/hooks/timesheets';
+import type { Agreement } from '@/types/agreements';
+import type { Day } from '@/types/fields';
+import type { NewEntry, TimesheetEntry } from '@/types/timesheets';
+
+interface Props {
+  agreement: Agreement;
+  today: Day;
+  /** The entry to correct, if this is not a new one. */
+  entry?: TimesheetEntry;
+  sheet: SheetControl;
+  onSaved: (entry: TimesheetEntry) => void;
+}
+
+export function EntrySheet({ agreement, today, entry, sheet, onSaved }: Props): ReactNode {
+  const { rateCents, rateUnit } = agreement;
+  const add = useAddEntry();
+  const correct = useCorrectEntry();
+  const { toast } = useFeedback();
+  const form = useForm<EntryForm, unknown, NewEntry>({
+    resolver: readingResolver((values: EntryForm) => readEntryForm(values, agreement, today)),
+    defaultValues: entry ? entryFormOf(entry) : blankEntryForm(agreement, today),
+  });
+  const { control } = form;
+  const { value } = readEntryForm(useWatch({ control }) as EntryForm, agreement, today);
+  const quantity = value ? billedQuantity(value, rateUnit) : 0;
+
+  const submit = form.handleSubmit(async (body) => {
+    const { data, error } = await (entry
+      ? correct({ params: { id: entry.id }, body })
+      : add({ params: { id: agreement.id }, body }));
+    if (error) return showFailure(form, error);
+    toast(`Sent to ${agreement.facilityName} to confirm`);
+    sheet.finish();
+    onSaved(data);
+  });
+
+  if (!sheet.isOpen) return null;
+  return (
+    <Sheet
+      title={entry ? 'Correct entry' : 'Log work'}
+      onClose={sheet.close}
+      footer={
+        <>
+          <SumRow
+            kind="total"
+            label={`${formatCount(quantity, rateUnit)} at ${formatRate(rateCents, rateUnit)}`}
+            cents={chargeFor(rateCents, quantity).workCents}
+          />
+          <SubmitButton control={control} label={entry ? 'Resubmit' : 'Submit'} onPress={submit} />
+        </>
+      }
+    >
+      <Notice
+        tone="warning"
+        message={entry?.status === 'disputed' && `Facility's reason: ${entry.disputeReason}`}
+      />
+      <Bound control={control} name="workDate">
+        {(field) => (
+          <DateField
+            {...field}
+            label="Date"
+            hint="Overnight work belongs to the day it starts."
+            today={today}
+            minDay={agreement.startOn}
+            maxDay={lastLoggableDay(agreement, today)}
+          />
+        )}
+      </Bound>
+      {rateUnit !== 'hour' && (
+        <Bound control={control} name={rateUnit === 'read' ? 'reads' : 'shifts'}>
+          {(field) => (
+            <TextField
+              {...field}
+              label={rateUnit === 'read' ? 'Reads' : 'Shifts'}
+              inputMode="numeric"
+            />
+          )}
+        </Bound>
+      )}
+      <Bound control={control} name="hours">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Hours"
+            hint="In quarter hours, such as 8 or 7.25."
+            inputMode="decimal"
+          />
+        )}
+      </Bound>
+      <Bound control={control} name="note">
+        {(field) => <TextField {...field} label="Note (optional)" hint="No patient details." />}
+      </Bound>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { ListScreen } from '@/components/primitives/ListScreen';
+import { EmptyState } from '@/components/primitives/States';
+import { Text } from '@/components/primitives/Text';
+import { EntryCard } from '@/components/timesheets/EntryCard';
+import { formatMoney } from '@/helpers/format/money';
+import { describeEntry } from '@/helpers/format/timesheets';
+import { useToday } from '@/hooks/account';
+import { useKeptSheet, type SheetControl } from '@/hooks/keptSheet';
+import { useGo } from '@/hooks/navigation';
+import { useDecideEntry, useOpenEntries } from '@/hooks/timesheets';
+import type { Decision, TimesheetEntry } from '@/types/timesheets';
+import { ReasonSheet } from '../agreements/ReasonSheet';
+
+const outcomes = {
+  reject: { verb: 'Reject', success: 'Entry rejected', result: 'is neither billed nor paid' },
+  confirm: { verb: 'Confirm', success: 'Entry confirmed', result: 'is billed and paid' },
+};
+
+interface Choice {
+  entry: TimesheetEntry;
+  outcome: Decision['outcome'];
+}
+
+function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl }): ReactNode {
+  const decide = useDecideEntry();
+  const { verb, success, result } = outcomes[outcome];
+  const { id, version } = entry;
+  return (
+    <ReasonSheet
+      sheet={sheet}
+      title={`${verb} ${describeEntry(entry)}?`}
+      message={`${formatMoney(entry.valueCents)} of work ${result}. Both sides see your reason. This cannot be undone.`}
+      confirmLabel={`${verb} entry`}
+      success={success}
+      isDestructive={outcome === 'reject'}
+      send={(reason) => decide({ params: { id }, body: { outcome, reason, version } })}
+    />
+  );
+}
+
+export default function OverdueScreen(): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const list = useOpenEntries({ query: {} });
+  const deciding = useKeptSheet<Choice>();
+  const choice = deciding.subject;
+  return (
+    <>
+      <ListScreen
+        title="Overdue timesheets"
+        onBack={go.back}
+        list={list}
+        lead={
+          <Text color="muted">
+            Work that is still unconfirmed or disputed 30 days after its month ended.
+          </Text>
+        }
+        renderItem={(entry) => (
+          <EntryCard
+            entry={{ ...entry, isFlagged: false }}
+            today={today}
+            context={`${entry.radiologistName} for ${entry.facilityName} · ${entry.title}`}
+          >
+            {(['reject', 'confirm'] as const).map((outcome) => (
+              <Button
+                key={outcome}
+                kind={outcome === 'reject' ? 'danger' : 'secondary'}
+                label={outcomes[outcome].verb}
+                spokenLabel={`${outcomes[outcome].verb} ${describeEntry(entry)}`}
+                onPress={() => deciding.open({ entry, outcome })}
+              />
+            ))}
+          </EntryCard>
+        )}
+        empty={<EmptyState icon="check-circle" title="Nothing to decide" />}
+      />
+      {choice && <DecisionSheet key={choice.entry.id} {...choice} sheet={deciding} />}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { formatMoney } from '@/helpers/format/money';
+import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
+import { feePercent } from '@/helpers/rules/fees';
+import { entryTransitions } from '@/helpers/rules/timesheets';
+import { allows } from '@/helpers/rules/transitions';
+import type { KeptSheet } from '@/hooks/keptSheet';
+import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
+import { maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
+import { ReasonSheet } from '../agreements/ReasonSheet';
+
+function consequenceOf(entries: TimesheetEntry[]): string {
+  const cents = entries.reduce((sum, entry) => sum + entry.valueCents, 0);
+  return `${formatMoney(cents)} of work goes on your invoice, plus the ${feePercent}% fee. This cannot be undone.`;
+}
+
+export function ReviewButtons({
+  entry,
+  onDispute,
+}: {
+  entry: TimesheetEntry;
+  onDispute: () => void;
+}): ReactNode {
+  const confirmEntry = useConfirmEntry();
+  const { confirm, report } = useFeedback();
+  const { id, version, status } = entry;
+  const what = describeEntry(entry);
+  const confirmLabel = status === 'disputed' ? 'Confirm after all' : 'Confirm';
+
+  async function accept(): Promise<void> {
+    const question = {
+      title: `Confirm ${what}?`,
+      message: consequenceOf([entry]),
+      confirmLabel: 'Confirm entry',
+    };
+    if (await confirm(question))
+      report(await confirmEntry({ params: { id }, body: { version } }), 'Entry confirmed');
+  }
+
+  return (
+    <>
+      {allows(entryTransitions.dispute, status) && (
+        <Button kind="danger" label="Dispute" spokenLabel={`Dispute ${what}`} onPress={onDispute} />
+      )}
+      {allows(entryTransitions.confirm, status) && (
+        <Button
+          kind="secondary"
+          label={confirmLabel}
+          spokenLabel={`${confirmLabel} ${what}`}
+          onPress={accept}
+          needsConnection
+        />
+      )}
+    </>
+  );
+}
+
+export function DisputeSheet({ sheet }: { sheet: KeptSheet<TimesheetEntry> }): ReactNode {
+  const dispute = useDisputeEntry();
+  const entry = sheet.subject;
+  if (!entry) return null;
+  const { id, version } = entry;
+  return (
+    <ReasonSheet
+      key={id}
+      sheet={sheet}
+      title={`Dispute ${describeEntry(entry)}`}
+      message={`${entry.radiologistName} sees your reason. The entry stays off your invoices until it is confirmed.`}
+      confirmLabel="Dispute entry"
+      success="Entry disputed"
+      send={(reason) => dispute({ params: { id }, body: { reason, version } })}
+    />
+  );
+}
+
+export function confirmableAmong(entries: TimesheetEntry[] = []): TimesheetEntry[] {
+  return entries.filter(({ status }) => status === 'submitted').slice(0, maxConfirmedAtOnce);
+}
+
+/** Names each entry and its version, so that nothing is confirmed that was not on screen. */
+export function ConfirmAllButton({ entries }: { entries: TimesheetEntry[] }): ReactNode {
+  const confirmEntries = useConfirmEntries();
+  const { confirm, report } = useFeedback();
+  const count = formatEntryCount(entries.length);
+
+  async function acceptAll(): Promise<void> {
+    const question = {
+      title: `Confirm ${count}?`,
+      message: consequenceOf(entries),
+      confirmLabel: `Confirm ${count}`,
+    };
+    if (!(await confirm(question))) return;
+    const outcome = await confirmEntries({
+      body: { entries: entries.map(({ id, version }) => ({ id, version })) },
+    });
+    const { confirmed = 0, skipped = 0 } = outcome.data ?? {};
+    const leftOut = skipped > 0 ? `. Left out ${skipped} that changed meanwhile` : '';
+    report(outcome, `Confirmed ${formatEntryCount(confirmed)}${leftOut}`);
+  }
+
+  return <Button label={`Confirm all ${entries.length}`} onPress={acceptAll} needsConnection />;
+}
