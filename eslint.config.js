@@ -48,7 +48,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{server,scripts,bench}/**', '__tests__/e2e/**', '__tests__/support/**'],
+    files: ['{server,scripts,bench}/**', '__tests__/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
   {

@@ -22,6 +22,15 @@ export interface Driver {
   close(): Promise<void>;
 }
 
+const deadlock = '40P01';
+const maxAttempts = 4;
+
+/** PostgreSQL's code for an error, which Drizzle wraps in one of its own. */
+export function sqlStateOf(error: unknown): unknown {
+  const source = error instanceof Error && error.cause ? error.cause : error;
+  return source instanceof Error && 'code' in source ? source.code : undefined;
+}
+
 interface Scope {
   handle: Queryable;
   afterCommit: (() => void)[];
@@ -40,15 +49,19 @@ export class Database {
     return this.scopes.getStore()?.handle ?? this.driver.root;
   }
 
-  /** Starts a transaction, or joins the one that is open. */
+  /** Starts a transaction, or joins the one that is open. One that loses a deadlock runs again. */
   async transaction<T>(work: () => Promise<T>): Promise<T> {
     if (this.scopes.getStore()) return work();
-    const afterCommit: Scope['afterCommit'] = [];
-    const result = await this.driver.root.transaction((handle) =>
-      this.scopes.run({ handle, afterCommit }, work),
-    );
-    for (const callback of afterCommit) callback();
-    return result;
+    for (let attempt = 1; ; attempt++) {
+      const afterCommit: Scope['afterCommit'] = [];
+      try {
+        const result = await this.driver.root.transaction((handle) => this.scopes.run({ handle, afterCommit }, work));
+        for (const callback of afterCommit) callback();
+        return result;
+      } catch (error) {
+        if (sqlStateOf(error) !== deadlock || attempt === maxAttempts) throw error;
+      }
+    }
   }
 
   afterCommit(callback: () => void): void {

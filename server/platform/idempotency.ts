@@ -2,7 +2,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { before } from './clock';
 import type { Context } from './context';
 import { only } from './database';
-import { sha256 } from './hash';
+import { keyedHash } from './hash';
 import { changedMeanwhile } from './problems';
 import { idempotencyRecords } from './tables';
 
@@ -19,7 +19,7 @@ export async function once(
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const { userId, key } = attempt;
-  const requestHash = sha256(JSON.stringify(attempt.request));
+  const requestHash = keyedHash(ctx.settings.secretKey, JSON.stringify(attempt.request));
   const thisRecord = and(eq(idempotencyRecords.userId, userId), eq(idempotencyRecords.key, key));
   // A concurrent repeat waits at this insert until the first attempt commits or rolls back.
   const claimed = await ctx.db

@@ -10,6 +10,7 @@ export const tags = [
   'account',
   'packet',
   'postings',
+  'drafts',
   'feed',
   'applications',
   'conversations',
