@@ -2,9 +2,11 @@
 import { program } from 'commander';
 import { demoCommand } from './commands/demo';
 import { exclusionsCommand } from './commands/exclusions';
+import { operatorCommand } from './commands/operator';
+import { serveCommand } from './commands/serve';
 import { StartupError } from './platform/problems';
 
-program.name('radiology-marketplace').addCommand(demoCommand).addCommand(exclusionsCommand);
+program.name('radiology-marketplace').addCommand(demoCommand).addCommand(serveCommand).addCommand(operatorCommand).addCommand(exclusionsCommand);
 
 try {
   await program.parseAsync();

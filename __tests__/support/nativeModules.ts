@@ -18,6 +18,13 @@ jest.mock('react-native-passkeys', () => ({
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-blob-util', () => ({}));
 
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse() {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
+
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

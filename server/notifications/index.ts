@@ -1,22 +1,25 @@
-import { usersIn } from '../accounts/users';
-import type { Capability } from '../platform/capability';
-import { onJob, type JobKind } from '../platform/jobs';
-import type { Mail } from '../platform/mail';
-import { noticeJob } from '../platform/notify';
-
-const mailJob: JobKind<Mail> = { name: 'mail' };
+import { notificationRoutes } from '@/types/notifications';
+import { accountDeleted } from '../accounts/events';
+import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
+import { deliveryJobs } from './deliver';
+import { sendJobAlerts } from './jobAlerts';
+import { erasePreferences, readPreferences, setPreference } from './preferences';
+import { dropDeadTokens, registerPushToken } from './pushTokens';
 
 export const notifications: Capability = {
-  jobs: [
-    // One job for each recipient, so that a retry for one does not repeat the others' mail.
-    onJob(noticeJob, async (ctx, { to, title, body, address }) => {
-      const recipients = await usersIn(ctx, to);
-      const text = `${body}\n\n${ctx.settings.publicUrl}${address}`;
-      await ctx.jobs.enqueue(
-        mailJob,
-        ...recipients.map(({ email }) => ({ to: email, subject: title, text })),
-      );
+  routes: [
+    handle(notificationRoutes.readPreferences, (ctx, { actor }) => readPreferences(ctx, actor.userId)),
+    handle(notificationRoutes.setPreference, async (ctx, { actor, body }) => {
+      await setPreference(ctx, actor.userId, body);
+      return readPreferences(ctx, actor.userId);
     }),
-    onJob(mailJob, (ctx, mail) => ctx.sendMail(mail)),
+    handle(notificationRoutes.registerPushToken, async (ctx, { actor, body }) => {
+      await registerPushToken(ctx, actor.sessionId, body.token);
+      return {};
+    }),
   ],
+  jobs: deliveryJobs,
+  sweeps: [sendJobAlerts, dropDeadTokens],
+  reactions: [onEvent(accountDeleted, (ctx, { userId }) => erasePreferences(ctx, userId))],
 };

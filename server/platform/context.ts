@@ -4,6 +4,7 @@ import type { Database, Queryable } from './database';
 import type { Reaction } from './events';
 import type { JobQueue } from './jobs';
 import type { SendMail } from './mail';
+import type { PushService } from './push';
 import type { Settings } from './settings';
 import type { Storage } from './storage';
 
@@ -13,6 +14,7 @@ export interface Services {
   clock: Clock;
   storage: Storage;
   sendMail: SendMail;
+  push: PushService;
   settings: Settings;
   log: Logger;
 }

@@ -1,12 +1,20 @@
+import { sql } from 'drizzle-orm';
 import { serviceRoutes } from '@/types/service';
 import { handle, type Capability } from './capability';
 import { forgetOldReplies } from './idempotency';
+import { Problem } from './problems';
 import { forgetOldWindows } from './rateLimit';
 
 export const platform: Capability = {
   routes: [
     handle(serviceRoutes.health, async () => ({ status: 'ok' as const })),
+    handle(serviceRoutes.ready, async (ctx) => {
+      await ctx.db.execute(sql`select 1`).catch(() => {
+        throw new Problem(503, 'The database does not answer.');
+      });
+      return { status: 'ok' as const };
+    }),
     handle(serviceRoutes.about, async (ctx) => ({ isDemo: ctx.settings.demo !== undefined })),
   ],
-  sweeps: [forgetOldReplies, forgetOldWindows],
+  sweeps: [forgetOldReplies, forgetOldWindows, (ctx) => ctx.jobs.forgetFinished()],
 };

@@ -104,6 +104,12 @@ export class JobQueue {
   /** Resolves once no job is ready to run. */
   async drain(): Promise<void> {
     await this.boss.drain(workQueue);
+    await this.forgetFinished();
+  }
+
+  /** Finished jobs hold names and notices that nothing needs any more. */
+  async forgetFinished(): Promise<void> {
+    await this.boss.deleteStoredJobs(workQueue);
   }
 
   async close(): Promise<void> {

@@ -9,6 +9,13 @@ export const serviceRoutes = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  ready: route({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Answers 200 while the database does, and 503 otherwise',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
   about: route({
     method: 'GET',
     path: '/about',

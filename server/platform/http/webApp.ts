@@ -18,6 +18,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     },
   });
 
+  app.get('/privacy', { schema: { hide: true } }, (_request, reply) => reply.sendFile('privacy.html'));
+
   app.setNotFoundHandler((request, reply) => {
     const wantsPage =
       request.method === 'GET' && !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);

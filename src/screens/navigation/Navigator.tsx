@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
+  getActionFromState,
+  getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
   type ParamListBase,
@@ -11,12 +13,16 @@ import { enableScreens } from 'react-native-screens';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
 import { useColors, useIsWide, useScheme } from '@/components/theme/useTheme';
+import { watchNotificationTaps } from '@/helpers/device/push';
 import { productName } from '@/helpers/format/labels';
 import { useAccount } from '@/hooks/account';
+import { takeFirstDestination } from '@/hooks/firstDestination';
 import { actionFor, tabsRouteName } from '@/hooks/navigation';
+import { usePushRegistration } from '@/hooks/notifications';
 import { useTabCounts } from '@/hooks/tabCounts';
 import { tabAddresses } from '@/types/addresses';
 import type { Role } from '@/types/vocabulary';
+import { caseKinds } from '../cases/caseKinds';
 import { screensFor } from './allScreens';
 import { linkingFor } from './linking';
 import { tabsFor } from './tabs';
@@ -56,15 +62,29 @@ export function Navigator({ role }: { role: Role }): ReactNode {
     return () => clearTimeout(timer);
   }, [role]);
 
+  usePushRegistration();
+  const isReady = currentTab !== undefined;
+  useEffect(() => {
+    if (!isReady) return;
+    const first = takeFirstDestination();
+    if (first) navigation.dispatch(actionFor(...first));
+    return watchNotificationTaps((address) => {
+      const state = getStateFromPath(address, linking.config);
+      const action = state && getActionFromState(state, linking.config);
+      if (action) navigation.dispatch(action);
+    });
+  }, [isReady, linking, navigation]);
+
   function noteTab(): void {
     const name = navigation.getCurrentRoute()?.name ?? '';
-    if (name in tabAddresses) setCurrentTab(name);
+    setCurrentTab((last) => (name in tabAddresses ? name : (last ?? '')));
   }
 
+  const caseCount = caseKinds.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
   const items = tabs.map(({ name, label, icon }): NavItem => ({
     label,
     icon,
-    count: counts[name] ?? 0,
+    count: name === 'Cases' ? caseCount : (counts[name] ?? 0),
     isCurrent: name === currentTab,
     onPress: () => navigation.dispatch(actionFor(name)),
   }));

@@ -2,12 +2,14 @@ import type { Role } from '@/types/vocabulary';
 import { accountScreens } from '../account/screens';
 import { agreementScreens } from '../agreements/screens';
 import { billingScreens } from '../billing/screens';
+import { caseScreens } from '../cases/screens';
 import { chatScreens } from '../chat/screens';
 import { feedScreens } from '../feed/screens';
 import { fileScreens } from '../files/screens';
 import { guaranteeScreens } from '../guarantee/screens';
 import { hiringScreens } from '../hiring/screens';
 import { moderationScreens } from '../moderation/screens';
+import { notificationScreens } from '../notifications/screens';
 import { payoutScreens } from '../payouts/screens';
 import { postingScreens } from '../postings/screens';
 import type { ScreenEntry } from '../screenEntry';
@@ -27,6 +29,8 @@ const allScreens = [
   guaranteeScreens,
   moderationScreens,
   fileScreens,
+  caseScreens,
+  notificationScreens,
   accountScreens,
 ].flat();
 

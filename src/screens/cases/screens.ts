@@ -1,0 +1,3 @@
+import { screen } from '../screenEntry';
+
+export const caseScreens = [screen('Cases', 'Cases', ['operator'], () => import('./CasesScreen'))];

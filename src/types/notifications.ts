@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { done, route } from './contract';
+import { topics } from './topics';
+import { roles } from './vocabulary';
+
+export const optionalTopic = z.enum(topics).exclude(['account'], 'That is not a topic that can be turned off.');
+export type OptionalTopic = z.infer<typeof optionalTopic>;
+
+const channels = z.object({ byPush: z.boolean('Use true or false.'), byEmail: z.boolean('Use true or false.') });
+export type Channels = z.infer<typeof channels>;
+
+export const preferences = z.record(optionalTopic, channels);
+export type Preferences = z.infer<typeof preferences>;
+
+export const notificationRoutes = {
+  readPreferences: route({
+    method: 'GET',
+    path: '/me/notifications',
+    summary: 'Which topics reach the caller, by push and by e-mail',
+    access: roles,
+    response: preferences,
+  }),
+  setPreference: route({
+    method: 'PATCH',
+    path: '/me/notifications',
+    summary: "Turns one topic's push or e-mail on or off",
+    access: roles,
+    body: channels.partial().extend({ topic: optionalTopic }),
+    response: preferences,
+  }),
+  registerPushToken: route({
+    method: 'POST',
+    path: '/me/push-tokens',
+    summary: 'Sends push notifications to this phone until its session ends',
+    access: roles,
+    body: z.object({
+      token: z.string('Give an Expo push token.').regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'Give an Expo push token.'),
+    }),
+    response: done,
+  }),
+};
