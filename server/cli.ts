@@ -6,7 +6,12 @@ import { operatorCommand } from './commands/operator';
 import { serveCommand } from './commands/serve';
 import { StartupError } from './platform/problems';
 
-program.name('radiology-marketplace').addCommand(demoCommand).addCommand(serveCommand).addCommand(operatorCommand).addCommand(exclusionsCommand);
+program
+  .name('radiology-marketplace')
+  .addCommand(demoCommand)
+  .addCommand(serveCommand)
+  .addCommand(operatorCommand)
+  .addCommand(exclusionsCommand);
 
 try {
   await program.parseAsync();

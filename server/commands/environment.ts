@@ -6,7 +6,10 @@ import type { Settings } from '../platform/settings';
 const required = (what: string): z.ZodString => z.string(`is missing. Give ${what}.`).trim();
 
 function url(protocol: RegExp, what: string): z.ZodURL {
-  return z.url({ protocol, error: ({ input }) => `${input === undefined ? 'is missing' : 'is not valid'}. Give ${what}.` });
+  return z.url({
+    protocol,
+    error: ({ input }) => `${input === undefined ? 'is missing' : 'is not valid'}. Give ${what}.`,
+  });
 }
 
 function wholeNumber(max: number): z.ZodCoercedNumber {
@@ -15,42 +18,85 @@ function wholeNumber(max: number): z.ZodCoercedNumber {
 }
 
 export const databaseEnvironment = z.object({
-  DATABASE_URL: required('a postgres:// URL').regex(/^postgres(ql)?:\/\//, 'must start with postgres://.'),
+  DATABASE_URL: required('a postgres:// URL').regex(
+    /^postgres(ql)?:\/\//,
+    'must start with postgres://.',
+  ),
 });
 
-export const serveEnvironment = databaseEnvironment.extend({
-  PUBLIC_URL: url(/^https?$/, 'the https:// address at which people reach the service')
-    .regex(/^(https:\/\/[^/]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/i, 'must be https:// and a host name, with no path.')
-    .transform((address) => new URL(address).origin),
-  SECRET_KEY: required('the output of: openssl rand -base64 32').min(32, 'must have at least 32 characters.'),
-  SMTP_URL: url(/^smtps?$/, 'an smtp:// or smtps:// URL'),
-  MAIL_FROM: required('the address that mail comes from').includes('@', 'must hold an e-mail address.'),
-  PAYMENT_INSTRUCTIONS: required('the text that tells facilities how to pay an invoice').max(1000, 'may have at most 1,000 characters.'),
-  ACH_COMPANY_NAME: required('your name as the bank knows it').regex(/^[ -~]{1,16}$/, 'must have 1 to 16 plain letters or digits.'),
-  ACH_COMPANY_ID: required('the company id from your bank').regex(/^[A-Za-z\d]{10}$/, 'must have 10 letters or digits.'),
-  ACH_BANK_NAME: required("your bank's name").regex(/^[ -~]{1,23}$/, 'must have 1 to 23 plain letters or digits.'),
-  ACH_BANK_ROUTING: required("your bank's routing number").refine(isRoutingNumber, 'is not a routing number. Check its nine digits.'),
-  FILES_DIR: z.string().optional(),
-  S3_BUCKET: z.string().optional(),
-  HOST: z.string().default('0.0.0.0'),
-  PORT: wholeNumber(65_535).default(3000),
-  PROXY_HOPS: wholeNumber(10).optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error.').default('info'),
-  EXPO_ACCESS_TOKEN: z.string().optional(),
-  NPI_REGISTRY_URL: url(/^https?$/, 'an http(s) URL').default('https://npiregistry.cms.hhs.gov/api/'),
-  EXCLUSION_LIST_URL: url(/^https?$/, 'an http(s) URL').default('https://oig.hhs.gov/exclusions/downloadables/UPDATED.csv'),
-  APPLE_APP_ID: z.string().optional(),
-  ANDROID_PACKAGE: z.string().optional(),
-  ANDROID_FINGERPRINTS: z
-    .string()
-    .transform((list) => list.toUpperCase().split(/[\s,]+/).filter(Boolean))
-    .refine((all) => all.every((one) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)), 'must list SHA-256 fingerprints, such as AB:CD:….')
-    .default([]),
-}).refine((given) => !given.FILES_DIR !== !given.S3_BUCKET, {
-  path: ['FILES_DIR'],
-  message: 'or S3_BUCKET says where files are kept. Give exactly one of them.',
-  when: () => true,
-});
+export const serveEnvironment = databaseEnvironment
+  .extend({
+    PUBLIC_URL: url(/^https?$/, 'the https:// address at which people reach the service')
+      .regex(
+        /^(https:\/\/[^/]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/i,
+        'must be https:// and a host name, with no path.',
+      )
+      .transform((address) => new URL(address).origin),
+    SECRET_KEY: required('the output of: openssl rand -base64 32').min(
+      32,
+      'must have at least 32 characters.',
+    ),
+    SMTP_URL: url(/^smtps?$/, 'an smtp:// or smtps:// URL'),
+    MAIL_FROM: required('the address that mail comes from').includes(
+      '@',
+      'must hold an e-mail address.',
+    ),
+    PAYMENT_INSTRUCTIONS: required('the text that tells facilities how to pay an invoice').max(
+      1000,
+      'may have at most 1,000 characters.',
+    ),
+    ACH_COMPANY_NAME: required('your name as the bank knows it').regex(
+      /^[ -~]{1,16}$/,
+      'must have 1 to 16 plain letters or digits.',
+    ),
+    ACH_COMPANY_ID: required('the company id from your bank').regex(
+      /^[A-Za-z\d]{10}$/,
+      'must have 10 letters or digits.',
+    ),
+    ACH_BANK_NAME: required("your bank's name").regex(
+      /^[ -~]{1,23}$/,
+      'must have 1 to 23 plain letters or digits.',
+    ),
+    ACH_BANK_ROUTING: required("your bank's routing number").refine(
+      isRoutingNumber,
+      'is not a routing number. Check its nine digits.',
+    ),
+    FILES_DIR: z.string().optional(),
+    S3_BUCKET: z.string().optional(),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: wholeNumber(65_535).default(3000),
+    PROXY_HOPS: wholeNumber(10).optional(),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error.')
+      .default('info'),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    NPI_REGISTRY_URL: url(/^https?$/, 'an http(s) URL').default(
+      'https://npiregistry.cms.hhs.gov/api/',
+    ),
+    EXCLUSION_LIST_URL: url(/^https?$/, 'an http(s) URL').default(
+      'https://oig.hhs.gov/exclusions/downloadables/UPDATED.csv',
+    ),
+    APPLE_APP_ID: z.string().optional(),
+    ANDROID_PACKAGE: z.string().optional(),
+    ANDROID_FINGERPRINTS: z
+      .string()
+      .transform((list) =>
+        list
+          .toUpperCase()
+          .split(/[\s,]+/)
+          .filter(Boolean),
+      )
+      .refine(
+        (all) => all.every((one) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)),
+        'must list SHA-256 fingerprints, such as AB:CD:….',
+      )
+      .default([]),
+  })
+  .refine((given) => !given.FILES_DIR !== !given.S3_BUCKET, {
+    path: ['FILES_DIR'],
+    message: 'or S3_BUCKET says where files are kept. Give exactly one of them.',
+    when: () => true,
+  });
 export type ServeEnvironment = z.infer<typeof serveEnvironment>;
 
 export const s3Environment = z.object({
@@ -62,8 +108,13 @@ export const s3Environment = z.object({
 
 /** Names every setting that is missing or wrong, and never repeats a value. */
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
-  const { data, error } = schema.safeParse(Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== '')));
-  if (error) throw new StartupError(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
+  const { data, error } = schema.safeParse(
+    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== '')),
+  );
+  if (error)
+    throw new StartupError(
+      error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'),
+    );
   return data;
 }
 
@@ -76,7 +127,16 @@ export function settingsFrom(env: ServeEnvironment): Settings {
     npiRegistryUrl: env.NPI_REGISTRY_URL,
     exclusionListUrl: env.EXCLUSION_LIST_URL,
     paymentInstructions: env.PAYMENT_INSTRUCTIONS,
-    originator: { companyName: env.ACH_COMPANY_NAME, companyId: env.ACH_COMPANY_ID, bankName: env.ACH_BANK_NAME, bankRouting: env.ACH_BANK_ROUTING },
-    phoneApps: { appleAppId: env.APPLE_APP_ID, androidPackage: env.ANDROID_PACKAGE, androidFingerprints: env.ANDROID_FINGERPRINTS },
+    originator: {
+      companyName: env.ACH_COMPANY_NAME,
+      companyId: env.ACH_COMPANY_ID,
+      bankName: env.ACH_BANK_NAME,
+      bankRouting: env.ACH_BANK_ROUTING,
+    },
+    phoneApps: {
+      appleAppId: env.APPLE_APP_ID,
+      androidPackage: env.ANDROID_PACKAGE,
+      androidFingerprints: env.ANDROID_FINGERPRINTS,
+    },
   };
 }

@@ -9,7 +9,10 @@ import { withRealContext } from './realContext';
 async function addOperator(ctx: Context, address: string): Promise<void> {
   const user = await findOrCreateUser(ctx, address);
   if (user.role === 'operator') return;
-  if (user.role) throw new StartupError(`${address} is a ${user.role} account. An operator needs an address of their own.`);
+  if (user.role)
+    throw new StartupError(
+      `${address} is a ${user.role} account. An operator needs an address of their own.`,
+    );
   await assignRole(ctx, user.id, 'operator');
   await audit(ctx, { actorId: null, action: 'operator added', subjectId: user.id });
 }

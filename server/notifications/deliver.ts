@@ -17,7 +17,12 @@ const fanOut = onJob(noticeJob, async (ctx, notice) => {
   const choices = await ctx.db
     .select()
     .from(notificationPreferences)
-    .where(and(inArray(notificationPreferences.userId, userIds), eq(notificationPreferences.topic, notice.topic)));
+    .where(
+      and(
+        inArray(notificationPreferences.userId, userIds),
+        eq(notificationPreferences.topic, notice.topic),
+      ),
+    );
   const wanting = (channel: 'byPush' | 'byEmail'): string[] =>
     userIds.filter((id) => choices.find(({ userId }) => userId === id)?.[channel] ?? true);
   const phones = await ctx.db
@@ -36,8 +41,15 @@ const sendMail = onJob(mailJob, async (ctx, { userId, notice }) => {
   const recipient = (await usersIn(ctx, notice.to)).find(({ id }) => id === userId);
   if (!recipient) return;
   const { publicUrl } = ctx.settings;
-  const optOut = notice.topic === 'account' ? [] : [`Choose what reaches you: ${publicUrl}${addressOf('Notifications')}`];
-  await ctx.sendMail({ to: recipient.email, subject: notice.title, text: [notice.body, publicUrl + notice.address, ...optOut].join('\n\n') });
+  const optOut =
+    notice.topic === 'account'
+      ? []
+      : [`Choose what reaches you: ${publicUrl}${addressOf('Notifications')}`];
+  await ctx.sendMail({
+    to: recipient.email,
+    subject: notice.title,
+    text: [notice.body, publicUrl + notice.address, ...optOut].join('\n\n'),
+  });
 });
 
 const sendPush = onJob(pushJob, async (ctx, { sessionId, notice: { title, body, address } }) => {
@@ -47,7 +59,10 @@ const sendPush = onJob(pushJob, async (ctx, { sessionId, notice: { title, body, 
   const { token } = phone;
   const result = await ctx.push.send({ token, title, body, address });
   if (result === 'dead token') await ctx.db.delete(pushTokens).where(thisPhone);
-  else await ctx.db.insert(pushTickets).values({ id: result.ticketId, token, sentAt: ctx.clock.now() });
+  else
+    await ctx.db
+      .insert(pushTickets)
+      .values({ id: result.ticketId, token, sentAt: ctx.clock.now() });
 });
 
 export const deliveryJobs: JobHandler[] = [fanOut, sendMail, sendPush];

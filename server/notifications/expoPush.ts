@@ -13,7 +13,13 @@ export function expoPush(accessToken?: string): PushService {
   return {
     async send({ token, title, body, address }) {
       const [ticket] = await expo.sendPushNotificationsAsync([
-        { to: token, title, body: [...body].slice(0, maxBodyCharacters).join(''), data: { address }, sound: 'default' },
+        {
+          to: token,
+          title,
+          body: [...body].slice(0, maxBodyCharacters).join(''),
+          data: { address },
+          sound: 'default',
+        },
       ]);
       if (ticket?.status === 'ok') return { ticketId: ticket.id };
       if (ticket && isDead(ticket)) return 'dead token';
@@ -24,7 +30,11 @@ export function expoPush(accessToken?: string): PushService {
       const dead: string[] = [];
       for (const chunk of expo.chunkPushNotificationReceiptIds(ticketIds)) {
         const receipts = await expo.getPushNotificationReceiptsAsync(chunk);
-        dead.push(...Object.entries(receipts).filter(([, receipt]) => isDead(receipt)).map(([id]) => id));
+        dead.push(
+          ...Object.entries(receipts)
+            .filter(([, receipt]) => isDead(receipt))
+            .map(([id]) => id),
+        );
       }
       return dead;
     },

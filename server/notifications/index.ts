@@ -9,7 +9,9 @@ import { dropDeadTokens, registerPushToken } from './pushTokens';
 
 export const notifications: Capability = {
   routes: [
-    handle(notificationRoutes.readPreferences, (ctx, { actor }) => readPreferences(ctx, actor.userId)),
+    handle(notificationRoutes.readPreferences, (ctx, { actor }) =>
+      readPreferences(ctx, actor.userId),
+    ),
     handle(notificationRoutes.setPreference, async (ctx, { actor, body }) => {
       await setPreference(ctx, actor.userId, body);
       return readPreferences(ctx, actor.userId);

@@ -19,7 +19,10 @@ const maxJobsConsidered = 5000;
 const maxJobsListed = 5;
 const noticesPerInsert = 500;
 
-type NewJob = Pick<PostingRow, 'id' | 'title' | 'rateCents' | 'rateUnit' | 'city' | 'state' | 'subspecialtyMask' | 'publishOrder'>;
+type NewJob = Pick<
+  PostingRow,
+  'id' | 'title' | 'rateCents' | 'rateUnit' | 'city' | 'state' | 'subspecialtyMask' | 'publishOrder'
+>;
 
 /** The first 16:00 UTC, which is daytime in every state, that is about a day away or more. */
 function nextAlertTime(now: Instant): Instant {
@@ -30,7 +33,9 @@ function nextAlertTime(now: Instant): Instant {
 }
 
 function alertFor(userId: string, jobs: NewJob[]): Notice {
-  const lines = jobs.slice(0, maxJobsListed).map((job) => joinFacts(formatRate(job.rateCents, job.rateUnit), job.title, formatPlace(job)));
+  const lines = jobs
+    .slice(0, maxJobsListed)
+    .map((job) => joinFacts(formatRate(job.rateCents, job.rateUnit), job.title, formatPlace(job)));
   if (jobs.length > maxJobsListed) lines.push(`And ${jobs.length - maxJobsListed} more.`);
   const [first] = jobs;
   return {
@@ -46,10 +51,19 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
   const applied = await ctx.db
     .select({ postingId: applications.postingId, userId: applications.radiologistId })
     .from(applications)
-    .where(inArray(applications.postingId, jobs.map(({ id }) => id)));
+    .where(
+      inArray(
+        applications.postingId,
+        jobs.map(({ id }) => id),
+      ),
+    );
   const appliedPairs = new Set(applied.map(({ userId, postingId }) => userId + postingId));
   const readers = await ctx.db
-    .select({ userId: users.id, subspecialties: radiologists.subspecialties, licences: approvedLicencesOf(users.id) })
+    .select({
+      userId: users.id,
+      subspecialties: radiologists.subspecialties,
+      licences: approvedLicencesOf(users.id),
+    })
     .from(radiologists)
     .innerJoin(users, eq(users.id, radiologists.userId))
     .where(isNull(users.deletedAt));
@@ -58,7 +72,12 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
   return readers.flatMap(({ userId, subspecialties, licences }) => {
     const mask = subspecialtyMask(subspecialties);
     const fitIn = licenceFits(licences, now);
-    const matching = jobs.filter((job) => (job.subspecialtyMask & mask) !== 0 && fitIn(job.state) === 'licensed' && !appliedPairs.has(userId + job.id));
+    const matching = jobs.filter(
+      (job) =>
+        (job.subspecialtyMask & mask) !== 0 &&
+        fitIn(job.state) === 'licensed' &&
+        !appliedPairs.has(userId + job.id),
+    );
     return matching.length > 0 ? [alertFor(userId, matching)] : [];
   });
 }
@@ -67,16 +86,38 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
 export async function sendJobAlerts(ctx: Context): Promise<void> {
   const now = ctx.clock.now();
   await ctx.transaction(async () => {
-    await ctx.db.insert(jobAlertProgress).values({ lastPublishOrder: 0, nextAt: now }).onConflictDoNothing();
-    const [progress] = await ctx.db.update(jobAlertProgress).set({ nextAt: nextAlertTime(now) }).where(lte(jobAlertProgress.nextAt, now)).returning();
+    await ctx.db
+      .insert(jobAlertProgress)
+      .values({ lastPublishOrder: 0, nextAt: now })
+      .onConflictDoNothing();
+    const [progress] = await ctx.db
+      .update(jobAlertProgress)
+      .set({ nextAt: nextAlertTime(now) })
+      .where(lte(jobAlertProgress.nextAt, now))
+      .returning();
     if (!progress) return;
 
     const { id, title, rateCents, rateUnit, city, state, publishOrder } = postings;
     // The last minute waits for tomorrow, since an earlier publication may not have committed yet.
     const jobs = await ctx.db
-      .select({ id, title, rateCents, rateUnit, city, state, publishOrder, subspecialtyMask: postings.subspecialtyMask })
+      .select({
+        id,
+        title,
+        rateCents,
+        rateUnit,
+        city,
+        state,
+        publishOrder,
+        subspecialtyMask: postings.subspecialtyMask,
+      })
       .from(postings)
-      .where(and(eq(postings.status, 'open'), gt(publishOrder, progress.lastPublishOrder), lte(postings.publishedAt, before(now, { minutes: 1 }))))
+      .where(
+        and(
+          eq(postings.status, 'open'),
+          gt(publishOrder, progress.lastPublishOrder),
+          lte(postings.publishedAt, before(now, { minutes: 1 })),
+        ),
+      )
       .orderBy(desc(publishOrder))
       .limit(maxJobsConsidered);
     const lastPublishOrder = jobs[0]?.publishOrder;

@@ -13,7 +13,13 @@ export function smtpMail(url: string, from: string, log: Logger): SendMail {
   const isLocal = ['localhost', '127.0.0.1', '[::1]'].includes(hostname);
   const transport = createTransport(
     // Mail carries sign-in codes, so it leaves this machine encrypted unless the URL says otherwise.
-    { url, requireTLS: !isLocal && !searchParams.has('requireTLS'), connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 },
+    {
+      url,
+      requireTLS: !isLocal && !searchParams.has('requireTLS'),
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 30_000,
+    },
     { from, disableFileAccess: true, disableUrlAccess: true },
   );
   return async (mail) => {
@@ -23,7 +29,8 @@ export function smtpMail(url: string, from: string, log: Logger): SendMail {
       // The server's own words may repeat the address, so only their codes are passed on.
       const { code, command, responseCode = 0 } = error as SmtpError;
       const isNoSuchAddress = command === 'RCPT TO' && [550, 551, 553].includes(responseCode);
-      if (!isNoSuchAddress) throw new Error(`The mail server failed: ${code} ${responseCode} at ${command}`);
+      if (!isNoSuchAddress)
+        throw new Error(`The mail server failed: ${code} ${responseCode} at ${command}`);
       log.warn({ responseCode }, 'The mail server refused an address for good');
     }
   };

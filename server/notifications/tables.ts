@@ -7,7 +7,9 @@ import { instant } from '../platform/columns';
 export const notificationPreferences = pgTable(
   'notification_preferences',
   {
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     topic: text().$type<Topic>().notNull(),
     byPush: boolean().notNull().default(true),
     byEmail: boolean().notNull().default(true),
@@ -18,14 +20,19 @@ export const notificationPreferences = pgTable(
 /** A phone gets pushes only for as long as it is signed in. */
 export const pushTokens = pgTable('push_tokens', {
   token: text().primaryKey(),
-  sessionId: uuid().notNull().unique().references(() => sessions.id, { onDelete: 'cascade' }),
+  sessionId: uuid()
+    .notNull()
+    .unique()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
 });
 
 export const pushTickets = pgTable(
   'push_tickets',
   {
     id: text().primaryKey(),
-    token: text().notNull().references(() => pushTokens.token, { onDelete: 'cascade' }),
+    token: text()
+      .notNull()
+      .references(() => pushTokens.token, { onDelete: 'cascade' }),
     sentAt: instant().notNull(),
   },
   (table) => [index().on(table.sentAt), index().on(table.token)],

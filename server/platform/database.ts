@@ -55,7 +55,9 @@ export class Database {
     for (let attempt = 1; ; attempt++) {
       const afterCommit: Scope['afterCommit'] = [];
       try {
-        const result = await this.driver.root.transaction((handle) => this.scopes.run({ handle, afterCommit }, work));
+        const result = await this.driver.root.transaction((handle) =>
+          this.scopes.run({ handle, afterCommit }, work),
+        );
         for (const callback of afterCommit) callback();
         return result;
       } catch (error) {

@@ -18,14 +18,19 @@ export async function writeFact(db: Queryable, key: string, value: string): Prom
 
 /** Records a fact unless there is one already, and gives the one that stands. */
 async function settleFact(db: Queryable, key: string, value: string): Promise<string> {
-  const rows = await db.insert(installation).values({ key, value }).onConflictDoUpdate({ target: installation.key, set: { key } }).returning();
+  const rows = await db
+    .insert(installation)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: installation.key, set: { key } })
+    .returning();
   return only(rows).value;
 }
 
 /** Marks a new database, and refuses one of the other kind. */
 export async function claimDatabase(db: Queryable, kind: 'demo' | 'real'): Promise<void> {
   const marked = await settleFact(db, 'kind', kind);
-  if (marked !== kind) throw new StartupError(`This is a ${marked} database, and this command needs a ${kind} one.`);
+  if (marked !== kind)
+    throw new StartupError(`This is a ${marked} database, and this command needs a ${kind} one.`);
 }
 
 /** With another key, stored bank details could not be read and new ones would be mixed in. */

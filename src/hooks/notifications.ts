@@ -18,6 +18,9 @@ export function usePushRegistration(): void {
   const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return;
-    obtainPushToken().then((token) => token && register({ body: { token } }), () => {});
+    obtainPushToken().then(
+      (token) => token && register({ body: { token } }),
+      () => {},
+    );
   }, [isOnline, register]);
 }

@@ -3,10 +3,15 @@ import { done, route } from './contract';
 import { topics } from './topics';
 import { roles } from './vocabulary';
 
-export const optionalTopic = z.enum(topics).exclude(['account'], 'That is not a topic that can be turned off.');
+export const optionalTopic = z
+  .enum(topics)
+  .exclude(['account'], 'That is not a topic that can be turned off.');
 export type OptionalTopic = z.infer<typeof optionalTopic>;
 
-const channels = z.object({ byPush: z.boolean('Use true or false.'), byEmail: z.boolean('Use true or false.') });
+const channels = z.object({
+  byPush: z.boolean('Use true or false.'),
+  byEmail: z.boolean('Use true or false.'),
+});
 export type Channels = z.infer<typeof channels>;
 
 export const preferences = z.record(optionalTopic, channels);
@@ -34,7 +39,9 @@ export const notificationRoutes = {
     summary: 'Sends push notifications to this phone until its session ends',
     access: roles,
     body: z.object({
-      token: z.string('Give an Expo push token.').regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'Give an Expo push token.'),
+      token: z
+        .string('Give an Expo push token.')
+        .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'Give an Expo push token.'),
     }),
     response: done,
   }),

@@ -3,7 +3,12 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 /** Asks for permission the first time. Null if it is refused, or this build has no Expo project. */
@@ -12,7 +17,10 @@ export async function obtainPushToken(): Promise<string | null> {
   if (!projectId) return null;
   // Android shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', { name: 'Updates', importance: Notifications.AndroidImportance.HIGH });
+    await Notifications.setNotificationChannelAsync('default', {
+      name: 'Updates',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
   }
   if (!(await Notifications.requestPermissionsAsync()).granted) return null;
   return (await Notifications.getExpoPushTokenAsync({ projectId })).data;

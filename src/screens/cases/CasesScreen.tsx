@@ -14,7 +14,13 @@ export default function CasesScreen(): ReactNode {
     <Screen title="Cases">
       {caseKinds.map(({ name, ...row }) => (
         <Card key={name}>
-          <ListRow {...row} trailing={counts[name] ? <Badge tone="warning" label={`${counts[name]} waiting`} /> : null} onPress={() => go.to(name)} />
+          <ListRow
+            {...row}
+            trailing={
+              counts[name] ? <Badge tone="warning" label={`${counts[name]} waiting`} /> : null
+            }
+            onPress={() => go.to(name)}
+          />
         </Card>
       ))}
     </Screen>

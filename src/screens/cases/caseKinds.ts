@@ -1,7 +1,27 @@
 /** The operator's screens that the Cases tab leads to, and whose counts its badge adds up. */
 export const caseKinds = [
-  { name: 'OverdueTimesheets', icon: 'clock', title: 'Overdue timesheets', detail: 'Unsettled 30 days after their month ended' },
-  { name: 'Claims', icon: 'shield', title: 'Guarantee claims', detail: 'Hires who left within 90 days' },
-  { name: 'CancelledPlacements', icon: 'x-circle', title: 'Cancelled placements', detail: 'Invoices to void or credit' },
-  { name: 'Moderation', icon: 'slash', title: 'Postings and facilities', detail: 'Take down a posting, or suspend a facility' },
+  {
+    name: 'OverdueTimesheets',
+    icon: 'clock',
+    title: 'Overdue timesheets',
+    detail: 'Unsettled 30 days after their month ended',
+  },
+  {
+    name: 'Claims',
+    icon: 'shield',
+    title: 'Guarantee claims',
+    detail: 'Hires who left within 90 days',
+  },
+  {
+    name: 'CancelledPlacements',
+    icon: 'x-circle',
+    title: 'Cancelled placements',
+    detail: 'Invoices to void or credit',
+  },
+  {
+    name: 'Moderation',
+    icon: 'slash',
+    title: 'Postings and facilities',
+    detail: 'Take down a posting, or suspend a facility',
+  },
 ] as const;

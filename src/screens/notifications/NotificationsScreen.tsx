@@ -14,17 +14,27 @@ import type { Role } from '@/types/vocabulary';
 
 const topicsByRole: Record<Role, [OptionalTopic, string][]> = {
   radiologist: [
-    ['jobAlerts', 'New jobs that suit you'], ['messages', 'Messages'], ['offers', 'Offers and applications'],
-    ['agreements', 'Agreements to sign'], ['timesheets', 'Timesheets'], ['verification', 'Verification and licences'],
+    ['jobAlerts', 'New jobs that suit you'],
+    ['messages', 'Messages'],
+    ['offers', 'Offers and applications'],
+    ['agreements', 'Agreements to sign'],
+    ['timesheets', 'Timesheets'],
+    ['verification', 'Verification and licences'],
   ],
   facility: [
-    ['applicants', 'New applicants'], ['messages', 'Messages'], ['offers', 'Answers to offers'],
-    ['agreements', 'Agreements to sign'], ['timesheets', 'Timesheets'],
+    ['applicants', 'New applicants'],
+    ['messages', 'Messages'],
+    ['offers', 'Answers to offers'],
+    ['agreements', 'Agreements to sign'],
+    ['timesheets', 'Timesheets'],
   ],
   operator: [],
 };
 
-const channelLabels: [keyof Channels, string][] = [['byEmail', 'By e-mail'], ['byPush', 'On your phone']];
+const channelLabels: [keyof Channels, string][] = [
+  ['byEmail', 'By e-mail'],
+  ['byPush', 'On your phone'],
+];
 
 export default function NotificationsScreen(): ReactNode {
   const go = useGo();
@@ -36,9 +46,14 @@ export default function NotificationsScreen(): ReactNode {
   const [changed, setChanged] = useState<Record<string, boolean | undefined>>({});
   const [problem, setProblem] = useState<string>();
   const saved = remote.data;
-  if (!saved || !role) return <PendingScreen title="Notifications" onBack={go.back} remote={remote} />;
+  if (!saved || !role)
+    return <PendingScreen title="Notifications" onBack={go.back} remote={remote} />;
 
-  async function change(topic: OptionalTopic, channel: keyof Channels, isOn: boolean): Promise<void> {
+  async function change(
+    topic: OptionalTopic,
+    channel: keyof Channels,
+    isOn: boolean,
+  ): Promise<void> {
     setChanged((all) => ({ ...all, [topic + channel]: isOn }));
     const { error } = await setPreference({ body: { topic, [channel]: isOn } });
     setProblem(error?.message);
@@ -46,17 +61,31 @@ export default function NotificationsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Notifications" onBack={go.back} footer={problem && <Notice tone="danger" message={problem} />}>
-      <Text color="muted">Notices about money and the safety of your account always reach you. No notification carries the text of a message.</Text>
-      {topicsByRole[role].length > 0 && channelLabels.map(([channel, title]) => (
-        <Section key={channel} title={title}>
-          <Card gap="xs" testID={channel}>
-            {topicsByRole[role].map(([topic, label]) => (
-              <Toggle key={topic} label={label} value={changed[topic + channel] ?? saved[topic][channel]} isDisabled={!isOnline} onChange={(isOn) => void change(topic, channel, isOn)} />
-            ))}
-          </Card>
-        </Section>
-      ))}
+    <Screen
+      title="Notifications"
+      onBack={go.back}
+      footer={problem && <Notice tone="danger" message={problem} />}
+    >
+      <Text color="muted">
+        Notices about money and the safety of your account always reach you. No notification carries
+        the text of a message.
+      </Text>
+      {topicsByRole[role].length > 0 &&
+        channelLabels.map(([channel, title]) => (
+          <Section key={channel} title={title}>
+            <Card gap="xs" testID={channel}>
+              {topicsByRole[role].map(([topic, label]) => (
+                <Toggle
+                  key={topic}
+                  label={label}
+                  value={changed[topic + channel] ?? saved[topic][channel]}
+                  isDisabled={!isOnline}
+                  onChange={(isOn) => void change(topic, channel, isOn)}
+                />
+              ))}
+            </Card>
+          </Section>
+        ))}
     </Screen>
   );
 }
