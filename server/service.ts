@@ -1,10 +1,13 @@
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import { createAuthenticator } from './accounts/authenticate';
 import { capabilities } from './capabilities';
 import type { Capability } from './platform/capability';
 import { createContext, type Context, type Services } from './platform/context';
 import { buildApp } from './platform/http/buildApp';
 import { JobQueue } from './platform/jobs';
+
+const drainMilliseconds = 20_000;
 
 export interface RunningService {
   port: number;
@@ -39,6 +42,15 @@ export async function sweep(ctx: Context): Promise<void> {
   if (failures.length > 0) throw new Error(`${failures.length} of the sweeps failed.`);
 }
 
+async function closeApp(app: FastifyInstance): Promise<void> {
+  // A connection that was busy when closing began would otherwise be kept alive for a minute.
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), 100);
+  const givingUp = setTimeout(() => app.server.closeAllConnections(), drainMilliseconds);
+  await app.close();
+  clearInterval(closingIdle);
+  clearTimeout(givingUp);
+}
+
 export async function startService(
   ctx: Context,
   address: { host: string; port: number },
@@ -58,7 +70,7 @@ export async function startService(
   return {
     port,
     async stop() {
-      await app.close();
+      await closeApp(app);
       await closeContext(ctx);
     },
   };

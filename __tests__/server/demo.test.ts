@@ -17,7 +17,9 @@ test('the demo keeps its data and clock over a restart, and refuses a second pro
 
     later = new Date(Date.now() + 3 * 86_400_000).toISOString();
     await facility.post('/demo/clock', { now: later });
-    expect((await facility.call('POST', '/demo/clock', { now: new Date().toISOString() })).body.detail).toContain('only moves forward');
+    expect(
+      (await facility.call('POST', '/demo/clock', { now: new Date().toISOString() })).body.detail,
+    ).toContain('only moves forward');
     posting = await postJob(facility);
     file = await upload(facility);
     await expect(startServerProcess(command)).rejects.toThrow('Another demo is using');

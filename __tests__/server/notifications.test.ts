@@ -17,7 +17,8 @@ afterAll(() => expo.stop());
 
 const tokenNamed = (name) => `ExponentPushToken[${name}]`;
 const registerPhone = (client, name) => client.post('/me/push-tokens', { token: tokenNamed(name) });
-const subjectsTo = async (client) => (await server.mailTo(client.user.email)).map((mail) => mail.subject);
+const subjectsTo = async (client) =>
+  (await server.mailTo(client.user.email)).map((mail) => mail.subject);
 
 async function pushesTo(name) {
   await server.ctx.jobs.drain();
@@ -31,10 +32,18 @@ test('an offer reaches its radiologist by mail and push, and both open the appli
   await offerTo(server.facility, application);
 
   const address = `/applications/${application.id}`;
-  expect(await pushesTo('offered')).toMatchObject([{ body: expect.stringContaining('$300/hour'), data: { address } }]);
-  expect((await server.mailTo(radiologist.user.email)).at(-1)!.text).toContain(server.url + address);
+  expect(await pushesTo('offered')).toMatchObject([
+    { body: expect.stringContaining('$300/hour'), data: { address } },
+  ]);
+  expect((await server.mailTo(radiologist.user.email)).at(-1)!.text).toContain(
+    server.url + address,
+  );
   const outbox = await radiologist.all('/demo/outbox');
-  expect(outbox[0]).toMatchObject({ channel: 'email', to: radiologist.user.email, title: 'Offer from Example Valley Imaging' });
+  expect(outbox[0]).toMatchObject({
+    channel: 'email',
+    to: radiologist.user.email,
+    title: 'Offer from Example Valley Imaging',
+  });
 });
 
 test('each toggle silences its own topic and channel only', async () => {
@@ -49,7 +58,10 @@ test('each toggle silences its own topic and channel only', async () => {
   const mailed = (await subjectsTo(facility)).join('\n');
   expect([/New applicant/.test(pushed), /accepted/.test(pushed)]).toEqual([true, false]);
   expect([/New applicant/.test(mailed), /accepted/.test(mailed)]).toEqual([false, true]);
-  expect((await facility.call('PATCH', '/me/notifications', { topic: 'account', byEmail: false })).status).toBe(400);
+  expect(
+    (await facility.call('PATCH', '/me/notifications', { topic: 'account', byEmail: false }))
+      .status,
+  ).toBe(400);
 });
 
 test('a phone gets nothing after sign-out, nor for the person who used it before', async () => {
@@ -75,7 +87,9 @@ test('a mail or push outage delays the notice and fails nothing else', async () 
 
   ctx.sendMail = sendMail;
   expo.isDown = false;
-  await expect.poll(() => subjectsTo(facility), { timeout: 60_000 }).toEqual(['New applicant for Night cover']);
+  await expect
+    .poll(() => subjectsTo(facility), { timeout: 60_000 })
+    .toEqual(['New applicant for Night cover']);
   await expect.poll(() => pushesTo('delayed'), { timeout: 60_000 }).toHaveLength(1);
 });
 
@@ -94,9 +108,13 @@ test('a token that a ticket or a receipt calls dead is dropped', async () => {
 
 test('job alerts come once a day, with the exact rate of each new, open, matching job', async () => {
   await skipDays(server.facility, 3);
-  const radiologist = await server.newRadiologist({ subspecialties: ['cardiac'], licenceStates: ['OR'] });
+  const radiologist = await server.newRadiologist({
+    subspecialties: ['cardiac'],
+    licenceStates: ['OR'],
+  });
   const suits = { subspecialties: ['cardiac', 'chest'], state: 'OR' };
-  const alerts = async () => (await server.mailTo(radiologist.user.email)).map((mail) => mail.text.split('\n\n')[0]);
+  const alerts = async () =>
+    (await server.mailTo(radiologist.user.email)).map((mail) => mail.text.split('\n\n')[0]);
   await postJob(server.facility, { ...suits, title: 'Suits', rateCents: 31_250 });
   await postJob(server.facility, { ...suits, title: 'No licence there', state: 'NY' });
   await postJob(server.facility, { ...suits, title: 'Another field', subspecialties: ['breast'] });

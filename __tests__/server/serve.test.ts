@@ -10,7 +10,12 @@ let servers: ServerProcess[];
 
 beforeAll(async () => {
   mail = await startMailServer();
-  env = { ...serveSettings, DATABASE_URL: await emptyDatabase(), SMTP_URL: mail.url, FILES_DIR: scratchFolder() };
+  env = {
+    ...serveSettings,
+    DATABASE_URL: await emptyDatabase(),
+    SMTP_URL: mail.url,
+    FILES_DIR: scratchFolder(),
+  };
   // Together, so that both migrate the empty database at once.
   servers = await Promise.all([startServerProcess(serve, env), startServerProcess(serve, env)]);
 });
@@ -21,24 +26,44 @@ afterAll(async () => {
 });
 
 test('serve names every setting that is missing or wrong', async () => {
-  const { stderr } = await runCommand(serve, { PUBLIC_URL: 'http://example.com', SECRET_KEY: 'short' }).catch((error) => error);
-  for (const complaint of ['DATABASE_URL is missing', 'SMTP_URL is missing', 'PUBLIC_URL must be https', 'SECRET_KEY must have', 'FILES_DIR or S3_BUCKET']) {
+  const { stderr } = await runCommand(serve, {
+    PUBLIC_URL: 'http://example.com',
+    SECRET_KEY: 'short',
+  }).catch((error) => error);
+  for (const complaint of [
+    'DATABASE_URL is missing',
+    'SMTP_URL is missing',
+    'PUBLIC_URL must be https',
+    'SECRET_KEY must have',
+    'FILES_DIR or S3_BUCKET',
+  ]) {
     expect(stderr).toContain(complaint);
   }
 });
 
 test('each command refuses a database of the other kind, and serve another key', async () => {
-  const demo = [...sourceCommand, 'demo', `--data=${scratchFolder()}`, `--database-url=${env.DATABASE_URL}`];
+  const demo = [
+    ...sourceCommand,
+    'demo',
+    `--data=${scratchFolder()}`,
+    `--database-url=${env.DATABASE_URL}`,
+  ];
   await Promise.all([
-    expect(runCommand(serve, { ...env, DATABASE_URL: (await copyOfDemo()).databaseUrl })).rejects.toThrow('This is a demo database'),
+    expect(
+      runCommand(serve, { ...env, DATABASE_URL: (await copyOfDemo()).databaseUrl }),
+    ).rejects.toThrow('This is a demo database'),
     expect(runCommand(demo)).rejects.toThrow('This is a real database'),
-    expect(runCommand(serve, { ...env, SECRET_KEY: 'x'.repeat(40) })).rejects.toThrow('SECRET_KEY is not the one'),
+    expect(runCommand(serve, { ...env, SECRET_KEY: 'x'.repeat(40) })).rejects.toThrow(
+      'SECRET_KEY is not the one',
+    ),
   ]);
 });
 
 test("a code mailed through one server signs in on the other; the demo's code and routes do not exist", async () => {
   const [one, other] = servers.map((server) => new Client(server.url));
-  await runCommand([...sourceCommand, 'operator', 'add', 'Boss@Example.com'], { DATABASE_URL: env.DATABASE_URL });
+  await runCommand([...sourceCommand, 'operator', 'add', 'Boss@Example.com'], {
+    DATABASE_URL: env.DATABASE_URL,
+  });
   const email = 'boss@example.com';
   expect((await one!.call('POST', '/auth/verify', { email, code: '000000' })).status).toBe(401);
 
@@ -48,34 +73,48 @@ test("a code mailed through one server signs in on the other; the demo's code an
   expect(operator.user.role).toBe('operator');
   expect((await operator.call('GET', '/demo/clock')).status).toBe(404);
   expect(await operator.get('/ready')).toEqual({ status: 'ok' });
-  for (const server of servers) expect(server.output()).not.toMatch(new RegExp(`\\b${code}\\b|${operator.token}|${email}`));
+  for (const server of servers)
+    expect(server.output()).not.toMatch(new RegExp(`\\b${code}\\b|${operator.token}|${email}`));
 });
 
 test('a rate limit holds across servers, and each job runs once', async () => {
   const email = 'eager@example.com';
   const statuses: number[] = [];
   for (let turn = 0; turn < 8; turn++) {
-    statuses.push((await new Client(servers[turn % 2]!.url).call('POST', '/auth/code', { email })).status);
+    statuses.push(
+      (await new Client(servers[turn % 2]!.url).call('POST', '/auth/code', { email })).status,
+    );
   }
   expect(statuses).toEqual([200, 200, 200, 200, 200, 200, 429, 429]);
-  await expect.poll(() => mail.received.filter(({ to }) => to === email), { timeout: 30_000 }).toHaveLength(6);
+  await expect
+    .poll(() => mail.received.filter(({ to }) => to === email), { timeout: 30_000 })
+    .toHaveLength(6);
 });
 
 test('mail to an address that does not exist is not tried again', async () => {
   await new Client(servers[0]!.url).post('/auth/code', { email: 'nobody@example.com' });
-  await expect.poll(() => servers.map((server) => server.output()).join(), { timeout: 30_000 }).toContain('refused an address for good');
+  await expect
+    .poll(() => servers.map((server) => server.output()).join(), { timeout: 30_000 })
+    .toContain('refused an address for good');
 });
 
 test('SIGTERM lets a request under way finish', async () => {
   const server = servers[0]!;
   const { readable, writable } = new TransformStream();
   const writer = writable.getWriter();
-  const reply = fetch(`${server.url}/api/v1/auth/code`, { method: 'POST', headers: { 'content-type': 'application/json' }, body: readable, duplex: 'half' } as RequestInit);
+  const reply = fetch(`${server.url}/api/v1/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: readable,
+    duplex: 'half',
+  } as RequestInit);
   await writer.write(Buffer.from('{"email":'));
   await new Client(server.url).get('/ready');
 
   const stopped = server.stop();
-  await expect.poll(() => new Client(server.url).get('/ready').catch(() => 'closed'), { timeout: 30_000 }).toBe('closed');
+  await expect
+    .poll(() => new Client(server.url).get('/ready').catch(() => 'closed'), { timeout: 30_000 })
+    .toBe('closed');
   await writer.write(Buffer.from('"late@example.com"}'));
   await writer.close();
   expect((await reply).status).toBe(200);

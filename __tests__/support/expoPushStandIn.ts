@@ -5,14 +5,23 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
-const notRegistered = { status: 'error', message: 'Not a registered recipient', details: { error: 'DeviceNotRegistered' } };
+const notRegistered = {
+  status: 'error',
+  message: 'Not a registered recipient',
+  details: { error: 'DeviceNotRegistered' },
+};
 
 /**
  * Answers as Expo's push service documents. A token with "gone" in it is refused in its ticket,
  * and one with "left" in its receipt.
  */
 export async function startExpoPushStandIn() {
-  const standIn = { received: [] as any[], isDown: false, url: '', stop: () => void server.close().closeAllConnections() };
+  const standIn = {
+    received: [] as any[],
+    isDown: false,
+    url: '',
+    stop: () => void server.close().closeAllConnections(),
+  };
   const tokensByTicket = new Map<string, string>();
 
   function ticketFor(message) {
@@ -22,12 +31,19 @@ export async function startExpoPushStandIn() {
     standIn.received.push(message);
     return { status: 'ok', id };
   }
-  const receiptFor = (id) => [id, tokensByTicket.get(id)?.includes('left') ? notRegistered : { status: 'ok' }];
+  const receiptFor = (id) => [
+    id,
+    tokensByTicket.get(id)?.includes('left') ? notRegistered : { status: 'ok' },
+  ];
 
   const server = createServer(async (request, response) => {
-    const body: any = await json(request.headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request);
+    const body: any = await json(
+      request.headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request,
+    );
     if (standIn.isDown) return void response.writeHead(503).end('Service unavailable');
-    const data = request.url!.endsWith('/push/send') ? body.map(ticketFor) : Object.fromEntries(body.ids.map(receiptFor));
+    const data = request.url!.endsWith('/push/send')
+      ? body.map(ticketFor)
+      : Object.fromEntries(body.ids.map(receiptFor));
     response.writeHead(200, { 'content-type': 'application/json' }).end(JSON.stringify({ data }));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -14,7 +14,12 @@ export async function startMailServer() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody@') ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        address.startsWith('nobody@')
+          ? Object.assign(new Error('No such user'), { responseCode: 550 })
+          : null,
+      ),
     async onData(stream, { envelope }, done) {
       received.push({ to: envelope.rcptTo[0]!.address, raw: await text(stream) });
       done();
@@ -27,7 +32,9 @@ export async function startMailServer() {
   /** Takes the next sign-in code for an address, waiting for it to arrive. */
   async function takeCode(email: string) {
     for (let waited = 0; waited < 60_000; waited += 50) {
-      const index = received.findIndex(({ to, raw }) => to === email && raw.includes('Your code is'));
+      const index = received.findIndex(
+        ({ to, raw }) => to === email && raw.includes('Your code is'),
+      );
       if (index >= 0) return /Your code is (\d{6})/.exec(received.splice(index, 1)[0]!.raw)![1]!;
       await new Promise((resolve) => setTimeout(resolve, 50));
     }
@@ -65,6 +72,8 @@ export const serveSettings = {
 
 /** Runs a command to its end. Gives its output, or rejects with it. */
 export async function runCommand([program, ...args]: string[], env = {}) {
-  const { stdout } = await promisify(execFile)(program!, args, { env: { PATH: process.env.PATH, ...env } });
+  const { stdout } = await promisify(execFile)(program!, args, {
+    env: { PATH: process.env.PATH, ...env },
+  });
   return stdout;
 }

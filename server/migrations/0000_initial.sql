@@ -205,6 +205,32 @@ CREATE TABLE "files" (
 	"is_erased" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_alert_progress" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"last_publish_order" bigint NOT NULL,
+	"next_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"by_push" boolean DEFAULT true NOT NULL,
+	"by_email" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "notification_preferences_user_id_topic_pk" PRIMARY KEY("user_id","topic")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "offers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "offers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -410,6 +436,9 @@ ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_radiologist_id_users_i
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_uses" ADD CONSTRAINT "file_uses_file_ref_files_id_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +475,8 @@ CREATE INDEX "invoices_under_review" ON "invoices" USING btree ("position") WHER
 CREATE INDEX "file_uses_holder_id_index" ON "file_uses" USING btree ("holder_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "unused_files" ON "files" USING btree ("unused_since") WHERE not "files"."is_erased";--> statement-breakpoint
+CREATE INDEX "push_tickets_sent_at_index" ON "push_tickets" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_offer" ON "offers" USING btree ("application_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_posting" ON "offers" USING btree ("posting_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'sent';--> statement-breakpoint

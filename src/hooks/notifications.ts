@@ -19,7 +19,7 @@ export function usePushRegistration(): void {
   useEffect(() => {
     if (!isOnline) return;
     obtainPushToken().then(
-      (token) => token && register({ body: { token } }),
+      (token) => (token ? register({ body: { token } }) : undefined),
       () => {},
     );
   }, [isOnline, register]);
