@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { OfferStatus } from '@/types/offers';
 import type { RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
@@ -34,6 +43,10 @@ export const offers = pgTable(
     expectedQuantity: numeric({ mode: 'number' }),
     terms: text().notNull(),
     status: text().$type<OfferStatus>().notNull(),
+    isRevision: boolean().notNull().default(false),
+    isFreeReplacement: boolean().notNull().default(false),
+    /** The posting that was made for the days that this offer left open. */
+    leftoverPostingId: uuid().references(() => postings.id),
     declineReason: text(),
     sentAt: instant().notNull(),
     expiresAt: instant().notNull(),
@@ -45,6 +58,8 @@ export const offers = pgTable(
       index('live_offers_by_posting').on(table.postingId).where(isLive),
       index('live_offers_by_expiry').on(table.expiresAt).where(isLive),
       index().on(table.applicationId, table.position),
+      index().on(table.facilityId, table.position),
+      index().on(table.radiologistId),
     ];
   },
 );

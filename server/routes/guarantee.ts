@@ -1,3 +1,31 @@
-import type { Capability } from '../platform/capability';
+import { guaranteeRoutes } from '@/types/guarantee';
+import { agreementCancelled } from '../agreements/events';
+import { askForCredit, openClaim } from '../billing/guarantee/openClaim';
+import { countWaitingClaims, listClaims, readGuarantee } from '../billing/guarantee/readClaims';
+import { settleClaim } from '../billing/guarantee/settleClaim';
+import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
+import { postingReposted } from '../postings/events';
+import { moveReplacements, restoreReplacement } from '../postings/replacements';
 
-export const guarantee: Capability = {};
+export const guarantee: Capability = {
+  routes: [
+    handle(guaranteeRoutes.read, (ctx, { actor, params }) => readGuarantee(ctx, actor, params.id)),
+    handle(guaranteeRoutes.openClaim, (ctx, { actor, params, body }) =>
+      openClaim(ctx, actor, params.id, body),
+    ),
+    handle(guaranteeRoutes.askForCredit, (ctx, { actor, params }) =>
+      askForCredit(ctx, actor, params.id),
+    ),
+    handle(guaranteeRoutes.listClaims, (ctx, { query }) => listClaims(ctx, query)),
+    handle(guaranteeRoutes.settle, (ctx, { params, body }) =>
+      settleClaim(ctx, params.id, body.status),
+    ),
+  ],
+  reactions: [
+    onEvent(postingReposted, (ctx, { fromId, toId }) => moveReplacements(ctx, fromId, toId)),
+    onEvent(agreementCancelled, (ctx, { offerId }) => restoreReplacement(ctx, offerId)),
+  ],
+  countWaiting: async (ctx, { role }) =>
+    role === 'operator' ? { Claims: await countWaitingClaims(ctx) } : {},
+};

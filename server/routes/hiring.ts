@@ -4,22 +4,25 @@ import { accountDeleted } from '../accounts/events';
 import { expireOffers } from '../offers/expireOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
+import { spend, type RateLimit } from '../platform/rateLimit';
 import { radiologistExcluded } from '../verification/events';
+import { readApplicationDetail } from '../views/applicationDetail';
 import { listApplicants, listApplications, readApplication } from '../views/applications';
 import { countApplicationTurns } from '../views/applicationTurns';
 import { acceptOffer, declineOffer } from '../workflows/answerOffer';
 import { apply } from '../workflows/apply';
 import { rejectApplicant, withdrawApplication } from '../workflows/endApplication';
-import {
-  endRadiologistsHiring,
-  forgetApplicant,
-  withdrawFacilitysOffers,
-} from '../workflows/leaveHiring';
-import { sendOffer } from '../workflows/sendOffer';
+import { endRadiologistsHiring, forgetApplicant } from '../workflows/leaveHiring';
+import { postLeftoverDays } from '../workflows/postLeftoverDays';
+import { reviseOffer, sendOffer, withdrawOffer } from '../workflows/sendOffer';
+
+const newApplications: RateLimit = { what: 'applications', max: 100, minutes: 60 };
+const newOffers: RateLimit = { what: 'offers', max: 200, minutes: 60 };
 
 export const hiring: Capability = {
   routes: [
     handle(applicationRoutes.create, async (ctx, { actor, params, body }) => {
+      await spend(ctx, newApplications, actor.userId);
       const { id } = await apply(ctx, actor, params.id, body);
       return readApplication(ctx, actor, id);
     }),
@@ -30,7 +33,7 @@ export const hiring: Capability = {
       listApplications(ctx, actor, query),
     ),
     handle(applicationRoutes.read, (ctx, { actor, params }) =>
-      readApplication(ctx, actor, params.id),
+      readApplicationDetail(ctx, actor, params.id),
     ),
     handle(applicationRoutes.withdraw, async (ctx, { actor, params }) => {
       await withdrawApplication(ctx, actor, params.id);
@@ -40,8 +43,17 @@ export const hiring: Capability = {
       await rejectApplicant(ctx, actor, params.id);
       return readApplication(ctx, actor, params.id);
     }),
-    handle(offerRoutes.send, (ctx, { actor, params, body }) =>
-      sendOffer(ctx, actor, params.id, body),
+    handle(offerRoutes.send, async (ctx, { actor, params, body }) => {
+      await spend(ctx, newOffers, actor.userId);
+      return sendOffer(ctx, actor, params.id, body);
+    }),
+    handle(offerRoutes.revise, async (ctx, { actor, params, body }) => {
+      await spend(ctx, newOffers, actor.userId);
+      return reviseOffer(ctx, actor, params.id, body);
+    }),
+    handle(offerRoutes.withdraw, (ctx, { actor, params }) => withdrawOffer(ctx, actor, params.id)),
+    handle(offerRoutes.postLeftoverDays, (ctx, { actor, params }) =>
+      postLeftoverDays(ctx, actor, params.id),
     ),
     handle(offerRoutes.accept, (ctx, { actor, params }) => acceptOffer(ctx, actor, params.id)),
     handle(offerRoutes.decline, (ctx, { actor, params, body }) =>
@@ -50,9 +62,8 @@ export const hiring: Capability = {
   ],
   reactions: [
     onEvent(radiologistExcluded, (ctx, { userId }) => endRadiologistsHiring(ctx, userId)),
-    onEvent(accountDeleted, async (ctx, { userId, role, facilityId, wasLastMember }) => {
+    onEvent(accountDeleted, async (ctx, { userId, role }) => {
       if (role === 'radiologist') await forgetApplicant(ctx, userId);
-      if (facilityId && wasLastMember) await withdrawFacilitysOffers(ctx, facilityId);
     }),
   ],
   sweeps: [expireOffers],

@@ -1,28 +1,37 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { TabCounts } from '@/types/tabCounts';
+import { agreements } from '../agreements/tables';
 import { applications } from '../applications/tables';
 import { isSeenBy } from '../applications/visibility';
-import type { Actor } from '../platform/actor';
+import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { postings } from '../postings/tables';
 
-/** Applicants whom a facility has not answered, or offers that a radiologist has not. */
+function awaitsAnswerOf({ role }: Party): SQL | undefined {
+  return and(
+    eq(applications.status, role === 'facility' ? 'applied' : 'offered'),
+    eq(postings.status, 'open'),
+  );
+}
+
+/** For applications joined to their posting and their latest offer's agreement. */
+export function isTurnOf(party: Party): SQL | undefined {
+  return or(
+    awaitsAnswerOf(party),
+    and(eq(agreements.status, 'awaitingSignatures'), isNull(agreements[`${party.role}SignedAt`])),
+  );
+}
+
+/** Applicants or offers that wait for an answer. Signatures are counted with agreements. */
 export async function countApplicationTurns(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
-  const isFacility = actor.role === 'facility';
   const { waiting } = only(
     await ctx.db
       .select({ waiting: count() })
       .from(applications)
       .innerJoin(postings, eq(postings.id, applications.postingId))
-      .where(
-        and(
-          isSeenBy(applications, actor),
-          eq(applications.status, isFacility ? 'applied' : 'offered'),
-          eq(postings.status, 'open'),
-        ),
-      ),
+      .where(and(isSeenBy(applications, actor), awaitsAnswerOf(actor))),
   );
-  return isFacility ? { Postings: waiting } : { Applications: waiting };
+  return actor.role === 'facility' ? { Postings: waiting } : { Applications: waiting };
 }

@@ -1,8 +1,9 @@
-import { and, desc, eq, getTableColumns, max, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { licenceFits } from '@/helpers/rules/licences';
-import type { Application } from '@/types/applications';
-import type { Page, PageQuery } from '@/types/contract';
+import type { Application, ApplicationsQuery } from '@/types/applications';
+import type { Page } from '@/types/contract';
+import type { PacketStatus } from '@/types/packets';
 import { facilities, radiologists } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { applications } from '../applications/tables';
@@ -16,7 +17,9 @@ import { absent, found } from '../platform/problems';
 import { readPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { approvedLicencesOf } from '../verification/approvedLicences';
+import { currentPacketStatus } from '../verification/packetStatus';
 import { packets } from '../verification/tables';
+import { isTurnOf } from './applicationTurns';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
 async function selectApplications(
@@ -30,6 +33,7 @@ async function selectApplications(
     .select({ position: max(everyOffer.position) })
     .from(everyOffer)
     .where(eq(everyOffer.applicationId, applications.id));
+  const now = ctx.clock.now();
   const rows = await ctx.db
     .select({
       ...getTableColumns(applications),
@@ -38,18 +42,23 @@ async function selectApplications(
       radiologist: {
         fullName: radiologists.fullName,
         subspecialties: radiologists.subspecialties,
-        packetStatus: packets.status,
+        packetStatus: sql<PacketStatus>`coalesce(${currentPacketStatus(now)}, 'incomplete')`,
       },
       licences: approvedLicencesOf(applications.radiologistId),
       offer: offers,
       agreementId: agreements.id,
+      agreement: {
+        status: agreements.status,
+        facilitySignedAt: agreements.facilitySignedAt,
+        radiologistSignedAt: agreements.radiologistSignedAt,
+      },
     })
     .from(applications)
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, withItsFacility)
     .innerJoin(conversations, eq(conversations.applicationId, applications.id))
     .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
-    .innerJoin(packets, eq(packets.userId, applications.radiologistId))
+    .leftJoin(packets, eq(packets.userId, applications.radiologistId))
     .leftJoin(
       offers,
       and(eq(offers.applicationId, applications.id), eq(offers.position, latestOffer)),
@@ -58,7 +67,6 @@ async function selectApplications(
     .where(and(isSeenBy(applications, party), which))
     .orderBy(desc(applications.position))
     .limit(limit);
-  const now = ctx.clock.now();
   return rows.map((row) => ({
     ...row,
     radiologist: { ...row.radiologist, licenceFit: licenceFits(row.licences, now)(row.job.state) },
@@ -76,10 +84,10 @@ export async function readApplication(
 export async function listApplications(
   ctx: Context,
   party: Party,
-  query: PageQuery,
+  query: ApplicationsQuery,
   which?: SQL,
 ): Promise<Page<Application>> {
-  const onPage = and(which, olderThan(applications.position, query));
+  const onPage = and(which, query.turn && isTurnOf(party), olderThan(applications.position, query));
   return toPage(await selectApplications(ctx, party, onPage, query.limit + 1), query);
 }
 
@@ -87,7 +95,7 @@ export async function listApplicants(
   ctx: Context,
   member: FacilityMember,
   postingId: string,
-  query: PageQuery,
+  query: ApplicationsQuery,
 ): Promise<Page<Application>> {
   const posting = await readPosting(ctx, member, postingId);
   if (posting.facilityId !== member.facilityId) throw absent('posting');

@@ -1,16 +1,21 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { leftoverDays } from '@/helpers/rules/offerDays';
 import { readRadiologist } from '../accounts/radiologists';
 import { createAgreement, type AgreementRow } from '../agreements/agreements';
 import { applications } from '../applications/tables';
 import { issuePlacementInvoice } from '../billing/placementInvoice';
+import { withdrawUncoveredOffers } from '../offers/freeOffers';
+import { toFacility, toRadiologist } from '../offers/notices';
 import { answerOffer, endLiveOffers, lockOffer, type OfferRow } from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { Radiologist } from '../platform/actor';
+import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { notify, type Notice } from '../platform/notify';
+import { notify } from '../platform/notify';
 import { refused } from '../platform/problems';
 import { requireOpen, takeOpening } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
+import { spendReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
 
 async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void> {
@@ -18,28 +23,36 @@ async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void>
   const waiting = await ctx.db
     .select()
     .from(applications)
-    .where(and(eq(applications.postingId, posting.id), inArray(applications.status, ['applied'])));
+    .where(
+      and(
+        eq(applications.postingId, posting.id),
+        inArray(applications.status, ['applied', 'declined']),
+      ),
+    );
   await notify(
     ctx,
-    ...waiting.map(({ id, radiologistId }): Notice => ({
-      to: { userId: radiologistId },
-      topic: 'offers',
-      title: `${posting.title} has been filled`,
-      body: `${posting.facilityName} has filled this job. Your conversation stays open.`,
-      opens: ['Application', { id }],
-    })),
+    ...waiting.map((application) =>
+      toRadiologist(
+        { ...application, applicationId: application.id },
+        `${posting.title} has been filled`,
+        `${posting.facilityName} has filled this job. Your conversation stays open.`,
+      ),
+    ),
   );
 }
 
-async function tellFacility(ctx: Context, offer: OfferRow, posting: PostingRow): Promise<void> {
+async function tellFacility(
+  ctx: Context,
+  offer: OfferRow,
+  posting: PostingRow,
+  nextStep: string,
+): Promise<void> {
   const { fullName } = await readRadiologist(ctx, offer.radiologistId);
-  await notify(ctx, {
-    to: { facilityId: offer.facilityId },
-    topic: 'offers',
-    title: `Offer ${offer.status}: ${posting.title}`,
-    body: `${fullName} ${offer.status} your offer.`,
-    opens: ['Application', { id: offer.applicationId }],
-  });
+  const title = `Offer ${offer.status}: ${posting.title}`;
+  await notify(
+    ctx,
+    toFacility(offer, title, `${fullName} ${offer.status} your offer. ${nextStep}`),
+  );
 }
 
 export async function acceptOffer(
@@ -49,16 +62,22 @@ export async function acceptOffer(
 ): Promise<AgreementRow> {
   const { offer, posting } = await lockOffer(ctx, radiologist, offerId);
   if (offer.status !== 'accepted') requireOpen(ctx, posting);
-  const accepted = await answerOffer(ctx, offer, 'accept');
-  if (!(await holdsVerifiedPacket(ctx, radiologist.userId))) {
+  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
     throw refused('Your packet is no longer verified. Finish verification, then accept.');
-  }
+  const accepted = await answerOffer(ctx, offer, 'accept');
 
   const agreement = await createAgreement(ctx, accepted, posting);
   const { status } = await takeOpening(ctx, posting);
   if (status === 'filled') await turnAwayTheRest(ctx, posting);
+  if (offer.isFreeReplacement) {
+    await spendReplacement(ctx, posting.id, offer.id);
+    await withdrawUncoveredOffers(ctx, posting);
+  }
   if (agreement.type === 'permanent') await issuePlacementInvoice(ctx, agreement, posting.timeZone);
-  await tellFacility(ctx, accepted, posting);
+  const nextStep = leftoverDays(posting, offer, todayIn(ctx.clock, posting.timeZone))
+    ? 'Sign the agreement, and post the days left over with one tap.'
+    : 'Sign the agreement next.';
+  await tellFacility(ctx, accepted, posting, nextStep);
   return agreement;
 }
 
@@ -70,6 +89,8 @@ export async function declineOffer(
 ): Promise<OfferRow> {
   const { offer, posting } = await lockOffer(ctx, radiologist, offerId);
   const declined = await answerOffer(ctx, offer, 'decline', reason || null);
-  await tellFacility(ctx, declined, posting);
+  // The reason stays out of the mail, where deleting the account could not erase it.
+  const nextStep = reason ? 'Read why, and offer again if you like.' : 'You can offer again.';
+  await tellFacility(ctx, declined, posting, nextStep);
   return declined;
 }

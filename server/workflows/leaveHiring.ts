@@ -3,13 +3,11 @@ import { applicationTransitions } from '@/helpers/rules/hiringStates';
 import { lockPacket } from '../applications/hiringLock';
 import { announceStep } from '../applications/steps';
 import { applications } from '../applications/tables';
-import { withdrawalNotice } from '../offers/notices';
 import { endLiveOffers } from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, screensOutdated, type Notice } from '../platform/notify';
-import { lockPosting } from '../postings/readPosting';
 
 /**
  * Ends the live offers and applications of someone who was excluded or has left. The caller may
@@ -46,18 +44,4 @@ export async function forgetApplicant(ctx: Context, userId: string): Promise<voi
   await endRadiologistsHiring(ctx, userId);
   await ctx.db.update(offers).set({ declineReason: null }).where(eq(offers.radiologistId, userId));
   await ctx.db.update(applications).set({ note: '' }).where(eq(applications.radiologistId, userId));
-}
-
-/** For a facility that has nobody left to sign an agreement. */
-export async function withdrawFacilitysOffers(ctx: Context, facilityId: string): Promise<void> {
-  const withOffers = await ctx.db
-    .selectDistinct({ postingId: offers.postingId })
-    .from(offers)
-    .where(and(eq(offers.facilityId, facilityId), eq(offers.status, 'sent')))
-    .orderBy(offers.postingId);
-  for (const { postingId } of withOffers) {
-    const posting = await lockPosting(ctx, postingId);
-    const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, postingId), 'withdraw');
-    await notify(ctx, ...withdrawn.map((offer) => withdrawalNotice(offer, posting)));
-  }
 }

@@ -1,13 +1,15 @@
+import { eq } from 'drizzle-orm';
 import { formatFeeLine } from '@/helpers/format/feeLine';
 import { formatRate } from '@/helpers/format/money';
-import type { PricedWork } from '@/helpers/rules/estimate';
-import { feeLineCents } from '@/helpers/rules/fees';
-import { offerErrors, scheduleFrom } from '@/helpers/rules/offers';
+import { formatRateDifference } from '@/helpers/format/offer';
+import { daysToAnswer, offeredWork, offerErrors, offerFeeCents } from '@/helpers/rules/offers';
 import { errorIn } from '@/helpers/rules/workErrors';
 import type { NewOffer } from '@/types/offers';
-import { lockApplication, moveApplications } from '../applications/applications';
+import { requireGoodStanding } from '../accounts/facilities';
+import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';
 import { announceStep } from '../applications/steps';
-import type { OfferRow } from '../offers/offers';
+import { toRadiologist, withdrawalNotice } from '../offers/notices';
+import { endLiveOffers, lockOffer, requireLive, type OfferRow } from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { FacilityMember } from '../platform/actor';
 import { after, endOfDayIn, todayIn } from '../platform/clock';
@@ -17,40 +19,36 @@ import { notify } from '../platform/notify';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
 import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
+import { hasFreeReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
 
-const daysToAnswer = 7;
+const maxOffersPerApplication = 50;
 
-function offeredWork(posting: PostingRow, input: NewOffer): PricedWork {
-  const {
-    rateCents,
-    startOn,
-    endOn,
-    weekdays = null,
-    days = null,
-    expectedQuantity = null,
-  } = input;
-  const schedule =
-    endOn === undefined ? scheduleFrom(posting, startOn) : { startOn, endOn, weekdays, days };
-  return { ...schedule, rateCents, rateUnit: posting.rateUnit, expectedQuantity };
-}
+type Addressee = Pick<OfferRow, 'applicationId' | 'radiologistId' | 'sentBy' | 'isRevision'>;
 
-export async function sendOffer(
-  ctx: Context,
-  member: FacilityMember,
-  applicationId: string,
-  input: NewOffer,
-): Promise<OfferRow> {
-  const { application, posting } = await lockApplication(ctx, member, applicationId);
+async function requireOfferable(ctx: Context, to: Addressee, posting: PostingRow): Promise<void> {
   requireOpen(ctx, posting);
-  if (!(await holdsVerifiedPacket(ctx, application.radiologistId))) {
+  if (!(await holdsVerifiedPacket(ctx, to.radiologistId))) {
     throw refused(
       "This radiologist's packet is no longer verified, so they cannot be sent an offer.",
     );
   }
+  const sent = await ctx.db.$count(offers, eq(offers.applicationId, to.applicationId));
+  if (sent >= maxOffersPerApplication)
+    throw refused(`One applicant can be sent at most ${maxOffersPerApplication} offers.`);
+}
+
+async function issueOffer(
+  ctx: Context,
+  to: Addressee,
+  posting: PostingRow,
+  input: NewOffer,
+): Promise<OfferRow> {
+  await requireOfferable(ctx, to, posting);
   const work = offeredWork(posting, input);
   requireValid(offerErrors(work, posting.type, todayIn(ctx.clock, posting.timeZone)));
-  const feeCents = feeLineCents(work.rateCents);
+  const isFreeReplacement = await hasFreeReplacement(ctx, posting);
+  const feeCents = offerFeeCents(work.rateCents, isFreeReplacement);
   if (input.feeCents !== feeCents) {
     throw changedMeanwhile(
       `The fee is not the one shown. Check it and send again. ${formatFeeLine(feeCents, work.rateUnit)}.`,
@@ -65,7 +63,6 @@ export async function sendOffer(
     ),
   );
 
-  await moveApplications(ctx, [application.id], 'offer');
   const sentAt = ctx.clock.now();
   const inAWeek = after(sentAt, { days: daysToAnswer });
   const endOfStartDay = endOfDayIn(work.startOn, posting.timeZone);
@@ -74,12 +71,11 @@ export async function sendOffer(
       .insert(offers)
       .values({
         ...work,
-        applicationId,
+        ...to,
         postingId: posting.id,
         facilityId: posting.facilityId,
-        radiologistId: application.radiologistId,
-        sentBy: member.userId,
         feeCents,
+        isFreeReplacement,
         terms: input.terms,
         status: 'sent',
         sentAt,
@@ -87,13 +83,60 @@ export async function sendOffer(
       })
       .returning(),
   );
-  await announceStep(ctx, applicationId, 'offerSent', member.userId);
-  await notify(ctx, {
-    to: { userId: offer.radiologistId },
-    topic: 'offers',
-    title: `Offer from ${posting.facilityName}`,
-    body: `${posting.title}, at ${formatRate(offer.rateCents, offer.rateUnit)}. You keep all of it.`,
-    opens: ['Application', { id: applicationId }],
-  });
+  await announceStep(
+    ctx,
+    to.applicationId,
+    to.isRevision ? 'offerRevised' : 'offerSent',
+    to.sentBy,
+  );
+  const sentences = [
+    `${posting.title}, at ${formatRate(offer.rateCents, offer.rateUnit)}.`,
+    formatRateDifference(offer, posting),
+    'You keep all of it.',
+  ];
+  const title = `${to.isRevision ? 'Revised offer' : 'Offer'} from ${posting.facilityName}`;
+  await notify(ctx, toRadiologist(offer, title, sentences.filter(Boolean).join(' ')));
   return offer;
+}
+
+export async function sendOffer(
+  ctx: Context,
+  member: FacilityMember,
+  applicationId: string,
+  input: NewOffer,
+): Promise<OfferRow> {
+  await requireGoodStanding(ctx, member.facilityId);
+  const { application, posting } = await lockApplication(ctx, member, applicationId);
+  requireAllowed(application, 'offer');
+  await moveApplications(ctx, [applicationId], 'offer');
+  const { radiologistId } = application;
+  const to = { applicationId, radiologistId, sentBy: member.userId, isRevision: false };
+  return issueOffer(ctx, to, posting, input);
+}
+
+/** The new offer has a new id, so nobody can accept terms that they did not see. */
+export async function reviseOffer(
+  ctx: Context,
+  member: FacilityMember,
+  offerId: string,
+  input: NewOffer,
+): Promise<OfferRow> {
+  await requireGoodStanding(ctx, member.facilityId);
+  const { offer, posting } = await lockOffer(ctx, member, offerId);
+  requireLive(ctx, offer);
+  await ctx.db.update(offers).set({ status: 'withdrawn' }).where(eq(offers.id, offerId));
+  const { applicationId, radiologistId } = offer;
+  const to = { applicationId, radiologistId, sentBy: member.userId, isRevision: true };
+  return issueOffer(ctx, to, posting, input);
+}
+
+export async function withdrawOffer(
+  ctx: Context,
+  member: FacilityMember,
+  offerId: string,
+): Promise<OfferRow> {
+  const { offer, posting } = await lockOffer(ctx, member, offerId);
+  requireLive(ctx, offer);
+  await notify(ctx, withdrawalNotice(offer, posting));
+  return only(await endLiveOffers(ctx, eq(offers.id, offerId), 'withdraw', member.userId));
 }

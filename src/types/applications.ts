@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import { agreement } from './agreements';
 import { byId, pageOf, pageQuery, route } from './contract';
-import { id, instant, subspecialty, text } from './fields';
+import { day, id, instant, subspecialty, text } from './fields';
 import { offer } from './offers';
 import { licenceFit, packetStatus } from './packets';
 import { jobSummary } from './postings';
+import { schedule } from './schedule';
 
 export const applicationStatus = z.enum([
   'applied',
@@ -32,9 +34,49 @@ export const application = z.object({
   }),
   /** The latest offer, whatever became of it. */
   offer: offer.nullable(),
+  /** The agreement that the latest offer led to. */
   agreementId: id.nullable(),
+  agreement: agreement
+    .pick({ status: true, facilitySignedAt: true, radiologistSignedAt: true })
+    .nullable(),
 });
 export type Application = z.infer<typeof application>;
+
+const sentOffer = offer.extend({
+  /** Shown to the facility only, and only while the sender has an account. */
+  senderEmail: z.string().nullable(),
+});
+export type SentOffer = z.infer<typeof sentOffer>;
+
+const overlap = z.object({
+  agreementId: id,
+  title: z.string(),
+  facilityName: z.string(),
+  firstDay: day,
+  /** Null when both are ongoing. */
+  dayCount: z.int().nullable(),
+});
+export type Overlap = z.infer<typeof overlap>;
+
+export const applicationDetail = application.extend({
+  /** Every offer made, newest first. */
+  offers: z.array(sentOffer),
+  /** For the radiologist: work already accepted on days of the live offer. */
+  overlaps: z.array(overlap),
+  /** For the facility: the terms of its last offer that had any. */
+  lastTerms: z.string().nullable(),
+  /** For the facility: whether the next offer on this posting carries no fee. */
+  hasFreeReplacement: z.boolean(),
+  /** For the facility: posted days that the accepted offer leaves open, and their new posting. */
+  leftover: schedule.extend({ postingId: id.nullable() }).nullable(),
+});
+export type ApplicationDetail = z.infer<typeof applicationDetail>;
+
+const applicationsQuery = pageQuery.extend({
+  /** `mine` keeps those that wait for the caller's answer or signature. */
+  turn: z.literal('mine', 'Use mine, or leave it out.').optional(),
+});
+export type ApplicationsQuery = z.output<typeof applicationsQuery>;
 
 export const maxNoteLength = 1000;
 export const newApplication = z.object({
@@ -59,7 +101,7 @@ export const applicationRoutes = {
     summary: "A posting's applicants, newest first",
     access: ['facility'],
     params: byId,
-    query: pageQuery,
+    query: applicationsQuery,
     response: pageOf(application),
   }),
   listOwn: route({
@@ -67,16 +109,16 @@ export const applicationRoutes = {
     path: '/applications',
     summary: "The radiologist's applications, newest first",
     access: ['radiologist'],
-    query: pageQuery,
+    query: applicationsQuery,
     response: pageOf(application),
   }),
   read: route({
     method: 'GET',
     path: '/applications/:id',
-    summary: 'One application with its latest offer',
+    summary: 'One application with all its offers',
     access: ['radiologist', 'facility'],
     params: byId,
-    response: application,
+    response: applicationDetail,
   }),
   withdraw: route({
     method: 'POST',

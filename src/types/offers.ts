@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, route } from './contract';
 import { cents, day, id, instant, text } from './fields';
-import { rateCents, rateUnit } from './postings';
+import { posting, rateCents, rateUnit } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 export const offerStatus = z.enum(['sent', 'accepted', 'declined', 'expired', 'withdrawn']);
@@ -18,18 +18,25 @@ export const offer = schedule.extend({
   expectedQuantity,
   terms: z.string(),
   status: offerStatus,
+  /** True when it took the place of the offer before it. */
+  isRevision: z.boolean(),
+  /** True when the guarantee pays its placement fee. */
+  isFreeReplacement: z.boolean(),
   declineReason: z.string().nullable(),
   sentAt: instant,
   expiresAt: instant,
 });
 export type Offer = z.infer<typeof offer>;
 
-/** Dates that are left out come from the posting. */
+export const maxTermsLength = 5000;
+export const maxDeclineReasonLength = 500;
+
+/** Dates and a quantity that are left out come from the posting. */
 export const newOffer = schedule.partial().extend({
   rateCents,
   feeCents: cents,
   startOn: day,
-  terms: text(5000, 'Give the terms as text; it may be empty.'),
+  terms: text(maxTermsLength, 'Give the terms as text; it may be empty.'),
   expectedQuantity: expectedQuantity.optional(),
   confirmLowerRate: z.boolean('Use true or false.').default(false),
 });
@@ -45,6 +52,31 @@ export const offerRoutes = {
     body: newOffer,
     response: offer,
   }),
+  revise: route({
+    method: 'POST',
+    path: '/offers/:id/revise',
+    summary: 'Withdraws a live offer and sends another in its place, or does neither',
+    access: ['facility'],
+    params: byId,
+    body: newOffer,
+    response: offer,
+  }),
+  withdraw: route({
+    method: 'POST',
+    path: '/offers/:id/withdraw',
+    summary: 'Withdraws a live offer, at no cost',
+    access: ['facility'],
+    params: byId,
+    response: offer,
+  }),
+  postLeftoverDays: route({
+    method: 'POST',
+    path: '/offers/:id/leftover-days',
+    summary: 'Publishes the job again, once, for the days that an accepted offer leaves open',
+    access: ['facility'],
+    params: byId,
+    response: posting,
+  }),
   accept: route({
     method: 'POST',
     path: '/offers/:id/accept',
@@ -59,7 +91,7 @@ export const offerRoutes = {
     summary: 'Declines an offer',
     access: ['radiologist'],
     params: byId,
-    body: z.object({ reason: text(500).optional() }),
+    body: z.object({ reason: text(maxDeclineReasonLength).optional() }),
     response: offer,
   }),
 };

@@ -1,0 +1,80 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { returnOpening } from './postingLife';
+import type { PostingRow } from './readPosting';
+import { freeReplacements } from './replacementTables';
+import { postings } from './tables';
+
+// Each write here needs the replacement's posting locked.
+
+function unusedOn(postingId: string): SQL | undefined {
+  return and(eq(freeReplacements.postingId, postingId), eq(freeReplacements.status, 'unused'));
+}
+
+export async function hasFreeReplacement(
+  ctx: Context,
+  posting: Pick<PostingRow, 'id' | 'type'>,
+): Promise<boolean> {
+  if (posting.type !== 'permanent') return false;
+  return (await ctx.db.$count(freeReplacements, unusedOn(posting.id))) > 0;
+}
+
+/** Opens the leaver's place again. Other openings that the facility closed stay closed. */
+export async function grantReplacement(ctx: Context, posting: PostingRow): Promise<string> {
+  await returnOpening(ctx, posting);
+  if (posting.status === 'closed') {
+    await ctx.db
+      .update(postings)
+      .set({ status: 'open', openings: posting.openingsTaken })
+      .where(eq(postings.id, posting.id));
+  }
+  const granted = { postingId: posting.id, status: 'unused' } as const;
+  return only(await ctx.db.insert(freeReplacements).values(granted).returning()).id;
+}
+
+/** Uses the posting's oldest one. A free offer is only ever live while there is one. */
+export async function spendReplacement(
+  ctx: Context,
+  postingId: string,
+  offerId: string,
+): Promise<void> {
+  const { id } = only(
+    await ctx.db
+      .select()
+      .from(freeReplacements)
+      .where(unusedOn(postingId))
+      .orderBy(freeReplacements.position)
+      .limit(1),
+  );
+  await ctx.db
+    .update(freeReplacements)
+    .set({ status: 'used', usedByOfferId: offerId })
+    .where(eq(freeReplacements.id, id));
+}
+
+/** For an accepted offer whose agreement was cancelled, so that no placement came of it. */
+export async function restoreReplacement(ctx: Context, offerId: string): Promise<void> {
+  await ctx.db
+    .update(freeReplacements)
+    .set({ status: 'unused', usedByOfferId: null })
+    .where(eq(freeReplacements.usedByOfferId, offerId));
+}
+
+export async function moveReplacements(ctx: Context, fromId: string, toId: string): Promise<void> {
+  await ctx.db.update(freeReplacements).set({ postingId: toId }).where(unusedOn(fromId));
+}
+
+/** Gives one up for a credit. False if it was used, or has moved to another posting. */
+export async function giveUpReplacement(
+  ctx: Context,
+  postingId: string,
+  id: string,
+): Promise<boolean> {
+  const givenUp = await ctx.db
+    .update(freeReplacements)
+    .set({ status: 'credited' })
+    .where(and(eq(freeReplacements.id, id), unusedOn(postingId)))
+    .returning();
+  return givenUp.length > 0;
+}

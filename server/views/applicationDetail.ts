@@ -1,0 +1,83 @@
+import { and, desc, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+import { leftoverDays, overlapOf } from '@/helpers/rules/offerDays';
+import type { Application, ApplicationDetail, Overlap } from '@/types/applications';
+import type { Offer } from '@/types/offers';
+import { readFacility } from '../accounts/facilities';
+import { users } from '../accounts/tables';
+import { agreements } from '../agreements/tables';
+import type { OfferRow } from '../offers/offers';
+import { offers } from '../offers/tables';
+import type { FacilityMember, Party } from '../platform/actor';
+import { todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { hasFreeReplacement } from '../postings/replacements';
+import { readApplication } from './applications';
+
+async function listOverlaps(ctx: Context, userId: string, offer: Offer): Promise<Overlap[]> {
+  const { id, title, facilityName, startOn, endOn, weekdays, days } = agreements;
+  const accepted = await ctx.db
+    .select({ agreementId: id, title, facilityName, startOn, endOn, weekdays, days })
+    .from(agreements)
+    .where(
+      and(
+        eq(agreements.radiologistId, userId),
+        inArray(agreements.status, ['awaitingSignatures', 'signed']),
+        or(isNull(endOn), gte(endOn, offer.startOn)),
+      ),
+    )
+    .orderBy(startOn);
+  return accepted.flatMap((work) => {
+    const overlap = overlapOf(offer, work);
+    return overlap ? [{ ...work, ...overlap }] : [];
+  });
+}
+
+async function readForFacility(
+  ctx: Context,
+  { facilityId }: FacilityMember,
+  { job, agreement }: Application,
+  latest: OfferRow | undefined,
+): Promise<Pick<ApplicationDetail, 'lastTerms' | 'hasFreeReplacement' | 'leftover'>> {
+  const [last] = await ctx.db
+    .select({ terms: offers.terms })
+    .from(offers)
+    .where(and(eq(offers.facilityId, facilityId), ne(offers.terms, '')))
+    .orderBy(desc(offers.position))
+    .limit(1);
+  const { timeZone } = await readFacility(ctx, facilityId);
+  const isHired = agreement?.status === 'awaitingSignatures' || agreement?.status === 'signed';
+  const dates = isHired && latest && leftoverDays(job, latest, todayIn(ctx.clock, timeZone));
+  return {
+    lastTerms: last?.terms ?? null,
+    hasFreeReplacement: await hasFreeReplacement(ctx, job),
+    leftover: dates ? { ...dates, postingId: latest.leftoverPostingId } : null,
+  };
+}
+
+/** Neither side learns of the other's dealings with anyone else. */
+export async function readApplicationDetail(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<ApplicationDetail> {
+  const application = await readApplication(ctx, party, id);
+  const history = await ctx.db
+    .select({ ...getTableColumns(offers), senderEmail: users.email })
+    .from(offers)
+    .leftJoin(users, and(eq(users.id, offers.sentBy), isNull(users.deletedAt)))
+    .where(eq(offers.applicationId, id))
+    .orderBy(desc(offers.position));
+  if (party.role === 'facility') {
+    const forFacility = await readForFacility(ctx, party, application, history[0]);
+    return { ...application, ...forFacility, offers: history, overlaps: [] };
+  }
+  const { offer } = application;
+  return {
+    ...application,
+    offers: history.map((sent) => ({ ...sent, senderEmail: null })),
+    overlaps: offer?.status === 'sent' ? await listOverlaps(ctx, party.userId, offer) : [],
+    lastTerms: null,
+    hasFreeReplacement: false,
+    leftover: null,
+  };
+}

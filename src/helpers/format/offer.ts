@@ -1,0 +1,37 @@
+import type { Overlap } from '@/types/applications';
+import type { Day } from '@/types/fields';
+import type { Offer, OfferStatus } from '@/types/offers';
+import { formatDay } from './dates';
+import { formatAmount, formatCount, formatRate } from './money';
+
+type Rated = Pick<Offer, 'rateCents' | 'rateUnit'>;
+
+export const offerStatusLabels: Record<OfferStatus, string> = {
+  sent: 'Awaiting an answer',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  expired: 'Expired',
+  withdrawn: 'Withdrawn',
+};
+
+export const notBilledHere = 'Overtime, call pay and travel are not billed here.';
+
+/** "$25 below the posted $300/hour.", or null at the posted rate. */
+export function formatRateDifference(offered: Rated, posted: Rated): string | null {
+  const gap = offered.rateCents - posted.rateCents;
+  if (gap === 0) return null;
+  const postedRate = formatRate(posted.rateCents, posted.rateUnit);
+  return `${formatAmount(Math.abs(gap))} ${gap > 0 ? 'above' : 'below'} the posted ${postedRate}.`;
+}
+
+export function formatOverlap(overlap: Overlap, today: Day): string {
+  const { title, facilityName, firstDay, dayCount } = overlap;
+  const day = formatDay(firstDay, today);
+  const when =
+    dayCount === null
+      ? `every week from ${day}`
+      : dayCount === 1
+        ? `on ${day}`
+        : `on ${formatCount(dayCount, 'day')} from ${day}`;
+  return `Overlaps ${title} at ${facilityName}, which you accepted, ${when}.`;
+}
