@@ -143,6 +143,20 @@ CREATE TABLE "applications" (
 	CONSTRAINT "one_application_per_posting" UNIQUE("radiologist_id","posting_id")
 );
 --> statement-breakpoint
+CREATE TABLE "guarantee_claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "guarantee_claims_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"agreement_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"last_day_on" date NOT NULL,
+	"wants_credit" boolean NOT NULL,
+	"status" text NOT NULL,
+	"replacement_id" uuid,
+	"refund_cents" bigint DEFAULT 0 NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "guarantee_claims_agreementId_unique" UNIQUE("agreement_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invoice_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoice_lines_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -249,6 +263,9 @@ CREATE TABLE "offers" (
 	"expected_quantity" numeric,
 	"terms" text NOT NULL,
 	"status" text NOT NULL,
+	"is_revision" boolean DEFAULT false NOT NULL,
+	"is_free_replacement" boolean DEFAULT false NOT NULL,
+	"leftover_posting_id" uuid,
 	"decline_reason" text,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -412,6 +429,16 @@ CREATE TABLE "verification_items" (
 	CONSTRAINT "one_item_of_each_kind" UNIQUE NULLS NOT DISTINCT("user_id","kind","licence_state")
 );
 --> statement-breakpoint
+CREATE TABLE "free_replacements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "free_replacements_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"posting_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"used_by_offer_id" uuid,
+	CONSTRAINT "free_replacements_usedByOfferId_unique" UNIQUE("used_by_offer_id"),
+	CONSTRAINT "used_by_one_offer" CHECK (("free_replacements"."status" = 'used') = ("free_replacements"."used_by_offer_id" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kept_payees" ADD CONSTRAINT "kept_payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -430,6 +457,8 @@ ALTER TABLE "agreements" ADD CONSTRAINT "agreements_facility_signer_id_users_id_
 ALTER TABLE "applications" ADD CONSTRAINT "applications_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guarantee_claims" ADD CONSTRAINT "guarantee_claims_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guarantee_claims" ADD CONSTRAINT "guarantee_claims_replacement_id_free_replacements_id_fk" FOREIGN KEY ("replacement_id") REFERENCES "public"."free_replacements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +473,7 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_posting_id_postings_id_fk" FOREIGN K
 ALTER TABLE "offers" ADD CONSTRAINT "offers_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_leftover_posting_id_postings_id_fk" FOREIGN KEY ("leftover_posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "postings" ADD CONSTRAINT "postings_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_entries" ADD CONSTRAINT "timesheet_entries_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_entries" ADD CONSTRAINT "timesheet_entries_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -453,6 +483,7 @@ ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_facility_id_facili
 ALTER TABLE "npi_owners" ADD CONSTRAINT "npi_owners_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packets" ADD CONSTRAINT "packets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_items" ADD CONSTRAINT "verification_items_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "free_replacements" ADD CONSTRAINT "free_replacements_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -481,6 +512,8 @@ CREATE UNIQUE INDEX "one_live_offer" ON "offers" USING btree ("application_id") 
 CREATE INDEX "live_offers_by_posting" ON "offers" USING btree ("posting_id") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "live_offers_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "offers_application_id_position_index" ON "offers" USING btree ("application_id","position");--> statement-breakpoint
+CREATE INDEX "offers_facility_id_position_index" ON "offers" USING btree ("facility_id","position");--> statement-breakpoint
+CREATE INDEX "offers_radiologist_id_index" ON "offers" USING btree ("radiologist_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "postings_facility_id_position_index" ON "postings" USING btree ("facility_id","position");--> statement-breakpoint
@@ -492,4 +525,5 @@ CREATE INDEX "open_entries_by_deadline" ON "timesheet_entries" USING btree ("fla
 CREATE INDEX "exclusion_rows_npi_index" ON "exclusion_rows" USING btree ("npi") WHERE "exclusion_rows"."npi" is not null;--> statement-breakpoint
 CREATE INDEX "exclusion_rows_name_keys_index" ON "exclusion_rows" USING gin ("name_keys");--> statement-breakpoint
 CREATE INDEX "verification_items_queued_at_index" ON "verification_items" USING btree ("queued_at") WHERE "verification_items"."queued_at" is not null;--> statement-breakpoint
-CREATE INDEX "verification_items_expires_on_index" ON "verification_items" USING btree ("expires_on") WHERE "verification_items"."status" = 'verified';
+CREATE INDEX "verification_items_expires_on_index" ON "verification_items" USING btree ("expires_on") WHERE "verification_items"."status" = 'verified';--> statement-breakpoint
+CREATE INDEX "free_replacements_posting_id_index" ON "free_replacements" USING btree ("posting_id");

@@ -4,29 +4,30 @@ import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
 
-export const useOwnApplications = defineList(applicationRoutes.listOwn, ['applications']);
-export const useApplicants = defineList(applicationRoutes.listForPosting, ['applications']);
-export const useApplication = defineRead(applicationRoutes.read, ['applications']);
-export const useApply = defineWrite(applicationRoutes.create, [
+const byFacility = ['applications', 'postings', 'conversations'] as const;
+const byRadiologist = ['applications', 'feed', 'conversations'] as const;
+
+export const useOwnApplications = defineList(applicationRoutes.listOwn, [
   'applications',
-  'feed',
-  'conversations',
-]);
-export const useSendOffer = defineWrite(offerRoutes.send, ['applications', 'conversations']);
-export const useAcceptOffer = defineWrite(offerRoutes.accept, [
-  'applications',
-  'feed',
   'agreements',
-  'conversations',
 ]);
-export const useDeclineOffer = defineWrite(offerRoutes.decline, ['applications', 'conversations']);
-export const useWithdrawApplication = defineWrite(applicationRoutes.withdraw, [
+export const useApplicants = defineList(applicationRoutes.listForPosting, [
   'applications',
-  'feed',
-  'conversations',
+  'agreements',
 ]);
-export const useRejectApplicant = defineWrite(applicationRoutes.reject, [
+export const useApplication = defineRead(applicationRoutes.read, [
   'applications',
-  'postings',
-  'conversations',
+  'agreements',
+  'packet',
 ]);
+
+export const useApply = defineWrite(applicationRoutes.create, byRadiologist);
+export const useWithdrawApplication = defineWrite(applicationRoutes.withdraw, byRadiologist);
+export const useAcceptOffer = defineWrite(offerRoutes.accept, [...byRadiologist, 'agreements']);
+export const useDeclineOffer = defineWrite(offerRoutes.decline, byRadiologist);
+
+export const useRejectApplicant = defineWrite(applicationRoutes.reject, byFacility);
+export const useSendOffer = defineWrite(offerRoutes.send, byFacility);
+export const useReviseOffer = defineWrite(offerRoutes.revise, byFacility);
+export const useWithdrawOffer = defineWrite(offerRoutes.withdraw, byFacility);
+export const usePostLeftoverDays = defineWrite(offerRoutes.postLeftoverDays, byFacility);

@@ -2,24 +2,25 @@ import type { ReactNode } from 'react';
 import type { Application } from '@/types/applications';
 import { LicenceBadge, SubspecialtyBadges } from '../jobs/JobBadges';
 import { Avatar } from '../primitives/Avatar';
-import { Card } from '../primitives/Card';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { PacketBadge } from './PacketBadge';
 import { StandingBadge } from './StandingBadge';
 
-export function ApplicantHeading({
-  application: { radiologist, job },
-}: {
+interface Props {
   application: Application;
-}): ReactNode {
+  /** The line under the name. */
+  caption: string;
+}
+
+export function ApplicantHeading({ application: { radiologist }, caption }: Props): ReactNode {
   return (
     <Row gap="md">
       <Avatar name={radiologist.fullName} />
       <Stack gap="none" grows>
         <Text variant="heading">{radiologist.fullName}</Text>
         <Text variant="small" color="muted">
-          {job.title}
+          {caption}
         </Text>
       </Stack>
       <PacketBadge status={radiologist.packetStatus} />
@@ -27,23 +28,26 @@ export function ApplicantHeading({
   );
 }
 
-export function ApplicantCard({
-  application,
-  onPress,
-}: {
-  application: Application;
-  onPress?: () => void;
-}): ReactNode {
+/** Who they are, how they fit the job and where they stand. Put it in a card. */
+export function ApplicantSummary({
+  noteLines,
+  ...props
+}: Props & { noteLines?: number }): ReactNode {
+  const { application } = props;
   const { radiologist, job, note } = application;
+  const isExpiryShown =
+    radiologist.packetStatus === 'lapsed' && radiologist.licenceFit === 'expired';
   return (
-    <Card onPress={onPress} testID="applicant">
-      <ApplicantHeading application={application} />
-      {note !== '' && <Text>{note}</Text>}
+    <Stack gap="md">
+      <ApplicantHeading {...props} />
+      {note !== '' && <Text numberOfLines={noteLines}>{note}</Text>}
       <Row wraps>
         <SubspecialtyBadges all={radiologist.subspecialties} matching={job.subspecialties} />
-        <LicenceBadge fit={radiologist.licenceFit} state={job.state} />
+        {!isExpiryShown && <LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
+      </Row>
+      <Row wraps>
         <StandingBadge application={application} reader="facility" />
       </Row>
-    </Card>
+    </Stack>
   );
 }

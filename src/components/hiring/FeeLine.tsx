@@ -1,24 +1,45 @@
 import type { ReactNode } from 'react';
 import { formatExactFee, formatFeeLine } from '@/helpers/format/feeLine';
-import type { Offer } from '@/types/offers';
+import { guaranteeDays } from '@/helpers/rules/guarantee';
+import { offerFeeCents } from '@/helpers/rules/offers';
+import type { RateUnit } from '@/types/vocabulary';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
-export function FeeLine({
-  rateCents,
-  rateUnit,
-  feeCents,
-}: Pick<Offer, 'rateCents' | 'rateUnit' | 'feeCents'>): ReactNode {
-  const exact = feeCents > 0 && formatExactFee(rateCents, rateUnit);
+interface Props {
+  /** Undefined while the typed rate cannot be read. */
+  rateCents: number | undefined;
+  rateUnit: RateUnit;
+  isFreeReplacement: boolean;
+}
+
+function finePrint(rateCents: number, { rateUnit, isFreeReplacement }: Props): string[] {
+  if (isFreeReplacement) return ['Your free replacement under the guarantee.'];
+  return [
+    formatExactFee(rateCents, rateUnit),
+    rateUnit === 'salary' ? `Invoiced on acceptance, with a ${guaranteeDays}-day guarantee.` : null,
+  ].filter((line) => line !== null);
+}
+
+export function FeeLine(props: Props): ReactNode {
+  const { rateCents, rateUnit, isFreeReplacement } = props;
   return (
     <Stack gap="none" role="status">
-      <Text weight={600} isCentered testID="fee line">
-        {formatFeeLine(feeCents, rateUnit)}
-      </Text>
-      {exact && (
-        <Text variant="small" color="muted" isCentered>
-          {exact}
+      {rateCents === undefined ? (
+        <Text color="muted" isCentered>
+          Enter a rate to see the fee.
         </Text>
+      ) : (
+        <>
+          <Text weight={600} isCentered testID="fee line">
+            {formatFeeLine(offerFeeCents(rateCents, isFreeReplacement), rateUnit)}
+          </Text>
+          {finePrint(rateCents, props).map((line) => (
+            <Text key={line} variant="small" color="muted" isCentered>
+              {line}
+            </Text>
+          ))}
+        </>
       )}
     </Stack>
   );

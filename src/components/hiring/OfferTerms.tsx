@@ -1,19 +1,38 @@
 import type { ReactNode } from 'react';
 import { formatMoment } from '@/helpers/format/dates';
+import { formatQuantity, joinFacts } from '@/helpers/format/job';
+import { formatExpiry, notBilledHere } from '@/helpers/format/offer';
 import { formatSchedule } from '@/helpers/format/schedule';
+import { estimateOf } from '@/helpers/rules/estimate';
+import type { SentOffer } from '@/types/applications';
 import type { Day } from '@/types/fields';
-import type { Offer } from '@/types/offers';
-import { Card } from '../primitives/Card';
 import { Fact } from '../primitives/Fact';
 
-export function OfferTerms({ offer, today }: { offer: Offer; today: Day }): ReactNode {
+/** An offer's facts other than its rate, as they were sent. Put them in a card. */
+export function OfferTerms({ offer, today }: { offer: SentOffer; today: Day }): ReactNode {
+  const { rateUnit, terms, status, declineReason, senderEmail } = offer;
+  const estimate = estimateOf(offer);
+  const sent = joinFacts(`Sent ${formatMoment(offer.sentAt)}`, senderEmail);
   return (
-    <Card>
-      <Fact icon="calendar" text={formatSchedule(offer, today)} />
-      {offer.terms !== '' && <Fact icon="file-text" text={offer.terms} />}
-      {offer.status === 'sent' && (
-        <Fact icon="clock" text={`Expires ${formatMoment(offer.expiresAt)}`} />
+    <>
+      <Fact
+        icon="calendar"
+        text={formatSchedule(offer, today)}
+        detail={estimate && `${formatQuantity(estimate, rateUnit)} expected`}
+      />
+      <Fact
+        icon="file-text"
+        text={terms || 'No further terms.'}
+        detail={rateUnit === 'salary' ? null : notBilledHere}
+      />
+      {declineReason && (
+        <Fact icon="message-square" text={declineReason} detail="Why it was declined" />
       )}
-    </Card>
+      {status === 'sent' ? (
+        <Fact icon="clock" text={formatExpiry(offer)} detail={sent} />
+      ) : (
+        <Fact icon="send" text={sent} />
+      )}
+    </>
   );
 }

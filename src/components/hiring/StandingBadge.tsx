@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { formatStanding, standingOf, type Side } from '@/helpers/format/standing';
+import { formatStanding, isTurnOf, standingOf } from '@/helpers/format/standing';
+import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
 import { Badge } from '../primitives/Badge';
 
@@ -10,8 +11,13 @@ export function StandingBadge({
   application: Application;
   reader: Side;
 }): ReactNode {
+  const label = formatStanding(application, reader);
   const standing = standingOf(application);
-  const tone =
-    standing.turn === reader ? 'warning' : application.status === 'accepted' ? 'accent' : 'neutral';
-  return <Badge tone={tone} label={formatStanding(standing, reader)} />;
+  if (isTurnOf(reader, standing)) return <Badge tone="warning" icon="arrow-right" label={label} />;
+  if (standing.turn) return <Badge icon="clock" label={label} />;
+  return application.agreement?.status === 'signed' ? (
+    <Badge tone="accent" icon="check" label={label} />
+  ) : (
+    <Badge label={label} />
+  );
 }

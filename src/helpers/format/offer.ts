@@ -1,7 +1,7 @@
 import type { Overlap } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import type { Offer, OfferStatus } from '@/types/offers';
-import { formatDay } from './dates';
+import { formatDay, formatMoment } from './dates';
 import { formatAmount, formatCount, formatRate } from './money';
 
 type Rated = Pick<Offer, 'rateCents' | 'rateUnit'>;
@@ -34,4 +34,16 @@ export function formatOverlap(overlap: Overlap, today: Day): string {
         ? `on ${day}`
         : `on ${formatCount(dayCount, 'day')} from ${day}`;
   return `Overlaps ${title} at ${facilityName}, which you accepted, ${when}.`;
+}
+
+/** How the money reaches a radiologist, told before they accept. */
+export function formatPaymentOrder({ rateUnit }: Rated): string {
+  return rateUnit === 'salary'
+    ? 'The facility pays your salary directly. Nothing is taken from it.'
+    : 'You log your work and the facility confirms it. It is invoiced on the 1st of the next month and has 30 days to pay. Once it pays, you get the full amount by direct deposit.';
+}
+
+/** The last minute in which an offer can be accepted, since "12:00 AM" reads as a day too late. */
+export function formatExpiry({ expiresAt }: Pick<Offer, 'expiresAt'>): string {
+  return `Expires ${formatMoment(new Date(Date.parse(expiresAt) - 1).toISOString())}`;
 }

@@ -1,25 +1,46 @@
+import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
-
-export type Side = 'facility' | 'radiologist';
+import { currentOffer } from '../rules/applications';
 
 export interface Standing {
   label: string;
   /** Who has to act next, if anyone. */
-  turn: Side | null;
+  turn: Side | 'both' | null;
 }
 
-export function standingOf({ status, job, offer }: Application): Standing {
-  if (status === 'offered') return { label: 'Offer sent', turn: 'radiologist' };
-  if (status === 'accepted') return { label: 'Offer accepted', turn: null };
+function standingOfHire({ agreement }: Application): Standing {
+  if (agreement?.status === 'signed') return { label: 'Agreement signed', turn: null };
+  if (agreement?.status === 'ended') return { label: 'Agreement ended', turn: null };
+  const turn = agreement?.facilitySignedAt
+    ? 'radiologist'
+    : agreement?.radiologistSignedAt
+      ? 'facility'
+      : 'both';
+  return { label: 'Offer accepted', turn };
+}
+
+export function standingOf(application: Application): Standing {
+  const { status, job } = application;
+  const offer = currentOffer(application);
+  if (status === 'offered')
+    return { label: offer?.isRevision ? 'Offer revised' : 'Offer sent', turn: 'radiologist' };
+  if (status === 'accepted') return standingOfHire(application);
   if (status === 'withdrawn') return { label: 'Withdrawn', turn: null };
   if (status === 'rejected') return { label: 'Not selected', turn: null };
   if (job.status !== 'open')
     return { label: job.status === 'filled' ? 'Job filled' : 'Job closed', turn: null };
-  if (status === 'declined') return { label: 'Offer declined', turn: null };
+  if (status === 'declined')
+    return { label: application.agreement ? 'Agreement cancelled' : 'Offer declined', turn: null };
   return { label: offer ? `Offer ${offer.status}` : 'Applied', turn: 'facility' };
 }
 
-export function formatStanding({ label, turn }: Standing, reader: Side): string {
-  if (turn === null) return label;
-  return `${label} · ${turn === reader ? 'your turn' : `waiting for the ${turn}`}`;
+export function isTurnOf(reader: Side, { turn }: Standing): boolean {
+  return turn === reader || turn === 'both';
+}
+
+export function formatStanding(application: Application, reader: Side): string {
+  const standing = standingOf(application);
+  if (standing.turn === null) return standing.label;
+  const turn = isTurnOf(reader, standing) ? 'your turn' : `waiting for the ${standing.turn}`;
+  return `${standing.label} · ${turn}${application.status === 'accepted' ? ' to sign' : ''}`;
 }

@@ -1,34 +1,62 @@
+import * as z from 'zod';
+import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import { newOffer, type NewOffer } from '@/types/offers';
-import type { JobSummary } from '@/types/postings';
-import type { Schedule } from '@/types/schedule';
+import { schedule, type Schedule } from '@/types/schedule';
 import { formatAmount } from '../format/money';
-import { feeLineCents } from './fees';
+import { currentOffer } from './applications';
+import { plusDays } from './days';
+import { estimateOf, quantityOn, type PricedWork } from './estimate';
 import { fieldErrorsOf, type Reading } from './formReading';
-import { offerErrors } from './offers';
-import { scheduleOf } from './schedule';
+import { offerErrors, offerFeeCents, scheduleFrom } from './offers';
+import { isWorkDay, scheduleOf, workDays } from './schedule';
 import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
 import { errorIn } from './workErrors';
 
-/** The form as typed. */
-export interface OfferForm {
-  rate: string;
-  schedule: Schedule | null;
-  expectedQuantity: string;
-  terms: string;
+/** The form as typed, and as it is kept on the device. */
+export const offerForm = z.object({
+  rate: z.string(),
+  schedule: schedule.nullable(),
+  expectedQuantity: z.string(),
+  terms: z.string(),
+});
+export type OfferForm = z.infer<typeof offerForm>;
+
+/** What is left of some dates from today on, or null when they are all past. */
+export function remainingSchedule(dates: Schedule, today: Day): Schedule | null {
+  if (dates.startOn >= today) return scheduleOf(dates);
+  const candidates =
+    workDays(dates) ?? Array.from({ length: 7 }, (_, days) => plusDays(today, days));
+  const next = candidates.find((day) => day >= today && isWorkDay(dates, day));
+  return next ? scheduleFrom(dates, next) : null;
 }
 
-export function offerFormFor(job: JobSummary): OfferForm {
+/** The quantity to suggest on some dates, at the pace of the work that the form started from. */
+export function suggestedQuantity(dates: Schedule | null, work: PricedWork): string {
+  if (!dates) return '';
+  const expectedQuantity = quantityOn(dates, work);
+  return String(estimateOf({ ...work, ...dates, expectedQuantity })?.quantity ?? '');
+}
+
+/** A further offer starts from the one before it, and a first from the posting. */
+export function offerFormFor(application: ApplicationDetail, today: Day): OfferForm {
+  const earlier = currentOffer(application);
+  const work = earlier ?? application.job;
+  const dates = remainingSchedule(work, today) ?? remainingSchedule(application.job, today);
   return {
-    rate: formatAmount(job.rateCents),
-    schedule: scheduleOf(job),
-    expectedQuantity: String(job.expectedQuantity ?? ''),
-    terms: '',
+    rate: formatAmount(work.rateCents),
+    schedule: dates,
+    expectedQuantity: suggestedQuantity(dates, work),
+    terms: earlier?.terms ?? '',
   };
 }
 
-export function readOfferForm(form: OfferForm, job: JobSummary, today: Day): Reading<NewOffer> {
+export function readOfferForm(
+  form: OfferForm,
+  { job, hasFreeReplacement }: ApplicationDetail,
+  today: Day,
+): Reading<NewOffer> {
   const { cents, problem } = readTypedRate(form.rate, job.rateUnit);
   if (!cents || !form.schedule) {
     return {
@@ -44,7 +72,8 @@ export function readOfferForm(form: OfferForm, job: JobSummary, today: Day): Rea
     rateUnit: job.rateUnit,
     expectedQuantity: readTypedNumber(form.expectedQuantity),
   };
-  const parsed = newOffer.safeParse({ ...work, feeCents: feeLineCents(cents), terms: form.terms });
+  const feeCents = offerFeeCents(cents, hasFreeReplacement);
+  const parsed = newOffer.safeParse({ ...work, feeCents, terms: form.terms });
   const errors = parsed.success ? offerErrors(work, job.type, today) : fieldErrorsOf(parsed.error);
   return parsed.success && errors.length === 0 ? { value: parsed.data } : { errors };
 }

@@ -1,3 +1,6 @@
-import type { ScreenEntry } from '../screenEntry';
+import { screen } from '../screenEntry';
 
-export const guaranteeScreens: ScreenEntry[] = [];
+export const guaranteeScreens = [
+  screen('Guarantee', 'Replacement guarantee', ['facility'], () => import('./GuaranteeScreen')),
+  screen('Claims', 'Guarantee claims', ['operator'], () => import('./ClaimsScreen')),
+];

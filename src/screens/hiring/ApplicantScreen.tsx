@@ -1,40 +1,128 @@
 import type { ReactNode } from 'react';
-import { ApplicantCard } from '@/components/hiring/Applicant';
+import { ApplicantSummary } from '@/components/hiring/Applicant';
+import { OfferHistory } from '@/components/hiring/OfferHistory';
 import { OfferTerms } from '@/components/hiring/OfferTerms';
+import { RateDifference } from '@/components/hiring/RateDifference';
 import { CostPanel } from '@/components/jobs/CostPanel';
+import { Rate } from '@/components/jobs/Rate';
 import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
-import { applicationTransitions } from '@/helpers/rules/hiringStates';
-import { allows } from '@/helpers/rules/transitions';
+import { Row } from '@/components/primitives/Stack';
+import { formatMoney } from '@/helpers/format/money';
+import { can, liveOffer, standingOffer, whyNoOffer } from '@/helpers/rules/applications';
 import { useToday } from '@/hooks/account';
-import { useApplication } from '@/hooks/hiring';
+import { useApplication, useRejectApplicant, useWithdrawOffer } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import type { ApplicationDetail } from '@/types/applications';
+import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
+import { LeftoverDays } from './LeftoverDays';
+
+function Decisions({ application }: { application: ApplicationDetail }): ReactNode {
+  const go = useGo();
+  const { confirm, report } = useFeedback();
+  const rejectApplicant = useRejectApplicant();
+  const withdrawOffer = useWithdrawOffer();
+  const { id, radiologist } = application;
+  const live = liveOffer(application);
+
+  async function reject(): Promise<void> {
+    const question = {
+      title: 'Decline this applicant?',
+      message: `We tell ${radiologist.fullName}. You can no longer see their packet or offer them this job.`,
+      confirmLabel: 'Decline applicant',
+      isDestructive: true,
+    };
+    if (await confirm(question))
+      report(await rejectApplicant({ params: { id } }), 'Applicant declined');
+  }
+
+  async function withdraw(offerId: string): Promise<void> {
+    const question = {
+      title: 'Withdraw this offer?',
+      message: 'It costs nothing, and you can send another later.',
+      confirmLabel: 'Withdraw offer',
+      isDestructive: true,
+    };
+    if (await confirm(question))
+      report(await withdrawOffer({ params: { id: offerId } }), 'You withdrew the offer');
+  }
+
+  return (
+    <Row>
+      <Button
+        kind="secondary"
+        label={live ? 'Withdraw' : 'Decline'}
+        onPress={() => (live ? withdraw(live.id) : reject())}
+        needsConnection
+      />
+      <Button
+        grows
+        label={live ? 'Revise offer' : 'Make an offer'}
+        isDisabled={whyNoOffer(application) !== null}
+        onPress={() => go.to('SendOffer', { id })}
+      />
+    </Row>
+  );
+}
 
 export default function ApplicantScreen({ route }: ScreenProps<'Application'>): ReactNode {
   const go = useGo();
   const today = useToday();
-  const { id } = route.params;
-  const remote = useApplication({ params: { id } });
-  if (!remote.data) return <PendingScreen title="Applicant" onBack={go.back} remote={remote} />;
-  const { offer, job, status } = remote.data;
-  const canOffer = job.status === 'open' && allows(applicationTransitions.offer, status);
+  const remote = useApplication({ params: { id: route.params.id } });
+  const application = remote.data;
+  if (!application) return <PendingScreen title="Applicant" onBack={go.back} remote={remote} />;
+  const { job, offers, hasFreeReplacement } = application;
+  const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
+  const isUndecided = job.status === 'open' && can('reject', application);
+  const unsignedId = agreementToSign(application, 'facility');
+
   return (
     <Screen
       title="Applicant"
       onBack={go.back}
       onRefresh={remote.refresh}
+      aside={offer && <CostPanel {...offer} schedule={offer} />}
       footer={
-        canOffer && <Button label="Make an offer" onPress={() => go.to('SendOffer', { id })} />
+        isUndecided ? (
+          <Decisions application={application} />
+        ) : (
+          unsignedId && <SignButton agreementId={unsignedId} />
+        )
       }
     >
-      <ApplicantCard application={remote.data} />
+      <Card testID="applicant">
+        <ApplicantSummary application={application} caption={job.title} />
+      </Card>
+      <Notice tone="warning" message={isUndecided && whyNoOffer(application)} />
+      <Notice
+        icon="gift"
+        message={
+          isUndecided &&
+          hasFreeReplacement &&
+          `Under your guarantee, the next placement for this job carries a fee of ${formatMoney(0)}.`
+        }
+      />
+      <LeftoverDays application={application} />
+      <LinksCard application={application} reader="facility" />
       {offer && (
         <Section title="Your offer">
-          <OfferTerms offer={offer} today={today} />
-          <CostPanel {...offer} schedule={offer} />
+          <Card testID="offer">
+            <Rate rateCents={offer.rateCents} rateUnit={offer.rateUnit} />
+            <RateDifference offer={offer} job={job} />
+            <OfferTerms offer={offer} today={today} />
+          </Card>
         </Section>
       )}
+      <OfferHistory
+        application={application}
+        exceptId={offer?.id}
+        reader="facility"
+        today={today}
+      />
     </Screen>
   );
 }

@@ -1,33 +1,85 @@
-import type { ReactNode } from 'react';
-import { ApplicantCard } from '@/components/hiring/Applicant';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ApplicantSummary } from '@/components/hiring/Applicant';
+import { NothingWaits, TurnFilter, type Turn } from '@/components/hiring/TurnFilter';
+import { Button } from '@/components/primitives/Button';
+import { Card, Divider } from '@/components/primitives/Card';
 import { ListScreen } from '@/components/primitives/ListScreen';
+import { Row, Stack } from '@/components/primitives/Stack';
 import { EmptyState } from '@/components/primitives/States';
+import { Touchable } from '@/components/primitives/Touchable';
+import { space } from '@/components/theme/tokens';
+import { formatDaysAgo } from '@/helpers/format/dates';
+import { dayAt } from '@/helpers/rules/days';
+import { useFacility, useToday } from '@/hooks/account';
 import { useApplicants } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import type { Application } from '@/types/applications';
 import { PostingHeader } from '../postings/PostingHeader';
+import { linksOf } from './applicationLinks';
+
+function ApplicantRow({ application }: { application: Application }): ReactNode {
+  const go = useGo();
+  const appliedOn = dayAt(application.createdAt, useFacility().timeZone);
+  const caption = `Applied ${formatDaysAgo(appliedOn, useToday())}`;
+  return (
+    <Card testID="applicant">
+      <Touchable onPress={() => go.to('Application', { id: application.id })}>
+        <ApplicantSummary application={application} caption={caption} noteLines={3} />
+      </Touchable>
+      <Stack gap="xs" style={styles.foot}>
+        <Divider />
+        <Row wraps style={styles.links} role="group" aria-label={application.radiologist.fullName}>
+          {linksOf(application, 'facility').map(({ icon, shortLabel, to }) => (
+            <Button
+              key={shortLabel}
+              kind="link"
+              icon={icon}
+              label={shortLabel}
+              onPress={() => go.to(...to)}
+            />
+          ))}
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
 
 export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): ReactNode {
   const go = useGo();
   const { id } = route.params;
+  const [turn, setTurn] = useState<Turn>();
+  const list = useApplicants({ params: { id }, query: { turn } });
+  const isWorthFiltering = turn !== undefined || (list.data?.length ?? 0) > 3;
   return (
     <ListScreen
       title="Applicants"
       onBack={go.back}
-      lead={<PostingHeader postingId={id} />}
-      list={useApplicants({ params: { id }, query: {} })}
-      empty={
-        <EmptyState
-          icon="users"
-          title="No applicants yet"
-          message="We will tell you as soon as a verified radiologist applies."
-        />
+      lead={
+        <>
+          <PostingHeader postingId={id} />
+          {isWorthFiltering && <TurnFilter turn={turn} onChange={setTurn} />}
+        </>
       }
-      renderItem={(application) => (
-        <ApplicantCard
-          application={application}
-          onPress={() => go.to('Application', { id: application.id })}
-        />
-      )}
+      list={list}
+      empty={
+        turn ? (
+          <NothingWaits />
+        ) : (
+          <EmptyState
+            icon="users"
+            title="No applicants yet"
+            message="We will tell you as soon as a verified radiologist applies."
+          />
+        )
+      }
+      renderItem={(application) => <ApplicantRow application={application} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The links' own height pads the card's lower edge.
+  foot: { marginBottom: -space.md },
+  links: { columnGap: space.lg, rowGap: 0 },
+});

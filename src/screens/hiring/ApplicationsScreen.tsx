@@ -1,36 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StandingBadge } from '@/components/hiring/StandingBadge';
+import { NothingWaits, TurnFilter, type Turn } from '@/components/hiring/TurnFilter';
 import { JobCard } from '@/components/jobs/JobCard';
+import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
+import { formatRate } from '@/helpers/format/money';
+import { standingOffer } from '@/helpers/rules/applications';
+import { scheduleOf } from '@/helpers/rules/schedule';
 import { useToday } from '@/hooks/account';
 import { useOwnApplications } from '@/hooks/hiring';
 import { useGo } from '@/hooks/navigation';
+import type { Application } from '@/types/applications';
+
+/** Once there is an offer, its rate and dates are the ones that count. */
+function ApplicationCard({ application }: { application: Application }): ReactNode {
+  const go = useGo();
+  const { id, job } = application;
+  const work = standingOffer(application) ?? job;
+  const { rateCents, expectedQuantity } = work;
+  return (
+    <JobCard
+      job={{ ...job, ...scheduleOf(work), rateCents, expectedQuantity }}
+      today={useToday()}
+      badges={
+        <>
+          <StandingBadge application={application} reader="radiologist" />
+          {rateCents !== job.rateCents && (
+            <Badge label={`Posted at ${formatRate(job.rateCents, job.rateUnit)}`} />
+          )}
+        </>
+      }
+      onPress={() => go.to('Application', { id })}
+    />
+  );
+}
 
 export default function ApplicationsScreen(): ReactNode {
   const go = useGo();
-  const today = useToday();
+  const [turn, setTurn] = useState<Turn>();
+  const list = useOwnApplications({ query: { turn } });
+  const hasNone = turn === undefined && list.data?.length === 0;
   return (
     <ListScreen
       title="My applications"
-      list={useOwnApplications({ query: {} })}
+      toolbar={!hasNone && <TurnFilter turn={turn} onChange={setTurn} />}
+      list={list}
       empty={
-        <EmptyState
-          icon="file-text"
-          title="No applications yet"
-          message="Each job that you apply to shows here, with where it stands."
-          action={<Button label="Browse jobs" onPress={() => go.to('Feed')} />}
-        />
+        turn ? (
+          <NothingWaits />
+        ) : (
+          <EmptyState
+            icon="file-text"
+            title="No applications yet"
+            message="Each job that you apply to shows here, with where it stands."
+            action={<Button label="Browse jobs" onPress={() => go.to('Feed')} />}
+          />
+        )
       }
-      renderItem={(application) => (
-        <JobCard
-          job={application.job}
-          today={today}
-          badges={<StandingBadge application={application} reader="radiologist" />}
-          onPress={() => go.to('Application', { id: application.id })}
-        />
-      )}
+      renderItem={(application) => <ApplicationCard application={application} />}
     />
   );
 }

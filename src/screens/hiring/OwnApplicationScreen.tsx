@@ -1,75 +1,146 @@
 import type { ReactNode } from 'react';
+import { OfferHistory } from '@/components/hiring/OfferHistory';
 import { OfferTerms } from '@/components/hiring/OfferTerms';
+import { RateDifference } from '@/components/hiring/RateDifference';
 import { StandingBadge } from '@/components/hiring/StandingBadge';
+import { LicenceBadge } from '@/components/jobs/JobBadges';
 import { JobCard } from '@/components/jobs/JobCard';
 import { PayCard } from '@/components/jobs/PayCard';
 import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Fact } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
-import { Row } from '@/components/primitives/Stack';
-import { formatRate } from '@/helpers/format/money';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
+import { formatOverlap, formatPaymentOrder } from '@/helpers/format/offer';
+import { can, liveOffer, standingOffer } from '@/helpers/rules/applications';
 import { useToday } from '@/hooks/account';
-import { useAcceptOffer, useApplication, useDeclineOffer } from '@/hooks/hiring';
+import { useApplication, useWithdrawApplication } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import type { Offer } from '@/types/offers';
+import type { ApplicationDetail, SentOffer } from '@/types/applications';
+import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
+import { OfferAnswers } from './OfferAnswers';
 
-function Answers({ offer }: { offer: Offer }): ReactNode {
+interface Props {
+  application: ApplicationDetail;
+}
+
+function ReceivedOffer({ application, offer }: Props & { offer: SentOffer }): ReactNode {
+  const today = useToday();
+  const { job, overlaps, radiologist } = application;
+  const isBlocked = offer.status === 'sent' && radiologist.packetStatus !== 'verified';
+  return (
+    <Stack gap="md" testID="offer">
+      <PayCard work={offer} />
+      <RateDifference offer={offer} job={job} />
+      <Notice
+        tone="danger"
+        message={isBlocked && 'Your packet is no longer verified. Finish verification to accept.'}
+      />
+      {overlaps.map((overlap) => (
+        <Notice key={overlap.agreementId} tone="warning" message={formatOverlap(overlap, today)} />
+      ))}
+      <Card>
+        <OfferTerms offer={offer} today={today} />
+        {offer.rateUnit !== 'salary' && (
+          <Fact icon="dollar-sign" text="How you are paid" detail={formatPaymentOrder(offer)} />
+        )}
+      </Card>
+    </Stack>
+  );
+}
+
+function WithdrawButton({ application }: Props): ReactNode {
   const { confirm, report } = useFeedback();
-  const acceptOffer = useAcceptOffer();
-  const declineOffer = useDeclineOffer();
-  const params = { id: offer.id };
-
-  async function accept(): Promise<void> {
-    const message = `You will be paid ${formatRate(offer.rateCents, offer.rateUnit)}. Next, you both sign the agreement.`;
-    if (await confirm({ title: 'Accept this offer?', message, confirmLabel: 'Accept' }))
-      report(await acceptOffer({ params }), 'You accepted the offer');
-  }
-
-  async function decline(): Promise<void> {
+  const withdrawApplication = useWithdrawApplication();
+  async function withdraw(): Promise<void> {
     const question = {
-      title: 'Decline this offer?',
-      message: 'The facility can send you another.',
-      confirmLabel: 'Decline offer',
+      title: 'Withdraw your application?',
+      message: `${liveOffer(application) ? 'This also declines the offer. ' : ''}The facility can no longer see your packet. You can apply again while the job is open.`,
+      confirmLabel: 'Withdraw',
       isDestructive: true,
     };
-    if (await confirm(question))
-      report(await declineOffer({ params, body: {} }), 'You declined the offer');
+    if (await confirm(question)) {
+      report(
+        await withdrawApplication({ params: { id: application.id } }),
+        'You withdrew your application',
+      );
+    }
   }
-
-  return (
-    <Row>
-      <Button kind="secondary" label="Decline" onPress={decline} needsConnection />
-      <Button grows label="Accept offer" onPress={accept} needsConnection />
-    </Row>
-  );
+  return <Button kind="danger" label="Withdraw application" onPress={withdraw} needsConnection />;
 }
 
 export default function OwnApplicationScreen({ route }: ScreenProps<'Application'>): ReactNode {
   const go = useGo();
   const today = useToday();
   const remote = useApplication({ params: { id: route.params.id } });
-  if (!remote.data) return <PendingScreen title="Application" onBack={go.back} remote={remote} />;
-  const { offer, job } = remote.data;
+  const application = remote.data;
+  if (!application) return <PendingScreen title="Application" onBack={go.back} remote={remote} />;
+  const { job, offers, note, radiologist } = application;
+  const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
+  const unsignedId = agreementToSign(application, 'radiologist');
+  const openJob = (): void => go.to('Job', { id: job.id });
+
+  function mainAction(current: ApplicationDetail): ReactNode {
+    if (offer?.status === 'sent') return <OfferAnswers application={current} offer={offer} />;
+    if (unsignedId) return <SignButton agreementId={unsignedId} />;
+    const canApply = job.status === 'open' && can('applyAgain', current);
+    return canApply && <Button label="Apply again" onPress={openJob} />;
+  }
+
+  const postedJob = (
+    <JobCard
+      job={job}
+      today={today}
+      badges={<LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
+      onPress={openJob}
+    />
+  );
+
   return (
     <Screen
-      title="Application"
+      title={offer ? 'Your offer' : 'Application'}
       onBack={go.back}
       onRefresh={remote.refresh}
-      footer={offer?.status === 'sent' && <Answers offer={offer} />}
+      footer={mainAction(application)}
+      aside={
+        <>
+          <LinksCard application={application} reader="radiologist" />
+          {offer && <Section title="The job as posted">{postedJob}</Section>}
+          {note !== '' && (
+            <Section title="Your note">
+              <Card>
+                <Text>{note}</Text>
+              </Card>
+            </Section>
+          )}
+          {can('withdraw', application) && <WithdrawButton application={application} />}
+        </>
+      }
     >
-      <Row>
-        <StandingBadge application={remote.data} reader="radiologist" />
-      </Row>
-      {offer && (
-        <Section title={`Offer from ${job.facilityName}`}>
-          <PayCard work={offer} />
-          <OfferTerms offer={offer} today={today} />
-        </Section>
-      )}
-      <Section title="The job">
-        <JobCard job={job} today={today} onPress={() => go.to('Job', { id: job.id })} />
-      </Section>
+      <Stack gap="sm">
+        {offer && (
+          <Stack gap="none">
+            <Text variant="title" level={2}>
+              {job.title}
+            </Text>
+            <Text color="muted">{job.facilityName}</Text>
+          </Stack>
+        )}
+        <Row wraps>
+          <StandingBadge application={application} reader="radiologist" />
+        </Row>
+      </Stack>
+      {offer ? <ReceivedOffer application={application} offer={offer} /> : postedJob}
+      <OfferHistory
+        application={application}
+        exceptId={offer?.id}
+        reader="radiologist"
+        today={today}
+      />
     </Screen>
   );
 }

@@ -1,112 +1,92 @@
-import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { ApplicantHeading } from '@/components/hiring/Applicant';
-import { FeeLine } from '@/components/hiring/FeeLine';
-import { CostPanel } from '@/components/jobs/CostPanel';
-import { ScheduleField } from '@/components/jobs/ScheduleField';
-import { Bound, SubmitButton } from '@/components/primitives/Bound';
+import { OfferFields } from '@/components/hiring/OfferFields';
+import { TypedCost, TypedFeeLine } from '@/components/hiring/OfferPrice';
+import { SubmitButton } from '@/components/primitives/Bound';
+import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
-import { TextField } from '@/components/primitives/TextField';
-import { formatRate, unitNames } from '@/helpers/format/money';
-import { feeLineCents } from '@/helpers/rules/fees';
+import { questionsBeforeOffer } from '@/helpers/format/offerQuestions';
+import { liveOffer, whyNoOffer } from '@/helpers/rules/applications';
 import { workFieldNames } from '@/helpers/rules/formReading';
-import { offerFormFor, readOfferForm, type OfferForm } from '@/helpers/rules/offerForm';
-import { readTypedNumber } from '@/helpers/rules/typedNumber';
-import { readTypedRate } from '@/helpers/rules/typedRate';
+import { offerForm, offerFormFor, readOfferForm, type OfferForm } from '@/helpers/rules/offerForm';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
-import { useApplication, useSendOffer } from '@/hooks/hiring';
+import { useApplication, useReviseOffer, useSendOffer } from '@/hooks/hiring';
+import { useKeptForm } from '@/hooks/keptForm';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import type { Application } from '@/types/applications';
+import { useReturnTo } from '@/hooks/returnTo';
+import type { ApplicationDetail } from '@/types/applications';
 
-function OfferEditor({ application }: { application: Application }): ReactNode {
-  const { job } = application;
-  const { rateUnit } = job;
+function OfferEditor({ application }: { application: ApplicationDetail }): ReactNode {
+  const { id, job } = application;
   const go = useGo();
+  const showApplicant = useReturnTo('Application', { id });
   const today = useToday();
   const { confirm, toast } = useFeedback();
   const sendOffer = useSendOffer();
+  const reviseOffer = useReviseOffer();
   const form = useForm({
-    defaultValues: offerFormFor(job),
+    defaultValues: offerFormFor(application, today),
     resolver: readingResolver(
-      (values: OfferForm) => readOfferForm(values, job, today),
+      (values: OfferForm) => readOfferForm(values, application, today),
       workFieldNames,
     ),
   });
   const { control } = form;
-  const [rate, schedule, quantity] = useWatch({
-    control,
-    name: ['rate', 'schedule', 'expectedQuantity'],
-  });
-  const { cents } = readTypedRate(rate, rateUnit);
-  const postedRate = formatRate(job.rateCents, rateUnit);
+
+  // An offer that goes out while this form is open is never revised unseen.
+  const [seenOfferId] = useState(application.offer?.id ?? 'first');
+  const [isSent, setIsSent] = useState(false);
+  const live = liveOffer(application);
+  const revised = live?.id === seenOfferId ? live : null;
+  const obstacle =
+    whyNoOffer(application) ??
+    (live && !revised ? 'An offer has gone to them since you opened this form.' : null);
+  const forget = useKeptForm(form, `offer/${id}/${seenOfferId}`, offerForm);
 
   const submit = form.handleSubmit(async (offer) => {
-    const isLower = offer.rateCents < job.rateCents;
-    const message = `You posted ${postedRate}. The radiologist will see both figures.`;
-    if (
-      isLower &&
-      !(await confirm({
-        title: 'Offer less than you posted?',
-        message,
-        confirmLabel: 'Send the lower offer',
-      }))
-    )
-      return;
-    const { error } = await sendOffer({
-      params: { id: application.id },
-      body: { ...offer, confirmLowerRate: isLower },
-    });
+    for (const question of questionsBeforeOffer(application, offer.rateCents)) {
+      if (!(await confirm(question))) return;
+    }
+    const body = { ...offer, confirmLowerRate: offer.rateCents < job.rateCents };
+    const { error } = await (revised
+      ? reviseOffer({ params: { id: revised.id }, body })
+      : sendOffer({ params: { id }, body }));
     if (error) return showFailure(form, error, workFieldNames);
-    toast('Your offer is on its way');
-    go.back();
+    setIsSent(true);
+    toast(revised ? 'Your revised offer is on its way' : 'Your offer is on its way');
+    showApplicant();
+    await forget();
   });
 
   return (
     <Screen
-      title="Send offer"
+      title={revised ? 'Revise offer' : 'Send offer'}
       onBack={go.back}
-      aside={
-        <CostPanel
-          rateCents={cents ?? 0}
-          rateUnit={rateUnit}
-          schedule={schedule}
-          expectedQuantity={readTypedNumber(quantity)}
-        />
-      }
+      aside={<TypedCost control={control} application={application} />}
       footer={
-        <>
-          {cents && (
-            <FeeLine rateCents={cents} rateUnit={rateUnit} feeCents={feeLineCents(cents)} />
-          )}
-          <SubmitButton control={control} label="Send offer" onPress={submit} />
-        </>
+        obstacle && !isSent ? (
+          <>
+            <Notice tone="warning" message={obstacle} />
+            <Button kind="secondary" label="See the applicant" onPress={showApplicant} />
+          </>
+        ) : (
+          <>
+            <TypedFeeLine control={control} application={application} />
+            <SubmitButton
+              control={control}
+              label={revised ? 'Send revised offer' : 'Send offer'}
+              onPress={submit}
+            />
+          </>
+        )
       }
     >
-      <ApplicantHeading application={application} />
-      <Bound control={control} name="rate">
-        {(field) => (
-          <TextField
-            {...field}
-            label={`Rate per ${unitNames[rateUnit]}`}
-            isProminent
-            inputMode="decimal"
-            hint={cents === job.rateCents ? 'The posted rate.' : `You posted ${postedRate}.`}
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="schedule">
-        {(field) => <ScheduleField {...field} label="Dates" type={job.type} today={today} />}
-      </Bound>
-      {rateUnit !== 'salary' && (
-        <Bound control={control} name="expectedQuantity">
-          {(field) => <TextField {...field} label={`Expected ${rateUnit}s`} inputMode="decimal" />}
-        </Bound>
-      )}
-      <Bound control={control} name="terms">
-        {(field) => <TextField {...field} label="Terms" multiline />}
-      </Bound>
+      <ApplicantHeading application={application} caption={job.title} />
+      <OfferFields form={form} application={application} today={today} />
     </Screen>
   );
 }
@@ -115,7 +95,7 @@ export default function SendOfferScreen({ route }: ScreenProps<'SendOffer'>): Re
   const go = useGo();
   const remote = useApplication({ params: { id: route.params.id } });
   return remote.data ? (
-    <OfferEditor application={remote.data} />
+    <OfferEditor key={remote.data.id} application={remote.data} />
   ) : (
     <PendingScreen title="Send offer" onBack={go.back} remote={remote} />
   );

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { formatDay } from '@/helpers/format/dates';
+import { joinFacts } from '@/helpers/format/job';
+import { formatMoney } from '@/helpers/format/money';
+import { daysBetween } from '@/helpers/rules/days';
+import { guaranteeDays } from '@/helpers/rules/guarantee';
+import type { Day } from '@/types/fields';
+import type { Claim, ClaimStatus, Placement } from '@/types/guarantee';
+import { Badge } from '../primitives/Badge';
+import { Card } from '../primitives/Card';
+import { Fact } from '../primitives/Fact';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+
+const statusLabels: Record<ClaimStatus, string> = {
+  open: 'Open',
+  replaced: 'Replacement',
+  refunded: 'Credited',
+};
+
+function outcomeOf({ status, wantsCredit, replacement, refundCents }: Claim): string {
+  if (status === 'open') return `Asks for ${wantsCredit ? 'a credit' : 'a free replacement'}`;
+  if (status === 'refunded') {
+    return refundCents > 0
+      ? `Fee credited, with a refund of ${formatMoney(refundCents)}`
+      : 'Fee credited. Nothing is due.';
+  }
+  if (replacement?.status === 'used') return 'The free replacement has been used';
+  return wantsCredit
+    ? 'Asks for a credit in place of the unused replacement'
+    : `The next placement for this job carries a fee of ${formatMoney(0)}`;
+}
+
+export function PlacementHeading({
+  placement,
+  children,
+}: {
+  placement: Placement;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Row align="flex-start">
+      <Stack gap="none" grows>
+        <Text variant="heading">{placement.radiologistName}</Text>
+        <Text variant="small" color="muted">
+          {joinFacts(placement.title, placement.facilityName)}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+interface Props {
+  claim: Claim;
+  today: Day;
+  /** What the reader can do with it. */
+  children?: ReactNode;
+}
+
+export function ClaimCard({ claim, today, children }: Props): ReactNode {
+  const { placement, status, lastDayOn } = claim;
+  const day = daysBetween(placement.startOn, lastDayOn);
+  const start = formatDay(placement.startOn, today);
+  return (
+    <Card testID="claim">
+      <PlacementHeading placement={placement}>
+        <Badge tone={status === 'open' ? 'warning' : 'accent'} label={statusLabels[status]} />
+      </PlacementHeading>
+      <Fact
+        icon="calendar"
+        text={`Left ${formatDay(lastDayOn, today)}`}
+        detail={
+          day < 0 ? `Before the start on ${start}` : `Day ${day} of ${guaranteeDays}, from ${start}`
+        }
+      />
+      <Fact icon="message-square" text={claim.reason} />
+      <Fact
+        icon="shield"
+        text={outcomeOf(claim)}
+        detail={`Placement fee: ${formatMoney(placement.feeCents)}`}
+      />
+      {children}
+    </Card>
+  );
+}

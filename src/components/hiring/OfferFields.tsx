@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { formatDay } from '@/helpers/format/dates';
+import { formatRate, unitNames } from '@/helpers/format/money';
+import { formatRateDifference, notBilledHere } from '@/helpers/format/offer';
+import { currentOffer } from '@/helpers/rules/applications';
+import { plusDays } from '@/helpers/rules/days';
+import { suggestedQuantity, type OfferForm } from '@/helpers/rules/offerForm';
+import { daysToAnswer } from '@/helpers/rules/offers';
+import { readTypedRate } from '@/helpers/rules/typedRate';
+import type { ApplicationDetail } from '@/types/applications';
+import type { Day } from '@/types/fields';
+import type { NewOffer } from '@/types/offers';
+import type { JobSummary } from '@/types/postings';
+import type { Schedule } from '@/types/schedule';
+import { ScheduleField } from '../jobs/ScheduleField';
+import { Bound } from '../primitives/Bound';
+import { Button } from '../primitives/Button';
+import { FactLine } from '../primitives/Fact';
+import { Row, Stack } from '../primitives/Stack';
+import { TextField } from '../primitives/TextField';
+
+export type OfferFormHandle = UseFormReturn<OfferForm, unknown, NewOffer>;
+
+interface Props {
+  form: OfferFormHandle;
+  application: ApplicationDetail;
+  today: Day;
+}
+
+const quantityLabels = { hour: 'Hours', read: 'Reads', shift: 'Shifts' };
+
+function rateHint(typed: string, job: JobSummary): string {
+  const { cents } = readTypedRate(typed, job.rateUnit);
+  if (!cents) return `You posted ${formatRate(job.rateCents, job.rateUnit)}.`;
+  return formatRateDifference({ ...job, rateCents: cents }, job) ?? 'The posted rate.';
+}
+
+function DatesAndQuantity({ form, application, today }: Props): ReactNode {
+  const { control, getValues, setValue } = form;
+  const { job } = application;
+  const dates = useWatch({ control, name: 'schedule' });
+  const work = currentOffer(application) ?? job;
+
+  /** The quantity follows the dates until the facility types its own. */
+  function follow(next: Schedule | null): void {
+    if (getValues('expectedQuantity') === suggestedQuantity(dates, work))
+      setValue('expectedQuantity', suggestedQuantity(next, work));
+  }
+
+  return (
+    <Row wraps align="flex-start">
+      <Bound control={control} name="schedule">
+        {(field) => (
+          <ScheduleField
+            {...field}
+            onChange={(next) => {
+              follow(next);
+              field.onChange(next);
+            }}
+            label={job.type === 'permanent' ? 'Start date' : 'Dates'}
+            hint={job.startOn < today ? 'The posted start date has passed.' : null}
+            type={job.type}
+            today={today}
+            style={styles.dates}
+          />
+        )}
+      </Bound>
+      <Bound control={control} name="expectedQuantity">
+        {(field) =>
+          job.rateUnit !== 'salary' && (
+            <TextField
+              {...field}
+              label={quantityLabels[job.rateUnit] + (dates?.endOn === null ? ' a month' : '')}
+              inputMode="decimal"
+              style={dates?.endOn === null ? styles.monthlyQuantity : styles.quantity}
+            />
+          )
+        }
+      </Bound>
+    </Row>
+  );
+}
+
+function Deadline({ form: { control }, today }: Props): ReactNode {
+  const startOn = useWatch({ control, name: 'schedule' })?.startOn;
+  const text =
+    startOn && startOn < plusDays(today, daysToAnswer)
+      ? `They have until the end of ${formatDay(startOn, today)} to answer.`
+      : `They have ${daysToAnswer} days to answer.`;
+  return <FactLine icon="clock" text={`${text} Until then you can revise or withdraw it, free.`} />;
+}
+
+export function OfferFields(props: Props): ReactNode {
+  const { control } = props.form;
+  const { job, lastTerms } = props.application;
+  const isSalary = job.rateUnit === 'salary';
+  return (
+    <>
+      <Bound control={control} name="rate">
+        {(field) => (
+          <TextField
+            {...field}
+            label={isSalary ? 'First-year base salary' : `Rate per ${unitNames[job.rateUnit]}`}
+            isProminent
+            inputMode="decimal"
+            hint={rateHint(field.value, job)}
+          />
+        )}
+      </Bound>
+      <DatesAndQuantity {...props} />
+      <Bound control={control} name="terms">
+        {(field) => (
+          <Stack gap="none">
+            <TextField {...field} label="Terms" multiline hint={isSalary ? null : notBilledHere} />
+            {lastTerms && field.value.trim() === '' && (
+              <Button
+                kind="link"
+                icon="rotate-ccw"
+                label="Use your last terms"
+                onPress={() => field.onChange(lastTerms)}
+              />
+            )}
+          </Stack>
+        )}
+      </Bound>
+      <Deadline {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { flexGrow: 100, flexBasis: 200 },
+  quantity: { flexGrow: 1, flexBasis: 84 },
+  monthlyQuantity: { flexGrow: 1, flexBasis: 112 },
+});

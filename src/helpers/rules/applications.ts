@@ -1,0 +1,34 @@
+import type { Application } from '@/types/applications';
+import type { Offer } from '@/types/offers';
+import { applicationTransitions, type ApplicationAction } from './hiringStates';
+import { allows } from './transitions';
+
+export function can(action: ApplicationAction, { status }: Application): boolean {
+  return allows(applicationTransitions[action], status);
+}
+
+/** The latest offer, unless the radiologist has withdrawn and applied again since. */
+export function currentOffer({ offer, createdAt }: Application): Offer | null {
+  return offer && offer.sentAt >= createdAt ? offer : null;
+}
+
+export function liveOffer({ offer }: Application): Offer | null {
+  return offer?.status === 'sent' ? offer : null;
+}
+
+/** Why the facility can neither send nor revise an offer now, or null when it can. */
+export function whyNoOffer({ status, job, radiologist }: Application): string | null {
+  if (status === 'accepted') return 'They have accepted your offer.';
+  if (status === 'withdrawn') return 'They have withdrawn their application.';
+  if (status === 'rejected') return 'You declined this applicant.';
+  if (job.status !== 'open')
+    return job.status === 'filled' ? 'This job has been filled.' : 'This job has closed.';
+  return radiologist.packetStatus === 'verified'
+    ? null
+    : 'Their packet is no longer verified. No offer can be sent or accepted until it is again.';
+}
+
+/** The offer that awaits an answer, or that was accepted and not cancelled. */
+export function standingOffer({ status, offer }: Application): Offer | null {
+  return status === 'offered' || status === 'accepted' ? offer : null;
+}

@@ -1,0 +1,41 @@
+import { useEffect, useMemo } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { userStorage } from '@/helpers/device/userStorage';
+import { useAccount } from './account';
+
+/**
+ * Keeps a form's values on the device as they are typed, and puts them back when it next opens.
+ * Gives the function that forgets them, for once they have been sent.
+ */
+export function useKeptForm<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  name: string,
+  schema: ZodType<Values>,
+): () => Promise<void> {
+  const userId = useAccount().user.id;
+  const storage = useMemo(() => userStorage(userId), [userId]);
+  const { reset, subscribe } = form;
+
+  useEffect(() => {
+    let isUntouched = true;
+    void storage.read(name, schema).then((kept) => {
+      if (kept && isUntouched) reset(kept, { keepDefaultValues: true });
+    });
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback({ values, type }) {
+        if (type !== 'change') return;
+        isUntouched = false;
+        // A full device loses only the copy: the form itself still holds the values.
+        storage.write(name, values).catch(() => undefined);
+      },
+    });
+    return () => {
+      isUntouched = false;
+      unsubscribe();
+    };
+  }, [storage, name, schema, reset, subscribe]);
+
+  return () => storage.remove(name);
+}

@@ -1,0 +1,39 @@
+import type { IconName } from '@/components/primitives/Icon';
+import type { Destination } from '@/types/addresses';
+import type { Side } from '@/types/agreements';
+import type { Application } from '@/types/applications';
+
+export interface ApplicationLink {
+  icon: IconName;
+  /** For a list's row. */
+  shortLabel: string;
+  label: string;
+  to: Destination;
+}
+
+/** The screens that an application leads on to. */
+export function linksOf(application: Application, reader: Side): ApplicationLink[] {
+  const { id, status, conversationId, agreementId } = application;
+  const isPacketOpen = reader === 'facility' && ['applied', 'offered', 'accepted'].includes(status);
+  const links: (ApplicationLink | false)[] = [
+    isPacketOpen && {
+      icon: 'shield',
+      shortLabel: 'Packet',
+      label: 'Review packet',
+      to: ['Packet', { id }],
+    },
+    {
+      icon: 'message-circle',
+      shortLabel: 'Message',
+      label: 'Conversation',
+      to: ['Conversation', { id: conversationId }],
+    },
+    agreementId !== null && {
+      icon: 'edit-3',
+      shortLabel: 'Agreement',
+      label: 'Agreement',
+      to: ['Agreement', { id: agreementId }],
+    },
+  ];
+  return links.filter((link) => link !== false);
+}
