@@ -7,7 +7,7 @@ import { delimiter, dirname, join } from 'node:path';
 
 const toolsFolder = join(homedir(), '.cache', 'radiology-marketplace');
 
-export function onPath(...names: string[]): string | undefined {
+function onPath(...names: string[]): string | undefined {
   const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
@@ -33,19 +33,19 @@ function installWithApt(name: string): boolean {
   );
 }
 
-export function condaFolder(name: string): string {
-  return join(toolsFolder, name, 'bin');
+function condaFolder(name: string): string {
+  return join(toolsFolder, name.replace('=', '-'), 'bin');
 }
 
-export function installWithConda(name: string): boolean {
+function installWithConda(name: string): boolean {
   return (
     onPath('micromamba') !== undefined &&
-    succeeds(`micromamba create -y -q -p "${join(toolsFolder, name)}" -c conda-forge ${name}`)
+    succeeds(`micromamba create -y -q -p "${dirname(condaFolder(name))}" -c conda-forge ${name}`)
   );
 }
 
 /** Tries each installer in turn until `find` gives a path. */
-export function provide(
+function provide(
   find: () => string | undefined,
   installers: (() => boolean)[],
   advice: string,
@@ -95,5 +95,14 @@ export async function provideChromium(): Promise<string> {
       elsewhere.find(existsSync),
     [() => installWithApt('chromium'), () => succeeds('npx playwright install chromium')],
     'Install Chromium or Chrome (apt install chromium), or set CHROMIUM_PATH to it.',
+  );
+}
+
+/** A program from conda-forge, such as `weed` from `seaweedfs` or `node` from `nodejs=24`. */
+export function provideFromConda(program: string, name: string): string {
+  return provide(
+    () => [join(condaFolder(name), program)].find(existsSync),
+    [() => installWithConda(name)],
+    `Install micromamba, which is needed to fetch ${name} from conda-forge.`,
   );
 }
