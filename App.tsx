@@ -1,10 +1,25 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { CrashScreen } from '@/components/account/CrashScreen';
 import { useAppFonts } from '@/components/theme/fonts';
+import { clearAddressBar } from '@/helpers/device/addressBar';
+import { reportCrash } from '@/helpers/device/crashReports';
+import { useCrashReports } from '@/hooks/crashReports';
 import { createStore } from '@/hooks/store/createStore';
 import { Root } from '@/screens/navigation/Root';
+
+/** Starts again at home, since the address that crashed would do so again. */
+function GuardedRoot(): ReactNode {
+  useCrashReports();
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={clearAddressBar}>
+      <Root />
+    </ErrorBoundary>
+  );
+}
 
 export function App(): ReactNode {
   const [store] = useState(createStore);
@@ -13,7 +28,7 @@ export function App(): ReactNode {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        {hasFonts && <Root />}
+        {hasFonts && <GuardedRoot />}
       </SafeAreaProvider>
     </Provider>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { timeZoneLabels } from '@/helpers/format/labels';
 import { stateNames } from '@/helpers/format/stateNames';
 import type { FacilityDetails } from '@/types/accounts';
@@ -11,7 +11,9 @@ import { emailInput, TextField } from '../primitives/TextField';
 
 const kindLabels = { facility: 'Facility', group: 'Radiology group' };
 
-export function FacilityFields({ form }: { form: UseFormReturn<FacilityDetails> }): ReactNode {
+/** Goes inside the `FormProvider` of any form that has these fields. */
+export function FacilityFields(): ReactNode {
+  const form = useFormContext<FacilityDetails>();
   const { control } = form;
   return (
     <>

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { subspecialtyLabels } from '@/helpers/format/labels';
-import { stateNames } from '@/helpers/format/stateNames';
-import type { RadiologistDetails } from '@/types/accounts';
+import { checkedNpi } from '@/helpers/rules/accountForms';
+import type { RadiologistProfile } from '@/types/accounts';
 import { Bound } from '../primitives/Bound';
 import { MultiChoiceField } from '../primitives/Choices';
-import { MultiSelectField } from '../primitives/Select';
 import { TextField } from '../primitives/TextField';
+import { CheckedNumberField } from './CheckedNumberField';
 
-export function RadiologistFields({
-  control,
-}: {
-  control: Control<RadiologistDetails>;
-}): ReactNode {
+/** Goes inside the `FormProvider` of any form that has these fields. */
+export function RadiologistFields(): ReactNode {
+  const { control } = useFormContext<RadiologistProfile>();
   return (
     <>
       <Bound control={control} name="fullName">
@@ -28,21 +26,24 @@ export function RadiologistFields({
       </Bound>
       <Bound control={control} name="npi">
         {(field) => (
-          <TextField
+          <CheckedNumberField
             {...field}
             label="NPI"
             hint="Your 10-digit National Provider Identifier."
-            inputMode="numeric"
+            digits={10}
+            rule={checkedNpi}
           />
         )}
       </Bound>
       <Bound control={control} name="subspecialties">
         {(field) => (
-          <MultiChoiceField {...field} label="Subspecialties" options={subspecialtyLabels} />
+          <MultiChoiceField
+            {...field}
+            label="Subspecialties"
+            hint="Jobs in these come first in your feed."
+            options={subspecialtyLabels}
+          />
         )}
-      </Bound>
-      <Bound control={control} name="licenceStates">
-        {(field) => <MultiSelectField {...field} label="Licence states" options={stateNames} />}
       </Bound>
     </>
   );

@@ -1,3 +1,5 @@
-import type { ScreenEntry } from '../screenEntry';
+import { screen } from '../screenEntry';
 
-export const moderationScreens: ScreenEntry[] = [];
+export const moderationScreens = [
+  screen('Moderation', 'Moderation', ['operator'], () => import('./ModerationScreen')),
+];

@@ -1,25 +1,44 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
+import { AddressesField } from '@/components/account/AddressesField';
 import { FacilityFields } from '@/components/account/FacilityFields';
-import { SubmitButton } from '@/components/primitives/Bound';
+import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { Screen } from '@/components/primitives/Screen';
+import { typedAddresses } from '@/helpers/rules/accountForms';
 import { useAccount } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useJoinAsFacility } from '@/hooks/session';
-import { facilityDetails, type FacilityDetails } from '@/types/accounts';
+import { facilityDetails } from '@/types/accounts';
 
-export function FacilityOnboarding({ onBack }: { onBack: () => void }): ReactNode {
+const facilityForm = facilityDetails.extend({ invitations: typedAddresses });
+
+/** Stays mounted while hidden, so that going back loses nothing. */
+export function FacilityOnboarding({
+  isShown,
+  onBack,
+}: {
+  isShown: boolean;
+  onBack: () => void;
+}): ReactNode {
   const join = useJoinAsFacility();
-  const form = useForm<FacilityDetails>({
-    resolver: zodResolver(facilityDetails),
-    defaultValues: { name: '', kind: 'facility', city: '', billingEmail: useAccount().user.email },
+  const { user } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(facilityForm),
+    defaultValues: {
+      name: '',
+      kind: 'facility',
+      city: '',
+      billingEmail: user.email,
+      invitations: '',
+    },
   });
   const submit = form.handleSubmit(async (body) => {
     const { error } = await join({ body });
     if (error) showFailure(form, error);
   });
 
+  if (!isShown) return null;
   return (
     <Screen
       title="About your facility"
@@ -27,7 +46,12 @@ export function FacilityOnboarding({ onBack }: { onBack: () => void }): ReactNod
       isNarrow
       footer={<SubmitButton control={form.control} label="Continue" onPress={submit} />}
     >
-      <FacilityFields form={form} />
+      <FormProvider {...form}>
+        <FacilityFields />
+      </FormProvider>
+      <Bound control={form.control} name="invitations">
+        {(field) => <AddressesField {...field} label="Invite colleagues (optional)" />}
+      </Bound>
     </Screen>
   );
 }

@@ -1,49 +1,60 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { useFeedback } from '@/components/primitives/Feedback';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Screen } from '@/components/primitives/Screen';
+import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { useAccount } from '@/hooks/account';
-import { useSignOut } from '@/hooks/session';
+import { useAskToDelete } from '../account/useAskToDelete';
+import { SignOutButton } from '../chat/SignOutButton';
 import { FacilityOnboarding } from './FacilityOnboarding';
+import { InvitationCard } from './InvitationCard';
 import { RadiologistOnboarding } from './RadiologistOnboarding';
 
-export default function OnboardingScreen(): ReactNode {
-  const { user } = useAccount();
-  const signOut = useSignOut();
-  const { report } = useFeedback();
-  const [role, setRole] = useState<'radiologist' | 'facility'>();
-  const back = (): void => setRole(undefined);
+type Side = 'radiologist' | 'facility';
 
-  if (role === 'radiologist') return <RadiologistOnboarding onBack={back} />;
-  if (role === 'facility') return <FacilityOnboarding onBack={back} />;
+function SideChoice({ onChoose }: { onChoose: (side: Side) => void }): ReactNode {
+  const { user, invitations } = useAccount();
+  const askToDelete = useAskToDelete();
   return (
     <Screen title="Welcome" isNarrow>
       <Text color="muted">You are signed in as {user.email}. Which side are you on?</Text>
+      {invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} {...invitation} />
+      ))}
       <Card>
         <ListRow
           icon="user"
           title="Radiologist"
           detail="Find work, and keep the whole rate"
-          onPress={() => setRole('radiologist')}
+          onPress={() => onChoose('radiologist')}
         />
       </Card>
       <Card>
         <ListRow
           icon="briefcase"
           title="Facility"
-          detail="Hire for a facility or a group"
-          onPress={() => setRole('facility')}
+          detail="Register a facility or a group, and hire"
+          onPress={() => onChoose('facility')}
         />
       </Card>
-      <Button
-        kind="link"
-        label="Sign out"
-        needsConnection
-        onPress={async () => report(await signOut(), 'Signed out')}
-      />
+      <Row spreads>
+        <SignOutButton kind="link" />
+        <Button kind="link" label="Delete account" needsConnection onPress={askToDelete} />
+      </Row>
     </Screen>
+  );
+}
+
+export default function OnboardingScreen(): ReactNode {
+  const [side, setSide] = useState<Side>();
+  const back = (): void => setSide(undefined);
+  return (
+    <>
+      {!side && <SideChoice onChoose={setSide} />}
+      <RadiologistOnboarding isShown={side === 'radiologist'} onBack={back} />
+      <FacilityOnboarding isShown={side === 'facility'} onBack={back} />
+    </>
   );
 }

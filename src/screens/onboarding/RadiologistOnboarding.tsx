@@ -1,32 +1,103 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { BankFields, blankBankDetails } from '@/components/account/BankFields';
 import { RadiologistFields } from '@/components/account/RadiologistFields';
-import { SubmitButton } from '@/components/primitives/Bound';
+import { Bound, SubmitButton } from '@/components/primitives/Bound';
+import { Button } from '@/components/primitives/Button';
 import { Screen } from '@/components/primitives/Screen';
+import { MultiSelectField } from '@/components/primitives/Select';
+import { Text } from '@/components/primitives/Text';
+import { stateNames } from '@/helpers/format/stateNames';
+import { radiologistForm } from '@/helpers/rules/accountForms';
+import { setFirstDestination } from '@/hooks/firstDestination';
 import { showFailure } from '@/hooks/forms';
 import { useJoinAsRadiologist } from '@/hooks/session';
-import { radiologistDetails, type RadiologistDetails } from '@/types/accounts';
+import type { RadiologistDetails } from '@/types/accounts';
+import { bankDetails, type BankDetails } from '@/types/bankDetails';
 
-export function RadiologistOnboarding({ onBack }: { onBack: () => void }): ReactNode {
+function StepMark({ step }: { step: number }): ReactNode {
+  return (
+    <Text variant="small" color="muted">
+      Step {step} of 2
+    </Text>
+  );
+}
+
+/** Stays mounted while hidden, so that going back loses nothing. */
+export function RadiologistOnboarding({
+  isShown,
+  onBack,
+}: {
+  isShown: boolean;
+  onBack: () => void;
+}): ReactNode {
   const join = useJoinAsRadiologist();
-  const form = useForm<RadiologistDetails>({
-    resolver: zodResolver(radiologistDetails),
+  const [isAtBank, setIsAtBank] = useState(false);
+  const about = useForm<RadiologistDetails>({
+    resolver: zodResolver(radiologistForm),
     defaultValues: { fullName: '', npi: '', subspecialties: [], licenceStates: [] },
   });
-  const submit = form.handleSubmit(async (body) => {
-    const { error } = await join({ body });
-    if (error) showFailure(form, error);
+  const bank = useForm<BankDetails>({
+    resolver: zodResolver(bankDetails),
+    defaultValues: blankBankDetails,
   });
 
+  const goOn = about.handleSubmit(async ({ fullName }) => {
+    if (!bank.getValues('holderName')) bank.setValue('holderName', fullName.replace(/,.*/, ''));
+    setIsAtBank(true);
+  });
+
+  async function finish(payoutDetails?: BankDetails): Promise<void> {
+    const details = about.getValues();
+    setFirstDestination(['Verification']);
+    const { error } = await join({ body: { ...details, payoutDetails } });
+    if (!error) return;
+    setFirstDestination(undefined);
+    if (!error.errors.some(({ field }) => field in details)) return showFailure(bank, error);
+    setIsAtBank(false);
+    showFailure(about, error);
+  }
+
+  if (!isShown) return null;
+  if (isAtBank) {
+    return (
+      <Screen
+        key="bank"
+        title="Getting paid"
+        onBack={() => setIsAtBank(false)}
+        actions={<StepMark step={2} />}
+        isNarrow
+        footer={
+          <>
+            <SubmitButton
+              control={bank.control}
+              label="Finish"
+              onPress={bank.handleSubmit((typed) => finish(typed))}
+            />
+            <Button kind="secondary" label="Add later" needsConnection onPress={() => finish()} />
+          </>
+        }
+      >
+        <Text color="muted">Your whole rate goes to this account by direct deposit.</Text>
+        <BankFields control={bank.control} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="About you"
       onBack={onBack}
+      actions={<StepMark step={1} />}
       isNarrow
-      footer={<SubmitButton control={form.control} label="Continue" onPress={submit} />}
+      footer={<SubmitButton control={about.control} label="Continue" onPress={goOn} />}
     >
-      <RadiologistFields control={form.control} />
+      <FormProvider {...about}>
+        <RadiologistFields />
+      </FormProvider>
+      <Bound control={about.control} name="licenceStates">
+        {(field) => <MultiSelectField {...field} label="Licence states" options={stateNames} />}
+      </Bound>
     </Screen>
   );
 }

@@ -1,41 +1,61 @@
 import { useState, type ReactNode } from 'react';
+import { Welcome } from '@/components/account/Welcome';
+import { Button } from '@/components/primitives/Button';
 import { Notice } from '@/components/primitives/Notice';
 import { Screen } from '@/components/primitives/Screen';
 import { Stack } from '@/components/primitives/Stack';
-import { Text } from '@/components/primitives/Text';
+import { openPrivacyPage } from '@/helpers/device/privacyPage';
 import { productName } from '@/helpers/format/labels';
-import { feePercent } from '@/helpers/rules/fees';
-import { useIsDemo } from '@/hooks/session';
-import { CodeStep } from './CodeStep';
+import { useSignInWithPasskey } from '@/hooks/passkeys';
+import { useIsDemo, useSignInWithCode } from '@/hooks/session';
+import { CodeEntry } from './CodeEntry';
 import { DemoAccounts } from './DemoAccounts';
 import { EmailStep } from './EmailStep';
+import { PasskeyButton } from './PasskeyButton';
 
 export default function SignInScreen({ hasExpired }: { hasExpired: boolean }): ReactNode {
   const isDemo = useIsDemo();
+  const signInWithCode = useSignInWithCode();
+  const signInWithPasskey = useSignInWithPasskey();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
-  if (isCodeSent) return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
+  if (isCodeSent) {
+    return (
+      <Screen title="Check your e-mail" onBack={() => setIsCodeSent(false)} isNarrow>
+        <CodeEntry
+          email={email}
+          submitLabel="Sign in"
+          onCode={(code) => signInWithCode(email, code)}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={productName} isNarrow>
-      <Stack gap="xl">
-        <Text color="muted">
-          Facilities and radiologists, with no agency between them. Radiologists keep the whole
-          rate. Facilities pay a flat {feePercent}%, shown before any offer.
-        </Text>
-        <Notice
-          tone="warning"
-          message={hasExpired && 'Your sign-in has ended. Sign in again to go on.'}
-        />
-        <EmailStep
-          initialEmail={email}
-          onCodeSent={(address) => {
-            setEmail(address);
-            setIsCodeSent(true);
-          }}
-        />
-        {isDemo && <DemoAccounts />}
-      </Stack>
+    <Screen
+      title={productName}
+      aside={
+        <>
+          <Notice
+            tone="warning"
+            message={hasExpired && 'Your sign-in has ended. Sign in again to go on.'}
+          />
+          <Stack gap="sm">
+            <EmailStep
+              initialEmail={email}
+              onCodeSent={(address) => {
+                setEmail(address);
+                setIsCodeSent(true);
+              }}
+            />
+            <PasskeyButton onPress={signInWithPasskey} />
+          </Stack>
+          {isDemo && <DemoAccounts />}
+          <Button kind="link" label="Privacy" onPress={openPrivacyPage} />
+        </>
+      }
+    >
+      <Welcome />
     </Screen>
   );
 }

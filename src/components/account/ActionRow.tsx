@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Button } from '../primitives/Button';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+/** A member, an invitation or a passkey, with the one thing that can be done to it. */
+export function ActionRow({ icon, title, detail, action }: Props): ReactNode {
+  return (
+    <Row gap="md">
+      <Icon name={icon} color="accent" />
+      <Stack gap="none" grows>
+        <Text weight={600}>{title}</Text>
+        {detail ? (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {action && (
+        <Button {...action} kind="link" spokenLabel={`${action.label}: ${title}`} needsConnection />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export function openPrivacyPage(): void {
+  window.open('/privacy', '_blank', 'noopener');
+}

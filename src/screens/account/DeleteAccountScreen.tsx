@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Fact } from '@/components/primitives/Fact';
+import { Notice } from '@/components/primitives/Notice';
+import { Screen } from '@/components/primitives/Screen';
+import { Section } from '@/components/primitives/Section';
+import { useAccount } from '@/hooks/account';
+import { useGo } from '@/hooks/navigation';
+import { useTeam } from '@/hooks/settings';
+import { deletedName } from '@/types/accounts';
+import { useAskToDelete } from './useAskToDelete';
+
+export default function DeleteAccountScreen(): ReactNode {
+  const go = useGo();
+  const { facility, radiologist } = useAccount();
+  const isLastMember = useTeam(facility && {}).data?.members.length === 1;
+  const askToDelete = useAskToDelete();
+  return (
+    <Screen
+      title="Delete account"
+      onBack={go.back}
+      isNarrow
+      footer={
+        <Button kind="danger" label="Delete my account" needsConnection onPress={askToDelete} />
+      }
+    >
+      <Notice
+        tone="warning"
+        message={
+          isLastMember &&
+          `You are the last member of ${facility?.name}. Its postings close and its offers are withdrawn. Its invoices are still due.`
+        }
+      />
+      <Section title="Deleted at once">
+        <Card>
+          <Fact icon="mail" text="Your e-mail address and passkeys" />
+          {radiologist && (
+            <Fact
+              icon="file"
+              text="Your profile and documents"
+              detail="Open applications are withdrawn."
+            />
+          )}
+          {(radiologist ?? facility) && (
+            <Fact
+              icon="message-circle"
+              text="Your name on messages"
+              detail={`They show “${deletedName}” in its place.`}
+            />
+          )}
+        </Card>
+      </Section>
+      <Section title="Kept">
+        <Card>
+          {(radiologist ?? facility) && (
+            <Fact icon="edit-3" text="Signed agreements and billing records" />
+          )}
+          {radiologist && (
+            <Fact
+              icon="dollar-sign"
+              text="Pay that you have earned"
+              detail="It is still paid. For that, your bank details and an address to write to stay until the last deposit can no longer be returned."
+            />
+          )}
+          <Fact icon="list" text="A log of actions" detail="It holds no name or address." />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { FactLine } from '@/components/primitives/Fact';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
+import { formatCount, formatRate } from '@/helpers/format/money';
+import { useReinstate, useSuspend, useTakeDown } from '@/hooks/moderation';
+import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
+import { ReasonedAction } from './ReasonedAction';
+
+export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNode {
+  const takeDown = useTakeDown();
+  const { id, title, facilityName, rateCents, rateUnit, descriptionStart } = posting;
+  return (
+    <Card gap="sm">
+      <Row spreads wraps>
+        <Text variant="rate">{formatRate(rateCents, rateUnit)}</Text>
+        <ReasonedAction
+          key={id}
+          verb="Take down"
+          subject={title}
+          consequence="The posting closes for good, and its open offers are withdrawn."
+          success="Posting taken down"
+          act={(body) => takeDown({ params: { id }, body })}
+        />
+      </Row>
+      <Text variant="heading">{title}</Text>
+      <FactLine icon="briefcase" text={facilityName} />
+      {descriptionStart ? (
+        <Text variant="small" color="muted" numberOfLines={4}>
+          {descriptionStart}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+export function FacilityCard({ facility }: { facility: ModeratedFacility }): ReactNode {
+  const suspend = useSuspend();
+  const reinstate = useReinstate();
+  const { report } = useFeedback();
+  const { id, name, city, state, billingEmail, openPostings, suspensionReason } = facility;
+  return (
+    <Card gap="sm">
+      <Row spreads gap="md">
+        <Text variant="heading">{name}</Text>
+        {suspensionReason ? (
+          <Button
+            kind="secondary"
+            label="Reinstate"
+            spokenLabel={`Reinstate: ${name}`}
+            needsConnection
+            onPress={async () => report(await reinstate({ params: { id } }), 'Suspension lifted')}
+          />
+        ) : (
+          <ReasonedAction
+            key={id}
+            verb="Suspend"
+            subject={name}
+            consequence="Its open postings close, and it cannot publish, send offers or messages, or open documents. Timesheets and invoices go on."
+            success="Facility suspended"
+            act={(body) => suspend({ params: { id }, body })}
+          />
+        )}
+      </Row>
+      <Stack gap="xs">
+        <FactLine icon="map-pin" text={`${city}, ${state}`} />
+        <FactLine icon="mail" text={billingEmail} />
+        <FactLine icon="clipboard" text={formatCount(openPostings, 'open posting')} />
+      </Stack>
+      <Notice tone="danger" message={suspensionReason && `Suspended: ${suspensionReason}`} />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Notice } from '@/components/primitives/Notice';
+import { supportsPasskeys } from '@/helpers/device/passkeys';
+import type { Failure } from '@/types/remote';
+
+export function PasskeyButton({
+  onPress,
+}: {
+  onPress: () => Promise<Failure | undefined>;
+}): ReactNode {
+  const [failure, setFailure] = useState<Failure>();
+  if (!supportsPasskeys()) return null;
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="key"
+        label="Use a passkey"
+        needsConnection
+        onPress={async () => setFailure(await onPress())}
+      />
+      <Notice tone="danger" message={failure?.message} />
+    </>
+  );
+}
