@@ -1,11 +1,11 @@
-import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { and, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import { productName } from '@/helpers/format/labels';
 import { codeLength, codeRefusal, type SignedIn } from '@/types/signIn';
 import type { Actor } from '../platform/actor';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { sha256 } from '../platform/hash';
+import { keyedHash, sha256 } from '../platform/hash';
 import { onJob, type JobKind } from '../platform/jobs';
 import { Problem } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
@@ -23,7 +23,7 @@ const mailCodeJob: JobKind<{ email: string }> = { name: 'mail sign-in code', isU
 
 /** Keyed, because a plain hash of six digits is undone in an instant. */
 function hashCode(ctx: Context, email: string, code: string): string {
-  return createHmac('sha256', ctx.settings.secretKey).update(`${email}\n${code}`).digest('hex');
+  return keyedHash(ctx.settings.secretKey, `${email}\n${code}`);
 }
 
 /** Never looks at the accounts, so neither the answer nor its timing tells who has one. */
