@@ -5,12 +5,13 @@ const androidFile = './google-services.json';
 
 /** The stores' name for the app, and the Expo project that its push tokens belong to. */
 function withIdentity(config) {
-  const { APP_ID, EAS_PROJECT_ID } = process.env;
+  const appId = process.env.APP_ID;
+  const projectId = process.env.EAS_PROJECT_ID;
   return {
     ...config,
-    ios: { ...config.ios, bundleIdentifier: APP_ID || config.ios.bundleIdentifier },
-    android: { ...config.android, package: APP_ID || config.android.package },
-    extra: { ...config.extra, ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }) },
+    ios: { ...config.ios, bundleIdentifier: appId || config.ios.bundleIdentifier },
+    android: { ...config.android, package: appId || config.android.package },
+    extra: { ...config.extra, ...(projectId && { eas: { projectId } }) },
   };
 }
 
