@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { applyTo, jobBody, offerTo, postJob } from '../support/hiring';
+import { useTestServer } from '../support/testServer';
+
+const server = useTestServer();
+const isInFeed = async ({ id }) =>
+  (await server.radiologist.all('/feed')).some((card) => card.id === id);
+const mailText = async ({ user }) =>
+  (await server.mailTo(user.email)).map(({ text }) => text).join();
+
+test('the operator finds a posting and takes it down, which withdraws its offer', async () => {
+  const facility = await server.newFacility();
+  const posting = await postJob(facility, { title: '100% too good' });
+  const offer = await offerTo(facility, await applyTo(server.radiologist, posting));
+  expect(await server.operator.all('/moderation/postings?search=0%25 TOO')).toMatchObject([
+    { id: posting.id },
+  ]);
+
+  const takeDown = (client, reason) =>
+    client.call('POST', `/postings/${posting.id}/take-down`, { reason });
+  expect((await takeDown(server.facility, 'A rival')).status).toBe(403);
+  expect((await takeDown(server.operator, ' ')).body.errors[0].field).toBe('reason');
+  expect((await takeDown(server.operator, 'Not a real job.')).status).toBe(200);
+  expect(await isInFeed(posting)).toBe(false);
+  expect((await server.radiologist.call('POST', `/offers/${offer.id}/accept`)).status).toBe(409);
+  expect(await mailText(facility)).toContain('Not a real job.');
+});
+
+test('a suspended facility has no open posting, even one racing the suspension, until reinstated', async () => {
+  const facility = await server.newFacility();
+  const { facilityId, email } = facility.user;
+  const body = await jobBody(facility);
+  const publish = () => facility.call('POST', '/postings', body);
+  await publish();
+  const listed = async () =>
+    (await server.operator.all(`/moderation/facilities?search=${email}`))[0];
+  expect(await listed()).toMatchObject({ openPostings: 1, suspensionReason: null });
+
+  await Promise.all([
+    publish(),
+    server.operator.post(`/facilities/${facilityId}/suspend`, { reason: 'Unpaid invoices.' }),
+    publish(),
+    publish(),
+  ]);
+  expect(await listed()).toMatchObject({ openPostings: 0, suspensionReason: 'Unpaid invoices.' });
+  expect((await publish()).body.detail).toMatch(/suspended/);
+  expect((await facility.call('GET', '/invoices')).status).toBe(200);
+  expect(await mailText(facility)).toContain('Unpaid invoices.');
+
+  await server.operator.post(`/facilities/${facilityId}/reinstate`);
+  expect((await publish()).status).toBe(200);
+});
