@@ -9,6 +9,7 @@ import type { AgreementRow } from '../agreements/agreements';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
+import { invoicePdfJob } from './deliverInvoice';
 import { numberOf, totalOf } from './readInvoices';
 import { invoiceLines, invoices } from './tables';
 
@@ -56,9 +57,12 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
       .returning(),
   );
   const rows = lines.map(({ id, agreement, workMonth, quantity, charge }) => ({
-    ...agreement,
     id,
-    position: undefined,
+    radiologistId: agreement.radiologistId,
+    radiologistName: agreement.radiologistName,
+    title: agreement.title,
+    rateCents: agreement.rateCents,
+    rateUnit: agreement.rateUnit,
     invoiceId: invoice.id,
     agreementId: agreement.id,
     workMonth,
@@ -70,6 +74,7 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
   for (let start = 0; start < rows.length; start += linesPerStatement) {
     await ctx.db.insert(invoiceLines).values(rows.slice(start, start + linesPerStatement));
   }
+  await ctx.jobs.enqueue(invoicePdfJob, { id: invoice.id });
   await notify(ctx, {
     to: { facilityId: facility.id },
     topic: 'account',

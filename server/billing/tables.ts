@@ -14,6 +14,7 @@ import type { RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { cents, instant, position, primaryId } from '../platform/columns';
+import { timesheetEntries } from '../timesheets/tables';
 
 /** Holds its own copy of all that it prints. Only its standing changes once it is issued. */
 export const invoices = pgTable(
@@ -83,3 +84,21 @@ export const invoiceLines = pgTable(
       .where(sql`${table.workMonth} is null`),
   ],
 );
+
+/** The key is what keeps an entry from being billed twice. */
+export const billedEntries = pgTable('billed_entries', {
+  entryId: uuid()
+    .primaryKey()
+    .references(() => timesheetEntries.id),
+  lineId: uuid()
+    .notNull()
+    .references(() => invoiceLines.id),
+});
+
+/** How far each facility's months are closed, so that an idle sweep never reads a timesheet. */
+export const monthCloses = pgTable('month_closes', {
+  facilityId: uuid()
+    .primaryKey()
+    .references(() => facilities.id),
+  closedThrough: text().notNull(),
+});

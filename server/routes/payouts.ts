@@ -1,3 +1,60 @@
-import type { Capability } from '../platform/capability';
+import { and, eq } from 'drizzle-orm';
+import { bankRoutes } from '@/types/bank';
+import { payoutRoutes } from '@/types/payouts';
+import {
+  downloadBankFile,
+  listBankFiles,
+  readBankFile,
+  voidBankFile,
+} from '../billing/bank/bankFiles';
+import { importReturns } from '../billing/bank/importReturns';
+import { makeBankFile } from '../billing/bank/makeBankFile';
+import { isDue, listUnsentPayouts, summariseBank } from '../billing/bank/unsentPayouts';
+import { listEarnings, listPayouts, summariseEarnings } from '../billing/earnings';
+import {
+  eraseSettledPayees,
+  keepIfOwed,
+  retryFailedPayouts,
+  setPayeeDetails,
+} from '../billing/payees';
+import { payouts as payoutRows } from '../billing/payoutTables';
+import { mailKeptPayee } from '../billing/tellPayees';
+import { handle, type Capability } from '../platform/capability';
 
-export const payouts: Capability = {};
+export const payouts: Capability = {
+  routes: [
+    handle(payoutRoutes.list, (ctx, { actor, query }) => listPayouts(ctx, actor, query)),
+    handle(payoutRoutes.listEarnings, (ctx, { actor, query }) => listEarnings(ctx, actor, query)),
+    handle(payoutRoutes.summary, (ctx, { actor }) => summariseEarnings(ctx, actor)),
+    handle(bankRoutes.summary, summariseBank),
+    handle(bankRoutes.listUnsent, (ctx, { query }) => listUnsentPayouts(ctx, query)),
+    handle(bankRoutes.listFiles, (ctx, { query }) => listBankFiles(ctx, query)),
+    handle(bankRoutes.makeFile, async (ctx) => readBankFile(ctx, await makeBankFile(ctx))),
+    handle(
+      bankRoutes.download,
+      (ctx, { actor, params }) => ctx.transaction(() => downloadBankFile(ctx, actor, params.id)),
+      // The reply holds account numbers, so it must never be stored for a repeat.
+      { unmanaged: true },
+    ),
+    handle(bankRoutes.voidFile, async (ctx, { params }) => {
+      await voidBankFile(ctx, params.id);
+      return readBankFile(ctx, params.id);
+    }),
+    handle(bankRoutes.importReturns, async (ctx, { body }) => ({
+      results: await importReturns(ctx, body.content),
+    })),
+    handle(bankRoutes.setPayeeDetails, async (ctx, { params, body }) => {
+      await setPayeeDetails(ctx, params.id, body);
+      return {};
+    }),
+  ],
+  jobs: [mailKeptPayee],
+  sweeps: [eraseSettledPayees],
+  reactions: [keepIfOwed, retryFailedPayouts],
+  async countWaiting(ctx, actor) {
+    if (actor.role === 'operator') return { Bank: await ctx.db.$count(payoutRows, isDue) };
+    if (actor.role !== 'radiologist') return {};
+    const failed = and(eq(payoutRows.radiologistId, actor.userId), eq(payoutRows.status, 'failed'));
+    return { Payouts: await ctx.db.$count(payoutRows, failed) };
+  },
+};

@@ -1,4 +1,5 @@
-import { creditCodes, fieldAt, recordLength, type AccountType } from './records';
+import { accountTypes, type AccountType } from '@/types/bankDetails';
+import { creditCodes, fieldAt, recordLength } from './records';
 
 export interface Correction {
   routingNumber?: string;
@@ -31,7 +32,7 @@ const correctionLayouts: Record<string, { routing?: number; account?: number; co
 
 function correctionIn(record: string, changeCode: string): Correction {
   const { routing, account, code } = correctionLayouts[changeCode] ?? {};
-  const accountType = (['checking', 'savings'] as const).find(
+  const accountType = accountTypes.find(
     (type) => code && creditCodes[type] === fieldAt(record, code, code + 1),
   );
   return {

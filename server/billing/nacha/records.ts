@@ -1,8 +1,8 @@
 import anyAscii from 'any-ascii';
+import type { AccountType } from '@/types/bankDetails';
 
 export const recordLength = 94;
 
-export type AccountType = 'checking' | 'savings';
 export const creditCodes: Record<AccountType, string> = { checking: '22', savings: '32' };
 
 /** Upper-case ASCII, left-aligned and cut to fit. Other scripts are transliterated. */

@@ -1,17 +1,14 @@
+import type { BankDetails } from '@/types/bankDetails';
 import type { Day } from '@/types/fields';
 import type { Settings } from '../../platform/settings';
-import { alpha, creditCodes, numeric, recordLength, type AccountType } from './records';
+import { alpha, creditCodes, fieldAt, numeric, recordLength } from './records';
 
 export const maxEntryCents = 9_999_999_999;
 export const maxFileCents = 999_999_999_999;
 /** Tells one day's files apart, in this order. */
 export const fileModifiers = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 
-export interface Credit {
-  holderName: string;
-  routingNumber: string;
-  accountNumber: string;
-  accountType: AccountType;
+export interface Credit extends BankDetails {
   amountCents: number;
   /** Shown on the receiver's statement by some banks. */
   reference: string;
@@ -97,4 +94,21 @@ export function writeBankFile(file: OutgoingFile): string {
     { length: blocks * recordsPerBlock },
     (_, index) => `${records[index] ?? '9'.repeat(recordLength)}\r\n`,
   ).join('');
+}
+
+export type PaidAccount = Omit<BankDetails, 'holderName'>;
+
+/** The account that each entry of a written file paid, by trace. */
+export function accountsPaidIn(text: string): Map<string, PaidAccount> {
+  const entries = text.split('\r\n').filter((record) => record.startsWith('6'));
+  return new Map(
+    entries.map((record) => [
+      fieldAt(record, 80, 94),
+      {
+        routingNumber: fieldAt(record, 4, 12),
+        accountNumber: fieldAt(record, 13, 29),
+        accountType: fieldAt(record, 2, 3) === creditCodes.savings ? 'savings' : 'checking',
+      },
+    ]),
+  );
 }

@@ -1,0 +1,19 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { announce } from '../../platform/events';
+import { screensOutdated } from '../../platform/notify';
+import { payouts } from '../payoutTables';
+
+/** Each of the operator's changes to payouts takes this first. They are rare, so one lock serves. */
+export async function lockPayouts(ctx: Context): Promise<void> {
+  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('payouts'))`);
+}
+
+export async function scheduleAgain(ctx: Context, which: SQL | undefined): Promise<void> {
+  const changed = await ctx.db
+    .update(payouts)
+    .set({ status: 'scheduled', effectiveOn: null, accountLast4: null, returnCode: null })
+    .where(which)
+    .returning({ userId: payouts.radiologistId });
+  if (changed.length > 0) await announce(ctx, screensOutdated, changed);
+}

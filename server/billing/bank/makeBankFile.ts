@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { eq, max, sql } from 'drizzle-orm';
+import { formatDay, formatMonth } from '@/helpers/format/dates';
+import { formatMoney } from '@/helpers/format/money';
+import { dayAt } from '@/helpers/rules/days';
+import { readBankDetails } from '../../accounts/payoutAccounts';
+import type { Context } from '../../platform/context';
+import { only } from '../../platform/database';
+import { refused } from '../../platform/problems';
+import { seal } from '../../platform/sealing';
+import { nextBankingDay } from '../nacha/bankingDays';
+import {
+  fileModifiers,
+  maxFileCents,
+  traceNumber,
+  writeBankFile,
+  type Credit,
+} from '../nacha/writeBankFile';
+import { bankFiles, deposits, payouts } from '../payoutTables';
+import { tellPayees } from '../tellPayees';
+import { bankTimeZone, contentLabel } from './bankFiles';
+import { lockPayouts } from './lockPayouts';
+import { isDue } from './unsentPayouts';
+
+/** The rest stay due, for another file. */
+const maxPayoutsPerFile = 5000;
+
+type DueCredit = Credit & typeof payouts.$inferSelect & { serial: number };
+
+async function creditsDue(ctx: Context): Promise<DueCredit[]> {
+  const due = await ctx.db
+    .select()
+    .from(payouts)
+    .where(isDue)
+    .orderBy(payouts.position)
+    .limit(maxPayoutsPerFile);
+  const accounts = await readBankDetails(
+    ctx,
+    due.map((payout) => payout.radiologistId),
+  );
+  const { lastSerial } = only(
+    await ctx.db.select({ lastSerial: max(deposits.serial) }).from(deposits),
+  );
+  const credits: DueCredit[] = [];
+  let totalCents = 0;
+  for (const payout of due) {
+    const account = accounts.get(payout.radiologistId);
+    if (!account || totalCents + payout.amountCents > maxFileCents) continue;
+    totalCents += payout.amountCents;
+    const serial = (lastSerial ?? 0) + credits.length + 1;
+    const trace = traceNumber(ctx.settings.originator.bankRouting, serial);
+    credits.push({ ...payout, ...account, serial, trace, reference: `WORK ${payout.periodMonth}` });
+  }
+  return credits;
+}
+
+async function markSent(
+  ctx: Context,
+  fileId: string,
+  effectiveOn: string,
+  credits: DueCredit[],
+): Promise<void> {
+  await ctx.db.insert(deposits).values(
+    credits.map(({ id, serial, trace }) => ({
+      serial,
+      trace,
+      fileId,
+      payoutId: id,
+      status: 'sent' as const,
+    })),
+  );
+  const ids = sql.param(credits.map(({ id }) => id));
+  const endings = sql.param(credits.map(({ accountNumber }) => accountNumber.slice(-4)));
+  await ctx.db
+    .update(payouts)
+    .set({ status: 'sent', effectiveOn, accountLast4: sql`paid.last4` })
+    .from(sql`unnest(${ids}::uuid[], ${endings}::text[]) as paid(id, last4)`)
+    .where(eq(payouts.id, sql`paid.id`));
+}
+
+/** Gives the new file's id. */
+export async function makeBankFile(ctx: Context): Promise<string> {
+  await lockPayouts(ctx);
+  const credits = await creditsDue(ctx);
+  if (credits.length === 0) throw refused('No payouts are due.');
+  const createdAt = ctx.clock.now();
+  const createdOn = dayAt(createdAt, bankTimeZone);
+  const modifier =
+    fileModifiers[await ctx.db.$count(bankFiles, eq(bankFiles.createdOn, createdOn))];
+  if (!modifier) {
+    throw refused(
+      `Banks take at most ${fileModifiers.length} files a day. Make this one tomorrow.`,
+    );
+  }
+
+  const id = randomUUID();
+  const effectiveOn = nextBankingDay(createdOn);
+  const content = writeBankFile({
+    originator: ctx.settings.originator,
+    createdOn,
+    createdTime: format(new TZDate(createdAt, bankTimeZone), 'HHmm'),
+    modifier,
+    effectiveOn,
+    credits,
+  });
+  await ctx.db.insert(bankFiles).values({
+    id,
+    createdAt,
+    createdOn,
+    modifier,
+    effectiveOn,
+    payoutCount: credits.length,
+    totalCents: credits.reduce((sum, credit) => sum + credit.amountCents, 0),
+    sealedContent: seal(ctx, contentLabel(id), content),
+  });
+  await markSent(ctx, id, effectiveOn, credits);
+  await tellPayees(
+    ctx,
+    credits.map(({ radiologistId, amountCents, periodMonth }) => ({
+      userId: radiologistId,
+      title: `${formatMoney(amountCents)} is on its way`,
+      body: `Your pay for ${formatMonth(periodMonth)} should reach your account on ${formatDay(effectiveOn)}.`,
+      opens: ['Payouts'],
+    })),
+  );
+  return id;
+}

@@ -1,0 +1,55 @@
+import { and, count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import type { BankSummary, Hold, UnsentPayout } from '@/types/bank';
+import type { Page, PageQuery } from '@/types/contract';
+import { readKeptEmail } from '../../accounts/payoutAccounts';
+import { keptPayees, payoutAccounts } from '../../accounts/tables';
+import type { Context } from '../../platform/context';
+import { only } from '../../platform/database';
+import { olderThan, toPage } from '../../platform/paging';
+import { maxEntryCents } from '../nacha/writeBankFile';
+import { payouts } from '../payoutTables';
+import { invoiceLines } from '../tables';
+
+/** One returned payout holds the radiologist's others, which would go to the same account. */
+const hold = sql<Hold | null>`case
+  when ${payouts.radiologistId} in (select radiologist_id from ${payouts} where status = 'failed') then 'returned'
+  when ${payouts.radiologistId} not in (select user_id from ${payoutAccounts}) then 'noBankDetails'
+  when ${payouts.amountCents} > ${maxEntryCents} then 'tooLarge'
+end`;
+
+const isUnsent = ne(payouts.status, 'sent');
+export const isDue = sql`${isUnsent} and ${hold} is null`;
+export const isHeld = sql`${isUnsent} and ${hold} is not null`;
+
+export async function summariseBank(ctx: Context): Promise<BankSummary> {
+  const dueCents = sql`coalesce(sum(${payouts.amountCents}), 0)`.mapWith(Number);
+  const due = await ctx.db.select({ dueCount: count(), dueCents }).from(payouts).where(isDue);
+  return { ...only(due), heldCount: await ctx.db.$count(payouts, isHeld) };
+}
+
+export async function listUnsentPayouts(
+  ctx: Context,
+  query: PageQuery & { show: 'due' | 'held' },
+): Promise<Page<UnsentPayout>> {
+  const { items, nextCursor } = toPage(
+    await ctx.db
+      .select({
+        ...getTableColumns(payouts),
+        radiologistName: invoiceLines.radiologistName,
+        hold,
+        keptId: keptPayees.userId,
+      })
+      .from(payouts)
+      .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
+      .leftJoin(keptPayees, eq(keptPayees.userId, payouts.radiologistId))
+      .where(and(query.show === 'due' ? isDue : isHeld, olderThan(payouts.position, query)))
+      .orderBy(desc(payouts.position))
+      .limit(query.limit + 1),
+    query,
+  );
+  const withContacts = items.map(async ({ keptId, ...payout }) => ({
+    ...payout,
+    contactEmail: (keptId && payout.hold && (await readKeptEmail(ctx, keptId))) ?? null,
+  }));
+  return { nextCursor, items: await Promise.all(withContacts) };
+}

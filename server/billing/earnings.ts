@@ -1,0 +1,125 @@
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { monthOf } from '@/helpers/rules/days';
+import { chargeFor } from '@/helpers/rules/fees';
+import { closingDay } from '@/helpers/rules/months';
+import type { Page, PageQuery } from '@/types/contract';
+import type { Earning, EarningsSummary, Payout } from '@/types/payouts';
+import { facilities, payoutAccounts } from '../accounts/tables';
+import { agreements } from '../agreements/tables';
+import type { Operator, Radiologist } from '../platform/actor';
+import { todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { olderThan, toPage } from '../platform/paging';
+import { timesheetEntries } from '../timesheets/tables';
+import { isUnbilled, totalQuantity, workMonth } from './closeMonths';
+import { payouts } from './payoutTables';
+import { invoiceLines, invoices } from './tables';
+
+export async function listPayouts(
+  ctx: Context,
+  actor: Radiologist | Operator,
+  query: PageQuery,
+): Promise<Page<Payout>> {
+  const isOwn = actor.role === 'operator' ? undefined : eq(payouts.radiologistId, actor.userId);
+  return toPage(
+    await ctx.db
+      .select()
+      .from(payouts)
+      .where(and(isOwn, olderThan(payouts.position, query)))
+      .orderBy(desc(payouts.position))
+      .limit(query.limit + 1),
+    query,
+  );
+}
+
+export async function listEarnings(
+  ctx: Context,
+  { userId }: Radiologist,
+  query: PageQuery,
+): Promise<Page<Earning>> {
+  const { id, position, agreementId, title, quantity, rateCents, rateUnit } = invoiceLines;
+  const { effectiveOn, accountLast4, returnCode } = payouts;
+  return toPage(
+    await ctx.db
+      .select({
+        ...{ id, position, agreementId, title, quantity, rateCents, rateUnit },
+        ...{ effectiveOn, accountLast4, returnCode },
+        periodMonth: sql<string>`${invoiceLines.workMonth}`,
+        amountCents: invoiceLines.lineTotalCents,
+        facilityName: invoices.facilityName,
+        nextStepOn: invoices.dueOn,
+        stage: sql<Earning['stage']>`coalesce(${payouts.status}, 'awaitingPayment')`,
+      })
+      .from(invoiceLines)
+      .innerJoin(invoices, eq(invoices.id, invoiceLines.invoiceId))
+      .leftJoin(payouts, eq(payouts.lineId, id))
+      .where(
+        and(
+          eq(invoiceLines.radiologistId, userId),
+          gt(invoiceLines.lineTotalCents, 0),
+          olderThan(position, query),
+        ),
+      )
+      .orderBy(desc(position))
+      .limit(query.limit + 1),
+    query,
+  );
+}
+
+async function unbilledEarnings(ctx: Context, userId: string): Promise<Earning[]> {
+  const { title, facilityName, rateCents, rateUnit } = agreements;
+  const sums = await ctx.db
+    .select({
+      ...{ title, facilityName, rateCents, rateUnit },
+      agreementId: agreements.id,
+      timeZone: facilities.timeZone,
+      periodMonth: workMonth,
+      quantity: totalQuantity,
+    })
+    .from(timesheetEntries)
+    .innerJoin(agreements, eq(agreements.id, timesheetEntries.agreementId))
+    .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
+    .where(and(eq(timesheetEntries.radiologistId, userId), isUnbilled(ctx)))
+    .groupBy(agreements.id, facilities.id, workMonth)
+    .orderBy(desc(workMonth), desc(agreements.position));
+  return sums.map((sum) => ({
+    ...sum,
+    id: `${sum.agreementId} ${sum.periodMonth}`,
+    amountCents: chargeFor(sum.rateCents, sum.quantity).workCents,
+    stage: 'awaitingClose',
+    nextStepOn: closingDay(monthOf(todayIn(ctx.clock, sum.timeZone))),
+    effectiveOn: null,
+    accountLast4: null,
+    returnCode: null,
+  }));
+}
+
+export async function summariseEarnings(
+  ctx: Context,
+  { userId }: Radiologist,
+): Promise<EarningsSummary> {
+  const unbilled = await unbilledEarnings(ctx, userId);
+  const amount = invoiceLines.lineTotalCents;
+  const { billedCents, sentCents, hasFailed } = only(
+    await ctx.db
+      .select({
+        billedCents: sql`coalesce(sum(${amount}), 0)`.mapWith(Number),
+        sentCents:
+          sql`coalesce(sum(${amount}) filter (where ${payouts.status} = 'sent'), 0)`.mapWith(
+            Number,
+          ),
+        hasFailed: sql<boolean | null>`bool_or(${payouts.status} = 'failed')`,
+      })
+      .from(invoiceLines)
+      .leftJoin(payouts, eq(payouts.lineId, invoiceLines.id))
+      .where(eq(invoiceLines.radiologistId, userId)),
+  );
+  const hasAccount = (await ctx.db.$count(payoutAccounts, eq(payoutAccounts.userId, userId))) > 0;
+  return {
+    unbilled,
+    sentCents,
+    comingCents: unbilled.reduce((sum, one) => sum + one.amountCents, billedCents - sentCents),
+    needs: hasFailed ? 'correctedBankDetails' : hasAccount ? null : 'bankDetails',
+  };
+}

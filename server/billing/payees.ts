@@ -1,0 +1,82 @@
+import { and, eq, exists, gt, gte, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { plusDays } from '@/helpers/rules/days';
+import type { BankDetails } from '@/types/bankDetails';
+import { accountDeleted, payoutDetailsChanged } from '../accounts/events';
+import { erasePayees, keepPayee, savePayoutAccount } from '../accounts/payoutAccounts';
+import { keptPayees, users } from '../accounts/tables';
+import { todayIn } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { onEvent } from '../platform/events';
+import { refused } from '../platform/problems';
+import { isOpen } from '../timesheets/entries';
+import { timesheetEntries } from '../timesheets/tables';
+import { bankTimeZone, returnWindowDays } from './bank/bankFiles';
+import { lockPayouts, scheduleAgain } from './bank/lockPayouts';
+import { isHeld } from './bank/unsentPayouts';
+import { isUnbilled } from './closeMonths';
+import { payouts } from './payoutTables';
+import { invoiceLines } from './tables';
+
+/** Work may yet be paid, or a deposit may yet come back. */
+function mayBeOwed(ctx: Context, userId: Column): SQL {
+  const returnableFrom = plusDays(todayIn(ctx.clock, bankTimeZone), -returnWindowDays);
+  const unsettledWork = ctx.db
+    .select({ id: timesheetEntries.id })
+    .from(timesheetEntries)
+    .where(and(eq(timesheetEntries.radiologistId, userId), or(isOpen, isUnbilled(ctx))));
+  const unsettledLines = ctx.db
+    .select({ id: invoiceLines.id })
+    .from(invoiceLines)
+    .leftJoin(payouts, eq(payouts.lineId, invoiceLines.id))
+    .where(
+      and(
+        eq(invoiceLines.radiologistId, userId),
+        gt(invoiceLines.lineTotalCents, 0),
+        or(
+          isNull(payouts.id),
+          ne(payouts.status, 'sent'),
+          gte(payouts.effectiveOn, returnableFrom),
+        ),
+      ),
+    );
+  return sql`(${exists(unsettledWork)} or ${exists(unsettledLines)})`;
+}
+
+export const keepIfOwed = onEvent(accountDeleted, async (ctx, { userId, role }) => {
+  if (role !== 'radiologist') return;
+  const owed = await ctx.db.$count(users, and(eq(users.id, userId), mayBeOwed(ctx, users.id)));
+  if (owed > 0) await keepPayee(ctx, userId);
+});
+
+export async function eraseSettledPayees(ctx: Context): Promise<void> {
+  const settled = await ctx.db
+    .select({ userId: keptPayees.userId })
+    .from(keptPayees)
+    .where(sql`not ${mayBeOwed(ctx, keptPayees.userId)}`);
+  if (settled.length === 0) return;
+  const userIds = settled.map(({ userId }) => userId);
+  await ctx.transaction(() => erasePayees(ctx, userIds));
+}
+
+export const retryFailedPayouts = onEvent(payoutDetailsChanged, (ctx, { userId }) =>
+  scheduleAgain(ctx, and(eq(payouts.radiologistId, userId), eq(payouts.status, 'failed'))),
+);
+
+/** Anyone who can still sign in changes their own details, so an operator never may. */
+export async function setPayeeDetails(
+  ctx: Context,
+  userId: string,
+  details: BankDetails,
+): Promise<void> {
+  await lockPayouts(ctx);
+  const held = await ctx.db
+    .select({ id: payouts.id })
+    .from(payouts)
+    .innerJoin(keptPayees, eq(keptPayees.userId, payouts.radiologistId))
+    .where(and(eq(payouts.radiologistId, userId), isHeld))
+    .limit(1);
+  if (held.length === 0) {
+    throw refused('This is only for a deleted radiologist whose payout is held.');
+  }
+  await savePayoutAccount(ctx, userId, details);
+}

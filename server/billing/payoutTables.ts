@@ -1,0 +1,84 @@
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { PayoutStatus } from '@/types/payouts';
+import { users } from '../accounts/tables';
+import { agreements } from '../agreements/tables';
+import { cents, instant, position, primaryId } from '../platform/columns';
+import { invoiceLines, invoices } from './tables';
+
+export const bankFiles = pgTable(
+  'bank_files',
+  {
+    id: primaryId(),
+    position: position(),
+    createdAt: instant().notNull(),
+    createdOn: date().notNull(),
+    modifier: text().notNull(),
+    effectiveOn: date().notNull(),
+    payoutCount: integer().notNull(),
+    totalCents: cents().notNull(),
+    sealedContent: text().notNull(),
+    downloadedAt: instant(),
+    voidedAt: instant(),
+  },
+  (table) => [uniqueIndex('one_file_per_modifier').on(table.createdOn, table.modifier)],
+);
+
+export const payouts = pgTable(
+  'payouts',
+  {
+    id: primaryId(),
+    position: position(),
+    lineId: uuid()
+      .notNull()
+      .unique()
+      .references(() => invoiceLines.id),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    agreementId: uuid()
+      .notNull()
+      .references(() => agreements.id),
+    periodMonth: text().notNull(),
+    amountCents: cents().notNull(),
+    status: text().$type<PayoutStatus>().notNull(),
+    /** These three describe the latest deposit, and are null while the payout is scheduled. */
+    effectiveOn: date(),
+    accountLast4: text(),
+    returnCode: text(),
+  },
+  (table) => [
+    index().on(table.invoiceId),
+    index().on(table.radiologistId, table.position),
+    index('unsent_payouts')
+      .on(table.status, table.position)
+      .where(sql`${table.status} <> 'sent'`),
+  ],
+);
+
+/** One entry of a bank file. A payout has another only after this one was returned or voided. */
+export const deposits = pgTable(
+  'deposits',
+  {
+    /** The last seven digits of the trace, which are never used twice. */
+    serial: integer().primaryKey(),
+    trace: text().notNull().unique(),
+    fileId: uuid()
+      .notNull()
+      .references(() => bankFiles.id),
+    /** Null once the file was voided and the invoice's payment taken back. */
+    payoutId: uuid().references(() => payouts.id, { onDelete: 'set null' }),
+    status: text().$type<'sent' | 'returned' | 'void'>().notNull(),
+    changeCodes: text().array().notNull().default([]),
+  },
+  (table) => [
+    index().on(table.fileId),
+    index().on(table.payoutId),
+    uniqueIndex('one_live_deposit')
+      .on(table.payoutId)
+      .where(sql`${table.status} = 'sent'`),
+  ],
+);

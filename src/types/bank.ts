@@ -1,0 +1,126 @@
+import * as z from 'zod';
+import { bankDetails } from './bankDetails';
+import { byId, done, pageOf, pageQuery, route } from './contract';
+import { cents, day, id, instant } from './fields';
+import { payout } from './payouts';
+
+export const bankFile = z.object({
+  id,
+  name: z.string(),
+  createdAt: instant,
+  effectiveOn: day,
+  payoutCount: z.int(),
+  totalCents: cents,
+  returnedCount: z.int(),
+  downloadedAt: instant.nullable(),
+  voidedAt: instant.nullable(),
+  canBeVoided: z.boolean(),
+});
+export type BankFile = z.infer<typeof bankFile>;
+
+export const hold = z.enum(['returned', 'noBankDetails', 'tooLarge']);
+export type Hold = z.infer<typeof hold>;
+
+export const unsentPayout = payout.extend({
+  radiologistName: z.string(),
+  invoiceId: id,
+  /** Why it cannot go into the next file. */
+  hold: hold.nullable(),
+  /** Where to write to a deleted radiologist whose payout is held. */
+  contactEmail: z.string().nullable(),
+});
+export type UnsentPayout = z.infer<typeof unsentPayout>;
+
+export const bankSummary = z.object({ dueCount: z.int(), dueCents: cents, heldCount: z.int() });
+export type BankSummary = z.infer<typeof bankSummary>;
+
+export const returnOutcome = z.enum([
+  'failed',
+  'scheduledAgain',
+  'corrected',
+  'notCorrected',
+  'alreadyImported',
+  'unmatched',
+]);
+export type ReturnOutcome = z.infer<typeof returnOutcome>;
+
+export const returnResult = z.object({
+  trace: z.string(),
+  code: z.string(),
+  outcome: returnOutcome,
+  radiologistName: z.string().nullable(),
+  amountCents: cents.nullable(),
+});
+export type ReturnResult = z.infer<typeof returnResult>;
+
+export const maxReturnFileLength = 1_000_000;
+export const returnFileTooLarge = 'A return file holds at most 1 MB, and this one is larger.';
+
+export const bankRoutes = {
+  summary: route({
+    method: 'GET',
+    path: '/bank/summary',
+    summary: 'How many payouts are due for the next bank file, and how many are held',
+    access: ['operator'],
+    response: bankSummary,
+  }),
+  listUnsent: route({
+    method: 'GET',
+    path: '/bank/payouts',
+    summary: 'The payouts that are due, or those that are held',
+    access: ['operator'],
+    query: pageQuery.extend({ show: z.enum(['due', 'held'], 'Use due or held.').default('due') }),
+    response: pageOf(unsentPayout),
+  }),
+  listFiles: route({
+    method: 'GET',
+    path: '/bank/files',
+    summary: 'The bank files, newest first',
+    access: ['operator'],
+    query: pageQuery,
+    response: pageOf(bankFile),
+  }),
+  makeFile: route({
+    method: 'POST',
+    path: '/bank/files',
+    summary: 'Puts the payouts that are due into a new NACHA file, and marks them sent',
+    access: ['operator'],
+    response: bankFile,
+  }),
+  download: route({
+    method: 'POST',
+    path: '/bank/files/:id/download',
+    summary: "A file's text, the same each time. Each download is logged",
+    access: ['operator'],
+    params: byId,
+    response: z.object({ name: z.string(), content: z.string() }),
+  }),
+  voidFile: route({
+    method: 'POST',
+    path: '/bank/files/:id/void',
+    summary: 'Voids a file that the bank rejected, and schedules its payouts again',
+    access: ['operator'],
+    params: byId,
+    response: bankFile,
+  }),
+  importReturns: route({
+    method: 'POST',
+    path: '/bank/returns',
+    summary: "Applies the bank's returns and notices of change. Importing twice does no harm",
+    access: ['operator'],
+    maxBodyBytes: 2 * maxReturnFileLength,
+    body: z.object({
+      content: z.string("Send the file's text.").max(maxReturnFileLength, returnFileTooLarge),
+    }),
+    response: z.object({ results: z.array(returnResult) }),
+  }),
+  setPayeeDetails: route({
+    method: 'PUT',
+    path: '/bank/payees/:id',
+    summary: 'Sets the bank details of a deleted radiologist whose payout is held',
+    access: ['operator'],
+    params: byId,
+    body: bankDetails,
+    response: done,
+  }),
+};
