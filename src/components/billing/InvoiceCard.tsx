@@ -1,40 +1,54 @@
 import type { ReactNode } from 'react';
 import { formatDay } from '@/helpers/format/dates';
+import { formatInvoiceSubject } from '@/helpers/format/invoices';
 import { joinFacts } from '@/helpers/format/job';
 import { formatMoney } from '@/helpers/format/money';
 import type { Day } from '@/types/fields';
-import type { Invoice, InvoiceStatus } from '@/types/invoices';
-import { Badge } from '../primitives/Badge';
+import type { Invoice } from '@/types/invoices';
 import { Card } from '../primitives/Card';
-import { Row } from '../primitives/Stack';
+import { FactLine } from '../primitives/Fact';
 import { Text } from '../primitives/Text';
+import { AmountHeading, type Standing } from './AmountHeading';
 
-const statusLabels: Record<InvoiceStatus, string> = {
-  open: 'Open',
-  paid: 'Paid',
-  void: 'Void',
-  credited: 'Credited',
-};
+function standingOf(invoice: Invoice, today: Day): Standing {
+  if (invoice.isUnderReview) return { label: 'Under review', tone: 'warning' };
+  if (invoice.status === 'void') return { label: 'Void' };
+  if (invoice.status === 'credited') return { label: 'Credited' };
+  if (invoice.totalCents === 0) return { label: 'Nothing to pay', tone: 'accent' };
+  if (invoice.status === 'paid') return { label: 'Paid', tone: 'accent', icon: 'check' };
+  return invoice.dueOn < today
+    ? { label: 'Overdue', tone: 'danger' }
+    : { label: 'Open', tone: 'warning' };
+}
 
-export function InvoiceCard({ invoice, today }: { invoice: Invoice; today: Day }): ReactNode {
+function latestDate({ status, issuedOn, dueOn, paidOn }: Invoice, today: Day): string {
+  if (status === 'open') return `Due ${formatDay(dueOn, today)}`;
+  return paidOn ? `Paid ${formatDay(paidOn, today)}` : `Issued ${formatDay(issuedOn, today)}`;
+}
+
+function peopleOn({ lines }: Invoice): string {
+  const names = [...new Set(lines.map((line) => line.radiologistName))];
+  return names.length > 2 ? `${names.length} radiologists` : joinFacts(...names);
+}
+
+interface Props {
+  invoice: Invoice;
+  today: Day;
+  namesFacility?: boolean;
+  onPress?: () => void;
+}
+
+export function InvoiceCard({ invoice, today, namesFacility, onPress }: Props): ReactNode {
   return (
-    <Card gap="xs" testID="invoice">
-      <Row spreads>
-        <Text variant="title" isTabular>
-          {formatMoney(invoice.totalCents)}
-        </Text>
-        <Badge
-          label={statusLabels[invoice.status]}
-          tone={invoice.status === 'open' ? 'warning' : 'neutral'}
-        />
-      </Row>
-      <Text weight={600}>{invoice.kind === 'placement' ? 'Placement fee' : 'Monthly invoice'}</Text>
-      {invoice.lines.map((line) => (
-        <Text key={line.id}>{joinFacts(line.radiologistName, line.title)}</Text>
-      ))}
-      <Text variant="small" color="muted">
-        {joinFacts(invoice.number, `Due ${formatDay(invoice.dueOn, today)}`)}
-      </Text>
+    <Card gap="xs" testID="invoice" onPress={onPress}>
+      <AmountHeading cents={invoice.totalCents} standing={standingOf(invoice, today)} />
+      <Text weight={600}>{formatInvoiceSubject(invoice)}</Text>
+      {namesFacility && <FactLine icon="home" text={invoice.facilityName} />}
+      <FactLine icon="user" text={peopleOn(invoice)} />
+      <FactLine icon="calendar" text={joinFacts(latestDate(invoice, today), invoice.number)} />
+      {invoice.refundCents > 0 && (
+        <FactLine icon="corner-up-left" text={`Refund of ${formatMoney(invoice.refundCents)}`} />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,6 @@
-import type { ScreenEntry } from '../screenEntry';
+import { screen } from '../screenEntry';
 
-export const payoutScreens: ScreenEntry[] = [];
+export const payoutScreens = [
+  screen('Payouts', 'Payouts', ['radiologist'], () => import('./PayoutsScreen')),
+  screen('Bank', 'Bank', ['operator'], () => import('./BankScreen')),
+];

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { formatFeeLine } from '@/helpers/format/feeLine';
+import { formatWork, formatWorkMonth } from '@/helpers/format/invoices';
+import { joinFacts } from '@/helpers/format/job';
+import { feePercent } from '@/helpers/rules/fees';
+import type { InvoiceLine } from '@/types/invoices';
+import { Card, Divider } from '../primitives/Card';
+import { FactLine } from '../primitives/Fact';
+import { Stack } from '../primitives/Stack';
+import { SumRow } from '../primitives/SumRow';
+import { Text } from '../primitives/Text';
+
+interface Props {
+  line: InvoiceLine;
+  periodMonth: string | null;
+  /** Links to what the line bills. */
+  children?: ReactNode;
+}
+
+export function InvoiceLineCard({ line, periodMonth, children }: Props): ReactNode {
+  const { workMonth } = line;
+  return (
+    <Card gap="sm" testID="invoice line">
+      <Stack gap="none">
+        <Text weight={600}>{line.radiologistName}</Text>
+        <Text variant="small" color="muted">
+          {joinFacts(line.title, workMonth && formatWorkMonth(workMonth, periodMonth))}
+        </Text>
+      </Stack>
+      {workMonth ? (
+        <SumRow label={formatWork(line)} cents={line.lineTotalCents} />
+      ) : (
+        <Text>{formatWork(line)}</Text>
+      )}
+      <SumRow
+        label={workMonth ? `Platform fee ${feePercent}%` : 'Placement fee'}
+        cents={line.feeCents}
+      />
+      <FactLine
+        icon="check-circle"
+        text={`The offer showed “${formatFeeLine(line.offerFeeCents, line.rateUnit)}”`}
+      />
+      {children && <Divider />}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { InvoiceCard } from '@/components/billing/InvoiceCard';
+import { InvoiceLineCard } from '@/components/billing/InvoiceLineCard';
+import { Card, Divider } from '@/components/primitives/Card';
+import { Fact } from '@/components/primitives/Fact';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen, Screen } from '@/components/primitives/Screen';
+import { Section } from '@/components/primitives/Section';
+import { SumRow } from '@/components/primitives/SumRow';
+import { Text } from '@/components/primitives/Text';
+import { formatDay } from '@/helpers/format/dates';
+import { formatHowToPay } from '@/helpers/format/invoices';
+import { formatMoney } from '@/helpers/format/money';
+import { useAccount, useToday } from '@/hooks/account';
+import { useInvoice } from '@/hooks/billing';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import type { Invoice, InvoiceLine } from '@/types/invoices';
+import { PaymentAction, PlacementDecisions } from './OperatorActions';
+
+function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
+  if (invoice.isUnderReview) {
+    return isOperator
+      ? 'The agreement was cancelled after the offer was accepted. Find out whether the hire took place, then decide.'
+      : 'The agreement was cancelled. We will void or credit this invoice if no hire took place.';
+  }
+  if (invoice.refundCents > 0) {
+    return `Credited after it was paid. A refund of ${formatMoney(invoice.refundCents)} is recorded.`;
+  }
+  return ['void', 'credited'].includes(invoice.status) ? 'Nothing is due on this invoice.' : null;
+}
+
+function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine }): ReactNode {
+  const go = useGo();
+  return (
+    <>
+      {workMonth && (
+        <ListRow
+          icon="clock"
+          title="Timesheet entries"
+          onPress={() => go.to('Timesheet', { id, month: workMonth })}
+        />
+      )}
+      <ListRow icon="edit-3" title="Agreement" onPress={() => go.to('Agreement', { id })} />
+    </>
+  );
+}
+
+function Settlement({ invoice }: { invoice: Invoice }): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const { pdfRef, paidOn } = invoice;
+  return (
+    <>
+      {invoice.kind === 'monthly' && (
+        <Card gap="sm">
+          <SumRow label="Work value" cents={invoice.lineTotalCents} />
+          <SumRow label="Platform fee" cents={invoice.feeCents} />
+          <Divider />
+          <SumRow label="Total" cents={invoice.totalCents} kind="total" />
+        </Card>
+      )}
+      {invoice.status === 'open' && (
+        <Card gap="xs" isTinted>
+          <Text weight={600}>How to pay</Text>
+          <Text selectable>{formatHowToPay(invoice)}</Text>
+        </Card>
+      )}
+      <Card>
+        <Fact
+          icon="calendar"
+          text={`Issued ${formatDay(invoice.issuedOn, today)}`}
+          detail={`Due ${formatDay(invoice.dueOn, today)}`}
+        />
+        {paidOn && (
+          <Fact
+            icon="check"
+            text={`Paid ${formatDay(paidOn, today)}`}
+            detail={`Reference ${invoice.paymentReference}`}
+          />
+        )}
+        <ListRow
+          icon="file-text"
+          title="Invoice PDF"
+          detail={pdfRef ? 'View, share or print' : 'Being made. It is ready in a moment.'}
+          isDisabled={!pdfRef}
+          onPress={() => pdfRef && go.to('File', { id: pdfRef })}
+        />
+      </Card>
+    </>
+  );
+}
+
+export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const isOperator = !useAccount().facility;
+  const remote = useInvoice({ params: { id: route.params.id } });
+  const invoice = remote.data;
+  if (!invoice) return <PendingScreen title="Invoice" onBack={go.back} remote={remote} />;
+  const hasPaymentStep =
+    invoice.status === 'open' || (invoice.status === 'paid' && invoice.totalCents > 0);
+  return (
+    <Screen
+      title={`Invoice ${invoice.number}`}
+      onBack={go.back}
+      onRefresh={remote.refresh}
+      aside={<Settlement invoice={invoice} />}
+      footer={
+        isOperator &&
+        hasPaymentStep && (
+          <>
+            {invoice.isUnderReview && <PlacementDecisions invoice={invoice} />}
+            <PaymentAction invoice={invoice} />
+          </>
+        )
+      }
+    >
+      <InvoiceCard invoice={invoice} today={today} namesFacility />
+      <Notice
+        tone={invoice.isUnderReview ? 'warning' : 'accent'}
+        message={remarkOn(invoice, isOperator)}
+      />
+      <Section title="What it bills">
+        {invoice.lines.map((line) => (
+          <InvoiceLineCard key={line.id} line={line} periodMonth={invoice.periodMonth}>
+            {!isOperator && <LineLinks line={line} />}
+          </InvoiceLineCard>
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Bound, SubmitButton } from '@/components/primitives/Bound';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Sheet } from '@/components/primitives/Sheet';
+import { SumRow } from '@/components/primitives/SumRow';
+import { TextField } from '@/components/primitives/TextField';
+import { paymentFieldNames, readPaymentForm, type PaymentForm } from '@/helpers/rules/paymentForm';
+import { useRecordPayment } from '@/hooks/billing';
+import { readingResolver, showFailure } from '@/hooks/forms';
+import type { Invoice, Payment } from '@/types/invoices';
+
+const resolver = readingResolver<PaymentForm, Payment>(readPaymentForm, paymentFieldNames);
+
+/** The amount starts empty: copying it from the statement is what catches a short payment. */
+export function PaymentSheet({
+  invoice,
+  onClose,
+}: {
+  invoice: Invoice;
+  onClose: () => void;
+}): ReactNode {
+  const recordPayment = useRecordPayment();
+  const { toast } = useFeedback();
+  const form = useForm({ resolver, defaultValues: { amount: '', reference: '' } });
+  const submit = form.handleSubmit(async (body) => {
+    const { error } = await recordPayment({ params: { id: invoice.id }, body });
+    if (error) return showFailure(form, error, paymentFieldNames);
+    toast(invoice.lineTotalCents > 0 ? 'Payment recorded, payouts scheduled' : 'Payment recorded');
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={`Payment of ${invoice.number}`}
+      onClose={onClose}
+      footer={<SubmitButton control={form.control} label="Record payment" onPress={submit} />}
+    >
+      <SumRow label={`Due from ${invoice.facilityName}`} cents={invoice.totalCents} />
+      <Bound control={form.control} name="amount">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Amount received"
+            hint="As on your bank statement."
+            inputMode="decimal"
+            isProminent
+          />
+        )}
+      </Bound>
+      <Bound control={form.control} name="reference">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Reference"
+            hint="The transfer's reference or the cheque's number."
+            autoCorrect={false}
+            onSubmitEditing={() => void submit()}
+          />
+        )}
+      </Bound>
+    </Sheet>
+  );
+}

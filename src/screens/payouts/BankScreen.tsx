@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { RadioChips } from '@/components/primitives/Choices';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { ListScreen } from '@/components/primitives/ListScreen';
+import { EmptyState } from '@/components/primitives/States';
+import { SumRow } from '@/components/primitives/SumRow';
+import { formatCount, formatMoney } from '@/helpers/format/money';
+import { useBankFiles, useBankSummary, useMakeBankFile, useUnsentPayouts } from '@/hooks/bank';
+import type { BankFile, BankSummary, UnsentPayout } from '@/types/bank';
+import type { RemoteList } from '@/types/remote';
+import { BankFileCard } from './BankFileCard';
+import { ImportReturns } from './ImportReturns';
+import { UnsentPayoutCard } from './UnsentPayoutCard';
+
+const emptyStates = {
+  due: { title: 'No payouts are due', message: 'Recording a payment in Billing schedules them.' },
+  held: {
+    title: 'No payouts are held',
+    message: 'One waits here if it came back, or its radiologist has given no bank details.',
+  },
+  files: { title: 'No bank files yet', message: 'Make one when payouts are due.' },
+};
+
+function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): ReactNode {
+  const { confirm, report } = useFeedback();
+  const makeFile = useMakeBankFile();
+  const payouts = formatCount(due.dueCount, 'payout');
+
+  async function make(): Promise<void> {
+    const isSure = await confirm({
+      title: `Pay out ${formatMoney(due.dueCents)}?`,
+      message: `The file holds ${payouts}, dated the next banking day, and the radiologists are told. Download it and send it to the bank today.`,
+      confirmLabel: 'Make file',
+    });
+    if (isSure && report(await makeFile({}), 'Bank file made')) onMade();
+  }
+
+  return (
+    <Card isTinted>
+      <SumRow label={`${payouts} due`} cents={due.dueCents} kind="total" />
+      <Button label="Make bank file" onPress={make} needsConnection />
+    </Card>
+  );
+}
+
+export default function BankScreen(): ReactNode {
+  const [view, setView] = useState<keyof typeof emptyStates>('due');
+  const summary = useBankSummary({});
+  const unsent = useUnsentPayouts({ query: { show: view === 'held' ? 'held' : 'due' } });
+  const files = useBankFiles({ query: {} });
+  const list: RemoteList<BankFile | UnsentPayout> = view === 'files' ? files : unsent;
+  const counted = (label: string, count = 0): string => (count ? `${label} (${count})` : label);
+  const views = {
+    due: counted('Due', summary.data?.dueCount),
+    held: counted('Held', summary.data?.heldCount),
+    files: 'Files',
+  };
+  return (
+    <ListScreen
+      title="Bank"
+      actions={<ImportReturns />}
+      list={{ ...list, refresh: () => Promise.all([list.refresh(), summary.refresh()]) }}
+      toolbar={<RadioChips label="Show" options={views} value={view} onChange={setView} />}
+      lead={
+        view === 'due' &&
+        summary.data &&
+        summary.data.dueCount > 0 && <NextFile due={summary.data} onMade={() => setView('files')} />
+      }
+      empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
+      renderItem={(item) =>
+        'hold' in item ? <UnsentPayoutCard payout={item} /> : <BankFileCard file={item} />
+      }
+    />
+  );
+}

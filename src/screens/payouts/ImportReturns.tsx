@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Fact } from '@/components/primitives/Fact';
+import { Notice } from '@/components/primitives/Notice';
+import { Sheet } from '@/components/primitives/Sheet';
+import { readPickedText } from '@/helpers/device/localFiles';
+import { pickFile } from '@/helpers/device/pickFile';
+import { joinFacts } from '@/helpers/format/job';
+import { formatMoney } from '@/helpers/format/money';
+import { formatReturnReason } from '@/helpers/format/returnReasons';
+import { useImportReturns } from '@/hooks/bank';
+import { maxReturnFileLength, returnFileTooLarge, type ReturnResult } from '@/types/bank';
+
+function explain({ outcome, code, trace }: ReturnResult): string {
+  return {
+    failed: `${formatReturnReason(code)} The payout failed, and the radiologist is asked for new details.`,
+    scheduledAgain: `${formatReturnReason(code)} The radiologist has new details, so the payout is due again.`,
+    corrected: 'The payout went through. The bank corrected the details for the next one.',
+    notCorrected: `The payout went through. The bank's notice ${code} could not be applied: check it with the bank.`,
+    alreadyImported: 'Already applied. Nothing changed.',
+    unmatched: `No deposit that was sent has trace ${trace} and this amount. Check ${code} with the bank.`,
+  }[outcome];
+}
+
+interface Report {
+  fileName: string;
+  results?: ReturnResult[];
+  problem?: string;
+}
+
+export function ImportReturns(): ReactNode {
+  const importReturns = useImportReturns();
+  const [report, setReport] = useState<Report>();
+  const close = (): void => setReport(undefined);
+
+  async function pick(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    const fileName = file.name;
+    if ((file.sizeBytes ?? 0) > maxReturnFileLength) {
+      return setReport({ fileName, problem: returnFileTooLarge });
+    }
+    const { data, error } = await importReturns({ body: { content: await readPickedText(file) } });
+    const problem = error?.errors[0]?.message ?? error?.message;
+    setReport({ fileName, results: data?.results, problem });
+  }
+
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="upload"
+        label="Import returns"
+        onPress={pick}
+        needsConnection
+      />
+      {report && (
+        <Sheet
+          title={`${report.problem ? 'Could not import' : 'Imported'} ${report.fileName}`}
+          onClose={close}
+          footer={<Button label="Done" onPress={close} />}
+        >
+          <Notice tone="danger" message={report.problem} />
+          {report.results?.map((result, index) => (
+            <Fact
+              key={index}
+              icon={
+                /^(failed|notCorrected|unmatched)$/.test(result.outcome) ? 'alert-circle' : 'check'
+              }
+              text={joinFacts(
+                result.radiologistName ?? 'Not matched',
+                result.amountCents === null ? 'Notice of change' : formatMoney(result.amountCents),
+              )}
+              detail={explain(result)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
