@@ -157,6 +157,11 @@ CREATE TABLE "guarantee_claims" (
 	CONSTRAINT "guarantee_claims_agreementId_unique" UNIQUE("agreement_id")
 );
 --> statement-breakpoint
+CREATE TABLE "billed_entries" (
+	"entry_id" uuid PRIMARY KEY NOT NULL,
+	"line_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invoice_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoice_lines_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -193,6 +198,11 @@ CREATE TABLE "invoices" (
 	"payment_reference" text,
 	"refund_cents" bigint DEFAULT 0 NOT NULL,
 	"under_review_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "month_closes" (
+	"facility_id" uuid PRIMARY KEY NOT NULL,
+	"closed_through" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -429,6 +439,46 @@ CREATE TABLE "verification_items" (
 	CONSTRAINT "one_item_of_each_kind" UNIQUE NULLS NOT DISTINCT("user_id","kind","licence_state")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bank_files_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_on" date NOT NULL,
+	"modifier" text NOT NULL,
+	"effective_on" date NOT NULL,
+	"payout_count" integer NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"sealed_content" text NOT NULL,
+	"downloaded_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "deposits" (
+	"serial" integer PRIMARY KEY NOT NULL,
+	"trace" text NOT NULL,
+	"file_id" uuid NOT NULL,
+	"payout_id" uuid,
+	"status" text NOT NULL,
+	"change_codes" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "deposits_trace_unique" UNIQUE("trace")
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"line_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"radiologist_id" uuid NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"period_month" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"status" text NOT NULL,
+	"effective_on" date,
+	"account_last4" text,
+	"return_code" text,
+	CONSTRAINT "payouts_lineId_unique" UNIQUE("line_id")
+);
+--> statement-breakpoint
 CREATE TABLE "free_replacements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "free_replacements_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -459,10 +509,13 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_facility_id_facilities_i
 ALTER TABLE "applications" ADD CONSTRAINT "applications_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guarantee_claims" ADD CONSTRAINT "guarantee_claims_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guarantee_claims" ADD CONSTRAINT "guarantee_claims_replacement_id_free_replacements_id_fk" FOREIGN KEY ("replacement_id") REFERENCES "public"."free_replacements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billed_entries" ADD CONSTRAINT "billed_entries_entry_id_timesheet_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."timesheet_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billed_entries" ADD CONSTRAINT "billed_entries_line_id_invoice_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."invoice_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "month_closes" ADD CONSTRAINT "month_closes_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_uses" ADD CONSTRAINT "file_uses_file_ref_files_id_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -483,6 +536,12 @@ ALTER TABLE "identity_shares" ADD CONSTRAINT "identity_shares_facility_id_facili
 ALTER TABLE "npi_owners" ADD CONSTRAINT "npi_owners_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packets" ADD CONSTRAINT "packets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_items" ADD CONSTRAINT "verification_items_user_id_packets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."packets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposits" ADD CONSTRAINT "deposits_file_id_bank_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."bank_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposits" ADD CONSTRAINT "deposits_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_line_id_invoice_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."invoice_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "free_replacements" ADD CONSTRAINT "free_replacements_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
@@ -526,4 +585,11 @@ CREATE INDEX "exclusion_rows_npi_index" ON "exclusion_rows" USING btree ("npi") 
 CREATE INDEX "exclusion_rows_name_keys_index" ON "exclusion_rows" USING gin ("name_keys");--> statement-breakpoint
 CREATE INDEX "verification_items_queued_at_index" ON "verification_items" USING btree ("queued_at") WHERE "verification_items"."queued_at" is not null;--> statement-breakpoint
 CREATE INDEX "verification_items_expires_on_index" ON "verification_items" USING btree ("expires_on") WHERE "verification_items"."status" = 'verified';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_file_per_modifier" ON "bank_files" USING btree ("created_on","modifier");--> statement-breakpoint
+CREATE INDEX "deposits_file_id_index" ON "deposits" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "deposits_payout_id_index" ON "deposits" USING btree ("payout_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_deposit" ON "deposits" USING btree ("payout_id") WHERE "deposits"."status" = 'sent';--> statement-breakpoint
+CREATE INDEX "payouts_invoice_id_index" ON "payouts" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "payouts_radiologist_id_position_index" ON "payouts" USING btree ("radiologist_id","position");--> statement-breakpoint
+CREATE INDEX "unsent_payouts" ON "payouts" USING btree ("status","position") WHERE "payouts"."status" <> 'sent';--> statement-breakpoint
 CREATE INDEX "free_replacements_posting_id_index" ON "free_replacements" USING btree ("posting_id");

@@ -1,0 +1,257 @@
+import { validate } from 'achkit';
+import { eq, sql } from 'drizzle-orm';
+import { beforeEach, expect, test } from 'vitest';
+import { readBankDetails, readKeptEmail } from '../../server/accounts/payoutAccounts';
+import { auditEntries } from '../../server/platform/tables';
+import { deleteAccount } from '../../server/workflows/deleteAccount';
+import {
+  bankAccount,
+  confirmedWork,
+  entriesIn,
+  invoicesFor,
+  pay,
+  returnFile,
+  skipMonths,
+} from '../support/billing';
+import { skipDays } from '../support/hiring';
+import { useTestServer } from '../support/testServer';
+import { startWork } from '../support/work';
+
+const server = useTestServer();
+const otherAccount = { ...bankAccount, accountNumber: '555000111', accountType: 'savings' };
+
+// Each test starts with nothing due.
+beforeEach(async () => void (await server.operator.call('POST', '/bank/files')));
+
+/** Ten confirmed hours at $300. */
+async function worked(account: object | null = bankAccount) {
+  const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
+  if (account) await radiologist.put('/me/payout-details', account);
+  const agreement = await startWork(facility, radiologist);
+  await confirmedWork(facility, radiologist, agreement, { hours: 10 });
+  return { facility, radiologist, agreement };
+}
+
+async function invoiced(account?: object | null) {
+  const scene = await worked(account);
+  await skipMonths(scene.facility);
+  return { ...scene, invoice: (await invoicesFor(scene.facility, scene.agreement))[0] };
+}
+
+async function sendFile() {
+  const file = await server.operator.post('/bank/files');
+  const { content } = await server.operator.post(`/bank/files/${file.id}/download`);
+  expect(validate(content).errors).toEqual([]);
+  return { file, content, entries: entriesIn(content), trace: entriesIn(content)[0]!.trace };
+}
+
+async function sent() {
+  const scene = await invoiced();
+  await pay(server.operator, scene.invoice);
+  return { ...scene, ...(await sendFile()) };
+}
+
+async function importFile(content: string) {
+  const { results } = await server.operator.post('/bank/returns', { content });
+  return results.map(({ outcome }) => outcome);
+}
+
+const statuses = async (replies) => (await Promise.all<any>(replies)).map((r) => r.status).sort();
+
+test('a period goes from confirmed to sent, for the whole work value', async () => {
+  const { operator } = server;
+  const { facility, radiologist, agreement } = await worked();
+  const amountCents = 300_000;
+  expect(await radiologist.get('/earnings/summary')).toMatchObject({
+    unbilled: [{ stage: 'awaitingClose', amountCents }],
+    comingCents: amountCents,
+    needs: null,
+  });
+  await skipMonths(facility);
+  expect(await radiologist.all('/earnings')).toMatchObject([{ stage: 'awaitingPayment' }]);
+  expect(await radiologist.all('/payouts')).toEqual([]);
+
+  const [invoice] = await invoicesFor(facility, agreement);
+  const path = `/invoices/${invoice.id}/payment`;
+  const payment = { amountCents: 345_000, reference: 'CHQ 12' };
+  expect((await facility.call('POST', path, payment)).status).toBe(403);
+  const short = await operator.call('POST', path, { ...payment, amountCents: 344_999 });
+  expect(short).toMatchObject({ status: 400, body: { errors: [{ field: 'amountCents' }] } });
+  expect(await statuses([1, 2, 3].map(() => operator.call('POST', path, payment)))).toEqual([
+    200, 409, 409,
+  ]);
+  expect(await radiologist.all('/payouts')).toMatchObject([
+    {
+      status: 'scheduled',
+      amountCents,
+      agreementId: agreement.id,
+      periodMonth: invoice.periodMonth,
+    },
+  ]);
+
+  await operator.delete(path);
+  expect(await radiologist.all('/payouts')).toEqual([]);
+  await pay(operator, invoice);
+  expect(await statuses([1, 2, 3].map(() => operator.call('POST', '/bank/files')))).toEqual([
+    200, 403, 403,
+  ]);
+  expect(await radiologist.all('/earnings')).toMatchObject([
+    { stage: 'sent', accountLast4: '6789' },
+  ]);
+  expect(await radiologist.get('/earnings/summary')).toMatchObject({
+    comingCents: 0,
+    sentCents: amountCents,
+  });
+  expect((await operator.call('DELETE', path)).status).toBe(403);
+  expect(await facility.get(`/invoices/${invoice.id}`)).toMatchObject({ status: 'paid' });
+});
+
+test('a file gives the same bytes again, logs each download, and is stored sealed', async () => {
+  const { operator, ctx } = server;
+  const { radiologist, file, content, entries } = await sent();
+  expect(entries).toMatchObject([
+    { code: '22', accountNumber: '000123456789', amountCents: 300_000 },
+  ]);
+  await radiologist.put('/me/payout-details', otherAccount);
+  const path = `/bank/files/${file.id}/download`;
+  const again = await operator.call('POST', path, undefined, { 'idempotency-key': 'again' });
+  expect(again.body).toEqual({ name: file.name, content });
+  expect((await radiologist.call('POST', path)).status).toBe(403);
+
+  const logged = await ctx.db
+    .select()
+    .from(auditEntries)
+    .where(eq(auditEntries.subjectId, file.id));
+  expect(logged.filter(({ action }) => action === 'bank file downloaded')).toHaveLength(2);
+  const { rows } = await ctx.db.execute(sql`
+    select table_name from information_schema.tables
+    where table_schema in ('public', 'pgboss')
+      and query_to_xml(format('select * from %I.%I', table_schema, table_name), false, false, '')::text
+        like ${`%${bankAccount.accountNumber}%`}`);
+  expect(rows).toEqual([]);
+});
+
+test('voiding a file schedules its payouts again, under new traces', async () => {
+  const { operator } = server;
+  const { radiologist, invoice, file, trace } = await sent();
+  await operator.post(`/bank/files/${file.id}/void`);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'scheduled' }]);
+  expect((await operator.call('POST', `/bank/files/${file.id}/download`)).status).toBe(403);
+  await operator.delete(`/invoices/${invoice.id}/payment`);
+  await pay(operator, invoice);
+
+  const second = await sendFile();
+  expect(second.entries).toMatchObject([{ amountCents: 300_000 }]);
+  expect(second.trace).not.toBe(trace);
+  expect(second.file.name).not.toBe(file.name);
+  expect((await operator.call('POST', `/bank/files/${file.id}/void`)).status).toBe(409);
+  const stale = returnFile([{ trace, code: 'R03', amountCents: 300_000 }]);
+  expect(await importFile(stale)).toEqual(['unmatched']);
+  await skipMonths(operator, 3);
+  expect((await operator.call('POST', `/bank/files/${second.file.id}/void`)).status).toBe(403);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
+});
+
+test('a return fails the payout with one prompt, and new details send it again', async () => {
+  const { operator } = server;
+  const { facility, radiologist, agreement, file, trace } = await sent();
+  expect(await importFile(returnFile([{ trace, code: 'R03', amountCents: 1 }]))).toEqual([
+    'unmatched',
+  ]);
+  const returned = returnFile([{ trace, code: 'R03', amountCents: 300_000 }]).replace(
+    / *\n/g,
+    '\r\n',
+  );
+  expect(await importFile(returned)).toEqual(['failed']);
+  expect(await importFile(returned)).toEqual(['alreadyImported']);
+  expect(await radiologist.all('/payouts')).toMatchObject([
+    { status: 'failed', returnCode: 'R03' },
+  ]);
+  expect(await radiologist.get('/tab-counts')).toMatchObject({ Payouts: 1 });
+  const mail = await server.mailTo(radiologist.user.email);
+  expect(mail.filter(({ subject }) => subject.includes('payout failed'))).toMatchObject([
+    { text: expect.stringContaining('/account/bank-details') },
+  ]);
+  expect((await operator.call('POST', `/bank/files/${file.id}/void`)).status).toBe(403);
+  const byOperator = await operator.call(
+    'PUT',
+    `/bank/payees/${radiologist.user.id}`,
+    otherAccount,
+  );
+  expect(byOperator.status).toBe(403);
+
+  // The next month's pay waits too, since it would go to the same account.
+  await confirmedWork(facility, radiologist, agreement, { hours: 1 });
+  await skipMonths(facility);
+  await pay(operator, (await invoicesFor(facility, agreement))[1]);
+  expect(await operator.get('/bank/summary')).toEqual({ dueCount: 0, dueCents: 0, heldCount: 2 });
+
+  await radiologist.put('/me/payout-details', otherAccount);
+  expect((await sendFile()).entries).toMatchObject([
+    { code: '32', accountNumber: '555000111', amountCents: 300_000 },
+    { code: '32', accountNumber: '555000111', amountCents: 30_000 },
+  ]);
+  expect(await importFile(returned)).toEqual(['alreadyImported']);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }, { status: 'sent' }]);
+});
+
+test('a notice of change is no failure, and a return to an old account needs no prompt', async () => {
+  const { radiologist, trace } = await sent();
+  const notice = returnFile([
+    { trace, code: 'C01', corrected: '777000222' },
+    { trace, code: 'C02', corrected: '123456789' },
+  ]);
+  expect(await importFile(notice)).toEqual(['corrected', 'notCorrected']);
+  expect(await importFile(notice)).toEqual(['alreadyImported', 'alreadyImported']);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
+
+  const returned = returnFile([{ trace, code: 'R04', amountCents: 300_000 }]);
+  expect(await importFile(returned)).toEqual(['scheduledAgain']);
+  const { content, entries } = await sendFile();
+  expect(entries).toMatchObject([{ routingNumber: '999999992', accountNumber: '777000222' }]);
+  await expect(importFile(content)).rejects.toThrow(/400.*holds no returns/);
+  await expect(importFile('%PDF-1.7')).rejects.toThrow(/400.*not a NACHA file/);
+});
+
+test('a payout waits for bank details that were never given', async () => {
+  const { operator } = server;
+  const { radiologist, invoice } = await invoiced(null);
+  await pay(operator, invoice);
+  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([{ hold: 'noBankDetails' }]);
+  expect(await radiologist.get('/earnings/summary')).toMatchObject({ needs: 'bankDetails' });
+  expect((await operator.call('POST', '/bank/files')).status).toBe(403);
+  await radiologist.put('/me/payout-details', bankAccount);
+  expect((await sendFile()).entries).toMatchObject([{ amountCents: 300_000 }]);
+});
+
+test('a deleted radiologist is paid, and forgotten once nothing can come back', async () => {
+  const { operator, ctx } = server;
+  const { facility, radiologist, agreement } = await worked();
+  const idle = await server.newRadiologist();
+  await idle.put('/me/payout-details', bankAccount);
+  const { id, email } = radiologist.user;
+  for (const userId of [id, idle.user.id])
+    await ctx.transaction(() =>
+      deleteAccount(ctx, { userId, role: 'radiologist', facilityId: null } as any),
+    );
+  const kept = async () => [...(await readBankDetails(ctx, [id, idle.user.id])).keys()];
+  expect(await kept()).toEqual([id]);
+
+  await skipMonths(facility, 4);
+  await pay(operator, (await invoicesFor(facility, agreement))[0]);
+  const { trace } = await sendFile();
+  await importFile(returnFile([{ trace, code: 'R02', amountCents: 300_000 }]));
+  expect((await server.mailTo(email)).map(({ text }) => text).join()).toContain(
+    'account is closed',
+  );
+  await skipMonths(facility, 3);
+  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([{ contactEmail: email }]);
+
+  await operator.put(`/bank/payees/${id}`, otherAccount);
+  expect((await sendFile()).entries).toMatchObject([{ accountNumber: '555000111' }]);
+  await skipDays(facility, 60);
+  expect(await kept()).toEqual([id]);
+  await skipDays(facility, 6);
+  expect(await kept()).toEqual([]);
+  expect(await readKeptEmail(ctx, id)).toBeUndefined();
+});
