@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import { badCursor, byId, pageOf, pageQuery, route } from './contract';
-import { id } from './fields';
+import { badCursor, byId, done, pageOf, pageQuery, route } from './contract';
+import { choices, day, id, state } from './fields';
 import { licenceFit } from './packets';
-import { jobSummary, posting } from './postings';
+import { jobSummary, jobType, posting, rateUnit } from './postings';
 
 /** How a job stands for the radiologist who is looking at it. */
-const standing = { licenceFit, applicationId: id.nullable() };
+const standing = {
+  licenceFit,
+  /** Null also once the application is withdrawn, since they can then apply again. */
+  applicationId: id.nullable(),
+  isSaved: z.boolean(),
+};
 
 export const feedCard = jobSummary.extend(standing);
 export type FeedCard = z.infer<typeof feedCard>;
@@ -13,13 +18,54 @@ export type FeedCard = z.infer<typeof feedCard>;
 export const job = posting.extend(standing);
 export type Job = z.infer<typeof job>;
 
-export const feedQuery = pageQuery.extend({
-  cursor: z
-    .string()
-    .regex(/^\d{1,2}-\d{1,15}$/, badCursor)
-    .optional(),
+/** A value in a query string. One left blank counts as absent. */
+function filter<T extends z.ZodType>(
+  schema: T,
+  read: (text: string) => unknown = (text) => text,
+): z.ZodOptional<z.ZodType<z.output<T> | undefined>> {
+  return z
+    .preprocess((given) => {
+      const text = String(given ?? '').trim();
+      return text === '' ? undefined : read(text);
+    }, schema.optional())
+    .optional();
+}
+
+const splitList = (text: string): string[] => text.split(/\s*,\s*/).filter(Boolean);
+const flag = filter(z.stringbool('Use true or false.'));
+const badMinimum = 'Give the minimum in whole cents, from 0 to 500,000,000.';
+
+export const feedFilters = z.object({
+  type: filter(choices(jobType, 'Choose a type.'), splitList),
+  state: filter(choices(state, 'Choose a state.'), (text) => splitList(text.toUpperCase())),
+  /** Adds the states in which the radiologist has a current licence to `state`. */
+  licensed: flag,
+  remote: flag,
+  minRateCents: filter(z.int(badMinimum).min(0, badMinimum).max(500_000_000, badMinimum), Number),
+  rateUnit: filter(rateUnit),
+  /** Jobs with at least one day of work from `from` to `until`. */
+  from: filter(day),
+  until: filter(day),
 });
-export type FeedQuery = z.infer<typeof feedQuery>;
+export type FeedFilters = z.output<typeof feedFilters>;
+
+export const feedQuery = pageQuery
+  .extend({
+    ...feedFilters.shape,
+    cursor: z
+      .string()
+      .regex(/^\d{1,2}-\d{1,15}$/, badCursor)
+      .optional(),
+  })
+  .refine(({ minRateCents, rateUnit }) => minRateCents === undefined || rateUnit !== undefined, {
+    path: ['rateUnit'],
+    error: 'Say what the minimum is per: hour, read, shift or salary.',
+  })
+  .refine(({ from, until }) => !from || !until || from <= until, {
+    path: ['until'],
+    error: 'The last day is before the first.',
+  });
+export type FeedQuery = z.output<typeof feedQuery>;
 
 export const feedRoutes = {
   list: route({
@@ -37,5 +83,29 @@ export const feedRoutes = {
     access: ['radiologist'],
     params: byId,
     response: job,
+  }),
+  listSaved: route({
+    method: 'GET',
+    path: '/saved-jobs',
+    summary: 'The jobs that the radiologist has saved, open or not, last saved first',
+    access: ['radiologist'],
+    query: pageQuery,
+    response: pageOf(feedCard),
+  }),
+  save: route({
+    method: 'PUT',
+    path: '/saved-jobs/:id',
+    summary: 'Saves a job for later',
+    access: ['radiologist'],
+    params: byId,
+    response: done,
+  }),
+  unsave: route({
+    method: 'DELETE',
+    path: '/saved-jobs/:id',
+    summary: 'Takes a job off the saved list',
+    access: ['radiologist'],
+    params: byId,
+    response: done,
   }),
 };

@@ -1,0 +1,84 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+import { plusDays } from '@/helpers/rules/days';
+import { subspecialtyMask } from '@/helpers/rules/subspecialties';
+import type { FeedFilters } from '@/types/feed';
+import type { Instant } from '@/types/fields';
+import { postings } from '../../postings/tables';
+import type { Viewer } from './viewer';
+
+export function given(name: string, type: string): SQL {
+  return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+}
+
+function worksWithinDates(): SQL {
+  const [from, until] = [given('from', 'date'), given('until', 'date')];
+  const first = sql`greatest(${postings.startOn}, ${from})`;
+  const length = sql`least(${postings.lastDay}, ${until}) - ${first}`;
+  // Cut out of two weeks of weekdays, counted from a Sunday.
+  const at = sql`(${first} - date '1999-12-26') % 7 + 1`;
+  const weekdays = sql`('{0,1,2,3,4,5,6,0,1,2,3,4,5,6}'::smallint[])[${at} : ${at} + ${length}]`;
+  return sql`${postings.startOn} <= ${until} and ${postings.lastDay} >= ${from}
+    and (${postings.weekdays} is null or ${postings.weekdays} && ${weekdays})
+    and (${postings.days} is null
+      or exists (select from unnest(${postings.days}) as day where day between ${from} and ${until}))`;
+}
+
+// An index tests `=` as it reads, but leaves `= any` to a later, slower step.
+const conditions = {
+  type: sql`${postings.type} = (${given('types', 'text[]')})[1]`,
+  types: sql`${postings.type} = any(${given('types', 'text[]')})`,
+  state: sql`${postings.state} = (${given('states', 'text[]')})[1]`,
+  states: sql`${postings.state} = any(${given('states', 'text[]')})`,
+  remote: sql`${postings.workMode} = 'remote'`,
+  hourly: sql`${postings.hourlyCents} >= ${given('minRateCents', 'integer')}`,
+  rate: sql`${postings.rateUnit} = ${given('rateUnit', 'text')}
+    and ${postings.rateCents} >= ${given('minRateCents', 'integer')}`,
+  dates: worksWithinDates(),
+};
+type Condition = keyof typeof conditions;
+
+/** Who is looking for what. The conditions shape a statement, and the values fill it. */
+export interface Search {
+  conditions: Condition[];
+  mask: number;
+  values: Record<string, unknown>;
+}
+
+export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters, now: Instant): Search {
+  const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
+  const licensedStates = (licensed ? viewer.licences : [])
+    .map((licence) => licence.state)
+    .filter((one) => viewer.fitIn(one) === 'licensed');
+  const states = state || licensed ? [...(state ?? []), ...licensedStates] : undefined;
+  const mask = subspecialtyMask(viewer.subspecialties);
+  const chosen: (Condition | false | undefined)[] = [
+    type && (type.length === 1 ? 'type' : 'types'),
+    states && (states.length === 1 ? 'state' : 'states'),
+    remote && 'remote',
+    rateUnit && (rateUnit === 'hour' ? 'hourly' : 'rate'),
+    (from ?? until) !== undefined && 'dates',
+  ];
+  return {
+    conditions: chosen.filter((condition) => !!condition),
+    mask,
+    values: {
+      userId,
+      mask,
+      types: type,
+      states,
+      minRateCents,
+      rateUnit,
+      from: from ?? '2000-01-01',
+      until: until ?? '2099-12-31',
+      // No time zone is more than a day behind UTC.
+      earliestToday: plusDays(now.slice(0, 10), -1),
+    },
+  };
+}
+
+export function passes(search: Pick<Search, 'conditions'>): SQL {
+  return sql`${and(
+    sql`${postings.lastDay} >= ${given('earliestToday', 'date')}`,
+    ...search.conditions.map((condition) => conditions[condition]),
+  )}`;
+}

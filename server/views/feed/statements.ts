@@ -1,0 +1,89 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { facilities } from '../../accounts/tables';
+import { covered } from '../../postings/feedLayout';
+import { withItsFacility } from '../../postings/readPosting';
+import { postings } from '../../postings/tables';
+import { jobSummaryColumns } from '../jobSummaryColumns';
+import { given } from './search';
+import { standingColumns } from './viewer';
+
+// A job's tier is the number of subspecialties that it shares with the radiologist.
+
+/** How many index entries a walk reads at most. */
+export const walkLength = 4000;
+const longestPage = 101;
+
+const isOpen = sql`${postings.status} = 'open'`;
+const tierOfJob = sql`bit_count((${postings.subspecialtyMask} & ${given('mask', 'integer')})::bit(16))`;
+const rank = sql`${tierOfJob} as tier, ${postings.publishOrder} as place`;
+const isPastCursor = sql`${postings.publishOrder} < ${given('place', 'bigint')}`;
+
+/** Stands in for the table, with only its newest open rows. */
+function newest(condition: SQL = sql`true`): SQL {
+  const columns = sql.join(
+    covered.map((column) => postings[column]),
+    sql`, `,
+  );
+  return sql`(
+    select ${columns} from ${postings} where ${isOpen} and ${condition}
+    order by ${postings.publishOrder} desc limit ${sql.raw(String(walkLength))}
+  ) as ${postings}`;
+}
+
+/** Reads the cards of the first `count` ranks. Only these touch the table itself. */
+function cardsOf(orderedRanks: SQL): SQL {
+  const fields = Object.entries({
+    ...jobSummaryColumns,
+    ...standingColumns(given('userId', 'uuid')),
+    timeZone: facilities.timeZone,
+    position: sql`picked.tier || '-' || picked.place`,
+  }).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`);
+  // The fixed limits keep the planner to one index lookup a card, whatever it guesses of `count`.
+  return sql`
+    select coalesce(json_agg(card order by picked.tier desc, picked.place desc), '[]')
+    from (
+      select * from (${orderedRanks} limit ${sql.raw(String(longestPage))}) as ranks
+      limit ${given('count', 'integer')}
+    ) as picked, lateral (
+      select ${sql.join(fields, sql`, `)} from ${postings} join ${facilities} on ${withItsFacility}
+      where ${isOpen} and ${postings.publishOrder} = picked.place limit 1
+    ) as card`;
+}
+
+/** Each takes the filters' condition. `rankJobs` says when which is used. */
+export const statements = {
+  /** Goes on from the cursor through its own tier, by age. */
+  walk: (passes: SQL): SQL =>
+    cardsOf(sql`
+      select ${rank} from ${newest(isPastCursor)}
+      where ${passes} and ${tierOfJob} = ${given('tier', 'integer')}
+      order by place desc`),
+
+  /** How many of the newest jobs pass, by tier. */
+  sample: (passes: SQL): SQL => sql`
+    select coalesce(json_object_agg(tier, size), '{}') from (
+      select ${tierOfJob} as tier, count(*) as size from ${newest()} where ${passes} group by 1
+    ) as tiers`,
+
+  /** Ranks every job that passes. */
+  sort: (passes: SQL): SQL =>
+    cardsOf(sql`
+      select ${rank} from ${postings}
+      where ${isOpen} and ${passes}
+        and (${tierOfJob}, ${postings.publishOrder}) < (${given('tier', 'integer')}, ${given('place', 'bigint')})
+      order by tier desc, place desc`),
+
+  /** Looks up the rest of the cursor's tier and the rare tiers below it, then walks a common one. */
+  gather: (passes: SQL): SQL =>
+    cardsOf(sql`
+      select ${rank} from ${postings} where ${isOpen} and ${passes} and ${isPastCursor}
+        and ${postings.subspecialtyMask} = any(${given('tierMasks', 'integer[]')})
+      union all
+      select ${rank} from ${postings} where ${isOpen} and ${passes}
+        and ${postings.subspecialtyMask} = any(${given('rareMasks', 'integer[]')})
+      union all
+      (select ${rank} from ${newest()}
+        where ${passes} and ${tierOfJob} = ${given('commonTier', 'integer')}
+        order by place desc limit ${given('count', 'integer')})
+      order by tier desc, place desc`),
+};

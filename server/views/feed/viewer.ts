@@ -1,0 +1,49 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { licenceFits, type Licence } from '@/helpers/rules/licences';
+import type { LicenceFit } from '@/types/packets';
+import type { State } from '@/types/states';
+import type { Subspecialty } from '@/types/vocabulary';
+import { radiologists } from '../../accounts/tables';
+import { applications } from '../../applications/tables';
+import type { Context } from '../../platform/context';
+import { savedJobs } from '../../postings/savedJobTables';
+import { postings } from '../../postings/tables';
+import { approvedLicencesOf } from '../../verification/approvedLicences';
+import { runPrepared } from './prepared';
+
+export interface Viewer {
+  subspecialties: Subspecialty[];
+  licences: Licence[];
+  fitIn(state: State): LicenceFit;
+}
+
+export function viewerStatement(): SQL {
+  return sql`
+    select json_build_array(${radiologists.subspecialties}, ${approvedLicencesOf(radiologists.userId)})
+    from ${radiologists} where ${radiologists.userId} = ${sql.placeholder('userId')}`;
+}
+
+export async function readViewer(ctx: Context, userId: string): Promise<Viewer> {
+  const [subspecialties, licences] = await runPrepared<[Subspecialty[], Licence[]]>(
+    ctx,
+    'feed_viewer',
+    viewerStatement,
+    { userId },
+  );
+  return { subspecialties, licences, fitIn: licenceFits(licences, ctx.clock.now()) };
+}
+
+/** What the radiologist has done about a posting. Select these from postings. */
+export function standingColumns(userId: SQLWrapper | string): {
+  applicationId: SQL<string | null>;
+  isSaved: SQL<boolean>;
+} {
+  const application = sql`
+    select ${applications.id} from ${applications}
+    where ${applications.radiologistId} = ${userId} and ${applications.postingId} = ${postings.id}
+      and ${applications.status} <> 'withdrawn'`;
+  const saving = sql`
+    select from ${savedJobs}
+    where ${savedJobs.radiologistId} = ${userId} and ${savedJobs.postingId} = ${postings.id}`;
+  return { applicationId: sql`(${application})`, isSaved: sql`exists (${saving})` };
+}
