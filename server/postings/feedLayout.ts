@@ -1,5 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, type ExtraConfigColumn, type IndexBuilder } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+} from 'drizzle-orm/pg-core';
 
 /** Columns of `postings` that exist only so that an index can test a filter by itself. */
 export const feedColumns = {

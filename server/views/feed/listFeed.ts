@@ -24,7 +24,7 @@ export async function listFeed(
 
   const count = query.limit + 1;
   const cards: (RankedCard & FeedCard)[] = [];
-  for (let { cursor } = query; cards.length < count; ) {
+  for (let { cursor } = query; cards.length < count;) {
     const ranked = await rankJobs(ctx, search, cursor, count);
     for (const card of ranked) {
       if (!isOver(card)) cards.push(Object.assign(card, { licenceFit: viewer.fitIn(card.state) }));

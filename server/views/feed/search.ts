@@ -44,7 +44,12 @@ export interface Search {
   values: Record<string, unknown>;
 }
 
-export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters, now: Instant): Search {
+export function searchFor(
+  userId: string,
+  viewer: Viewer,
+  filters: FeedFilters,
+  now: Instant,
+): Search {
   const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
   const licensedStates = (licensed ? viewer.licences : [])
     .map((licence) => licence.state)

@@ -5,14 +5,21 @@ import type { State } from '@/types/states';
 import type { Subspecialty } from '@/types/vocabulary';
 import { Badge } from '../primitives/Badge';
 
+interface SubspecialtyProps {
+  all: readonly Subspecialty[];
+  matching?: readonly Subspecialty[];
+  /** How many of those that do not match are named before "+3 more". */
+  othersShown?: number;
+}
+
 /** Those in `matching` come first, with a tick. */
 export function SubspecialtyBadges({
   all,
   matching = [],
-}: {
-  all: readonly Subspecialty[];
-  matching?: readonly Subspecialty[];
-}): ReactNode {
+  othersShown = Infinity,
+}: SubspecialtyProps): ReactNode {
+  const others = all.filter((one) => !matching.includes(one));
+  const named = others.length > othersShown + 1 ? others.slice(0, othersShown) : others;
   return (
     <>
       {all
@@ -20,11 +27,10 @@ export function SubspecialtyBadges({
         .map((one) => (
           <Badge key={one} tone="accent" icon="check" label={subspecialtyLabels[one]} />
         ))}
-      {all
-        .filter((one) => !matching.includes(one))
-        .map((one) => (
-          <Badge key={one} label={subspecialtyLabels[one]} />
-        ))}
+      {named.map((one) => (
+        <Badge key={one} label={subspecialtyLabels[one]} />
+      ))}
+      {named.length < others.length && <Badge label={`+${others.length - named.length} more`} />}
     </>
   );
 }

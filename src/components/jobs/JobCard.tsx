@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   formatHourlyEquivalent,
   formatPlace,
@@ -15,6 +16,7 @@ import { Card } from '../primitives/Card';
 import { FactLine } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { minTarget, space } from '../theme/tokens';
 import { Rate } from './Rate';
 
 interface Props {
@@ -22,15 +24,26 @@ interface Props {
   today: Day;
   badges?: ReactNode;
   onPress?: () => void;
+  /** A button of its own, in the bottom corner. */
+  corner?: ReactNode;
+  /** For a preview whose dates are still to be chosen. */
+  isUndated?: boolean;
 }
 
-export function JobCard({ job, today, badges, onPress }: Props): ReactNode {
+export function JobCard({ job, today, badges, onPress, corner, isUndated }: Props): ReactNode {
   const hourly = formatHourlyEquivalent(job);
   const estimate = estimateOf(job);
-  return (
+  const dates = isUndated
+    ? 'Dates to be chosen'
+    : joinFacts(
+        formatShortSpan(job, today),
+        formatPattern(job),
+        estimate && formatQuantity(estimate, job.rateUnit),
+      );
+  const card = (
     <Card gap="sm" onPress={onPress} testID="job card">
       <Stack gap="none">
-        <Row spreads>
+        <Row spreads wraps>
           <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />
           <Badge label={typeLabels[job.type]} />
         </Row>
@@ -46,16 +59,26 @@ export function JobCard({ job, today, badges, onPress }: Props): ReactNode {
           icon="map-pin"
           text={joinFacts(job.facilityName, formatPlace(job), workModeLabels[job.workMode])}
         />
-        <FactLine
-          icon="calendar"
-          text={joinFacts(
-            formatShortSpan(job, today),
-            formatPattern(job),
-            estimate && formatQuantity(estimate, job.rateUnit),
-          )}
-        />
+        <FactLine icon="calendar" text={dates} />
       </Stack>
-      {badges && <Row wraps>{badges}</Row>}
+      {badges && (
+        <Row wraps style={!!corner && styles.besideCorner}>
+          {badges}
+        </Row>
+      )}
     </Card>
   );
+  if (!corner) return card;
+  return (
+    <View style={styles.holder}>
+      {card}
+      <View style={styles.corner}>{corner}</View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  holder: { flexGrow: 1 },
+  corner: { position: 'absolute', right: space.sm, bottom: space.sm },
+  besideCorner: { paddingRight: minTarget - space.sm },
+});

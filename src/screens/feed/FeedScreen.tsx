@@ -1,36 +1,77 @@
 import type { ReactNode } from 'react';
-import { LicenceBadge, SubspecialtyBadges } from '@/components/jobs/JobBadges';
-import { JobCard } from '@/components/jobs/JobCard';
-import { Badge } from '@/components/primitives/Badge';
+import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
+import { Notice } from '@/components/primitives/Notice';
 import { EmptyState } from '@/components/primitives/States';
-import { useAccount, useToday } from '@/hooks/account';
+import { filterParams, filtersAsText } from '@/helpers/rules/feedFilters';
+import { useAccount } from '@/hooks/account';
 import { useFeed } from '@/hooks/feed';
-import { useGo } from '@/hooks/navigation';
+import { useFeedFilters } from '@/hooks/feedFilters';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { VerificationPrompt } from '../verification/VerificationPrompt';
+import { FeedItem } from './FeedItem';
+import { FilterBar } from './filters/FilterBar';
+import type { FilterProps } from './filters/FilterSheet';
 
-export default function FeedScreen(): ReactNode {
+const noMatch = 'No open roles match your subspecialties yet.';
+
+function Feed({ filters, onChange }: FilterProps): ReactNode {
   const go = useGo();
-  const today = useToday();
   const { radiologist } = useAccount();
+  const list = useFeed({ query: filterParams(filters) });
+  const isFiltered = filtersAsText(filters) !== '';
+  // The best match comes first, so if it has nothing in common, none has.
+  const hasOnlyOthers = list.data?.[0]?.subspecialties.every(
+    (one) => !radiologist?.subspecialties.includes(one),
+  );
+  const onlyOthers = isFiltered ? 'None of these jobs is in your subspecialties.' : noMatch;
+
   return (
     <ListScreen
       title="Jobs"
-      list={useFeed({ query: {} })}
-      empty={<EmptyState icon="search" title="No open roles match your subspecialties yet." />}
-      renderItem={(job) => (
-        <JobCard
-          job={job}
-          today={today}
-          onPress={() => go.to('Job', { id: job.id })}
-          badges={
-            <>
-              <SubspecialtyBadges all={job.subspecialties} matching={radiologist?.subspecialties} />
-              <LicenceBadge fit={job.licenceFit} state={job.state} />
-              {job.applicationId && <Badge icon="send" label="Applied" />}
-            </>
-          }
+      actions={
+        <Button
+          kind="link"
+          icon="bookmark"
+          label="Saved"
+          spokenLabel="Saved jobs"
+          onPress={() => go.to('SavedJobs')}
         />
-      )}
+      }
+      toolbar={<FilterBar filters={filters} onChange={onChange} />}
+      lead={
+        (hasOnlyOthers || radiologist?.packetStatus !== 'verified') && (
+          <>
+            <VerificationPrompt />
+            <Notice message={hasOnlyOthers && onlyOthers} />
+          </>
+        )
+      }
+      list={list}
+      renderItem={(job) => <FeedItem job={job} />}
+      empty={
+        isFiltered ? (
+          <EmptyState
+            icon="filter"
+            title="No jobs match these filters."
+            action={<Button kind="secondary" label="Clear filters" onPress={() => onChange({})} />}
+          />
+        ) : (
+          <EmptyState
+            icon="search"
+            title={noMatch}
+            message="New jobs show here as soon as they are posted."
+            action={
+              <Button kind="secondary" label="Job alerts" onPress={() => go.to('Notifications')} />
+            }
+          />
+        )
+      }
     />
   );
+}
+
+export default function FeedScreen({ route }: ScreenProps<'Feed'>): ReactNode {
+  const [filters, setFilters] = useFeedFilters(route.params);
+  return filters && <Feed filters={filters} onChange={setFilters} />;
 }

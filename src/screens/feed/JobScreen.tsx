@@ -1,15 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { LicenceBadge, SubspecialtyBadges } from '@/components/jobs/JobBadges';
 import { JobDetail } from '@/components/jobs/JobDetail';
+import { PayCard } from '@/components/jobs/PayCard';
 import { Button } from '@/components/primitives/Button';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
+import { useIsWide } from '@/components/theme/useTheme';
 import { useAccount, useToday } from '@/hooks/account';
-import { useJob } from '@/hooks/feed';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useWatchedJob } from '@/hooks/watchedJob';
 import type { Job } from '@/types/feed';
 import { ApplySheet } from './ApplySheet';
+import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
+import { SaveButton } from './SaveButton';
+import { StandingBadges } from './StandingBadges';
 
 function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNode {
   const go = useGo();
@@ -23,13 +27,7 @@ function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNod
         onPress={() => go.to('Application', { id: applicationId })}
       />
     );
-  if (job.status !== 'open')
-    return (
-      <Notice
-        tone="warning"
-        message={job.status === 'filled' ? 'This job has been filled.' : 'This job has closed.'}
-      />
-    );
+  if (job.status !== 'open') return <Notice tone="warning" message={closedMessage(job)} />;
   if (radiologist?.packetStatus !== 'verified')
     return <Button label="Finish verification" onPress={() => go.to('Verification')} />;
   return (
@@ -42,32 +40,47 @@ function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNod
   );
 }
 
-export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
+function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }): ReactNode {
   const go = useGo();
   const today = useToday();
-  const { radiologist } = useAccount();
-  const remote = useJob({ params: { id: route.params.id } });
+  const isWide = useIsWide();
+  const [firstSeen] = useState(job);
   const [isApplying, setIsApplying] = useState(false);
-  const job = remote.data;
-  if (!job) return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
+
+  function startApplying(): void {
+    setIsApplying(true);
+    void refresh();
+  }
+
   return (
     <Screen
       title="Job"
       onBack={go.back}
-      onRefresh={remote.refresh}
-      footer={<NextStep job={job} onApply={() => setIsApplying(true)} />}
-    >
-      <JobDetail
-        job={job}
-        today={today}
-        badges={
+      onRefresh={refresh}
+      actions={<SaveButton job={job} />}
+      aside={
+        (isWide || job.licenceFit !== 'licensed') && (
           <>
-            <SubspecialtyBadges all={job.subspecialties} matching={radiologist?.subspecialties} />
-            <LicenceBadge fit={job.licenceFit} state={job.state} />
+            {isWide && <PayCard work={job} />}
+            <LicenceWarning job={job} />
           </>
-        }
-      />
-      {isApplying && <ApplySheet job={job} onClose={() => setIsApplying(false)} />}
+        )
+      }
+      footer={<NextStep job={job} onApply={startApplying} />}
+    >
+      <JobChanges firstSeen={firstSeen} job={job} />
+      <JobDetail job={job} today={today} badges={<StandingBadges job={job} />} />
+      {isApplying && (
+        <ApplySheet job={job} firstSeen={firstSeen} onClose={() => setIsApplying(false)} />
+      )}
     </Screen>
   );
+}
+
+export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
+  const go = useGo();
+  const remote = useWatchedJob(route.params.id);
+  const job = remote.data;
+  if (!job) return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
+  return <JobPage key={job.id} job={job} refresh={remote.refresh} />;
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/primitives/Notice';
+import { Text } from '@/components/primitives/Text';
+import { formatJobChanges } from '@/helpers/format/jobChanges';
+import { stateNames } from '@/helpers/format/stateNames';
+import { useToday } from '@/hooks/account';
+import type { Job } from '@/types/feed';
+
+export function closedMessage({ status }: Job): string | false {
+  return status !== 'open' && `This job has ${status === 'filled' ? 'been filled' : 'closed'}.`;
+}
+
+/** What the facility has changed since `firstSeen` was on screen. */
+export function JobChanges({ firstSeen, job }: { firstSeen: Job; job: Job }): ReactNode {
+  const changes = formatJobChanges(firstSeen, job, useToday());
+  if (job.status !== 'open' || job.revision === firstSeen.revision) return null;
+  const what = changes.length > 0 ? 'terms' : 'details';
+  return (
+    <Notice tone="warning" message={`This job's ${what} changed while you were reading.`}>
+      {changes.map((change) => (
+        <Text key={change} variant="small">
+          {change}
+        </Text>
+      ))}
+    </Notice>
+  );
+}
+
+export function LicenceWarning({ job }: { job: Job }): ReactNode {
+  if (job.licenceFit === 'licensed' || job.status !== 'open') return null;
+  const state = stateNames[job.state];
+  const lack =
+    job.licenceFit === 'expired'
+      ? `Your ${state} licence has expired.`
+      : `Your packet has no verified ${state} licence.`;
+  return (
+    <Notice
+      tone="warning"
+      message={`${lack} The patients are there, so you will need one to start.`}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { ListScreen } from '@/components/primitives/ListScreen';
+import { EmptyState } from '@/components/primitives/States';
+import { useSavedJobs } from '@/hooks/feed';
+import { useGo } from '@/hooks/navigation';
+import { FeedItem } from './FeedItem';
+
+export default function SavedJobsScreen(): ReactNode {
+  const go = useGo();
+  return (
+    <ListScreen
+      title="Saved jobs"
+      onBack={go.back}
+      list={useSavedJobs({ query: {} })}
+      renderItem={(job) => <FeedItem job={job} />}
+      empty={
+        <EmptyState
+          icon="bookmark"
+          title="No saved jobs"
+          message="Tap the bookmark on a job to keep it here for later."
+          action={<Button kind="secondary" label="Browse jobs" onPress={() => go.to('Feed')} />}
+        />
+      }
+    />
+  );
+}
