@@ -45,6 +45,8 @@ export function feedIndexes(table: Record<Covered | 'status', ExtraConfigColumn>
     leadingWith('feed_by_age', 'publishOrder'),
     leadingWith('feed_by_subspecialties', 'subspecialtyMask'),
     leadingWith('feed_by_state', 'state'),
+    leadingWith('feed_by_start', 'startOn'),
+    leadingWith('feed_by_type', 'type', 'hourlyCents'),
     leadingWith('feed_by_rate', 'rateUnit', 'rateCents'),
     leadingWith('feed_by_hourly_rate', 'hourlyCents'),
   ];

@@ -14,10 +14,9 @@ export async function listFeed(
   { userId }: Radiologist,
   query: FeedQuery,
 ): Promise<Page<FeedCard>> {
-  const now = ctx.clock.now();
   const viewer = await readViewer(ctx, userId);
-  const search = searchFor(userId, viewer, query, now);
-  const latestToday = plusDays(now.slice(0, 10), 1);
+  const search = searchFor(userId, viewer, query);
+  const latestToday = plusDays(ctx.clock.now().slice(0, 10), 1);
   // A job stays open from its facility's midnight until the next sweep, and must not show then.
   const isOver = (card: RankedCard): boolean =>
     card.endOn !== null && card.endOn < latestToday && hasEnded(ctx, card);

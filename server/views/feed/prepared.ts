@@ -8,14 +8,20 @@ interface Statement {
 
 const statements = new WeakMap<Queryable, Map<string, Statement>>();
 
+export interface Query {
+  name: string;
+  build(): SQL;
+  /** For a query whose best index depends on its values. */
+  plansEachTime?: boolean;
+}
+
 /**
  * Runs a query that gives one JSON value, outside any transaction. It is built and planned once
- * for each `name`, since that costs more than running it.
+ * for each name, since that costs more than running it.
  */
 export async function runPrepared<Value>(
   ctx: Context,
-  name: string,
-  build: () => SQL,
+  { name, build, plansEachTime }: Query,
   values: Record<string, unknown>,
 ): Promise<Value> {
   const { root } = ctx.database.driver;
@@ -25,7 +31,7 @@ export async function runPrepared<Value>(
     root
       .select({ value: sql`value` })
       .from(sql`(${build()}) as result (value)`)
-      .prepare(name);
+      .prepare(plansEachTime ? '' : name);
   statements.set(root, known.set(name, statement));
   return only(await statement.execute(values)).value as Value;
 }

@@ -3,12 +3,18 @@ import { subspecialties, type TimeZone } from '@/types/vocabulary';
 import type { Context } from '../../platform/context';
 import { runPrepared } from './prepared';
 import { passes, type Search } from './search';
-import { statements, walkLength } from './statements';
+import { statements } from './statements';
 
 export type RankedCard = Omit<FeedCard, 'licenceFit'> & { timeZone: TimeZone; position: string };
 
-/** Filters that pass fewer of the newest jobs than this narrow the search more than tiers do. */
-const narrowBelow = walkLength / 10;
+interface SampledTier {
+  tier: number;
+  size: number;
+  passing: number;
+}
+
+/** Sorting a job costs about as much as passing over this many in an index. */
+const sortCost = 5;
 const noTier = -1;
 
 const bitCounts = Array.from(
@@ -32,14 +38,15 @@ export function startOf(search: Search, cursor?: string): { tier: number; place:
   return tier <= topTier ? { tier, place } : { tier: topTier, place: Number.MAX_SAFE_INTEGER };
 }
 
-/** The highest tier below `tier` by which the sampled jobs alone fill a page. */
-function commonTierBelow(tier: number, sizes: Record<number, number>, count: number): number {
+/** The tiers from the first on, as far as it takes for `wanted` sampled jobs to pass. */
+function tiersToReach(tiers: SampledTier[], wanted: number): SampledTier[] | undefined {
   let seen = 0;
-  for (let lower = tier - 1; lower >= 0; lower--) {
-    seen += sizes[lower] ?? 0;
-    if (seen >= count) return lower;
-  }
-  return noTier;
+  const last = tiers.findIndex(({ passing }) => (seen += passing) >= wanted);
+  return last === -1 ? undefined : tiers.slice(0, last + 1);
+}
+
+function total(tiers: SampledTier[], field: 'size' | 'passing'): number {
+  return tiers.reduce((sum, sampled) => sum + sampled[field], 0);
 }
 
 /**
@@ -56,25 +63,42 @@ export async function rankJobs(
   const run = <Value = RankedCard[]>(name: keyof typeof statements, more = {}): Promise<Value> =>
     runPrepared(
       ctx,
-      ['feed', name, ...search.conditions].join('_'),
-      () => statements[name](passes(search)),
+      {
+        name: ['feed', name, ...search.conditions].join('_'),
+        build: () => statements[name](passes(search)),
+        plansEachTime: name === 'sort',
+      },
       { ...search.values, tier, place, count, ...more },
     );
-  const gather = (commonTier: number): Promise<RankedCard[]> =>
+  const gather = (lowest: number, commonTier: number): Promise<RankedCard[]> =>
     run('gather', {
       commonTier,
       tierMasks: masksInTiers(search.mask, tier, tier),
-      rareMasks: masksInTiers(search.mask, commonTier + 1, tier - 1),
+      rareMasks: masksInTiers(search.mask, lowest, tier - 1),
     });
 
   const walked = await run('walk');
   if (walked.length === count) return walked;
 
-  const sizes = await run<Record<number, number>>('sample');
-  if (Object.values(sizes).reduce((sum, size) => sum + size, 0) < narrowBelow) return run('sort');
+  const sample = await run<SampledTier[]>('sample');
+  const ahead = sample.filter((sampled) => sampled.tier <= tier);
+  const below = ahead.filter((sampled) => sampled.tier < tier);
+  const commonTier = tiersToReach(below, count)?.at(-1)?.tier ?? noTier;
+  const likely = tiersToReach(ahead, count / 10) ?? ahead;
+  const likelyTier = likely.at(-1)?.tier ?? 0;
+  const lowest = Math.max(likelyTier, commonTier + 1);
+  const toPassOver = total(
+    likely.filter((sampled) => sampled.tier >= lowest),
+    'size',
+  );
+  if (total(sample, 'passing') * sortCost < toPassOver) return run('sort');
 
-  const commonTier = commonTierBelow(tier, sizes, count);
-  const gathered = await gather(commonTier);
-  // Short only if sampled jobs have closed since, which must not pass for the end of the feed.
-  return gathered.length < count && commonTier !== noTier ? gather(noTier) : gathered;
+  // Each gives a true beginning of the page, so the sample's guess affects only the cost.
+  const attempts = new Set([lowest, commonTier + 1, 0]);
+  let cards: RankedCard[] = [];
+  for (const from of attempts) {
+    cards = await gather(from, from === commonTier + 1 ? commonTier : noTier);
+    if (cards.length === count) break;
+  }
+  return cards;
 }

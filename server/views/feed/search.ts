@@ -1,8 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { plusDays } from '@/helpers/rules/days';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import type { FeedFilters } from '@/types/feed';
-import type { Instant } from '@/types/fields';
 import { postings } from '../../postings/tables';
 import type { Viewer } from './viewer';
 
@@ -47,8 +45,7 @@ export interface Search {
 export function searchFor(
   userId: string,
   viewer: Viewer,
-  filters: FeedFilters,
-  now: Instant,
+  filters: FeedFilters
 ): Search {
   const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
   const licensedStates = (licensed ? viewer.licences : [])
@@ -75,15 +72,10 @@ export function searchFor(
       rateUnit,
       from: from ?? '2000-01-01',
       until: until ?? '2099-12-31',
-      // No time zone is more than a day behind UTC.
-      earliestToday: plusDays(now.slice(0, 10), -1),
     },
   };
 }
 
-export function passes(search: Pick<Search, 'conditions'>): SQL {
-  return sql`${and(
-    sql`${postings.lastDay} >= ${given('earliestToday', 'date')}`,
-    ...search.conditions.map((condition) => conditions[condition]),
-  )}`;
+export function passes(search: Search): SQL {
+  return and(...search.conditions.map((condition) => conditions[condition])) ?? sql`true`;
 }

@@ -10,7 +10,7 @@ import { standingColumns } from './viewer';
 // A job's tier is the number of subspecialties that it shares with the radiologist.
 
 /** How many index entries a walk reads at most. */
-export const walkLength = 4000;
+export const walkLength = 3000;
 const longestPage = 101;
 
 const isOpen = sql`${postings.status} = 'open'`;
@@ -59,10 +59,11 @@ export const statements = {
       where ${passes} and ${tierOfJob} = ${given('tier', 'integer')}
       order by place desc`),
 
-  /** How many of the newest jobs pass, by tier. */
+  /** For each tier among the newest jobs: how many it holds, and how many of those pass. */
   sample: (passes: SQL): SQL => sql`
-    select coalesce(json_object_agg(tier, size), '{}') from (
-      select ${tierOfJob} as tier, count(*) as size from ${newest()} where ${passes} group by 1
+    select coalesce(json_agg(tiers order by tier desc), '[]') from (
+      select ${tierOfJob} as tier, count(*) as size, count(*) filter (where ${passes}) as passing
+      from ${newest()} group by 1
     ) as tiers`,
 
   /** Ranks every job that passes. */

@@ -26,8 +26,7 @@ export function viewerStatement(): SQL {
 export async function readViewer(ctx: Context, userId: string): Promise<Viewer> {
   const [subspecialties, licences] = await runPrepared<[Subspecialty[], Licence[]]>(
     ctx,
-    'feed_viewer',
-    viewerStatement,
+    { name: 'feed_viewer', build: viewerStatement },
     { userId },
   );
   return { subspecialties, licences, fitIn: licenceFits(licences, ctx.clock.now()) };
