@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/types/remote';
 import { space } from '../theme/tokens';
+import { useIsWide } from '../theme/useTheme';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { usePull } from './ScrollArea';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { Pending } from './States';
 
 interface Props<Item> extends HeaderProps {
@@ -19,9 +20,18 @@ interface Props<Item> extends HeaderProps {
   /** Scrolls with the list, above its first item. */
   lead?: ReactNode;
   footer?: ReactNode;
+  /** Sets the items two abreast on a desk. */
+  hasColumns?: boolean;
 }
 
 const keepsTopInView = { disabled: true };
+
+// The list's own columns would span the window, where these rows keep to the page's width.
+function inRowsOf<Item>(size: number, items: Item[]): [Item, ...Item[]][] {
+  return items.flatMap<[Item, ...Item[]]>((first, at) =>
+    at % size === 0 ? [[first, ...items.slice(at + 1, at + size)]] : [],
+  );
+}
 
 /** A paged list with its skeleton, empty state, failure and pull to refresh. */
 export function ListScreen<Item extends { id: string }>({
@@ -30,15 +40,19 @@ export function ListScreen<Item extends { id: string }>({
   empty,
   toolbar,
   lead,
+  hasColumns,
   ...frame
 }: Props<Item>): ReactNode {
-  const page = usePageStyle('single');
+  const isGrid = useIsWide() && hasColumns === true;
+  const width = isGrid ? 'double' : 'single';
+  const page = usePageStyle(width);
+  const rows = useMemo(() => inRowsOf(isGrid ? 2 : 1, list.data ?? []), [isGrid, list.data]);
   const pull = usePull(list.refresh);
   // While offline, the banner already says why the list may be stale.
   const staleBecause = list.data && list.failure?.status !== 'unreachable' && list.failure?.message;
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} width={width}>
       {toolbar && (
         <Stack gap="sm" style={[page, styles.item]}>
           {toolbar}
@@ -46,9 +60,14 @@ export function ListScreen<Item extends { id: string }>({
       )}
       <FlashList
         {...pull}
-        data={list.data}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={[page, styles.item]}>{renderItem(item)}</View>}
+        data={rows}
+        keyExtractor={([first]) => first.id}
+        renderItem={({ item: [first, second] }) => (
+          <Row gap="md" align="stretch" style={[page, styles.item]}>
+            <View style={styles.cell}>{renderItem(first)}</View>
+            {isGrid && <View style={styles.cell}>{second && renderItem(second)}</View>}
+          </Row>
+        )}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={keepsTopInView}
@@ -78,5 +97,6 @@ export function ListScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   top: { paddingTop: space.xs },
   item: { paddingBottom: space.md },
+  cell: { flex: 1 },
   end: { padding: space.lg },
 });

@@ -29,6 +29,7 @@ function Feed({ filters, onChange }: FilterProps): ReactNode {
   return (
     <ListScreen
       title="Jobs"
+      hasColumns
       actions={
         <Button
           kind="link"

@@ -11,6 +11,7 @@ export default function SavedJobsScreen(): ReactNode {
   return (
     <ListScreen
       title="Saved jobs"
+      hasColumns
       onBack={go.back}
       list={useSavedJobs({ query: {} })}
       renderItem={(job) => <FeedItem job={job} />}
