@@ -41,7 +41,7 @@ export function JobCard({ job, today, badges, onPress, corner, isUndated }: Prop
         estimate && formatQuantity(estimate, job.rateUnit),
       );
   const card = (
-    <Card gap="sm" onPress={onPress} testID="job card">
+    <Card gap="sm" onPress={onPress} fills={!!corner} testID="job card">
       <Stack gap="none">
         <Row spreads wraps>
           <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />

@@ -10,15 +10,17 @@ interface Props {
   isTinted?: boolean;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
+  /** Takes its holder's height, to match its neighbours in a grid. */
+  fills?: boolean;
   testID?: string;
 }
 
-export function Card({ children, gap = 'md', isTinted, onPress, testID }: Props): ReactNode {
+export function Card({ children, gap = 'md', isTinted, onPress, fills, testID }: Props): ReactNode {
   const styles = useStyles();
   const shared = {
     testID,
     children,
-    style: [styles.card, isTinted && styles.tinted, { gap: space[gap] }],
+    style: [styles.card, isTinted && styles.tinted, fills && styles.fills, { gap: space[gap] }],
   };
   return onPress ? <Touchable {...shared} onPress={() => onPress()} /> : <View {...shared} />;
 }
@@ -36,5 +38,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tinted: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
+  fills: { flexGrow: 1 },
   divider: { height: 1, backgroundColor: colors.line },
 }));

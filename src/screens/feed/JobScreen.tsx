@@ -10,6 +10,7 @@ import { useAccount, useToday } from '@/hooks/account';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useWatchedJob } from '@/hooks/watchedJob';
 import type { Job } from '@/types/feed';
+import { ShareButton } from '../postings/ShareButton';
 import { ApplySheet } from './ApplySheet';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
 import { SaveButton } from './SaveButton';
@@ -57,7 +58,7 @@ function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }
       title="Job"
       onBack={go.back}
       onRefresh={refresh}
-      actions={<SaveButton job={job} />}
+      actions={<><SaveButton job={job} /><ShareButton job={job} /></>}
       aside={
         (isWide || job.licenceFit !== 'licensed') && (
           <>
