@@ -354,6 +354,8 @@ CREATE TABLE "postings" (
 	"terms_version" integer DEFAULT 1 NOT NULL,
 	"is_locked" boolean DEFAULT false NOT NULL,
 	"publish_order" bigint,
+	"hourly_cents" integer GENERATED ALWAYS AS (case rate_unit when 'hour' then rate_cents when 'shift' then floor(rate_cents / shift_hours)::integer end) STORED,
+	"last_day" date GENERATED ALWAYS AS (coalesce(end_on, 'infinity')) STORED,
 	"published_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "openings_suffice" CHECK ("postings"."openings_taken" between 0 and "postings"."openings")
@@ -489,6 +491,13 @@ CREATE TABLE "free_replacements" (
 	CONSTRAINT "used_by_one_offer" CHECK (("free_replacements"."status" = 'used') = ("free_replacements"."used_by_offer_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "saved_jobs" (
+	"radiologist_id" uuid NOT NULL,
+	"posting_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "saved_jobs_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "saved_jobs_radiologist_id_posting_id_pk" PRIMARY KEY("radiologist_id","posting_id")
+);
+--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kept_payees" ADD CONSTRAINT "kept_payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -543,6 +552,8 @@ ALTER TABLE "payouts" ADD CONSTRAINT "payouts_invoice_id_invoices_id_fk" FOREIGN
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "free_replacements" ADD CONSTRAINT "free_replacements_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -575,6 +586,13 @@ CREATE INDEX "offers_facility_id_position_index" ON "offers" USING btree ("facil
 CREATE INDEX "offers_radiologist_id_index" ON "offers" USING btree ("radiologist_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "feed_by_age" ON "postings" USING btree ("publish_order","subspecialty_mask","last_day","start_on","rate_cents","state","type","rate_unit","work_mode","hourly_cents","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_subspecialties" ON "postings" USING btree ("subspecialty_mask","publish_order","last_day","start_on","rate_cents","state","type","rate_unit","work_mode","hourly_cents","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_state" ON "postings" USING btree ("state","publish_order","subspecialty_mask","last_day","start_on","rate_cents","type","rate_unit","work_mode","hourly_cents","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_start" ON "postings" USING btree ("start_on","publish_order","subspecialty_mask","last_day","rate_cents","state","type","rate_unit","work_mode","hourly_cents","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_type" ON "postings" USING btree ("type","hourly_cents","publish_order","subspecialty_mask","last_day","start_on","rate_cents","state","rate_unit","work_mode","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_rate" ON "postings" USING btree ("rate_unit","rate_cents","publish_order","subspecialty_mask","last_day","start_on","state","type","work_mode","hourly_cents","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "feed_by_hourly_rate" ON "postings" USING btree ("hourly_cents","publish_order","subspecialty_mask","last_day","start_on","rate_cents","state","type","rate_unit","work_mode","weekdays","days") WHERE "postings"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "postings_facility_id_position_index" ON "postings" USING btree ("facility_id","position");--> statement-breakpoint
 CREATE INDEX "postings_to_close" ON "postings" USING btree ("end_on") WHERE "postings"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "timesheet_entries_agreement_id_work_date_index" ON "timesheet_entries" USING btree ("agreement_id","work_date");--> statement-breakpoint
@@ -592,4 +610,5 @@ CREATE UNIQUE INDEX "one_live_deposit" ON "deposits" USING btree ("payout_id") W
 CREATE INDEX "payouts_invoice_id_index" ON "payouts" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "payouts_radiologist_id_position_index" ON "payouts" USING btree ("radiologist_id","position");--> statement-breakpoint
 CREATE INDEX "unsent_payouts" ON "payouts" USING btree ("status","position") WHERE "payouts"."status" <> 'sent';--> statement-breakpoint
-CREATE INDEX "free_replacements_posting_id_index" ON "free_replacements" USING btree ("posting_id");
+CREATE INDEX "free_replacements_posting_id_index" ON "free_replacements" USING btree ("posting_id");--> statement-breakpoint
+CREATE INDEX "saved_jobs_radiologist_id_position_index" ON "saved_jobs" USING btree ("radiologist_id","position");

@@ -42,11 +42,7 @@ export interface Search {
   values: Record<string, unknown>;
 }
 
-export function searchFor(
-  userId: string,
-  viewer: Viewer,
-  filters: FeedFilters
-): Search {
+export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters): Search {
   const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
   const licensedStates = (licensed ? viewer.licences : [])
     .map((licence) => licence.state)

@@ -31,7 +31,7 @@ function newest(condition: SQL = sql`true`): SQL {
 }
 
 /** Reads the cards of the first `count` ranks. Only these touch the table itself. */
-function cardsOf(orderedRanks: SQL): SQL {
+export function cardRows(orderedRanks: SQL): SQL {
   const fields = Object.entries({
     ...jobSummaryColumns,
     ...standingColumns(given('userId', 'uuid')),
@@ -40,24 +40,31 @@ function cardsOf(orderedRanks: SQL): SQL {
   }).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`);
   // The fixed limits keep the planner to one index lookup a card, whatever it guesses of `count`.
   return sql`
-    select coalesce(json_agg(card order by picked.tier desc, picked.place desc), '[]')
-    from (
+    select card.* from (
       select * from (${orderedRanks} limit ${sql.raw(String(longestPage))}) as ranks
       limit ${given('count', 'integer')}
     ) as picked, lateral (
       select ${sql.join(fields, sql`, `)} from ${postings} join ${facilities} on ${withItsFacility}
       where ${isOpen} and ${postings.publishOrder} = picked.place limit 1
-    ) as card`;
+    ) as card
+    order by picked.tier desc, picked.place desc`;
+}
+
+function cardsOf(orderedRanks: SQL): SQL {
+  return sql`select array_to_json(array(select card from (${cardRows(orderedRanks)}) as card))`;
+}
+
+export function walkRanks(passes: SQL): SQL {
+  return sql`
+    select ${rank} from ${newest(isPastCursor)}
+    where ${passes} and ${tierOfJob} = ${given('tier', 'integer')}
+    order by place desc`;
 }
 
 /** Each takes the filters' condition. `rankJobs` says when which is used. */
 export const statements = {
   /** Goes on from the cursor through its own tier, by age. */
-  walk: (passes: SQL): SQL =>
-    cardsOf(sql`
-      select ${rank} from ${newest(isPastCursor)}
-      where ${passes} and ${tierOfJob} = ${given('tier', 'integer')}
-      order by place desc`),
+  walk: (passes: SQL): SQL => cardsOf(walkRanks(passes)),
 
   /** For each tier among the newest jobs: how many it holds, and how many of those pass. */
   sample: (passes: SQL): SQL => sql`

@@ -58,7 +58,12 @@ function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }
       title="Job"
       onBack={go.back}
       onRefresh={refresh}
-      actions={<><SaveButton job={job} /><ShareButton job={job} /></>}
+      actions={
+        <>
+          <SaveButton job={job} />
+          <ShareButton job={job} />
+        </>
+      }
       aside={
         (isWide || job.licenceFit !== 'licensed') && (
           <>
