@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { itemKinds, type PacketStatus } from '@/types/packets';
+import { itemKinds, lookedUpKinds } from '@/types/packets';
 import type { State } from '@/types/states';
 import type { Context } from '../platform/context';
-import { only } from '../platform/database';
 import { currentPacketStatus } from './packetStatus';
+import { askRegistry } from './registry/checkNpi';
 import { packets, verificationItems } from './tables';
 
-/** Starts a packet with every item missing, and one licence for each state. */
+/** Starts a packet with no documents and one licence for each state, and sets off the lookups. */
 export async function openPacket(
   ctx: Context,
   userId: string,
@@ -19,14 +19,11 @@ export async function openPacket(
         userId,
         kind,
         licenceState,
-        status: 'missing' as const,
+        status: lookedUpKinds.includes(kind) ? ('pending' as const) : ('missing' as const),
       })),
     ),
   );
-}
-
-export async function readPacketStatus(ctx: Context, userId: string): Promise<PacketStatus> {
-  return only(await ctx.db.select().from(packets).where(eq(packets.userId, userId))).status;
+  await askRegistry(ctx, eq(packets.userId, userId));
 }
 
 /** For writes that need a verified packet: it cannot change until their transaction ends. */

@@ -35,3 +35,19 @@ export function licenceFits(
   );
   return (state) => fits.get(state) ?? 'none';
 }
+
+const maxYearsAhead = 10;
+
+/** What is wrong with the expiry date given for a licence, if anything. */
+export function expiryProblem(
+  state: State,
+  expiresOn: Day | null | undefined,
+  now: Instant,
+): string | undefined {
+  if (!expiresOn) return 'Choose the expiry date that is on the licence.';
+  const days = daysLeft({ state, expiresOn }, now);
+  if (days < 0) return 'That date has passed. Send a licence that is still current.';
+  if (days > maxYearsAhead * 366)
+    return `That is over ${maxYearsAhead} years away. Check the year.`;
+  return undefined;
+}

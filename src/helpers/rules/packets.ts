@@ -1,4 +1,11 @@
-import type { ItemKind, ItemStatus, PacketStatus } from '@/types/packets';
+import { imageKinds, pdfOrImageKinds, type FileKind } from '@/types/files';
+import {
+  identityKinds,
+  lookedUpKinds,
+  type ItemKind,
+  type ItemStatus,
+  type PacketStatus,
+} from '@/types/packets';
 
 interface Item {
   kind: ItemKind;
@@ -36,4 +43,21 @@ export function countVerifiedRows(items: readonly Item[]): number {
   const isVerified = (kind: ItemKind): boolean =>
     items.some((item) => item.kind === kind && item.status === 'verified');
   return checklistRows.filter((kinds) => kinds.every(isVerified)).length;
+}
+
+/** Certificates and licences can be replaced at any time. A verified ID or selfie cannot. */
+export function takesFile(item: Item): boolean {
+  const isSettled = identityKinds.includes(item.kind) && isApproved(item);
+  return !isSettled && !lookedUpKinds.includes(item.kind);
+}
+
+export function fileKindsFor(kind: ItemKind): readonly FileKind[] {
+  return identityKinds.includes(kind) ? imageKinds : pdfOrImageKinds;
+}
+
+export type Verdict = 'approve' | 'reject';
+
+/** A selfie is matched to the ID's photo, and a row of the exclusion list to its birth date. */
+export function needsIdFor(kind: ItemKind, verdict: Verdict): boolean {
+  return kind === 'exclusion' || (kind === 'selfieMatch' && verdict === 'approve');
 }

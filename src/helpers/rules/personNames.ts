@@ -1,3 +1,4 @@
+import anyAscii from 'any-ascii';
 import type { PersonName } from '@/types/outsideRecords';
 
 const titles = new Set(['DR', 'DOCTOR', 'PROF', 'MR', 'MRS', 'MS']);
@@ -11,29 +12,16 @@ const particles = new Set(
   'DA DE DEL DER DI DOS EL LA LAS LOS ST VAN VON JR SR II III IV'.split(' '),
 );
 
-/** Letters that Unicode does not take apart into a plain letter and an accent. */
-const plainLetters: Record<string, string> = {
-  Ł: 'L',
-  Ø: 'O',
-  Đ: 'D',
-  Ð: 'D',
-  Þ: 'TH',
-  Æ: 'AE',
-  Œ: 'OE',
-};
-
 /** A word of a name, as the parts that its hyphens divide it into. */
 type Word = string[];
 
 function wordsOf(text: string): Word[] {
-  return text
-    .normalize('NFKD')
+  return anyAscii(text)
     .toUpperCase()
-    .replace(/[ŁØĐÐÞÆŒ]/g, (letter) => plainLetters[letter] ?? letter)
     .replace(/^\s*(DR|PROF)\./, '$1 ')
-    .replace(/[\p{M}.'`’‘ʻʼ]/gu, '')
-    .split(/[^\p{L}\p{N}\p{Pd}]+/u)
-    .map((word) => word.split(/\p{Pd}/u).filter(Boolean))
+    .replace(/[.'`]/g, '')
+    .split(/[^A-Z\d-]+/)
+    .map((word) => word.split('-').filter(Boolean))
     .filter((word) => word.length > 0);
 }
 

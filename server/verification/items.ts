@@ -1,0 +1,135 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { fileKindsFor } from '@/helpers/rules/packets';
+import type { ItemKind } from '@/types/packets';
+import { users } from '../accounts/tables';
+import { attachFile, detachFiles, type Holder } from '../files/files';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { announce } from '../platform/events';
+import { screensOutdated } from '../platform/notify';
+import { packets, verificationItems as items } from './tables';
+
+export type Packet = typeof packets.$inferSelect;
+export type Item = typeof items.$inferSelect;
+type ItemChanges = Partial<Omit<Item, 'id' | 'userId' | 'kind' | 'revision'>>;
+
+export async function lockPacket(ctx: Context, userId: string): Promise<Packet> {
+  return only(
+    await ctx.db.select().from(packets).where(eq(packets.userId, userId)).for('no key update'),
+  );
+}
+
+export async function changePacket(
+  ctx: Context,
+  userId: string,
+  changes: Partial<Packet>,
+): Promise<void> {
+  await ctx.db.update(packets).set(changes).where(eq(packets.userId, userId));
+}
+
+export function readItems(ctx: Context, userId: string): Promise<Item[]> {
+  return ctx.db.select().from(items).where(eq(items.userId, userId));
+}
+
+export async function readItem(
+  ctx: Context,
+  userId: string,
+  kind: Exclude<ItemKind, 'licence'>,
+): Promise<Item> {
+  return only(
+    await ctx.db
+      .select()
+      .from(items)
+      .where(and(eq(items.userId, userId), eq(items.kind, kind))),
+  );
+}
+
+/** Every change is a new revision, which voids a decision made on what was there before. */
+export async function changeItem(ctx: Context, item: Item, changes: ItemChanges): Promise<void> {
+  await ctx.db
+    .update(items)
+    .set({ ...changes, revision: sql`${items.revision} + 1` })
+    .where(eq(items.id, item.id));
+  if (changes.queuedAt !== undefined && changes.queuedAt !== item.queuedAt)
+    await refreshOperators(ctx);
+}
+
+export async function voidDecisionsOn(
+  ctx: Context,
+  userId: string,
+  kinds: ItemKind[],
+): Promise<void> {
+  await ctx.db
+    .update(items)
+    .set({ revision: sql`${items.revision} + 1` })
+    .where(and(eq(items.userId, userId), inArray(items.kind, kinds)));
+}
+
+async function refreshOperators(ctx: Context): Promise<void> {
+  const operators = await ctx.db
+    .select({ userId: users.id })
+    .from(users)
+    .where(eq(users.role, 'operator'));
+  await announce(ctx, screensOutdated, operators);
+}
+
+export function verified(ctx: Context): ItemChanges {
+  return { status: 'verified', reason: null, queuedAt: null, checkedAt: ctx.clock.now() };
+}
+
+export function rejected(ctx: Context, reason: string): ItemChanges {
+  return { status: 'rejected', reason, queuedAt: null, checkedAt: ctx.clock.now() };
+}
+
+export const awaitingLookup: ItemChanges = {
+  status: 'pending',
+  reason: null,
+  queuedAt: null,
+  checkedAt: null,
+};
+
+/** An item that is already in the queue keeps its place. */
+export function awaitingOperator(ctx: Context, item: Item): ItemChanges {
+  return { ...awaitingLookup, queuedAt: item.queuedAt ?? ctx.clock.now() };
+}
+
+/** The two stages hold their files apart, since facilities may read only approved ones. */
+export function holderOf(item: Pick<Item, 'id'>, stage: 'submitted' | 'approved'): Holder {
+  return { kind: `${stage}Document`, id: item.id };
+}
+
+export async function holdFile(
+  ctx: Context,
+  item: Item,
+  stage: 'submitted' | 'approved',
+  fileRef: string,
+): Promise<void> {
+  const holder = holderOf(item, stage);
+  await detachFiles(ctx, holder);
+  await attachFile(ctx, { userId: item.userId, facilityId: null }, fileRef, {
+    holder,
+    field: 'fileRef',
+    kinds: fileKindsFor(item.kind),
+  });
+}
+
+/** Lets go of both of an item's files, and gives those that nothing else holds. */
+export async function dropFiles(ctx: Context, item: Item): Promise<string[]> {
+  return [
+    ...(await detachFiles(ctx, holderOf(item, 'submitted'))),
+    ...(await detachFiles(ctx, holderOf(item, 'approved'))),
+  ];
+}
+
+/** Takes back an approval or a decision under way, and puts the same file in the queue again. */
+export async function reopenDocument(ctx: Context, item: Item): Promise<void> {
+  const fileRef = item.submittedFileRef ?? item.fileRef;
+  if (item.status === 'missing' || item.status === 'rejected') return;
+  if (fileRef) await holdFile(ctx, item, 'submitted', fileRef);
+  await detachFiles(ctx, holderOf(item, 'approved'));
+  await changeItem(ctx, item, {
+    ...(fileRef ? awaitingOperator(ctx, item) : { ...awaitingLookup, status: 'missing' }),
+    fileRef: null,
+    submittedFileRef: fileRef,
+  });
+}

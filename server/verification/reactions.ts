@@ -1,0 +1,63 @@
+import { eq } from 'drizzle-orm';
+import { isSameTypedName } from '@/helpers/rules/personNames';
+import { accountDeleted, profileChanged } from '../accounts/events';
+import { eraseFiles } from '../files/eraseFiles';
+import { onEvent } from '../platform/events';
+import { refused } from '../platform/problems';
+import {
+  awaitingLookup,
+  changeItem,
+  changePacket,
+  dropFiles,
+  lockPacket,
+  readItem,
+  readItems,
+  reopenDocument,
+} from './items';
+import { npiTaken, ownerOf, releaseNpi } from './npiOwners';
+import { reopenNpiCheck } from './registry/checkNpi';
+import { settlePacket } from './settlePacket';
+import { identityShares, verificationItems } from './tables';
+
+export const reopenChecks = onEvent(profileChanged, async (ctx, { userId, before, after }) => {
+  const isNewNpi = before.npi !== after.npi;
+  if (!isNewNpi && isSameTypedName(before.fullName, after.fullName)) return;
+  const packet = await lockPacket(ctx, userId);
+  if (packet.isExcluded) {
+    // A mistyped NPI can be an excluded stranger's. Nobody else may edit their way off the list.
+    const mayBeMistyped =
+      packet.exclusionHits.some(({ npi }) => npi === before.npi) &&
+      (await ownerOf(ctx, before.npi)) !== userId;
+    if (!mayBeMistyped)
+      throw refused('Your name and NPI cannot change while you are on the exclusion list.');
+  }
+  if (isNewNpi) {
+    if (await ownerOf(ctx, after.npi))
+      throw refused(npiTaken, [{ field: 'npi', message: npiTaken }]);
+    await releaseNpi(ctx, userId);
+  }
+  await changePacket(ctx, userId, { exclusionHits: [], ...(isNewNpi && { clearedRows: [] }) });
+  await changeItem(ctx, await readItem(ctx, userId, 'exclusion'), awaitingLookup);
+  await reopenDocument(ctx, await readItem(ctx, userId, 'id'));
+  await reopenNpiCheck(ctx, userId);
+  await settlePacket(ctx, userId);
+});
+
+/** The packet's own row stays, empty and unverified, since applications join it. */
+export const erasePacket = onEvent(accountDeleted, async (ctx, { userId, role }) => {
+  if (role !== 'radiologist') return;
+  await lockPacket(ctx, userId);
+  for (const item of await readItems(ctx, userId))
+    await eraseFiles(ctx, await dropFiles(ctx, item));
+  await ctx.db.delete(verificationItems).where(eq(verificationItems.userId, userId));
+  await ctx.db.delete(identityShares).where(eq(identityShares.userId, userId));
+  await releaseNpi(ctx, userId);
+  await changePacket(ctx, userId, {
+    status: 'incomplete',
+    lapsesAt: null,
+    registryRecord: null,
+    registryDueAt: null,
+    exclusionHits: [],
+    clearedRows: [],
+  });
+});

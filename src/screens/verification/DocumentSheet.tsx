@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Bound, FormFailure } from '@/components/primitives/Bound';
+import { Button } from '@/components/primitives/Button';
+import { DateField } from '@/components/primitives/DateField';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Sheet } from '@/components/primitives/Sheet';
+import { Text } from '@/components/primitives/Text';
+import { formatItemName } from '@/helpers/format/packets';
+import { expiryProblem } from '@/helpers/rules/licences';
+import { fileKindsFor } from '@/helpers/rules/packets';
+import { useNow, useToday } from '@/hooks/account';
+import { readingResolver, showFailure } from '@/hooks/forms';
+import { useSubmitDocument } from '@/hooks/verification';
+import type { Day } from '@/types/fields';
+import type { FileInfo } from '@/types/files';
+import { missingFile, type OwnItem, type Submission } from '@/types/verification';
+import { FileField } from '../files/FileField';
+
+interface Values {
+  file: FileInfo | null;
+  expiresOn: Day | null;
+}
+
+export function DocumentSheet({
+  item,
+  onClose,
+}: {
+  item: OwnItem;
+  onClose: () => void;
+}): ReactNode {
+  const submitDocument = useSubmitDocument();
+  const { toast } = useFeedback();
+  const now = useNow();
+  const today = useToday();
+  const [isUploading, setIsUploading] = useState(false);
+  const form = useForm<Values, unknown, Submission>({
+    defaultValues: { file: null, expiresOn: item.submittedExpiresOn },
+    resolver: readingResolver<Values, Submission>(({ file, expiresOn }) => {
+      const badExpiry = item.licenceState && expiryProblem(item.licenceState, expiresOn, now);
+      if (file && !badExpiry)
+        return { value: { fileRef: file.fileRef, expiresOn: expiresOn ?? undefined } };
+      return {
+        errors: [
+          ...(file ? [] : [{ field: 'file', message: missingFile }]),
+          ...(badExpiry ? [{ field: 'expiresOn', message: badExpiry }] : []),
+        ],
+      };
+    }),
+  });
+  const submit = form.handleSubmit(async (body) => {
+    const { error } = await submitDocument({ params: { id: item.id }, body });
+    if (error) return showFailure(form, error, { fileRef: 'file' });
+    toast('Sent for review');
+    onClose();
+  });
+
+  // The chosen file opens on another screen, which the sheet must not cover.
+  if (!useIsFocused()) return null;
+  return (
+    <Sheet
+      title={formatItemName(item)}
+      onClose={onClose}
+      footer={
+        <>
+          <FormFailure control={form.control} />
+          <Button
+            label="Send for review"
+            onPress={submit}
+            isDisabled={isUploading}
+            needsConnection
+          />
+        </>
+      }
+    >
+      {item.status === 'verified' && (
+        <Text color="muted">The current one stands until the new one is approved.</Text>
+      )}
+      <Bound control={form.control} name="file">
+        {(field) => (
+          <FileField
+            {...field}
+            label="Document"
+            kinds={fileKindsFor(item.kind)}
+            onUploadingChange={setIsUploading}
+          />
+        )}
+      </Bound>
+      {item.licenceState && (
+        <Bound control={form.control} name="expiresOn">
+          {(field) => <DateField {...field} label="Expiry date" today={today} minDay={today} />}
+        </Bound>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { Row } from '@/components/primitives/Stack';
+import { space } from '@/components/theme/tokens';
+import { ItemLine } from '@/components/verification/ItemLine';
+import { formatItemName, formatOwnItemDetail, formatSendAction } from '@/helpers/format/packets';
+import { expiresSoon } from '@/helpers/rules/licences';
+import { isApproved, takesFile } from '@/helpers/rules/packets';
+import { useNow } from '@/hooks/account';
+import { useGo } from '@/hooks/navigation';
+import { useRecheckNpi, useRemoveLicence } from '@/hooks/verification';
+import { identityKinds } from '@/types/packets';
+import type { OwnItem } from '@/types/verification';
+import { DocumentSheet } from './DocumentSheet';
+import { PhotoSheet } from './PhotoSheet';
+
+function RemoveLicence({ item }: { item: OwnItem }): ReactNode {
+  const removeLicence = useRemoveLicence();
+  const { confirm, report } = useFeedback();
+  const name = formatItemName(item);
+  async function remove(): Promise<void> {
+    const isMeant =
+      item.status === 'missing' ||
+      (await confirm({
+        title: `Remove your ${name}?`,
+        message: 'Its document is deleted. You need one verified, current licence to apply.',
+        confirmLabel: 'Remove licence',
+        isDestructive: true,
+      }));
+    if (isMeant) report(await removeLicence({ params: { id: item.id } }), 'Licence removed');
+  }
+  return (
+    <Button
+      kind="link"
+      label="Remove"
+      spokenLabel={`Remove ${name}`}
+      onPress={remove}
+      needsConnection
+    />
+  );
+}
+
+function RejectedNpiActions(): ReactNode {
+  const go = useGo();
+  const recheck = useRecheckNpi();
+  const { report } = useFeedback();
+  return (
+    <>
+      <Button kind="link" label="Edit name or NPI" onPress={() => go.to('Profile')} />
+      <Button
+        kind="link"
+        label="Check again"
+        onPress={async () => report(await recheck({}), 'Asking the registry again')}
+        needsConnection
+      />
+    </>
+  );
+}
+
+/** An item on the radiologist's own checklist, with what they can do about it. */
+export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boolean }): ReactNode {
+  const go = useGo();
+  const now = useNow();
+  const [isSending, setIsSending] = useState(false);
+  const { licenceState: state, expiresOn, reason } = item;
+  const name = formatItemName(item);
+  const action = formatSendAction(item);
+  const file = item.submittedFile ?? item.file;
+  const isPhoto = identityKinds.includes(item.kind);
+  const isRunningOut =
+    state && expiresOn && !item.queuedAt && expiresSoon({ state, expiresOn }, now);
+  const isNpiRejected = item.kind === 'npi' && item.status === 'rejected';
+  const SendSheet = isPhoto ? PhotoSheet : DocumentSheet;
+
+  return (
+    <ItemLine item={item} detail={formatOwnItemDetail(item)}>
+      <Notice
+        tone="danger"
+        message={reason && (isApproved(item) ? `The new file was rejected: ${reason}` : reason)}
+      />
+      <Notice tone="warning" message={isRunningOut && 'Expires soon. Send the renewed licence.'} />
+      {(takesFile(item) || file || isNpiRejected) && (
+        <Row wraps gap="lg" style={{ rowGap: 0, marginBottom: -space.sm }}>
+          {takesFile(item) && (
+            <Button
+              kind="link"
+              icon={isPhoto ? 'camera' : 'upload'}
+              label={action}
+              spokenLabel={`${action}: ${name}`}
+              onPress={() => setIsSending(true)}
+            />
+          )}
+          {file && (
+            <Button
+              kind="link"
+              label="View"
+              spokenLabel={`View ${name}`}
+              onPress={() => go.to('File', { id: file.fileRef })}
+            />
+          )}
+          {canRemove && <RemoveLicence item={item} />}
+          {isNpiRejected && <RejectedNpiActions />}
+        </Row>
+      )}
+      {isSending && <SendSheet item={item} onClose={() => setIsSending(false)} />}
+    </ItemLine>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { PacketBadge } from '@/components/hiring/PacketBadge';
+import { Card } from '@/components/primitives/Card';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen, Screen } from '@/components/primitives/Screen';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { EmptyState } from '@/components/primitives/States';
+import { Text } from '@/components/primitives/Text';
+import { ChecklistCards } from '@/components/verification/ChecklistCards';
+import { ItemLine } from '@/components/verification/ItemLine';
+import { formatPacketItemDetail } from '@/helpers/format/packets';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useApplicantPacket } from '@/hooks/verification';
+import { FileRow } from '../files/FileRow';
+
+export default function PacketScreen({ route }: ScreenProps<'Packet'>): ReactNode {
+  const go = useGo();
+  const remote = useApplicantPacket({ params: { id: route.params.id } });
+  const header = { title: 'Packet', onBack: go.back };
+  if (remote.failure?.status === 403) {
+    return (
+      <Screen {...header}>
+        <EmptyState icon="lock" title="This packet is closed" message={remote.failure.message} />
+      </Screen>
+    );
+  }
+  if (!remote.data || remote.failure?.status === 404)
+    return <PendingScreen {...header} remote={remote} />;
+  const { fullName, npi, status, items } = remote.data;
+  return (
+    <Screen {...header} onRefresh={remote.refresh}>
+      <Card testID="packet summary">
+        <Row spreads align="flex-start">
+          <Stack gap="none" grows>
+            <Text variant="heading">{fullName}</Text>
+            <Text color="muted" selectable>
+              NPI {npi}
+            </Text>
+          </Stack>
+          <PacketBadge status={status} />
+        </Row>
+        <Notice message="Verification is a screen, not credentialing. Your facility still runs its own credentialing from this packet." />
+      </Card>
+      <ChecklistCards
+        items={items}
+        renderItem={(item) => (
+          <ItemLine item={item} detail={formatPacketItemDetail(item)}>
+            {item.file && <FileRow file={item.file} />}
+          </ItemLine>
+        )}
+      />
+    </Screen>
+  );
+}

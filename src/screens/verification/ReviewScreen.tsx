@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Fact } from '@/components/primitives/Fact';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen, Screen } from '@/components/primitives/Screen';
+import { Row } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
+import { formatShortDay } from '@/helpers/format/dates';
+import { formatItemName } from '@/helpers/format/packets';
+import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useApprove, useReview } from '@/hooks/verification';
+import type { ItemKind } from '@/types/packets';
+import type { Review } from '@/types/verification';
+import { Evidence } from './Evidence';
+import { RejectSheet } from './RejectSheet';
+
+const whatToCheck: Record<ItemKind, string> = {
+  id: 'Approve if it is a current government ID in the name on the profile and in the registry.',
+  selfieMatch: 'Approve if the selfie and the ID show the same person.',
+  npi: "The registry's record is not a plain match. Approve only if it is this person's own, active NPI.",
+  exclusion:
+    'Compare each birth date with the ID. Approve if every row is someone else, and reject if one is this person.',
+  licence: 'Approve if the name, the state and the expiry date agree with the document.',
+  board: "Approve if it is a radiology board's certificate in this name.",
+  cv: "Approve if it is this person's CV.",
+  malpractice: 'Approve if it shows current malpractice cover in this name.',
+};
+
+function Decision({ review }: { review: Review }): ReactNode {
+  const go = useGo();
+  const approve = useApprove();
+  const { report, toast } = useFeedback();
+  // The screen refreshes by itself, so a file sent since must be acknowledged before it is judged.
+  const [revision, setRevision] = useState(review.revision);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
+
+  function moveOn(nextId: string | null): void {
+    setIsRejecting(false);
+    if (nextId) go.instead('Review', { id: nextId });
+    else go.to('Queue');
+  }
+
+  async function accept(): Promise<void> {
+    const outcome = await approve({ params: { id: review.id }, body: { revision } });
+    report(outcome, `${formatItemName(review)} approved`);
+    if (outcome.data) moveOn(outcome.data.nextId);
+  }
+
+  return (
+    <>
+      {!review.queuedAt ? (
+        <Notice message="This item is no longer waiting for a decision." />
+      ) : review.revision !== revision ? (
+        <Notice tone="warning" message="This changed while you were looking at it.">
+          <Button
+            kind="link"
+            label="Review the new version"
+            onPress={() => setRevision(review.revision)}
+          />
+        </Notice>
+      ) : (
+        <Row gap="md">
+          <Button
+            kind="danger"
+            label="Reject"
+            isDisabled={lacksId('reject')}
+            onPress={() => setIsRejecting(true)}
+            needsConnection
+            grows
+          />
+          <Button
+            label="Approve"
+            isDisabled={lacksId('approve')}
+            onPress={accept}
+            needsConnection
+            grows
+          />
+        </Row>
+      )}
+      {isRejecting && (
+        <RejectSheet
+          review={review}
+          revision={revision}
+          onClose={() => setIsRejecting(false)}
+          onRejected={(nextId) => {
+            toast(`${formatItemName(review)} rejected`);
+            moveOn(nextId);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function Subject({ review }: { review: Review }): ReactNode {
+  const { expiresOn, submittedExpiresOn } = review;
+  return (
+    <Card>
+      <Fact icon="user" text={review.fullName} detail={`NPI ${review.npi}`} />
+      {submittedExpiresOn && (
+        <Fact
+          icon="calendar"
+          text={`Expires ${formatShortDay(submittedExpiresOn)}`}
+          detail={expiresOn && `Renews the licence to ${formatShortDay(expiresOn)}`}
+        />
+      )}
+      <Text variant="small" color="muted">
+        {whatToCheck[review.kind]}
+      </Text>
+    </Card>
+  );
+}
+
+export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
+  const go = useGo();
+  const remote = useReview({ params: { id: route.params.id } });
+  const review = remote.data;
+  if (!review) return <PendingScreen title="Review" onBack={go.back} remote={remote} />;
+  return (
+    <Screen
+      title={formatItemName(review)}
+      onBack={go.back}
+      onRefresh={remote.refresh}
+      footer={<Decision key={review.id} review={review} />}
+    >
+      <Subject review={review} />
+      <Evidence review={review} />
+    </Screen>
+  );
+}
