@@ -37,7 +37,12 @@ function registered(body: (npi: string) => object | string, rest = {}) {
 
 async function editProfile(radiologist, changes) {
   const { fullName, npi, subspecialties } = (await radiologist.get('/me')).radiologist;
-  const reply = await radiologist.call('PUT', '/me/radiologist', { fullName, npi, subspecialties, ...changes });
+  const reply = await radiologist.call('PUT', '/me/radiologist', {
+    fullName,
+    npi,
+    subspecialties,
+    ...changes,
+  });
   await server.ctx.jobs.drain();
   return reply;
 }
@@ -53,10 +58,15 @@ async function load(...rows: Record<string, string>[]) {
 describe('the NPI check', () => {
   test('passes a match sent as text/plain, with accents, a middle name and a reactivation', async () => {
     const npi = registered(
-      (number) => nppesReplies.person(number, { first: 'ZOE', last: 'NUNEZ' }, [], { deactivation_date: '2015-01-01' }),
+      (number) =>
+        nppesReplies.person(number, { first: 'ZOE', last: 'NUNEZ' }, [], {
+          deactivation_date: '2015-01-01',
+        }),
       { contentType: 'text/plain' },
     );
-    expect(await statusOf(await newcomer({ npi, fullName: 'Dr. Zoë Inés Núñez, M.D.' }), 'npi')).toBe('verified');
+    expect(
+      await statusOf(await newcomer({ npi, fullName: 'Dr. Zoë Inés Núñez, M.D.' }), 'npi'),
+    ).toBe('verified');
   });
 
   test.each([
@@ -121,7 +131,9 @@ describe('the NPI check', () => {
     const statuses = await Promise.all(rivals.map((rival) => statusOf(rival, 'npi')));
     expect(statuses.sort()).toEqual(['rejected', 'verified']);
     expect((await tryToDecide(server.operator, otherName, 'npi')).status).toBe(403);
-    expect((await itemOf(await newcomer({ npi }), 'npi')).reason).toContain('another verified account');
+    expect((await itemOf(await newcomer({ npi }), 'npi')).reason).toContain(
+      'another verified account',
+    );
     expect((await editProfile(await newcomer(), { npi })).body.errors[0].field).toBe('npi');
   });
 
@@ -134,7 +146,11 @@ describe('the NPI check', () => {
 
     await editProfile(radiologist, { fullName: 'Noor Namesake' });
     for (const name of ['id', 'npi', 'exclusion']) {
-      expect(await reviewOf(server.operator, radiologist, name)).toMatchObject({ status: 'pending', queuedAt: expect.any(String), idFile });
+      expect(await reviewOf(server.operator, radiologist, name)).toMatchObject({
+        status: 'pending',
+        queuedAt: expect.any(String),
+        idFile,
+      });
     }
     await editProfile(radiologist, { fullName: 'Robin Trialson', npi: nextNpi() });
     expect(await statusOf(radiologist, 'exclusion')).toBe('verified');
@@ -159,7 +175,9 @@ describe('the exclusion check', () => {
     expect((await editProfile(radiologist, { npi: nextNpi() })).status).toBe(403);
 
     await load({ LASTNAME: 'OTHER', FIRSTNAME: 'NAME', NPI: npi });
-    const warnings = (await server.mailTo(employer.user.email)).filter(({ text }) => /exclu/i.test(text));
+    const warnings = (await server.mailTo(employer.user.email)).filter(({ text }) =>
+      /exclu/i.test(text),
+    );
     expect(warnings).toHaveLength(1);
 
     // Reinstated people drop off the list.
@@ -178,7 +196,9 @@ describe('the exclusion check', () => {
     const row = { LASTNAME: 'SAMPLE', FIRSTNAME: 'DANA', DOB: '19550102' };
     await load(row, row);
     const radiologist = await newcomer({ fullName: 'Dana Testwell-Sample' });
-    expect((await reviewOf(server.operator, radiologist, 'exclusion')).exclusionHits).toMatchObject([{ name: 'DANA SAMPLE', bornOn: '1955-01-02' }]);
+    expect((await reviewOf(server.operator, radiologist, 'exclusion')).exclusionHits).toMatchObject(
+      [{ name: 'DANA SAMPLE', bornOn: '1955-01-02' }],
+    );
     expect((await tryToDecide(server.operator, radiologist, 'exclusion')).status).toBe(403);
     await send(radiologist, 'id');
     await decide(server.operator, radiologist, 'exclusion');
@@ -186,18 +206,25 @@ describe('the exclusion check', () => {
     await load({ ...row, CITY: 'MOVED' });
     expect(await statusOf(radiologist, 'exclusion')).toBe('verified');
     await load(row, { ...row, DOB: '19820314' });
-    expect((await reviewOf(server.operator, radiologist, 'exclusion')).exclusionHits).toMatchObject([{ bornOn: '1982-03-14' }]);
+    expect((await reviewOf(server.operator, radiologist, 'exclusion')).exclusionHits).toMatchObject(
+      [{ bornOn: '1982-03-14' }],
+    );
   });
 
   test("searches by the registry's former names, and keeps what the operator confirmed", async () => {
     const row = { LASTNAME: 'BYGONE', FIRSTNAME: 'ROBIN' };
     await load(row);
-    const npi = registered((number) => nppesReplies.person(number, robin, [{ first: 'ROBIN', last: 'BYGONE' }]));
+    const npi = registered((number) =>
+      nppesReplies.person(number, robin, [{ first: 'ROBIN', last: 'BYGONE' }]),
+    );
     const radiologist = await newcomer({ npi });
     await send(radiologist, 'id');
     await decide(server.operator, radiologist, 'exclusion', 'The birth date is the same.');
     await load(row);
-    expect(await itemOf(radiologist, 'exclusion')).toMatchObject({ status: 'rejected', queuedAt: null });
+    expect(await itemOf(radiologist, 'exclusion')).toMatchObject({
+      status: 'rejected',
+      queuedAt: null,
+    });
     expect((await editProfile(radiologist, { npi: nextNpi() })).status).toBe(403);
   });
 
@@ -206,7 +233,9 @@ describe('the exclusion check', () => {
     const replace = (text, options?) => replaceList(server.ctx, Buffer.from(text), options);
     await replace(leieFile(long));
     await expect(replace(leieFile([]))).rejects.toThrow('0 rows');
-    await expect(replace(leieFile([...long.slice(7000), { NPI: '1.23457E+09' }]))).rejects.toThrow('Line 3002: NPI');
+    await expect(replace(leieFile([...long.slice(7000), { NPI: '1.23457E+09' }]))).rejects.toThrow(
+      'Line 3002: NPI',
+    );
     await expect(replace(leieFile(demoExclusions))).rejects.toThrow('monthly supplement');
     expect(await server.ctx.db.$count(exclusionRows)).toBe(10_000);
     expect(await replace(leieFile(demoExclusions), { allowsShorter: true })).toBe(3);
@@ -221,7 +250,9 @@ describe('the exclusion check', () => {
     expect(await statusOf(waiting, 'exclusion')).toBe('pending');
     expect(await packetStatusOf(listed)).toBe('verified');
 
-    server.standIns.exclusionList = { body: leieFile([{ LASTNAME: 'X', FIRSTNAME: 'Y', NPI: npi }]) };
+    server.standIns.exclusionList = {
+      body: leieFile([{ LASTNAME: 'X', FIRSTNAME: 'Y', NPI: npi }]),
+    };
     await skipDays(server.operator, 0.05);
     expect(await statusOf(waiting, 'exclusion')).toBe('verified');
     expect(await statusOf(listed, 'exclusion')).toBe('rejected');

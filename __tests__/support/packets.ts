@@ -47,7 +47,12 @@ export async function reviewOf(operator: Client, radiologist: Client, name: stri
 }
 
 /** Approves an item as it now stands, or rejects it if there is a reason. Gives the whole reply. */
-export async function tryToDecide(operator: Client, radiologist: Client, name: string, reason?: string) {
+export async function tryToDecide(
+  operator: Client,
+  radiologist: Client,
+  name: string,
+  reason?: string,
+) {
   const { id, revision } = await reviewOf(operator, radiologist, name);
   const path = `/verification-items/${id}/${reason ? 'reject' : 'approve'}`;
   return operator.call('POST', path, { revision, reason });
@@ -58,7 +63,12 @@ export async function decide(...decision: Parameters<typeof tryToDecide>) {
   if (status !== 200) throw new Error(`${status} ${body.detail}`);
 }
 
-export async function sendAndApprove(operator: Client, radiologist: Client, name: string, expiresOn?: string) {
+export async function sendAndApprove(
+  operator: Client,
+  radiologist: Client,
+  name: string,
+  expiresOn?: string,
+) {
   const file = await send(radiologist, name, expiresOn);
   await decide(operator, radiologist, name);
   return file;

@@ -77,6 +77,7 @@ export async function* readLeieFile(content: Buffer): AsyncGenerator<LeieRecord>
       yield record;
     }
   } catch (error) {
-    throw error instanceof CsvError ? new UnusableList(`${error.message}. ${getItAgain}`) : error;
+    if (!(error instanceof CsvError)) throw error;
+    throw new UnusableList(`The file is cut off or was edited. ${error.message}. ${getItAgain}`);
   }
 }

@@ -26,7 +26,7 @@ function readNpi(record: LeieRecord): string | null {
   if (nothing.test(record.NPI)) return null;
   const digits = digitsOf(record.NPI);
   if (/^\d{10}$/.test(digits)) return digits;
-  const isRounded = /^\d[.,]\d+E\+?\d+$/i.test(record.NPI);
+  const isRounded = /^\d([.,]\d+)?E\+?\d+$/i.test(record.NPI);
   throw unreadable(
     record,
     'NPI',

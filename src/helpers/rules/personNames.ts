@@ -43,7 +43,7 @@ function readingsOf(fullName: string): Word[][] {
   return orders.flatMap((words) =>
     words
       .map((_, index) => words.slice(0, index + 1))
-      .filter(({ length }) => length >= 2 && words.slice(length).every(isCredential)),
+      .filter(({ length }) => length >= 2 && words.slice(length, length + 1).every(isCredential)),
   );
 }
 
