@@ -1,12 +1,68 @@
-import { pgTable, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { Side } from '@/types/chat';
+import type { HiringStep } from '@/types/hiringSteps';
+import { users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { instant, primaryId } from '../platform/columns';
 
-export const conversations = pgTable('conversations', {
-  id: primaryId(),
-  applicationId: uuid()
-    .notNull()
-    .unique()
-    .references(() => applications.id),
-  lastMessageAt: instant().notNull(),
-});
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: primaryId(),
+    /** Drawn anew with each entry, so that the list pages by latest activity. */
+    position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
+    applicationId: uuid()
+      .notNull()
+      .unique()
+      .references(() => applications.id),
+    lastSequence: integer().notNull().default(0),
+    lastMessageAt: instant().notNull(),
+    facilityToldAt: instant(),
+    radiologistToldAt: instant(),
+    /** The side that has unread messages newer than its last notice. */
+    untoldSide: text().$type<Side>(),
+  },
+  (table) => [index().on(table.untoldSide).where(sql`${table.untoldSide} is not null`)],
+);
+
+/** A row is a message, or else a hiring step. */
+export const threadEntries = pgTable(
+  'thread_entries',
+  {
+    id: primaryId(),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
+    sequence: integer().notNull(),
+    sentAt: instant().notNull(),
+    step: text().$type<HiringStep>(),
+    senderId: uuid().references(() => users.id),
+    senderSide: text().$type<Side>(),
+    clientId: uuid(),
+    body: text().notNull().default(''),
+    attachmentRef: uuid(),
+  },
+  (table) => [
+    unique('one_entry_per_sequence').on(table.conversationId, table.sequence),
+    unique('one_message_per_client_id').on(table.senderId, table.clientId),
+    check(
+      'messages_have_a_sender',
+      sql`num_nonnulls(${table.senderId}, ${table.senderSide}, ${table.clientId}) = case when ${table.step} is null then 3 else 0 end`,
+    ),
+  ],
+);
+
+export const readMarks = pgTable(
+  'read_marks',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id),
+    sequence: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.conversationId] })],
+);

@@ -1,0 +1,60 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { facilities, users } from '../accounts/tables';
+import { applications } from '../applications/tables';
+import type { Actor, Party } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { involves } from '../platform/ownership';
+import { found } from '../platform/problems';
+import { conversations } from './tables';
+
+// These conditions need `conversations` joined to `applications`.
+export const withItsApplication = eq(applications.id, conversations.applicationId);
+
+export const isShownToFacility = sql<boolean>`true`;
+
+export function isParty(actor: Actor): actor is Party {
+  return actor.role === 'facility' || actor.role === 'radiologist';
+}
+
+export function readableBy(party: Party): SQL | undefined {
+  return and(
+    involves(applications, party),
+    party.role === 'facility' ? isShownToFacility : undefined,
+  );
+}
+
+/** Why the party may read a conversation but not write to it, or null. */
+export function closedBecause(party: Party): SQL<string | null> {
+  const otherSide =
+    party.role === 'facility'
+      ? eq(users.id, applications.radiologistId)
+      : eq(users.facilityId, applications.facilityId);
+  const isSuspended = sql`exists (select from ${facilities}
+    where ${facilities.id} = ${applications.facilityId} and ${facilities.suspendedAt} is not null)`;
+  return sql`case
+    when not exists (select from ${users} where ${otherSide} and ${users.deletedAt} is null)
+      then 'The other side has deleted their account, so no more messages can be sent.'
+    when ${isSuspended} then 'Messages are paused while this facility is suspended.'
+    when not (${isShownToFacility}) then 'Messages are paused because of your exclusion check.'
+  end`;
+}
+
+export function findConversation(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<{ lastSequence: number }[]> {
+  return ctx.db
+    .select({ lastSequence: conversations.lastSequence })
+    .from(conversations)
+    .innerJoin(applications, withItsApplication)
+    .where(and(eq(conversations.id, id), readableBy(party)));
+}
+
+export async function requireConversation(
+  ctx: Context,
+  party: Party,
+  id: string,
+): Promise<{ lastSequence: number }> {
+  return found(await findConversation(ctx, party, id), 'conversation');
+}

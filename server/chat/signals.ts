@@ -1,0 +1,33 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import type { Audience } from '../platform/notify';
+
+export const signalChannel = 'sockets';
+
+/**
+ * What one server process tells all of them, itself included. `to` lists user and facility ids.
+ * PostgreSQL delivers signals only on commit, and in the order of the commits.
+ */
+export type Signal =
+  | { kind: 'entry'; to: string[]; entryId: string }
+  | { kind: 'refresh' | 'conversation.read'; to: string[] }
+  | { kind: 'accessEnded'; to: string[]; sessionId?: string };
+
+/** NOTIFY refuses 8,000 bytes, and an id takes 39. */
+const idsPerSignal = 150;
+
+/** For a statement that signals as it writes, which saves a round trip. */
+export function signalling(signal: Signal): SQL {
+  return sql`pg_notify(${signalChannel}, ${JSON.stringify(signal)})`;
+}
+
+export async function sendSignal(ctx: Context, signal: Signal): Promise<void> {
+  await ctx.db.execute(sql`select ${signalling(signal)}`);
+}
+
+export async function signalRefresh(ctx: Context, audiences: Audience[]): Promise<void> {
+  const ids = [...new Set(audiences.map((to) => ('userId' in to ? to.userId : to.facilityId)))];
+  for (let start = 0; start < ids.length; start += idsPerSignal) {
+    await sendSignal(ctx, { kind: 'refresh', to: ids.slice(start, start + idsPerSignal) });
+  }
+}

@@ -1,0 +1,63 @@
+import websocket from '@fastify/websocket';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { apiPrefix } from '@/types/contract';
+import { closeCodes, socketPath } from '@/types/socket';
+import { createAuthenticator } from '../../accounts/authenticate';
+import type { Actor } from '../../platform/actor';
+import type { Context } from '../../platform/context';
+import { Problem, refused } from '../../platform/problems';
+import { Connection } from './Connection';
+import { Connections } from './Connections';
+import { startFanOut } from './fanOut';
+import { startHeartbeat } from './heartbeat';
+
+/** Holds the longest message with every character escaped. A larger frame closes the socket. */
+const maxFrameBytes = 64 * 1024;
+const socketsPerUser = 20;
+
+interface Handshake {
+  Querystring: {
+    frames?: string;
+    /** Whom the client takes itself for. A browser's tabs share a cookie, which may since have changed hands. */
+    userId?: string;
+  };
+}
+
+export async function mountSocket(app: FastifyInstance, ctx: Context): Promise<void> {
+  const authenticate = createAuthenticator(ctx);
+  const connections = new Connections();
+  await startFanOut(ctx, connections);
+  const stopHeartbeat = startHeartbeat(ctx, connections);
+
+  await app.register(websocket, {
+    options: { maxPayload: maxFrameBytes, clientTracking: false },
+    // A client's protocol error is no fault of ours, and `ws` has already closed its socket.
+    errorHandler: (error, _socket, request) => request.log.debug({ err: error }, 'A socket failed'),
+    async preClose() {
+      stopHeartbeat();
+      await connections.closeAll(closeCodes.goingAway, 'The server is restarting.');
+      for (const { socket } of connections.all) socket.terminate();
+    },
+  });
+
+  // Before the upgrade, so that the handler can listen from the first frame on.
+  async function admit(request: FastifyRequest<Handshake>): Promise<void> {
+    const actor = await authenticate(request);
+    if ((request.query.userId ?? actor.userId) !== actor.userId)
+      throw new Problem(401, 'Someone else has signed in here. Sign in to continue.');
+    if (actor.role === null) throw refused('Finish setting up your account first.');
+    const maxSockets = socketsPerUser * (ctx.settings.demo?.rateLimitFactor ?? 1);
+    if (connections.countOf(actor.userId) >= maxSockets)
+      throw new Problem(429, 'Too many open connections. Close a tab and try again.');
+    request.setDecorator('actor', actor);
+  }
+
+  app.get<Handshake>(
+    apiPrefix + socketPath,
+    { websocket: true, preValidation: admit },
+    (socket, request) => {
+      const actor = request.getDecorator<Actor>('actor');
+      connections.add(new Connection(ctx, socket, actor, request.query.frames === 'all'));
+    },
+  );
+}

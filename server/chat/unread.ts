@@ -1,0 +1,59 @@
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { TabCounts } from '@/types/tabCounts';
+import { applications } from '../applications/tables';
+import type { Actor, Party } from '../platform/actor';
+import type { Context } from '../platform/context';
+import { only } from '../platform/database';
+import { isParty, readableBy, requireConversation, withItsApplication } from './access';
+import { sendSignal } from './signals';
+import { conversations, readMarks, threadEntries } from './tables';
+
+/** The other side's messages after this person's own mark: each colleague has their own. */
+export function unreadCountFor({ userId, role }: Party): SQL<number> {
+  return sql`(select count(*)::int from ${threadEntries}
+    where ${threadEntries.conversationId} = ${conversations.id}
+    and ${threadEntries.senderSide} <> ${role}
+    and ${threadEntries.sequence} > coalesce((select ${readMarks.sequence} from ${readMarks}
+      where ${readMarks.userId} = ${userId} and ${readMarks.conversationId} = ${conversations.id}), 0))`;
+}
+
+export async function countUnread(ctx: Context, actor: Actor): Promise<TabCounts> {
+  if (!isParty(actor)) return {};
+  return only(
+    await ctx.db
+      .select({ Conversations: sql<number>`coalesce(sum(${unreadCountFor(actor)}), 0)::int` })
+      .from(conversations)
+      .innerJoin(applications, withItsApplication)
+      .where(readableBy(actor)),
+  );
+}
+
+export async function markRead(
+  ctx: Context,
+  party: Party,
+  conversationId: string,
+  upTo = Infinity,
+): Promise<void> {
+  const { lastSequence } = await requireConversation(ctx, party, conversationId);
+  const sequence = Math.min(upTo, lastSequence);
+  await ctx.transaction(async () => {
+    await ctx.db
+      .update(conversations)
+      .set({ untoldSide: null })
+      .where(
+        and(
+          eq(conversations.id, conversationId),
+          eq(conversations.untoldSide, party.role),
+          lte(conversations.lastSequence, sequence),
+        ),
+      );
+    await ctx.db
+      .insert(readMarks)
+      .values({ userId: party.userId, conversationId, sequence })
+      .onConflictDoUpdate({
+        target: [readMarks.userId, readMarks.conversationId],
+        set: { sequence: sql`greatest(${readMarks.sequence}, excluded.sequence)` },
+      });
+    await sendSignal(ctx, { kind: 'conversation.read', to: [party.userId] });
+  });
+}
