@@ -1,26 +1,23 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
+import { isSeenBy, isShownToFacilities } from '../applications/visibility';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { involves } from '../platform/ownership';
 import { found } from '../platform/problems';
 import { conversations } from './tables';
 
 // These conditions need `conversations` joined to `applications`.
 export const withItsApplication = eq(applications.id, conversations.applicationId);
 
-export const isShownToFacility = sql<boolean>`true`;
+export const isShownToFacility = sql<boolean>`${isShownToFacilities(applications.radiologistId)}`;
 
 export function isParty(actor: Actor): actor is Party {
   return actor.role === 'facility' || actor.role === 'radiologist';
 }
 
 export function readableBy(party: Party): SQL | undefined {
-  return and(
-    involves(applications, party),
-    party.role === 'facility' ? isShownToFacility : undefined,
-  );
+  return isSeenBy(applications, party);
 }
 
 /** Why the party may read a conversation but not write to it, or null. */

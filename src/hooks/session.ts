@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
+import { callRoute } from '@/helpers/client/callRoute';
+import { readHeldMessages } from '@/helpers/client/Outbox';
 import { clearAddressBar } from '@/helpers/device/addressBar';
+import { isSignOutOwed, storeLastUserId, storeSignOutOwed } from '@/helpers/device/sessionMarks';
 import { storeToken } from '@/helpers/device/sessionToken';
-import { clearUserStorage, reopenUserStorage } from '@/helpers/device/userStorage';
+import { clearUserStorage, reopenUserStorage, userStorage } from '@/helpers/device/userStorage';
 import { meRoutes, type Account } from '@/types/me';
-import type { Failure, Outcome, Remote } from '@/types/remote';
+import type { Failure, Remote } from '@/types/remote';
 import { serviceRoutes } from '@/types/service';
 import { signInRoutes, type SignedIn } from '@/types/signIn';
+import { useIsOnline } from './connection';
 import { useAppDispatch, useAppSelector } from './store/createStore';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
@@ -14,7 +18,6 @@ import { accountLoaded, sessionStarted, signedOut, type Session } from './store/
 const useMe = defineRead(meRoutes.read, ['account', 'packet']);
 const useAbout = defineRead(serviceRoutes.about, []);
 const useVerifyCode = defineWrite(signInRoutes.verifyCode, []);
-const useEndSession = defineWrite(signInRoutes.signOut, []);
 
 export const useRequestCode = defineWrite(signInRoutes.requestCode, []);
 export const useJoinAsFacility = defineWrite(meRoutes.joinAsFacility, ['account']);
@@ -30,7 +33,9 @@ export function useAccountSync(): Remote<Account> {
   const { status } = useSession();
   const me = useMe(status === 'unknown' || status === 'signedIn' ? {} : null);
   useEffect(() => {
-    if (me.data) dispatch(accountLoaded(me.data));
+    if (!me.data) return;
+    reopenUserStorage(me.data.user.id);
+    dispatch(accountLoaded(me.data));
   }, [dispatch, me.data]);
   return me;
 }
@@ -41,9 +46,8 @@ export function useIsDemo(): boolean {
 
 export function useStartSession(): (session: SignedIn) => Promise<void> {
   const dispatch = useAppDispatch();
-  return async ({ token, user }) => {
-    reopenUserStorage(user.id);
-    await storeToken(token);
+  return async ({ token }) => {
+    await Promise.all([storeSignOutOwed(false), storeToken(token)]);
     dispatch(sessionStarted());
   };
 }
@@ -58,25 +62,57 @@ export function useSignInWithCode(): (email: string, code: string) => Promise<Fa
   };
 }
 
-/** Leaves nothing of the user on this device. For when the server has already ended the session. */
-export function useForgetSession(): () => Promise<void> {
+function useLeave(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const userId = useSession().account?.user.id;
   return async () => {
-    await storeToken(null);
     if (userId) await clearUserStorage(userId);
     dispatch(signedOut());
     clearAddressBar();
+    await storeLastUserId(null);
   };
 }
 
-export function useSignOut(): () => Promise<Outcome<object>> {
-  const endSession = useEndSession();
-  const forgetSession = useForgetSession();
+/** Leaves nothing of the user on this device. For when the server has already ended the session. */
+export function useForgetSession(): () => Promise<void> {
+  const leave = useLeave();
   return async () => {
-    const { error } = await endSession({});
-    if (error && error.status !== 401) return { error };
-    await forgetSession();
-    return { data: {} };
+    await storeToken(null);
+    await leave();
   };
+}
+
+async function endOwedSession(): Promise<void> {
+  if (!(await isSignOutOwed())) return;
+  const { error } = await callRoute(signInRoutes.signOut);
+  // Someone may have signed in meanwhile, and their token must stay.
+  if ((error && error.status !== 401) || !(await isSignOutOwed())) return;
+  await storeToken(null);
+  await storeSignOutOwed(false);
+}
+
+/** Works offline too: the device is cleared at once, and the server is told when it can be. */
+export function useSignOut(): () => Promise<void> {
+  const isOnline = useIsOnline();
+  const leave = useLeave();
+  return async () => {
+    await storeSignOutOwed(true);
+    if (isOnline) await endOwedSession();
+    await leave();
+  };
+}
+
+/** Finishes a sign-out that the server has not heard of. Mounted once, at the root. */
+export function useOwedSignOut(): void {
+  const isOnline = useIsOnline();
+  const { status } = useSession();
+  useEffect(() => {
+    if (isOnline && status === 'signedOut') void endOwedSession();
+  }, [isOnline, status]);
+}
+
+/** Asks the device, since another browser tab may hold some that this one has not seen. */
+export function useCountHeldMessages(): () => Promise<number> {
+  const userId = useSession().account?.user.id;
+  return async () => (userId ? (await readHeldMessages(userStorage(userId))).length : 0);
 }

@@ -1,25 +1,30 @@
 import {
   combineSlices,
   configureStore,
-  isAnyOf,
   type Action,
   type EnhancedStore,
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { api } from './api';
+import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
-import { sessionRefused, sessionSlice, signedOut } from './sessionSlice';
+import { keptSlice } from './keptSlice';
+import { sessionSlice } from './sessionSlice';
 
-const slices = combineSlices(api, sessionSlice, connectionSlice);
+const slices = combineSlices(api, sessionSlice, connectionSlice, keptSlice, chatSlice);
 export type AppState = ReturnType<typeof slices>;
 
-const endsSession = isAnyOf(signedOut, sessionRefused);
-
-/** Drops all that was fetched when a session ends, so the next user sees none of it. */
+/** Drops all that was fetched for a user once they are gone, so the next one sees none of it. */
 function reducer(state: AppState | undefined, action: Action): AppState {
-  const isLeaving = state?.session.status === 'signedIn' && endsSession(action);
-  return slices(isLeaving ? slices(state, api.util.resetApiState()) : state, action);
+  const next = slices(state, action);
+  const before = state?.session.account?.user.id;
+  if (before === undefined || before === next.session.account?.user.id) return next;
+  return {
+    ...slices(next, api.util.resetApiState()),
+    kept: keptSlice.getInitialState(),
+    chat: chatSlice.getInitialState(),
+  };
 }
 
 export function createStore(): EnhancedStore<AppState> {
@@ -30,5 +35,6 @@ export function createStore(): EnhancedStore<AppState> {
   });
 }
 
+export const useAppStore = useStore.withTypes<EnhancedStore<AppState>>();
 export const useAppSelector = useSelector.withTypes<AppState>();
 export const useAppDispatch = useDispatch.withTypes<ThunkDispatch<AppState, undefined, Action>>();

@@ -3,6 +3,7 @@ import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, Page, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, RemoteList } from '@/types/remote';
 import { api, endpointName, type Tag } from './api';
+import { useKeptReply } from './useKeptReply';
 
 type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
 
@@ -31,8 +32,9 @@ export function defineList<C extends RouteContract>(
   return function useList(input) {
     const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
       useInfiniteQuery(input as RouteInput);
+    const kept = useKeptReply(contract, input, currentData === undefined) as Page<ItemOf<C>> | undefined;
     return {
-      data: useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData]),
+      data: useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? kept?.items, [currentData, kept]),
       failure: error as Failure | undefined,
       refresh: refetch,
       hasMore: hasNextPage,

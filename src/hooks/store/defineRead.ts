@@ -3,6 +3,7 @@ import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, Remote } from '@/types/remote';
 import { api, endpointName, type Tag } from './api';
+import { useKeptReply } from './useKeptReply';
 
 /** Makes the hook that reads a route. Passing it null fetches nothing. */
 export function defineRead<C extends RouteContract>(
@@ -22,6 +23,7 @@ export function defineRead<C extends RouteContract>(
 
   return function useRead(input) {
     const { currentData, error, refetch } = useQuery((input as RouteInput | null) ?? skipToken);
-    return { data: currentData, failure: error as Failure | undefined, refresh: refetch };
+    const kept = useKeptReply(contract, input, currentData === undefined);
+    return { data: currentData ?? kept, failure: error as Failure | undefined, refresh: refetch };
   };
 }

@@ -2,29 +2,30 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@/types/me';
 
 export interface Session {
-  status: 'unknown' | 'signedIn' | 'signedOut' | 'expired';
+  /** It is `restoring` while the device is read, and `unknown` until the server has been asked. */
+  status: 'restoring' | 'unknown' | 'signedIn' | 'signedOut' | 'expired';
   account: Account | null;
   /** How far the server's clock is ahead of this device's, in milliseconds. */
   clockOffset: number;
 }
 
-const initialState: Session = { status: 'unknown', account: null, clockOffset: 0 };
+const initialState: Session = { status: 'restoring', account: null, clockOffset: 0 };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     accountLoaded: {
-      prepare: (account: Account) => ({
-        payload: { account, clockOffset: Date.parse(account.now) - Date.now() },
+      prepare: (account: Account, clockOffset = Date.parse(account.now) - Date.now()) => ({
+        payload: { account, clockOffset },
       }),
       reducer: (_state, { payload }: PayloadAction<Omit<Session, 'status'>>): Session => ({
         ...payload,
         status: 'signedIn',
       }),
     },
-    /** There is a new token, whose account has yet to be read. */
-    sessionStarted: (): Session => initialState,
+    /** There may be a token, whose account has yet to be read. */
+    sessionStarted: (): Session => ({ ...initialState, status: 'unknown' }),
     signedOut: (): Session => ({ ...initialState, status: 'signedOut' }),
     /** The server answered 401. */
     sessionRefused: ({ status }): Session => ({

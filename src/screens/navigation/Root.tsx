@@ -10,11 +10,22 @@ import { useColors } from '@/components/theme/useTheme';
 import { productName } from '@/helpers/format/labels';
 import { AccountContext } from '@/hooks/account';
 import { useConnectionWatch, useIsOnline } from '@/hooks/connection';
-import { useAccountSync, useIsDemo, useSession } from '@/hooks/session';
+import { OutboxContext, useLiveConnection } from '@/hooks/live';
+import { useOfflineCopy } from '@/hooks/offlineCopy';
+import { useAccountSync, useIsDemo, useOwedSignOut, useSession } from '@/hooks/session';
+import type { Role } from '@/types/vocabulary';
 import { Navigator } from './Navigator';
 
 const SignInScreen = deferred(() => import('../signIn/SignInScreen'));
 const OnboardingScreen = deferred(() => import('../onboarding/OnboardingScreen'));
+
+function SignedIn({ userId, role }: { userId: string; role: Role }): ReactNode {
+  return (
+    <OutboxContext value={useLiveConnection(userId)}>
+      <Navigator role={role} />
+    </OutboxContext>
+  );
+}
 
 /** Sign-in and onboarding show at any address, which then opens once they are done. */
 function Gate(): ReactNode {
@@ -24,10 +35,11 @@ function Gate(): ReactNode {
     const { id, role } = account.user;
     return (
       <AccountContext value={account}>
-        {role ? <Navigator key={id} role={role} /> : <OnboardingScreen />}
+        {role ? <SignedIn key={id} userId={id} role={role} /> : <OnboardingScreen />}
       </AccountContext>
     );
   }
+  if (status === 'restoring') return null;
   if (status !== 'unknown' || me.failure?.status === 'unreachable')
     return <SignInScreen hasExpired={status === 'expired'} />;
   return (
@@ -36,7 +48,9 @@ function Gate(): ReactNode {
 }
 
 export function Root(): ReactNode {
+  useOfflineCopy();
   useConnectionWatch();
+  useOwedSignOut();
   const isOnline = useIsOnline();
   const isDemo = useIsDemo();
   return (

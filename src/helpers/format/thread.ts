@@ -1,0 +1,52 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { Message, ThreadEntry } from '@/types/chat';
+import type { Day, Instant } from '@/types/fields';
+import type { HiringStep } from '@/types/hiringSteps';
+import { dayAt, daysBetween } from '../rules/days';
+import { formatDay, formatShortDay } from './dates';
+
+export const stepLabels: Record<HiringStep, string> = {
+  applied: 'Application sent',
+  applicationWithdrawn: 'Application withdrawn',
+  applicantDeclined: 'Application not taken further',
+  offerSent: 'Offer sent',
+  offerRevised: 'Offer revised',
+  offerWithdrawn: 'Offer withdrawn',
+  offerExpired: 'Offer expired',
+  offerAccepted: 'Offer accepted',
+  offerDeclined: 'Offer declined',
+  facilitySigned: 'The facility signed the agreement',
+  radiologistSigned: 'The radiologist signed the agreement',
+  agreementCancelled: 'Agreement cancelled',
+  agreementEnded: 'Agreement ended',
+};
+
+export const removedAttachment = 'Attachment removed';
+
+/** "4:30 PM", in the device's time zone. */
+export function formatTime(moment: Instant): string {
+  return format(parseISO(moment), 'h:mm a');
+}
+
+/** Heads a day's messages: "Today", "Yesterday" or "Mon Mar 8". */
+export function formatThreadDay(day: Day, today: Day): string {
+  return ['Today', 'Yesterday'][daysBetween(day, today)] ?? formatDay(day, today);
+}
+
+/** The time if it was today, or else the day. */
+export function formatActivity(moment: Instant, today: Day): string {
+  const day = dayAt(moment);
+  return day === today ? formatTime(moment) : formatShortDay(day, today);
+}
+
+/** A colleague goes by their address, since the whole team shares the facility's name. */
+export function formatSender(message: Message, readerId: string): string {
+  return message.senderId === readerId ? 'You' : (message.senderEmail ?? message.senderName);
+}
+
+export function formatPreview(entry: ThreadEntry, readerId: string): string {
+  if (entry.kind === 'step') return stepLabels[entry.step];
+  const text = entry.body.replace(/\s+/g, ' ') || (entry.attachment?.name ?? removedAttachment);
+  return entry.senderId === readerId ? `You: ${text}` : text;
+}

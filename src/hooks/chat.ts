@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+import type { Outbox } from '@/helpers/client/Outbox';
+import { userStorage } from '@/helpers/device/userStorage';
+import { cursorOfGap } from '@/helpers/rules/threads';
+import { chatRoutes, type ThreadEntry } from '@/types/chat';
+import type { HeldMessage } from '@/types/outbox';
+import type { RemoteList } from '@/types/remote';
+import { useAccount } from './account';
+import { useIsOnline } from './connection';
+import { OutboxContext } from './live';
+import { useAppSelector } from './store/createStore';
+import { defineList } from './store/defineList';
+import { defineRead } from './store/defineRead';
+import { defineWrite } from './store/defineWrite';
+
+export const useConversations = defineList(chatRoutes.list, ['conversations']);
+export const useConversation = defineRead(chatRoutes.read, ['conversations']);
+// Not tagged 'conversations', since each new message comes by the socket. A reconnection and a
+// hiring step both refresh 'applications'.
+const useThreadPage = defineRead(chatRoutes.listThread, ['applications']);
+const useMarkRead = defineWrite(chatRoutes.markRead, ['conversations']);
+
+/** A thread, newest first. It fetches what was missed by itself, and older pages when asked. */
+export function useThread(id: string): RemoteList<ThreadEntry> {
+  const entries = useAppSelector((state) => state.chat.threads[id]);
+  const [olderThan, setOlderThan] = useState<number>();
+  const cursor = (entries && cursorOfGap(entries)) ?? olderThan;
+  const newest = useThreadPage({ params: { id }, query: {} });
+  const older = useThreadPage(cursor ? { params: { id }, query: { cursor: String(cursor) } } : null);
+  const oldest = entries?.at(-1)?.sequence ?? 1;
+  return {
+    data: entries ?? newest.data?.items,
+    failure: newest.failure ?? older.failure,
+    refresh: newest.failure || !cursor ? newest.refresh : older.refresh,
+    hasMore: oldest > 1,
+    loadMore: () => oldest > 1 && setOlderThan(oldest),
+  };
+}
+
+export function useOutbox(): Outbox {
+  const outbox = use(OutboxContext);
+  if (!outbox) throw new Error('This screen needs a signed-in account.');
+  return outbox;
+}
+
+/** This device's messages to a conversation that the server does not have yet, oldest first. */
+export function useHeldMessages(id: string): HeldMessage[] {
+  const held = useAppSelector((state) => state.chat.held);
+  const entries = useAppSelector((state) => state.chat.threads[id]);
+  return useMemo(
+    () =>
+      held.filter(
+        ({ conversationId, clientId }) =>
+          conversationId === id &&
+          !entries?.some((entry) => entry.kind === 'message' && entry.clientId === clientId),
+      ),
+    [entries, held, id],
+  );
+}
+
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Marks what is on screen as read, but not in a hidden tab or a phone in a pocket. */
+export function useReadMark(id: string, sequence: number | undefined, unreadCount: number): void {
+  const markRead = useMarkRead();
+  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const isSeen = useIsFocused() && isInFront;
+  const isOnline = useIsOnline();
+  const isDue = isSeen && isOnline && unreadCount > 0;
+  useEffect(() => {
+    if (isDue && sequence) void markRead({ params: { id }, body: { sequence } });
+  }, [id, isDue, markRead, sequence]);
+}
+
+/** What is being typed to a conversation, which outlasts leaving it and restarting the app. */
+export function useTypedMessage(id: string): [string, (text: string) => void] {
+  const userId = useAccount().user.id;
+  const name = `typed-message/${id}`;
+  const [text, setText] = useState<string>();
+  useEffect(() => {
+    void userStorage(userId)
+      .read(name, z.string())
+      .then((kept) => setText((typed) => typed ?? kept));
+  }, [name, userId]);
+
+  function type(typed: string): void {
+    setText(typed);
+    const storage = userStorage(userId);
+    // On a full device the text is still on screen, and sending it says what is wrong.
+    (typed ? storage.write(name, typed) : storage.remove(name)).catch(() => {});
+  }
+  return [text ?? '', type];
+}

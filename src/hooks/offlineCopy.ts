@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppStore } from './store/createStore';
+import { dropOfflineCopy, restoreSession, saveOfflineCopy } from './store/offlineCopy';
+import { sessionStarted } from './store/sessionSlice';
+
+const saveAfterMilliseconds = 300;
+
+/** The copy only speeds things up, so a device that is full or refuses storage goes without. */
+const goWithout = (): void => {};
+
+/** Opens the app from the device's copy, and keeps that copy current. Mounted once, at the root. */
+export function useOfflineCopy(): void {
+  const store = useAppStore();
+  useEffect(() => {
+    let seen = store.getState();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function saveIfDue(): void {
+      if (timer === undefined) return;
+      clearTimeout(timer);
+      timer = undefined;
+      saveOfflineCopy(store.getState()).catch(goWithout);
+    }
+
+    const unsubscribe = store.subscribe(() => {
+      const before = seen;
+      const { session, kept, chat } = (seen = store.getState());
+      const formerId = before.session.account?.user.id;
+      if (formerId && formerId !== session.account?.user.id)
+        dropOfflineCopy(formerId).catch(goWithout);
+      if (session !== before.session || kept !== before.kept || chat.threads !== before.chat.threads)
+        timer ??= setTimeout(saveIfDue, saveAfterMilliseconds);
+    });
+    const leaving = AppState.addEventListener('change', saveIfDue);
+    restoreSession(store.dispatch).catch(() => store.dispatch(sessionStarted()));
+
+    return () => {
+      unsubscribe();
+      leaving.remove();
+      saveIfDue();
+    };
+  }, [store]);
+}

@@ -1,0 +1,60 @@
+import { createSlice, isFulfilled, isRejectedWithValue, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '@/types/remote';
+
+/** The reads that show at once on a return visit, and offline. Nothing from a packet or a bank. */
+const keptEndpoints = new Set([
+  'GET /feed',
+  'GET /jobs/:id',
+  'GET /saved-jobs',
+  'GET /applications',
+  'GET /conversations',
+  'GET /conversations/:id',
+]);
+const maxReplies = 100;
+
+export interface KeptReply {
+  key: string;
+  /** For a list, its first page. */
+  reply: unknown;
+}
+
+interface QueryMeta {
+  arg?: { endpointName?: string; originalArgs?: unknown };
+}
+
+export function keptKey(endpointName: string, input: unknown): string {
+  return `${endpointName} ${JSON.stringify(input)}`;
+}
+
+function keyOf(meta: unknown): string | undefined {
+  const { endpointName = '', originalArgs } = (meta as QueryMeta).arg ?? {};
+  return keptEndpoints.has(endpointName) ? keptKey(endpointName, originalArgs) : undefined;
+}
+
+/**
+ * The latest replies, newest first. RTK Query's own cache cannot serve offline: it forgets what
+ * no screen shows as soon as a write or a refresh frame touches its tags.
+ */
+export const keptSlice = createSlice({
+  name: 'kept',
+  initialState: [] as KeptReply[],
+  reducers: {
+    repliesRestored: (_state, { payload }: PayloadAction<KeptReply[]>) => payload,
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(isFulfilled, (replies, { meta, payload }) => {
+        const key = keyOf(meta);
+        if (!key) return replies;
+        const reply = (payload as { pages?: unknown[] }).pages?.[0] ?? payload;
+        return [{ key, reply }, ...replies.filter((kept) => kept.key !== key)].slice(0, maxReplies);
+      })
+      .addMatcher(isRejectedWithValue, (replies, { meta, payload }) => {
+        const key = keyOf(meta);
+        const { status } = payload as Failure;
+        const isGone = key && (status === 403 || status === 404);
+        return isGone ? replies.filter((kept) => kept.key !== key) : replies;
+      }),
+});
+
+export const { repliesRestored } = keptSlice.actions;
