@@ -5,9 +5,9 @@ import * as z from 'zod';
 import type { Outbox } from '@/helpers/client/Outbox';
 import { userStorage } from '@/helpers/device/userStorage';
 import { cursorOfGap } from '@/helpers/rules/threads';
-import { chatRoutes, type ThreadEntry } from '@/types/chat';
+import { chatRoutes, type Conversation, type ThreadEntry } from '@/types/chat';
 import type { HeldMessage } from '@/types/outbox';
-import type { RemoteList } from '@/types/remote';
+import type { Remote, RemoteList } from '@/types/remote';
 import { useAccount } from './account';
 import { useIsOnline } from './connection';
 import { OutboxContext } from './live';
@@ -15,13 +15,28 @@ import { useAppSelector } from './store/createStore';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
+import { useKeptReply } from './store/useKeptReply';
 
-export const useConversations = defineList(chatRoutes.list, ['conversations']);
-export const useConversation = defineRead(chatRoutes.read, ['conversations']);
+const useList = defineList(chatRoutes.list, ['conversations']);
+const useOneConversation = defineRead(chatRoutes.read, ['conversations']);
 // Not tagged 'conversations', since each new message comes by the socket. A reconnection and a
 // hiring step both refresh 'applications'.
 const useThreadPage = defineRead(chatRoutes.listThread, ['applications']);
 const useMarkRead = defineWrite(chatRoutes.markRead, ['conversations']);
+
+const wholeList = { query: {} };
+
+export function useConversations(): RemoteList<Conversation> {
+  return useList(wholeList);
+}
+
+/** Opens at once from the list's own row, which also serves offline. */
+export function useConversation(id: string): Remote<Conversation> {
+  const one = useOneConversation({ params: { id } });
+  const list = useKeptReply(chatRoutes.list, wholeList, one.data === undefined);
+  const isGone = one.failure?.status === 404;
+  return { ...one, data: isGone ? undefined : (one.data ?? list?.items.find((row) => row.id === id)) };
+}
 
 /** A thread, newest first. It fetches what was missed by itself, and older pages when asked. */
 export function useThread(id: string): RemoteList<ThreadEntry> {
@@ -46,9 +61,13 @@ export function useOutbox(): Outbox {
   return outbox;
 }
 
+export function useAllHeldMessages(): HeldMessage[] {
+  return useAppSelector((state) => state.chat.held);
+}
+
 /** This device's messages to a conversation that the server does not have yet, oldest first. */
 export function useHeldMessages(id: string): HeldMessage[] {
-  const held = useAppSelector((state) => state.chat.held);
+  const held = useAllHeldMessages();
   const entries = useAppSelector((state) => state.chat.threads[id]);
   return useMemo(
     () =>

@@ -3,8 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Message, ThreadEntry } from '@/types/chat';
 import type { Day, Instant } from '@/types/fields';
 import type { HiringStep } from '@/types/hiringSteps';
+import type { HeldMessage } from '@/types/outbox';
 import { dayAt, daysBetween } from '../rules/days';
 import { formatDay, formatShortDay } from './dates';
+import { formatCount } from './money';
 
 export const stepLabels: Record<HiringStep, string> = {
   applied: 'Application sent',
@@ -49,4 +51,10 @@ export function formatPreview(entry: ThreadEntry, readerId: string): string {
   if (entry.kind === 'step') return stepLabels[entry.step];
   const text = entry.body.replace(/\s+/g, ' ') || (entry.attachment?.name ?? removedAttachment);
   return entry.senderId === readerId ? `You: ${text}` : text;
+}
+
+export function formatUnsent(held: HeldMessage[]): string | undefined {
+  const refused = held.filter(({ refusal }) => refusal !== undefined).length;
+  if (refused > 0) return `${formatCount(refused, 'message')} not sent`;
+  return held.length > 0 ? `${formatCount(held.length, 'message')} waiting to send` : undefined;
 }

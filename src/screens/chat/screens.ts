@@ -1,3 +1,8 @@
-import type { ScreenEntry } from '../screenEntry';
+import { screen } from '../screenEntry';
 
-export const chatScreens: ScreenEntry[] = [];
+const roles = ['facility', 'radiologist'] as const;
+
+export const chatScreens = [
+  screen('Conversations', 'Conversations', roles, () => import('./ConversationsScreen')),
+  screen('Conversation', 'Conversation', roles, () => import('./ConversationScreen')),
+];

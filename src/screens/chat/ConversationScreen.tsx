@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen } from '@/components/primitives/Screen';
+import { ScreenFrame, usePageStyle } from '@/components/primitives/ScreenFrame';
+import { makeStyles } from '@/components/theme/useTheme';
+import { useConversation, useReadMark, useThread } from '@/hooks/chat';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { Composer } from './Composer';
+import { Thread } from './Thread';
+
+function OneConversation({ id }: { id: string }): ReactNode {
+  const go = useGo();
+  const styles = useStyles();
+  const page = usePageStyle('single');
+  const conversation = useConversation(id);
+  const thread = useThread(id);
+  useReadMark(id, thread.data?.[0]?.sequence, conversation.data?.unreadCount ?? 0);
+  if (!conversation.data)
+    return <PendingScreen title="Conversation" onBack={go.back} remote={conversation} />;
+
+  const { withName, jobTitle, applicationId, closedBecause } = conversation.data;
+  const openApplication = (): void => go.to('Application', { id: applicationId });
+  return (
+    <ScreenFrame
+      title={withName}
+      onBack={go.back}
+      footer={
+        closedBecause ? <Notice icon="lock" message={closedBecause} /> : <Composer conversationId={id} />
+      }
+    >
+      <View style={styles.subject}>
+        <View style={page}>
+          <ListRow icon="file-text" title={jobTitle} onPress={openApplication} />
+        </View>
+      </View>
+      <Thread conversationId={id} thread={thread} onStepPress={openApplication} />
+    </ScreenFrame>
+  );
+}
+
+export default function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  // A notification can swap the id under an open screen, and what was typed must not follow.
+  return <OneConversation key={route.params.id} id={route.params.id} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  subject: { borderBottomWidth: 1, borderBottomColor: colors.line },
+}));
