@@ -1,17 +1,16 @@
 import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { deletedName } from '@/types/accounts';
 import type { Message, Side, ThreadEntry } from '@/types/chat';
 import type { Page, PageQuery } from '@/types/contract';
 import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
-import { fileInfoOf } from '../files/fileInfo';
+import { fileInfoOf } from '../files/files';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database';
 import { toPage } from '../platform/paging';
 import { isShownToFacility, requireConversation, withItsApplication } from './access';
 import { conversations, threadEntries } from './tables';
-
-const deletedName = 'Deleted user';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type.
 export function selectEntries(db: Queryable, which: SQL | undefined) {
@@ -40,7 +39,7 @@ export type EntryRow = Awaited<ReturnType<typeof selectEntries>>[number];
 
 /** An entry as one side sees it. Names are looked up, not stored, so a deletion reaches them all. */
 export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
-  const { id, conversationId, sequence, sentAt, step, body, attachmentRef, attachment } = row;
+  const { id, conversationId, sequence, sentAt, step, body, attachment } = row;
   if (step) return { kind: 'step', id, conversationId, sequence, sentAt, step };
   // A check constraint gives every message these three.
   const { senderId, senderSide, clientId } = row as EntryRow & Message;
@@ -59,7 +58,7 @@ export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
     senderName: isDeleted ? deletedName : name,
     senderEmail: isOwnTeam && !isDeleted ? row.senderEmail : null,
     body,
-    attachmentRef,
+    attachmentRef: attachment?.fileRef ?? null,
     attachment,
   };
 }

@@ -42,15 +42,13 @@ export async function tellSide(ctx: Context, side: Side, which: SQL | undefined)
     .where(and(inArray(conversations.id, ids), isShownToFacility));
   await notify(
     ctx,
-    ...rows.map(
-      ({ id, facilityId, userId, from, jobTitle }): Notice => ({
-        to: side === 'facility' ? { facilityId } : { userId },
-        topic: 'messages',
-        title: `New message from ${from}`,
-        body: `Open your conversation about ${jobTitle} to read it.`,
-        opens: ['Conversation', { id }],
-      }),
-    ),
+    ...rows.map(({ id, facilityId, userId, from, jobTitle }): Notice => ({
+      to: side === 'facility' ? { facilityId } : { userId },
+      topic: 'messages',
+      title: `New message from ${from}`,
+      body: `Open your conversation about ${jobTitle} to read it.`,
+      opens: ['Conversation', { id }],
+    })),
   );
 }
 

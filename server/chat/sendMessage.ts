@@ -49,11 +49,19 @@ export function sendMessage(
         .for('no key update', { of: conversations }),
       'conversation',
     );
-    const content = { senderId: sender.userId, senderSide: sender.role, clientId, body, attachmentRef };
+    const content = {
+      senderId: sender.userId,
+      senderSide: sender.role,
+      clientId,
+      body,
+      attachmentRef,
+    };
     if (conversation.closedBecause || !(await appendEntry(ctx, conversation, content, otherSide))) {
       const earlier = await findEarlier();
       if (earlier) return earlier;
-      throw refused(conversation.closedBecause ?? 'This clientId was used in another conversation.');
+      throw refused(
+        conversation.closedBecause ?? 'This clientId was used in another conversation.',
+      );
     }
     if (attachmentRef) await attachToConversation(ctx, sender, attachmentRef, conversationId);
     if (!isInQuietPeriod(ctx, conversation.toldAt)) await tellSide(ctx, otherSide, isThisOne);

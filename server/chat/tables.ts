@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { Side } from '@/types/chat';
 import type { HiringStep } from '@/types/hiringSteps';
 import { users } from '../accounts/tables';
@@ -23,7 +33,11 @@ export const conversations = pgTable(
     /** The side that has unread messages newer than its last notice. */
     untoldSide: text().$type<Side>(),
   },
-  (table) => [index().on(table.untoldSide).where(sql`${table.untoldSide} is not null`)],
+  (table) => [
+    index()
+      .on(table.untoldSide)
+      .where(sql`${table.untoldSide} is not null`),
+  ],
 );
 
 /** A row is a message, or else a hiring step. */

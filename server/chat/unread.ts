@@ -57,3 +57,7 @@ export async function markRead(
     await sendSignal(ctx, { kind: 'conversation.read', to: [party.userId] });
   });
 }
+
+export async function forgetReadMarks(ctx: Context, { userId }: { userId: string }): Promise<void> {
+  await ctx.db.delete(readMarks).where(eq(readMarks.userId, userId));
+}

@@ -5,11 +5,10 @@ import { recordStep } from '../chat/appendEntry';
 import { mayReadAttachments } from '../chat/attachments';
 import { listConversations, readConversation } from '../chat/conversations';
 import { listMessages, listThread } from '../chat/entries';
-import { forgetParticipant } from '../chat/forgetParticipant';
 import { tellOfUnreadMessages } from '../chat/notices';
 import { sendSignal, signalRefresh } from '../chat/signals';
 import { mountSocket } from '../chat/socket/mountSocket';
-import { countUnread, markRead } from '../chat/unread';
+import { countUnread, forgetReadMarks, markRead } from '../chat/unread';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { screensOutdated } from '../platform/notify';
@@ -40,7 +39,7 @@ export const chat: Capability = {
     onEvent(accessEnded, (ctx, { userId, sessionId }) =>
       sendSignal(ctx, { kind: 'accessEnded', to: [userId], sessionId }),
     ),
-    onEvent(accountDeleted, forgetParticipant),
+    onEvent(accountDeleted, forgetReadMarks),
   ],
   sweeps: [tellOfUnreadMessages],
   fileAccess: { conversation: mayReadAttachments },

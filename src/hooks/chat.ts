@@ -35,7 +35,10 @@ export function useConversation(id: string): Remote<Conversation> {
   const one = useOneConversation({ params: { id } });
   const list = useKeptReply(chatRoutes.list, wholeList, one.data === undefined);
   const isGone = one.failure?.status === 404;
-  return { ...one, data: isGone ? undefined : (one.data ?? list?.items.find((row) => row.id === id)) };
+  return {
+    ...one,
+    data: isGone ? undefined : (one.data ?? list?.items.find((row) => row.id === id)),
+  };
 }
 
 /** A thread, newest first. It fetches what was missed by itself, and older pages when asked. */
@@ -44,7 +47,9 @@ export function useThread(id: string): RemoteList<ThreadEntry> {
   const [olderThan, setOlderThan] = useState<number>();
   const cursor = (entries && cursorOfGap(entries)) ?? olderThan;
   const newest = useThreadPage({ params: { id }, query: {} });
-  const older = useThreadPage(cursor ? { params: { id }, query: { cursor: String(cursor) } } : null);
+  const older = useThreadPage(
+    cursor ? { params: { id }, query: { cursor: String(cursor) } } : null,
+  );
   const oldest = entries?.at(-1)?.sequence ?? 1;
   return {
     data: entries ?? newest.data?.items,
@@ -88,7 +93,10 @@ function watchAppState(onChange: () => void): () => void {
 /** Marks what is on screen as read, but not in a hidden tab or a phone in a pocket. */
 export function useReadMark(id: string, sequence: number | undefined, unreadCount: number): void {
   const markRead = useMarkRead();
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const isInFront = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
   const isSeen = useIsFocused() && isInFront;
   const isOnline = useIsOnline();
   const isDue = isSeen && isOnline && unreadCount > 0;

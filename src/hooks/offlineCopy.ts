@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { discardAllLocalFiles } from '@/helpers/device/localFiles';
 import { useAppStore } from './store/createStore';
 import { dropOfflineCopy, restoreSession, saveOfflineCopy } from './store/offlineCopy';
 import { sessionStarted } from './store/sessionSlice';
@@ -27,9 +28,15 @@ export function useOfflineCopy(): void {
       const before = seen;
       const { session, kept, chat } = (seen = store.getState());
       const formerId = before.session.account?.user.id;
-      if (formerId && formerId !== session.account?.user.id)
+      if (formerId && formerId !== session.account?.user.id) {
         dropOfflineCopy(formerId).catch(goWithout);
-      if (session !== before.session || kept !== before.kept || chat.threads !== before.chat.threads)
+        discardAllLocalFiles();
+      }
+      if (
+        session !== before.session ||
+        kept !== before.kept ||
+        chat.threads !== before.chat.threads
+      )
         timer ??= setTimeout(saveIfDue, saveAfterMilliseconds);
     });
     const leaving = AppState.addEventListener('change', saveIfDue);

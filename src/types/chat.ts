@@ -4,7 +4,7 @@ import { id, instant, text } from './fields';
 import { fileInfo } from './files';
 import { hiringSteps } from './hiringSteps';
 
-export const maxMessageLength = 4000;
+const maxMessageLength = 4000;
 export const sides = ['facility', 'radiologist'] as const;
 export type Side = (typeof sides)[number];
 
@@ -51,11 +51,13 @@ export const conversation = z.object({
 });
 export type Conversation = z.infer<typeof conversation>;
 
+export const messageBody = text(maxMessageLength, 'Write a message.');
+
 export const newMessage = z
   .object({
     conversationId: id,
     clientId: z.guid('Give each message a UUID of its own.').toLowerCase(),
-    body: text(maxMessageLength, 'Write a message.').default(''),
+    body: messageBody.default(''),
     attachmentRef: id.nullish(),
   })
   .refine(({ body, attachmentRef }) => body !== '' || !!attachmentRef, {

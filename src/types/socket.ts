@@ -1,4 +1,5 @@
 import type { Message, NewMessage, Step } from './chat';
+import type { FieldError } from './contract';
 
 export const socketPath = '/socket';
 
@@ -15,7 +16,7 @@ export type ClientFrame = ({ type: 'message.send' } & NewMessage) | { type: 'pin
 export type ServerFrame =
   | { type: 'message.new'; message: Message }
   /** `status` is what HTTP would have answered. */
-  | { type: 'error'; clientId?: string; status: number; detail: string }
+  | { type: 'error'; clientId?: string; status: number; detail: string; errors?: FieldError[] }
   | { type: 'pong' }
   // The rest go only to a socket opened with `?frames=all`.
   | { type: 'step.new'; step: Step }

@@ -41,6 +41,12 @@ export async function answerFrame(
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
     const clientId = typeof frame?.clientId === 'string' ? frame.clientId : undefined;
-    return { type: 'error', clientId, status: error.status, detail: error.message };
+    return {
+      type: 'error',
+      clientId,
+      status: error.status,
+      detail: error.message,
+      errors: error.errors,
+    };
   }
 }

@@ -9,7 +9,7 @@ import type { Connections } from './Connections';
 const secondsPerRound = 25;
 
 /** Cuts sockets that ignored the last ping, and closes those whose sign-in no longer holds. */
-export async function checkConnections(ctx: Context, due: Connection[]): Promise<void> {
+async function checkConnections(ctx: Context, due: Connection[]): Promise<void> {
   if (due.length === 0) return;
   for (const connection of due) {
     if (connection.isAlive) connection.socket.ping();

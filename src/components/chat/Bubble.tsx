@@ -19,7 +19,10 @@ export function Bubble({ isOwnSide, isHeld, body, attachment, caption }: Props):
   const styles = useStyles();
   return (
     <Stack gap="xs" align={isOwnSide ? 'flex-end' : 'flex-start'}>
-      <Stack gap="xs" style={[styles.bubble, isOwnSide ? styles.own : styles.other, isHeld && styles.held]}>
+      <Stack
+        gap="xs"
+        style={[styles.bubble, isOwnSide ? styles.own : styles.other, isHeld && styles.held]}
+      >
         {attachment}
         {body ? (
           <Text selectable testID={isHeld ? 'held message' : 'message'}>
@@ -40,7 +43,15 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  own: { borderBottomRightRadius: space.xs, borderColor: colors.accentTint, backgroundColor: colors.accentTint },
-  other: { borderBottomLeftRadius: space.xs, borderColor: colors.line, backgroundColor: colors.surface },
+  own: {
+    borderBottomRightRadius: space.xs,
+    borderColor: colors.accentTint,
+    backgroundColor: colors.accentTint,
+  },
+  other: {
+    borderBottomLeftRadius: space.xs,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
   held: { borderStyle: 'dashed', borderColor: colors.inputEdge, backgroundColor: colors.canvas },
 }));

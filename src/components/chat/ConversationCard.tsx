@@ -20,7 +20,13 @@ interface Props {
   onPress: () => void;
 }
 
-export function ConversationCard({ conversation, readerId, today, warning, onPress }: Props): ReactNode {
+export function ConversationCard({
+  conversation,
+  readerId,
+  today,
+  warning,
+  onPress,
+}: Props): ReactNode {
   const styles = useStyles();
   const { withName, jobTitle, latest, lastMessageAt, unreadCount } = conversation;
   const isUnread = unreadCount > 0;
@@ -49,7 +55,11 @@ export function ConversationCard({ conversation, readerId, today, warning, onPre
               {warning ?? (latest ? formatPreview(latest, readerId) : 'No messages yet')}
             </Text>
             {isUnread && (
-              <View role="img" aria-label={formatCount(unreadCount, 'unread message')} style={styles.count}>
+              <View
+                role="img"
+                aria-label={formatCount(unreadCount, 'unread message')}
+                style={styles.count}
+              >
                 <Text variant="tiny" color="onAccent" isCentered>
                   {unreadCount > 99 ? '99+' : unreadCount}
                 </Text>

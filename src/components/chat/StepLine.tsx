@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { formatTime, stepLabels } from '@/helpers/format/thread';
 import type { Step } from '@/types/chat';
 import { Icon } from '../primitives/Icon';
@@ -6,7 +7,6 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { minTarget, space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
-import { View } from 'react-native';
 
 /** A step of the hire, between the messages. It leads to the application. */
 export function StepLine({ step, onPress }: { step: Step; onPress: () => void }): ReactNode {

@@ -38,7 +38,9 @@ export class Outbox {
 
   /** Puts a refused message at the end of the queue. */
   retry(message: HeldMessage): Promise<void> {
-    return this.change(() => this.keep({ ...message, refusal: undefined, order: this.nextOrder() }));
+    return this.change(() =>
+      this.keep({ ...message, refusal: undefined, order: this.nextOrder() }),
+    );
   }
 
   discard(clientId: string): Promise<void> {
@@ -63,7 +65,8 @@ export class Outbox {
     } else if (frame.type === 'error' && frame.status !== 429) {
       // One that only came too soon keeps its place, and goes again when its wait is over.
       const message = named(frame.clientId);
-      if (message) await this.change(() => this.keep({ ...message, refusal: frame.detail }));
+      const refusal = frame.errors?.[0]?.message ?? frame.detail;
+      if (message) await this.change(() => this.keep({ ...message, refusal }));
     }
   }
 
@@ -98,7 +101,13 @@ export class Outbox {
       void this.load();
     }, resendMilliseconds);
     this.awaited = { clientId, timer };
-    this.send({ type: 'message.send', conversationId, clientId, body, attachmentRef: attachment?.fileRef });
+    this.send({
+      type: 'message.send',
+      conversationId,
+      clientId,
+      body,
+      attachmentRef: attachment?.fileRef,
+    });
   }
 
   private stopAwaiting(): void {

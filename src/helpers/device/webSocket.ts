@@ -1,4 +1,8 @@
-type WithHeaders = new (url: string, protocols: undefined, options: { headers: object }) => WebSocket;
+type WithHeaders = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: object },
+) => WebSocket;
 
 /** React Native's WebSocket takes headers, which keeps the token out of addresses and logs. */
 export function openWebSocket(url: string, headers: Record<string, string>): WebSocket {

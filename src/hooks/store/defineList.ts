@@ -32,9 +32,13 @@ export function defineList<C extends RouteContract>(
   return function useList(input) {
     const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
       useInfiniteQuery(input as RouteInput);
-    const kept = useKeptReply(contract, input, currentData === undefined) as Page<ItemOf<C>> | undefined;
+    const kept = useKeptReply(contract, input, currentData === undefined) as
+      Page<ItemOf<C>> | undefined;
     return {
-      data: useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? kept?.items, [currentData, kept]),
+      data: useMemo(
+        () => currentData?.pages.flatMap((page) => page.items) ?? kept?.items,
+        [currentData, kept],
+      ),
       failure: error as Failure | undefined,
       refresh: refetch,
       hasMore: hasNextPage,

@@ -1,4 +1,9 @@
-import { createSlice, isFulfilled, isRejectedWithValue, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  isFulfilled,
+  isRejectedWithValue,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Failure } from '@/types/remote';
 
 /** The reads that show at once on a return visit, and offline. Nothing from a packet or a bank. */

@@ -27,7 +27,11 @@ function OneConversation({ id }: { id: string }): ReactNode {
       title={withName}
       onBack={go.back}
       footer={
-        closedBecause ? <Notice icon="lock" message={closedBecause} /> : <Composer conversationId={id} />
+        closedBecause ? (
+          <Notice icon="lock" message={closedBecause} />
+        ) : (
+          <Composer conversationId={id} />
+        )
       }
     >
       <View style={styles.subject}>

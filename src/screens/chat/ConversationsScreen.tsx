@@ -45,7 +45,9 @@ export default function ConversationsScreen(): ReactNode {
           conversation={conversation}
           readerId={user.id}
           today={today}
-          warning={formatUnsent(held.filter(({ conversationId }) => conversationId === conversation.id))}
+          warning={formatUnsent(
+            held.filter(({ conversationId }) => conversationId === conversation.id),
+          )}
           onPress={() => go.to('Conversation', { id: conversation.id })}
         />
       )}

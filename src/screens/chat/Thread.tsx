@@ -75,14 +75,23 @@ export function Thread({ conversationId, thread, onStepPress }: Props): ReactNod
           />
         ) : (
           <View style={styles.held}>
-            <HeldBubble message={item} onRetry={() => outbox.retry(item)} onDelete={() => deleteHeld(item)} />
+            <HeldBubble
+              message={item}
+              onRetry={() => outbox.retry(item)}
+              onDelete={() => deleteHeld(item)}
+            />
           </View>
         )
       }
       ListFooterComponent={
         failure ? (
           <Notice tone="warning" message={`Some messages may be missing. ${failure.message}`}>
-            <Button kind="link" label="Try again" needsConnection onPress={async () => await thread.refresh()} />
+            <Button
+              kind="link"
+              label="Try again"
+              needsConnection
+              onPress={async () => await thread.refresh()}
+            />
           </Notice>
         ) : thread.hasMore ? (
           <ActivityIndicator aria-label="Loading more" />

@@ -4,7 +4,12 @@ import { Bubble } from '@/components/chat/Bubble';
 import { StepLine } from '@/components/chat/StepLine';
 import { Text } from '@/components/primitives/Text';
 import { space } from '@/components/theme/tokens';
-import { formatSender, formatThreadDay, formatTime, removedAttachment } from '@/helpers/format/thread';
+import {
+  formatSender,
+  formatThreadDay,
+  formatTime,
+  removedAttachment,
+} from '@/helpers/format/thread';
 import { dayAt } from '@/helpers/rules/days';
 import { useAccount, useNow } from '@/hooks/account';
 import type { Message, ThreadEntry } from '@/types/chat';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
-import { useInputBox } from '../primitives/inputBox';
+import { useInputBox } from './inputBox';
 import { fontOf } from '../theme/fonts';
 import { space } from '../theme/tokens';
 import { makeStyles, useColors, useIsWide } from '../theme/useTheme';
