@@ -6,7 +6,7 @@ export const heldMessage = z.object({
   conversationId: z.string(),
   body: z.string(),
   attachment: z.object({ fileRef: z.string(), name: z.string() }).optional(),
-  /** Rises with each message, even if the device's clock is put back. */
+  /** Its place in the queue. */
   order: z.number(),
   /** Why the server would not take it. It then waits for its writer to decide. */
   refusal: z.string().optional(),

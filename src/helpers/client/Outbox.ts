@@ -33,14 +33,12 @@ export class Outbox {
 
   /** Resolves once it is safe on the device, and rejects if it could not be put there. */
   add(draft: Draft): Promise<void> {
-    return this.change(() => this.keep({ ...draft, clientId: uuid(), order: this.nextOrder() }));
+    return this.enqueue({ ...draft, clientId: uuid() });
   }
 
   /** Puts a refused message at the end of the queue. */
   retry(message: HeldMessage): Promise<void> {
-    return this.change(() =>
-      this.keep({ ...message, refusal: undefined, order: this.nextOrder() }),
-    );
+    return this.enqueue({ ...message, refusal: undefined });
   }
 
   discard(clientId: string): Promise<void> {
@@ -70,8 +68,11 @@ export class Outbox {
     }
   }
 
-  private nextOrder(): number {
-    return Math.max(Date.now(), (this.held.at(-1)?.order ?? 0) + 1);
+  private enqueue(message: Omit<HeldMessage, 'order'>): Promise<void> {
+    return this.change(async () => {
+      const last = (await readHeldMessages(this.storage)).at(-1);
+      await this.keep({ ...message, order: (last?.order ?? 0) + 1 });
+    });
   }
 
   private keep(message: HeldMessage): Promise<void> {
