@@ -6,11 +6,15 @@ import { networkSwitch } from '../support/offline';
 import { say } from '../support/socket';
 
 async function scene(api) {
-  const [facility, radiologist] = [await api('facility@example.com'), await api('radiologist@example.com')];
+  const [facility, radiologist] = [
+    await api('facility@example.com'),
+    await api('radiologist@example.com'),
+  ];
   const posting = await postJob(facility, { title: 'Autumn cover' });
   const application = await applyTo(radiologist, posting);
   const id = application.conversationId;
-  const stored = async () => (await facility.all(`/conversations/${id}/messages`)).map(({ body }) => body).reverse();
+  const stored = async () =>
+    (await facility.all(`/conversations/${id}/messages`)).map(({ body }) => body).reverse();
   return { facility, radiologist, posting, application, id, stored };
 }
 
@@ -21,29 +25,41 @@ async function write(page: Page, text: string) {
 }
 
 const row = (page: Page) => page.getByTestId('conversation').filter({ hasText: 'Autumn cover' });
-const inThread = (page: Page, text: string) => page.getByRole('log').getByText(text, { exact: true });
+const inThread = (page: Page, text: string) =>
+  page.getByRole('log').getByText(text, { exact: true });
 const storedKeys = (page: Page) => page.evaluate(() => Object.keys(localStorage));
 
-test('two sides talk live, with files, steps, unread counts and older pages', async ({ api, open }) => {
+test('two sides talk live, with files, steps, unread counts and older pages', async ({
+  api,
+  open,
+}) => {
   const { facility, radiologist, application, id } = await scene(api);
   const desk = await open('facility@example.com', `/messages/${id}`, desktop);
   const phone = await open('radiologist@example.com', '/messages');
   await expect(row(phone)).toContainText('Application sent');
 
-  await field(desk, 'Message').fill('Could you start on the Monday? <b>Nights</b> are 8 PM to 6 AM.');
+  await field(desk, 'Message').fill(
+    'Could you start on the Monday? <b>Nights</b> are 8 PM to 6 AM.',
+  );
   await field(desk, 'Message').press('Enter');
   const chooser = desk.waitForEvent('filechooser');
   await button(desk, 'Attach a file').click();
-  await (await chooser).setFiles({ name: 'Night rota.pdf', mimeType: '', buffer: Buffer.from('%PDF-1.4\n%%EOF\n') });
+  await (
+    await chooser
+  ).setFiles({ name: 'Night rota.pdf', mimeType: '', buffer: Buffer.from('%PDF-1.4\n%%EOF\n') });
   await expect(button(desk, 'Remove Night rota.pdf')).toBeVisible();
   await write(desk, 'The rota is attached.');
   await expect(row(phone).getByLabel('2 unread messages')).toBeVisible();
   await inspect(phone, 'conversations');
 
   await row(phone).click();
-  await expect(inThread(phone, 'Could you start on the Monday? <b>Nights</b> are 8 PM to 6 AM.')).toBeVisible();
+  await expect(
+    inThread(phone, 'Could you start on the Monday? <b>Nights</b> are 8 PM to 6 AM.'),
+  ).toBeVisible();
   await expect(button(phone, /Night rota\.pdf/)).toBeVisible();
-  await expect.poll(async () => (await radiologist.get(`/conversations/${id}`)).unreadCount).toBe(0);
+  await expect
+    .poll(async () => (await radiologist.get(`/conversations/${id}`)).unreadCount)
+    .toBe(0);
 
   await field(phone, 'Message').fill('a'.repeat(4001));
   await expect(shown(phone, 'Use at most 4,000 characters.')).toBeVisible();
@@ -53,7 +69,9 @@ test('two sides talk live, with files, steps, unread counts and older pages', as
 
   await offerTo(facility, application);
   await expect(button(phone, /^Offer sent/)).toBeVisible();
-  await field(phone, 'Message').fill('Thank you. I will read the terms tonight and let you know in the morning.');
+  await field(phone, 'Message').fill(
+    'Thank you. I will read the terms tonight and let you know in the morning.',
+  );
   await inspect(phone, 'conversation');
 
   await say(facility, id, ...Array.from({ length: 70 }, (_, n) => `Line ${n}`));
@@ -76,7 +94,10 @@ test('an open screen shows a new applicant without a refresh', async ({ api, ope
   await expect(shown(page, radiologist.fullName)).toBeVisible();
 });
 
-test('offline, saved screens open after a restart, and held messages go on return', async ({ api, open }) => {
+test('offline, saved screens open after a restart, and held messages go on return', async ({
+  api,
+  open,
+}) => {
   const { facility, id, stored } = await scene(api);
   await say(facility, id, 'Are you free?');
   const page = await open('radiologist@example.com', '/api/v1/health');
@@ -112,14 +133,21 @@ test('offline, saved screens open after a restart, and held messages go on retur
   await expect(shown(page, 'Waiting to send')).toHaveCount(0);
   const all = ['Are you free?', ...missed, 'One', 'Two', 'Three'];
   expect(await stored()).toEqual(all);
-  await expect.poll(async () => (await page.getByTestId('message').allTextContents()).reverse()).toEqual(all);
+  await expect
+    .poll(async () => (await page.getByTestId('message').allTextContents()).reverse())
+    .toEqual(all);
 });
 
-test('an expired sign-in keeps held messages, a refusal keeps its reason, and signing out clears all', async ({ api, open, demo }) => {
+test('an expired sign-in keeps held messages, a refusal keeps its reason, and signing out clears all', async ({
+  api,
+  open,
+  demo,
+}) => {
   const { facility, id, stored } = await scene(api);
   const page = await open('radiologist@example.com', '/api/v1/health');
   const network = await networkSwitch(page);
-  const browserSession = async () => new Client(demo.url, (await page.context().cookies())[0].value);
+  const browserSession = async () =>
+    new Client(demo.url, (await page.context().cookies())[0].value);
   await page.goto(`/messages/${id}`);
   await expect(button(page, /^Application sent/)).toBeVisible();
 

@@ -22,11 +22,14 @@ async function scene() {
   const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
   const { conversationId: id } = await applyTo(radiologist, await postJob(facility));
   const stored = async () =>
-    (await facility.all(`/conversations/${id}/messages?limit=100`)).map(({ body }) => body).reverse();
+    (await facility.all(`/conversations/${id}/messages?limit=100`))
+      .map(({ body }) => body)
+      .reverse();
   return { facility, radiologist, id, stored };
 }
 
-const numbered = (count: number, prefix = '') => Array.from({ length: count }, (_, n) => prefix + n);
+const numbered = (count: number, prefix = '') =>
+  Array.from({ length: count }, (_, n) => prefix + n);
 
 function handshake(headers, query = '') {
   const socket = new WebSocket(socketUrl(server.url, query), { headers });
@@ -49,7 +52,9 @@ test('the handshake needs a sign-in, and a cookie counts only from our own page'
   expect(await handshake({ cookie, origin: 'https://elsewhere.example' })).toBe(403);
   expect(await handshake({ cookie })).toBe(403);
   expect(await handshake({ cookie, origin: server.url })).toBe(101);
-  expect(await handshake({ cookie, origin: server.url }, `?userId=${server.facility.user.id}`)).toBe(401);
+  expect(
+    await handshake({ cookie, origin: server.url }, `?userId=${server.facility.user.id}`),
+  ).toBe(401);
 });
 
 test('frames sent as the socket opens are stored in order, even if it closes at once', async () => {
@@ -116,7 +121,7 @@ test('messages, frames and sockets each have a limit', async () => {
   await Promise.all(numbered(19).map(() => TestSocket.open(radiologist)));
   expect(await handshake({ authorization: `Bearer ${radiologist.token}` })).toBe(429);
 
-  for (const _ of numbered(600)) sender.socket.send('{"type":"ping"}');
+  for (let n = 0; n < 600; n++) sender.socket.send('{"type":"ping"}');
   expect(await sender.closed).toBe(1008);
 });
 
@@ -124,33 +129,53 @@ test('a refresh frame follows a commit and never a rollback, for any number of p
   const { ctx } = server;
   const { radiologist, id } = await scene();
   const socket = await TestSocket.open(radiologist, '?frames=all');
-  const crowd = [...numbered(1000).map(() => ({ userId: randomUUID() })), { userId: radiologist.user.id }];
+  const crowd = [
+    ...numbered(1000).map(() => ({ userId: randomUUID() })),
+    { userId: radiologist.user.id },
+  ];
   const refreshesAfter = async (work) => {
     await ctx.transaction(work).catch(() => {});
     await socket.say(id, 'Marker');
     return socket.ofType('refresh').length;
   };
-  expect(await refreshesAfter(() => announce(ctx, screensOutdated, crowd).then(() => Promise.reject(new Error('Undo'))))).toBe(0);
+  expect(
+    await refreshesAfter(() =>
+      announce(ctx, screensOutdated, crowd).then(() => Promise.reject(new Error('Undo'))),
+    ),
+  ).toBe(0);
   expect(await refreshesAfter(() => announce(ctx, screensOutdated, crowd))).toBe(1);
 });
 
 test('messages and sign-outs cross between two server processes on one database', async () => {
   const { facility, radiologist, id, stored } = await scene();
   const databaseUrl = server.ctx.database.driver.jobOptions.connectionString;
-  const second = await startServerProcess([...sourceCommand, 'demo', '--port=0', `--data=${scratchFolder()}`, `--database-url=${databaseUrl}`]);
+  const second = await startServerProcess([
+    ...sourceCommand,
+    'demo',
+    '--port=0',
+    `--data=${scratchFolder()}`,
+    `--database-url=${databaseUrl}`,
+  ]);
   onTestFinished(() => second.stop('SIGKILL'));
   const here = await TestSocket.open(facility);
   const there = await TestSocket.open({ url: second.url, token: radiologist.token });
-  const otherDevice = await TestSocket.open({ ...(await server.as(radiologist.user.email)), url: second.url });
+  const otherDevice = await TestSocket.open({
+    ...(await server.as(radiologist.user.email)),
+    url: second.url,
+  });
 
   for (const n of numbered(30)) {
     here.send(id, `facility ${n}`);
     there.send(id, `radiologist ${n}`);
   }
-  await Promise.all([here, there].map((socket) => socket.waitFor(() => socket.bodies.length === 60)));
+  await Promise.all(
+    [here, there].map((socket) => socket.waitFor(() => socket.bodies.length === 60)),
+  );
   expect(here.bodies).toEqual(await stored());
   expect(there.bodies).toEqual(here.bodies);
-  expect(here.bodies.filter((body) => body.startsWith('facility'))).toEqual(numbered(30, 'facility '));
+  expect(here.bodies.filter((body) => body.startsWith('facility'))).toEqual(
+    numbered(30, 'facility '),
+  );
 
   await radiologist.post('/auth/sign-out');
   expect(await there.closed).toBe(4401);
@@ -167,7 +192,9 @@ test('clients are told to catch up when the server lost its notifications for a 
     sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen "sockets"'`,
   );
   expect(await socket.closed).toBe(1013);
-  expect(await (await TestSocket.open(radiologist)).say(id, 'Back')).toMatchObject({ type: 'message.new' });
+  expect(await (await TestSocket.open(radiologist)).say(id, 'Back')).toMatchObject({
+    type: 'message.new',
+  });
 });
 
 test('heartbeats cut a silent socket, close an expired one and leave a healthy one', async () => {
@@ -184,9 +211,14 @@ test('heartbeats cut a silent socket, close an expired one and leave a healthy o
   const authorization = `Bearer ${facility.token}`;
   const healthy = await TestSocket.open({ url, token: facility.token });
   const expiring = await TestSocket.open({ url, token: radiologist.token });
-  const silent = new TestSocket(new WebSocket(socketUrl(url), { headers: { authorization }, autoPong: false }));
+  const silent = new TestSocket(
+    new WebSocket(socketUrl(url), { headers: { authorization }, autoPong: false }),
+  );
   await once(silent.socket, 'open');
-  await ctx.db.update(sessions).set({ expiresAt: ctx.clock.realNow() }).where(eq(sessions.userId, radiologist.user.id));
+  await ctx.db
+    .update(sessions)
+    .set({ expiresAt: ctx.clock.realNow() })
+    .where(eq(sessions.userId, radiologist.user.id));
 
   vi.advanceTimersByTime(25_000);
   expect(await expiring.closed).toBe(4401);

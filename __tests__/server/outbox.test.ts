@@ -30,8 +30,16 @@ async function scene() {
   const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
   const { conversationId } = await applyTo(radiologist, await postJob(facility));
   const stored = async () =>
-    (await facility.all(`/conversations/${conversationId}/messages?limit=100`)).map(({ body }) => body).reverse();
-  return { facility, radiologist, conversationId, stored, storage: userStorage(radiologist.user.id) };
+    (await facility.all(`/conversations/${conversationId}/messages?limit=100`))
+      .map(({ body }) => body)
+      .reverse();
+  return {
+    facility,
+    radiologist,
+    conversationId,
+    stored,
+    storage: userStorage(radiologist.user.id),
+  };
 }
 
 type Cut = 'before the server' | 'in flight' | 'after the commit';
@@ -49,7 +57,8 @@ function launch(client, cutAt: (step: Cut) => boolean = () => false) {
           socket.send(frame);
           if (cutAt('in flight')) wire.terminate();
         }),
-      onFrame: (frame) => (cutAt('after the commit') ? wire.terminate() : void outbox.receive(frame)),
+      onFrame: (frame) =>
+        cutAt('after the commit') ? wire.terminate() : void outbox.receive(frame),
       onClose: () => outbox.disconnect(),
     },
     () => 0,
@@ -82,7 +91,8 @@ test('1,000 messages arrive once and in order, however the connection is cut', a
   for (let start = 0; start < bodies.length; start += 20) {
     const app = launch(radiologist, cutAt);
     app.goOnline();
-    for (const body of bodies.slice(start, start + 20)) await app.outbox.add({ conversationId, body });
+    for (const body of bodies.slice(start, start + 20))
+      await app.outbox.add({ conversationId, body });
     await until(() => app.held.length <= 5);
     app.quit();
   }
@@ -131,7 +141,9 @@ test('a refused message stays with its reason, and holds up no other', async () 
   app.goOnline();
   await until(() => app.held.length === 1);
   expect(await stored()).toEqual(['Short']);
-  expect(await readHeldMessages(storage)).toMatchObject([{ refusal: 'Use at most 4,000 characters.' }]);
+  expect(await readHeldMessages(storage)).toMatchObject([
+    { refusal: 'Use at most 4,000 characters.' },
+  ]);
 });
 
 test("a message held by the first release is still sent, beside one that can't be read", async () => {
@@ -153,5 +165,7 @@ test("signing out clears one user's storage alone, and late writes do not refill
   await Promise.all([leaving.write('draft', 1), staying.write('draft', 2)]);
   await clearUserStorage('leaving');
   await leaving.write('draft', 3);
-  expect((await AsyncStorage.getAllKeys()).filter((key) => key.endsWith('/draft'))).toEqual(['user/staying/draft']);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.endsWith('/draft'))).toEqual([
+    'user/staying/draft',
+  ]);
 });

@@ -2,7 +2,10 @@ import { button, expect, openTab, shown, test } from '../../support/browser';
 import { applyTo, offerTo, postJob } from '../../support/hiring';
 import { say } from '../../support/socket';
 
-test('Acceptance check 10: a thread is still visible and readable once its posting is filled', async ({ api, open }) => {
+test('Acceptance check 10: a thread is still visible and readable once its posting is filled', async ({
+  api,
+  open,
+}) => {
   const [facility, passedOver, hired] = await Promise.all(
     ['facility', 'radiologist', 'radiologist2'].map((name) => api(`${name}@example.com`)),
   );

@@ -1,7 +1,10 @@
 import { button, expect, shown, test } from '../../support/browser';
 import { postJob } from '../../support/hiring';
 
-test('Acceptance check 11: offline, Apply is disabled and the banner shows', async ({ api, open }) => {
+test('Acceptance check 11: offline, Apply is disabled and the banner shows', async ({
+  api,
+  open,
+}) => {
   const facility = await api('facility@example.com');
   const posting = await postJob(facility);
   const page = await open('radiologist@example.com', `/jobs/${posting.id}`);

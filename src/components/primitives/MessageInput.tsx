@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
-import { useInputBox } from './inputBox';
 import { fontOf } from '../theme/fonts';
 import { space } from '../theme/tokens';
 import { makeStyles, useColors, useIsWide } from '../theme/useTheme';
+import { useInputBox } from './inputBox';
 
 interface Props {
   value: string;

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { AttachButton, SendButton } from '@/components/chat/ComposerButtons';
-import { MessageInput } from '@/components/primitives/MessageInput';
 import { ProgressBar } from '@/components/files/ProgressBar';
 import { IconButton } from '@/components/primitives/Button';
 import { Icon } from '@/components/primitives/Icon';
+import { MessageInput } from '@/components/primitives/MessageInput';
 import { Notice } from '@/components/primitives/Notice';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
