@@ -1,6 +1,8 @@
 import { and, eq, getTableColumns, isNotNull, or } from 'drizzle-orm';
+import type { FileInfo } from '@/types/files';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
+import { fileInfoOf } from '../files/files';
 import type { Actor, FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { absent, found } from '../platform/problems';
@@ -9,6 +11,7 @@ import { postings } from './tables';
 export type PostingRow = typeof postings.$inferSelect & {
   facilityName: string;
   timeZone: TimeZone;
+  attachment: FileInfo | null;
 };
 
 /** Select these from postings joined to facilities. */
@@ -16,6 +19,7 @@ export const postingColumns = {
   ...getTableColumns(postings),
   facilityName: facilities.name,
   timeZone: facilities.timeZone,
+  attachment: fileInfoOf(postings.attachmentRef),
 };
 
 export const withItsFacility = eq(facilities.id, postings.facilityId);

@@ -16,11 +16,17 @@ import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
+import { holdAttachment } from './attachments';
+import { retireDraft } from './drafts';
 import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
 function publication(ctx: Context): { publishedAt: string; publishOrder: SQL } {
   return { publishedAt: ctx.clock.now(), publishOrder: sql`nextval('publish_order')` };
+}
+
+function holderOf({ id }: { id: string }): { kind: 'posting'; id: string } {
+  return { kind: 'posting', id };
 }
 
 /** A posting takes the id of its draft, so that no draft is published twice. */
@@ -33,6 +39,7 @@ export async function createPosting(
   if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
   const terms = { ...optionalTermDefaults, ...input };
   requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
+  if (draft) await retireDraft(ctx, facilityId, draft);
   const [created] = await ctx.db
     .insert(postings)
     .values({
@@ -46,6 +53,8 @@ export async function createPosting(
     .onConflictDoNothing()
     .returning({ id: postings.id });
   if (!created) throw changedMeanwhile('This draft has already been published.');
+  if (terms.attachmentRef)
+    await holdAttachment(ctx, facilityId, holderOf(created), terms.attachmentRef);
   return lockPosting(ctx, created.id);
 }
 
@@ -56,7 +65,13 @@ export function copyPosting(
   changes: Partial<NewPosting>,
 ): Promise<PostingRow> {
   const terms = postingTerms.parse(posting);
-  return createPosting(ctx, posting.facilityId, { ...terms, ...changes, status: 'open' });
+  const attachmentRef = posting.attachment?.fileRef ?? null;
+  return createPosting(ctx, posting.facilityId, {
+    ...terms,
+    attachmentRef,
+    ...changes,
+    status: 'open',
+  });
 }
 
 export function duplicatePosting(
@@ -118,6 +133,8 @@ export async function editPosting(
       revision: posting.revision + 1,
     })
     .where(eq(postings.id, posting.id));
+  if (edited.attachmentRef !== posting.attachmentRef)
+    await holdAttachment(ctx, posting.facilityId, holderOf(posting), edited.attachmentRef);
   return lockPosting(ctx, posting.id);
 }
 
@@ -125,5 +142,6 @@ export async function editPosting(
 export async function deletePosting(ctx: Context, posting: PostingRow): Promise<void> {
   if (posting.publishedAt)
     throw refused('A published posting cannot be deleted. Close it instead.');
+  await holdAttachment(ctx, posting.facilityId, holderOf(posting), null);
   await ctx.db.delete(postings).where(eq(postings.id, posting.id));
 }

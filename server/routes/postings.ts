@@ -1,6 +1,16 @@
+import { draftRoutes } from '@/types/postingDrafts';
 import { postingRoutes } from '@/types/postings';
 import { handle, type Capability } from '../platform/capability';
 import { spend, type RateLimit } from '../platform/rateLimit';
+import { isPublished } from '../postings/attachments';
+import {
+  deleteDrafts,
+  forgetDraftAuthor,
+  lastFacts,
+  listDrafts,
+  readDraft,
+  saveDraft,
+} from '../postings/drafts';
 import { mountPublicPage } from '../postings/publicPage';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
@@ -47,7 +57,33 @@ export const postings: Capability = {
       await markApplicantsSeen(ctx, await lockOwnPosting(ctx, actor, params.id));
       return {};
     }),
+
+    handle(draftRoutes.list, async (ctx, { actor }) => ({
+      items: await listDrafts(ctx, actor.facilityId),
+      nextCursor: null,
+    })),
+    handle(draftRoutes.read, (ctx, { actor, params }) =>
+      readDraft(ctx, actor.facilityId, params.id),
+    ),
+    // Sent at every pause in the typing, and safe to repeat: no audit entry and no stored reply.
+    handle(
+      draftRoutes.save,
+      async (ctx, { actor, params, body }) => {
+        await saveDraft(ctx, actor, params.id, body);
+        return {};
+      },
+      { unmanaged: true },
+    ),
+    handle(draftRoutes.remove, async (ctx, { actor, params }) => {
+      await deleteDrafts(ctx, actor.facilityId, params.id);
+      return {};
+    }),
+    handle(draftRoutes.facilityFacts, async (ctx, { actor }) => ({
+      facts: await lastFacts(ctx, actor.facilityId),
+    })),
   ],
+  fileAccess: { posting: (ctx, _actor, postingId) => isPublished(ctx, postingId) },
+  reactions: [forgetDraftAuthor],
   mount: mountPublicPage,
   sweeps: [closeEndedPostings],
 };

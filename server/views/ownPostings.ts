@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { searchWords } from '@/helpers/rules/postingSearch';
 import type { Page } from '@/types/contract';
 import type { OwnPosting, OwnPostingsQuery } from '@/types/postings';
 import { facilities } from '../accounts/tables';
@@ -10,14 +11,11 @@ import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
-const searched = sql`lower(concat_ws(' ', ${postings.title}, ${postings.city}, ${postings.state},
-  array_to_string(${postings.subspecialties} || ${postings.modalities}, ' ')))`;
+const searched = sql`replace(lower(concat_ws(' ', ${postings.title}, ${postings.type}, ${postings.city},
+  ${postings.state}, array_to_string(${postings.subspecialties} || ${postings.modalities}, ' '))), '-', '')`;
 
-/** Every word must be in the title, the place, the subspecialties or the modalities. */
-function matches(search = ''): SQL[] {
-  return (search.match(/[^\s,]+/g) ?? []).map(
-    (word) => sql`strpos(${searched}, lower(${word})) > 0`,
-  );
+function matches(search?: string): SQL[] {
+  return searchWords(search).map((word) => sql`strpos(${searched}, ${word}) > 0`);
 }
 
 export async function listOwnPostings(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import { choices, id, instant, line, modality, state, subspecialty, text } from './fields';
+import { fileInfo } from './files';
 import { jobDetails, noJobDetails, webLink } from './jobDetails';
 import { expectedQuantity, schedule } from './schedule';
 import { jobTypes, rateUnits, roles, workModes } from './vocabulary';
@@ -103,6 +104,8 @@ export const posting = postingTerms.extend({
   facilityId: id,
   facilityName: z.string(),
   status: postingStatus,
+  /** Describes the file at `attachmentRef`. */
+  attachment: fileInfo.nullable(),
   /** Rises whenever a field changes that decides what the rate is worth. */
   termsVersion: z.int(),
   /** True from the first application on. */

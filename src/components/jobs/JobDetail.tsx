@@ -22,10 +22,19 @@ interface Props {
   attachment?: ReactNode;
   /** For a preview whose dates are still to be chosen. */
   isUndated?: boolean;
+  /** For a screen that shows the pay in another column. */
+  hidesPay?: boolean;
 }
 
 /** A job in full. The facility's preview is this same view. */
-export function JobDetail({ job, today, badges, attachment, isUndated }: Props): ReactNode {
+export function JobDetail({
+  job,
+  today,
+  badges,
+  attachment,
+  isUndated,
+  hidesPay,
+}: Props): ReactNode {
   const posted = job.publishedAt && `posted ${formatDaysAgo(dayAt(job.publishedAt), today)}`;
   return (
     <Stack gap="md">
@@ -39,7 +48,7 @@ export function JobDetail({ job, today, badges, attachment, isUndated }: Props):
         <Badge label={typeLabels[job.type]} />
         {badges}
       </Row>
-      <PayCard work={job} />
+      {!hidesPay && <PayCard work={job} />}
       <Card>
         {jobFacts(job, today, isUndated).map((fact) => (
           <Fact key={fact.icon} {...fact} />

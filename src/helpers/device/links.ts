@@ -1,6 +1,8 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 
+export const shareLabel: string = 'Share link';
+
 export async function openLink(url: string): Promise<void> {
   await openBrowserAsync(url);
 }

@@ -1,3 +1,5 @@
+export const shareLabel: string = 'Copy link';
+
 export async function openLink(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener,noreferrer');
 }

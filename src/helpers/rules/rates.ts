@@ -1,5 +1,5 @@
 import type { JobType, RateUnit } from '@/types/vocabulary';
-import { formatRate } from '../format/money';
+import { formatAmount, formatRate } from '../format/money';
 
 export const unitsOf: Record<JobType, readonly [RateUnit, ...RateUnit[]]> = {
   locum: ['hour', 'shift'],
@@ -24,4 +24,10 @@ export function rateProblem(cents: number, unit: RateUnit): string | null {
 export function isUnusualRate(cents: number, unit: RateUnit): boolean {
   const { usualLow, usualHigh } = dollarBounds[unit];
   return cents < usualLow * 100 || cents > usualHigh * 100;
+}
+
+/** "$100 to $1,000/hour" */
+export function formatUsualBand(unit: RateUnit): string {
+  const { usualLow, usualHigh } = dollarBounds[unit];
+  return `${formatAmount(usualLow * 100)} to ${formatRate(usualHigh * 100, unit)}`;
 }

@@ -1,149 +1,158 @@
-import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { CostPanel } from '@/components/jobs/CostPanel';
-import { ScheduleField } from '@/components/jobs/ScheduleField';
-import { TypePicker } from '@/components/jobs/TypePicker';
-import { Bound, SubmitButton } from '@/components/primitives/Bound';
-import { ChoiceField, MultiChoiceField, RadioChips } from '@/components/primitives/Choices';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
-import { Screen } from '@/components/primitives/Screen';
-import { Section } from '@/components/primitives/Section';
-import { SelectField } from '@/components/primitives/Select';
-import { TextField } from '@/components/primitives/TextField';
-import { modalityLabels, subspecialtyLabels, workModeLabels } from '@/helpers/format/labels';
-import { formatRate } from '@/helpers/format/money';
-import { stateNames } from '@/helpers/format/stateNames';
-import { workFieldNames } from '@/helpers/rules/formReading';
-import { blankPostingForm, readPostingForm, type PostingForm } from '@/helpers/rules/postingForm';
-import { unitsOf } from '@/helpers/rules/rates';
-import { readTypedRate } from '@/helpers/rules/typedRate';
-import { useFacility, useToday } from '@/hooks/account';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen } from '@/components/primitives/Screen';
+import { Row } from '@/components/primitives/Stack';
+import { Toggle } from '@/components/primitives/Toggle';
+import { postingFieldNames, readPostingForm } from '@/helpers/rules/postingForm';
+import { useAccount, useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
-import { useGo } from '@/hooks/navigation';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useDraftKeeper, useDraftStart, type DraftStart } from '@/hooks/postingDrafts';
 import { useCreatePosting } from '@/hooks/postings';
-import type { JobType } from '@/types/vocabulary';
+import type { PostingForm } from '@/types/postingDrafts';
+import type { PostingTerms } from '@/types/postings';
+import { deleteDraftQuestion } from './DraftList';
+import { Conflict } from './editor/Conflict';
+import { PostingEditor } from './editor/PostingEditor';
+import { SaveStatus } from './editor/SaveStatus';
 
-export default function PostJobScreen(): ReactNode {
+const title = 'Post a job';
+
+function DraftEditor({ start }: { start: DraftStart }): ReactNode {
   const go = useGo();
   const today = useToday();
-  const { toast } = useFeedback();
+  const { user } = useAccount();
+  const { confirm, report, toast } = useFeedback();
   const createPosting = useCreatePosting();
   const form = useForm({
-    defaultValues: blankPostingForm(useFacility()),
+    defaultValues: start.draft.form,
     resolver: readingResolver(
       (values: PostingForm) => readPostingForm(values, today),
-      workFieldNames,
+      postingFieldNames,
     ),
   });
-  const { control } = form;
-  const [type, rate, rateUnit, schedule, workMode] = useWatch({
-    control,
-    name: ['type', 'rate', 'rateUnit', 'schedule', 'workMode'],
-  });
-  const { cents } = readTypedRate(rate, rateUnit);
+  const { keeper, state, discard } = useDraftKeeper(form, start);
+  const [postsOtherPrice, setPostsOtherPrice] = useState(false);
 
-  function changeType(next: JobType): void {
-    form.setValue('type', next);
-    form.setValue('schedule', null);
-    if (unitsOf[next].includes(rateUnit)) return;
-    form.setValue('rateUnit', unitsOf[next][0]);
-    form.setValue('rate', '');
-  }
-
-  const publish = form.handleSubmit(async (terms) => {
-    const { error } = await createPosting({ body: { ...terms, status: 'open' } });
-    if (error) return showFailure(form, error, workFieldNames);
+  async function publish(terms: PostingTerms): Promise<void> {
+    const { data, error } = await keeper.finish(({ id, knownVersions }) =>
+      createPosting({ body: { ...terms, status: 'open', draft: { id, knownVersions } } }),
+    );
+    if (error) {
+      // A conflict takes the main button's place, and says more than the refusal does.
+      if (error.status !== 409) showFailure(form, error, postingFieldNames);
+      return;
+    }
+    if (postsOtherPrice && terms.type === 'perRead' && terms.modalities.length > 1) {
+      toast('Published. Now the other price.');
+      return go.instead('PostJob', { from: data.id, ask: 'rate' });
+    }
     toast('Published');
     go.instead('Postings');
-  });
+  }
+
+  async function saveAndLeave(): Promise<void> {
+    keeper.change({ ...form.getValues() });
+    await keeper.saveNow();
+    const { status } = keeper.getState();
+    if (status !== 'saved' && status !== 'onDevice') return;
+    toast(status === 'saved' ? 'Draft saved' : 'Draft saved on this device');
+    go.instead('Postings');
+  }
+
+  async function deleteDraft(): Promise<void> {
+    if ((await confirm(deleteDraftQuestion)) && report(await discard(), 'Draft deleted'))
+      go.instead('Postings');
+  }
+
+  async function seePublished(): Promise<void> {
+    await discard();
+    go.instead('Applicants', { id: start.draft.id });
+  }
+
+  function obstacle(): ReactNode {
+    if (state.status === 'published') {
+      return (
+        <>
+          <Notice
+            tone="warning"
+            message="This draft has already been published. Anything typed since is not in the posting, which you can edit."
+          />
+          <Button label="See the posting" onPress={seePublished} needsConnection />
+        </>
+      );
+    }
+    if (state.status !== 'conflict') return null;
+    const { theirs } = state;
+    return (
+      <Conflict
+        base={keeper.draft.base}
+        theirs={theirs.form}
+        who={
+          theirs.savedBy === user.email
+            ? 'Your other device or tab'
+            : (theirs.savedBy ?? 'A colleague')
+        }
+        onResolve={(values) => keeper.resolve(theirs, values)}
+      />
+    );
+  }
 
   return (
-    <Screen
-      title="Post a job"
-      onBack={go.back}
-      aside={
-        <Section title="What you pay">
-          <CostPanel
-            rateCents={cents ?? 0}
-            rateUnit={rateUnit}
-            schedule={schedule}
-            expectedQuantity={null}
-          />
-        </Section>
+    <PostingEditor
+      form={form}
+      title={title}
+      submitLabel="Publish"
+      onSubmit={publish}
+      status={<SaveStatus status={state.status} />}
+      obstacle={obstacle()}
+      notices={
+        <Notice
+          tone="warning"
+          message={
+            'reason' in state &&
+            state.reason &&
+            `Your colleagues cannot see this draft yet. ${state.reason}`
+          }
+        />
       }
-      footer={<SubmitButton control={control} label="Publish" onPress={publish} />}
-    >
-      <TypePicker value={type} onChange={changeType} />
-      <Bound control={control} name="rate">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Rate"
-            isProminent
-            inputMode="decimal"
-            hint={
-              cents
-                ? `Radiologists see exactly ${formatRate(cents, rateUnit)} and keep all of it.`
-                : null
-            }
-            accessory={
-              unitsOf[type].length > 1 && (
-                <RadioChips
-                  label="Paid per"
-                  options={{ hour: 'Hour', shift: 'Shift' }}
-                  value={rateUnit}
-                  onChange={(unit) => form.setValue('rateUnit', unit)}
-                />
-              )
-            }
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="schedule">
-        {(field) => <ScheduleField {...field} label="Dates" type={type} today={today} />}
-      </Bound>
-      {rateUnit === 'shift' && (
-        <Bound control={control} name="shiftHours">
-          {(field) => <TextField {...field} label="Shift length in hours" inputMode="decimal" />}
-        </Bound>
-      )}
-      <Bound control={control} name="subspecialties">
-        {(field) => (
-          <MultiChoiceField
-            {...field}
-            label="Subspecialties"
-            options={subspecialtyLabels}
-            shownAtFirst={6}
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="modalities">
-        {(field) => (
-          <MultiChoiceField
-            {...field}
-            label="Modalities"
-            options={modalityLabels}
-            shownAtFirst={5}
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="workMode">
-        {(field) => <ChoiceField {...field} label="Where" options={workModeLabels} />}
-      </Bound>
-      {workMode !== 'remote' && (
-        <Bound control={control} name="city">
-          {(field) => <TextField {...field} label="City" />}
-        </Bound>
-      )}
-      <Bound control={control} name="state">
-        {(field) => <SelectField {...field} label="State" options={stateNames} />}
-      </Bound>
-      <Bound control={control} name="title">
-        {(field) => <TextField {...field} label="Title" />}
-      </Bound>
-      <Bound control={control} name="descriptionText">
-        {(field) => <TextField {...field} label="Description" multiline />}
-      </Bound>
-    </Screen>
+      otherPrice={
+        <Toggle
+          label="Some pay a different price"
+          hint="Keep only this price's modalities here. A second posting opens next, filled in."
+          value={postsOtherPrice}
+          onChange={setPostsOtherPrice}
+        />
+      }
+      otherActions={
+        <Row align="stretch">
+          <Button grows kind="secondary" label="Save as draft" onPress={saveAndLeave} />
+          {state.status !== 'untouched' && (
+            <Button
+              kind="danger"
+              label="Delete"
+              spokenLabel="Delete this draft"
+              onPress={deleteDraft}
+              needsConnection
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}
+
+export default function PostJobScreen({ route }: ScreenProps<'PostJob'>): ReactNode {
+  const go = useGo();
+  // Only the address that it opened with: the editor puts its own draft there later.
+  const [request] = useState(route.params ?? {});
+  const start = useDraftStart(request);
+  return start.data ? (
+    <DraftEditor start={start.data} />
+  ) : (
+    <PendingScreen title={title} onBack={go.back} remote={start} />
   );
 }

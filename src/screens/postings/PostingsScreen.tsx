@@ -1,51 +1,154 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Badge } from '@/components/primitives/Badge';
-import { Button } from '@/components/primitives/Button';
+import { Button, IconButton } from '@/components/primitives/Button';
+import { RadioChips } from '@/components/primitives/Choices';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
+import { TextField } from '@/components/primitives/TextField';
 import { useIsWide } from '@/components/theme/useTheme';
-import { postingStatusLabels } from '@/helpers/format/labels';
 import { formatCount } from '@/helpers/format/money';
+import { matchesSearch } from '@/helpers/rules/postingSearch';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
+import { useDrafts, useFacilityFacts } from '@/hooks/postingDrafts';
 import { useOwnPostings } from '@/hooks/postings';
+import type { OwnPosting, PostingStatus } from '@/types/postings';
+import { DraftList } from './DraftList';
+import { StatusBadge } from './StatusBadge';
 
-export default function PostingsScreen(): ReactNode {
+type Filter = PostingStatus | 'all';
+const filters: Record<Filter, string> = {
+  all: 'All',
+  open: 'Open',
+  draft: 'Drafts',
+  filled: 'Filled',
+  closed: 'Closed',
+};
+
+const draftsShownAtFirst = 3;
+const searchPauseMilliseconds = 250;
+
+function PostingCard({ posting }: { posting: OwnPosting }): ReactNode {
   const go = useGo();
-  const today = useToday();
-  const isWide = useIsWide();
-  const postings = useOwnPostings({ query: {} });
-  const postButton = <Button icon="plus" label="Post a job" onPress={() => go.to('PostJob')} />;
+  const { id, status, applicantCount, newApplicantCount } = posting;
   return (
-    <ListScreen
-      title="My postings"
-      actions={isWide && postButton}
-      footer={!isWide && postButton}
-      list={postings}
-      empty={
-        <EmptyState
-          icon="clipboard"
-          title="No postings yet"
-          message="Post your first job. It takes about a minute, and costs nothing until you hire."
-        />
+    <JobCard
+      job={posting}
+      today={useToday()}
+      onPress={() => go.to('Applicants', { id })}
+      badges={
+        <>
+          <StatusBadge status={status} />
+          {status !== 'draft' && (
+            <Badge icon="users" label={formatCount(applicantCount, 'applicant')} />
+          )}
+          {newApplicantCount > 0 && (
+            <Badge tone="warning" icon="bell" label={`${newApplicantCount} new`} />
+          )}
+        </>
       }
-      renderItem={(posting) => (
-        <JobCard
-          job={posting}
-          today={today}
-          onPress={() => go.to('Applicants', { id: posting.id })}
-          badges={
-            <>
-              <Badge
-                label={postingStatusLabels[posting.status]}
-                tone={posting.status === 'open' ? 'accent' : 'neutral'}
-              />
-              <Badge icon="users" label={formatCount(posting.applicantCount, 'applicant')} />
-            </>
-          }
-        />
-      )}
     />
   );
 }
+
+export default function PostingsScreen(): ReactNode {
+  const go = useGo();
+  const isWide = useIsWide();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [typed, setTyped] = useState<string | null>(null);
+  const [search, setSearch] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSearch(typed?.trim() ?? ''), searchPauseMilliseconds);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const postings = useOwnPostings({
+    query: { status: filter === 'all' ? undefined : filter, search: search || undefined },
+  });
+  const { drafts: allDrafts, remove } = useDrafts();
+  // Fetched now, so that the form opens at once.
+  useFacilityFacts({});
+
+  const drafts = ['all', 'draft'].includes(filter)
+    ? allDrafts.filter(({ form }) => matchesSearch(form, search))
+    : [];
+  const shownDrafts = filter === 'all' ? drafts.slice(0, draftsShownAtFirst) : drafts;
+  const postButton = <Button icon="plus" label="Post a job" onPress={() => go.to('PostJob')} />;
+
+  function showAll(): void {
+    setFilter('all');
+    setTyped(null);
+  }
+
+  return (
+    <ListScreen
+      title="My postings"
+      actions={
+        <>
+          {typed === null && (
+            <IconButton icon="search" label="Search postings" onPress={() => setTyped('')} />
+          )}
+          {isWide && postButton}
+        </>
+      }
+      footer={!isWide && postButton}
+      toolbar={
+        <>
+          {typed !== null && (
+            <TextField
+              label="Search"
+              placeholder="Title, city, subspecialty or modality"
+              value={typed}
+              onChange={setTyped}
+              inputMode="search"
+              maxLength={100}
+              autoFocus
+              autoCorrect={false}
+              accessory={
+                <IconButton icon="x" label="Stop searching" onPress={() => setTyped(null)} />
+              }
+            />
+          )}
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
+            <RadioChips label="Status" options={filters} value={filter} onChange={setFilter} />
+          </ScrollView>
+        </>
+      }
+      lead={
+        drafts.length > 0 && (
+          <>
+            <DraftList drafts={shownDrafts} onDelete={remove} />
+            {shownDrafts.length < drafts.length && (
+              <Button
+                kind="link"
+                label={`All ${drafts.length} drafts`}
+                onPress={() => setFilter('draft')}
+              />
+            )}
+          </>
+        )
+      }
+      list={postings}
+      empty={
+        drafts.length === 0 &&
+        (filter === 'all' && search === '' ? (
+          <EmptyState
+            icon="clipboard"
+            title="No postings yet"
+            message="Post your first job. It takes about a minute, and costs nothing until you hire."
+          />
+        ) : (
+          <EmptyState
+            icon="search"
+            title="No postings match"
+            action={<Button kind="secondary" label="Show all postings" onPress={showAll} />}
+          />
+        ))
+      }
+      renderItem={(posting) => <PostingCard posting={posting} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { flexGrow: 0 } });

@@ -1,0 +1,84 @@
+import { postingForm, type PostingField, type PostingForm } from '@/types/postingDrafts';
+import type { Schedule } from '@/types/schedule';
+import type { JobType, RateUnit } from '@/types/vocabulary';
+import { formatAmount } from '../format/money';
+import { parseRate } from './parseRate';
+import { dateModeOf, dateModesOf } from './pickDates';
+import { unitsOf } from './rates';
+import { readTypedRate } from './typedRate';
+
+/** The unit that the text names, if it names one. */
+export function typedUnit(rate: string): RateUnit | undefined {
+  const parsed = parseRate(rate);
+  return 'unit' in parsed ? parsed.unit : undefined;
+}
+
+/** A quantity of hours is no quantity of shifts, so it does not outlive its unit. */
+function inUnit(form: PostingForm, rateUnit: RateUnit): PostingForm {
+  if (rateUnit === form.rateUnit) return form;
+  const shiftHours = form.shiftHours || (rateUnit === 'shift' ? '8 hours' : '');
+  return { ...form, rateUnit, shiftHours, expectedQuantity: '' };
+}
+
+/** "$3,200/day" also picks the shift, where the type of job has that unit. */
+export function withRate(form: PostingForm, rate: string): PostingForm {
+  const unit = typedUnit(rate);
+  return { ...(unit && unitsOf[form.type].includes(unit) ? inUnit(form, unit) : form), rate };
+}
+
+/** Writes a rate that was understood as radiologists will see it: "450k" becomes "$450,000". */
+export function withTidyRate(form: PostingForm): PostingForm {
+  const { cents } = readTypedRate(form.rate, form.rateUnit);
+  return cents ? { ...form, rate: formatAmount(cents) } : form;
+}
+
+/** A tapped unit overrules one that was typed. */
+export function withUnit(form: PostingForm, rateUnit: RateUnit): PostingForm {
+  const parsed = parseRate(form.rate);
+  const rate = 'cents' in parsed ? formatAmount(parsed.cents) : form.rate;
+  return { ...inUnit(form, rateUnit), rate };
+}
+
+function datesFor(type: JobType, dates: Schedule | null): Schedule | null {
+  if (!dates) return null;
+  if (type === 'permanent') return { ...dates, endOn: null, weekdays: null, days: null };
+  return dateModesOf[type].includes(dateModeOf(dates)) ? dates : null;
+}
+
+/**
+ * A rate comes along only in its own unit: $300 an hour never becomes $300 a year. What cannot come
+ * along is taken from `earlier`, the form as it was when it last had this type.
+ */
+export function withType(form: PostingForm, type: JobType, earlier?: PostingForm): PostingForm {
+  const units = unitsOf[type];
+  const meant = typedUnit(form.rate) ?? form.rateUnit;
+  const schedule = datesFor(type, form.schedule) ?? earlier?.schedule ?? null;
+  const retyped = { ...form, type, schedule };
+  if (form.rate.trim() !== '' && units.includes(meant)) return inUnit(retyped, meant);
+  const { rate = '', rateUnit = units[0], expectedQuantity = '' } = earlier ?? {};
+  return { ...inUnit(retyped, rateUnit), rate, expectedQuantity };
+}
+
+/** The server trims text and reorders an object's keys, and neither is a change. */
+function comparable(value: PostingForm[PostingField]): string {
+  if (typeof value === 'string') return JSON.stringify(value.trim());
+  return JSON.stringify(value && !Array.isArray(value) ? Object.entries(value).sort() : value);
+}
+
+export function changedFields(before: PostingForm, after: PostingForm): PostingField[] {
+  return postingForm
+    .keyof()
+    .options.filter((field) => comparable(before[field]) !== comparable(after[field]));
+}
+
+/** A rate, its unit, its quantity and its dates only make sense with the type they were typed for. */
+const pricing: PostingField[] = ['type', 'rate', 'rateUnit', 'expectedQuantity', 'schedule'];
+
+/** Their version, with the fields that I changed since `base` as I have them. */
+export function mergeForms(base: PostingForm, mine: PostingForm, theirs: PostingForm): PostingForm {
+  const changed = changedFields(base, mine);
+  const pricesDifferently = mine.type !== theirs.type || mine.rateUnit !== theirs.rateUnit;
+  const keepsPricing = pricesDifferently && changed.some((field) => pricing.includes(field));
+  const kept = keepsPricing ? [...changed, ...pricing] : changed;
+  return { ...theirs, ...Object.fromEntries(kept.map((field) => [field, mine[field]])) };
+}

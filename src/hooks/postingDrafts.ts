@@ -1,0 +1,189 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
+import {
+  DraftKeeper,
+  keptDraft,
+  type DraftState,
+  type KeptDraft,
+} from '@/helpers/client/draftKeeper';
+import { userStorage } from '@/helpers/device/userStorage';
+import { blankPostingForm, postingFormOf } from '@/helpers/rules/postingForm';
+import type { ReplyOf, RouteContract } from '@/types/contract';
+import { draftRoutes, type DraftSummary, type PostingForm } from '@/types/postingDrafts';
+import { postingRoutes, type PostingTerms } from '@/types/postings';
+import type { Outcome, Remote } from '@/types/remote';
+import { useAccount, useFacility } from './account';
+import { useIsOnline } from './connection';
+import { defineRead } from './store/defineRead';
+import { defineWrite } from './store/defineWrite';
+
+const useServerDrafts = defineRead(draftRoutes.list, ['postings', 'drafts']);
+const useSaveDraft = defineWrite(draftRoutes.save, ['drafts']);
+const useRemoveDraft = defineWrite(draftRoutes.remove, ['drafts']);
+export const useFacilityFacts = defineRead(draftRoutes.facilityFacts, ['postings']);
+
+export type PostingFormState = UseFormReturn<PostingForm, unknown, PostingTerms>;
+
+/** Past the cache: going on from a cached copy would undo whatever was saved since. */
+function readFresh<C extends RouteContract>(
+  contract: C,
+  input: RouteInput,
+): Promise<Outcome<ReplyOf<C>>> {
+  return callRoute(contract, input) as Promise<Outcome<ReplyOf<C>>>;
+}
+
+const prefix = 'posting-draft/';
+
+export type ListedDraft = DraftSummary & { isOnDeviceOnly: boolean };
+
+/** The facility's drafts, with this device's unsent changes in place of the server's copy. */
+export function useDrafts(): {
+  drafts: ListedDraft[];
+  remove(id: string): Promise<Outcome<unknown>>;
+} {
+  const { user } = useAccount();
+  const onServer = useServerDrafts({}).data;
+  const removeDraft = useRemoveDraft();
+  const [unsent, setUnsent] = useState<KeptDraft[]>([]);
+  useFocusEffect(
+    useCallback(() => {
+      void userStorage(user.id).readAll(prefix, keptDraft).then(setUnsent);
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- News from the server means that a copy was sent.
+    }, [user.id, onServer]),
+  );
+  const others = onServer?.items.filter(({ id }) => !unsent.some((kept) => kept.id === id)) ?? [];
+  return {
+    drafts: [
+      ...unsent.map((kept) => ({ ...kept, savedBy: user.email, isOnDeviceOnly: true })),
+      ...others.map((draft) => ({ ...draft, isOnDeviceOnly: false })),
+    ],
+    async remove(id) {
+      const outcome = await removeDraft({ params: { id } });
+      if (outcome.error) return outcome;
+      await userStorage(user.id).remove(prefix + id);
+      setUnsent((all) => all.filter((kept) => kept.id !== id));
+      return outcome;
+    },
+  };
+}
+
+export interface DraftStart {
+  draft: KeptDraft;
+  /** True when the server has yet to see it. */
+  isAhead: boolean;
+}
+
+/** What the address may ask for: a draft to go on with, or a posting to copy without one answer. */
+export interface StartRequest {
+  draft?: string;
+  from?: string;
+  ask?: string;
+}
+
+function startWith(
+  form: PostingForm,
+  id = uuid(),
+  knownVersions: string[] = [],
+): Outcome<DraftStart> {
+  const savedAt = new Date().toISOString();
+  return { data: { draft: { id, form, base: form, knownVersions, savedAt }, isAhead: false } };
+}
+
+async function loadStart(userId: string, request: StartRequest): Promise<Outcome<DraftStart>> {
+  if (request.draft) {
+    const kept = await userStorage(userId).read(prefix + request.draft, keptDraft);
+    if (kept) return { data: { draft: kept, isAhead: true } };
+    const { data, error } = await readFresh(draftRoutes.read, { params: { id: request.draft } });
+    return error ? { error } : startWith(data.form, data.id, [data.version]);
+  }
+  const { data, error } = await readFresh(postingRoutes.read, {
+    params: { id: request.from ?? '' },
+  });
+  if (error) return { error };
+  const unanswered: Partial<PostingForm> =
+    request.ask === 'rate'
+      ? { rate: '', modalities: [] }
+      : { schedule: null, expectedQuantity: '' };
+  return startWith({ ...postingFormOf(data), ...unanswered });
+}
+
+/** The form to open with. A blank one does not wait for a connection that is not there. */
+export function useDraftStart(request: StartRequest): Remote<DraftStart> {
+  const { user } = useAccount();
+  const facility = useFacility();
+  const isOnline = useIsOnline();
+  const remembered = useFacilityFacts({});
+  const [loaded, setLoaded] = useState<Outcome<DraftStart>>();
+  const isBlank = !request.draft && !request.from;
+  const refresh = useCallback(
+    () => loadStart(user.id, request).then(setLoaded),
+    [user.id, request],
+  );
+  useEffect(() => {
+    if (!isBlank) void refresh();
+  }, [isBlank, refresh]);
+  if (isBlank && !loaded && (remembered.data || remembered.failure || !isOnline))
+    setLoaded(startWith(blankPostingForm(facility, remembered.data?.facts)));
+  return { data: loaded?.data, failure: loaded?.error, refresh };
+}
+
+/** Calls back with a copy of the form whenever one of its values changes. */
+export function useFormChanges(
+  form: PostingFormState,
+  onChange: (values: PostingForm) => void,
+): void {
+  useEffect(() => {
+    let last = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const next = JSON.stringify(values);
+        if (next !== last) onChange(JSON.parse((last = next)) as PostingForm);
+      },
+    });
+  }, [form, onChange]);
+}
+
+/** Saves the form as it is typed, and puts the draft in the address so that a reload returns to it. */
+export function useDraftKeeper(
+  form: PostingFormState,
+  { draft, isAhead }: DraftStart,
+): { keeper: DraftKeeper; state: DraftState; discard(): Promise<Outcome<unknown>> } {
+  const { user } = useAccount();
+  const navigation = useNavigation<{ setParams(params: StartRequest): void }>();
+  const saveDraft = useSaveDraft();
+  const removeDraft = useRemoveDraft();
+  const isOnline = useIsOnline();
+  const keeper = useMemo(() => {
+    const storage = userStorage(user.id);
+    const params = { id: draft.id };
+    return new DraftKeeper(draft, isAhead, {
+      keep: (kept) => storage.write(prefix + draft.id, kept),
+      forget: () => storage.remove(prefix + draft.id),
+      save: (body) => saveDraft({ params, body }),
+      read: () => readFresh(draftRoutes.read, { params }),
+    });
+  }, [draft, isAhead, saveDraft, user.id]);
+  const state = useSyncExternalStore(keeper.subscribe, keeper.getState);
+  const isTouched = state.status !== 'untouched';
+
+  useFormChanges(
+    form,
+    useCallback((values) => keeper.change(values), [keeper]),
+  );
+  useEffect(() => {
+    if (isTouched) navigation.setParams({ draft: draft.id, from: undefined, ask: undefined });
+  }, [isTouched, navigation, draft.id]);
+  useEffect(() => {
+    if (isOnline) void keeper.saveNow();
+  }, [isOnline, keeper]);
+
+  return {
+    keeper,
+    state,
+    discard: () => keeper.finish(({ id }) => removeDraft({ params: { id } })),
+  };
+}

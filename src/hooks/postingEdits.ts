@@ -1,0 +1,77 @@
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import * as z from 'zod';
+import { keptForm } from '@/helpers/client/draftKeeper';
+import { userStorage } from '@/helpers/device/userStorage';
+import { changedFields } from '@/helpers/rules/postingFormChanges';
+import type { PostingForm } from '@/types/postingDrafts';
+import { useAccount } from './account';
+import { useFormChanges, type PostingFormState } from './postingDrafts';
+
+/** Changes to a posting that are not saved yet, with the posting as it was when they began. */
+const keptEdit = z.object({ base: keptForm, form: keptForm });
+export type KeptEdit = z.infer<typeof keptEdit>;
+
+const isSame = (one: PostingForm, other: PostingForm): boolean =>
+  changedFields(one, other).length === 0;
+const nameOf = (postingId: string): string => `posting-edit/${postingId}`;
+
+/** Undefined while the device is being read, and null when it has none. */
+export function useKeptEdit(postingId: string): KeptEdit | null | undefined {
+  const { user } = useAccount();
+  const [kept, setKept] = useState<KeptEdit | null>();
+  useEffect(() => {
+    void userStorage(user.id)
+      .read(nameOf(postingId), keptEdit)
+      .then((edit) => setKept(edit ?? null));
+  }, [user.id, postingId]);
+  return kept;
+}
+
+interface EditKeeper {
+  /** The posting as it was when the changes began. */
+  base: PostingForm;
+  setBase(base: PostingForm): void;
+  /** Call it once the changes are saved. */
+  forget(): Promise<void>;
+}
+
+/** Keeps unsaved changes on the device. A form with none follows `posted` as colleagues edit it. */
+export function useEditKeeper(
+  postingId: string,
+  form: PostingFormState,
+  posted: PostingForm,
+  kept: KeptEdit | null,
+): EditKeeper {
+  const { user } = useAccount();
+  const [base, setBase] = useState(kept?.base ?? posted);
+  const isSaved = useRef(false);
+  const keep = useCallback(
+    (values: PostingForm) => {
+      const storage = userStorage(user.id);
+      const hasChanges = !isSaved.current && !isSame(base, values);
+      void (hasChanges
+        ? storage.write(nameOf(postingId), { base, form: values })
+        : storage.remove(nameOf(postingId)));
+    },
+    [base, postingId, user.id],
+  );
+  useFormChanges(form, keep);
+  useEffect(() => keep(form.getValues()), [form, keep]);
+
+  useLayoutEffect(() => {
+    const values = form.getValues();
+    if (isSame(base, posted) || !(isSame(base, values) || isSame(posted, values))) return;
+    form.reset(posted);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- It must change together with the form's values.
+    setBase(posted);
+  }, [base, form, posted]);
+
+  return {
+    base,
+    setBase,
+    forget() {
+      isSaved.current = true;
+      return userStorage(user.id).remove(nameOf(postingId));
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { SchedulePicker, ScheduleSummary } from '@/components/jobs/SchedulePicker';
+import { Button } from '@/components/primitives/Button';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { Sheet } from '@/components/primitives/Sheet';
+import { Row } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
+import { formatQuantity, joinFacts } from '@/helpers/format/job';
+import { formatMoney, formatRate } from '@/helpers/format/money';
+import { estimateOf, quantityOn } from '@/helpers/rules/estimate';
+import { useToday } from '@/hooks/account';
+import { useGo } from '@/hooks/navigation';
+import { useDuplicatePosting } from '@/hooks/postings';
+import type { Posting } from '@/types/postings';
+import type { Schedule } from '@/types/schedule';
+
+/** Publishes the same job again, asking only for its dates. */
+export function DuplicateSheet({
+  posting,
+  onClose,
+}: {
+  posting: Posting;
+  onClose: () => void;
+}): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const { toast } = useFeedback();
+  const duplicate = useDuplicatePosting();
+  const [dates, setDates] = useState<Schedule | null>(null);
+  const [problem, setProblem] = useState<string>();
+  const estimate =
+    dates && estimateOf({ ...posting, ...dates, expectedQuantity: quantityOn(dates, posting) });
+
+  async function publish(): Promise<void> {
+    if (!dates) return setProblem('Choose the dates.');
+    const { error } = await duplicate({ params: { id: posting.id }, body: dates });
+    if (error) return setProblem(error.message);
+    onClose();
+    toast('Published');
+    go.to('Postings');
+  }
+
+  function openInFull(): void {
+    onClose();
+    go.to('PostJob', { from: posting.id });
+  }
+
+  return (
+    <Sheet
+      title="Duplicate for new dates"
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="danger" message={problem} />
+          <ScheduleSummary value={dates} today={today} />
+          <Text variant="small" color="muted" isCentered>
+            {joinFacts(
+              formatRate(posting.rateCents, posting.rateUnit),
+              estimate &&
+                `${formatMoney(estimate.workCents + estimate.feeCents)} with the fee, for ${formatQuantity(estimate, posting.rateUnit)}`,
+            )}
+          </Text>
+          <Row align="stretch">
+            <Button kind="secondary" label="Change more" onPress={openInFull} needsConnection />
+            <Button grows label="Publish" onPress={publish} needsConnection />
+          </Row>
+        </>
+      }
+    >
+      <SchedulePicker
+        value={dates}
+        onChange={(picked) => {
+          setDates(picked);
+          setProblem(undefined);
+        }}
+        type={posting.type}
+        today={today}
+        follows={posting}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/primitives/Button';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { PendingScreen } from '@/components/primitives/Screen';
+import { postingStatusLabels } from '@/helpers/format/labels';
+import { formatRate } from '@/helpers/format/money';
+import {
+  postingFieldNames,
+  postingFormOf,
+  readPostingForm,
+  termsChangedFrom,
+} from '@/helpers/rules/postingForm';
+import { changedFields } from '@/helpers/rules/postingFormChanges';
+import { lockReason } from '@/helpers/rules/postings';
+import { isEditable } from '@/helpers/rules/postingStates';
+import { useToday } from '@/hooks/account';
+import { readingResolver, showFailure } from '@/hooks/forms';
+import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useEditKeeper, useKeptEdit, type KeptEdit } from '@/hooks/postingEdits';
+import { useEditPosting, usePosting, useRepostPosting } from '@/hooks/postings';
+import type { PostingForm } from '@/types/postingDrafts';
+import type { Posting, PostingTerms } from '@/types/postings';
+import { Conflict } from './editor/Conflict';
+import { changeForm } from './editor/formAccess';
+import { PostingEditor } from './editor/PostingEditor';
+
+interface Props {
+  posting: Posting;
+  kept: KeptEdit | null;
+  startsAsRepost: boolean;
+}
+
+const repostQuestion = {
+  title: 'Close and repost?',
+  message:
+    'This posting closes and its open offers are withdrawn. The corrected one is published, and your applicants are invited to apply to it.',
+  confirmLabel: 'Close and repost',
+};
+
+function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const { confirm, toast } = useFeedback();
+  const editPosting = useEditPosting();
+  const repostPosting = useRepostPosting();
+  const posted = postingFormOf(posting);
+  const [isRepost, setIsRepost] = useState(startsAsRepost);
+  const isLocked = posting.isLocked && !isRepost;
+  const form = useForm({
+    defaultValues: kept?.form ?? posted,
+    resolver: readingResolver(
+      (values: PostingForm) => readPostingForm(values, today, isLocked),
+      postingFieldNames,
+    ),
+  });
+  const { base, setBase, forget } = useEditKeeper(posting.id, form, posted, kept);
+  const params = { id: posting.id };
+  const { revision } = posting;
+
+  async function repost(terms: PostingTerms): Promise<void> {
+    if (!(await confirm(repostQuestion))) return;
+    const openings = Math.max(1, terms.openings - posting.openingsTaken);
+    const { error } = await repostPosting({ params, body: { ...terms, openings, revision } });
+    if (error) return showFailure(form, error, postingFieldNames);
+    await forget();
+    toast('Reposted. Your applicants are invited.');
+    go.instead('Postings');
+  }
+
+  async function save(terms: PostingTerms): Promise<void> {
+    const body = { ...termsChangedFrom(base, terms, today), status: 'open', revision } as const;
+    const { error } = await editPosting({ params, body });
+    if (error) {
+      const isByLock = error.status === 403 && error.errors.length > 0;
+      if (isByLock) return form.setError('root', { message: error.message });
+      return error.status === 409 ? undefined : showFailure(form, error, postingFieldNames);
+    }
+    await forget();
+    toast(posting.status === 'draft' ? 'Published' : 'Changes saved');
+    go.back();
+  }
+
+  function startRepost(): void {
+    form.clearErrors();
+    setIsRepost(true);
+  }
+
+  function undo(): void {
+    changeForm(form, () => posted);
+    form.clearErrors();
+  }
+
+  function obstacle(): ReactNode {
+    if (form.formState.isSubmitting) return null;
+    if (!isEditable(posting.status)) {
+      const status = postingStatusLabels[posting.status].toLowerCase();
+      return (
+        <Notice
+          tone="warning"
+          message={`This posting is ${status}, so it can no longer be edited.`}
+        />
+      );
+    }
+    if (changedFields(base, posted).length === 0) return null;
+    return (
+      <Conflict base={base} theirs={posted} who="A colleague" onResolve={() => setBase(posted)} />
+    );
+  }
+
+  return (
+    <PostingEditor
+      form={form}
+      title={isRepost ? 'Correct and repost' : 'Edit posting'}
+      submitLabel={
+        isRepost ? 'Close and repost' : posting.status === 'draft' ? 'Publish' : 'Save changes'
+      }
+      onSubmit={isRepost ? repost : save}
+      postedRate={formatRate(posting.rateCents, posting.rateUnit)}
+      isLocked={isLocked}
+      obstacle={obstacle()}
+      notices={
+        <>
+          <Notice message={kept && 'These are the changes that you left unsaved.'} />
+          <Notice tone="warning" icon="lock" message={isLocked && lockReason}>
+            <Button kind="link" label="Close and repost" onPress={startRepost} />
+          </Notice>
+          <Notice
+            icon="unlock"
+            message={isRepost && 'Change anything. This posting stays as it is until you repost.'}
+          />
+        </>
+      }
+      otherActions={<Button kind="secondary" label="Undo my changes" onPress={undo} />}
+    />
+  );
+}
+
+export default function EditPostingScreen({ route }: ScreenProps<'EditPosting'>): ReactNode {
+  const go = useGo();
+  const { id, repost } = route.params;
+  const remote = usePosting({ params: { id } });
+  const kept = useKeptEdit(id);
+  return remote.data && kept !== undefined ? (
+    <Editor posting={remote.data} kept={kept} startsAsRepost={repost !== undefined} />
+  ) : (
+    <PendingScreen title="Edit posting" onBack={go.back} remote={remote} />
+  );
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { FormFailure } from '@/components/primitives/Bound';
+import { Button } from '@/components/primitives/Button';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Screen } from '@/components/primitives/Screen';
+import { Row } from '@/components/primitives/Stack';
+import { useIsWide } from '@/components/theme/useTheme';
+import { formatRate } from '@/helpers/format/money';
+import { formatUsualBand, isUnusualRate } from '@/helpers/rules/rates';
+import { useGo } from '@/hooks/navigation';
+import type { PostingFormState } from '@/hooks/postingDrafts';
+import type { PostingTerms } from '@/types/postings';
+import { MainFields } from './MainFields';
+import { MoreDetails } from './MoreDetails';
+import { CostLine, PreviewButton, PreviewColumn } from './Preview';
+
+interface Props {
+  form: PostingFormState;
+  title: string;
+  submitLabel: string;
+  onSubmit: (terms: PostingTerms) => Promise<void>;
+  /** In words, a rate that needs no second look because it is already posted. */
+  postedRate?: string;
+  isLocked?: boolean;
+  /** At the right end of the header. */
+  status?: ReactNode;
+  /** Above the fields. */
+  notices?: ReactNode;
+  /** Takes the place of the main button until it is settled. */
+  obstacle?: ReactNode;
+  otherPrice?: ReactNode;
+  /** Buttons that matter less than the main one. */
+  otherActions?: ReactNode;
+}
+
+/** The one screen on which a job is written, with its preview and its cost beside it. */
+export function PostingEditor({ form, obstacle, otherActions, ...props }: Props): ReactNode {
+  const go = useGo();
+  const isWide = useIsWide();
+  const { confirm } = useFeedback();
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [isUploading, setIsUploading] = useState(false);
+  const [meantRate, setMeantRate] = useState(props.postedRate);
+
+  async function submit(terms: PostingTerms): Promise<void> {
+    const rate = formatRate(terms.rateCents, terms.rateUnit);
+    if (rate !== meantRate && isUnusualRate(terms.rateCents, terms.rateUnit)) {
+      const isMeant = await confirm({
+        title: `Is ${rate} right?`,
+        message: `Most jobs pay ${formatUsualBand(terms.rateUnit)}. The rate locks once someone applies.`,
+        confirmLabel: `Yes, ${rate}`,
+        cancelLabel: 'Change it',
+      });
+      if (!isMeant) return form.setFocus('rate');
+      setMeantRate(rate);
+    }
+    await props.onSubmit(terms);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={props.title}
+        onBack={go.back}
+        actions={props.status}
+        aside={isWide && <PreviewColumn />}
+        footer={
+          obstacle || (
+            <>
+              <FormFailure control={form.control} />
+              {!isWide && <CostLine />}
+              <Row align="stretch">
+                {!isWide && <PreviewButton kind="secondary" />}
+                <Button
+                  grows
+                  label={isUploading ? 'Uploading the file…' : props.submitLabel}
+                  onPress={() => form.handleSubmit(submit)()}
+                  isBusy={isSubmitting || isUploading}
+                  needsConnection
+                />
+              </Row>
+              {isWide && otherActions}
+            </>
+          )
+        }
+      >
+        {props.notices}
+        <MainFields isLocked={props.isLocked ?? false} otherPrice={props.otherPrice} />
+        <MoreDetails onUploadingChange={setIsUploading} />
+        {!isWide && otherActions}
+      </Screen>
+    </FormProvider>
+  );
+}

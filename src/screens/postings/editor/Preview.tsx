@@ -1,0 +1,159 @@
+import { useState, type ReactNode } from 'react';
+import { CostPanel } from '@/components/jobs/CostPanel';
+import { SubspecialtyBadges } from '@/components/jobs/JobBadges';
+import { JobCard } from '@/components/jobs/JobCard';
+import { JobDetail } from '@/components/jobs/JobDetail';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Section } from '@/components/primitives/Section';
+import { Sheet } from '@/components/primitives/Sheet';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
+import { formatMoney, unitNames } from '@/helpers/format/money';
+import { feeLineCents, feePercent } from '@/helpers/rules/fees';
+import { previewOf } from '@/helpers/rules/postingForm';
+import { useFacility, useToday } from '@/hooks/account';
+import type { PostingForm } from '@/types/postingDrafts';
+import type { PostingTerms } from '@/types/postings';
+import { JobAttachment } from '../JobAttachment';
+import { useFormValues } from './formAccess';
+
+function usePreview(): { form: PostingForm; job: PostingTerms | null } {
+  const form = useFormValues();
+  return { form, job: previewOf(form, useToday()) };
+}
+
+function Waiting({ children }: { children: string }): ReactNode {
+  return (
+    <Card>
+      <Text color="muted">{children}</Text>
+    </Card>
+  );
+}
+
+/** The feed's own card, and with `inFull` the Job screen's own view. */
+function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
+  const { form, job } = usePreview();
+  const { name } = useFacility();
+  const today = useToday();
+  if (!job)
+    return <Waiting>Enter the rate, and the job appears here as radiologists will see it.</Waiting>;
+  const shared = {
+    job: { ...job, facilityName: name, publishedAt: null },
+    today,
+    isUndated: !form.schedule,
+    badges: job.subspecialties.length > 0 && <SubspecialtyBadges all={job.subspecialties} />,
+  };
+  if (!inFull) return <JobCard {...shared} />;
+  return (
+    <>
+      <Section title="In the feed">
+        <JobCard {...shared} />
+      </Section>
+      <Section title="When opened">
+        <JobDetail
+          {...shared}
+          attachment={<JobAttachment job={{ ...job, attachment: form.attachment }} isPreview />}
+        />
+      </Section>
+    </>
+  );
+}
+
+function Cost(): ReactNode {
+  const { form, job } = usePreview();
+  if (!job) {
+    return (
+      <Waiting>{`The rate plus a flat ${feePercent}% fee, due only on a hire. No exclusivity, no minimum and nothing to cancel.`}</Waiting>
+    );
+  }
+  const lacksQuantity = job.expectedQuantity === null && ['hour', 'read'].includes(job.rateUnit);
+  return (
+    <>
+      <CostPanel
+        rateCents={job.rateCents}
+        rateUnit={job.rateUnit}
+        expectedQuantity={job.expectedQuantity}
+        schedule={form.schedule}
+      />
+      {lacksQuantity && (
+        <Text variant="small" color="muted">
+          For an estimated total, give the expected {job.rateUnit}s under more details.
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface OpenerProps {
+  kind: 'link' | 'secondary';
+  label: string;
+  title: string;
+  children: ReactNode;
+}
+
+function SheetButton({ kind, label, title, children }: OpenerProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button kind={kind} label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {children}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function PreviewButton({ kind }: Pick<OpenerProps, 'kind'>): ReactNode {
+  return (
+    <SheetButton
+      kind={kind}
+      label={kind === 'link' ? 'Preview in full' : 'Preview'}
+      title="What radiologists see"
+    >
+      <AsSeen inFull />
+    </SheetButton>
+  );
+}
+
+/** The second column on a desk. */
+export function PreviewColumn(): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Section title="What radiologists see">
+        <AsSeen />
+      </Section>
+      <PreviewButton kind="link" />
+      <Section title="What you pay">
+        <Cost />
+      </Section>
+    </Stack>
+  );
+}
+
+/** The cost in two lines, above the main button on a phone. */
+export function CostLine(): ReactNode {
+  const { job } = usePreview();
+  const fee = feeLineCents(job?.rateCents ?? 0);
+  const period =
+    job?.rateUnit === 'salary' ? 'in year one' : `per ${unitNames[job?.rateUnit ?? 'hour']}`;
+  return (
+    <Row spreads>
+      <Stack gap="none" grows testID="cost line">
+        <Text weight={600}>
+          {job ? `You pay ${formatMoney(job.rateCents + fee)} ${period}` : 'Posting is free'}
+        </Text>
+        <Text variant="small" color="muted">
+          {job
+            ? `Includes the ${feePercent}% fee, ${formatMoney(fee)}`
+            : `A flat ${feePercent}% fee, only when you hire`}
+        </Text>
+      </Stack>
+      <SheetButton kind="link" label="Details" title="What you pay">
+        <Cost />
+      </SheetButton>
+    </Row>
+  );
+}
