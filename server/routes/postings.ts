@@ -16,7 +16,8 @@ import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
 import { closeEndedPostings, closePosting } from '../workflows/closePosting';
-import { markApplicantsSeen, repostPosting, revisePosting } from '../workflows/revisePosting';
+import { markApplicantsSeen } from '../workflows/seenApplicants';
+import { repostPosting, revisePosting } from '../workflows/revisePosting';
 
 const newPostings: RateLimit = { what: 'new postings', max: 200, minutes: 60 };
 const edits: RateLimit = { what: 'edits to postings', max: 200, minutes: 60 };
@@ -53,10 +54,9 @@ export const postings: Capability = {
       await deletePosting(ctx, await lockOwnPosting(ctx, actor, params.id));
       return {};
     }),
-    handle(postingRoutes.markApplicantsSeen, async (ctx, { actor, params }) => {
-      await markApplicantsSeen(ctx, await lockOwnPosting(ctx, actor, params.id));
-      return {};
-    }),
+    handle(postingRoutes.markApplicantsSeen, async (ctx, { actor, params }) =>
+      markApplicantsSeen(ctx, await lockOwnPosting(ctx, actor, params.id)),
+    ),
 
     handle(draftRoutes.list, async (ctx, { actor }) => ({
       items: await listDrafts(ctx, actor.facilityId),

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { searchWords } from '@/helpers/rules/postingSearch';
 import type { Page } from '@/types/contract';
 import type { OwnPosting, OwnPostingsQuery } from '@/types/postings';
@@ -9,6 +9,7 @@ import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
+import { isUnseen } from '../workflows/seenApplicants';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
 const searched = sql`replace(lower(concat_ws(' ', ${postings.title}, ${postings.type}, ${postings.city},
@@ -23,23 +24,13 @@ export async function listOwnPostings(
   facilityId: string,
   query: OwnPostingsQuery,
 ): Promise<Page<OwnPosting>> {
-  const appliedHere = and(
-    eq(applications.postingId, postings.id),
-    isShownToFacilities(applications.radiologistId),
-  );
+  const appliedHere = eq(applications.postingId, postings.id);
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,
       position: postings.position,
-      applicantCount: ctx.db.$count(applications, appliedHere),
-      newApplicantCount: ctx.db.$count(
-        applications,
-        and(
-          appliedHere,
-          eq(applications.status, 'applied'),
-          gt(applications.position, postings.applicantsSeenThrough),
-        ),
-      ),
+      applicantCount: ctx.db.$count(applications, and(appliedHere, isShownToFacilities(applications.radiologistId))),
+      newApplicantCount: ctx.db.$count(applications, and(appliedHere, isUnseen(postings.applicantsSeenThrough))),
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { formatPlace } from '@/helpers/format/job';
 import { workModeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
@@ -14,7 +14,6 @@ import { postingReposted } from '../postings/events';
 import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
-import { postings } from '../postings/tables';
 import { closePosting } from './closePosting';
 
 // Each of these takes a posting that the caller has locked.
@@ -89,13 +88,4 @@ export async function repostPosting(
     })),
   );
   return reposted;
-}
-
-export async function markApplicantsSeen(ctx: Context, posting: PostingRow): Promise<void> {
-  const latest = sql`(select coalesce(max(${applications.position}), 0) from ${applications}
-    where ${applications.postingId} = ${posting.id})`;
-  await ctx.db
-    .update(postings)
-    .set({ applicantsSeenThrough: latest })
-    .where(eq(postings.id, posting.id));
 }

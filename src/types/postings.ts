@@ -232,6 +232,6 @@ export const postingRoutes = {
     summary: "Stops counting the posting's present applicants as new",
     access: ['facility'],
     params: byId,
-    response: done,
+    response: z.object({ newlySeen: z.int() }),
   }),
 };

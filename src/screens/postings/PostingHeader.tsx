@@ -5,6 +5,7 @@ import { ActionTiles, type Action } from '@/components/primitives/ActionTiles';
 import { Badge } from '@/components/primitives/Badge';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Stack } from '@/components/primitives/Stack';
+import { formatCount } from '@/helpers/format/money';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
@@ -94,10 +95,12 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   const isFocused = useIsFocused();
   const markSeen = useMarkApplicantsSeen();
   const posting = usePosting({ params: { id: postingId } }).data;
+  const [newCount, setNewCount] = useState(0);
   const isOwn = posting?.facilityId === facility.id;
   const showsApplicants = isOwn && posting.isLocked && isFocused;
   useEffect(() => {
-    if (showsApplicants) void markSeen({ params: { id: postingId } });
+    if (!showsApplicants) return;
+    void markSeen({ params: { id: postingId } }).then(({ data }) => setNewCount(data?.newlySeen ?? 0));
   }, [showsApplicants, markSeen, postingId]);
   if (!isOwn) return null;
 
@@ -110,6 +113,7 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
         badges={
           <>
             <StatusBadge status={status} />
+            {newCount > 0 && <Badge tone="warning" icon="bell" label={formatCount(newCount, 'new applicant')} />}
             {openings > 1 && <Badge icon="users" label={`${openingsTaken} of ${openings} hired`} />}
             {isPublic && status === 'open' && <Badge icon="globe" label="Public page" />}
           </>
