@@ -7,15 +7,15 @@ const unitWords: [RateUnit, RegExp][] = [
   ['hour', /^(h|hrs?|hours?|hourly)$/],
   ['shift', /^(shifts?|days?|daily|diem|nights?)$/],
   ['read', /^(reads?|study|studies|exams?|cases?)$/],
-  ['salary', /^(y|yrs?|years?|yearly|annum|annual|annually|salary|base)$/],
+  ['salary', /^(y|yrs?|years?|yearly|annum|annual|annually|salary|base|base salary)$/],
 ];
 const otherCurrency = /[€£¥₹₩₽¢]|\b(eur|euros?|gbp|cad|aud|nzd|inr|mxn|chf)\b|\b(c|ca|au|nz)\$/;
-const range = /\d\s*k?\s*(-|to|or)\s*\$?\s*\d|up to|from|at least|starting|about|approx|[~<>+]/;
-const amountAndUnit = /^(\d[\d., ]*|\.\d+)\s*(k\b)?\s*(?:\/|per\b|an?\b|each\b)?\s*(.*)$/;
+const range = /\d\D*(-|to|or)\s*\$?\s*\d|up to|from|at least|starting|about|approx|[~<>+]/;
+const amountAndUnit = /^(\d[\d., ]*|\.\d+)\s*(k\b|m\b|million\b)?\s*(?:\/|per\b|an?\b|each\b)?\s*(.*)$/;
 
-function centsOf(digits: string, inThousands: boolean): ParsedRate {
+function centsOf(digits: string, scale: string | undefined): ParsedRate {
   const ambiguous = /^([1-9]\d{0,2})\.(\d\d0)$/.exec(digits);
-  if (ambiguous && !inThousands) {
+  if (ambiguous && !scale) {
     const [, whole, part = ''] = ambiguous;
     return {
       problem: `That could be $${whole}.${part.slice(0, 2)} or $${whole},${part}. Type the one you mean.`,
@@ -26,7 +26,7 @@ function centsOf(digits: string, inThousands: boolean): ParsedRate {
     /^(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+),(\d{1,2})$/.exec(digits);
   if (!number) return { problem: 'Check the commas and points, as in 3,200 or 42.50.' };
   const [, whole = '', fraction = ''] = number;
-  const places = inThousands ? 5 : 2;
+  const places = scale ? (scale === 'k' ? 5 : 8) : 2;
   if (fraction.length > places) {
     return { problem: 'Use whole cents, as in 42.50, and a comma for thousands.' };
   }
@@ -41,6 +41,8 @@ export function parseRate(typed: string): ParsedRate {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‐-―−]/g, '-')
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .replace(/(?<=\d)['’](?=\d{3})/g, ',')
     .replace(/\s+/g, ' ')
     .trim();
   if (text === '') return { problem: 'A rate is needed.' };
@@ -49,13 +51,13 @@ export function parseRate(typed: string): ParsedRate {
   if (!/\d/.test(text)) return { problem: 'Enter a number: radiologists see one exact rate.' };
   if (range.test(text)) return { problem: 'That is a range. Enter one exact rate.' };
 
-  const bare = text.replace(/us\$|usd|dollars?|\$/g, '').trim();
+  const bare = text.replace(/^(rate|pay|salary) ?:|us\$|usd|dollars?|\$/g, '').trim();
   if (bare.startsWith('-')) return { problem: 'The rate must be above zero.' };
   const parts = amountAndUnit.exec(bare);
   if (!parts) return { problem: 'Enter just the amount, such as 300 or $3,200/shift.' };
 
-  const [, digits = '', thousands, rest = ''] = parts;
-  const amount = centsOf(digits.trim(), thousands !== undefined);
+  const [, digits = '', scale, rest = ''] = parts;
+  const amount = centsOf(digits.trim(), scale);
   const word = rest.replace(/\.$/, '');
   if ('problem' in amount || word === '') return amount;
   const unit = unitWords.find(([, words]) => words.test(word))?.[0];
