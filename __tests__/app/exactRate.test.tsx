@@ -11,7 +11,11 @@ test('any typed rate is drawn to the cent on the card and in the detail view', (
   fc.assert(
     fc.property(typedRates, ({ type, unit, text, shown }) => {
       const form = withRate(withUnit(withType(blankPostingForm(demoFacility), type), unit), text);
-      const job = { ...previewOf(form, today)!, facilityName: demoFacility.name, publishedAt: null };
+      const job = {
+        ...previewOf(form, today)!,
+        facilityName: demoFacility.name,
+        publishedAt: null,
+      };
       render(
         <>
           <JobCard job={job} today={today} />

@@ -18,7 +18,11 @@ const email = 'facility@example.com';
 /** Gives a function that tells how many times the page was touched since it last did. */
 async function countTaps(page: Page) {
   await page.evaluate(() =>
-    window.addEventListener('pointerdown', () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1), true),
+    window.addEventListener(
+      'pointerdown',
+      () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1),
+      true,
+    ),
   );
   return () =>
     page.evaluate(() => {
@@ -30,7 +34,10 @@ async function countTaps(page: Page) {
 
 const sum = (page: Page, label: string) => page.getByTestId(`sum: ${label}`);
 
-test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6', async ({ open, api }) => {
+test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6', async ({
+  open,
+  api,
+}) => {
   const client = await api(email);
   const monday = await mondayNextMonth(client);
   const page = await open(email, '/postings');
@@ -44,8 +51,12 @@ test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6',
   await tick(page, 'CT');
   const tapsToFill = await taps();
 
-  await expect(shown(page, 'Radiologists see exactly $3,200/shift and keep all of it.')).toBeVisible();
-  await expect(page.getByTestId('cost line')).toHaveText('You pay $3,680.00 per shiftIncludes the 15% fee, $480.00');
+  await expect(
+    shown(page, 'Radiologists see exactly $3,200/shift and keep all of it.'),
+  ).toBeVisible();
+  await expect(page.getByTestId('cost line')).toHaveText(
+    'You pay $3,680.00 per shiftIncludes the 15% fee, $480.00',
+  );
   await expect(shown(page, 'Draft saved')).toBeVisible();
   await inspect(page, 'post-shifts');
   await button(page, 'Details').click();
@@ -82,10 +93,17 @@ test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6',
   await inspect(page, 'duplicate');
   const repeat = await publish(page, client);
   expect(await taps()).toBeLessThanOrEqual(6);
-  expect(repeat).toMatchObject({ title: first.title, rateCents: 320_000, startOn: plusDays(monday, 35) });
+  expect(repeat).toMatchObject({
+    title: first.title,
+    rateCents: 320_000,
+    startOn: plusDays(monday, 35),
+  });
 });
 
-test('weekend reads and a permanent role are stated with nothing in free text', async ({ open, api }) => {
+test('weekend reads and a permanent role are stated with nothing in free text', async ({
+  open,
+  api,
+}) => {
   const client = await api(email);
   const saturday = plusDays(await mondayNextMonth(client), 5);
   const page = await open(email, '/post');
@@ -130,7 +148,11 @@ test('weekend reads and a permanent role are stated with nothing in free text', 
   await expect(shown(page, 'Is $400/read right?')).toBeVisible();
   await button(page, 'Change it').click();
   await field(page, 'Rate').fill('40');
-  expect(await publish(page, client)).toMatchObject({ rateCents: 4000, modalities: ['ct'], openings: 2 });
+  expect(await publish(page, client)).toMatchObject({
+    rateCents: 4000,
+    modalities: ['ct'],
+    openings: 2,
+  });
 
   await button(page, 'Post a job').click();
   await field(page, 'Rate').fill('300');
@@ -163,7 +185,10 @@ test('weekend reads and a permanent role are stated with nothing in free text', 
   });
 });
 
-test('a draft survives a reload and a lost connection, and colleagues never overwrite each other', async ({ open, api }) => {
+test('a draft survives a reload and a lost connection, and colleagues never overwrite each other', async ({
+  open,
+  api,
+}) => {
   const client = await api(email);
   const page = await open(email, '/post');
   await field(page, 'Rate').fill('$3,100/day');
@@ -181,7 +206,9 @@ test('a draft survives a reload and a lost connection, and colleagues never over
   const colleague = await open(email, '/postings', desktop);
   await button(colleague, /^Radiology locum cover/).click();
   await field(colleague, 'Rate').fill('3,300');
-  await expect(colleague.getByTestId('job card').filter({ visible: true })).toContainText('$3,300/shift');
+  await expect(colleague.getByTestId('job card').filter({ visible: true })).toContainText(
+    '$3,300/shift',
+  );
   await expect(colleague.getByText('Saving')).toHaveCount(0);
 
   // The first device is shut while offline, and opened again later.
@@ -195,7 +222,10 @@ test('a draft survives a reload and a lost connection, and colleagues never over
   await inspect(reopened, 'post-conflict');
   await button(reopened, 'Keep both').click();
   await expect(shown(reopened, 'Draft saved')).toBeVisible();
-  expect((await client.get('/posting-drafts')).items[0].form).toMatchObject({ title: 'Typed in a tunnel', rate: '3,300' });
+  expect((await client.get('/posting-drafts')).items[0].form).toMatchObject({
+    title: 'Typed in a tunnel',
+    rate: '3,300',
+  });
 
   await button(reopened, 'Delete this draft').click();
   await button(reopened, 'Delete draft').click();
@@ -207,7 +237,10 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   const client = await api(email);
   const posting = await postJob(client, { title: 'Zebra <b>night</b> cover' });
   await applyTo(await api('radiologist@example.com'), posting);
-  const page = await open(email, '/postings', { ...desktop, permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await open(email, '/postings', {
+    ...desktop,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await button(page, 'Search postings').click();
   await field(page, 'Search').fill('zebra ct');
   await expect(page.getByTestId('job card').filter({ visible: true })).toHaveCount(1);
@@ -218,16 +251,22 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await button(page, 'Edit').click();
   await button(page, /^Dates:/).click();
   await page.getByTestId(posting.startOn).focus();
-  for (const key of ['ArrowRight', 'Enter', 'PageDown', 'PageUp', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  for (const key of ['ArrowRight', 'Enter', 'PageDown', 'PageUp', 'ArrowDown', 'Enter'])
+    await page.keyboard.press(key);
   await expect(page.locator(':focus')).toHaveAttribute('aria-pressed', 'true');
   await button(page, 'Done').click();
   await client.patch(`/postings/${posting.id}`, { pacs: 'OtherView' });
   await button(page, 'Save changes').click();
-  await expect(page.getByText('A colleague changed the PACS while you were editing.')).toBeVisible();
+  await expect(
+    page.getByText('A colleague changed the PACS while you were editing.'),
+  ).toBeVisible();
   await button(page, 'Keep both').click();
   await button(page, 'Save changes').click();
   await expectToast(page, 'Changes saved');
-  expect(await client.get(`/postings/${posting.id}`)).toMatchObject({ startOn: plusDays(posting.startOn, 1), pacs: 'OtherView' });
+  expect(await client.get(`/postings/${posting.id}`)).toMatchObject({
+    startOn: plusDays(posting.startOn, 1),
+    pacs: 'OtherView',
+  });
 
   await button(page, 'Share').click();
   await page.getByRole('switch', { name: 'Public page' }).click();

@@ -10,8 +10,10 @@ import { typedRates } from '../support/typedRates';
 const wordsForCause: Record<string, RegExp> = {
   'a range: ask for one exact rate': /range.*one exact rate/,
   'no number': /number/,
-  'a wRVU is not a read; name the units that are offered': /wRVU is not a read.*hour, shift, read or year/,
-  'weeks are not a unit; name the units that are offered': /Weeks are not a unit.*hour, shift, read or year/,
+  'a wRVU is not a read; name the units that are offered':
+    /wRVU is not a read.*hour, shift, read or year/,
+  'weeks are not a unit; name the units that are offered':
+    /Weeks are not a unit.*hour, shift, read or year/,
   'could be $3.20 or $3,200': /\$3\.20 or \$3,200/,
   'must be above zero': /above zero/,
   'US dollars only': /US dollars only/,
@@ -19,7 +21,9 @@ const wordsForCause: Record<string, RegExp> = {
 };
 
 test.each(cases)('reads "$text"', ({ text, problem, ...expected }) => {
-  expect(parseRate(text)).toEqual(problem ? { problem: expect.stringMatching(wordsForCause[problem]) } : expected);
+  expect(parseRate(text)).toEqual(
+    problem ? { problem: expect.stringMatching(wordsForCause[problem]) } : expected,
+  );
 });
 
 test.each([
@@ -47,17 +51,26 @@ test.each([
 });
 
 test('any allowed rate, however it is written, gives its exact cents', () => {
-  fc.assert(fc.property(typedRates, ({ text, unit, cents }) => {
-    expect(readTypedRate(text, unit)).toEqual({ cents });
-  }));
+  fc.assert(
+    fc.property(typedRates, ({ text, unit, cents }) => {
+      expect(readTypedRate(text, unit)).toEqual({ cents });
+    }),
+  );
 });
 
 test('any text gives whole cents above zero, or a problem', () => {
   const ratelike = fc.string({ unit: fc.constantFrom(...'0123456789.,$km/- hr') });
-  fc.assert(fc.property(fc.oneof(fc.string({ unit: 'binary' }), ratelike), (text) => {
-    const parsed = parseRate(text);
-    expect('problem' in parsed ? parsed.problem !== '' : Number.isSafeInteger(parsed.cents) && parsed.cents > 0).toBe(true);
-  }), { numRuns: 3000 });
+  fc.assert(
+    fc.property(fc.oneof(fc.string({ unit: 'binary' }), ratelike), (text) => {
+      const parsed = parseRate(text);
+      expect(
+        'problem' in parsed
+          ? parsed.problem !== ''
+          : Number.isSafeInteger(parsed.cents) && parsed.cents > 0,
+      ).toBe(true);
+    }),
+    { numRuns: 3000 },
+  );
 });
 
 test.each([
@@ -73,5 +86,12 @@ test.each([
 });
 
 test('quantities are read as they are typed', () => {
-  expect(['8 hours', '7,5', '1,000', '2 years', ' ', 'a few'].map(readTypedNumber)).toEqual([8, 7.5, 1000, 2, null, NaN]);
+  expect(['8 hours', '7,5', '1,000', '2 years', ' ', 'a few'].map(readTypedNumber)).toEqual([
+    8,
+    7.5,
+    1000,
+    2,
+    null,
+    NaN,
+  ]);
 });

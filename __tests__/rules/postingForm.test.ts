@@ -17,23 +17,36 @@ const locum: PostingForm = {
   subspecialties: ['neuro'],
   modalities: ['ct'],
 };
-const faultyFields = (form: PostingForm) => [...new Set(readPostingForm(form, today).errors?.map(({ field }) => field))];
+const faultyFields = (form: PostingForm) => [
+  ...new Set(readPostingForm(form, today).errors?.map(({ field }) => field)),
+];
 
 test('no change of type gives a typed amount another unit', () => {
-  fc.assert(fc.property(typedRates, fc.array(fc.constantFrom(...jobTypes)), ({ type, unit, text, cents }, types) => {
-    let form = withRate(withUnit(withType(locum, type), unit), text);
-    const earlier: Record<string, PostingForm> = {};
-    for (const next of types) {
-      earlier[form.type] = form;
-      form = withType(form, next, earlier[next]);
-      if (form.rate !== '') expect([form.rateUnit, readTypedRate(form.rate, unit).cents]).toEqual([unit, cents]);
-    }
-  }));
+  fc.assert(
+    fc.property(
+      typedRates,
+      fc.array(fc.constantFrom(...jobTypes)),
+      ({ type, unit, text, cents }, types) => {
+        let form = withRate(withUnit(withType(locum, type), unit), text);
+        const earlier: Record<string, PostingForm> = {};
+        for (const next of types) {
+          earlier[form.type] = form;
+          form = withType(form, next, earlier[next]);
+          if (form.rate !== '')
+            expect([form.rateUnit, readTypedRate(form.rate, unit).cents]).toEqual([unit, cents]);
+        }
+      },
+    ),
+  );
 });
 
 test('going back to a type brings back its rate and dates', () => {
   const permanent = withType(locum, 'permanent');
-  expect(permanent).toMatchObject({ rate: '', rateUnit: 'salary', schedule: { startOn: '2027-03-08', endOn: null } });
+  expect(permanent).toMatchObject({
+    rate: '',
+    rateUnit: 'salary',
+    schedule: { startOn: '2027-03-08', endOn: null },
+  });
   expect(withType(permanent, 'locum', locum)).toEqual(locum);
 });
 
@@ -45,29 +58,56 @@ test('a typed unit is picked where the type has it, and is a problem elsewhere',
 });
 
 test('a posting opened for editing reads back as the same terms', () => {
-  const typed = { ...withRate(withType(locum, 'permanent'), '550k'), bonus: '50k', leaveWeeks: '10 weeks', pacs: ' Sectra ' };
+  const typed = {
+    ...withRate(withType(locum, 'permanent'), '550k'),
+    bonus: '50k',
+    leaveWeeks: '10 weeks',
+    pacs: ' Sectra ',
+  };
   const { value } = readPostingForm(typed, today);
-  expect(value).toMatchObject({ rateCents: 55_000_000, bonusCents: 5_000_000, leaveWeeks: 10, pacs: 'Sectra' });
-  expect(readPostingForm(postingFormOf({ ...value!, attachment: null }), today).value).toEqual(value);
+  expect(value).toMatchObject({
+    rateCents: 55_000_000,
+    bonusCents: 5_000_000,
+    leaveWeeks: 10,
+    pacs: 'Sectra',
+  });
+  expect(readPostingForm(postingFormOf({ ...value!, attachment: null }), today).value).toEqual(
+    value,
+  );
 });
 
 test('each mistake is reported at its own field, all at once', () => {
-  const mistakes = { openings: '0', expectedQuantity: '7.3', credentialingWeeks: 'soon', attachmentUrl: 'javascript:alert(1)' };
+  const mistakes = {
+    openings: '0',
+    expectedQuantity: '7.3',
+    credentialingWeeks: 'soon',
+    attachmentUrl: 'javascript:alert(1)',
+  };
   expect(faultyFields({ ...locum, ...mistakes }).sort()).toEqual(Object.keys(mistakes).sort());
   expect(faultyFields({ ...locum, rateUnit: 'shift', shiftHours: '' })).toEqual(['shiftHours']);
   expect(faultyFields({ ...locum, bonus: 'hidden for a locum job' })).toEqual([]);
 });
 
 test('every suggested title fits', () => {
-  fc.assert(fc.property(fc.constantFrom(...jobTypes), fc.subarray([...subspecialties]), (type, chosen) => {
-    expect(suggestedTitle({ ...locum, type, subspecialties: chosen })).toMatch(/^[A-Z].{5,119}$/);
-  }));
+  fc.assert(
+    fc.property(fc.constantFrom(...jobTypes), fc.subarray([...subspecialties]), (type, chosen) => {
+      expect(suggestedTitle({ ...locum, type, subspecialties: chosen })).toMatch(/^[A-Z].{5,119}$/);
+    }),
+  );
 });
 
 test('merging keeps both sides, and never puts my rate under their unit', () => {
-  expect(mergeForms(locum, { ...locum, pacs: 'Mine' }, { ...locum, rate: '320' })).toEqual({ ...locum, pacs: 'Mine', rate: '320' });
+  expect(mergeForms(locum, { ...locum, pacs: 'Mine' }, { ...locum, rate: '320' })).toEqual({
+    ...locum,
+    pacs: 'Mine',
+    rate: '320',
+  });
   const theirs = withRate(withType(locum, 'permanent'), '500k');
-  expect(mergeForms(locum, { ...locum, rate: '350' }, theirs)).toMatchObject({ type: 'locum', rateUnit: 'hour', rate: '350' });
+  expect(mergeForms(locum, { ...locum, rate: '350' }, theirs)).toMatchObject({
+    type: 'locum',
+    rateUnit: 'hour',
+    rate: '350',
+  });
 });
 
 test.each([

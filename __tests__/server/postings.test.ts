@@ -6,7 +6,8 @@ import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
 
-const subjectsTo = async (client) => (await server.mailTo(client.user.email)).map((mail) => mail.subject);
+const subjectsTo = async (client) =>
+  (await server.mailTo(client.user.email)).map((mail) => mail.subject);
 const publicPage = async (id: string) => {
   const reply = await fetch(`${server.url}/public/jobs/${id}`);
   const html = await reply.text();
@@ -29,7 +30,11 @@ test.each([
   ['descriptionText', { descriptionText: 'a'.repeat(20_001) }],
   ['title', { title: 'a\u0000b' }],
 ])('a bad %s is refused at that field', async (field, changes) => {
-  const { status, body } = await server.facility.call('POST', '/postings', await jobBody(server.facility, changes));
+  const { status, body } = await server.facility.call(
+    'POST',
+    '/postings',
+    await jobBody(server.facility, changes),
+  );
   expect([status, body.errors[0].field]).toEqual([400, field]);
 });
 
@@ -41,15 +46,28 @@ test('the first application locks what sets the worth of the rate, and nothing e
   expect(posting.termsVersion).toBe(2);
   await applyTo(radiologist, posting);
 
-  for (const change of [{ rateCents: 1400 }, { state: 'TX' }, { modalities: ['mri'] }, { type: 'locum', rateUnit: 'hour' }]) {
+  for (const change of [
+    { rateCents: 1400 },
+    { state: 'TX' },
+    { modalities: ['mri'] },
+    { type: 'locum', rateUnit: 'hour' },
+  ]) {
     const { status, body } = await facility.call('PATCH', `/postings/${id}`, change);
-    expect([status, body.detail]).toEqual([403, expect.stringContaining('Close the posting and repost')]);
+    expect([status, body.detail]).toEqual([
+      403,
+      expect.stringContaining('Close the posting and repost'),
+    ]);
   }
   await facility.patch(`/postings/${id}`, { title: 'Renamed', rateCents: 1300 });
   expect(await subjectsTo(radiologist)).not.toContainEqual(expect.stringContaining('has changed'));
-  const moved = await facility.patch(`/postings/${id}`, { city: 'Clovis', endOn: plusDays(posting.endOn, 1) });
+  const moved = await facility.patch(`/postings/${id}`, {
+    city: 'Clovis',
+    endOn: plusDays(posting.endOn, 1),
+  });
   expect(moved.termsVersion).toBe(2);
-  expect((await server.mailTo(radiologist.user.email)).at(-1)?.text).toMatch(/New dates: .*New place: Clovis, CA/s);
+  expect((await server.mailTo(radiologist.user.email)).at(-1)?.text).toMatch(
+    /New dates: .*New place: Clovis, CA/s,
+  );
 });
 
 test('when an edit races an application, nobody applies at a rate that they did not see', async () => {
@@ -61,7 +79,10 @@ test('when an edit races an application, nobody applies at a rate that they did 
     const apply = () => radiologist.call('POST', `/postings/${id}/applications`, { termsVersion });
     const applyingFirst = ahead === 'apply' && (await apply());
     const editingFirst = ahead === 'edit' && (await edit());
-    const [{ status }, applied] = await Promise.all([editingFirst || edit(), applyingFirst || apply()]);
+    const [{ status }, applied] = await Promise.all([
+      editingFirst || edit(),
+      applyingFirst || apply(),
+    ]);
     const { rateCents, isLocked } = await facility.get(`/postings/${id}`);
     return [status, applied.status, rateCents, isLocked];
   };
@@ -75,7 +96,9 @@ test('when an edit races an application, nobody applies at a rate that they did 
 test('of several edits to one revision, one is saved and the others are told', async () => {
   const { id, revision } = await postJob(server.facility);
   const replies = await Promise.all(
-    ['A', 'B', 'C', 'D'].map((title) => server.facility.call('PATCH', `/postings/${id}`, { title, revision })),
+    ['A', 'B', 'C', 'D'].map((title) =>
+      server.facility.call('PATCH', `/postings/${id}`, { title, revision }),
+    ),
   );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
 });
@@ -110,14 +133,28 @@ test("a draft and its file are the facility's alone until it is published", asyn
   const { fileRef } = await upload(facility);
   const { id } = await postJob(facility, { status: 'draft', attachmentRef: fileRef });
   const statuses = (client) =>
-    Promise.all([`/postings/${id}`, `/files/${fileRef}`].map(async (path) => (await client.call('GET', path)).status));
-  expect([await statuses(facility), await statuses(facility2), await statuses(radiologist)]).toEqual([[200, 200], [404, 404], [404, 404]]);
+    Promise.all(
+      [`/postings/${id}`, `/files/${fileRef}`].map(
+        async (path) => (await client.call('GET', path)).status,
+      ),
+    );
+  expect([
+    await statuses(facility),
+    await statuses(facility2),
+    await statuses(radiologist),
+  ]).toEqual([
+    [200, 200],
+    [404, 404],
+    [404, 404],
+  ]);
 
   await facility.patch(`/postings/${id}`, { status: 'open' });
   expect(await statuses(radiologist)).toEqual([200, 200]);
   expect((await facility.call('DELETE', `/postings/${id}`)).status).toBe(403);
   for (const action of ['duplicate', 'repost', 'close', 'applicants-seen'])
-    expect((await facility2.call('POST', `/postings/${id}/${action}`, { startOn: '2090-01-01' })).status).toBe(404);
+    expect(
+      (await facility2.call('POST', `/postings/${id}/${action}`, { startOn: '2090-01-01' })).status,
+    ).toBe(404);
   await facility.patch(`/postings/${id}`, { attachmentRef: null });
   expect(await statuses(radiologist)).toEqual([200, 404]);
 
@@ -127,9 +164,16 @@ test("a draft and its file are the facility's alone until it is published", asyn
 });
 
 test("a photo, or another facility's file, is no job description", async () => {
-  const files = [await upload(server.facility, await samplePhoto()), await upload(server.facility2)];
+  const files = [
+    await upload(server.facility, await samplePhoto()),
+    await upload(server.facility2),
+  ];
   for (const { fileRef } of files) {
-    const { status, body } = await server.facility.call('POST', '/postings', await jobBody(server.facility, { attachmentRef: fileRef }));
+    const { status, body } = await server.facility.call(
+      'POST',
+      '/postings',
+      await jobBody(server.facility, { attachmentRef: fileRef }),
+    );
     expect([status, body.errors[0].field]).toEqual([400, 'attachmentRef']);
   }
 });
@@ -138,7 +182,8 @@ test('My postings searches words as text, filters by status and counts new appli
   const facility = await server.newFacility();
   const posting = await postJob(facility, { title: '100% nights', modalities: ['xray'] });
   await postJob(facility, { title: 'Days', status: 'draft' });
-  const titles = async (query: string) => (await facility.all(`/postings?${query}`)).map(({ title }) => title);
+  const titles = async (query: string) =>
+    (await facility.all(`/postings?${query}`)).map(({ title }) => title);
   expect(await titles('search=X-ray+NIGHTS')).toEqual(['100% nights']);
   expect(await titles('search=%25')).toEqual(['100% nights']);
   expect(await titles('status=draft')).toEqual(['Days']);
@@ -146,17 +191,24 @@ test('My postings searches words as text, filters by status and counts new appli
   await applyTo(server.radiologist, posting);
   expect(await facility.post(`/postings/${posting.id}/applicants-seen`)).toEqual({ newlySeen: 1 });
   await applyTo(server.radiologist2, posting);
-  expect(await facility.all('/postings?status=open')).toMatchObject([{ applicantCount: 2, newApplicantCount: 1 }]);
+  expect(await facility.all('/postings?status=open')).toMatchObject([
+    { applicantCount: 2, newApplicantCount: 1 },
+  ]);
 });
 
 test('a suspended facility cannot publish in any way', async () => {
   const facility = await server.newFacility();
   const [earlier, draft] = [await postJob(facility), await postJob(facility, { status: 'draft' })];
-  await server.operator.post(`/facilities/${earlier.facilityId}/suspend`, { reason: 'Made-up jobs.' });
+  await server.operator.post(`/facilities/${earlier.facilityId}/suspend`, {
+    reason: 'Made-up jobs.',
+  });
   const replies = [
     await facility.call('POST', '/postings', await jobBody(facility)),
     await facility.call('PATCH', `/postings/${draft.id}`, { status: 'open' }),
-    await facility.call('POST', `/postings/${earlier.id}/duplicate`, { startOn: earlier.startOn, endOn: earlier.endOn }),
+    await facility.call('POST', `/postings/${earlier.id}/duplicate`, {
+      startOn: earlier.startOn,
+      endOn: earlier.endOn,
+    }),
   ];
   expect(replies.map(({ status }) => status)).toEqual([403, 403, 403]);
 });
@@ -164,7 +216,13 @@ test('a suspended facility cannot publish in any way', async () => {
 test('the public page is off by default, keeps text as text, and states only exact pay', async () => {
   const { facility } = server;
   const markup = '</script><img src=x onerror="1">';
-  const { id } = await postJob(facility, { title: markup, city: markup, pacs: markup, descriptionText: markup, rateCents: 30_050 });
+  const { id } = await postJob(facility, {
+    title: markup,
+    city: markup,
+    pacs: markup,
+    descriptionText: markup,
+    rateCents: 30_050,
+  });
   expect((await publicPage(id)).status).toBe(404);
   expect((await publicPage('not-an-id')).status).toBe(404);
 
@@ -181,7 +239,11 @@ test('the public page is off by default, keeps text as text, and states only exa
     baseSalary: { currency: 'USD', value: { value: 300.5, unitText: 'HOUR' } },
   });
 
-  const remote = await postJob(facility, { ...jobsByType.perRead, workMode: 'remote', isPublic: true });
+  const remote = await postJob(facility, {
+    ...jobsByType.perRead,
+    workMode: 'remote',
+    isPublic: true,
+  });
   const perRead = (await publicPage(remote.id)).data;
   expect([perRead.jobLocationType, perRead.baseSalary]).toEqual(['TELECOMMUTE', undefined]);
   const draft = await postJob(facility, { status: 'draft', isPublic: true });
@@ -195,5 +257,8 @@ test('a posting closes by itself after its end date, and its public page goes', 
   await skipDays(facility, 9);
   expect((await publicPage(id)).status).toBe(200);
   await skipDays(facility, 3);
-  expect([(await facility.get(`/postings/${id}`)).status, (await publicPage(id)).status]).toEqual(['closed', 404]);
+  expect([(await facility.get(`/postings/${id}`)).status, (await publicPage(id)).status]).toEqual([
+    'closed',
+    404,
+  ]);
 });

@@ -48,7 +48,8 @@ export async function newestPosting(facility: Client) {
 /** Presses Publish, and gives the posting as the server has it. */
 export async function publish(page: Page, facility: Client) {
   const saved = page.waitForResponse(
-    (reply) => reply.request().method() === 'POST' && /\/postings(\/.+\/duplicate)?$/.test(reply.url()),
+    (reply) =>
+      reply.request().method() === 'POST' && /\/postings(\/.+\/duplicate)?$/.test(reply.url()),
   );
   await button(page, 'Publish').click();
   expect((await saved).status()).toBe(200);

@@ -509,6 +509,15 @@ CREATE TABLE "payouts" (
 	CONSTRAINT "payouts_lineId_unique" UNIQUE("line_id")
 );
 --> statement-breakpoint
+CREATE TABLE "posting_drafts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"form" jsonb NOT NULL,
+	"version" uuid NOT NULL,
+	"saved_by" uuid,
+	"saved_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "free_replacements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "free_replacements_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -583,6 +592,8 @@ ALTER TABLE "payouts" ADD CONSTRAINT "payouts_line_id_invoice_lines_id_fk" FOREI
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_agreement_id_agreements_id_fk" FOREIGN KEY ("agreement_id") REFERENCES "public"."agreements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posting_drafts" ADD CONSTRAINT "posting_drafts_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posting_drafts" ADD CONSTRAINT "posting_drafts_saved_by_users_id_fk" FOREIGN KEY ("saved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "free_replacements" ADD CONSTRAINT "free_replacements_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_radiologist_id_users_id_fk" FOREIGN KEY ("radiologist_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_posting_id_postings_id_fk" FOREIGN KEY ("posting_id") REFERENCES "public"."postings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -643,5 +654,7 @@ CREATE UNIQUE INDEX "one_live_deposit" ON "deposits" USING btree ("payout_id") W
 CREATE INDEX "payouts_invoice_id_index" ON "payouts" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "payouts_radiologist_id_position_index" ON "payouts" USING btree ("radiologist_id","position");--> statement-breakpoint
 CREATE INDEX "unsent_payouts" ON "payouts" USING btree ("status","position") WHERE "payouts"."status" <> 'sent';--> statement-breakpoint
+CREATE INDEX "posting_drafts_facility_id_index" ON "posting_drafts" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "posting_drafts_saved_by_index" ON "posting_drafts" USING btree ("saved_by");--> statement-breakpoint
 CREATE INDEX "free_replacements_posting_id_index" ON "free_replacements" USING btree ("posting_id");--> statement-breakpoint
 CREATE INDEX "saved_jobs_radiologist_id_position_index" ON "saved_jobs" USING btree ("radiologist_id","position");

@@ -16,8 +16,8 @@ import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
 import { closeEndedPostings, closePosting } from '../workflows/closePosting';
-import { markApplicantsSeen } from '../workflows/seenApplicants';
 import { repostPosting, revisePosting } from '../workflows/revisePosting';
+import { markApplicantsSeen } from '../workflows/seenApplicants';
 
 const newPostings: RateLimit = { what: 'new postings', max: 200, minutes: 60 };
 const edits: RateLimit = { what: 'edits to postings', max: 200, minutes: 60 };

@@ -29,8 +29,14 @@ export async function listOwnPostings(
     .select({
       ...jobSummaryColumns,
       position: postings.position,
-      applicantCount: ctx.db.$count(applications, and(appliedHere, isShownToFacilities(applications.radiologistId))),
-      newApplicantCount: ctx.db.$count(applications, and(appliedHere, isUnseen(postings.applicantsSeenThrough))),
+      applicantCount: ctx.db.$count(
+        applications,
+        and(appliedHere, isShownToFacilities(applications.radiologistId)),
+      ),
+      newApplicantCount: ctx.db.$count(
+        applications,
+        and(appliedHere, isUnseen(postings.applicantsSeenThrough)),
+      ),
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)

@@ -15,12 +15,21 @@ export function isUnseen(seenThrough: Column | number): SQL | undefined {
 }
 
 /** Takes a posting that the caller has locked. */
-export async function markApplicantsSeen(ctx: Context, posting: PostingRow): Promise<{ newlySeen: number }> {
+export async function markApplicantsSeen(
+  ctx: Context,
+  posting: PostingRow,
+): Promise<{ newlySeen: number }> {
   const appliedHere = eq(applications.postingId, posting.id);
-  const newlySeen = await ctx.db.$count(applications, and(appliedHere, isUnseen(posting.applicantsSeenThrough)));
+  const newlySeen = await ctx.db.$count(
+    applications,
+    and(appliedHere, isUnseen(posting.applicantsSeenThrough)),
+  );
   if (newlySeen > 0) {
     const latest = sql`(select max(${applications.position}) from ${applications} where ${appliedHere})`;
-    await ctx.db.update(postings).set({ applicantsSeenThrough: latest }).where(eq(postings.id, posting.id));
+    await ctx.db
+      .update(postings)
+      .set({ applicantsSeenThrough: latest })
+      .where(eq(postings.id, posting.id));
   }
   return { newlySeen };
 }

@@ -2,7 +2,10 @@ import { button, expect, field, inspect, shown, test } from '../../support/brows
 import { fillLocum, mondayNextMonth, publish, unfoldDetails } from '../../support/postingForm';
 import { samplePdf } from '../../support/sampleFiles';
 
-test('Acceptance check 4: a radiologist sees exactly $300/hour, and the PDF opens', async ({ open, api }) => {
+test('Acceptance check 4: a radiologist sees exactly $300/hour, and the PDF opens', async ({
+  open,
+  api,
+}) => {
   const client = await api('facility@example.com');
   const facility = await open('facility@example.com', '/post');
   await fillLocum(facility, '300', await mondayNextMonth(client));
@@ -26,5 +29,7 @@ test('Acceptance check 4: a radiologist sees exactly $300/hour, and the PDF open
   await expect(radiologist.getByTestId('rate').filter({ visible: true })).toHaveText('$300/hour');
   await expect(shown(radiologist, 'Opens example.org')).toBeVisible();
   await button(radiologist, /^Night Cover \(v2\)\.pdf/).click();
-  await expect(radiologist.getByTestId('pdf page')).toContainText('Overnight neuroradiology, in full');
+  await expect(radiologist.getByTestId('pdf page')).toContainText(
+    'Overnight neuroradiology, in full',
+  );
 });

@@ -2,7 +2,10 @@ import { button, expect, field, inspect, shown, test } from '../../support/brows
 import { applyTo, postJob } from '../../support/hiring';
 import { expectToast, newestPosting } from '../../support/postingForm';
 
-test('Acceptance check 12: with one applicant, an edit of the rate is refused with an explanation', async ({ open, api }) => {
+test('Acceptance check 12: with one applicant, an edit of the rate is refused with an explanation', async ({
+  open,
+  api,
+}) => {
   const client = await api('facility@example.com');
   const posting = await postJob(client);
   const page = await open('facility@example.com', `/postings/${posting.id}/edit`);
@@ -15,7 +18,9 @@ test('Acceptance check 12: with one applicant, an edit of the rate is refused wi
   );
   expect((await client.get(`/postings/${posting.id}`)).rateCents).toBe(30_000);
   await expect(field(page, 'Rate')).not.toBeEditable();
-  await expect(shown(page, 'Locked, because someone has applied on these terms.').first()).toBeVisible();
+  await expect(
+    shown(page, 'Locked, because someone has applied on these terms.').first(),
+  ).toBeVisible();
   await inspect(page, 'edit-locked');
 
   // The way out keeps what was typed.
@@ -25,6 +30,13 @@ test('Acceptance check 12: with one applicant, an edit of the rate is refused wi
   await button(page, 'Close and repost').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close and repost' }).click();
   await expectToast(page, 'Reposted. Your applicants are invited.');
-  expect(await newestPosting(client)).toMatchObject({ rateCents: 32_000, status: 'open', isLocked: false });
-  expect(await client.get(`/postings/${posting.id}`)).toMatchObject({ rateCents: 30_000, status: 'closed' });
+  expect(await newestPosting(client)).toMatchObject({
+    rateCents: 32_000,
+    status: 'open',
+    isLocked: false,
+  });
+  expect(await client.get(`/postings/${posting.id}`)).toMatchObject({
+    rateCents: 30_000,
+    status: 'closed',
+  });
 });

@@ -11,7 +11,8 @@ const unitWords: [RateUnit, RegExp][] = [
 ];
 const otherCurrency = /[€£¥₹₩₽¢]|\b(eur|euros?|gbp|cad|aud|nzd|inr|mxn|chf)\b|\b(c|ca|au|nz)\$/;
 const range = /\d\D*(-|to|or)\s*\$?\s*\d|up to|from|at least|starting|about|approx|[~<>+]/;
-const amountAndUnit = /^(\d[\d., ]*|\.\d+)\s*(k\b|m\b|million\b)?\s*(?:\/|per\b|an?\b|each\b)?\s*(.*)$/;
+const amountAndUnit =
+  /^(\d[\d., ]*|\.\d+)\s*(k\b|m\b|million\b)?\s*(?:\/|per\b|an?\b|each\b)?\s*(.*)$/;
 
 function centsOf(digits: string, scale: string | undefined): ParsedRate {
   const ambiguous = /^([1-9]\d{0,2})\.(\d\d0)$/.exec(digits);

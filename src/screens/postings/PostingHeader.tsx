@@ -100,7 +100,9 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   const showsApplicants = isOwn && posting.isLocked && isFocused;
   useEffect(() => {
     if (!showsApplicants) return;
-    void markSeen({ params: { id: postingId } }).then(({ data }) => setNewCount(data?.newlySeen ?? 0));
+    void markSeen({ params: { id: postingId } }).then(({ data }) =>
+      setNewCount(data?.newlySeen ?? 0),
+    );
   }, [showsApplicants, markSeen, postingId]);
   if (!isOwn) return null;
 
@@ -113,7 +115,9 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
         badges={
           <>
             <StatusBadge status={status} />
-            {newCount > 0 && <Badge tone="warning" icon="bell" label={formatCount(newCount, 'new applicant')} />}
+            {newCount > 0 && (
+              <Badge tone="warning" icon="bell" label={formatCount(newCount, 'new applicant')} />
+            )}
             {openings > 1 && <Badge icon="users" label={`${openingsTaken} of ${openings} hired`} />}
             {isPublic && status === 'open' && <Badge icon="globe" label="Public page" />}
           </>

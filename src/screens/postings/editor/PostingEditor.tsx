@@ -13,7 +13,7 @@ import type { PostingFormState } from '@/hooks/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
 import { MainFields } from './MainFields';
 import { MoreDetails } from './MoreDetails';
-import { CostLine, PreviewButton, PreviewColumn } from './Preview';
+import { CostLine, PreviewColumn, PreviewSheet, type PreviewKind } from './Preview';
 
 interface Props {
   form: PostingFormState;
@@ -41,6 +41,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
   const { confirm } = useFeedback();
   const { isSubmitting } = useFormState({ control: form.control });
   const [isUploading, setIsUploading] = useState(false);
+  const [preview, setPreview] = useState<PreviewKind>();
   const [meantRate, setMeantRate] = useState(props.postedRate);
 
   async function submit(terms: PostingTerms): Promise<void> {
@@ -64,14 +65,16 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
         title={props.title}
         onBack={go.back}
         actions={props.status}
-        aside={isWide && <PreviewColumn />}
+        aside={isWide && <PreviewColumn onOpen={() => setPreview('job')} />}
         footer={
           obstacle || (
             <>
               <FormFailure control={form.control} />
-              {!isWide && <CostLine />}
+              {!isWide && <CostLine onOpen={() => setPreview('cost')} />}
               <Row align="stretch">
-                {!isWide && <PreviewButton kind="secondary" />}
+                {!isWide && (
+                  <Button kind="secondary" label="Preview" onPress={() => setPreview('job')} />
+                )}
                 <Button
                   grows
                   label={isUploading ? 'Uploading the file…' : props.submitLabel}
@@ -90,6 +93,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
         <MoreDetails onUploadingChange={setIsUploading} />
         {!isWide && otherActions}
       </Screen>
+      {preview && <PreviewSheet kind={preview} onClose={() => setPreview(undefined)} />}
     </FormProvider>
   );
 }

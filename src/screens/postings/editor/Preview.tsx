@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { CostPanel } from '@/components/jobs/CostPanel';
 import { SubspecialtyBadges } from '@/components/jobs/JobBadges';
 import { JobCard } from '@/components/jobs/JobCard';
@@ -85,47 +85,30 @@ function Cost(): ReactNode {
   );
 }
 
-interface OpenerProps {
-  kind: 'link' | 'secondary';
-  label: string;
-  title: string;
-  children: ReactNode;
-}
+export type PreviewKind = 'job' | 'cost';
 
-function SheetButton({ kind, label, title, children }: OpenerProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+export function PreviewSheet({
+  kind,
+  onClose,
+}: {
+  kind: PreviewKind;
+  onClose: () => void;
+}): ReactNode {
   return (
-    <>
-      <Button kind={kind} label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {children}
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-export function PreviewButton({ kind }: Pick<OpenerProps, 'kind'>): ReactNode {
-  return (
-    <SheetButton
-      kind={kind}
-      label={kind === 'link' ? 'Preview in full' : 'Preview'}
-      title="What radiologists see"
-    >
-      <AsSeen inFull />
-    </SheetButton>
+    <Sheet title={kind === 'job' ? 'What radiologists see' : 'What you pay'} onClose={onClose}>
+      {kind === 'job' ? <AsSeen inFull /> : <Cost />}
+    </Sheet>
   );
 }
 
 /** The second column on a desk. */
-export function PreviewColumn(): ReactNode {
+export function PreviewColumn({ onOpen }: { onOpen: () => void }): ReactNode {
   return (
     <Stack gap="xs">
       <Section title="What radiologists see">
         <AsSeen />
       </Section>
-      <PreviewButton kind="link" />
+      <Button kind="link" icon="maximize-2" label="Preview in full" onPress={onOpen} />
       <Section title="What you pay">
         <Cost />
       </Section>
@@ -134,7 +117,7 @@ export function PreviewColumn(): ReactNode {
 }
 
 /** The cost in two lines, above the main button on a phone. */
-export function CostLine(): ReactNode {
+export function CostLine({ onOpen }: { onOpen: () => void }): ReactNode {
   const { job } = usePreview();
   const fee = feeLineCents(job?.rateCents ?? 0);
   const period =
@@ -151,9 +134,7 @@ export function CostLine(): ReactNode {
             : `A flat ${feePercent}% fee, only when you hire`}
         </Text>
       </Stack>
-      <SheetButton kind="link" label="Details" title="What you pay">
-        <Cost />
-      </SheetButton>
+      <Button kind="link" label="Details" onPress={onOpen} />
     </Row>
   );
 }
