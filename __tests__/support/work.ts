@@ -1,6 +1,6 @@
-import { plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/rules/days';
 import type { Client } from './client';
-import { dayFromNow, hire } from './hiring';
+import { hire } from './hiring';
 
 export async function signBoth(facility: Client, radiologist: Client, { id }) {
   await facility.post(`/agreements/${id}/sign`, { typedName: 'Fran Facility' });
@@ -18,7 +18,8 @@ export function logWork(radiologist: Client, agreement, entry = {}) {
 
 /** A signed agreement that starts today, so that work can be logged without moving the clock. */
 export async function startWork(facility: Client, radiologist: Client, jobChanges = {}) {
-  const startOn = await dayFromNow(facility, 0);
+  const [{ now }, me] = await Promise.all([facility.get('/demo/clock'), facility.get('/me')]);
+  const startOn = dayAt(now, me.facility.timeZone);
   const { agreement } = await hire(facility, radiologist, {
     startOn,
     endOn: plusDays(startOn, 60),

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import { button, desktop, expect, field, inspect, shown, test } from '../support/browser';
+import { jobsByType, skipDays } from '../support/hiring';
+import { logWork, startWork } from '../support/work';
+
+const entry = (page: Page, text: string) =>
+  page.getByTestId('entry').filter({ hasText: text, visible: true });
+
+test('work is logged, disputed, corrected and confirmed, and the operator decides the rest', async ({
+  api,
+  open,
+}) => {
+  const facility = await api('facility2@example.com');
+  const radiologist = await api('radiologist2@example.com');
+  const agreement = await startWork(facility, radiologist, jobsByType.perRead);
+  const phone = await open('radiologist2@example.com', '/work');
+
+  await test.step('the radiologist logs work and sees its value', async () => {
+    await button(phone, 'Timesheet: Night cover').click();
+    await button(phone, 'Log work').click();
+    await field(phone, 'Reads').fill('1,000');
+    await field(phone, 'Hours').fill('7.1');
+    await button(phone, 'Submit').click();
+    await expect(shown(phone, /Enter hours in quarter steps/)).toBeVisible();
+    await button(phone, 'Close').click();
+    await button(phone, 'Log work').click();
+    await expect(field(phone, 'Reads')).toHaveValue('1,000');
+    await field(phone, 'Hours').fill('7:30');
+    await expect(phone.getByTestId('sum: 1,000 reads at $12.35/read')).toContainText('$12,350.00');
+    await inspect(phone, 'timesheet-log');
+    await button(phone, 'Submit').click();
+    await expect(entry(phone, '1,000 reads (7.5 hours)')).toContainText('Submitted');
+  });
+
+  const mistaken = await logWork(radiologist, agreement, { reads: 20, hours: 2 });
+  await logWork(radiologist, agreement, { reads: 30, hours: 3 });
+  const desk = await open('facility2@example.com', '/timesheets', desktop);
+
+  await test.step('the facility disputes one entry, and confirms only what it was shown', async () => {
+    await button(desk, /^Dispute 1,000 reads/).click();
+    await field(desk, 'Reason').fill('Our PACS shows 100.');
+    await inspect(desk, 'timesheets-dispute');
+    await button(desk, 'Dispute entry').click();
+    await button(desk, 'Confirm all 2').waitFor();
+    await inspect(desk, 'timesheets-to-confirm');
+    await button(desk, 'Confirm all 2').click();
+    await radiologist.put(`/timesheet-entries/${mistaken.id}`, { ...mistaken, reads: 25 });
+    await button(desk, 'Confirm 2 entries').click();
+    await expect(shown(desk, 'Confirmed 1 entry. Left out 1 that changed meanwhile')).toBeVisible();
+    await expect(entry(desk, '25 reads')).toContainText('Submitted');
+  });
+
+  await test.step('the radiologist corrects it, and the facility confirms', async () => {
+    await phone.reload();
+    await expect(entry(phone, '1,000 reads')).toContainText('Our PACS shows 100.');
+    await inspect(phone, 'timesheet');
+    await button(phone, /^Correct 1,000 reads/).click();
+    await field(phone, 'Reads').fill('100');
+    await button(phone, 'Resubmit').click();
+    await button(phone, /^Delete 25 reads/).click();
+    await button(phone, 'Delete entry').click();
+    await expect(entry(phone, '25 reads')).toHaveCount(0);
+
+    await desk.goto(`/agreements/${agreement.id}/timesheet?month=${agreement.startOn.slice(0, 7)}`);
+    await button(desk, /^Confirm 100 reads/).click();
+    await button(desk, 'Confirm entry').click();
+    await expect(desk.getByTestId('sum: Confirmed, 130 reads')).toContainText('$1,605.50');
+    await expect(desk.getByTestId('sum: Platform fee 15%')).toContainText('$240.83');
+    await inspect(desk, 'timesheet-facility');
+  });
+
+  await test.step('the agreement ends, and the operator confirms what was left', async () => {
+    await button(desk, 'Agreement').click();
+    await button(desk, 'End agreement').click();
+    await field(desk, 'Reason (optional)').fill('Our own reader is back.');
+    await button(desk, 'End it').click();
+    await expect(shown(desk, /ended this agreement on .* Our own reader is back/)).toBeVisible();
+
+    await logWork(radiologist, agreement, { reads: 41, hours: 4 });
+    await skipDays(facility, 62);
+    const operator = await open('operator@example.com', '/cases/timesheets', desktop);
+    await entry(operator, '41 reads').waitFor();
+    await inspect(operator, 'timesheets-overdue');
+    await button(operator, /^Confirm 41 reads/).click();
+    await field(operator, 'Reason').fill('The facility did not answer.');
+    await button(operator, 'Confirm entry').click();
+    await expect(shown(operator, 'Entry confirmed')).toBeVisible();
+    await phone.reload();
+    await expect(entry(phone, '41 reads')).toContainText(/did not answer.*Confirmed/);
+  });
+});
