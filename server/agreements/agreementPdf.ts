@@ -26,11 +26,10 @@ function inUtc(moment: Instant): string {
   return `${moment.slice(0, 10)} ${moment.slice(11, 19)} UTC`;
 }
 
-function signatureBlocks(agreement: AgreementRow, side: Side): Block[] {
+function signatureBlock(agreement: AgreementRow, side: Side): Block {
   const signerId = side === 'facility' ? agreement.facilitySignerId : agreement.radiologistId;
-  return [
-    { heading: `Signature of the ${roleNames[side]}` },
-    {
+  return {
+    title: `Signature of the ${roleNames[side]}`,
       facts: [
         ['Signed by', agreement[`${side}Signature`] ?? ''],
         [roleNames[side], agreement[`${side}Name`]],
@@ -38,8 +37,7 @@ function signatureBlocks(agreement: AgreementRow, side: Side): Block[] {
         ["Signer's account", signerId ?? ''],
         ['Confirmed', agreement.consent],
       ],
-    },
-  ];
+  };
 }
 
 function renderAgreement(agreement: AgreementRow): Promise<Buffer> {
@@ -49,7 +47,7 @@ function renderAgreement(agreement: AgreementRow): Promise<Buffer> {
     createdAt: agreement.createdAt,
     blocks: [
       ...agreement.clauses.flatMap(({ heading, text }) => [{ heading }, { text }]),
-      ...sides.flatMap((side) => signatureBlocks(agreement, side)),
+      ...sides.map((side) => signatureBlock(agreement, side)),
       { smallPrint: `SHA-256 of the numbered clauses that both signed: ${agreement.termsHash}` },
     ],
   });

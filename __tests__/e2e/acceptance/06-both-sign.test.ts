@@ -38,7 +38,9 @@ test('Acceptance check 6: both parties sign, and a PDF is stored for both', asyn
   await phone.reload();
   for (const page of [desk, phone]) {
     await button(page, /^Signed PDF/).click();
-    await expect(page.getByTestId('pdf page').filter({ hasText: 'Łucja Nguyễn' })).toHaveCount(1);
+    const lastPage = page.getByTestId('pdf page').nth(1);
+    await lastPage.scrollIntoViewIfNeeded();
+    await expect(lastPage).toContainText('Łucja Nguyễn');
     await expect(button(page, 'Print')).toBeEnabled();
   }
   const signed = await facility.get(`/agreements/${agreement.id}`);

@@ -3,6 +3,8 @@ import type { Block, Column, Table } from './blocks';
 export const margin = 54;
 const cellGap = 10;
 const rowPadding = 5;
+const headingHeight = 18;
+const firstLinesHeight = 60;
 const ruleColour = '#DFE5EC';
 
 const ink = '#0E1B2A';
@@ -71,17 +73,26 @@ export class Typesetter {
     this.doc.y = top + height;
   }
 
-  private facts(facts: [string, string][]): void {
+  /** Keeps the heading on one page with this much of what follows it. */
+  private heading(text: string, heightBelow: number): void {
+    this.doc.y += 4;
+    this.makeRoom(headingHeight + heightBelow);
+    this.paragraph(text, 'heading', 2);
+  }
+
+  private facts(facts: [string, string][], title?: string): void {
     const labelWidth = 130;
-    for (const [label, value] of facts) {
+    const rows = facts.map(([label, value]) => {
       const cells: Cell[] = [
         { text: label, style: 'label', width: labelWidth, align: 'left' },
         { text: value, style: 'body', width: this.width - labelWidth, align: 'left' },
       ];
-      const height = this.heightOf(cells) + 2;
-      this.makeRoom(height);
-      this.row(cells, height);
-    }
+      return { cells, height: this.heightOf(cells) + 2 };
+    });
+    const total = rows.reduce((sum, { height }) => sum + height, 0);
+    if (title) this.heading(title, total);
+    else this.makeRoom(total);
+    for (const { cells, height } of rows) this.row(cells, height);
     this.doc.y += 8;
   }
 
@@ -108,7 +119,7 @@ export class Typesetter {
     const titles = columns.map(({ title }) => title);
     const header = (): void => this.ruledRow(cellsOf(titles, 'small'));
 
-    this.makeRoom(60);
+    this.makeRoom(firstLinesHeight);
     header();
     for (const texts of rows) this.ruledRow(cellsOf(texts, 'body'), header);
     for (const texts of totals) this.ruledRow(cellsOf(texts, 'total'), header);
@@ -116,14 +127,10 @@ export class Typesetter {
   }
 
   block(block: Block): void {
-    if ('heading' in block) {
-      this.doc.y += 4;
-      // A heading stays with the first lines under it.
-      this.makeRoom(60);
-      this.paragraph(block.heading, 'heading', 2);
-    } else if ('text' in block) this.paragraph(block.text, 'body');
+    if ('heading' in block) this.heading(block.heading, firstLinesHeight);
+    else if ('text' in block) this.paragraph(block.text, 'body');
     else if ('smallPrint' in block) this.paragraph(block.smallPrint, 'small');
-    else if ('facts' in block) this.facts(block.facts);
+    else if ('facts' in block) this.facts(block.facts, block.title);
     else this.table(block.table);
   }
 

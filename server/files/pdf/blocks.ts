@@ -19,7 +19,8 @@ export type Block =
   | { heading: string }
   | { text: string }
   | { smallPrint: string }
-  | { facts: [label: string, value: string][] }
+  /** Kept on one page, with its title. */
+  | { facts: [label: string, value: string][]; title?: string }
   | { table: Table };
 
 export interface PdfContent {

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { formatShortDay } from '@/helpers/format/dates';
 import { typeLabels } from '@/helpers/format/labels';
 import { formatShortSpan } from '@/helpers/format/schedule';
 import { awaitsSignatureOf, otherSide } from '@/helpers/rules/agreements';
@@ -28,6 +29,10 @@ function standingOf({ agreement, reader, today }: Props): ComponentProps<typeof 
 /** The rate, the standing, the other side and the dates. Put it in a card. */
 export function AgreementHeading(props: Props): ReactNode {
   const { agreement, reader, today } = props;
+  const dates =
+    agreement.endOn === null
+      ? `From ${formatShortDay(agreement.startOn, today)}`
+      : formatShortSpan(agreement, today);
   return (
     <Stack gap="xs">
       <Row spreads wraps>
@@ -41,7 +46,7 @@ export function AgreementHeading(props: Props): ReactNode {
       />
       <FactLine
         icon="calendar"
-        text={`${typeLabels[agreement.type]} · ${formatShortSpan(agreement, today)}`}
+        text={`${typeLabels[agreement.type]} · ${dates}`}
       />
     </Stack>
   );
