@@ -19,6 +19,7 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await button(phone, 'Timesheet: Night cover').click();
     await button(phone, 'Log work').click();
     await field(phone, 'Reads').fill('1,000');
+    await expect(phone.getByTestId('sum: 1,000 reads at $12.35/read')).toContainText('$12,350.00');
     await field(phone, 'Hours').fill('7.1');
     await button(phone, 'Submit').click();
     await expect(shown(phone, /Enter hours in quarter steps/)).toBeVisible();
@@ -26,7 +27,6 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await button(phone, 'Log work').click();
     await expect(field(phone, 'Reads')).toHaveValue('1,000');
     await field(phone, 'Hours').fill('7:30');
-    await expect(phone.getByTestId('sum: 1,000 reads at $12.35/read')).toContainText('$12,350.00');
     await inspect(phone, 'timesheet-log');
     await button(phone, 'Submit').click();
     await expect(entry(phone, '1,000 reads (7.5 hours)')).toContainText('Submitted');

@@ -19,17 +19,23 @@ const dayAt = (days: number | null) => (days === null ? null : plusDays(today, d
 
 test('a date is accepted exactly when it is within the agreement and not in the future', () => {
   fc.assert(
-    fc.property(offset, offset, fc.option(offset), fc.option(offset), (work, start, end, closed) => {
-      const agreement = {
-        ...hourly,
-        startOn: dayAt(start)!,
-        endOn: dayAt(end),
-        closedOn: dayAt(closed),
-      };
-      const isAllowed = work >= start && work <= Math.min(0, end ?? 0, closed ?? 0);
-      const errors = entryErrors({ workDate: dayAt(work)!, hours: 8 }, agreement, today);
-      expect(errors.map(({ field }) => field)).toEqual(isAllowed ? [] : ['workDate']);
-    }),
+    fc.property(
+      offset,
+      offset,
+      fc.option(offset),
+      fc.option(offset),
+      (work, start, end, closed) => {
+        const agreement = {
+          ...hourly,
+          startOn: dayAt(start)!,
+          endOn: dayAt(end),
+          closedOn: dayAt(closed),
+        };
+        const isAllowed = work >= start && work <= Math.min(0, end ?? 0, closed ?? 0);
+        const errors = entryErrors({ workDate: dayAt(work)!, hours: 8 }, agreement, today);
+        expect(errors.map(({ field }) => field)).toEqual(isAllowed ? [] : ['workDate']);
+      },
+    ),
     { numRuns: 1000 },
   );
 });

@@ -36,7 +36,8 @@ function withPdf(client: Client, path: string) {
 const storedFiles = ({ id }) => server.ctx.db.$count(fileUses, eq(fileUses.holderId, id));
 const subjects = async ({ user }: Client, start: string) =>
   (await server.mailTo(user.email)).filter(({ subject }) => subject.startsWith(start));
-const textOf = ({ clauses }) => clauses.map(({ heading, text }) => `${heading}\n${text}`).join('\n\n');
+const textOf = ({ clauses }) =>
+  clauses.map(({ heading, text }) => `${heading}\n${text}`).join('\n\n');
 
 describe('signing', () => {
   test('both sides get one PDF with the terms, names, times, consent and hash', async () => {
@@ -71,7 +72,9 @@ describe('signing', () => {
     for (const stranger of [server.facility2, server.radiologist2]) {
       expect((await stranger.call('GET', `/files/${pdfRef}`)).status).toBe(404);
       for (const step of ['sign', 'cancel', 'end']) {
-        expect((await stranger.call('POST', `${path}/${step}`, { typedName: 'A' })).status).toBe(404);
+        expect((await stranger.call('POST', `${path}/${step}`, { typedName: 'A' })).status).toBe(
+          404,
+        );
       }
     }
   });
@@ -185,7 +188,23 @@ describe('when an account is deleted', () => {
       radiologistName: agreement.radiologistName,
       termsHash: signed.termsHash,
     });
-    expect((await facility.post(`/timesheet-entries/${entry.id}/confirm`)).status).toBe('confirmed');
+    expect((await facility.post(`/timesheet-entries/${entry.id}/confirm`)).status).toBe(
+      'confirmed',
+    );
+  });
+
+  test("a member's signature on an unsigned agreement goes, and a colleague signs anew", async () => {
+    const { facility, radiologist, path } = await newHire();
+    await facility.post('/team/invitations', { emails: ['signer@example.com'] });
+    const signer = await server.as('signer@example.com');
+    await signer.post(`/invitations/${(await signer.get('/me')).invitations[0].id}/accept`);
+    await sign(signer, path, 'Lee Leaver');
+    await signer.delete('/me');
+    expect((await sign(radiologist, path)).body).toMatchObject({
+      status: 'awaitingSignatures',
+      facilitySignature: null,
+    });
+    expect((await sign(facility, path)).body.status).toBe('signed');
   });
 
   test("a facility's last member leaves no agreement live and no posting open", async () => {

@@ -47,7 +47,9 @@ test('each kind of work is valued in its own unit', async () => {
   ]);
   await expect(logWork(radiologist, perRead)).rejects.toThrow('400 reads: Enter the number');
   await expect(logWork(radiologist, perShift, { shifts: 1.5 })).rejects.toThrow('400 shifts');
-  await expect(logWork(radiologist, agreement, { reads: 3 })).rejects.toThrow('does not bill reads');
+  await expect(logWork(radiologist, agreement, { reads: 3 })).rejects.toThrow(
+    'does not bill reads',
+  );
 });
 
 test('work is refused with its cause: the date, the hours or the agreement', async () => {
@@ -81,7 +83,9 @@ test('entries sent at once to two facilities never add up to more than 24 hours'
   expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(3);
 
   const [entry] = await radiologist.all('/timesheet-entries');
-  expect((await correct(radiologist, entry, 8.25)).body.detail).toContain('already logged 16 hours');
+  expect((await correct(radiologist, entry, 8.25)).body.detail).toContain(
+    'already logged 16 hours',
+  );
   expect((await correct(radiologist, entry, 8)).status).toBe(200);
   await radiologist.delete(`/timesheet-entries/${entry.id}`);
   expect((await logWork(radiologist, agreement)).status).toBe('submitted');
@@ -139,7 +143,8 @@ test('confirming all takes only what was shown, as it was shown', async () => {
   await act(facility, shown[2], 'dispute', { reason: 'Not on the rota.' });
   await logWork(radiologist, agreement, { hours: 5 });
 
-  const confirmAll = (client: Client) => client.post('/timesheet-entries/confirm', { entries: shown });
+  const confirmAll = (client: Client) =>
+    client.post('/timesheet-entries/confirm', { entries: shown });
   expect(await confirmAll(server.facility2)).toEqual({ confirmed: 0, skipped: 4 });
   expect(await confirmAll(facility)).toEqual({ confirmed: 2, skipped: 2 });
   expect((await facility.get(`/agreements/${agreement.id}/timesheet-months`)).months).toEqual([
@@ -155,7 +160,9 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
   const { operator } = server;
   const { facility, radiologist, agreement } = await newWork();
   await skipDays(facility, 1);
-  const ignored = await logWork(radiologist, agreement, { workDate: plusDays(agreement.startOn, 1) });
+  const ignored = await logWork(radiologist, agreement, {
+    workDate: plusDays(agreement.startOn, 1),
+  });
   const disputed = await logWork(radiologist, agreement);
   await act(facility, disputed, 'dispute', { reason: 'Not on the rota.' });
 
@@ -190,7 +197,9 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
   const refiled = await logWork(radiologist, agreement, { hours: 24 });
   const later = await logWork(radiologist, agreement, { workDate: plusDays(monthEnd, 1) });
   const idsOf = async (query: string) =>
-    (await facility.all(`/agreements/${agreement.id}/timesheet-entries?${query}`)).map(({ id }) => id);
+    (await facility.all(`/agreements/${agreement.id}/timesheet-entries?${query}`)).map(
+      ({ id }) => id,
+    );
   expect(await idsOf('limit=1')).toEqual([later.id, ignored.id, refiled.id, disputed.id]);
   expect(await idsOf(`month=${monthOf(later.workDate)}`)).toEqual([later.id]);
 });

@@ -30,13 +30,13 @@ function signatureBlock(agreement: AgreementRow, side: Side): Block {
   const signerId = side === 'facility' ? agreement.facilitySignerId : agreement.radiologistId;
   return {
     title: `Signature of the ${roleNames[side]}`,
-      facts: [
-        ['Signed by', agreement[`${side}Signature`] ?? ''],
-        [roleNames[side], agreement[`${side}Name`]],
-        ['Time', inUtc(agreement[`${side}SignedAt`] ?? '')],
-        ["Signer's account", signerId ?? ''],
-        ['Confirmed', agreement.consent],
-      ],
+    facts: [
+      ['Signed by', agreement[`${side}Signature`] ?? ''],
+      [roleNames[side], agreement[`${side}Name`]],
+      ['Time', inUtc(agreement[`${side}SignedAt`] ?? '')],
+      ["Signer's account", signerId ?? ''],
+      ['Confirmed', agreement.consent],
+    ],
   };
 }
 

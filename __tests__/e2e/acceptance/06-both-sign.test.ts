@@ -1,4 +1,13 @@
-import { button, desktop, expect, field, inspect, openTab, shown, test } from '../../support/browser';
+import {
+  button,
+  desktop,
+  expect,
+  field,
+  inspect,
+  openTab,
+  shown,
+  test,
+} from '../../support/browser';
 import { hire } from '../../support/hiring';
 
 test('Acceptance check 6: both parties sign, and a PDF is stored for both', async ({

@@ -44,10 +44,7 @@ export function AgreementHeading(props: Props): ReactNode {
         icon={reader === 'facility' ? 'user' : 'briefcase'}
         text={agreement[`${otherSide(reader)}Name`]}
       />
-      <FactLine
-        icon="calendar"
-        text={`${typeLabels[agreement.type]} · ${dates}`}
-      />
+      <FactLine icon="calendar" text={`${typeLabels[agreement.type]} · ${dates}`} />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import { newEntry, type NewEntry, type TimesheetEntry } from '@/types/timesheets';
+import type { RateUnit } from '@/types/vocabulary';
 import { fieldErrorsOf, type Reading } from './formReading';
 import { entryErrors, lastLoggableDay, type WorkPeriod } from './timesheets';
 import { readTypedNumber } from './typedNumber';
@@ -32,6 +33,13 @@ export function entryFormOf({ workDate, hours, reads, shifts, note }: TimesheetE
 function readTypedHours(typed: string): number | null {
   const [, hours, minutes] = /^(\d{1,2}) ?[:h] ?([0-5]\d) ?(?:m|min)?$/i.exec(typed.trim()) ?? [];
   return minutes ? Number(hours) + Number(minutes) / 60 : readTypedNumber(typed);
+}
+
+/** The billed hours, reads or shifts as typed so far: zero until that field is valid. */
+export function typedQuantity(form: EntryForm, unit: RateUnit): number {
+  const field = unit === 'read' || unit === 'shift' ? (`${unit}s` as const) : 'hours';
+  const read = field === 'hours' ? readTypedHours : readTypedNumber;
+  return newEntry.shape[field].safeParse(read(form[field])).data ?? 0;
 }
 
 export function readEntryForm(form: EntryForm, terms: Terms, today: Day): Reading<NewEntry> {

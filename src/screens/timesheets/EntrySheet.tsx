@@ -12,10 +12,11 @@ import {
   blankEntryForm,
   entryFormOf,
   readEntryForm,
+  typedQuantity,
   type EntryForm,
 } from '@/helpers/rules/entryForm';
 import { chargeFor } from '@/helpers/rules/fees';
-import { billedQuantity, lastLoggableDay } from '@/helpers/rules/timesheets';
+import { lastLoggableDay } from '@/helpers/rules/timesheets';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/keptSheet';
 import { useAddEntry, useCorrectEntry } from '@/hooks/timesheets';
@@ -42,8 +43,7 @@ export function EntrySheet({ agreement, today, entry, sheet, onSaved }: Props): 
     defaultValues: entry ? entryFormOf(entry) : blankEntryForm(agreement, today),
   });
   const { control } = form;
-  const { value } = readEntryForm(useWatch({ control }) as EntryForm, agreement, today);
-  const quantity = value ? billedQuantity(value, rateUnit) : 0;
+  const quantity = typedQuantity(useWatch({ control }) as EntryForm, rateUnit);
 
   const submit = form.handleSubmit(async (body) => {
     const { data, error } = await (entry
