@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dayAt, plusDays } from '@/helpers/rules/days';
+import { feedCard } from '@/types/feed';
 import { accountDeleted } from '../../server/accounts/events';
 import { announce } from '../../server/platform/events';
 import { postings } from '../../server/postings/tables';
@@ -18,7 +19,7 @@ test('a published job shows in the next read at its exact rate, and a draft neve
   expect(items).toMatchObject([
     { id: job.id, rateCents: 1235, rateUnit: 'read', licenceFit: 'none', isSaved: false },
   ]);
-  expect(items[0]).not.toHaveProperty('timeZone');
+  expect(feedCard.strict().parse(items[0])).toEqual(items[0]);
   expect((await server.radiologist.call('PUT', `/saved-jobs/${draft.id}`)).status).toBe(404);
 
   await server.facility.post(`/postings/${job.id}/close`);
@@ -124,4 +125,16 @@ test('saved jobs are private, outlast a closing, and go with the account', async
     wasLastMember: false,
   });
   expect(await idsIn('/saved-jobs', reader)).toEqual([]);
+});
+
+test('a card holds the same values as its job, whatever its title holds', async () => {
+  const { id } = await postJob(server.facility, {
+    state: 'ND',
+    title: 'Łódź "nights" \\t \\n </script> 🩻',
+    rateUnit: 'shift',
+    shiftHours: 8.25,
+    weekdays: [1, 3],
+  });
+  const { items } = await server.radiologist.get('/feed?state=ND');
+  expect(items).toEqual([feedCard.parse(await server.radiologist.get(`/jobs/${id}`))]);
 });

@@ -3,33 +3,34 @@ import type { Page } from '@/types/contract';
 import type { FeedCard, FeedQuery } from '@/types/feed';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
+import type { JsonText } from '../../platform/http/jsonText';
 import { toPage } from '../../platform/paging';
 import { hasEnded } from '../../postings/postingLife';
-import { rankJobs, type RankedCard } from './rankJobs';
+import { rankJobs } from './rankJobs';
 import { searchFor } from './search';
+import type { RankedJob } from './statements';
 import { readViewer } from './viewer';
 
 export async function listFeed(
   ctx: Context,
   { userId }: Radiologist,
   query: FeedQuery,
-): Promise<Page<FeedCard>> {
-  const viewer = await readViewer(ctx, userId);
-  const search = searchFor(userId, viewer, query);
+): Promise<JsonText<Page<FeedCard>>> {
+  const search = searchFor(userId, await readViewer(ctx, userId), query);
   const latestToday = plusDays(ctx.clock.now().slice(0, 10), 1);
   // A job stays open from its facility's midnight until the next sweep, and must not show then.
-  const isOver = (card: RankedCard): boolean =>
-    card.endOn !== null && card.endOn < latestToday && hasEnded(ctx, card);
+  const isOver = (job: RankedJob): boolean =>
+    job.endOn !== null && job.endOn < latestToday && hasEnded(ctx, job);
 
   const count = query.limit + 1;
-  const cards: (RankedCard & FeedCard)[] = [];
-  for (let { cursor } = query; cards.length < count;) {
+  const jobs: RankedJob[] = [];
+  for (let { cursor } = query; jobs.length < count;) {
     const ranked = await rankJobs(ctx, search, cursor, count);
-    for (const card of ranked) {
-      if (!isOver(card)) cards.push(Object.assign(card, { licenceFit: viewer.fitIn(card.state) }));
-    }
+    jobs.push(...ranked.filter((job) => !isOver(job)));
     if (ranked.length < count) break;
     cursor = ranked.at(-1)?.position;
   }
-  return toPage(cards, query);
+  const { items, nextCursor } = toPage(jobs, query);
+  const cards = items.map((job) => job.card).join();
+  return `{"items":[${cards}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -16,7 +16,7 @@ export interface Query {
 }
 
 /**
- * Runs a query that gives one JSON value, outside any transaction. It is built and planned once
+ * Runs a query that gives one value, outside any transaction. It is built and planned once
  * for each name, since that costs more than running it.
  */
 export async function runPrepared<Value>(

@@ -1,11 +1,8 @@
-import type { FeedCard } from '@/types/feed';
-import { subspecialties, type TimeZone } from '@/types/vocabulary';
+import { subspecialties } from '@/types/vocabulary';
 import type { Context } from '../../platform/context';
 import { runPrepared } from './prepared';
 import { passes, type Search } from './search';
-import { statements } from './statements';
-
-export type RankedCard = Omit<FeedCard, 'licenceFit'> & { timeZone: TimeZone; position: string };
+import { readRankedJobs, statements, type RankedJob } from './statements';
 
 interface SampledTier {
   tier: number;
@@ -32,7 +29,7 @@ function masksInTiers(viewerMask: number, lowest: number, highest: number): stri
 }
 
 /** Where a cursor stands, or the very top. */
-export function startOf(search: Search, cursor?: string): { tier: number; place: number } {
+function startOf(search: Search, cursor?: string): { tier: number; place: number } {
   const topTier = bitCounts[search.mask] ?? 0;
   const [tier = Infinity, place = 0] = cursor?.split('-').map(Number) ?? [];
   return tier <= topTier ? { tier, place } : { tier: topTier, place: Number.MAX_SAFE_INTEGER };
@@ -58,9 +55,9 @@ export async function rankJobs(
   search: Search,
   cursor: string | undefined,
   count: number,
-): Promise<RankedCard[]> {
+): Promise<RankedJob[]> {
   const { tier, place } = startOf(search, cursor);
-  const run = <Value = RankedCard[]>(name: keyof typeof statements, more = {}): Promise<Value> =>
+  const run = <Value = string>(name: keyof typeof statements, more = {}): Promise<Value> =>
     runPrepared(
       ctx,
       {
@@ -70,14 +67,14 @@ export async function rankJobs(
       },
       { ...search.values, tier, place, count, ...more },
     );
-  const gather = (lowest: number, commonTier: number): Promise<RankedCard[]> =>
+  const gather = (lowest: number, commonTier: number): Promise<RankedJob[]> =>
     run('gather', {
       commonTier,
       tierMasks: masksInTiers(search.mask, tier, tier),
       rareMasks: masksInTiers(search.mask, lowest, tier - 1),
-    });
+    }).then(readRankedJobs);
 
-  const walked = await run('walk');
+  const walked = readRankedJobs(await run('walk'));
   if (walked.length === count) return walked;
 
   const sample = await run<SampledTier[]>('sample');
@@ -91,11 +88,11 @@ export async function rankJobs(
     likely.filter((sampled) => sampled.tier >= lowest),
     'size',
   );
-  if (total(sample, 'passing') * sortCost < toPassOver) return run('sort');
+  if (total(sample, 'passing') * sortCost < toPassOver) return readRankedJobs(await run('sort'));
 
   // Each gives a true beginning of the page, so the sample's guess affects only the cost.
   const attempts = new Set([lowest, commonTier + 1, 0]);
-  let cards: RankedCard[] = [];
+  let cards: RankedJob[] = [];
   for (const from of attempts) {
     cards = await gather(from, from === commonTier + 1 ? commonTier : noTier);
     if (cards.length === count) break;

@@ -44,9 +44,8 @@ export interface Search {
 
 export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters): Search {
   const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
-  const licensedStates = (licensed ? viewer.licences : [])
-    .map((licence) => licence.state)
-    .filter((one) => viewer.fitIn(one) === 'licensed');
+  const held = viewer.licences.map((licence) => licence.state);
+  const licensedStates = licensed ? held.filter((one) => viewer.fitIn(one) === 'licensed') : [];
   const states = state || licensed ? [...(state ?? []), ...licensedStates] : undefined;
   const mask = subspecialtyMask(viewer.subspecialties);
   const chosen: (Condition | false | undefined)[] = [
@@ -62,6 +61,7 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
     values: {
       userId,
       mask,
+      licenceFits: JSON.stringify(Object.fromEntries(held.map((one) => [one, viewer.fitIn(one)]))),
       types: type,
       states,
       minRateCents,

@@ -1,7 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { feedCard, type FeedCard } from '@/types/feed';
+import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../../accounts/tables';
 import { covered } from '../../postings/feedLayout';
-import { withItsFacility } from '../../postings/readPosting';
+import { withItsFacility, type PostingRow } from '../../postings/readPosting';
 import { postings } from '../../postings/tables';
 import { jobSummaryColumns } from '../jobSummaryColumns';
 import { given } from './search';
@@ -30,28 +32,46 @@ function newest(condition: SQL = sql`true`): SQL {
   ) as ${postings}`;
 }
 
-/** Reads the cards of the first `count` ranks. Only these touch the table itself. */
-export function cardRows(orderedRanks: SQL): SQL {
-  const fields = Object.entries({
+/** The first `count` ranks, each with its `card`. Only these touch the table itself. */
+export function withCards(orderedRanks: SQL): SQL {
+  const values: Record<keyof FeedCard, SQLWrapper> = {
     ...jobSummaryColumns,
     ...standingColumns(given('userId', 'uuid')),
-    timeZone: facilities.timeZone,
-    position: sql`picked.tier || '-' || picked.place`,
-  }).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`);
+    licenceFit: sql`coalesce(${given('licenceFits', 'jsonb')} ->> ${postings.state}, 'none')`,
+  };
+  const fields = feedCard
+    .keyof()
+    .options.map((name) => sql`${values[name]} as ${sql.identifier(name)}`);
   // The fixed limits keep the planner to one index lookup a card, whatever it guesses of `count`.
-  return sql`
-    select card.* from (
+  return sql`(
       select * from (${orderedRanks} limit ${sql.raw(String(longestPage))}) as ranks
       limit ${given('count', 'integer')}
     ) as picked, lateral (
-      select ${sql.join(fields, sql`, `)} from ${postings} join ${facilities} on ${withItsFacility}
+      select card, ${postings.endOn}, ${facilities.timeZone}
+      from ${postings} join ${facilities} on ${withItsFacility},
+        lateral (select ${sql.join(fields, sql`, `)}) as card
       where ${isOpen} and ${postings.publishOrder} = picked.place limit 1
-    ) as card
-    order by picked.tier desc, picked.place desc`;
+    ) as job
+    order by tier desc, place desc`;
 }
 
+export interface RankedJob extends Pick<PostingRow, 'endOn' | 'timeZone'> {
+  position: string;
+  /** The card's JSON, which reaches the client without being parsed on the way. */
+  card: string;
+}
+
+/** A line for each job, with tabs between its parts. JSON escapes both. */
 function cardsOf(orderedRanks: SQL): SQL {
-  return sql`select array_to_json(array(select card from (${cardRows(orderedRanks)}) as card))`;
+  const line = sql`concat(tier, '-', place, chr(9), end_on, chr(9), time_zone, chr(9), row_to_json(card))`;
+  return sql`select array_to_string(array(select ${line} from ${withCards(orderedRanks)}), chr(10))`;
+}
+
+export function readRankedJobs(lines: string): RankedJob[] {
+  return (lines === '' ? [] : lines.split('\n')).map((line) => {
+    const [position = '', endOn, timeZone, card = ''] = line.split('\t');
+    return { position, endOn: endOn || null, timeZone: timeZone as TimeZone, card };
+  });
 }
 
 export function walkRanks(passes: SQL): SQL {

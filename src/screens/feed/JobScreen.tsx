@@ -10,6 +10,7 @@ import { useAccount, useToday } from '@/hooks/account';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useWatchedJob } from '@/hooks/watchedJob';
 import type { Job } from '@/types/feed';
+import { JobAttachment } from '../postings/JobAttachment';
 import { ShareButton } from '../postings/ShareButton';
 import { ApplySheet } from './ApplySheet';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
@@ -75,7 +76,13 @@ function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }
       footer={<NextStep job={job} onApply={startApplying} />}
     >
       <JobChanges firstSeen={firstSeen} job={job} />
-      <JobDetail job={job} today={today} badges={<StandingBadges job={job} />} />
+      <JobDetail
+        job={job}
+        today={today}
+        hidesPay={isWide}
+        badges={<StandingBadges job={job} />}
+        attachment={<JobAttachment job={job} />}
+      />
       {isApplying && (
         <ApplySheet job={job} firstSeen={firstSeen} onClose={() => setIsApplying(false)} />
       )}
