@@ -35,7 +35,7 @@ export async function listOpenPostings(
       facilityName: facilities.name,
       rateCents: postings.rateCents,
       rateUnit: postings.rateUnit,
-      descriptionStart: sql<string>`left(${postings.descriptionText}, 300)`,
+      descriptionText: postings.descriptionText,
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)

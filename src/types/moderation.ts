@@ -18,7 +18,7 @@ export const moderatedPosting = z.object({
   facilityName: z.string(),
   rateCents: cents,
   rateUnit: z.enum(rateUnits),
-  descriptionStart: z.string(),
+  descriptionText: z.string(),
 });
 export type ModeratedPosting = z.infer<typeof moderatedPosting>;
 

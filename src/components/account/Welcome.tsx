@@ -1,14 +1,28 @@
 import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
 import { formatMoney, formatRate } from '@/helpers/format/money';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
+import mark from '../../../assets/mark.png';
 import { Card, Divider } from '../primitives/Card';
 import { Fact } from '../primitives/Fact';
 import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { useIsWide } from '../theme/useTheme';
+import { minTarget, radius } from '../theme/tokens';
+import { useColors, useIsWide } from '../theme/useTheme';
 
 const exampleCents = 40_000;
+
+const markSize = { width: minTarget, height: minTarget };
+
+function Mark(): ReactNode {
+  const { accent, onAccent } = useColors();
+  return (
+    <View aria-hidden style={{ backgroundColor: accent, borderRadius: radius.control }}>
+      <Image source={mark} alt="" tintColor={onAccent} style={markSize} />
+    </View>
+  );
+}
 
 function Side({ label }: { label: string }): ReactNode {
   return (
@@ -28,9 +42,12 @@ export function Welcome(): ReactNode {
   const isWide = useIsWide();
   return (
     <Stack gap={isWide ? 'xl' : 'lg'}>
-      <Text variant={isWide ? 'heading' : 'body'} weight={400} color="muted">
+      <Row gap="md">
+<Mark />
+      <Text color="muted">
         Locum, part-time, per-read and permanent work, with no agency in between.
       </Text>
+</Row>
       <Card isTinted>
         <Row gap="lg">
           <Side label="A facility posts" />

@@ -15,6 +15,7 @@ import { useAccount } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useIsDemo } from '@/hooks/session';
 import type { Destination } from '@/types/addresses';
+import { DemoClock } from '../billing/DemoClock';
 import { SignOutButton } from '../chat/SignOutButton';
 
 function LinkRow({
@@ -110,6 +111,7 @@ export default function AccountScreen(): ReactNode {
               detail="The e-mail that you would have received"
             />
           </Card>
+          <DemoClock />
         </Section>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { FactLine } from '@/components/primitives/Fact';
@@ -11,9 +11,23 @@ import { useReinstate, useSuspend, useTakeDown } from '@/hooks/moderation';
 import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
 import { ReasonedAction } from './ReasonedAction';
 
+const shownAtFirst = 240;
+
+function Description({ text }: { text: string }): ReactNode {
+  const [isCut, setIsCut] = useState(text.length > shownAtFirst);
+  return (
+    <>
+      <Text variant="small" color="muted">
+        {isCut ? `${text.slice(0, shownAtFirst)}…` : text}
+      </Text>
+      {isCut && <Button kind="link" label="Read all" onPress={() => setIsCut(false)} />}
+    </>
+  );
+}
+
 export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNode {
   const takeDown = useTakeDown();
-  const { id, title, facilityName, rateCents, rateUnit, descriptionStart } = posting;
+  const { id, title, facilityName, rateCents, rateUnit, descriptionText } = posting;
   return (
     <Card gap="sm">
       <Row spreads wraps>
@@ -29,11 +43,7 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
       </Row>
       <Text variant="heading">{title}</Text>
       <FactLine icon="briefcase" text={facilityName} />
-      {descriptionStart ? (
-        <Text variant="small" color="muted" numberOfLines={4}>
-          {descriptionStart}
-        </Text>
-      ) : null}
+      {descriptionText ? <Description key={id} text={descriptionText} /> : null}
     </Card>
   );
 }

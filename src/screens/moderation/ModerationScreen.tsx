@@ -53,7 +53,7 @@ export default function ModerationScreen(): ReactNode {
             <RadioChips label="Show" options={views} value={view} onChange={setView} />
             <TextField
               label="Search"
-              inputMode="search"
+              enterKeyHint="search"
               maxLength={maxSearchLength}
               value={search}
               onChange={setSearch}
