@@ -11,11 +11,16 @@ import { dayFromNow, hire, offerTo, postJob } from '../support/hiring';
 import { decide, itemOf, onboard, send } from '../support/packets';
 import { pdfText } from '../support/pdf';
 import { samplePdf, upload } from '../support/sampleFiles';
+import { TestSocket } from '../support/socket';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
 let stored: MockInstance;
-beforeAll(() => void (stored = vi.spyOn(server.ctx.storage, 'put')));
+beforeAll(async () => {
+  // The demo's own agreements may still be getting their PDFs.
+  await server.ctx.jobs.drain();
+  stored = vi.spyOn(server.ctx.storage, 'put');
+});
 
 /** Sends an idempotency key with every call, as the app does, so that replies are stored. */
 function likeTheApp(client: Client) {
@@ -51,8 +56,12 @@ async function filesLeft() {
   return left;
 }
 
-const say = (client: Client, { conversationId }, message) =>
-  client.post(`/conversations/${conversationId}/messages`, { clientId: randomUUID(), ...message });
+async function say(client: Client, { conversationId }, { body, ...more }: any) {
+  const sender = await TestSocket.open(client);
+  expect((await sender.say(conversationId, body, more)).type).toBe('message.new');
+  return sender;
+}
+
 const sign = (client: Client, { id }, typedName) => client.post(`/agreements/${id}/sign`, { typedName });
 
 async function verifiedRadiologist(email: string, fullName: string) {
@@ -61,8 +70,10 @@ async function verifiedRadiologist(email: string, fullName: string) {
   const operator = likeTheApp(await server.as('operator@example.com'));
   for (const name of ['id', 'selfieMatch', 'CA', 'board', 'cv', 'malpractice']) await send(client, name);
   await server.ctx.jobs.drain();
-  for (const name of ['id', 'selfieMatch', 'npi', 'exclusion', 'CA', 'board', 'cv', 'malpractice']) {
-    if ((await itemOf(client, name)).status !== 'verified') await decide(operator, client, name);
+  for (const name of ['id', 'selfieMatch', 'CA', 'board', 'cv', 'malpractice', 'npi', 'exclusion']) {
+    if ((await itemOf(client, name)).status === 'verified') continue;
+    await decide(operator, client, name);
+    await server.ctx.jobs.drain();
   }
   return { client, npi };
 }
@@ -88,7 +99,7 @@ test('a deleted radiologist is found only in the signed agreement and in billing
   });
   await offerTo(facility, application);
   const attachment = await upload(leaver, await samplePdf(name), `${name} references.pdf`);
-  await say(leaver, application, { body: 'My references.', attachmentRef: attachment.fileRef });
+  const leaversSocket = await say(leaver, application, { body: 'My references.', attachmentRef: attachment.fileRef });
   await say(facility, application, { body: 'Thank you.' });
   await facility.post('/team/invitations', { emails: [leaver.user.email] });
   await server.nobody.post('/auth/code', { email: leaver.user.email });
@@ -110,6 +121,7 @@ test('a deleted radiologist is found only in the signed agreement and in billing
   expect(await seen(`/conversations/${application.conversationId}/messages`)).toContain('Deleted user');
 
   const { id, email } = leaver.user;
+  await leaversSocket.closed;
   expect((await leaver.call('GET', '/me')).status).toBe(401);
   expect((await server.as(email)).user).toMatchObject({ role: null, id: expect.not.stringMatching(id) });
   expect(await readKeptEmail(server.ctx, id)).toBe(email);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { applyTo, jobBody, offerTo, postJob } from '../support/hiring';
+import { applyTo, hire, jobBody, offerTo, postJob } from '../support/hiring';
+import { TestSocket } from '../support/socket';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
@@ -49,4 +50,15 @@ test('a suspended facility has no open posting, even one racing the suspension, 
 
   await server.operator.post(`/facilities/${facilityId}/reinstate`);
   expect((await publish()).status).toBe(200);
+});
+
+test('a suspended facility can neither write to a radiologist nor open their packet', async () => {
+  const facility = await server.newFacility();
+  const { application } = await hire(facility, server.radiologist);
+  const packet = () => facility.call('GET', `/applications/${application.id}/packet`);
+  expect((await packet()).status).toBe(200);
+  await server.operator.post(`/facilities/${facility.user.facilityId}/suspend`, { reason: 'Not real.' });
+  expect((await packet()).status).toBe(403);
+  const sender = await TestSocket.open(facility);
+  expect(JSON.stringify(await sender.say(application.conversationId, 'Hello'))).toContain('suspended');
 });

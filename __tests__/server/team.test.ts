@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addColleague } from '../support/accounts';
 import { postJob, skipDays } from '../support/hiring';
+import { TestSocket } from '../support/socket';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
@@ -56,7 +57,9 @@ test('a removed member loses access at once, and so do those whom they invited',
     404,
   );
 
+  const socket = await TestSocket.open(colleague);
   await member.delete(`/team/members/${colleague.user.id}`);
+  await socket.closed;
   expect((await colleague.call('GET', '/me')).status).toBe(401);
   const returned = await server.as('leaver@example.com');
   expect(returned.user).toMatchObject({ role: null, facilityId: null });
