@@ -36,7 +36,8 @@ test('Crashlytics loads only in a build with Firebase, and learns only the user 
 });
 
 test('presence is asked of phones with biometrics only, and a closed prompt fails', async () => {
-  const { getEnrolledLevelAsync, authenticateAsync, SecurityLevel } = jest.mocked(LocalAuthentication);
+  const { getEnrolledLevelAsync, authenticateAsync, SecurityLevel } =
+    jest.mocked(LocalAuthentication);
   authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
   expect(await confirmPresence()).toBe(true);

@@ -3,7 +3,6 @@ import { button, expect, field, inspect, openTab, shown, test } from '../support
 
 test('sign-in copes with a lost server, a slow one, a wrong code and an ended session', async ({
   open,
-  demo,
 }) => {
   const page = await open(null, '/account');
   await field(page, 'E-mail').fill(' Facility@Example.com ');
@@ -31,8 +30,9 @@ test('sign-in copes with a lost server, a slow one, a wrong code and an ended se
   await field(page, 'Code').fill('000000');
   await expect(shown(page, 'facility@example.com')).toBeVisible();
 
-  await runSql(demo.databaseUrl, 'delete from sessions');
-  await openTab(page, 'Billing');
+  const otherDevice = await open('facility@example.com', '/account');
+  await button(otherDevice, 'Other devices').click();
+  await button(otherDevice, 'Sign them out').click();
   await expect(shown(page, 'Your sign-in has ended. Sign in again to go on.')).toBeVisible();
 });
 

@@ -39,7 +39,9 @@ async function tablesMentioning(pattern: RegExp) {
     where schemaname not in ('pg_catalog', 'information_schema') order by 1`);
   const found: string[] = [];
   for (const { name } of tables) {
-    const { rows } = await db.execute(sql`select 1 from ${sql.raw(name)} t where t::text ~* ${pattern.source} limit 1`);
+    const { rows } = await db.execute(
+      sql`select 1 from ${sql.raw(name)} t where t::text ~* ${pattern.source} limit 1`,
+    );
     if (rows.length > 0) found.push(name.replace('public.', ''));
   }
   return found;
@@ -62,15 +64,29 @@ async function say(client: Client, { conversationId }, { body, ...more }: any) {
   return sender;
 }
 
-const sign = (client: Client, { id }, typedName) => client.post(`/agreements/${id}/sign`, { typedName });
+const sign = (client: Client, { id }, typedName) =>
+  client.post(`/agreements/${id}/sign`, { typedName });
 
 async function verifiedRadiologist(email: string, fullName: string) {
   const client = likeTheApp(await server.as(email));
-  const { npi } = await onboard(client, { fullName, payoutDetails: { ...someBankDetails, holderName: fullName } });
+  const { npi } = await onboard(client, {
+    fullName,
+    payoutDetails: { ...someBankDetails, holderName: fullName },
+  });
   const operator = likeTheApp(await server.as('operator@example.com'));
-  for (const name of ['id', 'selfieMatch', 'CA', 'board', 'cv', 'malpractice']) await send(client, name);
+  for (const name of ['id', 'selfieMatch', 'CA', 'board', 'cv', 'malpractice'])
+    await send(client, name);
   await server.ctx.jobs.drain();
-  for (const name of ['id', 'selfieMatch', 'CA', 'board', 'cv', 'malpractice', 'npi', 'exclusion']) {
+  for (const name of [
+    'id',
+    'selfieMatch',
+    'CA',
+    'board',
+    'cv',
+    'malpractice',
+    'npi',
+    'exclusion',
+  ]) {
     if ((await itemOf(client, name)).status === 'verified') continue;
     await decide(operator, client, name);
     await server.ctx.jobs.drain();
@@ -99,14 +115,26 @@ test('a deleted radiologist is found only in the signed agreement and in billing
   });
   await offerTo(facility, application);
   const attachment = await upload(leaver, await samplePdf(name), `${name} references.pdf`);
-  const leaversSocket = await say(leaver, application, { body: 'My references.', attachmentRef: attachment.fileRef });
+  const leaversSocket = await say(leaver, application, {
+    body: 'My references.',
+    attachmentRef: attachment.fileRef,
+  });
   await say(facility, application, { body: 'Thank you.' });
   await facility.post('/team/invitations', { emails: [leaver.user.email] });
   await server.nobody.post('/auth/code', { email: leaver.user.email });
   const device = new Authenticator(server.url);
-  await leaver.post('/me/passkeys', { credential: device.create(await leaver.post('/me/passkeys/options')), name });
+  await leaver.post('/me/passkeys', {
+    credential: device.create(await leaver.post('/me/passkeys/options')),
+    name,
+  });
   expect(await tablesMentioning(trace)).toEqual(
-    expect.arrayContaining(['users', 'radiologists', 'applications', 'files', 'idempotency_records']),
+    expect.arrayContaining([
+      'users',
+      'radiologists',
+      'applications',
+      'files',
+      'idempotency_records',
+    ]),
   );
 
   await leaver.delete('/me');
@@ -118,17 +146,24 @@ test('a deleted radiologist is found only in the signed agreement and in billing
   expect(await pdfText(left.get(pdfRef)!)).toContain(name);
   const seen = async (path) => JSON.stringify(await facility.get(path));
   expect(await seen(`/agreements/${halfSigned.agreement.id}`)).not.toMatch(trace);
-  expect(await seen(`/conversations/${application.conversationId}/messages`)).toContain('Deleted user');
+  expect(await seen(`/conversations/${application.conversationId}/messages`)).toContain(
+    'Deleted user',
+  );
 
   const { id, email } = leaver.user;
   await leaversSocket.closed;
   expect((await leaver.call('GET', '/me')).status).toBe(401);
-  expect((await server.as(email)).user).toMatchObject({ role: null, id: expect.not.stringMatching(id) });
+  expect((await server.as(email)).user).toMatchObject({
+    role: null,
+    id: expect.not.stringMatching(id),
+  });
   expect(await readKeptEmail(server.ctx, id)).toBe(email);
   expect((await readBankDetails(server.ctx, [id])).get(id)).toMatchObject({ holderName: name });
   await skipMonths(facility);
   await pay(server.operator, (await invoicesFor(facility, signed.agreement))[0]);
-  expect(await payoutsFor(server.operator, signed.agreement)).toMatchObject([{ amountCents: 240_000 }]);
+  expect(await payoutsFor(server.operator, signed.agreement)).toMatchObject([
+    { amountCents: 240_000 },
+  ]);
 });
 
 test('someone who is owed nothing leaves no bank details or address', async () => {
@@ -144,7 +179,10 @@ test('someone who is owed nothing leaves no bank details or address', async () =
 test('a member who leaves hands on the billing contact, and the last closes the postings but not the invoices', async () => {
   const last = likeTheApp(await server.newFacility());
   const first = likeTheApp(await addColleague(last, server.as, 'fadeaway@example.com'));
-  await last.put('/me/facility', { ...(await last.get('/me')).facility, billingEmail: first.user.email });
+  await last.put('/me/facility', {
+    ...(await last.get('/me')).facility,
+    billingEmail: first.user.email,
+  });
   const open = await postJob(first);
   const permanent = { type: 'permanent', rateCents: 50_000_000, rateUnit: 'salary', endOn: null };
   const { agreement, application } = await hire(first, server.radiologist, permanent);

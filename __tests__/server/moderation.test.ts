@@ -57,8 +57,12 @@ test('a suspended facility can neither write to a radiologist nor open their pac
   const { application } = await hire(facility, server.radiologist);
   const packet = () => facility.call('GET', `/applications/${application.id}/packet`);
   expect((await packet()).status).toBe(200);
-  await server.operator.post(`/facilities/${facility.user.facilityId}/suspend`, { reason: 'Not real.' });
+  await server.operator.post(`/facilities/${facility.user.facilityId}/suspend`, {
+    reason: 'Not real.',
+  });
   expect((await packet()).status).toBe(403);
   const sender = await TestSocket.open(facility);
-  expect(JSON.stringify(await sender.say(application.conversationId, 'Hello'))).toContain('suspended');
+  expect(JSON.stringify(await sender.say(application.conversationId, 'Hello'))).toContain(
+    'suspended',
+  );
 });

@@ -122,6 +122,14 @@ describe('a session', () => {
     expect(await server.ctx.db.$count(sessions, eq(sessions.userId, second.user.id))).toBe(1);
   });
 
+  test('can end all the others', async () => {
+    const { email, code } = await mailedCode('facility2@example.com');
+    const second = await Client.signIn(server.url, email, code);
+    await second.post('/auth/sign-out-elsewhere');
+    expect((await server.facility2.call('GET', '/me')).status).toBe(401);
+    expect((await second.call('GET', '/me')).status).toBe(200);
+  });
+
   test('is a cookie for our own page, which other sites cannot write with', async () => {
     const elsewhere = { origin: 'https://other.example' };
     const stranger = await mailedCode();

@@ -23,7 +23,7 @@ export async function changeBankDetails(
     to: { userId },
     topic: 'account',
     title: 'Your bank details were changed',
-    body: `Payouts now go to the ${saved.accountType} account ending in ${saved.accountLast4}. If you did not do this, change them back at once and check your passkeys.`,
+    body: `Payouts now go to the ${saved.accountType} account ending in ${saved.accountLast4}. If you did not do this, change them back at once, check your passkeys, and sign out your other devices under Account.`,
     opens: ['PayoutDetails'],
   });
   return saved;

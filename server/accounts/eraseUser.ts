@@ -30,10 +30,11 @@ async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<vo
 /** The user's and the profile's rows stay, naming nobody, for the records that point to them. */
 export async function eraseUser(ctx: Context, user: User): Promise<void> {
   const { id, email } = user;
+  // First, so that a passkey sign-in under way finishes, and its session is among those ended.
+  await ctx.db.delete(passkeys).where(eq(passkeys.userId, id));
   await endAllSessions(ctx, id);
   await eraseStoredReplies(ctx, user);
   if (!(await readKeptEmail(ctx, id))) await erasePayees(ctx, [id]);
-  await ctx.db.delete(passkeys).where(eq(passkeys.userId, id));
   await ctx.db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
   await ctx.db.delete(signInCodes).where(eq(signInCodes.email, email));
   await ctx.db

@@ -17,7 +17,7 @@ import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from './p
 import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from './passkeySignIn';
 import { serveAssociationFiles } from './phoneApps';
 import { clearSessionCookie, setSessionCookie } from './sessionCookie';
-import { endSession, forgetExpiredSessions } from './sessions';
+import { endOtherSessions, endSession, forgetExpiredSessions } from './sessions';
 import {
   forgetExpiredCodes,
   mailCode,
@@ -53,6 +53,10 @@ const signIn = [
     },
     { unmanaged: true },
   ),
+  handle(signInRoutes.signOutElsewhere, async (ctx, { actor }) => {
+    await endOtherSessions(ctx, actor);
+    return {};
+  }),
   handle(signInRoutes.signOut, async (ctx, { actor, reply }) => {
     await endSession(ctx, actor);
     clearSessionCookie(reply);

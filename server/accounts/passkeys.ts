@@ -118,7 +118,7 @@ export async function addPasskey(
     to: { userId },
     topic: 'account',
     title: 'A passkey was added to your account',
-    body: 'It can now sign in as you. If you did not add it, remove it at once.',
+    body: 'It can now sign in as you. If you did not add it, remove it at once, and sign out your other devices under Account.',
     opens: ['Passkeys'],
   });
   return added;

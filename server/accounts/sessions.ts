@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, lt, ne } from 'drizzle-orm';
 import type { User } from '@/types/accounts';
 import { freshSignInField, freshSignInMinutes, type SignedIn } from '@/types/signIn';
 import type { Actor } from '../platform/actor';
@@ -46,6 +46,14 @@ export async function renewSession(ctx: Context, { userId, sessionId }: Actor): 
 export async function endSession(ctx: Context, { userId, sessionId }: Actor): Promise<void> {
   await announce(ctx, accessEnded, { userId, sessionId });
   await ctx.db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endOtherSessions(ctx: Context, { userId, sessionId }: Actor): Promise<void> {
+  const ended = await ctx.db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)))
+    .returning({ id: sessions.id });
+  for (const { id } of ended) await announce(ctx, accessEnded, { userId, sessionId: id });
 }
 
 export async function endAllSessions(ctx: Context, userId: string): Promise<void> {

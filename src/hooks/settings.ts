@@ -14,6 +14,7 @@ export const useSaveRadiologist = defineWrite(meRoutes.saveRadiologist, [
 export const useSaveFacility = defineWrite(meRoutes.saveFacility, ['account', 'postings']);
 export const useSaveBankDetails = defineWrite(bankDetailsRoutes.save, ['account', 'billing']);
 export const useRenewWithCode = defineWrite(signInRoutes.renewWithCode, []);
+export const useSignOutElsewhere = defineWrite(signInRoutes.signOutElsewhere, []);
 // These two can end the session, after which fetching anything would only be refused.
 export const useDeleteAccount = defineWrite(meRoutes.deleteAccount, []);
 export const useRemoveMember = defineWrite(teamRoutes.removeMember, []);

@@ -45,6 +45,13 @@ export const signInRoutes = {
     body: z.object({ code }),
     response: done,
   }),
+  signOutElsewhere: route({
+    method: 'POST',
+    path: '/auth/sign-out-elsewhere',
+    summary: "Ends the account's other sessions",
+    access: 'signedIn',
+    response: done,
+  }),
   signOut: route({
     method: 'POST',
     path: '/auth/sign-out',

@@ -43,11 +43,11 @@ export function Welcome(): ReactNode {
   return (
     <Stack gap={isWide ? 'xl' : 'lg'}>
       <Row gap="md">
-<Mark />
-      <Text color="muted">
-        Locum, part-time, per-read and permanent work, with no agency in between.
-      </Text>
-</Row>
+        <Mark />
+        <Text color="muted">
+          Locum, part-time, per-read and permanent work, with no agency in between.
+        </Text>
+      </Row>
       <Card isTinted>
         <Row gap="lg">
           <Side label="A facility posts" />

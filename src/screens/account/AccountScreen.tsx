@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Card } from '@/components/primitives/Card';
+import { useFeedback } from '@/components/primitives/Feedback';
 import type { IconName } from '@/components/primitives/Icon';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Notice } from '@/components/primitives/Notice';
@@ -14,6 +15,7 @@ import { packetStatusLabels } from '@/helpers/format/labels';
 import { useAccount } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useIsDemo } from '@/hooks/session';
+import { useSignOutElsewhere } from '@/hooks/settings';
 import type { Destination } from '@/types/addresses';
 import { DemoClock } from '../billing/DemoClock';
 import { SignOutButton } from '../chat/SignOutButton';
@@ -29,6 +31,21 @@ function LinkRow({
 }): ReactNode {
   const go = useGo();
   return <ListRow {...row} onPress={() => go.to(...to)} />;
+}
+
+function OtherDevicesRow(): ReactNode {
+  const { confirm, report } = useFeedback();
+  const signOutElsewhere = useSignOutElsewhere();
+  async function ask(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Sign out your other devices?',
+      message:
+        'Use this if a phone is lost, or someone else may have signed in. You stay signed in here.',
+      confirmLabel: 'Sign them out',
+    });
+    if (isSure) report(await signOutElsewhere({}), 'Your other devices are signed out');
+  }
+  return <ListRow icon="smartphone" title="Other devices" onPress={() => void ask()} />;
 }
 
 export default function AccountScreen(): ReactNode {
@@ -96,6 +113,7 @@ export default function AccountScreen(): ReactNode {
         <Card gap="xs">
           <LinkRow to={['Notifications']} icon="bell" title="Notifications" />
           <LinkRow to={['Passkeys']} icon="key" title="Passkeys" />
+          <OtherDevicesRow />
           <ListRow icon="lock" title="Privacy" onPress={openPrivacyPage} />
           <LinkRow to={['DeleteAccount']} icon="trash-2" title="Delete account" />
         </Card>
