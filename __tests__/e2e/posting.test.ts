@@ -171,6 +171,7 @@ test('weekend reads and a permanent role are stated with nothing in free text', 
   await expect(field(page, 'Rate')).toHaveValue('$550,000');
   await tick(page, 'Breast', 'Mammography');
   await radio(page, 'Hybrid').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await unfoldDetails(page);
   await field(page, 'Bonus').fill('50k');
   await expect(page.getByTestId('cost line')).toContainText('Includes the 15% fee, $82,500.00');

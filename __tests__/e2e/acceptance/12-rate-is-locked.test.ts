@@ -10,10 +10,17 @@ test('Acceptance check 12: with one applicant, an edit of the rate is refused wi
   const posting = await postJob(client);
   const page = await open('facility@example.com', `/postings/${posting.id}/edit`);
   await field(page, 'Rate').fill('320');
-  await applyTo(await api('radiologist@example.com'), posting);
-
+  // The application lands just ahead of the edit, so the screen cannot have known of it.
+  await page.route(`**/postings/${posting.id}`, async (route) => {
+    if (route.request().method() === 'PATCH')
+      await applyTo(await api('radiologist@example.com'), posting);
+    await route.continue();
+  });
+  const edit = page.waitForResponse((reply) => reply.request().method() === 'PATCH');
   await button(page, 'Save changes').click();
-  await expect(page.getByRole('alert')).toContainText(
+  expect((await edit).status()).toBe(403);
+  await expect(button(page, 'Keep $300/hour')).toBeVisible();
+  await expect(page.getByRole('alert').last()).toContainText(
     'Someone has applied at this rate, so the rate and the terms that set its worth are locked.',
   );
   expect((await client.get(`/postings/${posting.id}`)).rateCents).toBe(30_000);
@@ -24,7 +31,7 @@ test('Acceptance check 12: with one applicant, an edit of the rate is refused wi
   await inspect(page, 'edit-locked');
 
   // The way out keeps what was typed.
-  await button(page, 'Close and repost').first().click();
+  await button(page, 'Close and repost').click();
   await expect(field(page, 'Rate')).toHaveValue('$320');
   await expect(field(page, 'Rate')).toBeEditable();
   await button(page, 'Close and repost').click();

@@ -12,7 +12,7 @@ import { formatAmount, formatCount } from '../format/money';
 import { suggestedTitle, titleOf } from '../format/postingTitle';
 import { fieldErrorsOf, workFieldNames, type Reading } from './formReading';
 import { parseRate } from './parseRate';
-import { changedTerms, postingErrors } from './postings';
+import { changedLockableFields, changedTerms, postingErrors } from './postings';
 import { scheduleOf } from './schedule';
 import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
@@ -164,4 +164,10 @@ export function termsChangedFrom(
   return before
     ? Object.fromEntries(changedTerms(before, terms).map((field) => [field, terms[field]]))
     : terms;
+}
+
+/** Whether the form differs from the posting in anything that an application locks. */
+export function touchesLockedTerms(form: PostingForm, posting: PostingTerms, today: Day): boolean {
+  const terms = previewOf(form, today);
+  return !terms || changedLockableFields(posting, terms).length > 0;
 }

@@ -82,3 +82,22 @@ export function mergeForms(base: PostingForm, mine: PostingForm, theirs: Posting
   const kept = keepsPricing ? [...changed, ...pricing] : changed;
   return { ...theirs, ...Object.fromEntries(kept.map((field) => [field, mine[field]])) };
 }
+
+/** Takes back the changes to whatever an application locks, and keeps the others. */
+export function withLockedTermsOf(posted: PostingForm, form: PostingForm): PostingForm {
+  const { type, rate, rateUnit, shiftHours, state } = posted;
+  const { modalities } = type === 'perRead' ? posted : form;
+  const { schedule } = type === form.type ? form : posted;
+  const { expectedQuantity } = rateUnit === form.rateUnit ? form : posted;
+  return {
+    ...form,
+    type,
+    rate,
+    rateUnit,
+    shiftHours,
+    state,
+    modalities,
+    schedule,
+    expectedQuantity,
+  };
+}

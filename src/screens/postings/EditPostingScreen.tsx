@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
@@ -11,8 +11,9 @@ import {
   postingFormOf,
   readPostingForm,
   termsChangedFrom,
+  touchesLockedTerms,
 } from '@/helpers/rules/postingForm';
-import { changedFields } from '@/helpers/rules/postingFormChanges';
+import { changedFields, withLockedTermsOf } from '@/helpers/rules/postingFormChanges';
 import { lockReason } from '@/helpers/rules/postings';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useToday } from '@/hooks/account';
@@ -58,6 +59,9 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
   const { base, setBase, forget } = useEditKeeper(posting.id, form, posted, kept);
   const params = { id: posting.id };
   const { revision } = posting;
+  const postedRate = formatRate(posting.rateCents, posting.rateUnit);
+  const values = useWatch({ control: form.control }) as PostingForm;
+  const clashesWithLock = isLocked && touchesLockedTerms(values, posting, today);
 
   async function repost(terms: PostingTerms): Promise<void> {
     if (!(await confirm(repostQuestion))) return;
@@ -72,11 +76,8 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
   async function save(terms: PostingTerms): Promise<void> {
     const body = { ...termsChangedFrom(base, terms, today), status: 'open', revision } as const;
     const { error } = await editPosting({ params, body });
-    if (error) {
-      const isByLock = error.status === 403 && error.errors.length > 0;
-      if (isByLock) return form.setError('root', { message: error.message });
-      return error.status === 409 ? undefined : showFailure(form, error, postingFieldNames);
-    }
+    // The refusal fetches the posting again, and a lock or a conflict then explains itself.
+    if (error) return showFailure(form, error, postingFieldNames);
     await forget();
     toast(posting.status === 'draft' ? 'Published' : 'Changes saved');
     go.back();
@@ -87,8 +88,8 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
     setIsRepost(true);
   }
 
-  function undo(): void {
-    changeForm(form, () => posted);
+  function undo(restored: PostingForm): void {
+    changeForm(form, () => restored);
     form.clearErrors();
   }
 
@@ -103,9 +104,21 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
         />
       );
     }
-    if (changedFields(base, posted).length === 0) return null;
+    if (changedFields(base, posted).length > 0)
+      return (
+        <Conflict base={base} theirs={posted} who="A colleague" onResolve={() => setBase(posted)} />
+      );
+    if (!clashesWithLock) return null;
     return (
-      <Conflict base={base} theirs={posted} who="A colleague" onResolve={() => setBase(posted)} />
+      <>
+        <Notice tone="danger" icon="lock" message={lockReason} />
+        <Button label="Close and repost" onPress={startRepost} />
+        <Button
+          kind="secondary"
+          label={`Keep ${postedRate}`}
+          onPress={() => undo(withLockedTermsOf(posted, values))}
+        />
+      </>
     );
   }
 
@@ -117,13 +130,13 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
         isRepost ? 'Close and repost' : posting.status === 'draft' ? 'Publish' : 'Save changes'
       }
       onSubmit={isRepost ? repost : save}
-      postedRate={formatRate(posting.rateCents, posting.rateUnit)}
+      postedRate={postedRate}
       isLocked={isLocked}
       obstacle={obstacle()}
       notices={
         <>
           <Notice message={kept && 'These are the changes that you left unsaved.'} />
-          <Notice tone="warning" icon="lock" message={isLocked && lockReason}>
+          <Notice tone="warning" icon="lock" message={isLocked && !clashesWithLock && lockReason}>
             <Button kind="link" label="Close and repost" onPress={startRepost} />
           </Notice>
           <Notice
@@ -132,7 +145,9 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
           />
         </>
       }
-      otherActions={<Button kind="secondary" label="Undo my changes" onPress={undo} />}
+      otherActions={
+        <Button kind="secondary" label="Undo my changes" onPress={() => undo(posted)} />
+      }
     />
   );
 }

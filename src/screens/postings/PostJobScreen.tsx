@@ -41,11 +41,7 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
     const { data, error } = await keeper.finish(({ id, knownVersions }) =>
       createPosting({ body: { ...terms, status: 'open', draft: { id, knownVersions } } }),
     );
-    if (error) {
-      // A conflict takes the main button's place, and says more than the refusal does.
-      if (error.status !== 409) showFailure(form, error, postingFieldNames);
-      return;
-    }
+    if (error) return showFailure(form, error, postingFieldNames);
     if (postsOtherPrice && terms.type === 'perRead' && terms.modalities.length > 1) {
       toast('Published. Now the other price.');
       return go.instead('PostJob', { from: data.id, ask: 'rate' });

@@ -23,6 +23,7 @@ export function Conflict({ base, theirs, who, onResolve }: Props): ReactNode {
 
   function resolve(values: PostingForm): void {
     changeForm(form, () => values);
+    form.clearErrors('root');
     onResolve(values);
   }
 

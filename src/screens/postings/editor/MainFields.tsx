@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native';
 import { ScheduleField } from '@/components/jobs/ScheduleField';
 import { TypePicker } from '@/components/jobs/TypePicker';
 import { Bound } from '@/components/primitives/Bound';
-import { ChoiceField, MultiChoiceField } from '@/components/primitives/Choices';
-import { SelectField } from '@/components/primitives/Select';
+import { MultiChoiceField } from '@/components/primitives/Choices';
 import { Row } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
-import { modalityLabels, subspecialtyLabels, workModeLabels } from '@/helpers/format/labels';
+import { useIsWide } from '@/components/theme/useTheme';
+import { modalityLabels, subspecialtyLabels } from '@/helpers/format/labels';
 import { suggestedTitle } from '@/helpers/format/postingTitle';
-import { stateNames } from '@/helpers/format/stateNames';
 import { withType } from '@/helpers/rules/postingFormChanges';
 import { useToday } from '@/hooks/account';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { JobType } from '@/types/vocabulary';
 import { changeForm, usePostingForm } from './formAccess';
+import { PlaceFields } from './PlaceFields';
 import { lockedHint, RateField } from './RateField';
 
 interface Props {
@@ -29,9 +29,10 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
   const form = usePostingForm();
   const { control } = form;
   const today = useToday();
-  const [type, rateUnit, schedule, subspecialties, modalities, workMode] = useWatch({
+  const isWide = useIsWide();
+  const [type, rateUnit, schedule, subspecialties, modalities] = useWatch({
     control,
-    name: ['type', 'rateUnit', 'schedule', 'subspecialties', 'modalities', 'workMode'],
+    name: ['type', 'rateUnit', 'schedule', 'subspecialties', 'modalities'],
   });
   const suggestion = suggestedTitle({ type, subspecialties, schedule });
   const sharesOnePrice = type === 'perRead' && modalities.length > 1;
@@ -81,7 +82,7 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
             {...field}
             label="Subspecialties"
             options={subspecialtyLabels}
-            shownAtFirst={6}
+            shownAtFirst={isWide ? Infinity : 6}
           />
         )}
       </Bound>
@@ -104,32 +105,7 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
         )}
       </Bound>
       {sharesOnePrice && otherPrice}
-      <Bound control={control} name="workMode">
-        {(field) => <ChoiceField {...field} label="Where" options={workModeLabels} />}
-      </Bound>
-      <Row wraps align="flex-start">
-        {workMode !== 'remote' && (
-          <Bound control={control} name="city">
-            {(field) => (
-              <TextField {...field} label="City" autoCapitalize="words" style={styles.half} />
-            )}
-          </Bound>
-        )}
-        <Bound control={control} name="state">
-          {(field) => (
-            <SelectField
-              {...field}
-              label="State"
-              options={stateNames}
-              isDisabled={isLocked}
-              hint={
-                isLocked ? lockedHint : workMode === 'onSite' ? null : 'Where the patients are.'
-              }
-              style={styles.half}
-            />
-          )}
-        </Bound>
-      </Row>
+      <PlaceFields isLocked={isLocked} />
       <Bound control={control} name="title">
         {(field) => (
           <TextField
@@ -147,5 +123,4 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
 const styles = StyleSheet.create({
   dates: { flexGrow: 100, flexBasis: 180 },
   shiftLength: { flexGrow: 1, flexBasis: 104 },
-  half: { flexGrow: 1, flexBasis: 140 },
 });

@@ -5,7 +5,7 @@ import { RadioChips } from '@/components/primitives/Choices';
 import { Stack } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
 import { typeLabels } from '@/helpers/format/labels';
-import { formatRate, unitNames } from '@/helpers/format/money';
+import { formatRate } from '@/helpers/format/money';
 import { typedUnit, withRate, withTidyRate, withUnit } from '@/helpers/rules/postingFormChanges';
 import { unitsOf } from '@/helpers/rules/rates';
 import { readTypedRate } from '@/helpers/rules/typedRate';
@@ -58,7 +58,7 @@ export function RateField({ isLocked, onChangeType }: Props): ReactNode {
             autoCorrect={false}
             autoComplete="off"
             returnKeyType="done"
-            placeholder={`$ per ${unitNames[rateUnit]}`}
+            placeholder="$"
             readOnly={isLocked}
             error={field.error ?? (fittingType ? problem : settledProblem)}
             hint={isLocked ? lockedHint : understood || prompts[rateUnit]}

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { changedFields } from '@/helpers/rules/postingFormChanges';
 import type { PostingFormState } from '@/hooks/postingDrafts';
-import type { PostingForm } from '@/types/postingDrafts';
+import { postingForm, type PostingForm } from '@/types/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
 
 export function usePostingForm(): PostingFormState {
@@ -13,7 +13,7 @@ export function useFormValues(): PostingForm {
   return useWatch({ control: usePostingForm().control }) as PostingForm;
 }
 
-/** Sets several fields at once, and checks them again once errors are on show. */
+/** Sets several fields at once, and checks again those that show an error. */
 export function changeForm(
   form: PostingFormState,
   change: (values: PostingForm) => PostingForm,
@@ -24,5 +24,6 @@ export function changeForm(
   // A space at the end is no change to a draft, but must reach the field while someone types.
   if (after.rate !== before.rate) changed.push('rate');
   for (const field of changed) form.setValue(field, after[field]);
-  if (Object.keys(form.formState.errors).length > 0) void form.trigger();
+  const inError = postingForm.keyof().options.filter((field) => form.getFieldState(field).invalid);
+  if (inError.length > 0) void form.trigger(inError);
 }

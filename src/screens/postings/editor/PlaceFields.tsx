@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Bound } from '@/components/primitives/Bound';
+import { ChoiceField } from '@/components/primitives/Choices';
+import { SelectField } from '@/components/primitives/Select';
+import { Row } from '@/components/primitives/Stack';
+import { TextField } from '@/components/primitives/TextField';
+import { space } from '@/components/theme/tokens';
+import { workModeLabels } from '@/helpers/format/labels';
+import { stateNames } from '@/helpers/format/stateNames';
+import { usePostingForm } from './formAccess';
+import { lockedHint } from './RateField';
+
+/** One row on a desk, two on a phone. */
+export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
+  const { control } = usePostingForm();
+  const workMode = useWatch({ control, name: 'workMode' });
+  return (
+    <Row wraps align="flex-start" style={styles.rows}>
+      <Bound control={control} name="workMode">
+        {(field) => <ChoiceField {...field} label="Where" options={workModeLabels} />}
+      </Bound>
+      <Row align="flex-start" style={styles.place}>
+        {workMode !== 'remote' && (
+          <Bound control={control} name="city">
+            {(field) => (
+              <TextField {...field} label="City" autoCapitalize="words" style={styles.half} />
+            )}
+          </Bound>
+        )}
+        <Bound control={control} name="state">
+          {(field) => (
+            <SelectField
+              {...field}
+              label="State"
+              options={stateNames}
+              isDisabled={isLocked}
+              hint={
+                isLocked ? lockedHint : workMode === 'onSite' ? null : 'Where the patients are.'
+              }
+              style={styles.half}
+            />
+          )}
+        </Bound>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { rowGap: space.lg },
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  half: { flex: 1 },
+});
