@@ -161,7 +161,7 @@ test('weekend reads and a permanent role are stated with nothing in free text', 
   await button(page, 'Publish').click();
   await expect(page.getByRole('alert')).toHaveText([
     'A rate is needed.',
-    'Choose the dates.',
+    'Choose the start date.',
     'Choose at least one subspecialty.',
     'Choose at least one modality.',
   ]);
@@ -243,7 +243,7 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await button(page, 'Search postings').click();
-  await field(page, 'Search').fill('zebra ct');
+  await page.getByRole('searchbox').fill('zebra ct');
   await expect(page.getByTestId('job card').filter({ visible: true })).toHaveCount(1);
   await button(page, /Zebra.*1 applicant.*1 new/).click();
   await expect(shown(page, '1 new applicant')).toBeVisible();
@@ -275,15 +275,19 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await inspect(page, 'share');
   await button(page, 'Copy link').click();
   await expectToast(page, 'Link copied');
-  const visitor = await open(null, await page.evaluate(() => navigator.clipboard.readText()));
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+  const visitor = await open(null, link);
   await expect(visitor.getByRole('heading')).toHaveText('Zebra <b>night</b> cover');
   await expect(shown(visitor, '$300/hour')).toBeVisible();
   await inspect(visitor, 'public-page');
+  await visitor.getByRole('link', { name: 'Apply' }).click();
+  await button(visitor, /Dana Testwell/).click();
+  await expect(button(visitor, 'See your application')).toBeVisible();
 
   await button(page, 'Close').click();
   await button(page, 'Close posting').click();
   await expectToast(page, 'Posting closed');
-  await visitor.reload();
+  await visitor.goto(link);
   await expect(visitor.getByRole('heading')).toHaveText('This job is not open');
   await button(page, 'Back').click();
   await expect(button(page, /Zebra.*Closed/)).not.toContainText('new');

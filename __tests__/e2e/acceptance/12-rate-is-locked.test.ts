@@ -20,7 +20,7 @@ test('Acceptance check 12: with one applicant, an edit of the rate is refused wi
   await button(page, 'Save changes').click();
   expect((await edit).status()).toBe(403);
   await expect(button(page, 'Keep $300/hour')).toBeVisible();
-  await expect(page.getByRole('alert').last()).toContainText(
+  await expect(page.getByRole('alert').first()).toContainText(
     'Someone has applied at this rate, so the rate and the terms that set its worth are locked.',
   );
   expect((await client.get(`/postings/${posting.id}`)).rateCents).toBe(30_000);

@@ -62,6 +62,13 @@ function formatOpenings({ openings, openingsTaken = 0 }: DescribedJob): Phrase {
   return openingsTaken > 0 ? `${openings - openingsTaken} of ${all} left` : all;
 }
 
+/** In the usual order, whichever was tapped first. */
+function formatModalities(chosen: string[]): string {
+  return Object.entries(modalityLabels)
+    .flatMap(([modality, label]) => (chosen.includes(modality) ? [label] : []))
+    .join(', ');
+}
+
 export function formatPacs(pacs: string): string {
   return /\bpacs\b/i.test(pacs) ? pacs : `PACS: ${pacs}`;
 }
@@ -90,7 +97,7 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
     ),
     ...fact(
       'monitor',
-      job.modalities.map((modality) => modalityLabels[modality]).join(', '),
+      formatModalities(job.modalities),
       job.rateUnit === 'read' && job.modalities.length > 1 && 'Each pays the same',
       studiesPerDay !== null &&
         `About ${formatCount(studiesPerDay, 'study', 'studies')} a ${period}`,

@@ -145,7 +145,10 @@ export function readPostingForm(
   const lacksLength = form.rateUnit === 'shift' && form.shiftHours.trim() === '' && !isLocked;
   const errors: FieldError[] = [
     ...errorIn('rateCents', readTypedRate(form.rate, form.rateUnit).problem ?? null),
-    ...errorIn('startOn', !form.schedule && 'Choose the dates.'),
+    ...errorIn(
+      'startOn',
+      !form.schedule && `Choose the ${form.type === 'permanent' ? 'start date' : 'dates'}.`,
+    ),
     ...errorIn('shiftHours', lacksLength && 'Enter the hours.'),
     ...errorIn('bonusCents', readBonus(form).problem ?? null),
     ...(parsed.success ? [] : fieldErrorsOf(parsed.error)),

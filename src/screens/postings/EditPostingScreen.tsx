@@ -111,7 +111,11 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
     if (!clashesWithLock) return null;
     return (
       <>
-        <Notice tone="danger" icon="lock" message={lockReason} />
+        <Notice
+          tone="danger"
+          icon="lock"
+          message={`Someone has applied at ${postedRate}, so this change needs a new posting.`}
+        />
         <Button label="Close and repost" onPress={startRepost} />
         <Button
           kind="secondary"

@@ -2,22 +2,20 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Bound } from '@/components/primitives/Bound';
+import { Card } from '@/components/primitives/Card';
 import { MultiChoiceField, type Options } from '@/components/primitives/Choices';
 import type { ControlProps } from '@/components/primitives/Field';
-import { Section } from '@/components/primitives/Section';
-import { SelectField } from '@/components/primitives/Select';
 import { Row, Stack } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
 import { TextField, type TextFieldProps } from '@/components/primitives/TextField';
 import { space } from '@/components/theme/tokens';
 import { callLabels, travelLabels } from '@/helpers/format/jobFacts';
-import { timeZoneLabels } from '@/helpers/format/labels';
-import { formatClockTime } from '@/helpers/format/schedule';
-import { useFacility } from '@/hooks/account';
 import { documentKinds } from '@/types/files';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
 import { FileField } from '../../files/FileField';
 import { usePostingForm } from './formAccess';
 import { largeAmountInput } from './RateField';
+import { StartTimeFields } from './StartTimeFields';
 
 type TypedField = {
   [Name in PostingField]: string extends PostingForm[Name] ? Name : never;
@@ -49,49 +47,29 @@ function OptionalChoice<Value extends string>({
   );
 }
 
-const unstated = 'unstated';
-const halfHoursFromSix = Array.from({ length: 48 }, (_, step) => {
-  const hour = (6 + Math.floor(step / 2)) % 24;
-  return `${String(hour).padStart(2, '0')}:${step % 2 ? '30' : '00'}`;
-});
-
-function StartTimeFields(): ReactNode {
-  const form = usePostingForm();
-  const { control } = form;
-  const { timeZone } = useFacility();
-  const time = useWatch({ control, name: 'dailyStartTime' });
-  const times = time ? [...halfHoursFromSix, time] : halfHoursFromSix;
-
-  function change(picked: string): void {
-    if (!form.getValues('dailyStartZone')) form.setValue('dailyStartZone', timeZone);
-    form.setValue('dailyStartTime', picked === unstated ? null : picked);
-  }
-
+function Group({
+  title,
+  note,
+  children,
+}: {
+  title: string;
+  note?: string;
+  children: ReactNode;
+}): ReactNode {
   return (
-    <Row wraps align="flex-start">
-      <SelectField
-        label="Daily start time"
-        options={{
-          [unstated]: 'Not stated',
-          ...Object.fromEntries(times.map((one) => [one, formatClockTime(one)])),
-        }}
-        value={time}
-        onChange={change}
-        style={styles.half}
-      />
-      {time && (
-        <Bound control={control} name="dailyStartZone">
-          {(field) => (
-            <SelectField
-              {...field}
-              label="Time zone"
-              options={timeZoneLabels}
-              style={styles.half}
-            />
-          )}
-        </Bound>
-      )}
-    </Row>
+    <Card gap="lg">
+      <Stack gap="none">
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="small" color="muted">
+            {note}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Card>
   );
 }
 
@@ -108,33 +86,31 @@ export function DetailFields({
   });
   const isSalaried = rateUnit === 'salary';
   return (
-    <Stack gap="xl">
-      <Section title="Job description">
-        <Stack>
-          <Typed name="descriptionText" label="Description" multiline style={undefined} />
-          <Bound control={control} name="attachment">
-            {(field) => (
-              <FileField
-                {...field}
-                label="File"
-                kinds={documentKinds}
-                onUploadingChange={onUploadingChange}
-              />
-            )}
-          </Bound>
-          <Typed
-            name="attachmentUrl"
-            label="Link"
-            placeholder="example.org/job"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            style={undefined}
-          />
-        </Stack>
-      </Section>
+    <Stack gap="md">
+      <Group title="Job description">
+        <Typed name="descriptionText" label="Description" multiline style={undefined} />
+        <Bound control={control} name="attachment">
+          {(field) => (
+            <FileField
+              {...field}
+              label="File"
+              kinds={documentKinds}
+              onUploadingChange={onUploadingChange}
+            />
+          )}
+        </Bound>
+        <Typed
+          name="attachmentUrl"
+          label="Link"
+          placeholder="example.org/job"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={undefined}
+        />
+      </Group>
       {isSalaried && (
-        <Section title="Beyond the salary">
+        <Group title="Beyond the salary">
           <Row wraps align="flex-start" style={styles.grid}>
             <Typed
               name="bonus"
@@ -145,78 +121,74 @@ export function DetailFields({
             <Typed name="leaveWeeks" label="Weeks of leave a year" inputMode="numeric" />
             <Typed name="partnershipYears" label="Years to partnership" inputMode="numeric" />
           </Row>
-        </Section>
+        </Group>
       )}
-      <Section title="The work">
-        <Stack>
-          <Row wraps align="flex-start" style={styles.grid}>
-            {!isSalaried && (
-              <Typed
-                name="expectedQuantity"
-                label={`Expected ${rateUnit}s`}
-                hint={`${schedule?.endOn === null ? 'A month' : 'In all'}, for one radiologist.`}
-                inputMode={rateUnit === 'hour' ? 'decimal' : 'numeric'}
-              />
-            )}
+      <Group title="The work">
+        <Row wraps align="flex-start" style={styles.grid}>
+          {!isSalaried && (
             <Typed
-              name="openings"
-              label="Openings"
-              hint="Radiologists to hire."
-              inputMode="numeric"
-              selectTextOnFocus
+              name="expectedQuantity"
+              label={`Expected ${rateUnit}s`}
+              hint={`${schedule?.endOn === null ? 'A month' : 'In all'}, for one radiologist.`}
+              inputMode={rateUnit === 'hour' ? 'decimal' : 'numeric'}
             />
-            <Typed
-              name="studiesPerDay"
-              label={`Studies a ${rateUnit === 'shift' ? 'shift' : 'day'}`}
-              inputMode="numeric"
-            />
-          </Row>
-          <StartTimeFields />
-          <Bound control={control} name="callDuty">
-            {(field) => <OptionalChoice {...field} label="Call" options={callLabels} />}
-          </Bound>
-          <Bound control={control} name="readKind">
-            {(field) => (
-              <OptionalChoice
-                {...field}
-                label="Reads"
-                options={{ final: 'Final', preliminary: 'Preliminary', both: 'Both' }}
-              />
-            )}
-          </Bound>
-        </Stack>
-      </Section>
-      <Section title="Your facility, remembered for next time">
-        <Stack>
-          <Bound control={control} name="malpracticeCover">
-            {(field) => (
-              <OptionalChoice
-                {...field}
-                label="Malpractice cover"
-                options={{
-                  facility: 'Provided',
-                  facilityWithTail: 'Provided, with tail',
-                  radiologist: 'Their own',
-                }}
-              />
-            )}
-          </Bound>
-          {workMode !== 'remote' && (
-            <Bound control={control} name="travelCover">
-              {(field) => <OptionalChoice {...field} label="Travel" options={travelLabels} />}
-            </Bound>
           )}
-          <Row wraps align="flex-start" style={styles.grid}>
-            <Typed name="pacs" label="PACS" autoCorrect={false} />
-            <Typed name="credentialingWeeks" label="Weeks to credential" inputMode="numeric" />
-          </Row>
-        </Stack>
-      </Section>
+          <Typed
+            name="openings"
+            label="Openings"
+            hint="Radiologists to hire."
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+          <Typed
+            name="studiesPerDay"
+            label={`Studies a ${rateUnit === 'shift' ? 'shift' : 'day'}`}
+            inputMode="numeric"
+          />
+        </Row>
+        <StartTimeFields />
+        <Bound control={control} name="callDuty">
+          {(field) => <OptionalChoice {...field} label="Call" options={callLabels} />}
+        </Bound>
+        <Bound control={control} name="readKind">
+          {(field) => (
+            <OptionalChoice
+              {...field}
+              label="Reads"
+              options={{ final: 'Final', preliminary: 'Preliminary', both: 'Both' }}
+            />
+          )}
+        </Bound>
+      </Group>
+      <Group title="Your facility" note="Remembered for your next posting.">
+        <Bound control={control} name="malpracticeCover">
+          {(field) => (
+            <OptionalChoice
+              {...field}
+              label="Malpractice cover"
+              options={{
+                facility: 'Provided',
+                facilityWithTail: 'With tail',
+                radiologist: 'Their own',
+              }}
+            />
+          )}
+        </Bound>
+        {workMode !== 'remote' && (
+          <Bound control={control} name="travelCover">
+            {(field) => <OptionalChoice {...field} label="Travel" options={travelLabels} />}
+          </Bound>
+        )}
+        <Row wraps align="flex-start" style={styles.grid}>
+          <Typed name="pacs" label="PACS" autoCorrect={false} />
+          <Typed name="credentialingWeeks" label="Weeks to credential" inputMode="numeric" />
+        </Row>
+      </Group>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { rowGap: space.lg },
-  half: { flexGrow: 1, flexBasis: 150 },
+  half: { flexGrow: 1, flexBasis: 140 },
 });

@@ -82,7 +82,7 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
             {...field}
             label="Subspecialties"
             options={subspecialtyLabels}
-            shownAtFirst={isWide ? Infinity : 6}
+            shownAtFirst={isWide ? 10 : 6}
           />
         )}
       </Bound>

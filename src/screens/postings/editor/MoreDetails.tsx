@@ -1,7 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/primitives/Button';
-import { Divider } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { detailFields, summariseDetails } from '@/helpers/format/postingFields';
@@ -26,10 +25,7 @@ export function MoreDetails(props: ComponentProps<typeof DetailFields>): ReactNo
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen && detailFields.some((field) => errors[field])) setIsOpen(true);
   return isOpen ? (
-    <>
-      <Divider />
-      <DetailFields {...props} />
-    </>
+    <DetailFields {...props} />
   ) : (
     <Stack gap="none">
       <Button
