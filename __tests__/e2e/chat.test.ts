@@ -180,3 +180,21 @@ test('an expired sign-in keeps held messages, a refusal keeps its reason, and si
   await expect.poll(async () => (await session.call('GET', '/me')).status).toBe(401);
   await expect.poll(() => storedKeys(page)).toEqual([]);
 });
+
+test("a cookie that has changed hands shows nothing of the former user's, and sends nothing of theirs", async ({ api, open }) => {
+  const { id, stored } = await scene(api);
+  const page = await open('radiologist@example.com', '/api/v1/health');
+  const network = await networkSwitch(page);
+  await page.goto(`/messages/${id}`);
+  await expect(button(page, /^Application sent/)).toBeVisible();
+  await network.cut();
+  await write(page, 'Written by the radiologist');
+
+  const [cookie] = await page.context().cookies();
+  await page.context().addCookies([{ ...cookie, value: (await api('facility@example.com')).token! }]);
+  network.mend();
+  await expect(page.getByRole('heading', { name: /Dana Testwell/ })).toBeVisible();
+  await write(page, 'Written by the facility');
+  await expect.poll(stored).toEqual(['Written by the facility']);
+  await expect(page.getByText('Written by the radiologist')).toHaveCount(0);
+});

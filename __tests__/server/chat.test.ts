@@ -128,6 +128,9 @@ test('a burst gives one notice without its text, and one more later only if it i
   };
 
   await say(facility, id, 'Secret one', 'Secret two', 'Secret three');
+  await expect.poll(notices, { timeout: 30_000 }).toHaveLength(1);
+  await say(facility, id, 'Secret, later');
+  await facility.post('/demo/clock', await facility.get('/demo/clock'));
   expect(await notices()).toHaveLength(1);
   await waitOut();
   expect(await notices()).toHaveLength(2);

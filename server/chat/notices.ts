@@ -1,6 +1,5 @@
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import { sides, type Side } from '@/types/chat';
-import type { Instant } from '@/types/fields';
 import { facilities, radiologists } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { before } from '../platform/clock';
@@ -13,18 +12,24 @@ import { conversations } from './tables';
 /** After a notice, further messages wait this long and then share one, if still unread. */
 const quietPeriod = { minutes: 15 };
 
-export function isInQuietPeriod(ctx: Context, toldAt: Instant | null): boolean {
-  return toldAt !== null && toldAt > before(ctx.clock.now(), quietPeriod);
-}
+const batchSize = 50;
 
-/** Tells one side of these conversations that there is something new, never what it says. */
-export async function tellSide(ctx: Context, side: Side, which: SQL | undefined): Promise<void> {
+/** Tells one side of some conversations that there is something new, never what it says. */
+async function tellSome(ctx: Context, side: Side): Promise<number> {
+  const now = ctx.clock.now();
+  const toldAt = conversations[`${side}ToldAt`];
+  const due = ctx.db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(and(eq(conversations.untoldSide, side), or(isNull(toldAt), lte(toldAt, before(now, quietPeriod)))))
+    .limit(batchSize)
+    .for('no key update', { skipLocked: true });
   const told = await ctx.db
     .update(conversations)
-    .set({ untoldSide: null, [`${side}ToldAt`]: ctx.clock.now() })
-    .where(which)
+    .set({ untoldSide: null, [`${side}ToldAt`]: now })
+    .where(sql`${conversations.id} = any(array(${due}))`)
     .returning({ id: conversations.id });
-  if (told.length === 0) return;
+  if (told.length === 0) return 0;
   const ids = told.map(({ id }) => id);
   const rows = await ctx.db
     .select({
@@ -50,14 +55,37 @@ export async function tellSide(ctx: Context, side: Side, which: SQL | undefined)
       opens: ['Conversation', { id }],
     })),
   );
+  return told.length;
 }
 
 export async function tellOfUnreadMessages(ctx: Context): Promise<void> {
   for (const side of sides) {
-    const isDue = and(
-      eq(conversations.untoldSide, side),
-      lte(conversations[`${side}ToldAt`], before(ctx.clock.now(), quietPeriod)),
-    );
-    await ctx.transaction(() => tellSide(ctx, side, isDue));
+    let count = batchSize;
+    while (count === batchSize) count = await ctx.transaction(() => tellSome(ctx, side));
+  }
+}
+
+/** Long enough for someone who has the thread open to read it, and so get no notice. */
+const noticeAfterMilliseconds = 2000;
+
+/** Sends notices soon after messages come, in batches. The sweep makes up for a crash in between. */
+export class NoticeTimer {
+  private timer?: NodeJS.Timeout;
+  private lastRun = Promise.resolve();
+
+  constructor(private readonly ctx: Context) {}
+
+  start(): void {
+    this.timer ??= setTimeout(() => {
+      this.lastRun = tellOfUnreadMessages(this.ctx).catch((error: unknown) =>
+        this.ctx.log.warn({ err: error }, 'Message notices wait for the next sweep'),
+      );
+      this.timer = undefined;
+    }, noticeAfterMilliseconds);
+  }
+
+  stop(): Promise<void> {
+    clearTimeout(this.timer);
+    return this.lastRun;
   }
 }

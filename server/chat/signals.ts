@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Audience } from '../platform/notify';
 
@@ -16,13 +16,8 @@ export type Signal =
 /** NOTIFY refuses 8,000 bytes, and an id takes 39. */
 const idsPerSignal = 150;
 
-/** For a statement that signals as it writes, which saves a round trip. */
-export function signalling(signal: Signal): SQL {
-  return sql`pg_notify(${signalChannel}, ${JSON.stringify(signal)})`;
-}
-
 export async function sendSignal(ctx: Context, signal: Signal): Promise<void> {
-  await ctx.db.execute(sql`select ${signalling(signal)}`);
+  await ctx.db.execute(sql`select pg_notify(${signalChannel}, ${JSON.stringify(signal)})`);
 }
 
 export async function signalRefresh(ctx: Context, audiences: Audience[]): Promise<void> {

@@ -6,7 +6,7 @@ import { isSignOutOwed, storeLastUserId, storeSignOutOwed } from '@/helpers/devi
 import { storeToken } from '@/helpers/device/sessionToken';
 import { clearUserStorage, reopenUserStorage, userStorage } from '@/helpers/device/userStorage';
 import { meRoutes, type Account } from '@/types/me';
-import type { Failure, Outcome, Remote } from '@/types/remote';
+import type { Failure, Remote } from '@/types/remote';
 import { serviceRoutes } from '@/types/service';
 import { signInRoutes, type SignedIn } from '@/types/signIn';
 import { useIsOnline } from './connection';
@@ -92,14 +92,13 @@ async function endOwedSession(): Promise<void> {
 }
 
 /** Works offline too: the device is cleared at once, and the server is told when it can be. */
-export function useSignOut(): () => Promise<Outcome<object>> {
+export function useSignOut(): () => Promise<void> {
   const isOnline = useIsOnline();
   const leave = useLeave();
   return async () => {
     await storeSignOutOwed(true);
     if (isOnline) await endOwedSession();
     await leave();
-    return { data: {} };
   };
 }
 

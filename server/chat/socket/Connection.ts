@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { closeCodes, type ServerFrame } from '@/types/socket';
 import type { Actor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
+import type { NoticeTimer } from '../notices';
 import { answerFrame } from './answerFrame';
 
 const framesPerMinute = 600;
@@ -21,6 +22,7 @@ export class Connection {
 
   constructor(
     private readonly ctx: Context,
+    private readonly notices: NoticeTimer,
     readonly socket: WebSocket,
     readonly actor: Actor,
     readonly wantsAllFrames: boolean,
@@ -60,7 +62,7 @@ export class Connection {
   private async answer(data: Buffer): Promise<void> {
     try {
       const reply =
-        !this.isClosedByUs && (await answerFrame(this.ctx, this.actor, data.toString()));
+        !this.isClosedByUs && (await answerFrame(this.ctx, this.notices, this.actor, data.toString()));
       if (reply) this.send(reply);
     } catch (error) {
       // Storing the frames behind this one would put them ahead of it when it is sent again.

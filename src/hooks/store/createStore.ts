@@ -3,6 +3,7 @@ import {
   configureStore,
   type Action,
   type EnhancedStore,
+  type Middleware,
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
@@ -18,20 +19,29 @@ export type AppState = ReturnType<typeof slices>;
 /** Drops all that was fetched for a user once they are gone, so the next one sees none of it. */
 function reducer(state: AppState | undefined, action: Action): AppState {
   const next = slices(state, action);
-  const before = state?.session.account?.user.id;
-  if (before === undefined || before === next.session.account?.user.id) return next;
+  const [before, after] = [state?.session.account?.user, next.session.account?.user];
+  if (before?.id === after?.id && before?.facilityId === after?.facilityId) return next;
   return {
-    ...slices(next, api.util.resetApiState()),
+    ...(before && !after ? slices(next, api.util.resetApiState()) : next),
     kept: keptSlice.getInitialState(),
     chat: chatSlice.getInitialState(),
   };
 }
 
+/** A browser's cookie can change hands under an open app. Its screens then fetch afresh. */
+const resetForAnotherUser: Middleware<object, AppState> = (store) => (next) => (action) => {
+  const before = store.getState().session.account?.user.id;
+  const result = next(action);
+  const after = store.getState().session.account?.user.id;
+  if (before && after && before !== after) store.dispatch(api.util.resetApiState());
+  return result;
+};
+
 export function createStore(): EnhancedStore<AppState> {
   return configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware),
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, resetForAnotherUser),
   });
 }
 

@@ -57,7 +57,7 @@ export async function restoreSession(dispatch: Dispatch): Promise<void> {
   const userId = await readLastUserId();
   const copy = userId ? await userStorage(userId).read(name, offlineCopy) : undefined;
   if (!copy) return void dispatch(sessionStarted());
+  dispatch(accountLoaded(copy.account, copy.clockOffset));
   dispatch(repliesRestored(copy.replies));
   for (const entries of copy.threads) dispatch(entriesArrived(entries));
-  dispatch(accountLoaded(copy.account, copy.clockOffset));
 }

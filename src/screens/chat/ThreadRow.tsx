@@ -27,7 +27,7 @@ function isFollowedUp(message: Message, newer: ThreadEntry | undefined): boolean
 }
 
 function attachmentOf({ attachment, body }: Message): ReactNode {
-  if (attachment) return <FileRow file={attachment} />;
+  if (attachment) return <View style={styles.file}><FileRow file={attachment} /></View>;
   return body === '' ? <Text color="muted">{removedAttachment}</Text> : null;
 }
 
@@ -71,6 +71,7 @@ export function ThreadRow({ entry, older, newer, onStepPress }: Props): ReactNod
 
 const styles = StyleSheet.create({
   row: { paddingTop: space.xs },
+  file: { minWidth: 220 },
   day: { paddingVertical: space.sm },
   caption: { paddingBottom: space.sm, paddingHorizontal: space.xs },
 });
