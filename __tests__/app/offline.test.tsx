@@ -54,7 +54,9 @@ test('after a cold start offline, the feed and a thread show, and a held message
   expect(screen.getByTestId('held message')).toHaveTextContent('Written in the basement');
 
   network.isCut = false;
-  await waitFor(() => expect(screen.getAllByTestId('message')[0]).toHaveTextContent('Written in the basement'));
+  await waitFor(() =>
+    expect(screen.getAllByTestId('message')[0]).toHaveTextContent('Written in the basement'),
+  );
   expect(screen.queryByTestId('held message')).toBeNull();
   network.cut();
 });

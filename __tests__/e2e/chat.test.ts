@@ -181,7 +181,10 @@ test('an expired sign-in keeps held messages, a refusal keeps its reason, and si
   await expect.poll(() => storedKeys(page)).toEqual([]);
 });
 
-test("a cookie that has changed hands shows nothing of the former user's, and sends nothing of theirs", async ({ api, open }) => {
+test("a cookie that has changed hands shows nothing of the former user's, and sends nothing of theirs", async ({
+  api,
+  open,
+}) => {
   const { id, stored } = await scene(api);
   const page = await open('radiologist@example.com', '/api/v1/health');
   const network = await networkSwitch(page);
@@ -191,7 +194,9 @@ test("a cookie that has changed hands shows nothing of the former user's, and se
   await write(page, 'Written by the radiologist');
 
   const [cookie] = await page.context().cookies();
-  await page.context().addCookies([{ ...cookie, value: (await api('facility@example.com')).token! }]);
+  await page
+    .context()
+    .addCookies([{ ...cookie, value: (await api('facility@example.com')).token! }]);
   network.mend();
   await expect(page.getByRole('heading', { name: /Dana Testwell/ })).toBeVisible();
   await write(page, 'Written by the facility');

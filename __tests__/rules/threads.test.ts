@@ -7,19 +7,29 @@ afterEach(() => vi.useRealTimers());
 
 test('following the gaps completes a thread, whatever was missed or came twice', () => {
   fc.assert(
-    fc.property(fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1 }), fc.integer({ min: 1, max: 50 }), (arrived, pageSize) => {
-      const countDown = (from, to) => Array.from({ length: from - to + 1 }, (_, n) => ({ sequence: from - n }));
-      let thread = arrived.reduce((known, sequence) => mergeEntries(known, [{ sequence }]), [] as { sequence: number }[]);
-      for (let cursor = cursorOfGap(thread); cursor; cursor = cursorOfGap(thread))
-        thread = mergeEntries(thread, countDown(cursor - 1, Math.max(cursor - pageSize, 1)));
-      expect(thread).toEqual(countDown(Math.max(...arrived), thread.at(-1)!.sequence));
-      expect(thread.at(-1)!.sequence).toBeLessThanOrEqual(Math.min(...arrived));
-    }),
+    fc.property(
+      fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1 }),
+      fc.integer({ min: 1, max: 50 }),
+      (arrived, pageSize) => {
+        const countDown = (from, to) =>
+          Array.from({ length: from - to + 1 }, (_, n) => ({ sequence: from - n }));
+        let thread = arrived.reduce(
+          (known, sequence) => mergeEntries(known, [{ sequence }]),
+          [] as { sequence: number }[],
+        );
+        for (let cursor = cursorOfGap(thread); cursor; cursor = cursorOfGap(thread))
+          thread = mergeEntries(thread, countDown(cursor - 1, Math.max(cursor - pageSize, 1)));
+        expect(thread).toEqual(countDown(Math.max(...arrived), thread.at(-1)!.sequence));
+        expect(thread.at(-1)!.sequence).toBeLessThanOrEqual(Math.min(...arrived));
+      },
+    ),
   );
 });
 
 test('reconnection backs off from half a second to thirty', () => {
-  expect([0, 1, 2, 6, 5000].map((failures) => retryDelay(failures, 1))).toEqual([500, 1000, 2000, 30_000, 30_000]);
+  expect([0, 1, 2, 6, 5000].map((failures) => retryDelay(failures, 1))).toEqual([
+    500, 1000, 2000, 30_000, 30_000,
+  ]);
   expect(retryDelay(6, 0)).toBe(15_000);
 });
 

@@ -81,6 +81,8 @@ export async function recordStep(
   { applicationId, step }: { applicationId: string; step: HiringStep },
 ): Promise<void> {
   const which = eq(conversations.applicationId, applicationId);
-  const rows = await prepareAppend(ctx.db, 'append_step', which).execute(entryValues(ctx, { step }));
+  const rows = await prepareAppend(ctx.db, 'append_step', which).execute(
+    entryValues(ctx, { step }),
+  );
   if (rows.length === 0) throw new Error('Open the conversation before announcing a step in it.');
 }

@@ -21,7 +21,12 @@ async function tellSome(ctx: Context, side: Side): Promise<number> {
   const due = ctx.db
     .select({ id: conversations.id })
     .from(conversations)
-    .where(and(eq(conversations.untoldSide, side), or(isNull(toldAt), lte(toldAt, before(now, quietPeriod)))))
+    .where(
+      and(
+        eq(conversations.untoldSide, side),
+        or(isNull(toldAt), lte(toldAt, before(now, quietPeriod))),
+      ),
+    )
     .limit(batchSize)
     .for('no key update', { skipLocked: true });
   const told = await ctx.db

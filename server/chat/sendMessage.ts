@@ -26,10 +26,19 @@ function statementFor(db: Queryable, role: Side): AppendStatement {
     facilityId: sql.placeholder('facilityId'),
   } as unknown as Party;
   const which = and(eq(conversations.id, sql.placeholder('conversationId')), readableBy(anySender));
-  return (kept[role] = prepareAppend(db, `append_${role}_message`, which, closedBecause(anySender)));
+  return (kept[role] = prepareAppend(
+    db,
+    `append_${role}_message`,
+    which,
+    closedBecause(anySender),
+  ));
 }
 
-async function store(ctx: Context, sender: Party, message: NewMessage): Promise<ThreadEntry | undefined> {
+async function store(
+  ctx: Context,
+  sender: Party,
+  message: NewMessage,
+): Promise<ThreadEntry | undefined> {
   const { userId: senderId, role, facilityId } = sender;
   const { conversationId, clientId, attachmentRef } = message;
   const untoldSide = role === 'facility' ? 'radiologist' : 'facility';

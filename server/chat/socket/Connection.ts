@@ -62,7 +62,8 @@ export class Connection {
   private async answer(data: Buffer): Promise<void> {
     try {
       const reply =
-        !this.isClosedByUs && (await answerFrame(this.ctx, this.notices, this.actor, data.toString()));
+        !this.isClosedByUs &&
+        (await answerFrame(this.ctx, this.notices, this.actor, data.toString()));
       if (reply) this.send(reply);
     } catch (error) {
       // Storing the frames behind this one would put them ahead of it when it is sent again.

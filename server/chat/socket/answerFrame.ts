@@ -18,7 +18,12 @@ function parseFrame(text: string): z.infer<typeof anyFrame> | undefined {
   }
 }
 
-async function store(ctx: Context, notices: NoticeTimer, actor: Actor, frame: unknown): Promise<ServerFrame | undefined> {
+async function store(
+  ctx: Context,
+  notices: NoticeTimer,
+  actor: Actor,
+  frame: unknown,
+): Promise<ServerFrame | undefined> {
   if (!isParty(actor)) throw refused('This is only for facilities and radiologists.');
   const { data, error } = newMessage.safeParse(frame);
   if (error)

@@ -41,7 +41,10 @@ export function createStore(): EnhancedStore<AppState> {
   return configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, resetForAnotherUser),
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(
+        api.middleware,
+        resetForAnotherUser,
+      ),
   });
 }
 

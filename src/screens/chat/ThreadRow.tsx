@@ -27,7 +27,12 @@ function isFollowedUp(message: Message, newer: ThreadEntry | undefined): boolean
 }
 
 function attachmentOf({ attachment, body }: Message): ReactNode {
-  if (attachment) return <View style={styles.file}><FileRow file={attachment} /></View>;
+  if (attachment)
+    return (
+      <View style={styles.file}>
+        <FileRow file={attachment} />
+      </View>
+    );
   return body === '' ? <Text color="muted">{removedAttachment}</Text> : null;
 }
 
