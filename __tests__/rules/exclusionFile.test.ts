@@ -39,6 +39,8 @@ test.each([
     'ISO dates and a lower-case header',
     clean.replaceAll('20190320', '2019-03-20').replace(/.*/, (header) => header.toLowerCase()),
   ],
+  ['exponents that lose no digit', clean.replace('2999999990', '2.999999990E+09')],
+  ['decomposed accents and a total', `${clean.normalize('NFD')}Total${','.repeat(17)}\n`],
 ])('gives the same rows for a copy with %s', async (_, copy) => {
   expect(await read(copy)).toEqual(await read(clean));
 });

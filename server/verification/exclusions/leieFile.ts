@@ -50,6 +50,14 @@ function* chunksOf(content: Buffer): Generator<Buffer> {
 
 const widthOf = (cells: string[]): number => cells.findLastIndex((cell) => cell.trim() !== '') + 1;
 
+function tidy(cell = ''): string {
+  return cell.normalize('NFKC').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+function isTotalRow({ LASTNAME, FIRSTNAME }: LeieRecord): boolean {
+  return FIRSTNAME === '' && /^(grand )?total\b/i.test(LASTNAME);
+}
+
 /** Each row of the list, in a copy that a spreadsheet may have saved again. */
 export async function* readLeieFile(content: Buffer): AsyncGenerator<LeieRecord> {
   const rows: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
@@ -73,8 +81,8 @@ export async function* readLeieFile(content: Buffer): AsyncGenerator<LeieRecord>
         );
       }
       const record = { line: info.lines } as LeieRecord;
-      columns.forEach((name, index) => (record[name] = cells[places[index] ?? -1]?.trim() ?? ''));
-      yield record;
+      columns.forEach((name, index) => (record[name] = tidy(cells[places[index] ?? -1])));
+      if (!isTotalRow(record)) yield record;
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -19,6 +19,8 @@ function unreadable(record: LeieRecord, column: keyof LeieRecord, why: string): 
 
 /** Undoes a spreadsheet's number formats where they lose nothing: 1,234,567,893 or 1234567893.00. */
 function digitsOf(text: string): string {
+  const [, lead = '', rest, power] = /^(\d)[.,](\d+)E\+?(\d+)$/i.exec(text) ?? [];
+  if (rest?.length === Number(power)) return lead + rest;
   return text.replace(/[.,]0{1,2}$/, '').replace(/[\s,.'’](?=\d{3})/g, '');
 }
 
@@ -43,11 +45,7 @@ function readDay(record: LeieRecord, column: 'DOB' | 'EXCLDATE'): Day | null {
   return new Date(day).toJSON()?.startsWith(day) ? day : null;
 }
 
-const listed = (parts: string[], separator: string): string =>
-  parts
-    .filter(Boolean)
-    .join(separator)
-    .replace(/[\s\p{Cc}]+/gu, ' ');
+const listed = (parts: string[], separator: string): string => parts.filter(Boolean).join(separator);
 
 export function toListEntry(record: LeieRecord): ListEntry {
   for (const column of ['LASTNAME', 'FIRSTNAME'] as const) {
