@@ -88,11 +88,11 @@ test('without the camera the ID comes from the library, and doubtful lookups go 
   api,
   open,
 }) => {
-  await onboard(await api('noor@example.com'), {
+  await onboard(await api('namesake@example.com'), {
     fullName: 'Noor Namesake, MD',
     npi: '2999900014',
   });
-  const page = await open('noor@example.com', '/verification', { permissions: [] });
+  const page = await open('namesake@example.com', '/verification', { permissions: [] });
   await button(page, 'Take a photo: Selfie').click();
   await expect(page.getByText('A selfie must be taken live')).toBeVisible();
   await expect(button(page, 'Choose a photo instead')).toHaveCount(0);

@@ -50,8 +50,7 @@ export async function changeItem(ctx: Context, item: Item, changes: ItemChanges)
     .update(items)
     .set({ ...changes, revision: sql`${items.revision} + 1` })
     .where(eq(items.id, item.id));
-  if (changes.queuedAt !== undefined && changes.queuedAt !== item.queuedAt)
-    await refreshOperators(ctx);
+  if (item.queuedAt || changes.queuedAt) await refreshOperators(ctx);
 }
 
 export async function voidDecisionsOn(

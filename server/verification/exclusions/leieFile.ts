@@ -51,7 +51,10 @@ function* chunksOf(content: Buffer): Generator<Buffer> {
 const widthOf = (cells: string[]): number => cells.findLastIndex((cell) => cell.trim() !== '') + 1;
 
 function tidy(cell = ''): string {
-  return cell.normalize('NFKC').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return cell
+    .normalize('NFKC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function isTotalRow({ LASTNAME, FIRSTNAME }: LeieRecord): boolean {

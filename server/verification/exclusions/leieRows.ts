@@ -45,7 +45,8 @@ function readDay(record: LeieRecord, column: 'DOB' | 'EXCLDATE'): Day | null {
   return new Date(day).toJSON()?.startsWith(day) ? day : null;
 }
 
-const listed = (parts: string[], separator: string): string => parts.filter(Boolean).join(separator);
+const listed = (parts: string[], separator: string): string =>
+  parts.filter(Boolean).join(separator);
 
 export function toListEntry(record: LeieRecord): ListEntry {
   for (const column of ['LASTNAME', 'FIRSTNAME'] as const) {

@@ -43,20 +43,22 @@ export function ItemLine({ item, detail, children }: Props): ReactNode {
       <View style={styles.icon}>
         <Icon name={itemIcons[item.kind]} color="accent" />
       </View>
-      <Stack gap="xs" grows>
-        <Row spreads align="flex-start">
-          <Text weight={600}>{name}</Text>
-          <Badge
-            label={itemStatusLabels[item.status]}
-            tone={statusTones[item.status]}
-            icon={item.status === 'verified' ? 'check' : undefined}
-          />
-        </Row>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
+      <Stack gap="sm" grows>
+        <Stack gap="xs">
+          <Row spreads align="flex-start">
+            <Text weight={600}>{name}</Text>
+            <Badge
+              label={itemStatusLabels[item.status]}
+              tone={statusTones[item.status]}
+              icon={item.status === 'verified' ? 'check' : undefined}
+            />
+          </Row>
+          {detail ? (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
         {children}
       </Stack>
     </Row>

@@ -69,9 +69,7 @@ export function formatOwnItemDetail(item: OwnItem): string {
 /** The line under an item in the facility's view. */
 export function formatPacketItemDetail(item: PacketItem): string {
   const isWithheld = identityKinds.includes(item.kind) && isApproved(item) && !item.file;
-  return [...formatApproval(item), ...(isWithheld ? ['Can be shared after signing'] : [])].join(
-    ' · ',
-  );
+  return [...formatApproval(item), ...(isWithheld ? ['Photo kept private'] : [])].join(' · ');
 }
 
 export function formatSendAction(item: OwnItem): string {

@@ -51,7 +51,7 @@ export function Evidence({ review }: { review: Review }): ReactNode {
   const idInFull = <Exhibit title="ID" file={idFile} height={isWide ? 320 : 220} />;
 
   if (identityKinds.includes(kind)) {
-    const height = isWide ? 260 : 150;
+    const height = isWide ? 220 : 150;
     return (
       <>
         <SideBySide>
@@ -81,5 +81,5 @@ export function Evidence({ review }: { review: Review }): ReactNode {
       </>
     );
   }
-  return <Exhibit title="Document" file={submittedFile ?? file} height={isWide ? 480 : 300} />;
+  return <Exhibit title="Document" file={submittedFile ?? file} height={isWide ? 600 : 340} />;
 }

@@ -82,7 +82,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
       />
       <Notice tone="warning" message={isRunningOut && 'Expires soon. Send the renewed licence.'} />
       {(takesFile(item) || file || isNpiRejected) && (
-        <Row wraps gap="lg" style={{ rowGap: 0, marginBottom: -space.sm }}>
+        <Row wraps gap="lg" style={{ rowGap: 0, marginVertical: -space.sm }}>
           {takesFile(item) && (
             <Button
               kind="link"
@@ -95,6 +95,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
           {file && (
             <Button
               kind="link"
+              icon="eye"
               label="View"
               spokenLabel={`View ${name}`}
               onPress={() => go.to('File', { id: file.fileRef })}

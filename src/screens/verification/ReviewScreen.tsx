@@ -7,6 +7,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
+import { useIsWide } from '@/components/theme/useTheme';
 import { formatShortDay } from '@/helpers/format/dates';
 import { formatItemName } from '@/helpers/format/packets';
 import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
@@ -118,6 +119,7 @@ function Subject({ review }: { review: Review }): ReactNode {
 export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
   const go = useGo();
   const remote = useReview({ params: { id: route.params.id } });
+  const isWide = useIsWide();
   const review = remote.data;
   if (!review) return <PendingScreen title="Review" onBack={go.back} remote={remote} />;
   return (
@@ -125,9 +127,10 @@ export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNod
       title={formatItemName(review)}
       onBack={go.back}
       onRefresh={remote.refresh}
+      aside={isWide && <Subject review={review} />}
       footer={<Decision key={review.id} review={review} />}
     >
-      <Subject review={review} />
+      {!isWide && <Subject review={review} />}
       <Evidence review={review} />
     </Screen>
   );
