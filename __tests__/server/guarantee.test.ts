@@ -1,0 +1,135 @@
+import { expect, test } from 'vitest';
+import { plusDays } from '@/helpers/rules/days';
+import { applyTo, dayFromNow, hire, jobsByType, offerTo, skipDays } from '../support/hiring';
+import { useTestServer } from '../support/testServer';
+import { signBoth, startWork } from '../support/work';
+
+const server = useTestServer();
+
+async function placement(jobChanges = {}) {
+  const facility = await server.newFacility();
+  const job = { ...jobsByType.permanent, ...jobChanges };
+  const agreement = await startWork(facility, await server.newRadiologist(), job);
+  const claim = (body = {}) =>
+    facility.post(`/agreements/${agreement.id}/guarantee-claims`, { reason: 'Moved away.', ...body });
+  const readPosting = () => facility.get(`/postings/${agreement.postingId}`);
+  return { facility, agreement, claim, readPosting };
+}
+
+const settle = ({ id }, status) => server.operator.post(`/guarantee-claims/${id}/settle`, { status });
+const waiting = async () => (await server.operator.get('/tab-counts')).Claims;
+
+async function freeOffer(facility, posting, changes = {}) {
+  const radiologist = await server.newRadiologist();
+  const application = await applyTo(radiologist, posting);
+  const startOn = await dayFromNow(facility, 30);
+  const offer = await offerTo(facility, application, { startOn, feeCents: 0, ...changes });
+  const accept = () => radiologist.call('POST', `/offers/${offer.id}/accept`);
+  return { radiologist, application, offer, accept };
+}
+
+test('only a signed permanent placement can be claimed on, once, by its own facility', async () => {
+  const { facility, facility2, radiologist } = server;
+  const claimOn = (client, { id }, reason = 'Left.') =>
+    client.post(`/agreements/${id}/guarantee-claims`, { reason });
+  const locum = await startWork(facility, radiologist);
+  await expect(claimOn(facility, locum)).rejects.toThrow('403 Only a permanent placement');
+  const { agreement } = await hire(facility, radiologist, jobsByType.permanent);
+  await expect(claimOn(facility, agreement)).rejects.toThrow(/403.*both sides have signed/);
+
+  await signBoth(facility, radiologist, agreement);
+  await expect(claimOn(facility2, agreement)).rejects.toThrow('404');
+  await expect(claimOn(facility, agreement, ' ')).rejects.toThrow('Say why they left');
+  const claim = await claimOn(facility, agreement);
+  await expect(claimOn(facility, agreement)).rejects.toThrow('409');
+  await expect(facility2.post(`/guarantee-claims/${claim.id}/ask-for-credit`)).rejects.toThrow('404');
+  await expect(facility.post(`/guarantee-claims/${claim.id}/settle`, { status: 'refunded' })).rejects.toThrow('403');
+});
+
+test.each([
+  ['unpaid', 0],
+  ['paid', 7_500_000],
+])('a credit of the %s fee refunds %i cents, once', async (_state, refundCents) => {
+  const { facility, claim, readPosting } = await placement();
+  const [invoice] = await facility.all('/invoices');
+  if (refundCents > 0)
+    await server.operator.post(`/invoices/${invoice.id}/payment`, { amountCents: refundCents, reference: 'Wire 1' });
+  const opened = await claim();
+
+  const results = await Promise.allSettled([settle(opened, 'refunded'), settle(opened, 'refunded')]);
+  expect(results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []))).toMatchObject([
+    { status: 'refunded', refundCents },
+  ]);
+  await expect(settle(opened, 'replaced')).rejects.toThrow('409 This claim has already been settled');
+  expect(await facility.all('/invoices')).toMatchObject([{ status: 'credited' }]);
+  expect((await readPosting()).status).toBe('filled');
+});
+
+test('a free replacement bills $0.00 at any salary, once, whatever other offers showed it', async () => {
+  const { facility, claim, readPosting } = await placement({ openings: 3 });
+  const opened = await claim();
+  await settle(opened, 'replaced');
+  await expect(settle(opened, 'replaced')).rejects.toThrow('409');
+  const posting = await readPosting();
+  await expect(freeOffer(facility, posting, { feeCents: 7_500_000 })).rejects.toThrow(/409.*Placement fee: \$0\.00/);
+  const rivals = [
+    await freeOffer(facility, posting, { rateCents: 90_000_000 }),
+    await freeOffer(facility, posting, { rateCents: 90_000_000 }),
+  ];
+
+  const replies = await Promise.all(rivals.map(({ accept }) => accept()));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect((await facility.all('/invoices')).map((invoice) => invoice.totalCents)).toEqual([0, 7_500_000]);
+  await expect(settle(opened, 'refunded')).rejects.toThrow('has been used');
+  const { application } = rivals[replies.findIndex(({ status }) => status === 409)];
+  await expect(offerTo(facility, application, { feeCents: 0 })).rejects.toThrow('409');
+  expect((await offerTo(facility, application)).feeCents).toBe(7_500_000);
+});
+
+test('a replacement reopens a closed posting, survives a cancellation and follows a repost', async () => {
+  const { facility, agreement, claim, readPosting } = await placement({ openings: 3 });
+  await facility.post(`/postings/${agreement.postingId}/close`);
+  await settle(await claim(), 'replaced');
+  const posting = await readPosting();
+  expect(posting).toMatchObject({ status: 'open', openings: 1, openingsTaken: 0 });
+
+  const { body: cancelled } = await (await freeOffer(facility, posting)).accept();
+  await facility.post(`/agreements/${cancelled.id}/cancel`);
+  const reposted = await facility.post(`/postings/${posting.id}/repost`, { rateCents: 60_000_000 });
+  expect((await (await freeOffer(facility, reposted)).accept()).body).toMatchObject({
+    rateCents: 60_000_000,
+    feeCents: 0,
+  });
+  const guarantee = await facility.get(`/agreements/${agreement.id}/guarantee`);
+  expect(guarantee.claim.replacement).toEqual({ postingId: reposted.id, status: 'used' });
+});
+
+test('an unused replacement can become a credit, which withdraws the offers that showed it', async () => {
+  const { facility, claim, readPosting } = await placement();
+  const before = await waiting();
+  const opened = await claim({ wantsCredit: true });
+  expect(await waiting()).toBe(before + 1);
+  await settle(opened, 'replaced');
+  expect(await waiting()).toBe(before);
+  const { application, accept } = await freeOffer(facility, await readPosting());
+
+  await facility.post(`/guarantee-claims/${opened.id}/ask-for-credit`);
+  expect((await server.operator.all('/guarantee-claims?show=waiting'))[0].id).toBe(opened.id);
+  expect(await settle(opened, 'refunded')).toMatchObject({ replacement: { status: 'credited' } });
+  expect(await waiting()).toBe(before);
+  expect((await accept()).status).toBe(409);
+  expect((await facility.get(`/applications/${application.id}`)).hasFreeReplacement).toBe(false);
+  expect(await facility.all('/invoices')).toMatchObject([{ status: 'credited' }]);
+});
+
+test('leaving on day 90 counts, and on day 91 does not', async () => {
+  const { facility, agreement, claim } = await placement();
+  const day = (count) => ({ lastDayOn: plusDays(agreement.startOn, count) });
+  await expect(claim(day(1))).rejects.toThrow('on or after their last day');
+  await expect(claim(day(-1))).rejects.toThrow('before they accepted');
+
+  await skipDays(facility, 95);
+  await expect(claim()).rejects.toThrow(/403.*day 90/);
+  await expect(claim(day(91))).rejects.toThrow(/403.*day 90/);
+  expect(await claim(day(90))).toMatchObject({ status: 'open', ...day(90) });
+});
