@@ -87,7 +87,7 @@ class Model {
   reject = (one: Candidate) => this.leave(one, 'withdrawn', 'rejected');
 }
 
-const weights = { apply: 8, offer: 14, accept: 7, cancel: 4, revise: 3, withdrawOffer: 2, decline: 2, withdraw: 2, reject: 1, wait: 1, close: 1 };
+const weights = { apply: 8, offer: 14, accept: 7, cancel: 4, revise: 3, withdrawOffer: 2, decline: 4, withdraw: 2, reject: 1, wait: 1, close: 1 };
 const step = fc.tuple(
   fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array<string>(weight).fill(name))),
   fc.nat(2),
@@ -145,6 +145,6 @@ test('any sequence of hiring steps is allowed or refused just as the rules say',
   }
 
   const steps = fc.array(step, { minLength: 25, maxLength: 35 });
-  await fc.assert(fc.asyncProperty(fc.integer({ min: 1, max: 2 }), steps, run), { numRuns: 12 });
+  await fc.assert(fc.asyncProperty(fc.integer({ min: 1, max: 2 }), steps, run), { numRuns: 12, unbiased: true });
   expect([...succeeded].sort()).toEqual(Object.keys(weights).sort());
 });
