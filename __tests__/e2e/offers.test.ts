@@ -3,16 +3,25 @@ import { button, expect, field, inspect, pickDays, shown, test } from '../suppor
 import { applyTo, dayFromNow, hire, jobsByType, postJob } from '../support/hiring';
 import { startWork } from '../support/work';
 
-const inDialog = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const inDialog = (page, name) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
-test('an offer is declined, made again, revised and accepted, and the days left over are posted', async ({ open, api }) => {
+test('an offer is declined, made again, revised and accepted, and the days left over are posted', async ({
+  open,
+  api,
+}) => {
   const client = await api('facility@example.com');
   const reader = await api('radiologist@example.com');
   const startOn = await dayFromNow(client, 200);
   const day = (count) => plusDays(startOn, count);
   const elsewhere = { title: 'Weekend reads', startOn: day(-1), endOn: day(0) };
   await hire(client, reader, elsewhere, { terms: 'Final reads. Malpractice covered.' });
-  const posting = await postJob(client, { state: 'WA', startOn, endOn: day(4), expectedQuantity: 40 });
+  const posting = await postJob(client, {
+    state: 'WA',
+    startOn,
+    endOn: day(4),
+    expectedQuantity: 40,
+  });
   const { id } = await reader.post(`/postings/${posting.id}/applications`, {
     termsVersion: posting.termsVersion,
     note: 'Free for the first three days.',
@@ -46,7 +55,14 @@ test('an offer is declined, made again, revised and accepted, and the days left 
   await expect(button(radiologist, /Night cover/)).toContainText('Posted at $300/hour');
   await inspect(radiologist, 'my-applications');
   await button(radiologist, /Night cover/).click();
-  for (const text of ['$6,600 for 24 hours', '$25 below the posted', 'Overlaps Weekend reads', 'not billed here', 'Expires', '30 days to pay'])
+  for (const text of [
+    '$6,600 for 24 hours',
+    '$25 below the posted',
+    'Overlaps Weekend reads',
+    'not billed here',
+    'Expires',
+    '30 days to pay',
+  ])
     await expect(radiologist.getByTestId('offer')).toContainText(text);
   await inspect(radiologist, 'offer');
   await button(radiologist, 'Decline').click();
@@ -55,7 +71,9 @@ test('an offer is declined, made again, revised and accepted, and the days left 
   await expect(shown(radiologist, 'Offer declined')).toBeVisible();
 
   await facility.reload();
-  await expect(facility.getByTestId('earlier offer')).toContainText('I would come for the posted rate.');
+  await expect(facility.getByTestId('earlier offer')).toContainText(
+    'I would come for the posted rate.',
+  );
   await button(facility, 'Make an offer').click();
   await field(facility, 'Rate per hour').fill('300');
   await button(facility, 'Send offer').click();
@@ -64,7 +82,10 @@ test('an offer is declined, made again, revised and accepted, and the days left 
   await field(facility, 'Rate per hour').fill('310');
   await button(facility, 'Send revised offer').click();
   await button(facility, 'Send anyway').click();
-  await expect(facility.getByTestId('earlier offer')).toHaveText([/\$300\/hour.*Revised/, /\$275\/hour.*Declined/]);
+  await expect(facility.getByTestId('earlier offer')).toHaveText([
+    /\$300\/hour.*Revised/,
+    /\$275\/hour.*Declined/,
+  ]);
   await inspect(facility, 'applicant-offered');
 
   await radiologist.reload();
@@ -87,17 +108,24 @@ test('an offer is declined, made again, revised and accepted, and the days left 
   });
 });
 
-test('a lost reply sends one offer, and offers and applications can be taken back', async ({ open, api }) => {
+test('a lost reply sends one offer, and offers and applications can be taken back', async ({
+  open,
+  api,
+}) => {
   const client = await api('facility@example.com');
   const posting = await postJob(client, { startOn: await dayFromNow(client, -3) });
   const { id } = await applyTo(await api('radiologist@example.com'), posting);
   const facility = await open('facility@example.com', `/applications/${id}/offer`);
   await expect(shown(facility, 'The posted start date has passed.')).toBeVisible();
 
-  await facility.route('**/offers', async (route) => {
-    await route.fetch();
-    await route.abort();
-  }, { times: 1 });
+  await facility.route(
+    '**/offers',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await button(facility, 'Send offer').click();
   await expect(shown(facility, 'Offer sent · waiting for the radiologist')).toBeVisible();
   expect((await client.get(`/applications/${id}`)).offers).toMatchObject([
@@ -113,7 +141,10 @@ test('a lost reply sends one offer, and offers and applications can be taken bac
   await expect(button(radiologist, 'Apply again')).toBeVisible();
   await inspect(radiologist, 'withdrawn');
   await button(radiologist, 'Apply again').click();
-  await radiologist.getByRole('button', { name: /^Apply/ }).filter({ visible: true }).click();
+  await radiologist
+    .getByRole('button', { name: /^Apply/ })
+    .filter({ visible: true })
+    .click();
   await button(radiologist, 'Send application').click();
   await expect(button(radiologist, 'See your application')).toBeVisible();
 
@@ -126,9 +157,16 @@ test('a lost reply sends one offer, and offers and applications can be taken bac
   await expect(shown(facility, 'You declined this applicant.')).toBeVisible();
 });
 
-test('a guarantee claim is opened and settled, and the next offer shows no fee', async ({ open, api }) => {
+test('a guarantee claim is opened and settled, and the next offer shows no fee', async ({
+  open,
+  api,
+}) => {
   const client = await api('facility@example.com');
-  const agreement = await startWork(client, await api('radiologist@example.com'), jobsByType.permanent);
+  const agreement = await startWork(
+    client,
+    await api('radiologist@example.com'),
+    jobsByType.permanent,
+  );
   const facility = await open('facility@example.com', `/agreements/${agreement.id}/guarantee`);
   await field(facility, 'Why they left').fill('Moved abroad.');
   await button(facility, 'Open a claim').click();
@@ -148,7 +186,10 @@ test('a guarantee claim is opened and settled, and the next offer shows no fee',
   await inDialog(operator, 'Grant replacement').click();
   await expect(claim).toHaveCount(0);
 
-  await applyTo(await api('radiologist2@example.com'), await client.get(`/postings/${agreement.postingId}`));
+  await applyTo(
+    await api('radiologist2@example.com'),
+    await client.get(`/postings/${agreement.postingId}`),
+  );
   await facility.reload();
   await expect(button(facility, 'Ask for a credit instead')).toBeVisible();
   await inspect(facility, 'claim-settled');

@@ -9,7 +9,8 @@ import { useTestServer } from '../support/testServer';
 import { signBoth } from '../support/work';
 
 const server = useTestServer();
-const subjectsFor = async ({ user }) => (await server.mailTo(user.email)).map((mail) => mail.subject);
+const subjectsFor = async ({ user }) =>
+  (await server.mailTo(user.email)).map((mail) => mail.subject);
 
 test('withdrawing declines the live offer, and applying again renews the same application', async () => {
   const { facility, radiologist } = server;

@@ -11,12 +11,16 @@ async function placement(jobChanges = {}) {
   const job = { ...jobsByType.permanent, ...jobChanges };
   const agreement = await startWork(facility, await server.newRadiologist(), job);
   const claim = (body = {}) =>
-    facility.post(`/agreements/${agreement.id}/guarantee-claims`, { reason: 'Moved away.', ...body });
+    facility.post(`/agreements/${agreement.id}/guarantee-claims`, {
+      reason: 'Moved away.',
+      ...body,
+    });
   const readPosting = () => facility.get(`/postings/${agreement.postingId}`);
   return { facility, agreement, claim, readPosting };
 }
 
-const settle = ({ id }, status) => server.operator.post(`/guarantee-claims/${id}/settle`, { status });
+const settle = ({ id }, status) =>
+  server.operator.post(`/guarantee-claims/${id}/settle`, { status });
 const waiting = async () => (await server.operator.get('/tab-counts')).Claims;
 
 async function freeOffer(facility, posting, changes = {}) {
@@ -42,8 +46,12 @@ test('only a signed permanent placement can be claimed on, once, by its own faci
   await expect(claimOn(facility, agreement, ' ')).rejects.toThrow('Say why they left');
   const claim = await claimOn(facility, agreement);
   await expect(claimOn(facility, agreement)).rejects.toThrow('409');
-  await expect(facility2.post(`/guarantee-claims/${claim.id}/ask-for-credit`)).rejects.toThrow('404');
-  await expect(facility.post(`/guarantee-claims/${claim.id}/settle`, { status: 'refunded' })).rejects.toThrow('403');
+  await expect(facility2.post(`/guarantee-claims/${claim.id}/ask-for-credit`)).rejects.toThrow(
+    '404',
+  );
+  await expect(
+    facility.post(`/guarantee-claims/${claim.id}/settle`, { status: 'refunded' }),
+  ).rejects.toThrow('403');
 });
 
 test.each([
@@ -53,14 +61,22 @@ test.each([
   const { facility, claim, readPosting } = await placement();
   const [invoice] = await facility.all('/invoices');
   if (refundCents > 0)
-    await server.operator.post(`/invoices/${invoice.id}/payment`, { amountCents: refundCents, reference: 'Wire 1' });
+    await server.operator.post(`/invoices/${invoice.id}/payment`, {
+      amountCents: refundCents,
+      reference: 'Wire 1',
+    });
   const opened = await claim();
 
-  const results = await Promise.allSettled([settle(opened, 'refunded'), settle(opened, 'refunded')]);
-  expect(results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []))).toMatchObject([
-    { status: 'refunded', refundCents },
+  const results = await Promise.allSettled([
+    settle(opened, 'refunded'),
+    settle(opened, 'refunded'),
   ]);
-  await expect(settle(opened, 'replaced')).rejects.toThrow('409 This claim has already been settled');
+  expect(
+    results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])),
+  ).toMatchObject([{ status: 'refunded', refundCents }]);
+  await expect(settle(opened, 'replaced')).rejects.toThrow(
+    '409 This claim has already been settled',
+  );
   expect(await facility.all('/invoices')).toMatchObject([{ status: 'credited' }]);
   expect((await readPosting()).status).toBe('filled');
 });
@@ -71,7 +87,9 @@ test('a free replacement bills $0.00 at any salary, once, whatever other offers 
   await settle(opened, 'replaced');
   await expect(settle(opened, 'replaced')).rejects.toThrow('409');
   const posting = await readPosting();
-  await expect(freeOffer(facility, posting, { feeCents: 7_500_000 })).rejects.toThrow(/409.*Placement fee: \$0\.00/);
+  await expect(freeOffer(facility, posting, { feeCents: 7_500_000 })).rejects.toThrow(
+    /409.*Placement fee: \$0\.00/,
+  );
   const rivals = [
     await freeOffer(facility, posting, { rateCents: 90_000_000 }),
     await freeOffer(facility, posting, { rateCents: 90_000_000 }),
@@ -79,7 +97,9 @@ test('a free replacement bills $0.00 at any salary, once, whatever other offers 
 
   const replies = await Promise.all(rivals.map(({ accept }) => accept()));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
-  expect((await facility.all('/invoices')).map((invoice) => invoice.totalCents)).toEqual([0, 7_500_000]);
+  expect((await facility.all('/invoices')).map((invoice) => invoice.totalCents)).toEqual([
+    0, 7_500_000,
+  ]);
   await expect(settle(opened, 'refunded')).rejects.toThrow('has been used');
   const { application } = rivals[replies.findIndex(({ status }) => status === 409)];
   await expect(offerTo(facility, application, { feeCents: 0 })).rejects.toThrow('409');

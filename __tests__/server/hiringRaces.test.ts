@@ -17,7 +17,9 @@ test.each([1, 3])('twenty acceptances at once fill exactly %i opening(s)', async
   }
 
   const replies = await Promise.all(
-    offered.map(({ radiologist, offerId }) => radiologist.call('POST', `/offers/${offerId}/accept`)),
+    offered.map(({ radiologist, offerId }) =>
+      radiologist.call('POST', `/offers/${offerId}/accept`),
+    ),
   );
   expect(
     replies.filter(({ status }) => status !== 200).map(({ status, body }) => [status, body.detail]),
@@ -27,7 +29,9 @@ test.each([1, 3])('twenty acceptances at once fill exactly %i opening(s)', async
     Array(openings).fill(7_500_000),
   );
   const applications = await facility.all(`/postings/${posting.id}/applications`);
-  expect(applications.filter(({ offer }) => offer.status === 'expired')).toHaveLength(20 - openings);
+  expect(applications.filter(({ offer }) => offer.status === 'expired')).toHaveLength(
+    20 - openings,
+  );
   const loser = offered[replies.findIndex(({ status }) => status === 409)].radiologist;
   const mail = await server.mailTo(loser.user.email);
   expect(mail.map(({ subject }) => subject)).toContain('Night cover has been filled');
@@ -47,7 +51,11 @@ async function repeated(client: Client, path: string, body?: unknown) {
 test('a repeated request never makes a second posting, application, offer or agreement', async () => {
   const facility = await server.newFacility();
   const radiologist = await server.newRadiologist();
-  const posting = await repeated(facility, '/postings', await jobBody(facility, jobsByType.permanent));
+  const posting = await repeated(
+    facility,
+    '/postings',
+    await jobBody(facility, jobsByType.permanent),
+  );
   const application = await repeated(radiologist, `/postings/${posting.id}/applications`, {
     termsVersion: posting.termsVersion,
   });
@@ -56,7 +64,12 @@ test('a repeated request never makes a second posting, application, offer or agr
   const revised = await repeated(facility, `/offers/${offer.id}/revise`, terms);
   await repeated(radiologist, `/offers/${revised.id}/accept`);
 
-  for (const list of ['/postings', `/postings/${posting.id}/applications`, '/agreements', '/invoices'])
+  for (const list of [
+    '/postings',
+    `/postings/${posting.id}/applications`,
+    '/agreements',
+    '/invoices',
+  ])
     expect(await facility.all(list), list).toHaveLength(1);
   expect((await facility.get(`/applications/${application.id}`)).offers).toHaveLength(2);
 });
@@ -65,14 +78,20 @@ test('without a key, one of several like requests wins and the rest are told why
   const { facility, radiologist } = server;
   const posting = await postJob(facility, { openings: 5 });
   async function race(client: Client, path: string, body?: unknown) {
-    const replies = await Promise.all(Array.from({ length: 5 }, () => client.call('POST', path, body)));
+    const replies = await Promise.all(
+      Array.from({ length: 5 }, () => client.call('POST', path, body)),
+    );
     expect(replies.map(({ status }) => status).sort(), path).toEqual([200, 409, 409, 409, 409]);
     return replies.find(({ status }) => status === 200)!.body;
   }
   const application = await race(radiologist, `/postings/${posting.id}/applications`, {
     termsVersion: posting.termsVersion,
   });
-  const offer = await race(facility, `/applications/${application.id}/offers`, offerBody(application));
+  const offer = await race(
+    facility,
+    `/applications/${application.id}/offers`,
+    offerBody(application),
+  );
   await race(radiologist, `/offers/${offer.id}/accept`);
   expect((await facility.get(`/postings/${posting.id}`)).openingsTaken).toBe(1);
 });
@@ -84,7 +103,12 @@ test('an acceptance and a revision, withdrawal or closing never both succeed', a
     const application = await applyTo(radiologist, posting);
     const offer = await offerTo(facility, application);
     const rivals = [
-      () => facility.call('POST', `/offers/${offer.id}/revise`, offerBody(application, { rateCents: 40_000 })),
+      () =>
+        facility.call(
+          'POST',
+          `/offers/${offer.id}/revise`,
+          offerBody(application, { rateCents: 40_000 }),
+        ),
       () => facility.call('POST', `/offers/${offer.id}/withdraw`),
       () => facility.call('POST', `/applications/${application.id}/reject`),
       () => facility.call('POST', `/postings/${posting.id}/close`),

@@ -87,9 +87,23 @@ class Model {
   reject = (one: Candidate) => this.leave(one, 'withdrawn', 'rejected');
 }
 
-const weights = { apply: 8, offer: 14, accept: 7, cancel: 4, revise: 3, withdrawOffer: 2, decline: 4, withdraw: 2, reject: 1, wait: 1, close: 1 };
+const weights = {
+  apply: 8,
+  offer: 14,
+  accept: 7,
+  cancel: 4,
+  revise: 3,
+  withdrawOffer: 2,
+  decline: 4,
+  withdraw: 2,
+  reject: 1,
+  wait: 1,
+  close: 1,
+};
 const step = fc.tuple(
-  fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array<string>(weight).fill(name))),
+  fc.constantFrom(
+    ...Object.entries(weights).flatMap(([name, weight]) => Array<string>(weight).fill(name)),
+  ),
   fc.nat(2),
 );
 
@@ -108,7 +122,11 @@ test('any sequence of hiring steps is allowed or refused just as the rules say',
       const [one, radiologist] = [model.candidates[who], radiologists[who]];
       const { applicationId, offerId, agreementId } = one;
       const [client, path, body] = {
-        apply: [radiologist, `/postings/${posting.id}/applications`, { termsVersion: posting.termsVersion }],
+        apply: [
+          radiologist,
+          `/postings/${posting.id}/applications`,
+          { termsVersion: posting.termsVersion },
+        ],
         offer: [facility, `/applications/${applicationId}/offers`, terms],
         revise: [facility, `/offers/${offerId}/revise`, terms],
         withdrawOffer: [facility, `/offers/${offerId}/withdraw`],
@@ -129,13 +147,21 @@ test('any sequence of hiring steps is allowed or refused just as the rules say',
       }
       const reply = await client.call('POST', path, body);
       expect(reply.status, `${name}: ${reply.body.detail}`).toBe(isAllowed ? 200 : 409);
-      const made = { apply: 'applicationId', offer: 'offerId', revise: 'offerId', accept: 'agreementId' }[name];
+      const made = {
+        apply: 'applicationId',
+        offer: 'offerId',
+        revise: 'offerId',
+        accept: 'agreementId',
+      }[name];
       if (isAllowed && made) one[made] = reply.body.id;
     }
 
     for (const { applicationId, status, offers } of model.candidates.filter((one) => one.status)) {
       const read = await facility.get(`/applications/${applicationId}`);
-      expect([read.status, read.offers.map((offer) => offer.status).reverse()]).toEqual([status, offers]);
+      expect([read.status, read.offers.map((offer) => offer.status).reverse()]).toEqual([
+        status,
+        offers,
+      ]);
     }
     expect(await facility.get(`/postings/${posting.id}`)).toMatchObject({
       status: model.posting,
@@ -145,6 +171,9 @@ test('any sequence of hiring steps is allowed or refused just as the rules say',
   }
 
   const steps = fc.array(step, { minLength: 25, maxLength: 35 });
-  await fc.assert(fc.asyncProperty(fc.integer({ min: 1, max: 2 }), steps, run), { numRuns: 12, unbiased: true });
+  await fc.assert(fc.asyncProperty(fc.integer({ min: 1, max: 2 }), steps, run), {
+    numRuns: 12,
+    unbiased: true,
+  });
   expect([...succeeded].sort()).toEqual(Object.keys(weights).sort());
 });

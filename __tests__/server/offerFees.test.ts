@@ -39,7 +39,10 @@ test('each fee case is offered at its fee line and no other, and invoiced to the
   await goTo(plusDays(startOn, 20));
   for (const { row, radiologist, agreement } of hires) {
     for (const [day, entry] of entriesFor(row).entries()) {
-      const { id } = await logWork(radiologist, agreement, { workDate: plusDays(startOn, day), ...entry });
+      const { id } = await logWork(radiologist, agreement, {
+        workDate: plusDays(startOn, day),
+        ...entry,
+      });
       await facility.post(`/timesheet-entries/${id}/confirm`);
     }
   }

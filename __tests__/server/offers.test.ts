@@ -2,7 +2,16 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dayAt, plusDays, weekdayOf } from '@/helpers/rules/days';
 import { packets } from '../../server/verification/tables';
-import { applyTo, dayFromNow, hire, jobsByType, offerBody, offerTo, postJob, skipDays } from '../support/hiring';
+import {
+  applyTo,
+  dayFromNow,
+  hire,
+  jobsByType,
+  offerBody,
+  offerTo,
+  postJob,
+  skipDays,
+} from '../support/hiring';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
@@ -59,7 +68,10 @@ test('an offer of only the required fields takes the rest from its posting', asy
     [jobsByType.permanent, day(200), { endOn: null, expectedQuantity: null }],
   ] as [object, string, object][]) {
     const application = await applyTo(server.radiologist2, await postJob(facility, job));
-    expect(await offerTo(facility, application, { startOn })).toMatchObject({ startOn, ...expected });
+    expect(await offerTo(facility, application, { startOn })).toMatchObject({
+      startOn,
+      ...expected,
+    });
   }
 });
 
@@ -122,7 +134,9 @@ test('an offer cannot go to, or be accepted by, someone whose packet has lapsed'
   await ctx.db.update(packets).set({ status: 'lapsed' }).where(isTheirs);
 
   await expect(radiologist.post(`/offers/${offer.id}/accept`)).rejects.toThrow('403');
-  await expect(facility.post(`/offers/${offer.id}/revise`, offerBody(application))).rejects.toThrow('403');
+  await expect(facility.post(`/offers/${offer.id}/revise`, offerBody(application))).rejects.toThrow(
+    '403',
+  );
   await facility.post(`/offers/${offer.id}/withdraw`);
   await expect(offerTo(facility, application)).rejects.toThrow(/403.*no longer verified/);
 });
@@ -144,8 +158,15 @@ test('the days that an accepted offer leaves over are posted once, at the posted
   const { facility } = server;
   const startOn = await dayFromNow(facility, 10);
   const day = (count) => plusDays(startOn, count);
-  const { radiologist, application, path } = await applicant({ endOn: day(4), expectedQuantity: 40 });
-  const offer = await offerTo(facility, application, { rateCents: 33_000, startOn: day(1), endOn: day(2) });
+  const { radiologist, application, path } = await applicant({
+    endOn: day(4),
+    expectedQuantity: 40,
+  });
+  const offer = await offerTo(facility, application, {
+    rateCents: 33_000,
+    startOn: day(1),
+    endOn: day(2),
+  });
   const post = () => facility.post(`/offers/${offer.id}/leftover-days`);
 
   await expect(post()).rejects.toThrow('403');
@@ -172,13 +193,20 @@ test('an offer expires after seven days or with its start date, and both sides a
   ]);
 
   await skipDays(facility, 4);
-  expect(await facility.get(sooner.path)).toMatchObject({ status: 'applied', offer: { status: 'expired' } });
+  expect(await facility.get(sooner.path)).toMatchObject({
+    status: 'applied',
+    offer: { status: 'expired' },
+  });
   expect((await facility.get(later.path)).status).toBe('offered');
   await skipDays(facility, 3);
-  await expect(later.radiologist.post(`/offers/${weekLong.id}/accept`)).rejects.toThrow('409 This offer has expired');
+  await expect(later.radiologist.post(`/offers/${weekLong.id}/accept`)).rejects.toThrow(
+    '409 This offer has expired',
+  );
   for (const { user } of [facility, later.radiologist]) {
     const mail = await server.mailTo(user.email);
-    const about = mail.filter(({ subject, text }) => subject.startsWith('Offer expired') && text.includes(later.path));
+    const about = mail.filter(
+      ({ subject, text }) => subject.startsWith('Offer expired') && text.includes(later.path),
+    );
     expect(about).toHaveLength(1);
   }
   expect((await offerTo(facility, later.application)).status).toBe('sent');

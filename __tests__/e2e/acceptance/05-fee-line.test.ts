@@ -6,7 +6,10 @@ import { applyTo, dayFromNow, postJob } from '../../support/hiring';
 const dollars = (cents) =>
   (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
 
-test('Acceptance check 5: at $300/hour the fee line reads $45.00 per hour before Send', async ({ open, api }) => {
+test('Acceptance check 5: at $300/hour the fee line reads $45.00 per hour before Send', async ({
+  open,
+  api,
+}) => {
   const facility = await api('facility@example.com');
   const radiologist = await api('radiologist@example.com');
   const { id } = await applyTo(radiologist, await postJob(facility, { expectedQuantity: 120 }));
@@ -22,14 +25,21 @@ test('Acceptance check 5: at $300/hour the fee line reads $45.00 per hour before
     await field(page, 'Terms').click();
     for (const part of [field(page, 'Terms'), feeLine, button(page, 'Send offer')])
       await expect(part).toBeInViewport();
-    const [line, send] = [await feeLine.boundingBox(), await button(page, 'Send offer').boundingBox()];
+    const [line, send] = [
+      await feeLine.boundingBox(),
+      await button(page, 'Send offer').boundingBox(),
+    ];
     expect(send!.y - (line!.y + line!.height)).toBeGreaterThanOrEqual(0);
     expect(send!.y - (line!.y + line!.height)).toBeLessThan(16);
   });
 
   await test.step('it follows each keystroke', async () => {
     await field(page, 'Rate per hour').fill('');
-    for (const [key, fee] of [['3', '$0.45'], ['0', '$4.50'], ['0', '$45.00']]) {
+    for (const [key, fee] of [
+      ['3', '$0.45'],
+      ['0', '$4.50'],
+      ['0', '$45.00'],
+    ]) {
       await page.keyboard.press(key);
       await expect(feeLine).toHaveText(`Platform fee 15%: ${fee} per hour`);
     }
@@ -64,7 +74,9 @@ test('every fee case shows to the cent on Send offer', async ({ open, api }) => 
       await page.getByRole('textbox', { name: `${unit}s` }).fill(String(quantity));
       await expect(page.getByTestId(/^sum: Work, /)).toContainText(dollars(workCents));
       await expect(page.getByTestId('sum: Platform fee')).toContainText(dollars(feeCents));
-      await expect(page.getByTestId('sum: Estimated total')).toContainText(dollars(workCents + feeCents));
+      await expect(page.getByTestId('sum: Estimated total')).toContainText(
+        dollars(workCents + feeCents),
+      );
       if (rateCents === 1235) {
         await expect(page.getByRole('status').filter({ hasText: '$1.85 per read' })).toContainText(
           'Exactly $1.8525. Each invoice rounds once, on the total.',

@@ -78,7 +78,7 @@ export function ClaimCard({ claim, today, children }: Props): ReactNode {
       <Fact
         icon="shield"
         text={outcomeOf(claim)}
-        detail={`Placement fee: ${formatMoney(placement.feeCents)}`}
+        detail={`The fee for this hire was ${formatMoney(placement.feeCents)}.`}
       />
       {children}
     </Card>

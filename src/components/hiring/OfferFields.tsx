@@ -83,7 +83,7 @@ function DatesAndQuantity({ form, application, today }: Props): ReactNode {
   );
 }
 
-function Deadline({ form: { control }, today }: Props): ReactNode {
+export function OfferDeadline({ form: { control }, today }: Omit<Props, 'application'>): ReactNode {
   const startOn = useWatch({ control, name: 'schedule' })?.startOn;
   const text =
     startOn && startOn < plusDays(today, daysToAnswer)
@@ -113,7 +113,13 @@ export function OfferFields(props: Props): ReactNode {
       <Bound control={control} name="terms">
         {(field) => (
           <Stack gap="none">
-            <TextField {...field} label="Terms" multiline hint={isSalary ? null : notBilledHere} />
+            <TextField
+              {...field}
+              label="Terms"
+              placeholder="Hours, kind of reads, malpractice cover"
+              multiline
+              hint={isSalary ? null : notBilledHere}
+            />
             {lastTerms && field.value.trim() === '' && (
               <Button
                 kind="link"
@@ -125,7 +131,6 @@ export function OfferFields(props: Props): ReactNode {
           </Stack>
         )}
       </Bound>
-      <Deadline {...props} />
     </>
   );
 }

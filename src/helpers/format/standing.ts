@@ -44,3 +44,14 @@ export function formatStanding(application: Application, reader: Side): string {
   const turn = isTurnOf(reader, standing) ? 'your turn' : `waiting for the ${standing.turn}`;
   return `${standing.label} · ${turn}${application.status === 'accepted' ? ' to sign' : ''}`;
 }
+
+/** What happens next, for a radiologist who holds no offer. */
+export function formatWithoutOffer({ status, job }: Application): string {
+  if (status === 'rejected')
+    return `${job.facilityName} is not going ahead. Your conversation stays open.`;
+  if (job.status !== 'open') return 'This job is no longer open. Your conversation stays open.';
+  if (status === 'withdrawn') return 'You can apply again while the job is open.';
+  return status === 'declined'
+    ? `${job.facilityName} can still send you another offer.`
+    : `${job.facilityName} has your application and packet. We will tell you as soon as they answer.`;
+}

@@ -14,6 +14,7 @@ import { Section } from '@/components/primitives/Section';
 import { Row } from '@/components/primitives/Stack';
 import { formatMoney } from '@/helpers/format/money';
 import { can, liveOffer, standingOffer, whyNoOffer } from '@/helpers/rules/applications';
+import { offerFeeCents } from '@/helpers/rules/offers';
 import { useToday } from '@/hooks/account';
 import { useApplication, useRejectApplicant, useWithdrawOffer } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -85,7 +86,21 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
       title="Applicant"
       onBack={go.back}
       onRefresh={remote.refresh}
-      aside={offer && <CostPanel {...offer} schedule={offer} />}
+      aside={
+        offer ? (
+          <CostPanel {...offer} schedule={offer} />
+        ) : (
+          isUndecided && (
+            <Section title="At the posted rate">
+              <CostPanel
+                {...job}
+                schedule={job}
+                feeCents={offerFeeCents(job.rateCents, hasFreeReplacement)}
+              />
+            </Section>
+          )
+        )
+      }
       footer={
         isUndecided ? (
           <Decisions application={application} />

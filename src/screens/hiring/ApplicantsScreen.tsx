@@ -29,7 +29,7 @@ function ApplicantRow({ application }: { application: Application }): ReactNode 
       </Touchable>
       <Stack gap="xs" style={styles.foot}>
         <Divider />
-        <Row wraps style={styles.links} role="group" aria-label={application.radiologist.fullName}>
+        <Row wraps gap="lg" role="group" aria-label={application.radiologist.fullName}>
           {linksOf(application, 'facility').map(({ icon, shortLabel, to }) => (
             <Button
               key={shortLabel}
@@ -81,5 +81,4 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
 const styles = StyleSheet.create({
   // The links' own height pads the card's lower edge.
   foot: { marginBottom: -space.md },
-  links: { columnGap: space.lg, rowGap: 0 },
 });

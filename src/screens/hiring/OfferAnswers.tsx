@@ -7,9 +7,8 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Row } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
-import { formatRate } from '@/helpers/format/money';
-import { formatOverlap, formatPaymentOrder, formatRateDifference } from '@/helpers/format/offer';
-import { useToday } from '@/hooks/account';
+import { formatCount, formatRate } from '@/helpers/format/money';
+import { formatPaymentOrder } from '@/helpers/format/offer';
 import { showFailure } from '@/hooks/forms';
 import { useAcceptOffer, useDeclineOffer } from '@/hooks/hiring';
 import { useGo } from '@/hooks/navigation';
@@ -63,18 +62,19 @@ function DeclineButton({ offer }: Pick<Props, 'offer'>): ReactNode {
 
 export function OfferAnswers({ application, offer }: Props): ReactNode {
   const go = useGo();
-  const today = useToday();
   const { confirm, report } = useFeedback();
   const acceptOffer = useAcceptOffer();
-  const { job, overlaps, radiologist } = application;
+  const { overlaps, radiologist } = application;
 
   async function accept(): Promise<void> {
     const message = [
-      `You will be paid ${formatRate(offer.rateCents, offer.rateUnit)}. ${formatRateDifference(offer, job) ?? ''}`,
-      ...overlaps.map((overlap) => formatOverlap(overlap, today)),
+      `You will be paid ${formatRate(offer.rateCents, offer.rateUnit)}. Next, you both sign the agreement.`,
+      overlaps.length > 0 &&
+        `It overlaps ${formatCount(overlaps.length, 'job')} that you already accepted.`,
       formatPaymentOrder(offer),
-      'Next, you both sign the agreement.',
-    ].join('\n\n');
+    ]
+      .filter(Boolean)
+      .join('\n\n');
     if (!(await confirm({ title: 'Accept this offer?', message, confirmLabel: 'Accept' }))) return;
     const outcome = await acceptOffer({ params: { id: offer.id } });
     report(outcome, 'You accepted the offer');

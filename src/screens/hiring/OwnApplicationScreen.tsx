@@ -16,6 +16,7 @@ import { Section } from '@/components/primitives/Section';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatOverlap, formatPaymentOrder } from '@/helpers/format/offer';
+import { formatWithoutOffer } from '@/helpers/format/standing';
 import { can, liveOffer, standingOffer } from '@/helpers/rules/applications';
 import { useToday } from '@/hooks/account';
 import { useApplication, useWithdrawApplication } from '@/hooks/hiring';
@@ -34,6 +35,15 @@ function ReceivedOffer({ application, offer }: Props & { offer: SentOffer }): Re
   const isBlocked = offer.status === 'sent' && radiologist.packetStatus !== 'verified';
   return (
     <Stack gap="md" testID="offer">
+      <Stack gap="none">
+        <Text variant="title" level={2}>
+          {job.title}
+        </Text>
+        <Text color="muted">{job.facilityName}</Text>
+      </Stack>
+      <Row wraps>
+        <StandingBadge application={application} reader="radiologist" />
+      </Row>
       <PayCard work={offer} />
       <RateDifference offer={offer} job={job} />
       <Notice
@@ -70,7 +80,15 @@ function WithdrawButton({ application }: Props): ReactNode {
       );
     }
   }
-  return <Button kind="danger" label="Withdraw application" onPress={withdraw} needsConnection />;
+  return (
+    <Button
+      kind="link"
+      icon="x-circle"
+      label="Withdraw application"
+      onPress={withdraw}
+      needsConnection
+    />
+  );
 }
 
 export default function OwnApplicationScreen({ route }: ScreenProps<'Application'>): ReactNode {
@@ -121,20 +139,19 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
         </>
       }
     >
-      <Stack gap="sm">
-        {offer && (
-          <Stack gap="none">
-            <Text variant="title" level={2}>
-              {job.title}
-            </Text>
-            <Text color="muted">{job.facilityName}</Text>
-          </Stack>
-        )}
-        <Row wraps>
-          <StandingBadge application={application} reader="radiologist" />
-        </Row>
-      </Stack>
-      {offer ? <ReceivedOffer application={application} offer={offer} /> : postedJob}
+      {offer ? (
+        <ReceivedOffer application={application} offer={offer} />
+      ) : (
+        <>
+          <Card gap="sm">
+            <Row wraps>
+              <StandingBadge application={application} reader="radiologist" />
+            </Row>
+            <Text>{formatWithoutOffer(application)}</Text>
+          </Card>
+          {postedJob}
+        </>
+      )}
       <OfferHistory
         application={application}
         exceptId={offer?.id}

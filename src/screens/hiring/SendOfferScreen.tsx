@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ApplicantHeading } from '@/components/hiring/Applicant';
-import { OfferFields } from '@/components/hiring/OfferFields';
+import { OfferDeadline, OfferFields } from '@/components/hiring/OfferFields';
 import { TypedCost, TypedFeeLine } from '@/components/hiring/OfferPrice';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
@@ -66,7 +66,12 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
     <Screen
       title={revised ? 'Revise offer' : 'Send offer'}
       onBack={go.back}
-      aside={<TypedCost control={control} application={application} />}
+      aside={
+        <>
+          <TypedCost control={control} application={application} />
+          <OfferDeadline form={form} today={today} />
+        </>
+      }
       footer={
         obstacle && !isSent ? (
           <>
