@@ -5,6 +5,7 @@ import { agreementPdfJob } from '../../server/agreements/agreementPdf';
 import { fileUses } from '../../server/files/tables';
 import { announce } from '../../server/platform/events';
 import { radiologistExcluded } from '../../server/verification/events';
+import { packets } from '../../server/verification/tables';
 import type { Client } from '../support/client';
 import { dayFromNow, hire, jobsByType, offerTo, skipDays } from '../support/hiring';
 import { pdfText } from '../support/pdf';
@@ -225,12 +226,15 @@ describe('when an account is deleted', () => {
   });
 });
 
-test('an exclusion is told to facilities with a live agreement only', async () => {
-  const { facility, radiologist } = await newHire();
+test('an exclusion is told to facilities with a live agreement only, and stops signing', async () => {
+  const { facility, radiologist, path } = await newHire();
   const former = await server.newFacility();
   await former.post(`/agreements/${(await startWork(former, radiologist)).id}/end`);
   const { ctx } = server;
-  await ctx.transaction(() => announce(ctx, radiologistExcluded, { userId: radiologist.user.id }));
+  const userId = radiologist.user.id;
+  await ctx.db.update(packets).set({ isExcluded: true }).where(eq(packets.userId, userId));
+  await ctx.transaction(() => announce(ctx, radiologistExcluded, { userId }));
+  expect((await sign(facility, path)).status).toBe(403);
   expect(await subjects(facility, 'Exclusion list match')).toHaveLength(1);
   expect(await subjects(former, 'Exclusion list match')).toHaveLength(0);
 });

@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { agreementTransitions, otherSide, sides } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
 import { errorIn } from '@/helpers/rules/workErrors';
@@ -8,7 +9,8 @@ import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, screensOutdated } from '../platform/notify';
-import { changedMeanwhile, requireValid } from '../platform/problems';
+import { changedMeanwhile, refused, requireValid } from '../platform/problems';
+import { packets } from '../verification/tables';
 import { agreementPdfJob } from './agreementPdf';
 import { audienceOf, lockOwnAgreement, updateAgreement, type AgreementRow } from './agreements';
 import { noticeAbout, outOfStep } from './notices';
@@ -22,6 +24,15 @@ async function requirePrintable(typedName: string): Promise<void> {
         `The signed PDF cannot show ${missing.join(' ')}. Type your name in Latin, Greek, Cyrillic or Devanagari letters.`,
     ),
   );
+}
+
+async function requireNotExcluded(ctx: Context, { radiologistId }: AgreementRow): Promise<void> {
+  const isExcluded = and(eq(packets.userId, radiologistId), eq(packets.isExcluded, true));
+  if ((await ctx.db.$count(packets, isExcluded)) > 0) {
+    throw refused(
+      'This cannot be signed while the radiologist matches the federal exclusion list.',
+    );
+  }
 }
 
 export async function signAgreement(
@@ -38,6 +49,7 @@ export async function signAgreement(
   if (agreement[`${side}SignedAt`] !== null) {
     throw changedMeanwhile(`${agreement[`${side}Signature`]} has already signed for your side.`);
   }
+  await requireNotExcluded(ctx, agreement);
 
   const now = ctx.clock.now();
   const isLast = agreement[`${otherSide(side)}SignedAt`] !== null;
