@@ -80,5 +80,5 @@ export function JobCard({ job, today, badges, onPress, corner, isUndated }: Prop
 const styles = StyleSheet.create({
   holder: { flexGrow: 1 },
   corner: { position: 'absolute', right: space.sm, bottom: space.sm },
-  besideCorner: { paddingRight: minTarget - space.sm },
+  besideCorner: { marginTop: 'auto', paddingRight: minTarget - space.sm },
 });
