@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { bankRoutes } from '@/types/bank';
 import { payoutRoutes } from '@/types/payouts';
 import {
@@ -17,7 +17,7 @@ import {
   retryFailedPayouts,
   setPayeeDetails,
 } from '../billing/payees';
-import { payouts as payoutRows } from '../billing/payoutTables';
+import { bankFiles, payouts as payoutRows } from '../billing/payoutTables';
 import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
 
@@ -52,9 +52,14 @@ export const payouts: Capability = {
   sweeps: [eraseSettledPayees],
   reactions: [keepIfOwed, retryFailedPayouts],
   async countWaiting(ctx, actor) {
-    if (actor.role === 'operator') return { Bank: await ctx.db.$count(payoutRows, isDue) };
+    if (actor.role === 'operator') {
+      const isForgotten = and(isNull(bankFiles.downloadedAt), isNull(bankFiles.voidedAt));
+      const dueCount = await ctx.db.$count(payoutRows, isDue);
+      return { Bank: dueCount + (await ctx.db.$count(bankFiles, isForgotten)) };
+    }
     if (actor.role !== 'radiologist') return {};
     const failed = and(eq(payoutRows.radiologistId, actor.userId), eq(payoutRows.status, 'failed'));
-    return { Payouts: await ctx.db.$count(payoutRows, failed) };
+    const failedCount = await ctx.db.$count(payoutRows, failed);
+    return { Payouts: failedCount, Work: failedCount };
   },
 };

@@ -57,7 +57,7 @@ export type Invoice = z.infer<typeof invoice>;
 
 export const payment = z.object({
   amountCents: cents,
-  reference: line(140, "Enter the bank's reference or the cheque's number."),
+  reference: line(140, "Enter the bank's reference or the check number."),
 });
 export type Payment = z.infer<typeof payment>;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatDay, formatMonth } from '@/helpers/format/dates';
+import { formatDay, formatMonth, formatShortDay } from '@/helpers/format/dates';
 import { formatWork } from '@/helpers/format/invoices';
 import { joinFacts } from '@/helpers/format/job';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
@@ -19,7 +19,7 @@ const standings: Record<EarningStage, Standing> = {
 };
 
 function progressOf(earning: Earning, today: Day, isHeld: boolean): string {
-  const nextStep = formatDay(earning.nextStepOn, today);
+  const nextStep = formatShortDay(earning.nextStepOn, today);
   switch (earning.stage) {
     case 'awaitingClose':
       return `Waiting for the month's close, on ${nextStep}`;

@@ -21,5 +21,5 @@ export function formatWorkMonth(workMonth: string, periodMonth: string | null): 
 export function formatHowToPay({ totalCents, paymentInstructions, number }: Invoice): string {
   return totalCents === 0
     ? 'There is nothing to pay.'
-    : `${paymentInstructions}\nPay the total in one payment, and quote ${number}.`;
+    : `${paymentInstructions}\nQuote ${number}, and pay the total in one payment.`;
 }

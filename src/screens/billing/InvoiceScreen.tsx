@@ -46,7 +46,7 @@ function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine
   );
 }
 
-function Settlement({ invoice }: { invoice: Invoice }): ReactNode {
+function Settlement({ invoice, isPayer }: { invoice: Invoice; isPayer: boolean }): ReactNode {
   const go = useGo();
   const today = useToday();
   const { pdfRef, paidOn } = invoice;
@@ -60,7 +60,7 @@ function Settlement({ invoice }: { invoice: Invoice }): ReactNode {
           <SumRow label="Total" cents={invoice.totalCents} kind="total" />
         </Card>
       )}
-      {invoice.status === 'open' && (
+      {isPayer && invoice.status === 'open' && (
         <Card gap="xs" isTinted>
           <Text weight={600}>How to pay</Text>
           <Text selectable>{formatHowToPay(invoice)}</Text>
@@ -105,7 +105,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
       title={`Invoice ${invoice.number}`}
       onBack={go.back}
       onRefresh={remote.refresh}
-      aside={<Settlement invoice={invoice} />}
+      aside={<Settlement invoice={invoice} isPayer={!isOperator} />}
       footer={
         isOperator &&
         hasPaymentStep && (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { Row } from '@/components/primitives/Stack';
 import { formatMoney } from '@/helpers/format/money';
 import { useDecideCancelledPlacement, useTakeBackPayment } from '@/hooks/billing';
 import type { Invoice, PlacementDecision } from '@/types/invoices';
@@ -67,13 +68,11 @@ export function PlacementDecisions({ invoice }: { invoice: Invoice }): ReactNode
       report(await decide({ params: { id: invoice.id }, body: { decision } }), done);
   }
 
-  return ([invoice.status === 'paid' ? 'credit' : 'void', 'keep'] as const).map((decision) => (
-    <Button
-      key={decision}
-      kind={decision === 'keep' ? 'secondary' : 'primary'}
-      label={choices[decision].label}
-      onPress={() => choose(decision)}
-      needsConnection
-    />
-  ));
+  const forgiving = invoice.status === 'paid' ? 'credit' : 'void';
+  return (
+    <Row>
+      <Button kind="secondary" label={choices.keep.label} onPress={() => choose('keep')} needsConnection />
+      <Button grows label={choices[forgiving].label} onPress={() => choose(forgiving)} needsConnection />
+    </Row>
+  );
 }

@@ -53,7 +53,7 @@ export function PaymentSheet({
           <TextField
             {...field}
             label="Reference"
-            hint="The transfer's reference or the cheque's number."
+            hint="The transfer's reference or the check number."
             autoCorrect={false}
             onSubmitEditing={() => void submit()}
           />

@@ -8,7 +8,6 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { makeLocalFile, saveLocalFile } from '@/helpers/device/localFiles';
 import { formatDay, formatMoment } from '@/helpers/format/dates';
-import { joinFacts } from '@/helpers/format/job';
 import { formatCount } from '@/helpers/format/money';
 import { useToday } from '@/hooks/account';
 import { useDownloadBankFile, useVoidBankFile } from '@/hooks/bank';
@@ -55,7 +54,8 @@ export function BankFileCard({ file }: { file: BankFile }): ReactNode {
         <Text weight={600}>
           {formatCount(file.payoutCount, 'payout')} for {formatDay(file.effectiveOn, today)}
         </Text>
-        <FactLine icon="file" text={joinFacts(file.name, `made ${formatMoment(file.createdAt)}`)} />
+        <FactLine icon="file" text={file.name} />
+        <FactLine icon="calendar" text={`Made ${formatMoment(file.createdAt)}`} />
       </Stack>
       {!file.voidedAt && (
         <Row>

@@ -12,6 +12,7 @@ import type { BankFile, BankSummary, UnsentPayout } from '@/types/bank';
 import type { RemoteList } from '@/types/remote';
 import { BankFileCard } from './BankFileCard';
 import { ImportReturns } from './ImportReturns';
+import { PayeeSheet } from './PayeeSheet';
 import { UnsentPayoutCard } from './UnsentPayoutCard';
 
 const emptyStates = {
@@ -47,6 +48,7 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
 
 export default function BankScreen(): ReactNode {
   const [view, setView] = useState<keyof typeof emptyStates>('due');
+  const [payee, setPayee] = useState<UnsentPayout>();
   const summary = useBankSummary({});
   const unsent = useUnsentPayouts({ query: { show: view === 'held' ? 'held' : 'due' } });
   const files = useBankFiles({ query: {} });
@@ -58,6 +60,7 @@ export default function BankScreen(): ReactNode {
     files: 'Files',
   };
   return (
+<>
     <ListScreen
       title="Bank"
       actions={<ImportReturns />}
@@ -70,8 +73,10 @@ export default function BankScreen(): ReactNode {
       }
       empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
       renderItem={(item) =>
-        'hold' in item ? <UnsentPayoutCard payout={item} /> : <BankFileCard file={item} />
+        'hold' in item ? <UnsentPayoutCard payout={item} onEnterDetails={() => setPayee(item)} /> : <BankFileCard file={item} />
       }
     />
+{payee && <PayeeSheet payout={payee} onClose={() => setPayee(undefined)} />}
+</>
   );
 }

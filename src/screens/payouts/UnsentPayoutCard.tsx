@@ -22,7 +22,12 @@ function standingOf({ status, hold }: UnsentPayout): Standing {
   return hold ? { label: 'Held', tone: 'warning' } : { label: 'Scheduled', tone: 'accent' };
 }
 
-export function UnsentPayoutCard({ payout }: { payout: UnsentPayout }): ReactNode {
+interface Props {
+  payout: UnsentPayout;
+  onEnterDetails: () => void;
+}
+
+export function UnsentPayoutCard({ payout, onEnterDetails }: Props): ReactNode {
   const go = useGo();
   const { hold, returnCode, contactEmail } = payout;
   return (
@@ -51,6 +56,7 @@ export function UnsentPayoutCard({ payout }: { payout: UnsentPayout }): ReactNod
           label="See invoice"
           onPress={() => go.to('Invoice', { id: payout.invoiceId })}
         />
+        {contactEmail && <Button kind="link" label="Enter bank details" onPress={onEnterDetails} />}
       </Row>
     </Card>
   );

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { BankFields, blankBankDetails } from '@/components/account/BankFields';
+import { SubmitButton } from '@/components/primitives/Bound';
+import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
+import { Sheet } from '@/components/primitives/Sheet';
+import { useSetPayeeDetails } from '@/hooks/bank';
+import { showFailure } from '@/hooks/forms';
+import type { UnsentPayout } from '@/types/bank';
+import { bankDetails } from '@/types/bankDetails';
+
+export function PayeeSheet({
+  payout,
+  onClose,
+}: {
+  payout: UnsentPayout;
+  onClose: () => void;
+}): ReactNode {
+  const setDetails = useSetPayeeDetails();
+  const { toast } = useFeedback();
+  const form = useForm({ resolver: zodResolver(bankDetails), defaultValues: blankBankDetails });
+  const submit = form.handleSubmit(async (body) => {
+    const { error } = await setDetails({ params: { id: payout.radiologistId }, body });
+    if (error) return showFailure(form, error);
+    toast('Bank details saved, payout due again');
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={`Bank details of ${payout.radiologistName}`}
+      onClose={onClose}
+      footer={<SubmitButton control={form.control} label="Save bank details" onPress={submit} />}
+    >
+      <Notice
+        tone="warning"
+        message="Make sure that these come from the radiologist. A deposit cannot be called back."
+      />
+      <BankFields control={form.control} />
+    </Sheet>
+  );
+}
