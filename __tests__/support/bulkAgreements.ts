@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { feeLineCents } from '@/helpers/rules/fees';
 import type { RateUnit, TimeZone } from '@/types/vocabulary';
 import { facilities, radiologists, users } from '../../server/accounts/tables';
@@ -52,7 +53,7 @@ export async function copyAgreement(
     };
   });
   const hires = made.flatMap((one) => one.agreements);
-  const insert = async (table, rows: object[]) => {
+  const insert = async (table: PgTable, rows: object[]) => {
     const copies = rows.map((row) => ({ ...row, position: undefined }));
     for (let start = 0; start < copies.length; start += 500)
       await db.insert(table).values(copies.slice(start, start + 500));

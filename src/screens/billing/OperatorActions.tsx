@@ -71,8 +71,18 @@ export function PlacementDecisions({ invoice }: { invoice: Invoice }): ReactNode
   const forgiving = invoice.status === 'paid' ? 'credit' : 'void';
   return (
     <Row>
-      <Button kind="secondary" label={choices.keep.label} onPress={() => choose('keep')} needsConnection />
-      <Button grows label={choices[forgiving].label} onPress={() => choose(forgiving)} needsConnection />
+      <Button
+        kind="secondary"
+        label={choices.keep.label}
+        onPress={() => choose('keep')}
+        needsConnection
+      />
+      <Button
+        grows
+        label={choices[forgiving].label}
+        onPress={() => choose(forgiving)}
+        needsConnection
+      />
     </Row>
   );
 }

@@ -60,23 +60,29 @@ export default function BankScreen(): ReactNode {
     files: 'Files',
   };
   return (
-<>
-    <ListScreen
-      title="Bank"
-      actions={<ImportReturns />}
-      list={{ ...list, refresh: () => Promise.all([list.refresh(), summary.refresh()]) }}
-      toolbar={<RadioChips label="Show" options={views} value={view} onChange={setView} />}
-      lead={
-        view === 'due' &&
-        summary.data &&
-        summary.data.dueCount > 0 && <NextFile due={summary.data} onMade={() => setView('files')} />
-      }
-      empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
-      renderItem={(item) =>
-        'hold' in item ? <UnsentPayoutCard payout={item} onEnterDetails={() => setPayee(item)} /> : <BankFileCard file={item} />
-      }
-    />
-{payee && <PayeeSheet payout={payee} onClose={() => setPayee(undefined)} />}
-</>
+    <>
+      <ListScreen
+        title="Bank"
+        actions={<ImportReturns />}
+        list={{ ...list, refresh: () => Promise.all([list.refresh(), summary.refresh()]) }}
+        toolbar={<RadioChips label="Show" options={views} value={view} onChange={setView} />}
+        lead={
+          view === 'due' &&
+          summary.data &&
+          summary.data.dueCount > 0 && (
+            <NextFile due={summary.data} onMade={() => setView('files')} />
+          )
+        }
+        empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
+        renderItem={(item) =>
+          'hold' in item ? (
+            <UnsentPayoutCard payout={item} onEnterDetails={() => setPayee(item)} />
+          ) : (
+            <BankFileCard file={item} />
+          )
+        }
+      />
+      {payee && <PayeeSheet payout={payee} onClose={() => setPayee(undefined)} />}
+    </>
   );
 }

@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import { validate } from 'achkit';
+import { bankAccount, entriesIn, invoicesFor, returnFile } from '../support/billing';
+import { expectToast, card } from '../support/billingScreens';
+import { button, expect, field, inspect, openTab, shown, test } from '../support/browser';
+import { hire, jobsByType } from '../support/hiring';
+
+async function makeAndDownload(page) {
+  await page.getByRole('radio', { name: /^Due/ }).click();
+  await button(page, 'Make bank file').click();
+  await button(page, 'Make file').click();
+  const saved = page.waitForEvent('download');
+  await card(page, 'bank file', 'Not downloaded')
+    .getByRole('button', { name: /^Download/ })
+    .click();
+  const download = await saved;
+  expect(download.suggestedFilename()).toMatch(/^payouts-.*\.ach$/);
+  const content = readFileSync(await download.path(), 'utf8');
+  expect(validate(content).errors).toEqual([]);
+  return entriesIn(content);
+}
+
+async function importFile(page, name: string, content: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Import returns').click();
+  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+}
+
+test('the operator sends a payout, voids its file, and mends its return', async ({ open, api }) => {
+  const operator = await open('operator@example.com', '/bank');
+  await expect(card(operator, 'payout', '$5,329.00')).toContainText(/\$5,329\.00.*Omar Sampleton/);
+  await inspect(operator, 'bank-due');
+  await makeAndDownload(operator);
+  await card(operator, 'bank file', '$5,329.00').getByRole('button', { name: /^Void/ }).click();
+  await button(operator, 'Void file').click();
+  await expectToast(operator, /^File voided/);
+  const [entry] = await makeAndDownload(operator);
+  expect(entry).toMatchObject({ amountCents: 532_900 });
+  await inspect(operator, 'bank-files');
+
+  await importFile(operator, 'statement.csv', 'date,amount\n');
+  await expect(operator.getByRole('alert')).toContainText('This is not a NACHA file');
+  await button(operator, 'Done').click();
+  await importFile(operator, 'RETURN.ACH', returnFile([{ ...entry!, code: 'R02' }]));
+  await expect(shown(operator, /The account is closed\. The payout failed/)).toBeVisible();
+  await inspect(operator, 'bank-import');
+  await button(operator, 'Done').click();
+
+  const radiologist = await open('radiologist2@example.com', '/payouts');
+  await expect(card(radiologist, 'earning', '$5,329.00')).toContainText(
+    /Failed.*The account is closed/,
+  );
+  await inspect(radiologist, 'payouts-failed');
+  await button(radiologist, 'Fix bank details').click();
+  await expect(radiologist).toHaveURL(/bank-details/);
+
+  // He deletes his account instead, so the operator writes to him and enters the new details.
+  await (await api('radiologist2@example.com')).delete('/me');
+  await operator.getByRole('radio', { name: /^Held/ }).click();
+  await expect(card(operator, 'payout', '$5,329.00')).toContainText(
+    'Write to radiologist2@example.com',
+  );
+  await inspect(operator, 'bank-held');
+  await button(operator, 'Enter bank details').click();
+  await field(operator, 'Account holder').fill(bankAccount.holderName);
+  await field(operator, 'Routing number').fill(bankAccount.routingNumber);
+  await field(operator, 'Account number').fill(bankAccount.accountNumber);
+  await button(operator, 'Save bank details').click();
+  await expectToast(operator, /^Bank details saved/);
+  expect(await makeAndDownload(operator)).toMatchObject([
+    { amountCents: 532_900, accountNumber: bankAccount.accountNumber },
+  ]);
+});
+
+test('the operator takes a payment back, and voids a cancelled placement', async ({
+  open,
+  api,
+}) => {
+  const member = await api('facility@example.com');
+  const { agreement } = await hire(
+    member,
+    await api('radiologist@example.com'),
+    jobsByType.permanent,
+  );
+  await member.post(`/agreements/${agreement.id}/cancel`, { reason: 'Plans changed.' });
+  const operator = await open('operator@example.com', '/cases/placements');
+  await expect(card(operator, 'invoice', '$75,000.00')).toContainText(/\$75,000\.00Under review/);
+  await card(operator, 'invoice', '$75,000.00').click();
+  await inspect(operator, 'placement-review');
+  await button(operator, 'Void invoice').click();
+  await button(operator, 'Confirm').click();
+  await expect(shown(operator, 'Nothing is due on this invoice.')).toBeVisible();
+  expect(await invoicesFor(member, agreement)).toMatchObject([{ status: 'void' }]);
+  await button(operator, 'Back').click();
+  await expect(shown(operator, 'Nothing to decide')).toBeVisible();
+
+  await button(operator, 'Back').click();
+  await openTab(operator, 'Billing');
+  await operator.getByRole('radio', { name: 'Paid' }).click();
+  await button(operator, /^\$6,128\.35/).click();
+  await button(operator, 'Take payment back').click();
+  await button(operator, 'Take back').click();
+  await expect(button(operator, 'Record a payment')).toBeVisible();
+});
