@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { InvoiceCard } from '@/components/billing/InvoiceCard';
 import { InvoiceLineCard } from '@/components/billing/InvoiceLineCard';
 import { Card, Divider } from '@/components/primitives/Card';
@@ -17,6 +17,7 @@ import { useInvoice } from '@/hooks/billing';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { Invoice, InvoiceLine } from '@/types/invoices';
 import { PaymentAction, PlacementDecisions } from './OperatorActions';
+import { PaymentSheet } from './PaymentSheet';
 
 function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
   if (invoice.isUnderReview) {
@@ -96,6 +97,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
   const today = useToday();
   const isOperator = !useAccount().facility;
   const remote = useInvoice({ params: { id: route.params.id } });
+  const [isRecording, setIsRecording] = useState(false);
   const invoice = remote.data;
   if (!invoice) return <PendingScreen title="Invoice" onBack={go.back} remote={remote} />;
   const hasPaymentStep =
@@ -111,7 +113,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
         hasPaymentStep && (
           <>
             {invoice.isUnderReview && <PlacementDecisions invoice={invoice} />}
-            <PaymentAction invoice={invoice} />
+            <PaymentAction invoice={invoice} onRecord={() => setIsRecording(true)} />
           </>
         )
       }
@@ -128,6 +130,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
           </InvoiceLineCard>
         ))}
       </Section>
+      {isRecording && <PaymentSheet invoice={invoice} onClose={() => setIsRecording(false)} />}
     </Screen>
   );
 }

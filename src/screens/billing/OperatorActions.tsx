@@ -1,16 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Row } from '@/components/primitives/Stack';
 import { formatMoney } from '@/helpers/format/money';
 import { useDecideCancelledPlacement, useTakeBackPayment } from '@/hooks/billing';
 import type { Invoice, PlacementDecision } from '@/types/invoices';
-import { PaymentSheet } from './PaymentSheet';
 
-export function PaymentAction({ invoice }: { invoice: Invoice }): ReactNode {
+export function PaymentAction({
+  invoice,
+  onRecord,
+}: {
+  invoice: Invoice;
+  onRecord: () => void;
+}): ReactNode {
   const { confirm, report } = useFeedback();
   const takeBackPayment = useTakeBackPayment();
-  const [isRecording, setIsRecording] = useState(false);
 
   async function takeBack(): Promise<void> {
     const isSure = await confirm({
@@ -23,20 +27,15 @@ export function PaymentAction({ invoice }: { invoice: Invoice }): ReactNode {
     if (isSure) report(await takeBackPayment({ params: { id: invoice.id } }), 'Payment taken back');
   }
 
-  return (
-    <>
-      {invoice.status === 'open' ? (
-        <Button
-          kind={invoice.isUnderReview ? 'secondary' : 'primary'}
-          label="Record a payment"
-          onPress={() => setIsRecording(true)}
-          needsConnection
-        />
-      ) : (
-        <Button kind="danger" label="Take payment back" onPress={takeBack} needsConnection />
-      )}
-      {isRecording && <PaymentSheet invoice={invoice} onClose={() => setIsRecording(false)} />}
-    </>
+  return invoice.status === 'open' ? (
+    <Button
+      kind={invoice.isUnderReview ? 'secondary' : 'primary'}
+      label="Record a payment"
+      onPress={onRecord}
+      needsConnection
+    />
+  ) : (
+    <Button kind="danger" label="Take payment back" onPress={takeBack} needsConnection />
   );
 }
 
