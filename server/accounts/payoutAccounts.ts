@@ -91,9 +91,18 @@ export async function keepPayee(ctx: Context, userId: string): Promise<void> {
     .onConflictDoNothing();
 }
 
+export async function readKeptEmails(
+  ctx: Context,
+  userIds: string[],
+): Promise<Map<string, string>> {
+  const kept = await ctx.db.select().from(keptPayees).where(inArray(keptPayees.userId, userIds));
+  return new Map(
+    kept.map(({ userId, sealedEmail }) => [userId, unseal(ctx, emailLabel(userId), sealedEmail)]),
+  );
+}
+
 export async function readKeptEmail(ctx: Context, userId: string): Promise<string | undefined> {
-  const [kept] = await ctx.db.select().from(keptPayees).where(eq(keptPayees.userId, userId));
-  return kept && unseal(ctx, emailLabel(userId), kept.sealedEmail);
+  return (await readKeptEmails(ctx, [userId])).get(userId);
 }
 
 /** Erases bank details and any kept address. */
