@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, runDemoServer, tap, type } from '../support/nativeApp';
 
 runDemoServer();
@@ -29,7 +29,7 @@ async function startNetwork() {
 
 async function openThread() {
   await tap(/^Messages/, 'link');
-  await tap(/Sample Teleradiology Group.*(We ship a workstation|waiting to send)/);
+  fireEvent.press(await screen.findByText(/^We ship a workstation|^1 message waiting to send/));
   await screen.findByText(/Which PACS do you use/);
 }
 
