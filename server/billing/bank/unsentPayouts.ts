@@ -1,8 +1,8 @@
 import { and, count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { BankSummary, Hold, UnsentPayout } from '@/types/bank';
 import type { Page, PageQuery } from '@/types/contract';
-import { readKeptEmail } from '../../accounts/payoutAccounts';
-import { keptPayees, payoutAccounts } from '../../accounts/tables';
+import { readKeptEmails } from '../../accounts/payoutAccounts';
+import { payoutAccounts } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { olderThan, toPage } from '../../platform/paging';
@@ -37,19 +37,18 @@ export async function listUnsentPayouts(
         ...getTableColumns(payouts),
         radiologistName: invoiceLines.radiologistName,
         hold,
-        keptId: keptPayees.userId,
       })
       .from(payouts)
       .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
-      .leftJoin(keptPayees, eq(keptPayees.userId, payouts.radiologistId))
       .where(and(query.show === 'due' ? isDue : isHeld, olderThan(payouts.position, query)))
       .orderBy(desc(payouts.position))
       .limit(query.limit + 1),
     query,
   );
-  const withContacts = items.map(async ({ keptId, ...payout }) => ({
-    ...payout,
-    contactEmail: (keptId && payout.hold && (await readKeptEmail(ctx, keptId))) ?? null,
-  }));
-  return { nextCursor, items: await Promise.all(withContacts) };
+  const heldFor = items.filter((payout) => payout.hold).map((payout) => payout.radiologistId);
+  const emails = await readKeptEmails(ctx, heldFor);
+  return {
+    nextCursor,
+    items: items.map((one) => ({ ...one, contactEmail: emails.get(one.radiologistId) ?? null })),
+  };
 }
