@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/types/remote';
@@ -10,6 +9,7 @@ import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { usePull } from './ScrollArea';
 import { Row, Stack } from './Stack';
 import { Pending } from './States';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> extends HeaderProps {
   list: RemoteList<Item>;
@@ -23,8 +23,6 @@ interface Props<Item> extends HeaderProps {
   /** Sets the items two abreast on a desk. */
   hasColumns?: boolean;
 }
-
-const keepsTopInView = { disabled: true };
 
 // The list's own columns would span the window, where these rows keep to the page's width.
 function inRowsOf<Item>(size: number, items: Item[]): [Item, ...Item[]][] {
@@ -58,7 +56,7 @@ export function ListScreen<Item extends { id: string }>({
           {toolbar}
         </Stack>
       )}
-      <FlashList
+      <VirtualList
         {...pull}
         data={rows}
         keyExtractor={([first]) => first.id}
@@ -70,7 +68,6 @@ export function ListScreen<Item extends { id: string }>({
         )}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={keepsTopInView}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         ListHeaderComponent={
