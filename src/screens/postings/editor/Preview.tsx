@@ -76,6 +76,11 @@ function Cost(): ReactNode {
         expectedQuantity={job.expectedQuantity}
         schedule={form.schedule}
       />
+      {job.openings > 1 && (
+        <Text variant="small" color="muted">
+          That is for each of the {job.openings} radiologists.
+        </Text>
+      )}
       {lacksQuantity && (
         <Text variant="small" color="muted">
           For an estimated total, give the expected {job.rateUnit}s under more details.
