@@ -27,6 +27,15 @@ async function startNetwork() {
   return network;
 }
 
+async function topRate() {
+  const [rate] = await screen.findAllByTestId('rate');
+  return textOf(rate);
+}
+
+function textOf(node): string {
+  return typeof node === 'string' ? node : node.children.map(textOf).join('');
+}
+
 async function openThread() {
   await tap(/^Messages/, 'link');
   fireEvent.press(await screen.findByText(/^We ship a workstation|^1 message waiting to send/));
@@ -37,7 +46,7 @@ test('after a cold start offline, the feed and a thread show, and a held message
   const network = await startNetwork();
   launchApp();
   await tap(/Dana Testwell/);
-  const jobCount = (await screen.findAllByTestId('rate')).length;
+  const rateOnline = await topRate();
   await openThread();
 
   network.cut();
@@ -49,7 +58,7 @@ test('after a cold start offline, the feed and a thread show, and a held message
   screen.unmount();
   launchApp();
   await screen.findByText('Offline');
-  expect(await screen.findAllByTestId('rate')).toHaveLength(jobCount);
+  expect(await topRate()).toBe(rateOnline);
   await openThread();
   expect(screen.getByTestId('held message')).toHaveTextContent('Written in the basement');
 
