@@ -126,7 +126,7 @@ test('a file gives the same bytes again, logs each download, and is stored seale
   const { rows } = await ctx.db.execute(sql`
     select table_name from information_schema.tables
     where table_schema in ('public', 'pgboss')
-      and query_to_xml(format('select * from %I.%I', table_schema, table_name), false, false, '')::text
+      and query_to_xml(format('select t::text from %I.%I t', table_schema, table_name), false, false, '')::text
         like ${`%${bankAccount.accountNumber}%`}`);
   expect(rows).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { facilities, radiologists, users } from '../../server/accounts/tables';
 import { agreements } from '../../server/agreements/tables';
 import { offers } from '../../server/offers/tables';
 import type { Context } from '../../server/platform/context';
+import { packets } from '../../server/verification/tables';
 
 interface Plan {
   timeZone: TimeZone;
@@ -75,6 +76,10 @@ export async function copyAgreement(
   await insert(
     radiologists,
     hires.map(({ radiologistId }) => ({ ...profile, userId: radiologistId })),
+  );
+  await insert(
+    packets,
+    hires.map(({ radiologistId }) => ({ userId: radiologistId, status: 'verified' })),
   );
   await insert(
     offers,
