@@ -3,9 +3,8 @@ import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from '../support/client';
-import { copyOfDemo } from '../support/demoTemplate';
+import { startCopyOfDemo } from '../support/demoTemplate';
 import { fileForm } from '../support/sampleFiles';
 import { TestSocket } from '../support/socket';
 
@@ -34,14 +33,7 @@ function flood({ url, token }: Client, path: string, type: string, start: string
 }
 
 test('input past a limit is refused before it is all read, within 500 MB', async () => {
-  const { data, databaseUrl } = await copyOfDemo();
-  const demo = await startServerProcess([
-    ...builtCommand,
-    'demo',
-    '--port=0',
-    `--data=${data}`,
-    `--database-url=${databaseUrl}`,
-  ]);
+  const demo = await startCopyOfDemo();
   onTestFinished(() => demo.stop());
   const facility = await Client.signIn(demo.url, 'facility@example.com');
   const operator = await Client.signIn(demo.url, 'operator@example.com');

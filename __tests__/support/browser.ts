@@ -8,9 +8,9 @@ import {
   type Page,
 } from '@playwright/test';
 import { format, parseISO } from 'date-fns';
-import { builtCommand, startServerProcess, type ServerProcess } from '../../scripts/serverProcess';
+import type { ServerProcess } from '../../scripts/serverProcess';
 import { Client } from './client';
-import { copyOfDemo } from './demoTemplate';
+import { startCopyOfDemo } from './demoTemplate';
 
 export { expect };
 export const desktop = { viewport: { width: 1280, height: 860 } };
@@ -27,15 +27,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async demo({}, use) {
-    const { data, databaseUrl } = await copyOfDemo();
-    const demo = await startServerProcess([
-      ...builtCommand,
-      'demo',
-      '--port=0',
-      `--data=${data}`,
-      `--database-url=${databaseUrl}`,
-    ]);
-    await use({ ...demo, databaseUrl });
+    const demo = await startCopyOfDemo();
+    await use(demo);
     await demo.stop('SIGKILL');
     expect(demo.output(), 'the server logged an error').not.toContain('"level":50');
   },
@@ -102,6 +95,8 @@ export async function pickDays(page: Page, ...days: string[]) {
 export async function inspect(page: Page, name: string) {
   const check = async () => {
     const { violations } = await new AxeBuilder({ page })
+      // The app has no frames, so axe can run in the page without opening a second one.
+      .setLegacyMode()
       .options({ resultTypes: ['violations'] })
       .analyze();
     expect(

@@ -2,7 +2,8 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, startPostgres } from '../../scripts/localPostgres';
-import { sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+import { builtCommand, sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+import { Client } from './client';
 
 /** Seeds the demo on PostgreSQL once, for tests to copy. */
 export default async function setUp() {
@@ -21,6 +22,10 @@ export default async function setUp() {
       `--data=${join(scratch, 'template')}`,
       `--database-url=${databaseUrl}`,
     ]);
+    // Runs the seed's jobs and sweeps here, and not again in every copy.
+    const operator = await Client.signIn(demo.url, 'operator@example.com');
+    await operator.post('/demo/clock', await operator.get('/demo/clock'));
+    await operator.post('/auth/sign-out');
     await demo.stop();
     Object.assign(process.env, { TEST_TEMPLATE_URL: databaseUrl, TEST_SCRATCH: scratch });
   } catch (error) {
@@ -46,4 +51,17 @@ export async function copyOfDemo() {
     data,
     databaseUrl: await createDatabase(process.env.TEST_TEMPLATE_URL!, { isCopy: true }),
   };
+}
+
+/** The built demo in a process of its own, on a copy of the seeded data. */
+export async function startCopyOfDemo() {
+  const { data, databaseUrl } = await copyOfDemo();
+  const demo = await startServerProcess([
+    ...builtCommand,
+    'demo',
+    '--port=0',
+    `--data=${data}`,
+    `--database-url=${databaseUrl}`,
+  ]);
+  return { ...demo, databaseUrl };
 }

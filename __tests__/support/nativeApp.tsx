@@ -1,23 +1,17 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { builtCommand, startServerProcess, type ServerProcess } from '../../scripts/serverProcess';
+import type { ServerProcess } from '../../scripts/serverProcess';
+import { startCopyOfDemo } from './demoTemplate';
 
 configure({ asyncUtilTimeout: 60_000 });
 
 /** Runs the built demo for a test file, and points the app at it. */
 export function runDemoServer() {
-  const data = mkdtempSync(join(tmpdir(), 'marketplace-app-'));
   let demo: ServerProcess;
   beforeAll(async () => {
-    demo = await startServerProcess([...builtCommand, 'demo', '--port=0', `--data=${data}`]);
+    demo = await startCopyOfDemo();
     process.env.EXPO_PUBLIC_SERVER_URL = demo.url.replace('localhost', '127.0.0.1');
   });
-  afterAll(async () => {
-    await demo.stop();
-    rmSync(data, { recursive: true });
-  });
+  afterAll(() => demo.stop('SIGKILL'));
 }
 
 /** Loaded only now, because the app reads the server's address as it loads. */
@@ -27,7 +21,10 @@ export function launchApp() {
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
-  const target = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)!);
+  // Looking by role walks the whole tree, so it is not repeated at the usual pace.
+  const target = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)!, {
+    interval: 150,
+  });
   await act(async () => void fireEvent.press(target));
 }
 

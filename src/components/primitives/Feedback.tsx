@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Outcome } from '@/types/remote';
 import { radius, space } from '../theme/tokens';
-import { makeStyles } from '../theme/useTheme';
+import { makeStyles, useIsWide } from '../theme/useTheme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
@@ -32,6 +32,8 @@ interface Toast {
   isFailure: boolean;
 }
 
+const footerAndTabsHeight = 144;
+
 const FeedbackContext = createContext<Feedback | null>(null);
 
 export function useFeedback(): Feedback {
@@ -42,7 +44,7 @@ export function useFeedback(): Feedback {
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? space.xl : footerAndTabsHeight);
   const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
   const [toast, setToast] = useState<Toast>();
 
@@ -73,7 +75,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
   return (
     <FeedbackContext value={feedback}>
       {children}
-      <View role="status" style={[styles.toastArea, { top: top + space.sm }]}>
+      <View role="status" style={[styles.toastArea, { bottom }]}>
         {toast && (
           <Row style={[styles.toast, toast.isFailure && styles.failure]}>
             <Icon name={toast.isFailure ? 'alert-circle' : 'check'} color="canvas" />

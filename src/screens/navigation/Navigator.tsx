@@ -9,7 +9,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
 import { useColors, useIsWide, useScheme } from '@/components/theme/useTheme';
@@ -28,7 +28,7 @@ import { linkingFor } from './linking';
 import { tabsFor } from './tabs';
 
 // Off by default on the web, where tabs that were left would stay within the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Pages = createNativeStackNavigator<ParamListBase>();
 const Tabs = createBottomTabNavigator<ParamListBase>();
