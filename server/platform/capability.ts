@@ -5,6 +5,7 @@ import type { Actor, ActorFor } from './actor';
 import type { Context } from './context';
 import type { Reaction } from './events';
 import type { JobHandler } from './jobs';
+import type { RateLimit } from './rateLimit';
 
 interface Exchange {
   request: FastifyRequest;
@@ -17,6 +18,8 @@ interface RouteOptions {
    * must commit before refusing, answer with a token, or wait on something slow.
    */
   unmanaged?: true;
+  /** Counted for the caller's facility, or else for the caller, before the transaction opens. */
+  limit?: RateLimit;
 }
 
 export interface Route extends RouteOptions {

@@ -14,7 +14,10 @@ export interface RateLimit {
   minutes: number;
 }
 
-/** Counts one use in the database, so that the limit holds across server processes. */
+/**
+ * Counts one use in the database, so that the limit holds across server processes. Within a
+ * transaction the count stays locked until the commit, so busy routes use their `limit` option.
+ */
 export async function spend(ctx: Context, limit: RateLimit, by: string): Promise<void> {
   const now = ctx.clock.realNow();
   const isOver = lt(rateLimitWindows.endsAt, now);

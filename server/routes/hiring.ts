@@ -4,7 +4,7 @@ import { accountDeleted } from '../accounts/events';
 import { expireOffers } from '../offers/expireOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
-import { spend, type RateLimit } from '../platform/rateLimit';
+import type { RateLimit } from '../platform/rateLimit';
 import { radiologistExcluded } from '../verification/events';
 import { readApplicationDetail } from '../views/applicationDetail';
 import { listApplicants, listApplications, readApplication } from '../views/applications';
@@ -21,11 +21,14 @@ const newOffers: RateLimit = { what: 'offers', max: 200, minutes: 60 };
 
 export const hiring: Capability = {
   routes: [
-    handle(applicationRoutes.create, async (ctx, { actor, params, body }) => {
-      await spend(ctx, newApplications, actor.userId);
-      const { id } = await apply(ctx, actor, params.id, body);
-      return readApplication(ctx, actor, id);
-    }),
+    handle(
+      applicationRoutes.create,
+      async (ctx, { actor, params, body }) => {
+        const { id } = await apply(ctx, actor, params.id, body);
+        return readApplication(ctx, actor, id);
+      },
+      { limit: newApplications },
+    ),
     handle(applicationRoutes.listForPosting, (ctx, { actor, params, query }) =>
       listApplicants(ctx, actor, params.id, query),
     ),
@@ -43,14 +46,16 @@ export const hiring: Capability = {
       await rejectApplicant(ctx, actor, params.id);
       return readApplication(ctx, actor, params.id);
     }),
-    handle(offerRoutes.send, async (ctx, { actor, params, body }) => {
-      await spend(ctx, newOffers, actor.userId);
-      return sendOffer(ctx, actor, params.id, body);
-    }),
-    handle(offerRoutes.revise, async (ctx, { actor, params, body }) => {
-      await spend(ctx, newOffers, actor.userId);
-      return reviseOffer(ctx, actor, params.id, body);
-    }),
+    handle(
+      offerRoutes.send,
+      (ctx, { actor, params, body }) => sendOffer(ctx, actor, params.id, body),
+      { limit: newOffers },
+    ),
+    handle(
+      offerRoutes.revise,
+      (ctx, { actor, params, body }) => reviseOffer(ctx, actor, params.id, body),
+      { limit: newOffers },
+    ),
     handle(offerRoutes.withdraw, (ctx, { actor, params }) => withdrawOffer(ctx, actor, params.id)),
     handle(offerRoutes.postLeftoverDays, (ctx, { actor, params }) =>
       postLeftoverDays(ctx, actor, params.id),

@@ -1,7 +1,7 @@
 import { draftRoutes } from '@/types/postingDrafts';
 import { postingRoutes } from '@/types/postings';
 import { handle, type Capability } from '../platform/capability';
-import { spend, type RateLimit } from '../platform/rateLimit';
+import type { RateLimit } from '../platform/rateLimit';
 import { isPublished } from '../postings/attachments';
 import {
   deleteDrafts,
@@ -24,32 +24,42 @@ const edits: RateLimit = { what: 'edits to postings', max: 200, minutes: 60 };
 
 export const postings: Capability = {
   routes: [
-    handle(postingRoutes.create, async (ctx, { actor, body }) => {
-      await spend(ctx, newPostings, actor.facilityId);
-      return createPosting(ctx, actor.facilityId, body);
-    }),
+    handle(
+      postingRoutes.create,
+      (ctx, { actor, body }) => createPosting(ctx, actor.facilityId, body),
+      { limit: newPostings },
+    ),
     handle(postingRoutes.listOwn, (ctx, { actor, query }) =>
       listOwnPostings(ctx, actor.facilityId, query),
     ),
     handle(postingRoutes.read, (ctx, { actor, params }) => readPosting(ctx, actor, params.id)),
-    handle(postingRoutes.edit, async (ctx, { actor, params, body }) => {
-      const posting = await lockOwnPosting(ctx, actor, params.id);
-      await spend(ctx, edits, actor.facilityId);
-      return revisePosting(ctx, posting, body);
-    }),
+    handle(
+      postingRoutes.edit,
+      async (ctx, { actor, params, body }) => {
+        const posting = await lockOwnPosting(ctx, actor, params.id);
+        return revisePosting(ctx, posting, body);
+      },
+      { limit: edits },
+    ),
     handle(postingRoutes.close, async (ctx, { actor, params }) =>
       closePosting(ctx, await lockOwnPosting(ctx, actor, params.id), actor.userId),
     ),
-    handle(postingRoutes.duplicate, async (ctx, { actor, params, body }) => {
-      const posting = await lockOwnPosting(ctx, actor, params.id);
-      await spend(ctx, newPostings, actor.facilityId);
-      return duplicatePosting(ctx, posting, body);
-    }),
-    handle(postingRoutes.repost, async (ctx, { actor, params, body }) => {
-      const posting = await lockOwnPosting(ctx, actor, params.id);
-      await spend(ctx, newPostings, actor.facilityId);
-      return repostPosting(ctx, posting, body, actor.userId);
-    }),
+    handle(
+      postingRoutes.duplicate,
+      async (ctx, { actor, params, body }) => {
+        const posting = await lockOwnPosting(ctx, actor, params.id);
+        return duplicatePosting(ctx, posting, body);
+      },
+      { limit: newPostings },
+    ),
+    handle(
+      postingRoutes.repost,
+      async (ctx, { actor, params, body }) => {
+        const posting = await lockOwnPosting(ctx, actor, params.id);
+        return repostPosting(ctx, posting, body, actor.userId);
+      },
+      { limit: newPostings },
+    ),
     handle(postingRoutes.remove, async (ctx, { actor, params }) => {
       await deletePosting(ctx, await lockOwnPosting(ctx, actor, params.id));
       return {};

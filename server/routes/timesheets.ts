@@ -1,6 +1,6 @@
 import { timesheetRoutes } from '@/types/timesheets';
 import { handle, type Capability } from '../platform/capability';
-import { spend, type RateLimit } from '../platform/rateLimit';
+import type { RateLimit } from '../platform/rateLimit';
 import {
   countOpenEntries,
   listEntries,
@@ -22,14 +22,16 @@ export const timesheets: Capability = {
       months: await sumByMonth(ctx, actor, params.id),
     })),
     handle(timesheetRoutes.listOpen, (ctx, { actor, query }) => listOpenEntries(ctx, actor, query)),
-    handle(timesheetRoutes.add, async (ctx, { actor, params, body }) => {
-      await spend(ctx, entryLimit, actor.userId);
-      return addEntry(ctx, actor, params.id, body);
-    }),
-    handle(timesheetRoutes.correct, async (ctx, { actor, params, body }) => {
-      await spend(ctx, entryLimit, actor.userId);
-      return correctEntry(ctx, actor, params.id, body);
-    }),
+    handle(
+      timesheetRoutes.add,
+      (ctx, { actor, params, body }) => addEntry(ctx, actor, params.id, body),
+      { limit: entryLimit },
+    ),
+    handle(
+      timesheetRoutes.correct,
+      (ctx, { actor, params, body }) => correctEntry(ctx, actor, params.id, body),
+      { limit: entryLimit },
+    ),
     handle(timesheetRoutes.remove, async (ctx, { actor, params }) => {
       await deleteEntry(ctx, actor, params.id);
       return {};

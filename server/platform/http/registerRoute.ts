@@ -8,6 +8,7 @@ import type { Route } from '../capability';
 import type { Context } from '../context';
 import { once } from '../idempotency';
 import { invalid, refused } from '../problems';
+import { spend } from '../rateLimit';
 
 /** Gives the caller, or refuses with 401. */
 export type Authenticate = (request: FastifyRequest) => Promise<Actor>;
@@ -64,6 +65,7 @@ export function registerRoute(
   route: Route,
 ): void {
   const { method, path, summary, access, params, query, body, response } = route.contract;
+  const { limit } = route;
   const isManagedWrite = method !== 'GET' && !route.unmanaged;
 
   app.route({
@@ -87,6 +89,12 @@ export function registerRoute(
       requireAccess(access, actor);
       request.setDecorator('actor', actor);
     },
+    ...(limit && {
+      async preHandler(request) {
+        const { facilityId, userId } = request.getDecorator<Actor>('actor');
+        await spend(ctx, limit, facilityId ?? userId);
+      },
+    }),
     preValidation(request, _reply, next) {
       if (body) request.body ??= {};
       next();
