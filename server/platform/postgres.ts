@@ -3,14 +3,19 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Driver } from './database';
+import type { Driver, Queryable } from './database';
 import { migrationsFolder } from './paths';
 
 const migrationLock = 1;
-const connectionTimeoutMillis = 10_000;
+const connectionOptions = {
+  connectionTimeoutMillis: 10_000,
+  // After a failover the old server may just fall silent, which the system would notice in two hours.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 async function migrateAlone(connectionString: string): Promise<void> {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis });
+  const client = new pg.Client({ connectionString, ...connectionOptions });
   await client.connect();
   try {
     // Held until the connection ends, so servers that start together take turns.
@@ -21,9 +26,30 @@ async function migrateAlone(connectionString: string): Promise<void> {
   }
 }
 
+/**
+ * Drizzle's own transactions on a pool never give a connection back if BEGIN fails, so each
+ * restart of the database would shrink the pool for good.
+ */
+function queryThrough(pool: pg.Pool): Queryable {
+  const options = { casing: 'snake_case' } as const;
+  const handles = new WeakMap<pg.PoolClient, Queryable>();
+  const root: Queryable = drizzle(pool, options);
+  root.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? drizzle(client, options);
+    handles.set(client, handle);
+    try {
+      return await handle.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return root;
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Driver> {
   await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis });
+  const pool = new pg.Pool({ connectionString, max: 16, ...connectionOptions });
   const reportLoss = (error: Error): void => log.warn({ err: error }, 'Lost a database connection');
   pool.on('error', reportLoss);
   // A connection that breaks between two queries of a transaction reports it here instead.
@@ -33,7 +59,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   let isClosed = false;
 
   const listen: Driver['listen'] = async (channel, onPayload, onGap) => {
-    const client = new pg.Client({ connectionString, connectionTimeoutMillis, keepAlive: true });
+    const client = new pg.Client({ connectionString, ...connectionOptions });
     client.on('error', reportLoss);
     client.on('notification', ({ payload }) => onPayload(payload ?? ''));
     await client.connect();
@@ -57,7 +83,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   };
 
   return {
-    root: drizzle(pool, { casing: 'snake_case' }),
+    root: queryThrough(pool),
     jobOptions: { connectionString, max: 3 },
     listen,
     async close() {
