@@ -33,7 +33,7 @@ test('an offer reaches its radiologist by mail and push, and both open the appli
 
   const address = `/applications/${application.id}`;
   expect(await pushesTo('offered')).toMatchObject([
-    { body: expect.stringContaining('$300/hour'), data: { address } },
+    { body: expect.stringContaining('$300/hour'), data: { address }, channelId: 'default' },
   ]);
   expect((await server.mailTo(radiologist.user.email)).at(-1)!.text).toContain(
     server.url + address,
@@ -91,6 +91,47 @@ test('a mail or push outage delays the notice and fails nothing else', async () 
     .poll(() => subjectsTo(facility), { timeout: 60_000 })
     .toEqual(['New applicant for Night cover']);
   await expect.poll(() => pushesTo('delayed'), { timeout: 60_000 }).toHaveLength(1);
+});
+
+test('a mail server that hangs holds up no push, and a push service no mail', async () => {
+  const facility = await server.newFacility();
+  await registerPhone(facility, 'waiting');
+  const { ctx } = server;
+  const { sendMail, push } = ctx;
+  const arrived = () => [
+    server.mailbox.filter(({ to }) => to === facility.user.email).length,
+    expo.received.filter(({ to }) => to === tokenNamed('waiting')).length,
+  ];
+  async function applyTwiceWhileHung(hang, expected) {
+    let release;
+    hang(new Promise((resolve) => (release = resolve)));
+    try {
+      for (const counts of expected) {
+        await applyTo(server.radiologist, await postJob(facility));
+        await expect.poll(arrived, { timeout: 20_000 }).toEqual(counts);
+      }
+    } finally {
+      Object.assign(ctx, { sendMail, push });
+      release();
+    }
+    await ctx.jobs.drain();
+  }
+
+  await applyTwiceWhileHung(
+    (wait) => (ctx.sendMail = (mail) => wait.then(() => sendMail(mail))),
+    [
+      [0, 1],
+      [0, 2],
+    ],
+  );
+  await applyTwiceWhileHung(
+    (wait) => (ctx.push = { ...push, send: (one) => wait.then(() => push.send(one)) }),
+    [
+      [3, 2],
+      [4, 2],
+    ],
+  );
+  expect(arrived()).toEqual([4, 4]);
 });
 
 test('a token that a ticket or a receipt calls dead is dropped', async () => {

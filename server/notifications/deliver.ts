@@ -8,8 +8,14 @@ import { notificationPreferences, pushTickets, pushTokens } from './tables';
 
 // These name the recipient by id and look them up when they run, so that someone who has
 // left or signed out during an outage gets nothing.
-const mailJob: JobKind<{ userId: string; notice: QueuedNotice }> = { name: 'mail notice' };
-const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = { name: 'push notice' };
+const mailJob: JobKind<{ userId: string; notice: QueuedNotice }> = {
+  name: 'mail notice',
+  waitsOn: 'mail',
+};
+const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = {
+  name: 'push notice',
+  waitsOn: 'push',
+};
 
 /** Makes one job for each recipient and channel, so that one's retry never repeats the others. */
 const fanOut = onJob(noticeJob, async (ctx, notice) => {

@@ -6,6 +6,8 @@ import type { Database } from './database';
 
 export interface JobKind<Data> {
   name: string;
+  /** Each outside service has its own queue, so that one that hangs holds up no other work. */
+  waitsOn?: Exclude<(typeof jobQueues)[number], typeof workQueue>;
   /** Jobs that someone is waiting for go ahead of the rest. */
   isUrgent?: boolean;
   /** Never set: it only carries the type. */
@@ -32,10 +34,12 @@ interface Envelope {
 
 const workQueue = 'work';
 const sweepQueue = 'sweep';
+/** A job adds jobs only to its own queue or a later one. */
+const jobQueues = ['registries', workQueue, 'mail', 'push'] as const;
 
 export class JobQueue {
   private readonly boss: PgBoss;
-  private workerId?: string;
+  private readonly workerIds = new Map<string, string>();
 
   constructor(
     private readonly database: Database,
@@ -47,35 +51,38 @@ export class JobQueue {
 
   async open(): Promise<void> {
     await this.boss.start();
-    await this.boss.createQueue(workQueue, {
-      retryLimit: 100,
-      retryDelay: 2,
-      retryBackoff: true,
-      retryDelayMax: 1800,
-      heartbeatSeconds: 30,
-      deleteAfterSeconds: 3600,
-    });
+    for (const queue of jobQueues) {
+      await this.boss.createQueue(queue, {
+        retryLimit: 100,
+        retryDelay: 2,
+        retryBackoff: true,
+        retryDelayMax: 1800,
+        heartbeatSeconds: 30,
+        deleteAfterSeconds: 3600,
+      });
+      // pg-boss looks a queue up on first use, which must not happen inside one of our transactions.
+      await this.boss.findJobs(queue, { key: 'none' });
+    }
     await this.boss.createQueue(sweepQueue, {
       policy: 'exclusive',
       retryLimit: 0,
       heartbeatSeconds: 30,
       deleteAfterSeconds: 3600,
     });
-    // pg-boss looks a queue up on first use, which must not happen inside one of our transactions.
-    await this.boss.findJobs(workQueue, { key: 'none' });
   }
 
   /** Queues jobs in the caller's transaction: they exist if and only if it commits. */
   async enqueue<Data>(kind: JobKind<Data>, ...each: Data[]): Promise<void> {
     if (each.length === 0) return;
+    const queue = kind.waitsOn ?? workQueue;
     await this.boss.insert(
-      workQueue,
+      queue,
       each.map((data) => ({ data: { name: kind.name, data }, priority: kind.isUrgent ? 1 : 0 })),
       { db: fromDrizzle(this.database.current, sql) },
     );
-    if (kind.isUrgent) {
-      this.database.afterCommit(() => this.workerId && this.boss.notifyWorker(this.workerId));
-    }
+    const workerId = this.workerIds.get(queue);
+    if (workerId && kind.isUrgent)
+      this.database.afterCommit(() => this.boss.notifyWorker(workerId));
   }
 
   /** Starts taking jobs. One of the processes on the database also sweeps, once a minute. */
@@ -92,24 +99,28 @@ export class JobQueue {
         return { id, status: 'failed' };
       }
     };
-    this.workerId = await this.boss.work(
-      workQueue,
-      { batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds: 0.5, perJobResults: true },
-      (jobs: Job<Envelope>[]) => Promise.all(jobs.map(attempt)),
-    );
+    for (const queue of jobQueues) {
+      const pollingIntervalSeconds = queue === workQueue ? 0.5 : 1;
+      const workerId = await this.boss.work(
+        queue,
+        { batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds, perJobResults: true },
+        (jobs: Job<Envelope>[]) => Promise.all(jobs.map(attempt)),
+      );
+      this.workerIds.set(queue, workerId);
+    }
     await this.boss.work(sweepQueue, { pollingIntervalSeconds: 10 }, sweep);
     await this.boss.schedule(sweepQueue, '* * * * *');
   }
 
   /** Resolves once no job is ready to run. */
   async drain(): Promise<void> {
-    await this.boss.drain(workQueue);
+    for (const queue of jobQueues) await this.boss.drain(queue);
     await this.forgetFinished();
   }
 
   /** Finished jobs hold names and notices that nothing needs any more. */
   async forgetFinished(): Promise<void> {
-    await this.boss.deleteStoredJobs(workQueue);
+    for (const queue of jobQueues) await this.boss.deleteStoredJobs(queue);
   }
 
   async close(): Promise<void> {

@@ -3,6 +3,9 @@ import { done, route } from './contract';
 import { topics } from './topics';
 import { roles } from './vocabulary';
 
+/** The app makes this channel, and each push names it. */
+export const androidChannel = 'default';
+
 export const optionalTopic = z
   .enum(topics)
   .exclude(['account'], 'That is not a topic that can be turned off.');

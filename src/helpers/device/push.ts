@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { androidChannel } from '@/types/notifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -17,7 +18,7 @@ export async function obtainPushToken(): Promise<string | null> {
   if (!projectId) return null;
   // Android shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
+    await Notifications.setNotificationChannelAsync(androidChannel, {
       name: 'Updates',
       importance: Notifications.AndroidImportance.HIGH,
     });
