@@ -106,6 +106,32 @@ test('a free replacement bills $0.00 at any salary, once, whatever other offers 
   expect((await offerTo(facility, application)).feeCents).toBe(7_500_000);
 });
 
+test('offers sent before the settlement lose their fee, and get it back when another uses it', async () => {
+  const { facility, claim, readPosting } = await placement({ openings: 3 });
+  const posting = await readPosting();
+  const first = await freeOffer(facility, posting, { feeCents: 7_500_000 });
+  const second = await freeOffer(facility, posting, { feeCents: 7_500_000 });
+  const latest = async ({ application }) =>
+    (await facility.get(`/applications/${application.id}`)).offer;
+  const accept = async (sent) => sent.radiologist.post(`/offers/${(await latest(sent)).id}/accept`);
+
+  await settle(await claim(), 'replaced');
+  expect((await first.accept()).status).toBe(409);
+  const { rateCents, startOn, terms, expiresAt } = second.offer;
+  const asSent = { status: 'sent', rateCents, startOn, terms, expiresAt };
+  expect(await latest(second)).toMatchObject({ ...asSent, feeCents: 0 });
+
+  const agreement = await accept(first);
+  expect(agreement.feeCents).toBe(0);
+  expect(await latest(second)).toMatchObject({ ...asSent, feeCents: 7_500_000 });
+
+  await facility.post(`/agreements/${agreement.id}/cancel`);
+  expect((await accept(second)).feeCents).toBe(0);
+  expect((await facility.all('/invoices')).map((invoice) => invoice.totalCents)).toEqual([
+    0, 0, 7_500_000,
+  ]);
+});
+
 test('a replacement reopens a closed posting, survives a cancellation and follows a repost', async () => {
   const { facility, agreement, claim, readPosting } = await placement({ openings: 3 });
   await facility.post(`/postings/${agreement.postingId}/close`);

@@ -1,18 +1,78 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { formatFeeLine } from '@/helpers/format/feeLine';
+import { offerFeeCents } from '@/helpers/rules/offers';
+import { lockPacket } from '../applications/hiringLock';
+import { announceStep } from '../applications/steps';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
-import { toFacility, withdrawalNotice } from './notices';
+import { toFacility, toRadiologist, withdrawalNotice } from './notices';
 import { endLiveOffers } from './offers';
 import { offers } from './tables';
 
+/** An offer never changes, so each gets a revision that differs only in its fee. */
+async function reviseFees(
+  ctx: Context,
+  posting: PostingRow,
+  which: SQL,
+  isFreeReplacement: boolean,
+): Promise<void> {
+  const now = ctx.clock.now();
+  const isLive = and(
+    which,
+    eq(offers.postingId, posting.id),
+    eq(offers.status, 'sent'),
+    gt(offers.expiresAt, now),
+  );
+  // Without its packet's lock, an exclusion could end the old offer and miss the new one.
+  for (const { radiologistId } of await ctx.db.select().from(offers).where(isLive))
+    await lockPacket(ctx, radiologistId, 'share');
+  const earlier = await ctx.db
+    .update(offers)
+    .set({ status: 'withdrawn' })
+    .where(isLive)
+    .returning();
+  for (const { id, position, ...offer } of earlier) {
+    const feeCents = offerFeeCents(offer.rateCents, isFreeReplacement);
+    await ctx.db.insert(offers).values({
+      ...offer,
+      feeCents,
+      isFreeReplacement,
+      wasSentWithFee: isFreeReplacement,
+      isRevision: true,
+      status: 'sent',
+      sentAt: now,
+    });
+    await announceStep(ctx, offer.applicationId, 'offerRevised', null);
+    const why = isFreeReplacement
+      ? 'Your free replacement now covers this offer.'
+      : 'The free replacement is spent, so this offer is back at the fee that you sent it with.';
+    await notify(
+      ctx,
+      toFacility(
+        offer,
+        `Offer revised: ${posting.title}`,
+        `${why} ${formatFeeLine(feeCents, offer.rateUnit)}.`,
+      ),
+      toRadiologist(
+        offer,
+        `Revised offer from ${posting.facilityName}`,
+        "Only the facility's fee has changed. Your salary, start date, terms and deadline are the same.",
+      ),
+    );
+  }
+}
+
 /**
- * Several live offers may show one free replacement. Once it is gone the rest are withdrawn,
- * since none of them may be billed at a fee that it did not show.
+ * Call it with the posting locked, whenever it gains or loses a free replacement. Any live offer
+ * may become the next placement, and none may be billed at a fee that it did not show.
  */
-export async function withdrawUncoveredOffers(ctx: Context, posting: PostingRow): Promise<void> {
-  if (await hasFreeReplacement(ctx, posting)) return;
+export async function alignOfferFees(ctx: Context, posting: PostingRow): Promise<void> {
+  if (await hasFreeReplacement(ctx, posting))
+    return reviseFees(ctx, posting, eq(offers.isFreeReplacement, false), true);
+  await reviseFees(ctx, posting, eq(offers.wasSentWithFee, true), false);
+
   const isFree = and(eq(offers.postingId, posting.id), eq(offers.isFreeReplacement, true));
   const withdrawn = await endLiveOffers(ctx, isFree, 'withdraw');
   await notify(

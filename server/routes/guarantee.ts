@@ -3,9 +3,11 @@ import { agreementCancelled } from '../agreements/events';
 import { askForCredit, openClaim } from '../billing/guarantee/openClaim';
 import { countWaitingClaims, listClaims, readGuarantee } from '../billing/guarantee/readClaims';
 import { settleClaim } from '../billing/guarantee/settleClaim';
+import { alignOfferFees } from '../offers/freeOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { postingReposted } from '../postings/events';
+import { lockPosting } from '../postings/readPosting';
 import { moveReplacements, restoreReplacement } from '../postings/replacements';
 
 export const guarantee: Capability = {
@@ -24,7 +26,10 @@ export const guarantee: Capability = {
   ],
   reactions: [
     onEvent(postingReposted, (ctx, { fromId, toId }) => moveReplacements(ctx, fromId, toId)),
-    onEvent(agreementCancelled, (ctx, { offerId }) => restoreReplacement(ctx, offerId)),
+    onEvent(agreementCancelled, async (ctx, { offerId, postingId }) => {
+      await restoreReplacement(ctx, offerId);
+      await alignOfferFees(ctx, await lockPosting(ctx, postingId));
+    }),
   ],
   countWaiting: async (ctx, { role }) =>
     role === 'operator' ? { Claims: await countWaitingClaims(ctx) } : {},

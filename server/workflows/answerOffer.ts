@@ -4,7 +4,7 @@ import { readRadiologist } from '../accounts/radiologists';
 import { createAgreement, type AgreementRow } from '../agreements/agreements';
 import { applications } from '../applications/tables';
 import { issuePlacementInvoice } from '../billing/placementInvoice';
-import { withdrawUncoveredOffers } from '../offers/freeOffers';
+import { alignOfferFees } from '../offers/freeOffers';
 import { toFacility, toRadiologist } from '../offers/notices';
 import { answerOffer, endLiveOffers, lockOffer, type OfferRow } from '../offers/offers';
 import { offers } from '../offers/tables';
@@ -71,7 +71,7 @@ export async function acceptOffer(
   if (status === 'filled') await turnAwayTheRest(ctx, posting);
   if (offer.isFreeReplacement) {
     await spendReplacement(ctx, posting.id, offer.id);
-    await withdrawUncoveredOffers(ctx, posting);
+    await alignOfferFees(ctx, posting);
   }
   if (agreement.type === 'permanent') await issuePlacementInvoice(ctx, agreement, posting.timeZone);
   const nextStep = leftoverDays(posting, offer, todayIn(ctx.clock, posting.timeZone))

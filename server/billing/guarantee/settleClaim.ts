@@ -4,7 +4,7 @@ import { claimTransitions } from '@/helpers/rules/guarantee';
 import { allows } from '@/helpers/rules/transitions';
 import type { Claim, Settlement } from '@/types/guarantee';
 import { requireGoodStanding } from '../../accounts/facilities';
-import { withdrawUncoveredOffers } from '../../offers/freeOffers';
+import { alignOfferFees } from '../../offers/freeOffers';
 import type { Context } from '../../platform/context';
 import { notify } from '../../platform/notify';
 import { changedMeanwhile } from '../../platform/problems';
@@ -18,6 +18,7 @@ type Changes = Partial<typeof guaranteeClaims.$inferInsert>;
 
 async function replace(ctx: Context, claim: ClaimRow, posting: PostingRow): Promise<Changes> {
   const replacementId = await grantReplacement(ctx, posting);
+  await alignOfferFees(ctx, posting);
   await notify(ctx, {
     to: { facilityId: claim.facilityId },
     topic: 'account',
@@ -38,7 +39,7 @@ async function credit(ctx: Context, claim: ClaimRow, posting: PostingRow): Promi
           : 'The job was reposted just now. Try again.',
       );
     }
-    await withdrawUncoveredOffers(ctx, posting);
+    await alignOfferFees(ctx, posting);
   }
   return creditPlacement(ctx, claim.agreementId);
 }

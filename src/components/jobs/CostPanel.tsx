@@ -32,11 +32,12 @@ export function CostPanel({ schedule, feeCents: givenFee, ...price }: Props): Re
   const feeCents = givenFee ?? feeLineCents(rateCents);
   const estimate = schedule && estimateOf({ ...price, ...schedule });
   const isPlacement = rateUnit === 'salary';
+  const isWaived = feeCents < feeLineCents(rateCents);
   return (
     <Card gap="sm" testID="cost panel">
       <SumRow label="Radiologist receives" cents={rateCents} />
       <SumRow
-        label={`${isPlacement ? 'Placement' : 'Platform'} fee ${feePercent}%`}
+        label={`${isPlacement ? 'Placement' : 'Platform'} fee${isWaived ? ', waived' : ` ${feePercent}%`}`}
         cents={feeCents}
       />
       <Note>{feeCents > 0 ? formatExactFee(rateCents, rateUnit) : null}</Note>
@@ -63,7 +64,7 @@ export function CostPanel({ schedule, feeCents: givenFee, ...price }: Props): Re
       )}
       <Note>
         {isPlacement
-          ? 'The fee is invoiced once, when your offer is accepted, with a 90-day replacement guarantee. You pay the salary directly.'
+          ? `${isWaived ? 'This is your free replacement under the guarantee.' : 'The fee is invoiced once, when your offer is accepted, with a 90-day replacement guarantee.'} You pay the salary directly.`
           : `Billed monthly on the ${rateUnit}s that you confirm.`}
       </Note>
       <Note>The fee is due only on a hire. No exclusivity, no minimum and nothing to cancel.</Note>

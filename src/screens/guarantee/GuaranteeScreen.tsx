@@ -117,7 +117,7 @@ function OwnClaim({ claim }: { claim: Claim }): ReactNode {
     const question = {
       title: 'Ask for a credit instead?',
       message:
-        'Once it is granted, the free replacement ends and any offer that shows it is withdrawn.',
+        'Once it is granted, the free replacement ends and any offer that you sent with no fee is withdrawn.',
       confirmLabel: 'Ask for a credit',
     };
     if (await confirm(question))
