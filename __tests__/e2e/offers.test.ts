@@ -53,6 +53,7 @@ test('an offer is declined, made again, revised and accepted, and the days left 
   const radiologist = await open('radiologist@example.com', '/applications');
   await radiologist.getByRole('radio', { name: 'Your turn' }).click();
   await expect(button(radiologist, /Night cover/)).toContainText('Posted at $300/hour');
+  await expect(button(radiologist, /Night cover/)).toContainText('Offer received · your turn');
   await inspect(radiologist, 'my-applications');
   await button(radiologist, /Night cover/).click();
   for (const text of [
@@ -167,7 +168,8 @@ test('a guarantee claim is opened and settled, and the next offer shows no fee',
     await api('radiologist@example.com'),
     jobsByType.permanent,
   );
-  const facility = await open('facility@example.com', `/agreements/${agreement.id}/guarantee`);
+  const facility = await open('facility@example.com', `/agreements/${agreement.id}`);
+  await button(facility, /^Replacement guarantee/).click();
   await field(facility, 'Why they left').fill('Moved abroad.');
   await button(facility, 'Open a claim').click();
   await expect(shown(facility, 'Choose their last day.')).toBeVisible();
@@ -198,6 +200,7 @@ test('a guarantee claim is opened and settled, and the next offer shows no fee',
   await button(facility, 'Make an offer').click();
   await field(facility, 'First-year base salary').fill('650,000');
   await expect(facility.getByTestId('fee line')).toHaveText('Placement fee: $0.00');
+  await expect(facility.getByTestId('sum: Placement fee, waived')).toContainText('$0.00');
   await inspect(facility, 'send-offer-free');
   await button(facility, 'Send offer').click();
   await expect(shown(facility, 'Offer sent · waiting for the radiologist')).toBeVisible();

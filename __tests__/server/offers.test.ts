@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dayAt, plusDays, weekdayOf } from '@/helpers/rules/days';
+import { offerFormFor } from '@/helpers/rules/offerForm';
 import { packets } from '../../server/verification/tables';
 import {
   applyTo,
@@ -124,6 +125,22 @@ test('a revision replaces the offer whole or not at all, and each is kept as it 
   const seen = await radiologist.get(path);
   expect(seen.lastTerms).toBeNull();
   expect(JSON.stringify(seen)).not.toContain(senderEmail);
+});
+
+test("a first offer's terms start from what the posting promised", async () => {
+  const { facility } = server;
+  const termsOf = async (changes) => {
+    const posting = await postJob(facility, changes);
+    const { id } = await applyTo(await server.newRadiologist(), posting);
+    return offerFormFor(await facility.get(`/applications/${id}`), posting.startOn).terms;
+  };
+  expect(await termsOf({})).toBe('');
+  expect(await termsOf({ readKind: 'final', callDuty: 'none', travelCover: 'covered' })).toBe(
+    'Final reads. No call. Travel covered.',
+  );
+  expect(await termsOf({ ...jobsByType.permanent, bonusCents: 5_000_000, leaveWeeks: 10 })).toBe(
+    '$50,000 bonus, on top of the salary. 10 weeks of leave a year.',
+  );
 });
 
 test('an offer cannot go to, or be accepted by, someone whose packet has lapsed', async () => {

@@ -1,8 +1,8 @@
 import { and, desc, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+import { formatPostedTerms } from '@/helpers/format/jobFacts';
 import { leftoverDays, overlapOf } from '@/helpers/rules/offerDays';
 import type { Application, ApplicationDetail, Overlap } from '@/types/applications';
 import type { Offer } from '@/types/offers';
-import { readFacility } from '../accounts/facilities';
 import { users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import type { OfferRow } from '../offers/offers';
@@ -10,6 +10,7 @@ import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { readPosting } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
 import { readApplication } from './applications';
 
@@ -34,20 +35,24 @@ async function listOverlaps(ctx: Context, userId: string, offer: Offer): Promise
 
 async function readForFacility(
   ctx: Context,
-  { facilityId }: FacilityMember,
+  member: FacilityMember,
   { job, agreement }: Application,
   latest: OfferRow | undefined,
-): Promise<Pick<ApplicationDetail, 'lastTerms' | 'hasFreeReplacement' | 'leftover'>> {
+): Promise<
+  Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement' | 'leftover'>
+> {
   const [last] = await ctx.db
     .select({ terms: offers.terms })
     .from(offers)
-    .where(and(eq(offers.facilityId, facilityId), ne(offers.terms, '')))
+    .where(and(eq(offers.facilityId, member.facilityId), ne(offers.terms, '')))
     .orderBy(desc(offers.position))
     .limit(1);
-  const { timeZone } = await readFacility(ctx, facilityId);
+  const posting = await readPosting(ctx, member, job.id);
   const isHired = agreement?.status === 'awaitingSignatures' || agreement?.status === 'signed';
-  const dates = isHired && latest && leftoverDays(job, latest, todayIn(ctx.clock, timeZone));
+  const today = todayIn(ctx.clock, posting.timeZone);
+  const dates = isHired && latest && leftoverDays(job, latest, today);
   return {
+    postedTerms: formatPostedTerms(posting),
     lastTerms: last?.terms ?? null,
     hasFreeReplacement: await hasFreeReplacement(ctx, job),
     leftover: dates ? { ...dates, postingId: latest.leftoverPostingId } : null,
@@ -76,6 +81,7 @@ export async function readApplicationDetail(
     ...application,
     offers: history.map((sent) => ({ ...sent, senderEmail: null })),
     overlaps: offer?.status === 'sent' ? await listOverlaps(ctx, party.userId, offer) : [],
+    postedTerms: '',
     lastTerms: null,
     hasFreeReplacement: false,
     leftover: null,

@@ -63,6 +63,8 @@ export const applicationDetail = application.extend({
   offers: z.array(sentOffer),
   /** For the radiologist: work already accepted on days of the live offer. */
   overlaps: z.array(overlap),
+  /** For the facility: what the posting promises, from which a first offer's terms start. */
+  postedTerms: z.string(),
   /** For the facility: the terms of its last offer that had any. */
   lastTerms: z.string().nullable(),
   /** For the facility: whether the next offer on this posting carries no fee. */

@@ -94,7 +94,10 @@ export function OfferDeadline({ form: { control }, today }: Omit<Props, 'applica
 
 export function OfferFields(props: Props): ReactNode {
   const { control } = props.form;
-  const { job, lastTerms } = props.application;
+  const { job, lastTerms, postedTerms } = props.application;
+  // Never offered in place of something that the facility typed.
+  const canUseLastTerms = (typed: string): boolean =>
+    typed !== lastTerms && ['', postedTerms].includes(typed.trim());
   const isSalary = job.rateUnit === 'salary';
   return (
     <>
@@ -120,7 +123,7 @@ export function OfferFields(props: Props): ReactNode {
               multiline
               hint={isSalary ? null : notBilledHere}
             />
-            {lastTerms && field.value.trim() === '' && (
+            {lastTerms && canUseLastTerms(field.value) && (
               <Button
                 kind="link"
                 icon="rotate-ccw"

@@ -56,6 +56,28 @@ function formatHours({ shiftHours, dailyStartTime, dailyStartZone }: PostingTerm
   return `${shiftHours}-hour shifts${start ? ` from ${start}` : ''}`;
 }
 
+function perksOf({ bonusCents, leaveWeeks, partnershipYears }: PostingTerms): Phrase[] {
+  return [
+    bonusCents !== null && `${formatAmount(bonusCents)} bonus, on top of the salary`,
+    leaveWeeks !== null && `${formatCount(leaveWeeks, 'week')} of leave a year`,
+    partnershipYears !== null && `Partnership after ${formatCount(partnershipYears, 'year')}`,
+  ];
+}
+
+/** What a posting promises besides its rate and dates, as the sentences of an offer's terms. */
+export function formatPostedTerms(job: PostingTerms): string {
+  return [
+    job.readKind && readKindLabels[job.readKind],
+    job.dailyStartTime && formatHours(job),
+    job.callDuty && callLabels[job.callDuty],
+    job.malpracticeCover && malpracticeLabels[job.malpracticeCover],
+    job.travelCover && travelLabels[job.travelCover],
+    ...perksOf(job),
+  ]
+    .flatMap((phrase) => (phrase ? `${phrase}.` : []))
+    .join(' ');
+}
+
 function formatOpenings({ openings, openingsTaken = 0 }: DescribedJob): Phrase {
   if (openings === 1) return null;
   const all = formatCount(openings, 'opening');
@@ -79,7 +101,7 @@ export function formatCredentialing(weeks: number): string {
 
 /** All that a posting says besides its pay and description, for the app and the public page. */
 export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobFact[] {
-  const { studiesPerDay, credentialingWeeks, bonusCents, leaveWeeks, partnershipYears } = job;
+  const { studiesPerDay, credentialingWeeks } = job;
   const period = job.rateUnit === 'shift' ? 'shift' : 'day';
   return [
     ...fact('calendar', isUndated ? 'Dates to be chosen' : formatSchedule(job, today)),
@@ -104,12 +126,7 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
       job.readKind && readKindLabels[job.readKind],
       job.pacs && formatPacs(job.pacs),
     ),
-    ...fact(
-      'gift',
-      bonusCents !== null && `${formatAmount(bonusCents)} bonus, on top of the salary`,
-      leaveWeeks !== null && `${formatCount(leaveWeeks, 'week')} of leave a year`,
-      partnershipYears !== null && `Partnership after ${formatCount(partnershipYears, 'year')}`,
-    ),
+    ...fact('gift', ...perksOf(job)),
     ...fact(
       'shield',
       job.malpracticeCover && malpracticeLabels[job.malpracticeCover],

@@ -42,7 +42,9 @@ export function formatStanding(application: Application, reader: Side): string {
   const standing = standingOf(application);
   if (standing.turn === null) return standing.label;
   const turn = isTurnOf(reader, standing) ? 'your turn' : `waiting for the ${standing.turn}`;
-  return `${standing.label} · ${turn}${application.status === 'accepted' ? ' to sign' : ''}`;
+  const label =
+    reader === 'radiologist' && standing.label === 'Offer sent' ? 'Offer received' : standing.label;
+  return `${label} · ${turn}${application.status === 'accepted' ? ' to sign' : ''}`;
 }
 
 /** What happens next, for a radiologist who holds no offer. */

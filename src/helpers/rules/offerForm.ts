@@ -48,7 +48,7 @@ export function offerFormFor(application: ApplicationDetail, today: Day): OfferF
     rate: formatAmount(work.rateCents),
     schedule: dates,
     expectedQuantity: suggestedQuantity(dates, work),
-    terms: earlier?.terms ?? '',
+    terms: earlier?.terms ?? application.postedTerms,
   };
 }
 
