@@ -82,10 +82,21 @@ test('the operator takes a payment back, and voids a cancelled placement', async
     await api('radiologist@example.com'),
     jobsByType.permanent,
   );
-  await member.post(`/agreements/${agreement.id}/cancel`, { reason: 'Plans changed.' });
-  const operator = await open('operator@example.com', '/cases/placements');
+  const facility = await open('facility@example.com', `/agreements/${agreement.id}`);
+  await button(facility, 'Cancel agreement').click();
+  await field(facility, 'Reason (optional)').fill('Plans changed.');
+  await button(facility, 'Cancel it').click();
+  await expect(shown(facility, /cancelled this agreement on .* Plans changed/)).toBeVisible();
+
+  const operator = await open('operator@example.com', '/cases');
+  const waiting = button(operator, /^Cancelled placements.*1 waiting/);
+  await waiting.waitFor();
+  await inspect(operator, 'cases');
+  await waiting.click();
   await expect(card(operator, 'invoice', '$75,000.00')).toContainText(/\$75,000\.00Under review/);
+  await inspect(operator, 'cancelled-placements');
   await card(operator, 'invoice', '$75,000.00').click();
+  await expect(operator.getByTestId('cancellation')).toContainText('Plans changed.');
   await inspect(operator, 'placement-review');
   await button(operator, 'Void invoice').click();
   await button(operator, 'Confirm').click();

@@ -7,7 +7,7 @@ import { invoicePdfJob } from '../../server/billing/deliverInvoice';
 import { creditPlacement } from '../../server/billing/placementInvoice';
 import { endOfDayIn } from '../../server/platform/clock';
 import { confirmedWork, invoicesFor, pay, payoutsFor, skipMonths } from '../support/billing';
-import { dayFromNow, hire, jobsByType, skipDays } from '../support/hiring';
+import { dayFromNow, hire, jobsByType, offerTo, skipDays } from '../support/hiring';
 import { pdfText } from '../support/pdf';
 import { useTestServer } from '../support/testServer';
 import { logWork, startWork } from '../support/work';
@@ -141,7 +141,11 @@ test("an invoice's PDF is made once, mailed once, and open to its facility alone
 
   const mail = await server.mailTo(`billing.${facility.user.email}`);
   expect(mail).toMatchObject([{ subject: `Invoice ${invoice.number} for $3,450.00` }]);
-  expect(await facility.get(`/invoices/${invoice.id}`)).toEqual(invoice);
+  expect(await facility.get(`/invoices/${invoice.id}`)).toEqual({
+    ...invoice,
+    billingEmail: `billing.${facility.user.email}`,
+    cancellation: null,
+  });
   const pdf = await facility.get(`/files/${invoice.pdfRef}`);
   expect(pdf.equals(mail[0]!.attachments![0]!.content)).toBe(true);
   const text = await pdfText(pdf);
@@ -204,3 +208,23 @@ test.each([
     expect(await operator.all('/cancelled-placements')).toEqual([]);
   },
 );
+
+test('the operator sees why a placement was cancelled, and when the same hire is billed anew', async () => {
+  const facility = await server.newFacility();
+  const radiologist = await server.newRadiologist();
+  const { agreement, application } = await hire(facility, radiologist, jobsByType.permanent);
+  const [{ id }] = await invoicesFor(facility, agreement);
+  const read = () => server.operator.get(`/invoices/${id}`);
+  const { billingEmail } = (await facility.get('/me')).facility;
+  expect(await read()).toMatchObject({ billingEmail, cancellation: null });
+
+  await radiologist.post(`/agreements/${agreement.id}/cancel`, { reason: 'Wrong start date.' });
+  expect((await read()).cancellation).toEqual({
+    byName: agreement.radiologistName,
+    on: await dayFromNow(facility, 0),
+    reason: 'Wrong start date.',
+    isHiredAgain: false,
+  });
+  await radiologist.post(`/offers/${(await offerTo(facility, application)).id}/accept`);
+  expect((await read()).cancellation.isHiredAgain).toBe(true);
+});

@@ -7,6 +7,7 @@ import {
 } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
 import { mailInvoice, makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
+import { readInvoiceDetail } from '../billing/invoiceDetail';
 import { recordPayment, takeBackPayment } from '../billing/payments';
 import { listInvoices, pageOfInvoices, readInvoice, visibleTo } from '../billing/readInvoices';
 import { invoices } from '../billing/tables';
@@ -16,7 +17,7 @@ export const billing: Capability = {
   routes: [
     handle(invoiceRoutes.list, (ctx, { actor, query }) => listInvoices(ctx, actor, query)),
     handle(invoiceRoutes.read, (ctx, { actor, params }) =>
-      readInvoice(ctx, params.id, visibleTo(actor)),
+      readInvoiceDetail(ctx, actor, params.id),
     ),
     handle(invoiceRoutes.recordPayment, async (ctx, { params, body }) => {
       await recordPayment(ctx, params.id, body);

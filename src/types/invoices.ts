@@ -55,6 +55,21 @@ export const invoice = z.object({
 });
 export type Invoice = z.infer<typeof invoice>;
 
+const invoiceDetail = invoice.extend({
+  billingEmail: z.string(),
+  /** While a placement is under review: how its agreement was cancelled. */
+  cancellation: z
+    .object({
+      byName: z.string(),
+      on: day,
+      reason: z.string().nullable(),
+      /** The same two have another permanent agreement, with an invoice of its own. */
+      isHiredAgain: z.boolean(),
+    })
+    .nullable(),
+});
+export type InvoiceDetail = z.infer<typeof invoiceDetail>;
+
 export const payment = z.object({
   amountCents: cents,
   reference: line(140, "Enter the bank's reference or the check number."),
@@ -82,7 +97,7 @@ export const invoiceRoutes = {
     summary: 'One invoice',
     access: ['facility', 'operator'],
     params: byId,
-    response: invoice,
+    response: invoiceDetail,
   }),
   recordPayment: route({
     method: 'POST',

@@ -16,10 +16,14 @@ type Action = keyof typeof wording;
 function consequenceOf(action: Action, { type }: Agreement, side: Side): string {
   if (type === 'permanent' && side === 'facility') {
     return action === 'cancel'
-      ? 'The opening returns. The placement invoice stands until the operator has reviewed whether a hire took place.'
+      ? 'The opening returns. The placement invoice stands until the operator, who sees your reason, has reviewed whether a hire took place.'
       : 'The placement invoice stands. If the radiologist leaves within 90 days of the start, you can claim under the guarantee.';
   }
-  if (action === 'cancel') return 'It costs nothing, and the opening returns to the posting.';
+  if (action === 'cancel') {
+    const readers =
+      type === 'permanent' ? 'The facility and the operator see' : 'The other side sees';
+    return `It costs nothing, and the opening returns to the posting. ${readers} your reason.`;
+  }
   return type === 'permanent'
     ? 'It costs nothing, and it ends today.'
     : 'It costs nothing, and it ends today. Work up to today can still be logged, and is confirmed, billed and paid as usual.';

@@ -15,7 +15,7 @@ import { formatMoney } from '@/helpers/format/money';
 import { useAccount, useToday } from '@/hooks/account';
 import { useInvoice } from '@/hooks/billing';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import type { Invoice, InvoiceLine } from '@/types/invoices';
+import type { Invoice, InvoiceDetail, InvoiceLine } from '@/types/invoices';
 import { PaymentAction, PlacementDecisions } from './OperatorActions';
 import { PaymentSheet } from './PaymentSheet';
 
@@ -29,6 +29,30 @@ function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
     return `Credited after it was paid. A refund of ${formatMoney(invoice.refundCents)} is recorded.`;
   }
   return ['void', 'credited'].includes(invoice.status) ? 'Nothing is due on this invoice.' : null;
+}
+
+function Cancellation({
+  byName,
+  on,
+  reason,
+  isHiredAgain,
+}: NonNullable<InvoiceDetail['cancellation']>): ReactNode {
+  return (
+    <Card testID="cancellation">
+      <Fact
+        icon="x-circle"
+        text={`Cancelled by ${byName} on ${formatDay(on, useToday())}`}
+        detail={reason ?? 'No reason was given.'}
+      />
+      {isHiredAgain && (
+        <Fact
+          icon="repeat"
+          text="The same radiologist has since accepted another offer"
+          detail="That placement has its own invoice, so keeping this one would bill the hire twice."
+        />
+      )}
+    </Card>
+  );
 }
 
 function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine }): ReactNode {
@@ -47,7 +71,7 @@ function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine
   );
 }
 
-function Settlement({ invoice, isPayer }: { invoice: Invoice; isPayer: boolean }): ReactNode {
+function Settlement({ invoice, isPayer }: { invoice: InvoiceDetail; isPayer: boolean }): ReactNode {
   const go = useGo();
   const today = useToday();
   const { pdfRef, paidOn } = invoice;
@@ -71,7 +95,7 @@ function Settlement({ invoice, isPayer }: { invoice: Invoice; isPayer: boolean }
         <Fact
           icon="calendar"
           text={`Issued ${formatDay(invoice.issuedOn, today)}`}
-          detail={`Due ${formatDay(invoice.dueOn, today)}`}
+          detail={invoice.totalCents > 0 ? `Due ${formatDay(invoice.dueOn, today)}` : null}
         />
         {paidOn && (
           <Fact
@@ -80,6 +104,7 @@ function Settlement({ invoice, isPayer }: { invoice: Invoice; isPayer: boolean }
             detail={`Reference ${invoice.paymentReference}`}
           />
         )}
+        <Fact icon="mail" text={invoice.billingEmail} detail="Billing contact" />
         <ListRow
           icon="file-text"
           title="Invoice PDF"
@@ -123,6 +148,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
         tone={invoice.isUnderReview ? 'warning' : 'accent'}
         message={remarkOn(invoice, isOperator)}
       />
+      {invoice.cancellation && <Cancellation {...invoice.cancellation} />}
       <Section title="What it bills">
         {invoice.lines.map((line) => (
           <InvoiceLineCard key={line.id} line={line} periodMonth={invoice.periodMonth}>
