@@ -55,6 +55,7 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await expect(entry(phone, '1,000 reads')).toContainText('Our PACS shows 100.');
     await inspect(phone, 'timesheet');
     await button(phone, /^Correct 1,000 reads/).click();
+    await expect(shown(phone, /^Already logged on this day: .*30 reads/)).toBeVisible();
     await field(phone, 'Reads').fill('100');
     await button(phone, 'Resubmit').click();
     await button(phone, /^Delete 25 reads/).click();

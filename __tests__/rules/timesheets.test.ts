@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { daysBetween, plusDays } from '@/helpers/rules/days';
 import { blankEntryForm, readEntryForm } from '@/helpers/rules/entryForm';
-import { billedQuantity, entryDeadlines, entryErrors } from '@/helpers/rules/timesheets';
+import {
+  billedQuantity,
+  chargeForEntries,
+  entryDeadlines,
+  entryErrors,
+} from '@/helpers/rules/timesheets';
 import { newEntry } from '@/types/timesheets';
 
 const today = '2027-03-10';
@@ -102,4 +107,18 @@ test('an entry carries the count that its agreement bills, and no other', () => 
       if (fits) expect(billedQuantity(entry, rateUnit)).toBe(reads ?? shifts ?? 7.5);
     }),
   );
+});
+
+test('entries confirmed together are rounded as their invoice lines are', () => {
+  const entry = (changes = {}): any => ({
+    agreementId: 'one',
+    workDate: today,
+    hours: 7.5,
+    rateCents: 33_333,
+    rateUnit: 'hour',
+    ...changes,
+  });
+  expect(chargeForEntries([entry(), entry()])).toEqual({ workCents: 499_995, feeCents: 74_999 });
+  for (const other of [entry({ workDate: '2027-04-01' }), entry({ agreementId: 'two' })])
+    expect(chargeForEntries([entry(), other])).toEqual({ workCents: 499_996, feeCents: 75_000 });
 });

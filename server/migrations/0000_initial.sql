@@ -303,6 +303,7 @@ CREATE TABLE "offers" (
 	"status" text NOT NULL,
 	"is_revision" boolean DEFAULT false NOT NULL,
 	"is_free_replacement" boolean DEFAULT false NOT NULL,
+	"was_sent_with_fee" boolean DEFAULT false NOT NULL,
 	"leftover_posting_id" uuid,
 	"decline_reason" text,
 	"sent_at" timestamp (3) with time zone NOT NULL,

@@ -36,6 +36,8 @@ test('Acceptance check 6: both parties sign, and a PDF is stored for both', asyn
   const desk = await open('facility@example.com', '/', desktop);
   await openTab(desk, 'Timesheets');
   await button(desk, /^Agreements.*1 to sign/).click();
+  await button(desk, 'Read and sign: Night cover').waitFor();
+  await inspect(desk, 'agreements');
   await button(desk, 'Read and sign: Night cover').click();
   await button(desk, 'Sign agreement').click();
   await field(desk, 'Your full name').fill('Fran Facility');
@@ -57,4 +59,11 @@ test('Acceptance check 6: both parties sign, and a PDF is stored for both', asyn
   expect(await facility.get(`/files/${signed.pdfRef}`)).toEqual(
     await radiologist.get(`/files/${signed.pdfRef}`),
   );
+
+  await phone.goto(`/agreements/${agreement.id}/timesheet`);
+  await button(phone, 'Skip to the first day').waitFor();
+  await inspect(phone, 'timesheet-not-started');
+  await button(phone, 'Skip to the first day').click();
+  await button(phone, 'Skip ahead').click();
+  await expect(button(phone, 'Log work')).toBeVisible();
 });

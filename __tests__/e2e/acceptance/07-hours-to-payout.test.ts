@@ -27,7 +27,8 @@ test('Acceptance check 7: 10 confirmed hours are invoiced at $3,000 and $450, an
   await button(facility, /^Confirm .*10 hours/).click();
   await button(facility, 'Confirm entry').click();
   await expectToast(facility, 'Entry confirmed');
-  await radiologist.goto('/payouts');
+  await radiologist.goto('/work');
+  await button(radiologist, /^Payouts/).click();
   const period = card(radiologist, 'earning', agreement.title);
   await expect(period).toContainText(/\$3,000\.00.*Waiting for the month's close/);
 

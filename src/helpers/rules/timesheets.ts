@@ -1,11 +1,12 @@
 import type { Agreement } from '@/types/agreements';
 import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
-import type { EntryStatus, NewEntry } from '@/types/timesheets';
+import type { EntryStatus, NewEntry, TimesheetEntry } from '@/types/timesheets';
 import type { RateUnit } from '@/types/vocabulary';
 import { formatDay } from '../format/dates';
 import { wasSigned } from './agreements';
 import { monthOf, plusDays } from './days';
+import { addCharges, chargeFor, type Charge } from './fees';
 import type { Transitions } from './transitions';
 import { errorIn } from './workErrors';
 
@@ -31,9 +32,23 @@ export function noTimesheetBecause(agreement: Pick<Agreement, 'type' | 'status'>
     : 'Work can only be logged on an agreement that both sides have signed.';
 }
 
-export function billedQuantity(entry: NewEntry, unit: RateUnit): number {
+export function billedQuantity(
+  entry: Pick<NewEntry, 'hours' | 'reads' | 'shifts'>,
+  unit: RateUnit,
+): number {
   if (unit === 'hour') return entry.hours;
   return (unit === 'read' ? entry.reads : entry.shifts) ?? 0;
+}
+
+/** What some entries add to an invoice, which rounds once for each agreement and work month. */
+export function chargeForEntries(entries: readonly TimesheetEntry[]): Charge {
+  const lines = new Map<string, { rateCents: number; quantity: number }>();
+  for (const entry of entries) {
+    const key = `${entry.agreementId} ${monthOf(entry.workDate)}`;
+    const quantity = (lines.get(key)?.quantity ?? 0) + billedQuantity(entry, entry.rateUnit);
+    lines.set(key, { rateCents: entry.rateCents, quantity });
+  }
+  return addCharges([...lines.values()].map((line) => chargeFor(line.rateCents, line.quantity)));
 }
 
 /** The latest day on which work can be logged. It is before the start until the work begins. */

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { SumRow } from '@/components/primitives/SumRow';
 import { TextField } from '@/components/primitives/TextField';
 import { formatCount, formatRate } from '@/helpers/format/money';
+import { formatWork } from '@/helpers/format/timesheets';
 import {
   blankEntryForm,
   entryFormOf,
@@ -29,11 +30,13 @@ interface Props {
   today: Day;
   /** The entry to correct, if this is not a new one. */
   entry?: TimesheetEntry;
+  /** The entries on screen, to point out a day that is about to be logged twice. */
+  logged: TimesheetEntry[];
   sheet: SheetControl;
   onSaved: (entry: TimesheetEntry) => void;
 }
 
-export function EntrySheet({ agreement, today, entry, sheet, onSaved }: Props): ReactNode {
+export function EntrySheet({ agreement, today, entry, logged, sheet, onSaved }: Props): ReactNode {
   const { rateCents, rateUnit } = agreement;
   const add = useAddEntry();
   const correct = useCorrectEntry();
@@ -43,7 +46,12 @@ export function EntrySheet({ agreement, today, entry, sheet, onSaved }: Props): 
     defaultValues: entry ? entryFormOf(entry) : blankEntryForm(agreement, today),
   });
   const { control } = form;
-  const quantity = typedQuantity(useWatch({ control }) as EntryForm, rateUnit);
+  const typed = useWatch({ control }) as EntryForm;
+  const quantity = typedQuantity(typed, rateUnit);
+  const thatDay = logged.filter(
+    ({ id, workDate, status }) =>
+      workDate === typed.workDate && id !== entry?.id && status !== 'rejected',
+  );
 
   const submit = form.handleSubmit(async (body) => {
     const { data, error } = await (entry
@@ -87,6 +95,12 @@ export function EntrySheet({ agreement, today, entry, sheet, onSaved }: Props): 
           />
         )}
       </Bound>
+      <Notice
+        tone="warning"
+        message={
+          thatDay.length > 0 && `Already logged on this day: ${thatDay.map(formatWork).join(', ')}.`
+        }
+      />
       {rateUnit !== 'hour' && (
         <Bound control={control} name={rateUnit === 'read' ? 'reads' : 'shifts'}>
           {(field) => (

@@ -4,7 +4,7 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { formatMoney } from '@/helpers/format/money';
 import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
 import { feePercent } from '@/helpers/rules/fees';
-import { entryTransitions } from '@/helpers/rules/timesheets';
+import { chargeForEntries, entryTransitions } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
 import type { KeptSheet } from '@/hooks/keptSheet';
 import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
@@ -12,8 +12,8 @@ import { maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
 import { ReasonSheet } from '../agreements/ReasonSheet';
 
 function consequenceOf(entries: TimesheetEntry[]): string {
-  const cents = entries.reduce((sum, entry) => sum + entry.valueCents, 0);
-  return `${formatMoney(cents)} of work goes on your invoice, plus the ${feePercent}% fee. This cannot be undone.`;
+  const { workCents, feeCents } = chargeForEntries(entries);
+  return `${formatMoney(workCents)} of work goes on your invoice, plus the ${feePercent}% fee of ${formatMoney(feeCents)}. This cannot be undone.`;
 }
 
 export function ReviewButtons({

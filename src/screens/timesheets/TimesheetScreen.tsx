@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { WorkSums } from '@/components/timesheets/WorkSums';
 import { formatDay, formatMonth } from '@/helpers/format/dates';
+import { hasTimesheet } from '@/helpers/rules/agreements';
 import { monthOf } from '@/helpers/rules/days';
 import { lastLoggableDay, noTimesheetBecause } from '@/helpers/rules/timesheets';
 import { useAgreement, useSide } from '@/hooks/agreements';
@@ -18,6 +19,7 @@ import { useEntries, useMonthTotals } from '@/hooks/timesheets';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import { workMonth, type TimesheetEntry } from '@/types/timesheets';
+import { DemoClock } from '../billing/DemoClock';
 import { EntrySheet } from './EntrySheet';
 import { OwnEntryButtons } from './OwnEntryButtons';
 import { confirmableAmong, ConfirmAllButton, DisputeSheet, ReviewButtons } from './Review';
@@ -53,6 +55,8 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
     ...Object.fromEntries(monthNames.map((name) => [name, formatMonth(name)])),
   };
   const blocker = whyNothingCanBeLogged(agreement, today);
+  const isStillToStart =
+    hasTimesheet(agreement) && agreement.closedOn === null && today < agreement.startOn;
   const confirmable = confirmableAmong(entries.data);
   const refresh = (): Promise<unknown> =>
     Promise.all([remote, totals, entries].map((each) => each.refresh()));
@@ -107,6 +111,7 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
             message={
               blocker ?? 'The radiologist logs each day of work, and the facility confirms it.'
             }
+            action={isStillToStart && <DemoClock startOn={agreement.startOn} />}
           />
         }
         footer={mainButton}
@@ -118,6 +123,7 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
           agreement={agreement}
           today={today}
           entry={editing.subject.entry}
+          logged={entries.data ?? []}
           sheet={editing}
           onSaved={({ workDate }) => month && setMonth(monthOf(workDate))}
         />
