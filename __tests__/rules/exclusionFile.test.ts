@@ -11,7 +11,8 @@ const clean = leieFile([
 
 async function read(content: string | Buffer) {
   const entries: ReturnType<typeof toListEntry>[] = [];
-  for await (const record of readLeieFile(Buffer.from(content))) entries.push(toListEntry(record));
+  for await (const records of readLeieFile(Buffer.from(content)))
+    entries.push(...records.map(toListEntry));
   return entries;
 }
 
@@ -48,6 +49,7 @@ test.each([
 test.each([
   ['Line 2: NPI is "3E+09", which a spreadsheet has rounded', clean.replace('2999999990', '3E+09')],
   ['Line 2: DOB is "7/4/61", not a date', clean.replace('19610704', '7/4/61')],
+  ['Line 4: DOB', `A title\n\n${clean.replace('19610704', '7/4/61')}`],
   ['another encoding', Buffer.from(clean, 'latin1')],
   ['cut off', clean.slice(0, clean.lastIndexOf(',"NOWHERE"'))],
   ['cut off', clean.slice(0, clean.lastIndexOf('WHERE'))],

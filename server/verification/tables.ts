@@ -117,7 +117,7 @@ export const exclusionRows = pgTable(
   {
     npi: text(),
     nameKeys: text().array().notNull(),
-    details: jsonb().$type<ExclusionRow>().notNull(),
+    details: jsonb().$type<Omit<ExclusionRow, 'key'>>().notNull(),
   },
   (table) => [
     index()

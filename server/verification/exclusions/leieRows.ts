@@ -1,3 +1,4 @@
+import { isExists } from 'date-fns/isExists';
 import { searchKeysOf } from '@/helpers/rules/personNames';
 import type { Day } from '@/types/fields';
 import type { ExclusionRow } from '@/types/outsideRecords';
@@ -6,7 +7,7 @@ import { getItAgain, UnusableList, type LeieRecord } from './leieFile';
 
 export interface ListEntry {
   nameKeys: string[];
-  details: ExclusionRow;
+  details: Omit<ExclusionRow, 'key'>;
 }
 
 /** The list writes zeros for "none", and a spreadsheet shortens them to one. */
@@ -19,6 +20,7 @@ function unreadable(record: LeieRecord, column: keyof LeieRecord, why: string): 
 
 /** Undoes a spreadsheet's number formats where they lose nothing: 1,234,567,893 or 1234567893.00. */
 function digitsOf(text: string): string {
+  if (!/\D/.test(text)) return text;
   const [, lead = '', rest, power] = /^(\d)[.,](\d+)E\+?(\d+)$/i.exec(text) ?? [];
   if (rest?.length === Number(power)) return lead + rest;
   return text.replace(/[.,]0{1,2}$/, '').replace(/[\s,.'’](?=\d{3})/g, '');
@@ -40,9 +42,8 @@ function readDay(record: LeieRecord, column: 'DOB' | 'EXCLDATE'): Day | null {
   if (nothing.test(record[column])) return null;
   const [, year, month, date] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(digitsOf(record[column])) ?? [];
   if (!year) throw unreadable(record, column, 'not a date written as YYYYMMDD');
-  const day = `${year}-${month}-${date}`;
   // An impossible date in one row is no reason to go without the list.
-  return new Date(day).toJSON()?.startsWith(day) ? day : null;
+  return isExists(Number(year), Number(month) - 1, Number(date)) ? `${year}-${month}-${date}` : null;
 }
 
 const listed = (parts: string[], separator: string): string =>
@@ -54,20 +55,22 @@ export function toListEntry(record: LeieRecord): ListEntry {
       throw unreadable(record, column, 'so the file was saved in another encoding than UTF-8');
   }
   const { FIRSTNAME: first, LASTNAME: last } = record;
-  const name = listed(last ? [first, record.MIDNAME, last] : [record.BUSNAME], ' ');
-  const facts = {
-    npi: readNpi(record),
-    bornOn: readDay(record, 'DOB'),
-    excludedOn: readDay(record, 'EXCLDATE'),
-  };
   return {
     nameKeys: last ? searchKeysOf({ first, last }) : [],
     details: {
-      ...facts,
-      name,
-      key: sha256([name.toUpperCase(), ...Object.values(facts)].join('|')).slice(0, 24),
+      name: listed(last ? [first, record.MIDNAME, last] : [record.BUSNAME], ' '),
+      npi: readNpi(record),
+      bornOn: readDay(record, 'DOB'),
+      excludedOn: readDay(record, 'EXCLDATE'),
       occupation: listed([record.GENERAL, record.SPECIALTY], ', '),
       place: listed([record.CITY, record.STATE], ', '),
     },
   };
+}
+
+/** Only the few rows that name a radiologist need a key. */
+export function withKey({ details }: ListEntry): ExclusionRow {
+  const { name, npi, bornOn, excludedOn } = details;
+  const key = sha256([name.toUpperCase(), npi, bornOn, excludedOn].join('|')).slice(0, 24);
+  return { ...details, key };
 }

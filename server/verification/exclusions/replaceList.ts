@@ -45,9 +45,10 @@ export function replaceList(
     await ctx.db.delete(exclusionRows);
     let rowCount = 0;
     const batch: ListEntry[] = [];
-    for await (const record of readLeieFile(content)) {
-      rowCount++;
-      if (batch.push(toListEntry(record)) === batchSize) await insertEntries(ctx, batch.splice(0));
+    for await (const records of readLeieFile(content)) {
+      rowCount += records.length;
+      for (const record of records) batch.push(toListEntry(record));
+      if (batch.length >= batchSize) await insertEntries(ctx, batch.splice(0));
     }
     await insertEntries(ctx, batch);
 

@@ -9,7 +9,7 @@ import { awaitingOperator, changeItem, changePacket, type Item, type Packet } fr
 import { tellAboutPacket } from '../notices';
 import { settlePacket } from '../settlePacket';
 import { exclusionList, exclusionRows, packets, verificationItems as items } from '../tables';
-import type { ListEntry } from './leieRows';
+import { withKey, type ListEntry } from './leieRows';
 import { clear, exclude } from './outcomes';
 
 /** An older list has missed an edition, and clears nobody. */
@@ -52,7 +52,7 @@ function findCandidates(ctx: Context, subjects: Subject[]): Promise<ListEntry[]>
 
 /** The list repeats some rows. */
 function distinctRows(entries: ListEntry[]): ExclusionRow[] {
-  return [...new Map(entries.map(({ details }) => [details.key, details])).values()];
+  return [...new Map(entries.map(withKey).map((row) => [row.key, row])).values()];
 }
 
 /** Acts on what the list says of one radiologist. */

@@ -88,6 +88,9 @@ function keysOf(given: Word[], surnames: string[], surnameParts: string[]): stri
 
 /** Two names that share a key may be one person's. Each half of a double surname gives a key. */
 export function searchKeysOf({ first, last }: PersonName): string[] {
+  // Nearly every row of the exclusion list is two plain words.
+  const plain = `${first} ${last}`;
+  if (/^[A-Z]+ [A-Z]+$/.test(plain)) return [plain];
   const surname = wordsOf(last);
   return keysOf(wordsOf(first), [joined(surname)], surname.flat());
 }
