@@ -22,6 +22,8 @@ const statusOf = async (client, fileRef) => (await client.call('GET', `/files/${
 
 test.each([
   ['Night Cover (v2).docx', 'Night Cover (v2).docx', sampleDocx()],
+  [encodeURIComponent('Zoë’s CV 2.docx'), 'Zoë’s CV 2.docx', sampleDocx()],
+  ['100% remote.docx', '100% remote.docx', sampleDocx()],
   ['Old job.DOC', 'Old job.doc', officeFile('WordDocument')],
   ['Łucja’s job.html', 'Łucja’s job.docx', sampleDocx()],
 ])(

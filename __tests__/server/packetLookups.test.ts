@@ -4,7 +4,7 @@ import { nppesReplies } from '../../server/demo/standIns/nppesReplies';
 import { replaceList } from '../../server/verification/exclusions/replaceList';
 import { screenDuePackets } from '../../server/verification/exclusions/screening';
 import { exclusionRows } from '../../server/verification/tables';
-import { applyTo, hire, postJob, skipDays } from '../support/hiring';
+import { applyTo, dayFromNow, hire, postJob, skipDays } from '../support/hiring';
 import {
   decide,
   itemOf,
@@ -156,6 +156,27 @@ describe('the NPI check', () => {
     expect(await statusOf(radiologist, 'exclusion')).toBe('verified');
     expect(await statusOf(await newcomer({ npi }), 'npi')).toBe('verified');
   });
+
+  test('leaves certificates standing only when a proved name changes and the NPI stays', async () => {
+    const certificates = ['CA', 'board', 'cv', 'malpractice'];
+    const statuses = (radiologist) =>
+      Promise.all(certificates.map((name) => statusOf(radiologist, name)));
+    const radiologist = await newcomer();
+    for (const name of ['id', ...certificates])
+      await sendAndApprove(server.operator, radiologist, name);
+    const { file, expiresOn } = await itemOf(radiologist, 'CA');
+    await send(radiologist, 'CA', await dayFromNow(radiologist, 800));
+    await decide(server.operator, radiologist, 'CA', 'This is another state.');
+
+    await editProfile(radiologist, { fullName: 'Robin Newlywed, MD' });
+    expect(await statuses(radiologist)).toEqual(Array(4).fill('verified'));
+
+    // No ID has been matched to the second name, so nothing approved under it can be kept.
+    await editProfile(radiologist, { fullName: 'Eve Elsewho, MD' });
+    expect(await statuses(radiologist)).toEqual(Array(4).fill('pending'));
+    await decide(server.operator, radiologist, 'CA');
+    expect(await itemOf(radiologist, 'CA')).toMatchObject({ status: 'verified', file, expiresOn });
+  });
 });
 
 describe('the exclusion check', () => {
@@ -209,6 +230,21 @@ describe('the exclusion check', () => {
     expect((await reviewOf(server.operator, radiologist, 'exclusion')).exclusionHits).toMatchObject(
       [{ bornOn: '1982-03-14' }],
     );
+  });
+
+  test('raises a cleared row again when the ID that cleared it is replaced', async () => {
+    await load();
+    const radiologist = await newcomer({ fullName: 'Noor Namesake' });
+    await send(radiologist, 'id');
+    await decide(server.operator, radiologist, 'exclusion');
+    const idFile = await send(radiologist, 'id');
+    expect(await statusOf(radiologist, 'exclusion')).toBe('pending');
+    await server.ctx.jobs.drain();
+    expect(await reviewOf(server.operator, radiologist, 'exclusion')).toMatchObject({
+      queuedAt: expect.any(String),
+      exclusionHits: [{ name: 'NOOR Q NAMESAKE' }],
+      idFile,
+    });
   });
 
   test("searches by the registry's former names, and keeps what the operator confirmed", async () => {

@@ -2,6 +2,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { maxFileBytes, tooLargeMessage, type FileInfo, type FileKind } from '@/types/files';
@@ -25,7 +26,8 @@ const tooLarge = (): Problem =>
 
 /** The name is the uploader's, but the ending always tells the truth. */
 function storedName(given: string, kind: FileKind): string {
-  const stem = given
+  // React Native percent-encodes the name of a form's file, and browsers do so with its quotes.
+  const stem = unescape(given)
     .replace(/[\p{Cc}\p{Cf}\p{Cs}/\\]/gu, '')
     .replace(/\.[a-z][a-z0-9]{1,3}$/i, '')
     .trim();

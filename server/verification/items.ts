@@ -122,13 +122,18 @@ export async function dropFiles(ctx: Context, item: Item): Promise<string[]> {
 
 /** Takes back an approval or a decision under way, and puts the same file in the queue again. */
 export async function reopenDocument(ctx: Context, item: Item): Promise<void> {
-  const fileRef = item.submittedFileRef ?? item.fileRef;
   if (item.status === 'missing' || item.status === 'rejected') return;
+  // A replacement that was rejected gives way to the approved file.
+  const { fileRef, expiresOn } = item.queuedAt
+    ? { fileRef: item.submittedFileRef, expiresOn: item.submittedExpiresOn }
+    : item;
   if (fileRef) await holdFile(ctx, item, 'submitted', fileRef);
   await detachFiles(ctx, holderOf(item, 'approved'));
   await changeItem(ctx, item, {
     ...(fileRef ? awaitingOperator(ctx, item) : { ...awaitingLookup, status: 'missing' }),
     fileRef: null,
+    expiresOn: null,
     submittedFileRef: fileRef,
+    submittedExpiresOn: expiresOn,
   });
 }

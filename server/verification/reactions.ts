@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { isSameTypedName } from '@/helpers/rules/personNames';
+import { lookedUpKinds } from '@/types/packets';
 import { accountDeleted, profileChanged } from '../accounts/events';
 import { eraseFiles } from '../files/eraseFiles';
 import { onEvent } from '../platform/events';
@@ -13,15 +14,31 @@ import {
   readItem,
   readItems,
   reopenDocument,
+  type Item,
 } from './items';
 import { npiTaken, ownerOf, releaseNpi } from './npiOwners';
 import { reopenNpiCheck } from './registry/checkNpi';
 import { settlePacket } from './settlePacket';
 import { identityShares, verificationItems } from './tables';
 
+/**
+ * Certificates are judged against the profile's name. They outlast a new name only if the old one
+ * was proved by ID and the NPI stays, or one person's papers could end up in another's packet.
+ */
+function documentsToReopen(items: Item[], isNewName: boolean, isNewNpi: boolean): Item[] {
+  const wasProved = items.every(
+    ({ kind, status }) => (kind !== 'id' && kind !== 'npi') || status === 'verified',
+  );
+  const keepsCertificates = !isNewName || (wasProved && !isNewNpi);
+  return items.filter(({ kind }) =>
+    keepsCertificates ? kind === 'id' : kind !== 'selfieMatch' && !lookedUpKinds.includes(kind),
+  );
+}
+
 export const reopenChecks = onEvent(profileChanged, async (ctx, { userId, before, after }) => {
   const isNewNpi = before.npi !== after.npi;
-  if (!isNewNpi && isSameTypedName(before.fullName, after.fullName)) return;
+  const isNewName = !isSameTypedName(before.fullName, after.fullName);
+  if (!isNewNpi && !isNewName) return;
   const packet = await lockPacket(ctx, userId);
   if (packet.isExcluded) {
     // A mistyped NPI can be an excluded stranger's. Nobody else may edit their way off the list.
@@ -38,7 +55,8 @@ export const reopenChecks = onEvent(profileChanged, async (ctx, { userId, before
   }
   await changePacket(ctx, userId, { exclusionHits: [], ...(isNewNpi && { clearedRows: [] }) });
   await changeItem(ctx, await readItem(ctx, userId, 'exclusion'), awaitingLookup);
-  await reopenDocument(ctx, await readItem(ctx, userId, 'id'));
+  for (const item of documentsToReopen(await readItems(ctx, userId), isNewName, isNewNpi))
+    await reopenDocument(ctx, item);
   await reopenNpiCheck(ctx, userId);
   await settlePacket(ctx, userId);
 });

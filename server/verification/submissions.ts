@@ -9,6 +9,7 @@ import { eraseFiles } from '../files/eraseFiles';
 import type { Context } from '../platform/context';
 import { found, invalid, refused } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
+import { reopenClearedRows } from './exclusions/screening';
 import {
   changeItem,
   dropFiles,
@@ -36,7 +37,7 @@ export async function submitDocument(
   itemId: string,
   { fileRef, expiresOn }: Submission,
 ): Promise<void> {
-  await lockPacket(ctx, userId);
+  const packet = await lockPacket(ctx, userId);
   const own = await readItems(ctx, userId);
   const item = found(
     own.filter(({ id }) => id === itemId),
@@ -61,6 +62,7 @@ export async function submitDocument(
     // These are judged with the ID beside them.
     await reopenDocument(ctx, await readItem(ctx, userId, 'selfieMatch'));
     await voidDecisionsOn(ctx, userId, ['npi', 'exclusion']);
+    await reopenClearedRows(ctx, packet);
   }
   await settlePacket(ctx, userId);
 }

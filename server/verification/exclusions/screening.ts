@@ -5,7 +5,7 @@ import { radiologists } from '../../accounts/tables';
 import { before } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { onJob, type JobKind } from '../../platform/jobs';
-import { awaitingOperator, changeItem, changePacket, type Item, type Packet } from '../items';
+import { awaitingLookup, awaitingOperator, changeItem, changePacket, readItem, type Item, type Packet } from '../items';
 import { tellAboutPacket } from '../notices';
 import { settlePacket } from '../settlePacket';
 import { exclusionList, exclusionRows, packets, verificationItems as items } from '../tables';
@@ -125,6 +125,15 @@ async function screenBatch(ctx: Context): Promise<number> {
 /** Checks every packet that has not been held against the current list. */
 export async function screenDuePackets(ctx: Context): Promise<void> {
   while ((await ctx.transaction(() => screenBatch(ctx))) > 0);
+}
+
+/** Rows are cleared by the birth date on an ID, so they are raised again when that ID goes. */
+export async function reopenClearedRows(ctx: Context, packet: Packet): Promise<void> {
+  if (packet.clearedRows.length === 0) return;
+  await changePacket(ctx, packet.userId, { clearedRows: [], screenedVersion: 0 });
+  const item = await readItem(ctx, packet.userId, 'exclusion');
+  if (item.status === 'verified') await changeItem(ctx, item, awaitingLookup);
+  await ctx.jobs.enqueue(screeningJob, {});
 }
 
 export const screenPacketsLater = onJob(screeningJob, screenDuePackets);

@@ -12,14 +12,16 @@ export interface LocalFile {
 
 export const saveLabel: string = 'Share';
 
-const copies = (): Directory => new Directory(Paths.cache, 'opened');
+const openedFolder = 'opened';
+/** Where Expo's camera and pickers leave what they hand over, ID photos included. */
+const pickedFolders = ['Camera', 'ImagePicker', 'DocumentPicker'];
 
 export function makeLocalFile(
   name: string,
   content: Uint8Array<ArrayBuffer> | string,
   _mimeType: string,
 ): LocalFile {
-  const file = new File(copies(), uuid(), name.replace(/[^\p{L}\p{N} ()._-]/gu, '_'));
+  const file = new File(Paths.cache, openedFolder, uuid(), name.replace(/[^\p{L}\p{N} ()._-]/gu, '_'));
   file.create({ intermediates: true });
   file.write(content);
   return { uri: file.uri, name };
@@ -32,7 +34,10 @@ export function discardLocalFile({ uri }: LocalFile): void {
 
 /** Also those that the share sheet was given, which may be read long after it closes. */
 export function discardAllLocalFiles(): void {
-  if (copies().exists) copies().delete();
+  for (const name of [openedFolder, ...pickedFolders]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }
 
 /** Through the share sheet on a phone, and as a download on the web. */

@@ -3,6 +3,7 @@ import { Card } from '@/components/primitives/Card';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
+import { Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { Toggle } from '@/components/primitives/Toggle';
 import { useAccount } from '@/hooks/account';
@@ -73,7 +74,7 @@ export default function NotificationsScreen(): ReactNode {
       {topicsByRole[role].length > 0 &&
         channelLabels.map(([channel, title]) => (
           <Section key={channel} title={title}>
-            <Card gap="xs" testID={channel}>
+            <Card><Stack gap="xs" role="group" aria-label={title}>
               {topicsByRole[role].map(([topic, label]) => (
                 <Toggle
                   key={topic}
@@ -83,7 +84,7 @@ export default function NotificationsScreen(): ReactNode {
                   onChange={(isOn) => void change(topic, channel, isOn)}
                 />
               ))}
-            </Card>
+            </Stack></Card>
           </Section>
         ))}
     </Screen>

@@ -4,12 +4,14 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Section } from '@/components/primitives/Section';
 import { Text } from '@/components/primitives/Text';
 import { Toggle } from '@/components/primitives/Toggle';
+import { useIsOnline } from '@/hooks/connection';
 import { useIdentityShares, useSetIdentityShare } from '@/hooks/verification';
 import type { IdentityShare } from '@/types/verification';
 
 export function IdentitySharing(): ReactNode {
   const facilities = useIdentityShares({}).data?.facilities ?? [];
   const setShare = useSetIdentityShare();
+  const isOnline = useIsOnline();
   const { report } = useFeedback();
   async function share({ id, name }: IdentityShare, isShared: boolean): Promise<void> {
     report(
@@ -29,6 +31,7 @@ export function IdentitySharing(): ReactNode {
             key={facility.id}
             label={facility.name}
             value={facility.isShared}
+            isDisabled={!isOnline}
             onChange={(isShared) => void share(facility, isShared)}
           />
         ))}

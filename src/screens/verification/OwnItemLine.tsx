@@ -11,7 +11,7 @@ import { isApproved, takesFile } from '@/helpers/rules/packets';
 import { useNow } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useRecheckNpi, useRemoveLicence } from '@/hooks/verification';
-import { identityKinds } from '@/types/packets';
+import { identityKinds, lookedUpKinds } from '@/types/packets';
 import type { OwnItem } from '@/types/verification';
 import { DocumentSheet } from './DocumentSheet';
 import { PhotoSheet } from './PhotoSheet';
@@ -42,19 +42,19 @@ function RemoveLicence({ item }: { item: OwnItem }): ReactNode {
   );
 }
 
-function RejectedNpiActions(): ReactNode {
+function RejectedLookupActions({ item }: { item: OwnItem }): ReactNode {
   const go = useGo();
   const recheck = useRecheckNpi();
   const { report } = useFeedback();
   return (
     <>
-      <Button kind="link" label="Edit name or NPI" onPress={() => go.to('Profile')} />
-      <Button
+      <Button kind="link" label={item.kind === 'npi' ? 'Edit name or NPI' : 'Correct a mistyped NPI'} onPress={() => go.to('Profile')} />
+      {item.kind === 'npi' && <Button
         kind="link"
         label="Check again"
         onPress={async () => report(await recheck({}), 'Asking the registry again')}
         needsConnection
-      />
+      />}
     </>
   );
 }
@@ -71,7 +71,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
   const isPhoto = identityKinds.includes(item.kind);
   const isRunningOut =
     state && expiresOn && !item.queuedAt && expiresSoon({ state, expiresOn }, now);
-  const isNpiRejected = item.kind === 'npi' && item.status === 'rejected';
+  const isLookupRejected = lookedUpKinds.includes(item.kind) && item.status === 'rejected';
   const SendSheet = isPhoto ? PhotoSheet : DocumentSheet;
 
   return (
@@ -81,7 +81,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
         message={reason && (isApproved(item) ? `The new file was rejected: ${reason}` : reason)}
       />
       <Notice tone="warning" message={isRunningOut && 'Expires soon. Send the renewed licence.'} />
-      {(takesFile(item) || file || isNpiRejected) && (
+      {(takesFile(item) || file || isLookupRejected) && (
         <Row wraps gap="lg" style={{ rowGap: 0, marginVertical: -space.sm }}>
           {takesFile(item) && (
             <Button
@@ -102,7 +102,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
             />
           )}
           {canRemove && <RemoveLicence item={item} />}
-          {isNpiRejected && <RejectedNpiActions />}
+          {isLookupRejected && <RejectedLookupActions item={item} />}
         </Row>
       )}
       {isSending && <SendSheet item={item} onClose={() => setIsSending(false)} />}
