@@ -69,7 +69,7 @@
         <dd>
           A photo of your government ID, a selfie, licences, board certificate, CV and malpractice
           certificate, and the results of the NPI registry and exclusion list checks. Photos lose
-          their location data as they are uploaded.
+          their location data as they are uploaded. A file that you replace is erased after 30 days.
         </dd>
         <dt>Bank details</dt>
         <dd>The account that you are paid into, encrypted.</dd>
@@ -97,15 +97,16 @@
       <h2>On your device</h2>
       <p>
         The app keeps your sign-in, drafts, unsent messages and recently opened jobs and
-        conversations, so that it works offline. Signing out clears them. The web app sets one
-        cookie, which holds your sign-in.
+        conversations, so that it works offline. Signing out clears them, and the phone app's copies
+        of your photos and documents. The web app sets one cookie, which holds your sign-in.
       </p>
       <h2>Deleting your account</h2>
       <p>
         Choose Account, then Delete account. Your profile and documents are erased, and your name is
-        removed from conversations. Signed agreements, invoices, payouts and the audit log are kept
-        as records. If you are still owed money, your bank details and e-mail address stay until the
-        last payout can no longer be returned.
+        removed from conversations, whose text stays for the other side. Signed agreements,
+        invoices, payouts and the audit log are kept as records. If you are still owed money, your
+        bank details and e-mail address stay until the last payout can no longer be returned. A
+        facility that has hired keeps its billing contact, for its invoices.
       </p>
       <p><a href="/">Back to the app</a></p>
     </main>

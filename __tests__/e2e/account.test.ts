@@ -7,6 +7,8 @@ test('a radiologist joins, changes bank details and profile, and deletes the acc
   demo,
 }) => {
   const page = await open('zoe@example.com');
+  await button(page, /^Radiologist/).waitFor();
+  await inspect(page, 'choose-side');
   await button(page, /^Radiologist/).click();
   await field(page, 'Full name').fill('Zoë Núñez, MD');
   await field(page, 'NPI').fill('2999 999 99');
@@ -49,7 +51,28 @@ test('a radiologist joins, changes bank details and profile, and deletes the acc
   await inspect(page, 'fresh-sign-in');
   await field(page, 'Code').fill('000000');
   await expect(shown(page, 'Savings ending in 8888')).toBeVisible();
+  await inspect(page, 'bank-details');
   await button(page, 'Back').click();
+
+  await button(page, /^Outbox/).click();
+  await expect(page.getByText('savings account ending in 8888')).toBeVisible();
+  await inspect(page, 'demo-outbox');
+  await button(page, 'Back').click();
+
+  await button(page, 'Notifications').click();
+  const messagesSwitch = (name) =>
+    page.getByRole('group', { name }).getByRole('switch', { name: 'Messages' });
+  const saved = page.waitForResponse((reply) => reply.request().method() !== 'GET');
+  await messagesSwitch('By e-mail').click();
+  await saved;
+  await page.reload();
+  await expect(messagesSwitch('By e-mail')).not.toBeChecked();
+  await expect(messagesSwitch('On your phone')).toBeChecked();
+  await inspect(page, 'notifications');
+  await page.goto('/privacy');
+  await expect(page.getByRole('heading', { name: 'Who sees it' })).toBeVisible();
+  await inspect(page, 'privacy');
+  await page.goto('/account');
 
   await button(page, /^Profile/).click();
   await field(page, 'Full name').fill('Zoë Núñez-Lee, MD');
@@ -107,7 +130,10 @@ test('a facility joins and invites a colleague, who accepts and is later removed
 
 test('the operator takes down a posting and suspends a facility', async ({ open, api }) => {
   const facility = await api('facility2@example.com');
-  await postJob(facility, { title: 'Too good to be true' });
+  await postJob(facility, {
+    title: 'Too good to be true',
+    attachmentUrl: 'https://example.org/job',
+  });
   const page = await open('operator@example.com', '/cases/moderation');
   await button(page, 'Take down: Too good to be true').waitFor();
   await inspect(page, 'moderation');

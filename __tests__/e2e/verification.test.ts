@@ -1,5 +1,5 @@
 import { button, desktop, expect, field, inspect, pickDays, shown, test } from '../support/browser';
-import { dayFromNow } from '../support/hiring';
+import { dayFromNow, hire } from '../support/hiring';
 import { onboard, send } from '../support/packets';
 import { signUpAsRadiologist } from '../support/radiologistSignUp';
 import { samplePdf, samplePhoto } from '../support/sampleFiles';
@@ -24,7 +24,10 @@ async function attach(page, action, name) {
   await expect(button(page, `Remove ${name}.pdf`)).toBeVisible();
 }
 
-test('a new radiologist gets from sign-up to verified', async ({ api, open }) => {
+test('a new radiologist gets from sign-up to verified, and shares the ID after signing', async ({
+  api,
+  open,
+}) => {
   const page = await open(null, '/', { permissions: ['camera'] });
   await signUpAsRadiologist(page, 'robin@example.com');
   await expect(item(page, 'Exclusion check')).toContainText('Verified');
@@ -82,6 +85,24 @@ test('a new radiologist gets from sign-up to verified', async ({ api, open }) =>
   await expect(operator.getByTestId('pdf page')).toContainText('A made-up document');
   await button(operator, 'Approve').click();
   await expect(page.getByTestId('packet summary')).toContainText('7 of 7 verified');
+
+  const [facility, radiologist] = [
+    await api('facility@example.com'),
+    await api('robin@example.com'),
+  ];
+  const { agreement, application } = await hire(facility, radiologist);
+  await radiologist.post(`/agreements/${agreement.id}/sign`, { typedName: 'Robin Trialson' });
+  await facility.post(`/agreements/${agreement.id}/sign`, { typedName: 'Fran Facility' });
+  const desk = await open('facility@example.com', `/applications/${application.id}/packet`);
+  const sharing = page.getByRole('switch', { name: 'Example Valley Imaging' });
+  await expect(item(desk, 'Government ID')).toContainText('Photo kept private');
+  await sharing.click();
+  await button(desk, /^Government ID\.jpg/).click();
+  await expect(desk.getByRole('img', { name: 'Government ID.jpg' })).toBeAttached();
+  await inspect(desk, 'photo-viewer');
+  await button(desk, 'Back').click();
+  await sharing.click();
+  await expect(item(desk, 'Government ID')).toContainText('Photo kept private');
 });
 
 test('without the camera the ID comes from the library, and doubtful lookups go to the operator', async ({

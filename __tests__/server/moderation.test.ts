@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { applyTo, hire, jobBody, offerTo, postJob } from '../support/hiring';
+import { upload } from '../support/sampleFiles';
 import { TestSocket } from '../support/socket';
 import { useTestServer } from '../support/testServer';
 
@@ -11,11 +12,18 @@ const mailText = async ({ user }) =>
 
 test('the operator finds a posting and takes it down, which withdraws its offer', async () => {
   const facility = await server.newFacility();
-  const posting = await postJob(facility, { title: '100% too good' });
+  const attachment = await upload(facility);
+  const attachmentUrl = 'https://example.org/job';
+  const posting = await postJob(facility, {
+    title: '100% too good',
+    attachmentRef: attachment.fileRef,
+    attachmentUrl,
+  });
   const offer = await offerTo(facility, await applyTo(server.radiologist, posting));
   expect(await server.operator.all('/moderation/postings?search=0%25 TOO')).toMatchObject([
-    { id: posting.id },
+    { id: posting.id, attachment, attachmentUrl },
   ]);
+  expect((await server.operator.call('GET', `/files/${attachment.fileRef}`)).status).toBe(200);
 
   const takeDown = (client, reason) =>
     client.call('POST', `/postings/${posting.id}/take-down`, { reason });

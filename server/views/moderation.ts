@@ -12,6 +12,7 @@ import {
 import type { Page } from '@/types/contract';
 import type { ModeratedFacility, ModeratedPosting, SearchQuery } from '@/types/moderation';
 import { facilities } from '../accounts/tables';
+import { fileInfoOf } from '../files/files';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { withItsFacility } from '../postings/readPosting';
@@ -36,6 +37,8 @@ export async function listOpenPostings(
       rateCents: postings.rateCents,
       rateUnit: postings.rateUnit,
       descriptionText: postings.descriptionText,
+      attachment: fileInfoOf(postings.attachmentRef),
+      attachmentUrl: postings.attachmentUrl,
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)

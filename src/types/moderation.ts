@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import { cents, id, instant, state, text } from './fields';
+import { fileInfo } from './files';
 import { rateUnits } from './vocabulary';
 
 const missingReason = 'Give a reason. The facility will read it.';
@@ -19,6 +20,8 @@ export const moderatedPosting = z.object({
   rateCents: cents,
   rateUnit: z.enum(rateUnits),
   descriptionText: z.string(),
+  attachment: fileInfo.nullable(),
+  attachmentUrl: z.string().nullable(),
 });
 export type ModeratedPosting = z.infer<typeof moderatedPosting>;
 

@@ -43,7 +43,9 @@ function readDay(record: LeieRecord, column: 'DOB' | 'EXCLDATE'): Day | null {
   const [, year, month, date] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(digitsOf(record[column])) ?? [];
   if (!year) throw unreadable(record, column, 'not a date written as YYYYMMDD');
   // An impossible date in one row is no reason to go without the list.
-  return isExists(Number(year), Number(month) - 1, Number(date)) ? `${year}-${month}-${date}` : null;
+  return isExists(Number(year), Number(month) - 1, Number(date))
+    ? `${year}-${month}-${date}`
+    : null;
 }
 
 const listed = (parts: string[], separator: string): string =>

@@ -5,7 +5,15 @@ import { radiologists } from '../../accounts/tables';
 import { before } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { onJob, type JobKind } from '../../platform/jobs';
-import { awaitingLookup, awaitingOperator, changeItem, changePacket, readItem, type Item, type Packet } from '../items';
+import {
+  awaitingLookup,
+  awaitingOperator,
+  changeItem,
+  changePacket,
+  readItem,
+  type Item,
+  type Packet,
+} from '../items';
 import { tellAboutPacket } from '../notices';
 import { settlePacket } from '../settlePacket';
 import { exclusionList, exclusionRows, packets, verificationItems as items } from '../tables';

@@ -21,7 +21,12 @@ export function makeLocalFile(
   content: Uint8Array<ArrayBuffer> | string,
   _mimeType: string,
 ): LocalFile {
-  const file = new File(Paths.cache, openedFolder, uuid(), name.replace(/[^\p{L}\p{N} ()._-]/gu, '_'));
+  const file = new File(
+    Paths.cache,
+    openedFolder,
+    uuid(),
+    name.replace(/[^\p{L}\p{N} ()._-]/gu, '_'),
+  );
   file.create({ intermediates: true });
   file.write(content);
   return { uri: file.uri, name };

@@ -111,7 +111,9 @@ export default function AccountScreen(): ReactNode {
       )}
       <Section title="Settings">
         <Card gap="xs">
-          <LinkRow to={['Notifications']} icon="bell" title="Notifications" />
+          {user.role !== 'operator' && (
+            <LinkRow to={['Notifications']} icon="bell" title="Notifications" />
+          )}
           <LinkRow to={['Passkeys']} icon="key" title="Passkeys" />
           <OtherDevicesRow />
           <ListRow icon="lock" title="Privacy" onPress={openPrivacyPage} />

@@ -29,7 +29,7 @@ export default function DeleteAccountScreen(): ReactNode {
         tone="warning"
         message={
           isLastMember &&
-          `You are the last member of ${facility?.name}. Its postings close and its offers are withdrawn. Its invoices are still due.`
+          `You are the last member of ${facility?.name}. Its postings close and its offers are withdrawn. Its invoices are still due. If it ever hired, its billing contact, ${facility?.billingEmail}, is kept for them.`
         }
       />
       <Section title="Deleted at once">
@@ -46,7 +46,7 @@ export default function DeleteAccountScreen(): ReactNode {
             <Fact
               icon="message-circle"
               text="Your name on messages"
-              detail={`They show “${deletedName}” in its place.`}
+              detail={`They show “${deletedName}” in its place. Their text stays for the other side.`}
             />
           )}
         </Card>

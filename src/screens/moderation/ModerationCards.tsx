@@ -9,6 +9,7 @@ import { Text } from '@/components/primitives/Text';
 import { formatCount, formatRate } from '@/helpers/format/money';
 import { useReinstate, useSuspend, useTakeDown } from '@/hooks/moderation';
 import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
+import { JobAttachment } from '../postings/JobAttachment';
 import { ReasonedAction } from './ReasonedAction';
 
 const shownAtFirst = 240;
@@ -44,6 +45,7 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
       <Text variant="heading">{title}</Text>
       <FactLine icon="briefcase" text={facilityName} />
       {descriptionText ? <Description key={id} text={descriptionText} /> : null}
+      <JobAttachment job={posting} />
     </Card>
   );
 }

@@ -74,17 +74,19 @@ export default function NotificationsScreen(): ReactNode {
       {topicsByRole[role].length > 0 &&
         channelLabels.map(([channel, title]) => (
           <Section key={channel} title={title}>
-            <Card><Stack gap="xs" role="group" aria-label={title}>
-              {topicsByRole[role].map(([topic, label]) => (
-                <Toggle
-                  key={topic}
-                  label={label}
-                  value={changed[topic + channel] ?? saved[topic][channel]}
-                  isDisabled={!isOnline}
-                  onChange={(isOn) => void change(topic, channel, isOn)}
-                />
-              ))}
-            </Stack></Card>
+            <Card>
+              <Stack gap="xs" role="group" aria-label={title}>
+                {topicsByRole[role].map(([topic, label]) => (
+                  <Toggle
+                    key={topic}
+                    label={label}
+                    value={changed[topic + channel] ?? saved[topic][channel]}
+                    isDisabled={!isOnline}
+                    onChange={(isOn) => void change(topic, channel, isOn)}
+                  />
+                ))}
+              </Stack>
+            </Card>
           </Section>
         ))}
     </Screen>

@@ -48,13 +48,19 @@ function RejectedLookupActions({ item }: { item: OwnItem }): ReactNode {
   const { report } = useFeedback();
   return (
     <>
-      <Button kind="link" label={item.kind === 'npi' ? 'Edit name or NPI' : 'Correct a mistyped NPI'} onPress={() => go.to('Profile')} />
-      {item.kind === 'npi' && <Button
+      <Button
         kind="link"
-        label="Check again"
-        onPress={async () => report(await recheck({}), 'Asking the registry again')}
-        needsConnection
-      />}
+        label={item.kind === 'npi' ? 'Edit name or NPI' : 'Correct a mistyped NPI'}
+        onPress={() => go.to('Profile')}
+      />
+      {item.kind === 'npi' && (
+        <Button
+          kind="link"
+          label="Check again"
+          onPress={async () => report(await recheck({}), 'Asking the registry again')}
+          needsConnection
+        />
+      )}
     </>
   );
 }
