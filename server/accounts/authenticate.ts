@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { sha256 } from '../platform/hash';
@@ -7,15 +7,21 @@ import { Problem } from '../platform/problems';
 import { readSessionCookie } from './sessionCookie';
 import { sessions, users } from './tables';
 
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<unknown[]>;
+}
+
 /** Asks the database on every request, so that signing out or losing access holds at once. */
 export function createAuthenticator(ctx: Context): Authenticate {
-  const findActor = ctx.database.driver.root
+  const statements = new Map<SQL | undefined, Statement>();
+  const prepare = (alongside?: SQL): Statement => ctx.database.driver.root
     .select({
       userId: users.id,
       role: users.role,
       facilityId: users.facilityId,
       sessionId: sessions.id,
       signedInAt: sessions.signedInAt,
+      ...(alongside && { alongside }),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -25,9 +31,11 @@ export function createAuthenticator(ctx: Context): Authenticate {
         gt(sessions.expiresAt, sql.placeholder('now')),
       ),
     )
-    .prepare('find_actor');
+    .prepare(`find_actor_${statements.size}`);
 
-  return async (request) => {
+  return async (request, alongside) => {
+    const findActor = statements.get(alongside) ?? prepare(alongside);
+    statements.set(alongside, findActor);
     const token =
       /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ??
       readSessionCookie(ctx, request);

@@ -5,6 +5,8 @@ interface Session {
   userId: string;
   sessionId: string;
   signedInAt: Instant;
+  /** The value of the route's `alongside` column. */
+  alongside?: unknown;
 }
 
 export type FacilityMember = Session & { role: 'facility'; facilityId: string };

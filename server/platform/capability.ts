@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ParsedInputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { TabCounts } from '@/types/tabCounts';
@@ -20,6 +21,8 @@ interface RouteOptions {
   unmanaged?: true;
   /** Counted for the caller's facility, or else for the caller, before the transaction opens. */
   limit?: RateLimit;
+  /** A column read in the sign-in check's own statement, to spare a hot route a round trip. */
+  alongside?: SQL;
 }
 
 export interface Route extends RouteOptions {

@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -12,6 +11,7 @@ import type { Context } from '../context';
 import { Problem } from '../problems';
 import { replyWithProblem } from './errors';
 import { registerRoute, type Authenticate } from './registerRoute';
+import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
 const maxBodyBytes = 256 * 1024;
@@ -34,7 +34,6 @@ export async function buildApp(
   authenticate: Authenticate,
 ): Promise<FastifyInstance> {
   const { proxyHops, publicUrl, demo } = ctx.settings;
-  const isHttps = publicUrl.startsWith('https:');
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -55,18 +54,7 @@ export async function buildApp(
   acceptEmptyJson(app);
 
   await app.register(cookie);
-  await app.register(helmet, {
-    hsts: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        // pdf.js decodes scanned pages with WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: isHttps ? [] : null,
-      },
-    },
-  });
+  addSecurityHeaders(app, publicUrl.startsWith('https:'));
   // A flood guard in each process. Limits that must hold across processes use `spend`.
   await app.register(rateLimit, {
     max: requestsPerMinute * (demo?.rateLimitFactor ?? 1),

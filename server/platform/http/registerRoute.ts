@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { apiPrefix, problem, type RouteContract } from '@/types/contract';
@@ -11,7 +12,7 @@ import { invalid, refused } from '../problems';
 import { spend } from '../rateLimit';
 
 /** Gives the caller, or refuses with 401. */
-export type Authenticate = (request: FastifyRequest) => Promise<Actor>;
+export type Authenticate = (request: FastifyRequest, alongside?: SQL) => Promise<Actor>;
 
 const audiences: Record<Role, string> = {
   facility: 'facilities',
@@ -85,7 +86,7 @@ export function registerRoute(
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
       if (access === 'public') return;
-      const actor = await authenticate(request);
+      const actor = await authenticate(request, route.alongside);
       requireAccess(access, actor);
       request.setDecorator('actor', actor);
     },

@@ -11,7 +11,7 @@ import { readPosting, withItsFacility, type PostingRow } from '../../postings/re
 import { savedJobs } from '../../postings/savedJobTables';
 import { postings } from '../../postings/tables';
 import { jobSummaryColumns } from '../jobSummaryColumns';
-import { readViewer, standingColumns } from './viewer';
+import { standingColumns, viewerOf } from './viewer';
 
 /** A job whose dates have passed reads as closed even before the sweep has closed it. */
 function statusNow(
@@ -23,7 +23,7 @@ function statusNow(
 
 export async function readJob(ctx: Context, radiologist: Radiologist, id: string): Promise<Job> {
   const posting = await readPosting(ctx, radiologist, id);
-  const { fitIn } = await readViewer(ctx, radiologist.userId);
+  const { fitIn } = viewerOf(ctx, radiologist);
   const standing = only(
     await ctx.db
       .select(standingColumns(radiologist.userId))
@@ -40,10 +40,11 @@ export async function readJob(ctx: Context, radiologist: Radiologist, id: string
 
 export async function listSavedJobs(
   ctx: Context,
-  { userId }: Radiologist,
+  radiologist: Radiologist,
   query: PageQuery,
 ): Promise<Page<FeedCard>> {
-  const { fitIn } = await readViewer(ctx, userId);
+  const { userId } = radiologist;
+  const { fitIn } = viewerOf(ctx, radiologist);
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,

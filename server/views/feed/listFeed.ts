@@ -9,14 +9,14 @@ import { hasEnded } from '../../postings/postingLife';
 import { rankJobs } from './rankJobs';
 import { searchFor } from './search';
 import type { RankedJob } from './statements';
-import { readViewer } from './viewer';
+import { viewerOf } from './viewer';
 
 export async function listFeed(
   ctx: Context,
-  { userId }: Radiologist,
+  radiologist: Radiologist,
   query: FeedQuery,
 ): Promise<JsonText<Page<FeedCard>>> {
-  const search = searchFor(userId, await readViewer(ctx, userId), query);
+  const search = searchFor(radiologist.userId, viewerOf(ctx, radiologist), query);
   const latestToday = plusDays(ctx.clock.now().slice(0, 10), 1);
   // A job stays open from its facility's midnight until the next sweep, and must not show then.
   const isOver = (job: RankedJob): boolean =>

@@ -3,13 +3,13 @@ import { licenceFits, type Licence } from '@/helpers/rules/licences';
 import type { LicenceFit } from '@/types/packets';
 import type { State } from '@/types/states';
 import type { Subspecialty } from '@/types/vocabulary';
-import { radiologists } from '../../accounts/tables';
+import { radiologists, users } from '../../accounts/tables';
 import { applications } from '../../applications/tables';
+import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { savedJobs } from '../../postings/savedJobTables';
 import { postings } from '../../postings/tables';
 import { approvedLicencesOf } from '../../verification/approvedLicences';
-import { runPrepared } from './prepared';
 
 export interface Viewer {
   subspecialties: Subspecialty[];
@@ -17,18 +17,17 @@ export interface Viewer {
   fitIn(state: State): LicenceFit;
 }
 
-export function viewerStatement(): SQL {
+export function viewerStatement(userId: SQLWrapper): SQL {
   return sql`
     select json_build_array(${radiologists.subspecialties}, ${approvedLicencesOf(radiologists.userId)})
-    from ${radiologists} where ${radiologists.userId} = ${sql.placeholder('userId')}`;
+    from ${radiologists} where ${radiologists.userId} = ${userId}`;
 }
 
-export async function readViewer(ctx: Context, userId: string): Promise<Viewer> {
-  const [subspecialties, licences] = await runPrepared<[Subspecialty[], Licence[]]>(
-    ctx,
-    { name: 'feed_viewer', build: viewerStatement },
-    { userId },
-  );
+/** The option for routes that call `viewerOf`. */
+export const withViewer = { alongside: sql`(${viewerStatement(users.id)})` };
+
+export function viewerOf(ctx: Context, { alongside }: Radiologist): Viewer {
+  const [subspecialties, licences] = alongside as [Subspecialty[], Licence[]];
   return { subspecialties, licences, fitIn: licenceFits(licences, ctx.clock.now()) };
 }
 
