@@ -62,7 +62,7 @@ async function copyPdfViewer(): Promise<void> {
 export async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
-    entryPoints: ['server/cli.ts'],
+    entryPoints: { cli: 'server/cli.ts', pdfProcess: 'server/files/pdf/pdfProcess.ts' },
     outdir: 'dist/server',
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -14,24 +14,25 @@ interface Statement {
 /** Asks the database on every request, so that signing out or losing access holds at once. */
 export function createAuthenticator(ctx: Context): Authenticate {
   const statements = new Map<SQL | undefined, Statement>();
-  const prepare = (alongside?: SQL): Statement => ctx.database.driver.root
-    .select({
-      userId: users.id,
-      role: users.role,
-      facilityId: users.facilityId,
-      sessionId: sessions.id,
-      signedInAt: sessions.signedInAt,
-      ...(alongside && { alongside }),
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare(`find_actor_${statements.size}`);
+  const prepare = (alongside?: SQL): Statement =>
+    ctx.database.driver.root
+      .select({
+        userId: users.id,
+        role: users.role,
+        facilityId: users.facilityId,
+        sessionId: sessions.id,
+        signedInAt: sessions.signedInAt,
+        ...(alongside && { alongside }),
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(
+        and(
+          eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+          gt(sessions.expiresAt, sql.placeholder('now')),
+        ),
+      )
+      .prepare(`find_actor_${statements.size}`);
 
   return async (request, alongside) => {
     const findActor = statements.get(alongside) ?? prepare(alongside);

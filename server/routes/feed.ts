@@ -10,12 +10,22 @@ import { withViewer } from '../views/feed/viewer';
 
 export const feed: Capability = {
   routes: [
-    handle(feedRoutes.list, async (ctx, { actor, query, reply }) =>
-      sendJsonText(reply, await listFeed(ctx, actor, query)),
- withViewer,
+    handle(
+      feedRoutes.list,
+      async (ctx, { actor, query, reply }) =>
+        sendJsonText(reply, await listFeed(ctx, actor, query)),
+      withViewer,
     ),
-    handle(feedRoutes.readJob, (ctx, { actor, params }) => readJob(ctx, actor, params.id), withViewer),
-    handle(feedRoutes.listSaved, (ctx, { actor, query }) => listSavedJobs(ctx, actor, query), withViewer),
+    handle(
+      feedRoutes.readJob,
+      (ctx, { actor, params }) => readJob(ctx, actor, params.id),
+      withViewer,
+    ),
+    handle(
+      feedRoutes.listSaved,
+      (ctx, { actor, query }) => listSavedJobs(ctx, actor, query),
+      withViewer,
+    ),
     handle(feedRoutes.save, async (ctx, { actor, params }) => {
       await saveJob(ctx, actor, params.id);
       return {};

@@ -1,38 +1,44 @@
-import { buffer } from 'node:stream/consumers';
-import { productName } from '@/helpers/format/labels';
+import { fork, type ChildProcess } from 'node:child_process';
+import { extname } from 'node:path';
 import type { PdfContent } from './blocks';
-import { loadFonts, printable } from './fonts';
-import { margin, Typesetter } from './Typesetter';
 
-const codeNote =
-  'A Unicode number in square brackets stands for a character that the font of this document lacks. ' +
-  'The app shows the character itself.';
+const idleMilliseconds = 30_000;
+// The build puts it beside the bundle, as it is beside this file in the source.
+const ending = extname(import.meta.url);
+const script = new URL(`./pdfProcess${ending}`, import.meta.url);
 
-/** A US Letter PDF with its fonts embedded. Any text is safe to pass. */
-export async function renderPdf(content: PdfContent): Promise<Buffer> {
-  const { title, subtitle, createdAt, blocks } = content;
-  const [{ default: PdfDocument }, fonts] = await Promise.all([import('pdfkit'), loadFonts()]);
-  const doc = new PdfDocument({
-    size: 'LETTER',
-    margin,
-    lang: 'en-US',
-    bufferPages: true,
-    info: { Title: title, Creator: productName, CreationDate: new Date(createdAt) },
-  });
-  doc.registerFont('regular', fonts.regular).registerFont('bold', fonts.bold);
+let child: ChildProcess | undefined;
+let idleTimer: NodeJS.Timeout | undefined;
+let lastInLine: Promise<unknown> = Promise.resolve();
 
-  let hasCodes = false;
-  const typesetter = new Typesetter(doc, (text) => {
-    const shown = printable(text, fonts);
-    hasCodes ||= shown.includes('[U+');
-    return shown;
-  });
-  typesetter.paragraph(productName, 'brand', 2);
-  typesetter.paragraph(title, 'title', subtitle ? 0 : 12);
-  if (subtitle) typesetter.paragraph(subtitle, 'subtitle', 12);
-  for (const block of blocks) typesetter.block(block);
-  if (hasCodes) typesetter.paragraph(codeNote, 'small');
-  typesetter.footers(title);
-  doc.end();
-  return buffer(doc);
+async function askProcess(content: PdfContent): Promise<Buffer> {
+  clearTimeout(idleTimer);
+  if (!child?.connected) {
+    child = fork(script, {
+      serialization: 'advanced',
+      execArgv: ending === '.ts' ? ['--import', 'tsx'] : [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+  }
+  const drawing = child;
+  try {
+    return await new Promise<Buffer>((resolve, reject) => {
+      drawing.once('message', resolve).once('error', reject);
+      drawing.once('exit', (code) => reject(new Error(`The PDF process ended with code ${code}.`)));
+      drawing.send(content);
+    });
+  } finally {
+    for (const event of ['message', 'error', 'exit']) drawing.removeAllListeners(event);
+    idleTimer = setTimeout(
+      () => drawing.connected && drawing.disconnect(),
+      idleMilliseconds,
+    ).unref();
+  }
+}
+
+/** Draws in a process of its own, one at a time, since a PDF would hold up every request here. */
+export function renderPdf(content: PdfContent): Promise<Buffer> {
+  const rendering = lastInLine.then(() => askProcess(content));
+  lastInLine = rendering.catch(() => {});
+  return rendering;
 }

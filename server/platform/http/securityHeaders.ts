@@ -17,9 +17,12 @@ export function addSecurityHeaders(app: FastifyInstance, isHttps: boolean): void
     },
   });
   app.addHook('onRequest', (request, reply, done) => {
-    if (!request.url.startsWith(`${apiPrefix}/`)) return protectPage(request.raw, reply.raw, () => done());
+    if (!request.url.startsWith(`${apiPrefix}/`))
+      return protectPage(request.raw, reply.raw, () => done());
     // The API serves no pages, so it needs only what keeps its replies from being used as one.
-    reply.header('x-content-type-options', 'nosniff').header('cross-origin-resource-policy', 'same-origin');
+    reply
+      .header('x-content-type-options', 'nosniff')
+      .header('cross-origin-resource-policy', 'same-origin');
     done();
   });
 }

@@ -1,0 +1,38 @@
+import { buffer } from 'node:stream/consumers';
+import { productName } from '@/helpers/format/labels';
+import type { PdfContent } from './blocks';
+import { loadFonts, printable } from './fonts';
+import { margin, Typesetter } from './Typesetter';
+
+const codeNote =
+  'A Unicode number in square brackets stands for a character that the font of this document lacks. ' +
+  'The app shows the character itself.';
+
+/** A US Letter PDF with its fonts embedded. Any text is safe to pass. */
+export async function drawPdf(content: PdfContent): Promise<Buffer> {
+  const { title, subtitle, createdAt, blocks } = content;
+  const [{ default: PdfDocument }, fonts] = await Promise.all([import('pdfkit'), loadFonts()]);
+  const doc = new PdfDocument({
+    size: 'LETTER',
+    margin,
+    lang: 'en-US',
+    bufferPages: true,
+    info: { Title: title, Creator: productName, CreationDate: new Date(createdAt) },
+  });
+  doc.registerFont('regular', fonts.regular).registerFont('bold', fonts.bold);
+
+  let hasCodes = false;
+  const typesetter = new Typesetter(doc, (text) => {
+    const shown = printable(text, fonts);
+    hasCodes ||= shown.includes('[U+');
+    return shown;
+  });
+  typesetter.paragraph(productName, 'brand', 2);
+  typesetter.paragraph(title, 'title', subtitle ? 0 : 12);
+  if (subtitle) typesetter.paragraph(subtitle, 'subtitle', 12);
+  for (const block of blocks) typesetter.block(block);
+  if (hasCodes) typesetter.paragraph(codeNote, 'small');
+  typesetter.footers(title);
+  doc.end();
+  return buffer(doc);
+}
