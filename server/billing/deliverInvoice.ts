@@ -18,7 +18,10 @@ import { readInvoice } from './readInvoices';
 import { invoices } from './tables';
 
 export const invoicePdfJob: JobKind<{ id: string }> = { name: 'invoice PDF' };
-const invoiceMailJob: JobKind<{ id: string; pdfRef: string }> = { name: 'invoice mail' };
+const invoiceMailJob: JobKind<{ id: string; pdfRef: string }> = {
+  name: 'invoice mail',
+  waitsOn: 'mail',
+};
 
 export const makeInvoicePdf = onJob(invoicePdfJob, async (ctx, { id }) => {
   const invoice = await readInvoice(ctx, id);

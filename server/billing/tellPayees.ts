@@ -13,7 +13,10 @@ export interface PayeeNotice {
   opens: Destination;
 }
 
-const keptPayeeMail: JobKind<Omit<PayeeNotice, 'opens'>> = { name: 'mail to a kept payee' };
+const keptPayeeMail: JobKind<Omit<PayeeNotice, 'opens'>> = {
+  name: 'mail to a kept payee',
+  waitsOn: 'mail',
+};
 
 /** Radiologists who deleted their account are still told about their money, by mail. */
 export async function tellPayees(ctx: Context, notices: PayeeNotice[]): Promise<void> {
