@@ -1,4 +1,5 @@
 import { plusDays } from '@/helpers/rules/days';
+import { sumRow } from '../support/billingScreens';
 import { button, expect, field, inspect, pickDays, shown, test } from '../support/browser';
 import { applyTo, dayFromNow, hire, jobsByType, postJob } from '../support/hiring';
 import { startWork } from '../support/work';
@@ -200,7 +201,7 @@ test('a guarantee claim is opened and settled, and the next offer shows no fee',
   await button(facility, 'Make an offer').click();
   await field(facility, 'First-year base salary').fill('650,000');
   await expect(facility.getByTestId('fee line')).toHaveText('Placement fee: $0.00');
-  await expect(facility.getByTestId('sum: Placement fee, waived')).toContainText('$0.00');
+  await expect(sumRow(facility, 'Placement fee, waived')).toContainText('$0.00');
   await inspect(facility, 'send-offer-free');
   await button(facility, 'Send offer').click();
   await expect(shown(facility, 'Offer sent · waiting for the radiologist')).toBeVisible();
