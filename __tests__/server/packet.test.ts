@@ -285,6 +285,7 @@ describe('licences', () => {
     const radiologist = await server.newRadiologist();
     const lastDay = await dayFromNow(radiologist, 1);
     await sendAndApprove(server.operator, radiologist, 'CA', lastDay);
+    expect(await subjectsTo(radiologist)).toContain('California licence approved');
     await send(radiologist, 'CA');
     expect(await itemOf(radiologist, 'CA')).toMatchObject({
       status: 'verified',

@@ -112,3 +112,12 @@ test('an invitation that was declined, withdrawn or left for 14 days cannot be a
     expect((await accept(guest, invitation)).status).toBe(404);
   }
 });
+
+test("the account lists its facility's members, oldest first", async () => {
+  const founder = await server.newFacility();
+  const colleague = await addColleague(founder, server.as, 'listed@example.com');
+  expect((await colleague.get('/me')).facility.memberIds).toEqual([
+    founder.user.id,
+    colleague.user.id,
+  ]);
+});

@@ -18,7 +18,7 @@ const maxTeamSize = 100;
 const perFacility: RateLimit = { what: 'invitations today', max: 50, minutes: 24 * 60 };
 const perAddress: RateLimit = { what: 'invitations to one address', max: 5, minutes: 24 * 60 };
 
-const mailInvitationJob: JobKind<{ id: string }> = { name: 'mail invitation' };
+const mailInvitationJob: JobKind<{ id: string }> = { name: 'mail invitation', waitsOn: 'mail' };
 
 type OpenInvitation = ReceivedInvitation & { email: string; facilityId: string };
 

@@ -19,7 +19,11 @@ const codesPerAddress: RateLimit = { what: 'codes for this address', max: 6, min
 const codesPerClient: RateLimit = { what: 'codes from this network', max: 120, minutes: 60 };
 const guessesPerClient: RateLimit = { what: 'sign-in attempts', max: 300, minutes: 60 };
 
-const mailCodeJob: JobKind<{ email: string }> = { name: 'mail sign-in code', isUrgent: true };
+const mailCodeJob: JobKind<{ email: string }> = {
+  name: 'mail sign-in code',
+  waitsOn: 'mail',
+  isUrgent: true,
+};
 
 /** Keyed, because a plain hash of six digits is undone in an instant. */
 function hashCode(ctx: Context, email: string, code: string): string {

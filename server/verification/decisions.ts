@@ -74,6 +74,15 @@ export async function approveItem(ctx: Context, itemId: string, revision: number
   else if (item.kind === 'npi') await approveNpi(ctx, item);
   else if (item.submittedFileRef) await approveDocument(ctx, item, item.submittedFileRef);
   else throw refused('This item has no document to approve.');
+  // A packet that is not verified yet gets one notice, when its last item passes.
+  if (packet.status === 'verified') {
+    await tellAboutPacket(
+      ctx,
+      item.userId,
+      `${formatItemName(item)} approved`,
+      'It is now part of your packet.',
+    );
+  }
   await settlePacket(ctx, item.userId);
   return item;
 }

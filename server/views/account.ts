@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Account } from '@/types/me';
 import { invitationsTo } from '../accounts/invitations';
 import { facilities, payoutAccounts, radiologists, users } from '../accounts/tables';
@@ -8,11 +8,14 @@ import { currentPacketStatus } from '../verification/packetStatus';
 import { packets } from '../verification/tables';
 
 export async function readAccount(ctx: Context, userId: string): Promise<Account> {
-  const { user, facility, radiologist, packetStatus, payoutAccount } = only(
+  const { user, facility, memberIds, radiologist, packetStatus, payoutAccount } = only(
     await ctx.db
       .select({
         user: users,
         facility: facilities,
+        memberIds: sql<
+          string[]
+        >`array(select id::text from ${users} member where member.facility_id = ${facilities.id} order by created_at)`,
         radiologist: radiologists,
         packetStatus: currentPacketStatus(ctx.clock.now()),
         payoutAccount: payoutAccounts,
@@ -26,8 +29,13 @@ export async function readAccount(ctx: Context, userId: string): Promise<Account
   );
   return {
     user,
-    facility,
-    radiologist: radiologist && packetStatus && { ...radiologist, packetStatus },
+    facility: facility && { ...facility, memberIds },
+    radiologist: radiologist &&
+      packetStatus && {
+        ...radiologist,
+        packetStatus,
+        payoutAccountRef: payoutAccount?.userId ?? null,
+      },
     payoutAccount,
     invitations: user.role ? [] : await invitationsTo(ctx, user.email),
     now: ctx.clock.now(),

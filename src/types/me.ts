@@ -8,14 +8,18 @@ import {
 } from './accounts';
 import { bankDetails, payoutAccount } from './bankDetails';
 import { byId, done, route } from './contract';
-import { instant } from './fields';
+import { id, instant } from './fields';
 import { packetStatus } from './packets';
 import { invitedEmails, receivedInvitation } from './team';
 
 export const account = z.object({
   user,
-  facility: facility.extend({ suspensionReason: z.string().nullable() }).nullable(),
-  radiologist: radiologistDetails.extend({ packetStatus }).nullable(),
+  facility: facility
+    .extend({ memberIds: z.array(id), suspensionReason: z.string().nullable() })
+    .nullable(),
+  radiologist: radiologistDetails
+    .extend({ userId: id, payoutAccountRef: id.nullable(), packetStatus })
+    .nullable(),
   payoutAccount: payoutAccount.nullable(),
   /** Teams that someone with no role yet may join. */
   invitations: z.array(receivedInvitation),

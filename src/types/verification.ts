@@ -10,6 +10,7 @@ export type ItemName = z.infer<typeof itemName>;
 
 /** An item as facilities see it. `file` and `expiresOn` are what the operator approved. */
 const packetItem = itemName.extend({
+  userId: id,
   status: z.enum(itemStatuses),
   fileRef: id.nullable(),
   file: fileInfo.nullable(),

@@ -14,7 +14,7 @@ import {
 import { screeningJob } from './screening';
 
 const timeoutMilliseconds = 300_000;
-const downloadJob: JobKind<object> = { name: 'download exclusion list' };
+const downloadJob: JobKind<object> = { name: 'download exclusion list', waitsOn: 'registries' };
 
 /** The OIG publishes by the 10th of each month. Noon in UTC on the 11th is past that everywhere. */
 export function nextEditionAfter(now: Instant): Instant {

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { formatCount } from '@/helpers/format/money';
 import type { Context } from '../../platform/context';
@@ -17,6 +18,15 @@ export async function ensureListRow(ctx: Context): Promise<void> {
     .insert(exclusionList)
     .values({ downloadDueAt: ctx.clock.now() })
     .onConflictDoNothing();
+}
+
+async function* batchesOf(content: Buffer): AsyncGenerator<ListEntry[]> {
+  const batch: ListEntry[] = [];
+  for await (const records of readLeieFile(content)) {
+    for (const record of records) batch.push(toListEntry(record));
+    if (batch.length >= batchSize) yield batch.splice(0);
+  }
+  yield batch;
 }
 
 async function insertEntries(ctx: Context, entries: ListEntry[]): Promise<void> {
@@ -44,13 +54,11 @@ export function replaceList(
     const before = only(await ctx.db.select().from(exclusionList).for('update'));
     await ctx.db.delete(exclusionRows);
     let rowCount = 0;
-    const batch: ListEntry[] = [];
-    for await (const records of readLeieFile(content)) {
-      rowCount += records.length;
-      for (const record of records) batch.push(toListEntry(record));
-      if (batch.length >= batchSize) await insertEntries(ctx, batch.splice(0));
+    // As a stream, the next batch is read while the database stores this one.
+    for await (const batch of Readable.from(batchesOf(content)) as AsyncIterable<ListEntry[]>) {
+      rowCount += batch.length;
+      await insertEntries(ctx, batch);
     }
-    await insertEntries(ctx, batch);
 
     const size = `The file has ${formatCount(rowCount, 'row')}`;
     if (rowCount < minRows)

@@ -26,7 +26,11 @@ import { lookUpNpi } from './nppes';
 
 const retryMinutes = 5;
 const lookupLimit: RateLimit = { what: 'changes to your name or NPI', max: 10, minutes: 1440 };
-const registryJob: JobKind<{ userId: string }> = { name: 'check NPI', isUrgent: true };
+const registryJob: JobKind<{ userId: string }> = {
+  name: 'check NPI',
+  waitsOn: 'registries',
+  isUrgent: true,
+};
 
 /** Queues a lookup for these packets. The sweep asks again if it brings no answer. */
 export function askRegistry(ctx: Context, which: SQL): Promise<void> {
