@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { facilities, users } from '../../server/accounts/tables';
+import { tellOfUnreadMessages } from '../../server/chat/notices';
 import { readMarks } from '../../server/chat/tables';
+import { after, systemClock } from '../../server/platform/clock';
 import { packets } from '../../server/verification/tables';
 import { applyTo, offerTo, postJob } from '../support/hiring';
 import { say, TestSocket } from '../support/socket';
@@ -120,17 +122,17 @@ test('a burst gives one notice without its text, and one more later only if it i
     (await server.mailTo(radiologist.user.email)).filter(({ subject }) =>
       subject.includes('New message'),
     );
-  const waitOut = async () => {
+  const waitOut = async (seconds = 16 * 60) => {
     const { now } = await facility.get('/demo/clock');
     await facility.post('/demo/clock', {
-      now: new Date(Date.parse(now) + 16 * 60_000).toISOString(),
+      now: new Date(Date.parse(now) + seconds * 1000).toISOString(),
     });
   };
 
   await say(facility, id, 'Secret one', 'Secret two', 'Secret three');
   await expect.poll(notices, { timeout: 30_000 }).toHaveLength(1);
   await say(facility, id, 'Secret, later');
-  await facility.post('/demo/clock', await facility.get('/demo/clock'));
+  await waitOut(10);
   expect(await notices()).toHaveLength(1);
   await waitOut();
   expect(await notices()).toHaveLength(2);
@@ -139,8 +141,25 @@ test('a burst gives one notice without its text, and one more later only if it i
   await radiologist.post(`/conversations/${id}/read`);
   await waitOut();
   expect(await notices()).toHaveLength(2);
+
+  // Reading ends the quiet period, so the answer to a reply is not held back.
+  for (const count of [3, 4]) {
+    await say(facility, id, 'Secret answer');
+    await waitOut(10);
+    expect(await notices()).toHaveLength(count);
+    await radiologist.post(`/conversations/${id}/read`);
+  }
   expect(JSON.stringify(await notices())).toContain(`/messages/${id}`);
   expect(JSON.stringify(await notices())).not.toContain('Secret');
+});
+
+test('a message that has only just come is given time to be read', async () => {
+  const { facility, radiologist, id } = await scene();
+  const { message } = await (await TestSocket.open(facility)).say(id, 'Read at once');
+  const clock = { ...systemClock, now: () => after(message.sentAt, { seconds: 1 }) };
+  await tellOfUnreadMessages(Object.create(server.ctx, { clock: { value: clock } }));
+  await radiologist.post(`/conversations/${id}/read`);
+  expect(JSON.stringify(await server.mailTo(radiologist.user.email))).not.toContain('New message');
 });
 
 test("an attachment must be the sender's own, and opens for the conversation alone", async () => {

@@ -9,7 +9,9 @@ import { postings } from '../postings/tables';
 import { isShownToFacility, withItsApplication } from './access';
 import { conversations } from './tables';
 
-/** After a notice, further messages wait this long and then share one, if still unread. */
+/** Long enough for someone who has the thread open to read it, and so get no notice. */
+const timeToRead = { seconds: 2 };
+/** While a notice has not brought its reader, further messages wait this long and share one. */
 const quietPeriod = { minutes: 15 };
 
 const batchSize = 50;
@@ -24,6 +26,7 @@ async function tellSome(ctx: Context, side: Side): Promise<number> {
     .where(
       and(
         eq(conversations.untoldSide, side),
+        lte(conversations.lastMessageAt, before(now, timeToRead)),
         or(isNull(toldAt), lte(toldAt, before(now, quietPeriod))),
       ),
     )
@@ -70,22 +73,25 @@ export async function tellOfUnreadMessages(ctx: Context): Promise<void> {
   }
 }
 
-/** Long enough for someone who has the thread open to read it, and so get no notice. */
-const noticeAfterMilliseconds = 2000;
+const noticeAfterMilliseconds = timeToRead.seconds * 1000 + 100;
 
 /** Sends notices soon after messages come, in batches. The sweep makes up for a crash in between. */
 export class NoticeTimer {
   private timer?: NodeJS.Timeout;
+  /** Some came while the timer ran, and will be too new for this round. */
+  private hasLaterMessages = false;
   private lastRun = Promise.resolve();
 
   constructor(private readonly ctx: Context) {}
 
   start(): void {
+    this.hasLaterMessages = this.timer !== undefined;
     this.timer ??= setTimeout(() => {
       this.lastRun = tellOfUnreadMessages(this.ctx).catch((error: unknown) =>
         this.ctx.log.warn({ err: error }, 'Message notices wait for the next sweep'),
       );
       this.timer = undefined;
+      if (this.hasLaterMessages) this.start();
     }, noticeAfterMilliseconds);
   }
 

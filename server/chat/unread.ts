@@ -37,16 +37,14 @@ export async function markRead(
   const { lastSequence } = await requireConversation(ctx, party, conversationId);
   const sequence = Math.min(upTo, lastSequence);
   await ctx.transaction(async () => {
+    // Whoever has caught up is owed no notice, and hears of the next message without a quiet period.
     await ctx.db
       .update(conversations)
-      .set({ untoldSide: null })
-      .where(
-        and(
-          eq(conversations.id, conversationId),
-          eq(conversations.untoldSide, party.role),
-          lte(conversations.lastSequence, sequence),
-        ),
-      );
+      .set({
+        untoldSide: sql`nullif(${conversations.untoldSide}, ${party.role})`,
+        [`${party.role}ToldAt`]: null,
+      })
+      .where(and(eq(conversations.id, conversationId), lte(conversations.lastSequence, sequence)));
     await ctx.db
       .insert(readMarks)
       .values({ userId: party.userId, conversationId, sequence })
