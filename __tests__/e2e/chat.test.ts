@@ -85,13 +85,32 @@ test('two sides talk live, with files, steps, unread counts and older pages', as
   }).toPass();
 });
 
-test('an open screen shows a new applicant without a refresh', async ({ api, open }) => {
+test('a new applicant appears without a refresh, and leads to their thread', async ({
+  api,
+  open,
+}) => {
   const { posting } = await scene(api);
-  const page = await open('facility@example.com', `/postings/${posting.id}`);
+  const page = await open('facility@example.com', '/api/v1/health');
+  // The server's answers count for more than what the device says of its network.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto(`/postings/${posting.id}`);
   await expect(shown(page, /Dana Testwell/)).toBeVisible();
+  await expect(shown(page, 'Offline')).toHaveCount(0);
   const newcomer = await api('radiologist2@example.com');
   const { radiologist } = await applyTo(newcomer, posting);
   await expect(shown(page, radiologist.fullName)).toBeVisible();
+
+  const links = page.getByRole('group', { name: radiologist.fullName });
+  await links.getByRole('button', { name: 'Message' }).click();
+  await field(page, 'Message').fill('Thank you for applying.');
+  await button(page, /^Application sent/).click();
+  await button(page, 'Conversation').click();
+  await expect(field(page, 'Message')).toHaveValue('Thank you for applying.');
+  await button(page, 'Send').click();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(inThread(page, 'Thank you for applying.').filter({ visible: true })).toBeVisible();
+  await expect(field(page, 'Message')).toHaveValue('');
 });
 
 test('offline, saved screens open after a restart, and held messages go on return', async ({

@@ -58,3 +58,15 @@ test('a socket that answers its pings is kept, and one that goes silent is repla
   await vi.advanceTimersByTimeAsync(120_000);
   expect(wires).toHaveLength(2);
 });
+
+test('a socket given up during its handshake is closed if it opens after all', async () => {
+  const wire: any = { readyState: 0, close: vi.fn() };
+  const listener = { onOpen: vi.fn(), onFrame: vi.fn(), onClose: vi.fn() };
+  const socket = new ChatSocket(async () => wire, listener);
+  socket.start();
+  await vi.waitUntil(() => wire.onopen);
+  socket.stop();
+  wire.close.mockClear();
+  wire.onopen();
+  expect([wire.close.mock.calls.length, listener.onOpen.mock.calls.length]).toEqual([1, 0]);
+});

@@ -1,5 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { AppState } from 'react-native';
 import * as z from 'zod';
 import type { Outbox } from '@/helpers/client/Outbox';
@@ -109,18 +117,24 @@ export function useReadMark(id: string, sequence: number | undefined, unreadCoun
 export function useTypedMessage(id: string): [string, (text: string) => void] {
   const userId = useAccount().user.id;
   const name = `typed-message/${id}`;
-  const [text, setText] = useState<string>();
-  useEffect(() => {
-    void userStorage(userId)
-      .read(name, z.string())
-      .then((kept) => setText((typed) => typed ?? kept));
-  }, [name, userId]);
+  const [text, setText] = useState('');
+  const hasTyped = useRef(false);
+  // On each return too, since the same thread may have been opened over this one and sent it.
+  useFocusEffect(
+    useCallback(() => {
+      hasTyped.current = false;
+      void userStorage(userId)
+        .read(name, z.string())
+        .then((kept) => hasTyped.current || setText(kept ?? ''));
+    }, [name, userId]),
+  );
 
   function type(typed: string): void {
+    hasTyped.current = true;
     setText(typed);
     const storage = userStorage(userId);
     // On a full device the text is still on screen, and sending it says what is wrong.
     (typed ? storage.write(name, typed) : storage.remove(name)).catch(() => {});
   }
-  return [text ?? '', type];
+  return [text, type];
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { callRoute } from '@/helpers/client/callRoute';
 import { watchNetwork } from '@/helpers/device/network';
 import { serviceRoutes } from '@/types/service';
@@ -12,25 +12,31 @@ export function useIsOnline(): boolean {
   return useAppSelector((state) => state.connection.isOnline);
 }
 
-/** Offline starts with a lost network or an unanswered call, and ends when the server answers. */
+/**
+ * Offline starts with a lost network or an unreachable server, and ends when the server answers,
+ * whatever the device says: a demo on this computer needs no network, and some VPNs report none.
+ */
 export function useConnectionWatch(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
 
+  const probe = useEffectEvent(async (): Promise<void> => {
+    if (isOnline || (await callRoute(serviceRoutes.health)).error) return;
+    dispatch(connectionChanged(true));
+    dispatch(api.internalActions.onOnline());
+  });
+
+  useEffect(
+    () =>
+      watchNetwork((hasNetwork) =>
+        hasNetwork ? void probe() : dispatch(connectionChanged(false)),
+      ),
+    [dispatch],
+  );
+
   useEffect(() => {
-    const probe = async (): Promise<void> => {
-      if ((await callRoute(serviceRoutes.health)).error) return;
-      dispatch(connectionChanged(true));
-      dispatch(api.internalActions.onOnline());
-    };
-    const timer = isOnline ? undefined : setInterval(() => void probe(), probeMilliseconds);
-    const stopWatching = watchNetwork((hasNetwork) => {
-      if (!hasNetwork) dispatch(connectionChanged(false));
-      else if (!isOnline) void probe();
-    });
-    return () => {
-      clearInterval(timer);
-      stopWatching();
-    };
-  }, [dispatch, isOnline]);
+    if (isOnline) return;
+    const timer = setInterval(() => void probe(), probeMilliseconds);
+    return () => clearInterval(timer);
+  }, [isOnline]);
 }

@@ -17,6 +17,7 @@ export const OutboxContext = createContext<Outbox | null>(null);
 const liveTags = tags.filter((tag) => tag !== 'feed');
 /** A burst of frames shares one round of fetching. */
 const gatherMilliseconds = 150;
+const longAbsenceMilliseconds = 5 * 60_000;
 
 async function openSocket(userId: string): Promise<WebSocket> {
   const url = `${apiUrl.replace(/^http/, 'ws')}${socketPath}?frames=all&userId=${userId}`;
@@ -32,6 +33,17 @@ export function useLiveConnection(userId: string): Outbox {
     [dispatch, userId],
   );
   useEffect(() => void outbox.load(), [outbox]);
+
+  // A phone app may sleep for days, and then be opened by an alert about jobs that its feed lacks.
+  useEffect(() => {
+    let leftAt = Infinity;
+    const returning = AppState.addEventListener('change', (state) => {
+      if (Date.now() - leftAt > longAbsenceMilliseconds)
+        dispatch(api.util.invalidateTags([...tags]));
+      leftAt = state === 'active' ? Infinity : Date.now();
+    });
+    return () => returning.remove();
+  }, [dispatch]);
 
   useEffect(() => {
     if (!isOnline) return;

@@ -20,6 +20,12 @@ export function retryDelay(failures: number, random = Math.random()): number {
   return (ceiling * (1 + random)) / 2;
 }
 
+/** Android ignores a close during the handshake, so one that opens after all is closed again. */
+function giveUp(socket: WebSocket): void {
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** Keeps one socket open from `start` until `stop`. */
 export class ChatSocket {
   private socket?: WebSocket;
@@ -46,7 +52,7 @@ export class ChatSocket {
       (socket) => {
         // A failure also closes the socket, and is handled there.
         socket.onerror = () => {};
-        if (attempt !== this.attempt) return socket.close();
+        if (attempt !== this.attempt) return giveUp(socket);
         this.socket = socket;
         socket.onopen = whileCurrent(() => {
           this.awaitSignOfLife();
@@ -66,7 +72,7 @@ export class ChatSocket {
   stop(): void {
     this.attempt++;
     clearTimeout(this.timer);
-    this.socket?.close();
+    if (this.socket) giveUp(this.socket);
     this.socket = undefined;
   }
 

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, StyleSheet, View } from 'react-native';
 import { HeldBubble } from '@/components/chat/HeldBubble';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
@@ -12,6 +12,9 @@ import type { ThreadEntry } from '@/types/chat';
 import type { HeldMessage } from '@/types/outbox';
 import type { RemoteList } from '@/types/remote';
 import { ThreadRow } from './ThreadRow';
+
+/** A browser does this by itself. */
+const holdStillUnlessAtNewest = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 interface Props {
   conversationId: string;
@@ -63,6 +66,7 @@ export function Thread({ conversationId, thread, onStepPress }: Props): ReactNod
       initialNumToRender={20}
       onEndReached={thread.loadMore}
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={Platform.select({ native: holdStillUnlessAtNewest })}
       style={styles.fill}
       contentContainerStyle={[page, styles.content]}
       renderItem={({ item, index }) =>
