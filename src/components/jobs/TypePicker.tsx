@@ -6,7 +6,7 @@ import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { radius, space } from '../theme/tokens';
-import { makeStyles } from '../theme/useTheme';
+import { makeStyles, useIsTight } from '../theme/useTheme';
 
 const icons: Record<JobType, IconName> = {
   locum: 'calendar',
@@ -25,8 +25,15 @@ export function TypePicker({
   isDisabled?: boolean;
 }): ReactNode {
   const styles = useStyles();
+  const isTight = useIsTight();
   return (
-    <Row wraps align="stretch" role="radiogroup" aria-label="Type of job">
+    <Row
+      wraps
+      gap={isTight ? 'xs' : 'sm'}
+      align="stretch"
+      role="radiogroup"
+      aria-label="Type of job"
+    >
       {jobTypes.map((type) => {
         const color = type === value ? 'accent' : 'text';
         return (
@@ -40,7 +47,7 @@ export function TypePicker({
             style={[styles.tile, type === value && styles.chosen]}
           >
             <Icon name={icons[type]} size={20} color={color} />
-            <Text variant="small" weight={600} color={color}>
+            <Text variant={isTight ? 'tiny' : 'small'} weight={600} color={color}>
               {typeLabels[type]}
             </Text>
           </Touchable>

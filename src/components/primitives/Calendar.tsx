@@ -8,7 +8,7 @@ import { monthOf } from '@/helpers/rules/days';
 import { dayAfterKey, plusMonths, weeksOf } from '@/helpers/rules/monthGrid';
 import type { Day } from '@/types/fields';
 import { minTarget, radius } from '../theme/tokens';
-import { makeStyles } from '../theme/useTheme';
+import { makeStyles, useIsTight } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -38,6 +38,7 @@ export default function Calendar({
   onPick,
 }: CalendarProps): ReactNode {
   const styles = useStyles();
+  const isTight = useIsTight();
   const allowed = (day: Day): Day => (day < minDay ? minDay : day > maxDay ? maxDay : day);
   const [cursor, setCursor] = useState({ day: allowed(openAt), takesFocus: false });
   const cursorCell = useRef<View>(null);
@@ -111,7 +112,7 @@ export default function Calendar({
         {pager('Previous year', 'chevrons-left', -12)}
         {pager('Previous month', 'chevron-left', -1, 'btn-prev')}
         <Text variant="heading" isCentered aria-live="polite" style={styles.fills}>
-          {formatMonth(month)}
+          {isTight ? format(parseISO(month), 'MMM yyyy') : formatMonth(month)}
         </Text>
         {pager('Next month', 'chevron-right', 1, 'btn-next')}
         {pager('Next year', 'chevrons-right', 12)}

@@ -11,7 +11,7 @@ export function FactLine({ icon, text }: { icon: IconName; text: string }): Reac
       <View style={{ paddingTop: 2 }}>
         <Icon name={icon} size={14} />
       </View>
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" grows>
         {text}
       </Text>
     </Row>

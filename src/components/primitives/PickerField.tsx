@@ -35,7 +35,7 @@ export function PickerField({
         style={[outline.box, styles.picker, field.error !== undefined && outline.invalid]}
       >
         {icon && <Icon name={icon} size={16} color="text" />}
-        <Text color={text ? 'text' : 'muted'} style={styles.text}>
+        <Text color={text ? 'text' : 'muted'} grows>
           {text ?? placeholder}
         </Text>
         {!icon && <Icon name="chevron-down" size={16} color="text" />}
@@ -46,5 +46,4 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flexGrow: 1 },
 });

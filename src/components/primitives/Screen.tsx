@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useReducer, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Remote } from '@/types/remote';
@@ -6,6 +6,7 @@ import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
 import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
+import { SheetWatcher } from './Sheet';
 import { Stack } from './Stack';
 import { Pending } from './States';
 
@@ -17,6 +18,17 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   isNarrow?: boolean;
   onRefresh?: () => Promise<unknown>;
+}
+
+/** Moving the footer would close a sheet that it has open, so the move waits for that. */
+function useFooterPlace(footer: ReactNode): { pinned?: ReactNode; inline?: ReactNode } {
+  const isWide = useIsWide();
+  const [isInline, setIsInline] = useState(isWide);
+  const [openSheets, countSheet] = useReducer((count: number, change: number) => count + change, 0);
+  if (isInline !== isWide && openSheets === 0) setIsInline(isWide);
+  if (!footer) return {};
+  const watched = <SheetWatcher value={countSheet}>{footer}</SheetWatcher>;
+  return isInline ? { inline: <Stack gap="md">{watched}</Stack> } : { pinned: watched };
 }
 
 /** A scrolling page. */
@@ -33,18 +45,18 @@ export function Screen({
   const width = hasColumns ? 'double' : isNarrow ? 'narrow' : 'single';
   const { bottom } = useSafeAreaInsets();
   const content = [usePageStyle(width), { paddingTop: space.xs, paddingBottom: space.xl + bottom }];
-  const inlineFooter = isWide && footer ? <Stack gap="md">{footer}</Stack> : null;
+  const { pinned, inline } = useFooterPlace(footer);
 
   // One tree for both layouts, so that a resize keeps what was typed.
   return (
-    <ScreenFrame {...header} width={width} footer={isWide ? undefined : footer}>
+    <ScreenFrame {...header} width={width} footer={pinned}>
       <ScrollArea onRefresh={onRefresh} style={styles.scroller} contentStyle={content}>
         <Stack gap={hasColumns ? 'xxl' : 'lg'} style={hasColumns && styles.columns}>
           <Stack grows={hasColumns}>{children}</Stack>
-          {(aside || inlineFooter) && (
+          {(aside || inline) && (
             <Stack style={hasColumns && styles.aside}>
               {aside}
-              {inlineFooter}
+              {inline}
             </Stack>
           )}
         </Stack>

@@ -66,12 +66,7 @@ export function ScreenFrame({
               <IconButton icon="arrow-left" label="Back" onPress={onBack} />
             </View>
           )}
-          <Text
-            variant={onBack && !isWide ? 'heading' : 'title'}
-            level={1}
-            numberOfLines={2}
-            style={styles.title}
-          >
+          <Text variant={onBack && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2} grows>
             {title}
           </Text>
           {actions}
@@ -94,7 +89,6 @@ const useStyles = makeStyles((colors) => ({
   header: { minHeight: minTarget + space.lg, paddingVertical: space.sm },
   headerWide: { paddingTop: space.xl },
   back: { marginLeft: -space.md, marginRight: -space.xs },
-  title: { flex: 1 },
   footer: {
     paddingTop: space.md,
     borderTopWidth: 1,

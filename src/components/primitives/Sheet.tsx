@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
@@ -16,11 +16,19 @@ interface Props {
   footer?: ReactNode;
 }
 
+/** Hears of each sheet within it: 1 as it opens, and -1 as it closes. */
+export const SheetWatcher = createContext<(change: number) => void>(() => {});
+
 /** A bottom sheet on a phone and a dialog on a desk. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const tellWatcher = use(SheetWatcher);
+  useEffect(() => {
+    tellWatcher(1);
+    return () => tellWatcher(-1);
+  }, [tellWatcher]);
   return (
     <Modal
       transparent
@@ -38,8 +46,8 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
             { paddingBottom: Math.max(insets.bottom, space.lg) },
           ]}
         >
-          <Row spreads style={styles.header}>
-            <Text variant="heading" level={2}>
+          <Row style={styles.header}>
+            <Text variant="heading" level={2} numberOfLines={3} grows>
               {title}
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />

@@ -15,6 +15,8 @@ interface Props extends TextProps {
   isCentered?: boolean;
   /** Figures of equal width, for sums. */
   isTabular?: boolean;
+  /** In a row, takes the room that its siblings leave, and breaks a word that is longer. */
+  grows?: boolean;
 }
 
 const variants = StyleSheet.create(
@@ -28,6 +30,7 @@ const variants = StyleSheet.create(
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
+  grows: { flex: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });
@@ -39,6 +42,7 @@ export function Text({
   level,
   isCentered,
   isTabular,
+  grows,
   style,
   ...rest
 }: Props): ReactNode {
@@ -55,6 +59,7 @@ export function Text({
         weight && fontOf(weight),
         isCentered && styles.centered,
         isTabular && styles.tabular,
+        grows && styles.grows,
         style,
       ]}
     />

@@ -6,7 +6,7 @@ import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { minTarget, radius, space } from '../theme/tokens';
-import { makeStyles } from '../theme/useTheme';
+import { makeStyles, useIsTight } from '../theme/useTheme';
 
 export interface NavItem {
   label: string;
@@ -17,7 +17,12 @@ export interface NavItem {
   onPress: () => void;
 }
 
-function linkProps({ label, count, isCurrent, onPress }: NavItem): object {
+function linkProps({
+  label,
+  count,
+  isCurrent,
+  onPress,
+}: NavItem): { onPress: () => void } & Record<string, unknown> {
   return {
     role: 'link',
     'aria-label': count > 0 ? `${label}, ${count} waiting` : label,
@@ -41,6 +46,7 @@ function Count({ count }: { count: number }): ReactNode {
 
 export function TabBar({ items }: { items: NavItem[] }): ReactNode {
   const styles = useStyles();
+  const isTight = useIsTight();
   return (
     <Row
       role="navigation"
@@ -50,7 +56,11 @@ export function TabBar({ items }: { items: NavItem[] }): ReactNode {
       {items.map((item) => {
         const color = item.isCurrent ? 'accent' : 'muted';
         return (
-          <Touchable key={item.label} {...linkProps(item)} style={styles.tab}>
+          <Touchable
+            key={item.label}
+            {...linkProps(item)}
+            style={[styles.tab, isTight && styles.tightTab]}
+          >
             <Icon name={item.icon} size={22} color={color} />
             <Text
               variant="tiny"
@@ -101,7 +111,15 @@ export function Sidebar({ title, items }: { title: string; items: NavItem[] }): 
 
 const useStyles = makeStyles((colors) => ({
   tabBar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
-  tab: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
+  tightTab: { flexBasis: 'auto' },
   tabLabel: { fontSize: 11 },
   tabCount: { position: 'absolute', top: space.xs, left: '54%' },
   count: {

@@ -5,6 +5,7 @@ const light = {
   inputEdge: '#7C8A9C',
   text: '#0E1B2A',
   muted: '#55657A',
+  mutedTint: '#E9EDF3',
   accent: '#0B6B6B',
   onAccent: '#FFFFFF',
   accentTint: '#E3F3F1',
@@ -25,6 +26,7 @@ const dark: Colors = {
   inputEdge: '#66788D',
   text: '#E8EEF5',
   muted: '#9AABBF',
+  mutedTint: '#222F3E',
   accent: '#4FD1C0',
   onAccent: '#06211E',
   accentTint: '#12332F',
@@ -39,7 +41,7 @@ export const palettes = { light, dark };
 
 export type Tone = 'neutral' | 'accent' | 'warning' | 'danger';
 export const tones: Record<Tone, { ink: ColorName; fill: ColorName }> = {
-  neutral: { ink: 'muted', fill: 'canvas' },
+  neutral: { ink: 'muted', fill: 'mutedTint' },
   accent: { ink: 'accent', fill: 'accentTint' },
   warning: { ink: 'warning', fill: 'warningTint' },
   danger: { ink: 'danger', fill: 'dangerTint' },
@@ -65,3 +67,5 @@ export const minTarget = 44;
 export const controlHeight = 48;
 /** From this width on there is a sidebar, and screens have two columns. */
 export const wideFrom = 900;
+/** Under this width, the smallest phones', rows of four or five set their labels closer. */
+export const tightUnder = 360;

@@ -1,5 +1,5 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { palettes, wideFrom, type Colors } from './tokens';
+import { palettes, tightUnder, wideFrom, type Colors } from './tokens';
 
 export function useScheme(): keyof typeof palettes {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -11,6 +11,10 @@ export function useColors(): Colors {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= wideFrom;
+}
+
+export function useIsTight(): boolean {
+  return useWindowDimensions().width < tightUnder;
 }
 
 /** Makes a hook that gives a component's styles in the current colours. */
