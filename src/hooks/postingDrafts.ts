@@ -1,41 +1,35 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
 import {
-  DraftKeeper,
   keptDraft,
+  type DraftKeeper,
   type DraftState,
   type KeptDraft,
 } from '@/helpers/client/draftKeeper';
 import { userStorage } from '@/helpers/device/userStorage';
 import { blankPostingForm, postingFormOf } from '@/helpers/rules/postingForm';
-import type { ReplyOf, RouteContract } from '@/types/contract';
 import { draftRoutes, type DraftSummary, type PostingForm } from '@/types/postingDrafts';
 import { postingRoutes, type PostingTerms } from '@/types/postings';
 import type { Outcome, Remote } from '@/types/remote';
 import { useAccount, useFacility } from './account';
 import { useIsOnline } from './connection';
+import {
+  draftPrefix,
+  readFresh,
+  readUnsentDraft,
+  useEditorKeeper,
+  useSendLeftDrafts,
+} from './draftKeepers';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
 
 const useServerDrafts = defineRead(draftRoutes.list, ['postings', 'drafts']);
-const useSaveDraft = defineWrite(draftRoutes.save, ['drafts']);
 const useRemoveDraft = defineWrite(draftRoutes.remove, ['drafts']);
 export const useFacilityFacts = defineRead(draftRoutes.facilityFacts, ['postings']);
 
 export type PostingFormState = UseFormReturn<PostingForm, unknown, PostingTerms>;
-
-/** Past the cache: going on from a cached copy would undo whatever was saved since. */
-function readFresh<C extends RouteContract>(
-  contract: C,
-  input: RouteInput,
-): Promise<Outcome<ReplyOf<C>>> {
-  return callRoute(contract, input) as Promise<Outcome<ReplyOf<C>>>;
-}
-
-const prefix = 'posting-draft/';
 
 export type ListedDraft = DraftSummary & { isOnDeviceOnly: boolean };
 
@@ -48,9 +42,10 @@ export function useDrafts(): {
   const onServer = useServerDrafts({}).data;
   const removeDraft = useRemoveDraft();
   const [unsent, setUnsent] = useState<KeptDraft[]>([]);
+  useSendLeftDrafts();
   useFocusEffect(
     useCallback(() => {
-      void userStorage(user.id).readAll(prefix, keptDraft).then(setUnsent);
+      void userStorage(user.id).readAll(draftPrefix, keptDraft).then(setUnsent);
       // eslint-disable-next-line react-hooks/exhaustive-deps -- News from the server means that a copy was sent.
     }, [user.id, onServer]),
   );
@@ -63,7 +58,7 @@ export function useDrafts(): {
     async remove(id) {
       const outcome = await removeDraft({ params: { id } });
       if (outcome.error) return outcome;
-      await userStorage(user.id).remove(prefix + id);
+      await userStorage(user.id).remove(draftPrefix + id);
       setUnsent((all) => all.filter((kept) => kept.id !== id));
       return outcome;
     },
@@ -94,7 +89,7 @@ function startWith(
 
 async function loadStart(userId: string, request: StartRequest): Promise<Outcome<DraftStart>> {
   if (request.draft) {
-    const kept = await userStorage(userId).read(prefix + request.draft, keptDraft);
+    const kept = await readUnsentDraft(userId, request.draft);
     if (kept) return { data: { draft: kept, isAhead: true } };
     const { data, error } = await readFresh(draftRoutes.read, { params: { id: request.draft } });
     return error ? { error } : startWith(data.form, data.id, [data.version]);
@@ -152,21 +147,10 @@ export function useDraftKeeper(
   form: PostingFormState,
   { draft, isAhead }: DraftStart,
 ): { keeper: DraftKeeper; state: DraftState; discard(): Promise<Outcome<unknown>> } {
-  const { user } = useAccount();
   const navigation = useNavigation<{ setParams(params: StartRequest): void }>();
-  const saveDraft = useSaveDraft();
   const removeDraft = useRemoveDraft();
   const isOnline = useIsOnline();
-  const keeper = useMemo(() => {
-    const storage = userStorage(user.id);
-    const params = { id: draft.id };
-    return new DraftKeeper(draft, isAhead, {
-      keep: (kept) => storage.write(prefix + draft.id, kept),
-      forget: () => storage.remove(prefix + draft.id),
-      save: (body) => saveDraft({ params, body }),
-      read: () => readFresh(draftRoutes.read, { params }),
-    });
-  }, [draft, isAhead, saveDraft, user.id]);
+  const keeper = useEditorKeeper(draft, isAhead);
   const state = useSyncExternalStore(keeper.subscribe, keeper.getState);
   const isTouched = state.status !== 'untouched';
 

@@ -66,13 +66,12 @@ export class DraftKeeper {
 
   getState = (): DraftState => this.state;
 
-  /** Saves while someone listens, and once more when they leave. */
+  /** Saving starts once someone listens. */
   subscribe = (listener: () => void): (() => void) => {
     this.listener = listener;
     this.saveIn(0);
     return () => {
       this.listener = () => {};
-      void this.saveNow().then(() => clearTimeout(this.timer));
     };
   };
 
@@ -96,6 +95,12 @@ export class DraftKeeper {
   saveNow(): Promise<void> {
     clearTimeout(this.timer);
     return (this.lastSave = this.lastSave.then(() => this.save()));
+  }
+
+  /** One more try, after which whatever is unsent waits on the device. */
+  async saveAndStop(): Promise<void> {
+    await this.saveNow();
+    clearTimeout(this.timer);
   }
 
   /** Publishes or deletes the draft with no save in between. After a failure, saving goes on. */
