@@ -14,9 +14,11 @@ interface Props extends Omit<PricedWork, keyof Schedule> {
   schedule: Schedule | null;
   /** In place of 15% of the rate, for a placement that carries no fee. */
   feeCents?: number;
+  /** What the total rests on, when the quantity was not stated. */
+  assumption?: string | false;
 }
 
-function Note({ children }: { children: string | null }): ReactNode {
+function Note({ children }: { children?: string | null | false }): ReactNode {
   return (
     children && (
       <Text variant="small" color="muted">
@@ -27,7 +29,12 @@ function Note({ children }: { children: string | null }): ReactNode {
 }
 
 /** What a hire costs the facility. Post a job and Send offer both show it. */
-export function CostPanel({ schedule, feeCents: givenFee, ...price }: Props): ReactNode {
+export function CostPanel({
+  schedule,
+  feeCents: givenFee,
+  assumption,
+  ...price
+}: Props): ReactNode {
   const { rateCents, rateUnit } = price;
   const feeCents = givenFee ?? feeLineCents(rateCents);
   const estimate = schedule && estimateOf({ ...price, ...schedule });
@@ -62,6 +69,7 @@ export function CostPanel({ schedule, feeCents: givenFee, ...price }: Props): Re
           />
         </>
       )}
+      <Note>{assumption}</Note>
       <Note>
         {isPlacement
           ? `${isWaived ? 'This is your free replacement under the guarantee.' : 'The fee is invoiced once, when your offer is accepted, with a 90-day replacement guarantee.'} You pay the salary directly.`

@@ -48,6 +48,16 @@ export function estimateOf(work: PricedWork): Estimate | null {
   return { ...total, quantity, isMonthly: days === null };
 }
 
+const usualHoursADay = 8;
+
+/** A day's hours or reads, for a rough cost while the facility has stated no quantity. */
+export function assumedPerDay(job: {
+  rateUnit: RateUnit;
+  studiesPerDay: number | null;
+}): number | null {
+  return job.rateUnit === 'hour' ? usualHoursADay : job.studiesPerDay;
+}
+
 /** The same pace of work on other dates: 120 hours over 15 days are 40 over 5. */
 export function quantityOn(dates: Schedule, work: PricedWork): number | null {
   const [before, after] = [workDays(work), workDays(dates)];

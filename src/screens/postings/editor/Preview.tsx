@@ -9,9 +9,11 @@ import { Section } from '@/components/primitives/Section';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
-import { formatMoney, unitNames } from '@/helpers/format/money';
+import { formatCount, formatMoney, unitNames } from '@/helpers/format/money';
+import { assumedPerDay } from '@/helpers/rules/estimate';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
 import { previewOf } from '@/helpers/rules/postingForm';
+import { workDays } from '@/helpers/rules/schedule';
 import { useFacility, useToday } from '@/hooks/account';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
@@ -68,22 +70,26 @@ function Cost(): ReactNode {
     );
   }
   const lacksQuantity = job.expectedQuantity === null && ['hour', 'read'].includes(job.rateUnit);
+  const perDay = lacksQuantity ? assumedPerDay(job) : null;
+  const dayCount = form.schedule && workDays(form.schedule)?.length;
+  const assumed = perDay && dayCount ? { perDay, inAll: perDay * dayCount } : null;
   return (
     <>
       <CostPanel
         rateCents={job.rateCents}
         rateUnit={job.rateUnit}
-        expectedQuantity={job.expectedQuantity}
+        expectedQuantity={assumed?.inAll ?? job.expectedQuantity}
         schedule={form.schedule}
+        assumption={
+          lacksQuantity &&
+          (assumed
+            ? `At ${formatCount(assumed.perDay, job.rateUnit)} a day. Set the expected ${job.rateUnit}s under more details, and radiologists see a total too.`
+            : `For an estimated total, give the expected ${job.rateUnit}s under more details.`)
+        }
       />
       {job.openings > 1 && (
         <Text variant="small" color="muted">
           That is for each of the {job.openings} radiologists.
-        </Text>
-      )}
-      {lacksQuantity && (
-        <Text variant="small" color="muted">
-          For an estimated total, give the expected {job.rateUnit}s under more details.
         </Text>
       )}
     </>
