@@ -47,6 +47,10 @@ test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6',
   await button(page, 'Post a job').click();
   await inspect(page, 'post-blank');
   await fillLocum(page, '3200', monday);
+  await button(page, 'Details').press('Enter');
+  await expect(sum(page, 'Work, 40 hours')).toContainText('$128,000.00');
+  await expect(shown(page, /^At 8 hours a day/)).toBeVisible();
+  await page.keyboard.press('Escape');
   await radio(page, 'Shift').click();
   await tick(page, 'CT');
   const tapsToFill = await taps();
@@ -200,12 +204,21 @@ test('a draft survives a reload and a lost connection, and colleagues never over
   await expect(shown(page, 'Draft saved')).toBeVisible();
 
   await page.context().setOffline(true);
-  await field(page, 'Title').fill('Typed in a tunnel');
+  await field(page, 'Title').fill('Left in a tunnel');
   await expect(shown(page, 'Saved on this device')).toBeVisible();
   await expect(button(page, 'Publish')).toBeDisabled();
 
+  // Left while offline, it is sent without being opened again.
+  await button(page, 'Back').click();
+  await expect(button(page, /^Left in a tunnel.*Saved on this device/)).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, /^Left in a tunnel.*Saved today/).click();
+  await expect(shown(page, 'Draft saved')).toBeVisible();
+  await page.context().setOffline(true);
+  await field(page, 'Title').fill('Typed in a tunnel');
+
   const colleague = await open(email, '/postings', desktop);
-  await button(colleague, /^Radiology locum cover/).click();
+  await button(colleague, /^Left in a tunnel/).click();
   await field(colleague, 'Rate').fill('3,300');
   await expect(colleague.getByTestId('job card').filter({ visible: true })).toContainText(
     '$3,300/shift',
@@ -246,7 +259,7 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await page.getByRole('searchbox').fill('zebra ct');
   await expect(page.getByTestId('job card').filter({ visible: true })).toHaveCount(1);
   await button(page, /Zebra.*1 applicant.*1 new/).click();
-  await expect(shown(page, '1 new applicant')).toBeVisible();
+  await expect(page.getByTestId('applicant').getByText('New', { exact: true })).toBeVisible();
   await inspect(page, 'posting-header');
 
   await button(page, 'Edit').click();
@@ -270,7 +283,7 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   });
 
   await button(page, 'Share').click();
-  await page.getByRole('switch', { name: 'Public page' }).click();
+  await page.getByRole('switch', { name: 'Public page' }).press('Space');
   await expect(page.getByTestId('link to the job')).toContainText('/public/jobs/');
   await inspect(page, 'share');
   await button(page, 'Copy link').click();
@@ -284,6 +297,8 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await button(visitor, /Dana Testwell/).click();
   await expect(button(visitor, 'See your application')).toBeVisible();
 
+  // To its own facility, the job's address opens the applicants.
+  await page.goto(`/jobs/${posting.id}`);
   await button(page, 'Close').click();
   await button(page, 'Close posting').click();
   await expectToast(page, 'Posting closed');

@@ -188,12 +188,50 @@ test('My postings searches words as text, filters by status and counts new appli
   expect(await titles('search=%25')).toEqual(['100% nights']);
   expect(await titles('status=draft')).toEqual(['Days']);
 
+  const look = async () =>
+    (await facility.post(`/postings/${posting.id}/applicants-seen`)).applicationIds;
+  const { id } = await applyTo(server.radiologist, posting);
+  expect([await look(), await look()]).toEqual([[id], []]);
+  await server.radiologist.post(`/applications/${id}/withdraw`);
   await applyTo(server.radiologist, posting);
-  expect(await facility.post(`/postings/${posting.id}/applicants-seen`)).toEqual({ newlySeen: 1 });
+  expect(await look()).toEqual([id]);
   await applyTo(server.radiologist2, posting);
   expect(await facility.all('/postings?status=open')).toMatchObject([
     { applicantCount: 2, newApplicantCount: 1 },
   ]);
+});
+
+test('a posting that was taken down is hidden with its file, and cannot be copied', async () => {
+  const { radiologist, operator } = server;
+  const facility = await server.newFacility();
+  const { fileRef } = await upload(facility);
+  const { id, startOn, endOn } = await postJob(facility, { attachmentRef: fileRef });
+  await radiologist.put(`/saved-jobs/${id}`);
+  await operator.post(`/postings/${id}/take-down`, { reason: 'Not a real job.' });
+
+  for (const path of [`/postings/${id}`, `/jobs/${id}`, `/files/${fileRef}`])
+    expect((await radiologist.call('GET', path)).status, path).toBe(404);
+  expect(await radiologist.all('/saved-jobs')).toEqual([]);
+  for (const reader of [facility, operator])
+    expect((await reader.get(`/postings/${id}`)).takenDownReason).toBe('Not a real job.');
+  const copy = await facility.call('POST', `/postings/${id}/duplicate`, { startOn, endOn });
+  expect([copy.status, copy.body.detail]).toEqual([403, expect.stringContaining('took')]);
+  expect((await facility.call('POST', `/postings/${id}/repost`, {})).status).toBe(409);
+});
+
+test('a new unit never inherits the quantity or shift length of the old one', async () => {
+  const facility = await server.newFacility();
+  const { id } = await postJob(facility, { expectedQuantity: 40 });
+  const toShifts = { rateUnit: 'shift', rateCents: 320_000, shiftHours: 8 };
+  expect(await facility.patch(`/postings/${id}`, toShifts)).toMatchObject({
+    shiftHours: 8,
+    expectedQuantity: null,
+  });
+  const toHours = { rateUnit: 'hour', rateCents: 30_000, expectedQuantity: 16 };
+  expect(await facility.post(`/postings/${id}/repost`, toHours)).toMatchObject({
+    shiftHours: null,
+    expectedQuantity: 16,
+  });
 });
 
 test('a suspended facility cannot publish in any way', async () => {

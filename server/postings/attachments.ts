@@ -1,7 +1,9 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { documentKinds } from '@/types/files';
 import { attachFile, detachFiles, type Holder } from '../files/files';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
+import { isVisibleTo } from './readPosting';
 import { postings } from './tables';
 
 /** Makes a posting or a draft hold this one of its facility's files, or none. */
@@ -18,7 +20,11 @@ export async function holdAttachment(
 }
 
 /** Whoever may read a posting may read its file. */
-export async function isPublished(ctx: Context, postingId: string): Promise<boolean> {
-  const published = and(eq(postings.id, postingId), isNotNull(postings.publishedAt));
-  return (await ctx.db.$count(postings, published)) > 0;
+export async function mayReadPosting(
+  ctx: Context,
+  actor: Actor,
+  postingId: string,
+): Promise<boolean> {
+  const visible = and(eq(postings.id, postingId), isVisibleTo(actor));
+  return (await ctx.db.$count(postings, visible)) > 0;
 }

@@ -4,13 +4,15 @@ import { postingTransitions } from '@/helpers/rules/postingStates';
 import { allows } from '@/helpers/rules/transitions';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { changedMeanwhile } from '../platform/problems';
+import { changedMeanwhile, refused } from '../platform/problems';
 import type { PostingRow } from './readPosting';
 import { postings } from './tables';
 
 // Each of these takes a posting that the caller has locked.
 
-type LifeChanges = Partial<Pick<PostingRow, 'status' | 'openingsTaken' | 'isLocked'>>;
+type LifeChanges = Partial<
+  Pick<PostingRow, 'status' | 'openingsTaken' | 'isLocked' | 'takenDownReason'>
+>;
 
 async function update(
   ctx: Context,
@@ -58,4 +60,17 @@ export function markClosed(ctx: Context, posting: PostingRow): Promise<PostingRo
     );
   }
   return update(ctx, posting, { status: postingTransitions.close.to });
+}
+
+export async function markTakenDown(
+  ctx: Context,
+  posting: PostingRow,
+  reason: string,
+): Promise<void> {
+  await update(ctx, posting, { takenDownReason: reason });
+}
+
+export function requireNotTakenDown(posting: PostingRow): void {
+  if (posting.takenDownReason !== null)
+    throw refused('An operator took this posting down, so it cannot be published again.');
 }

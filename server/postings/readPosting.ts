@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNotNull, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import type { FileInfo } from '@/types/files';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
@@ -24,18 +24,24 @@ export const postingColumns = {
 
 export const withItsFacility = eq(facilities.id, postings.facilityId);
 
-/** What was never published is its facility's alone. */
-export async function readPosting(ctx: Context, actor: Actor, id: string): Promise<PostingRow> {
-  const isVisible = or(
-    isNotNull(postings.publishedAt),
+/** What was never published is its facility's alone. What was taken down, operators also see. */
+export function isVisibleTo(actor: Actor): SQL | undefined {
+  return or(
+    and(
+      isNotNull(postings.publishedAt),
+      actor.role === 'operator' ? undefined : isNull(postings.takenDownReason),
+    ),
     actor.facilityId ? eq(postings.facilityId, actor.facilityId) : undefined,
   );
+}
+
+export async function readPosting(ctx: Context, actor: Actor, id: string): Promise<PostingRow> {
   return found(
     await ctx.db
       .select(postingColumns)
       .from(postings)
       .innerJoin(facilities, withItsFacility)
-      .where(and(eq(postings.id, id), isVisible)),
+      .where(and(eq(postings.id, id), isVisibleTo(actor))),
     'posting',
   );
 }

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { returnOpening } from './postingLife';
+import { requireNotTakenDown, returnOpening } from './postingLife';
 import type { PostingRow } from './readPosting';
 import { freeReplacements } from './replacementTables';
 import { postings } from './tables';
@@ -22,6 +22,7 @@ export async function hasFreeReplacement(
 
 /** Opens the leaver's place again. Other openings that the facility closed stay closed. */
 export async function grantReplacement(ctx: Context, posting: PostingRow): Promise<string> {
+  requireNotTakenDown(posting);
   await returnOpening(ctx, posting);
   if (posting.status === 'closed') {
     await ctx.db

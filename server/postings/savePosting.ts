@@ -11,6 +11,7 @@ import {
   type NewDates,
   type NewPosting,
   type PostingChanges,
+  type PostingTerms,
 } from '@/types/postings';
 import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
@@ -18,6 +19,7 @@ import type { Context } from '../platform/context';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
 import { holdAttachment } from './attachments';
 import { retireDraft } from './drafts';
+import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
@@ -58,18 +60,28 @@ export async function createPosting(
   return lockPosting(ctx, created.id);
 }
 
+/** 40 hours are not 40 shifts: a new unit drops the amounts that are not given again with it. */
+function withoutStaleAmounts<Changes extends Partial<PostingTerms>>(
+  posting: PostingRow,
+  changes: Changes,
+): Changes {
+  const keepsUnit = (changes.rateUnit ?? posting.rateUnit) === posting.rateUnit;
+  return keepsUnit ? changes : { shiftHours: null, expectedQuantity: null, ...changes };
+}
+
 /** Publishes a posting's terms again, with changes. */
 export function copyPosting(
   ctx: Context,
   posting: PostingRow,
   changes: Partial<NewPosting>,
 ): Promise<PostingRow> {
+  requireNotTakenDown(posting);
   const terms = postingTerms.parse(posting);
   const attachmentRef = posting.attachment?.fileRef ?? null;
   return createPosting(ctx, posting.facilityId, {
     ...terms,
     attachmentRef,
-    ...changes,
+    ...withoutStaleAmounts(posting, changes),
     status: 'open',
   });
 }
@@ -95,8 +107,9 @@ export function requireRevision(posting: PostingRow, revision = posting.revision
 export async function editPosting(
   ctx: Context,
   posting: PostingRow,
-  { revision, ...changes }: PostingChanges,
+  { revision, ...given }: PostingChanges,
 ): Promise<PostingRow> {
+  const changes = withoutStaleAmounts(posting, given);
   if (!isEditable(posting.status)) {
     throw refused(
       `This posting is ${postingStatusLabels[posting.status].toLowerCase()}, so it can no longer be edited.`,

@@ -69,8 +69,9 @@ export const postings = pgTable(
     partnershipYears: integer(),
     isPublic: boolean().notNull().default(false),
     revision: integer().notNull().default(1),
-    /** The position of the last application that the facility has seen. */
-    applicantsSeenThrough: bigint({ mode: 'number' }).notNull().default(0),
+    takenDownReason: text(),
+    /** When the last application that the facility has seen was made, or made again. */
+    applicantsSeenThrough: instant(),
     termsVersion: integer().notNull().default(1),
     isLocked: boolean().notNull().default(false),
     publishOrder: bigint({ mode: 'number' }),

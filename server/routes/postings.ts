@@ -2,7 +2,7 @@ import { draftRoutes } from '@/types/postingDrafts';
 import { postingRoutes } from '@/types/postings';
 import { handle, type Capability } from '../platform/capability';
 import type { RateLimit } from '../platform/rateLimit';
-import { isPublished } from '../postings/attachments';
+import { mayReadPosting } from '../postings/attachments';
 import {
   deleteDrafts,
   forgetDraftAuthor,
@@ -92,7 +92,7 @@ export const postings: Capability = {
       facts: await lastFacts(ctx, actor.facilityId),
     })),
   ],
-  fileAccess: { posting: (ctx, _actor, postingId) => isPublished(ctx, postingId) },
+  fileAccess: { posting: mayReadPosting },
   reactions: [forgetDraftAuthor],
   mount: mountPublicPage,
   sweeps: [closeEndedPostings],

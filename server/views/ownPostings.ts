@@ -33,10 +33,7 @@ export async function listOwnPostings(
         applications,
         and(appliedHere, isShownToFacilities(applications.radiologistId)),
       ),
-      newApplicantCount: ctx.db.$count(
-        applications,
-        and(appliedHere, isUnseen(postings.applicantsSeenThrough)),
-      ),
+      newApplicantCount: ctx.db.$count(applications, isUnseen),
     })
     .from(postings)
     .innerJoin(facilities, withItsFacility)

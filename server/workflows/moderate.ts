@@ -5,6 +5,7 @@ import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { absent, found } from '../platform/problems';
+import { markTakenDown } from '../postings/postingLife';
 import { lockPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { closePosting } from './closePosting';
@@ -12,7 +13,7 @@ import { closePosting } from './closePosting';
 export async function takeDownPosting(ctx: Context, id: string, reason: string): Promise<void> {
   const posting = await lockPosting(ctx, id);
   if (posting.publishedAt === null) throw absent('posting');
-  await closePosting(ctx, posting);
+  await markTakenDown(ctx, await closePosting(ctx, posting), reason);
   await notify(ctx, {
     to: { facilityId: posting.facilityId },
     topic: 'account',

@@ -45,6 +45,9 @@ export const pageAddresses = {
   File: '/files/:id',
 } as const;
 
+/** A page that the server writes, for the postings that a facility makes public. */
+export const publicJobAddress = '/public/jobs/:id';
+
 export const addresses = { ...tabAddresses, ...pageAddresses };
 
 export type TabName = keyof typeof tabAddresses;

@@ -115,6 +115,8 @@ export const posting = postingTerms.extend({
   /** Whether anyone may read it on the web while it is open. */
   isPublic,
   openingsTaken: z.int(),
+  /** Why an operator took it down. Only its facility and operators can still read it. */
+  takenDownReason: z.string().nullable(),
   publishedAt: instant.nullable(),
   createdAt: instant,
 });
@@ -154,9 +156,6 @@ export const ownPostingsQuery = pageQuery.extend({
   search: text(100).optional(),
 });
 export type OwnPostingsQuery = z.output<typeof ownPostingsQuery>;
-
-/** A page that the server writes, for the postings that a facility makes public. */
-export const publicJobAddress = '/public/jobs/:id';
 
 export const postingRoutes = {
   create: route({
@@ -229,9 +228,9 @@ export const postingRoutes = {
   markApplicantsSeen: route({
     method: 'POST',
     path: '/postings/:id/applicants-seen',
-    summary: "Stops counting the posting's present applicants as new",
+    summary: "Gives the posting's new applications, which then no longer count as new",
     access: ['facility'],
     params: byId,
-    response: z.object({ newlySeen: z.int() }),
+    response: z.object({ applicationIds: z.array(id) }),
   }),
 };

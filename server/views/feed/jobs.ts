@@ -7,7 +7,12 @@ import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { olderThan, toPage } from '../../platform/paging';
 import { hasEnded } from '../../postings/postingLife';
-import { readPosting, withItsFacility, type PostingRow } from '../../postings/readPosting';
+import {
+  isVisibleTo,
+  readPosting,
+  withItsFacility,
+  type PostingRow,
+} from '../../postings/readPosting';
 import { savedJobs } from '../../postings/savedJobTables';
 import { postings } from '../../postings/tables';
 import { jobSummaryColumns } from '../jobSummaryColumns';
@@ -55,7 +60,13 @@ export async function listSavedJobs(
     .from(savedJobs)
     .innerJoin(postings, eq(postings.id, savedJobs.postingId))
     .innerJoin(facilities, withItsFacility)
-    .where(and(eq(savedJobs.radiologistId, userId), olderThan(savedJobs.position, query)))
+    .where(
+      and(
+        eq(savedJobs.radiologistId, userId),
+        isVisibleTo(radiologist),
+        olderThan(savedJobs.position, query),
+      ),
+    )
     .orderBy(desc(savedJobs.position))
     .limit(query.limit + 1);
   return toPage(

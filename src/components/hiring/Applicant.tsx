@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Application } from '@/types/applications';
 import { LicenceBadge, SubspecialtyBadges } from '../jobs/JobBadges';
 import { Avatar } from '../primitives/Avatar';
+import { Badge } from '../primitives/Badge';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { PacketBadge } from './PacketBadge';
@@ -31,8 +32,9 @@ export function ApplicantHeading({ application: { radiologist }, caption }: Prop
 /** Who they are, how they fit the job and where they stand. Put it in a card. */
 export function ApplicantSummary({
   noteLines,
+  isNew,
   ...props
-}: Props & { noteLines?: number }): ReactNode {
+}: Props & { noteLines?: number; isNew?: boolean }): ReactNode {
   const { application } = props;
   const { radiologist, job, note } = application;
   const isExpiryShown =
@@ -46,6 +48,7 @@ export function ApplicantSummary({
         {!isExpiryShown && <LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
       </Row>
       <Row wraps>
+        {isNew && <Badge tone="warning" icon="bell" label="New" />}
         <StandingBadge application={application} reader="facility" />
       </Row>
     </Stack>

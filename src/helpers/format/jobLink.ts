@@ -1,4 +1,5 @@
-import { publicJobAddress, type Posting } from '@/types/postings';
+import { publicJobAddress } from '@/types/addresses';
+import type { Posting } from '@/types/postings';
 import { addressOf } from './address';
 
 /** The public page while there is one, since it needs no account; otherwise the job in the app. */

@@ -157,16 +157,20 @@ export function readPostingForm(
   return parsed.success && errors.length === 0 ? { value: parsed.data } : { errors };
 }
 
-/** Only what was edited, so that a save leaves every other field exactly as it is stored. */
+/**
+ * Only what was edited, so that a save leaves every other field exactly as it is stored.
+ * A new unit takes its quantity along, since the server would drop the old one.
+ */
 export function termsChangedFrom(
   base: PostingForm,
   terms: PostingTerms,
   today: Day,
 ): Partial<PostingTerms> {
   const before = previewOf(base, today);
-  return before
-    ? Object.fromEntries(changedTerms(before, terms).map((field) => [field, terms[field]]))
-    : terms;
+  if (!before) return terms;
+  const changed = changedTerms(before, terms);
+  if (changed.includes('rateUnit')) changed.push('expectedQuantity');
+  return Object.fromEntries(changed.map((field) => [field, terms[field]]));
 }
 
 /** Whether the form differs from the posting in anything that an application locks. */

@@ -94,6 +94,8 @@ export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   const go = useGo();
   const remote = useWatchedJob(route.params.id);
   const job = remote.data;
-  if (!job) return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
+  // A job that is taken down while on screen must not stay there.
+  if (!job || remote.failure?.status === 404)
+    return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
   return <JobPage key={job.id} job={job} refresh={remote.refresh} />;
 }

@@ -14,18 +14,25 @@ import { dayAt } from '@/helpers/rules/days';
 import { useFacility, useToday } from '@/hooks/account';
 import { useApplicants } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useNewApplicants } from '@/hooks/postings';
 import type { Application } from '@/types/applications';
 import { PostingHeader } from '../postings/PostingHeader';
 import { linksOf } from './applicationLinks';
 
-function ApplicantRow({ application }: { application: Application }): ReactNode {
+function ApplicantRow({
+  application,
+  isNew,
+}: {
+  application: Application;
+  isNew: boolean;
+}): ReactNode {
   const go = useGo();
   const appliedOn = dayAt(application.createdAt, useFacility().timeZone);
   const caption = `Applied ${formatDaysAgo(appliedOn, useToday())}`;
   return (
     <Card testID="applicant">
       <Touchable onPress={() => go.to('Application', { id: application.id })}>
-        <ApplicantSummary application={application} caption={caption} noteLines={3} />
+        <ApplicantSummary application={application} caption={caption} noteLines={3} isNew={isNew} />
       </Touchable>
       <Stack gap="xs" style={styles.foot}>
         <Divider />
@@ -50,6 +57,7 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
   const { id } = route.params;
   const [turn, setTurn] = useState<Turn>();
   const list = useApplicants({ params: { id }, query: { turn } });
+  const newIds = useNewApplicants(id, list.data);
   const isWorthFiltering = turn !== undefined || (list.data?.length ?? 0) > 3;
   return (
     <ListScreen
@@ -73,7 +81,9 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
           />
         )
       }
-      renderItem={(application) => <ApplicantRow application={application} />}
+      renderItem={(application) => (
+        <ApplicantRow application={application} isNew={newIds.includes(application.id)} />
+      )}
     />
   );
 }

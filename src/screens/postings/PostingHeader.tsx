@@ -1,20 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { ActionTiles, type Action } from '@/components/primitives/ActionTiles';
 import { Badge } from '@/components/primitives/Badge';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
 import { Stack } from '@/components/primitives/Stack';
-import { formatCount } from '@/helpers/format/money';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
-import {
-  useClosePosting,
-  useDeletePosting,
-  useMarkApplicantsSeen,
-  usePosting,
-} from '@/hooks/postings';
+import { useClosePosting, useDeletePosting, usePosting } from '@/hooks/postings';
 import type { Posting } from '@/types/postings';
 import { deleteDraftQuestion } from './DraftList';
 import { DuplicateSheet } from './DuplicateSheet';
@@ -92,21 +86,10 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
 export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   const today = useToday();
   const facility = useFacility();
-  const isFocused = useIsFocused();
-  const markSeen = useMarkApplicantsSeen();
   const posting = usePosting({ params: { id: postingId } }).data;
-  const [newCount, setNewCount] = useState(0);
-  const isOwn = posting?.facilityId === facility.id;
-  const showsApplicants = isOwn && posting.isLocked && isFocused;
-  useEffect(() => {
-    if (!showsApplicants) return;
-    void markSeen({ params: { id: postingId } }).then(({ data }) =>
-      setNewCount(data?.newlySeen ?? 0),
-    );
-  }, [showsApplicants, markSeen, postingId]);
-  if (!isOwn) return null;
+  if (posting?.facilityId !== facility.id) return null;
 
-  const { status, openings, openingsTaken, isPublic } = posting;
+  const { status, openings, openingsTaken, isPublic, takenDownReason } = posting;
   return (
     <Stack gap="sm">
       <JobCard
@@ -115,15 +98,19 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
         badges={
           <>
             <StatusBadge status={status} />
-            {newCount > 0 && (
-              <Badge tone="warning" icon="bell" label={formatCount(newCount, 'new applicant')} />
-            )}
             {openings > 1 && <Badge icon="users" label={`${openingsTaken} of ${openings} hired`} />}
             {isPublic && status === 'open' && <Badge icon="globe" label="Public page" />}
           </>
         }
       />
-      <Actions posting={posting} />
+      {takenDownReason === null ? (
+        <Actions posting={posting} />
+      ) : (
+        <Notice
+          tone="warning"
+          message={`An operator took this posting down. The reason: ${takenDownReason}`}
+        />
+      )}
     </Stack>
   );
 }
