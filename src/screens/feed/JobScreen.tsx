@@ -97,5 +97,5 @@ export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   // A job that is taken down while on screen must not stay there.
   if (!job || remote.failure?.status === 404)
     return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
-  return <JobPage key={job.id} job={job} refresh={remote.refresh} />;
+  return <JobPage job={job} refresh={remote.refresh} />;
 }

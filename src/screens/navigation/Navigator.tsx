@@ -8,7 +8,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
@@ -34,6 +34,14 @@ const Pages = createNativeStackNavigator<ParamListBase>();
 const Tabs = createBottomTabNavigator<ParamListBase>();
 
 const preloadAfterMilliseconds = 1500;
+
+/** Going to the page that is on top only swaps its id, and what was typed must not carry over. */
+function keyedById(page: {
+  route: { params?: { id?: string } };
+  children: ReactNode;
+}): ReactElement {
+  return <Fragment key={page.route.params?.id}>{page.children}</Fragment>;
+}
 
 /** Pages stack over the tabs. On a desk a sidebar replaces the tab bar, and stays beside pages. */
 export function Navigator({ role }: { role: Role }): ReactNode {
@@ -107,12 +115,11 @@ export function Navigator({ role }: { role: Role }): ReactNode {
           <Sidebar title={facility?.name ?? radiologist?.fullName ?? 'Operator'} items={items} />
         )}
         <Stack grows>
-          <Pages.Navigator screenOptions={{ headerShown: false }}>
+          <Pages.Navigator screenOptions={{ headerShown: false }} screenLayout={keyedById}>
             <Pages.Screen name={tabsRouteName}>
               {() => (
                 <Tabs.Navigator
                   screenOptions={{ headerShown: false }}
-
                   backBehavior="history"
                   tabBar={() => !isWide && <TabBar items={items} />}
                 >
