@@ -197,8 +197,7 @@ test('a guarantee claim is opened and settled, and the next offer shows no fee',
   await expect(button(facility, 'Ask for a credit instead')).toBeVisible();
   await inspect(facility, 'claim-settled');
   await button(facility, 'See applicants').click();
-  await button(facility, /Applied · your turn/).click();
-  await button(facility, 'Make an offer').click();
+  await button(facility, 'Make offer').click();
   await field(facility, 'First-year base salary').fill('650,000');
   await expect(facility.getByTestId('fee line')).toHaveText('Placement fee: $0.00');
   await expect(sumRow(facility, 'Placement fee, waived')).toContainText('$0.00');

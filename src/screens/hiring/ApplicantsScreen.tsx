@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { Touchable } from '@/components/primitives/Touchable';
 import { space } from '@/components/theme/tokens';
 import { formatDaysAgo } from '@/helpers/format/dates';
+import { can, whyNoOffer } from '@/helpers/rules/applications';
 import { dayAt } from '@/helpers/rules/days';
 import { useFacility, useToday } from '@/hooks/account';
 import { useApplicants } from '@/hooks/hiring';
@@ -46,6 +47,14 @@ function ApplicantRow({
               onPress={() => go.to(...to)}
             />
           ))}
+          {can('offer', application) && whyNoOffer(application) === null && (
+            <Button
+              kind="link"
+              icon="send"
+              label="Make offer"
+              onPress={() => go.to('SendOffer', { id: application.id })}
+            />
+          )}
         </Row>
       </Stack>
     </Card>
