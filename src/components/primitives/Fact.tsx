@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Row, Stack } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
+import { TwoLines } from './TwoLines';
 
 /** One quiet line on a card. */
 export function FactLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -33,14 +34,7 @@ export function Fact({
       <View style={{ paddingTop: 2 }}>
         <Icon name={icon} />
       </View>
-      <Stack gap="none" grows>
-        <Text>{text}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TwoLines text={text} detail={detail} />
     </Row>
   );
 }

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { minTarget, radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TwoLines } from './TwoLines';
 
 interface Props {
   title: string;
@@ -21,14 +20,7 @@ export function ListRow({ title, detail, icon, trailing, onPress, isDisabled }: 
   return (
     <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.row}>
       {icon && <Icon name={icon} color="accent" />}
-      <Stack gap="none" grows>
-        <Text weight={600}>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TwoLines text={title} detail={detail} weight={600} />
       {trailing}
       <Icon name="chevron-right" />
     </Touchable>

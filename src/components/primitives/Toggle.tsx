@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { minTarget, radius, space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
-import { Stack } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TwoLines } from './TwoLines';
 
 interface Props {
   label: string;
@@ -26,14 +25,7 @@ export function Toggle({ label, hint, value, onChange, isDisabled }: Props): Rea
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Stack gap="none" grows>
-        <Text weight={500}>{label}</Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </Stack>
+      <TwoLines text={label} detail={hint} weight={500} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>

@@ -119,7 +119,7 @@ const useStyles = makeStyles((colors) => ({
     gap: space.xs,
     paddingVertical: space.sm,
   },
-  tightTab: { flexBasis: 'auto' },
+  tightTab: { flexBasis: 'auto', minWidth: minTarget },
   tabLabel: { fontSize: 11 },
   tabCount: { position: 'absolute', top: space.xs, left: '54%' },
   count: {
