@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 import { plusDays } from '@/helpers/rules/days';
-import { button, expect, field, inspect, openTab, pickDays, shown, test } from '../support/browser';
-import { jobsByType, postJob } from '../support/hiring';
+import {
+  button,
+  desktop,
+  expect,
+  field,
+  inspect,
+  openTab,
+  pickDays,
+  shown,
+  test,
+} from '../support/browser';
+import { jobsByType, offerTo, postJob } from '../support/hiring';
 
 const radiologist = 'radiologist@example.com';
 const cards = (page: Page) => page.getByTestId('job card').filter({ visible: true });
@@ -107,9 +117,17 @@ test('terms that change while applying are shown, and the note is kept', async (
   await button(page, 'Continue with the new terms').click();
   await button(page, 'Send application').click();
   await expect(button(page, 'See your application')).toBeVisible();
-  expect(await facility.all(`/postings/${job.id}/applications`)).toMatchObject([
-    { note: 'Free all of those nights.' },
-  ]);
+  const applications = await facility.all(`/postings/${job.id}/applications`);
+  expect(applications).toMatchObject([{ note: 'Free all of those nights.' }]);
+
+  // A sheet that the footer opened keeps its text when the layout moves that footer.
+  await offerTo(facility, applications[0]);
+  await button(page, 'See your application').click();
+  await button(page, 'Decline').click();
+  await field(page, 'Reason (optional)').fill('Away that week');
+  await page.setViewportSize(desktop.viewport);
+  await expect(page.getByRole('navigation').getByText('Dana Testwell, MD')).toBeVisible();
+  await expect(field(page, 'Reason (optional)')).toHaveValue('Away that week');
 
   const closing = await postJob(facility);
   await page.clock.install();

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { suggestedTitle } from '@/helpers/format/postingTitle';
-import { blankPostingForm, postingFormOf, readPostingForm } from '@/helpers/rules/postingForm';
+import {
+  blankPostingForm,
+  postingFormOf,
+  readPostingForm,
+  termsChangedFrom,
+} from '@/helpers/rules/postingForm';
 import { mergeForms, withRate, withType, withUnit } from '@/helpers/rules/postingFormChanges';
 import { readTypedRate } from '@/helpers/rules/typedRate';
 import { webLink } from '@/types/jobDetails';
@@ -122,4 +127,14 @@ test.each([
   ['see our website', undefined],
 ])('a link typed as %s', (typed, expected) => {
   expect(webLink.safeParse(typed).data).toBe(expected);
+});
+
+test('an edit to another unit sends its quantity, even when the number is the same', () => {
+  const hours = { ...locum, expectedQuantity: '4' };
+  const shifts = { ...withUnit(hours, 'shift'), expectedQuantity: '4' };
+  expect(termsChangedFrom(hours, readPostingForm(shifts, today).value!, today)).toEqual({
+    rateUnit: 'shift',
+    shiftHours: 8,
+    expectedQuantity: 4,
+  });
 });

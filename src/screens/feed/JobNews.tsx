@@ -3,6 +3,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Text } from '@/components/primitives/Text';
 import { formatJobChanges } from '@/helpers/format/jobChanges';
 import { stateNames } from '@/helpers/format/stateNames';
+import { changedTerms } from '@/helpers/rules/postings';
 import { useToday } from '@/hooks/account';
 import type { Job } from '@/types/feed';
 
@@ -13,7 +14,7 @@ export function closedMessage({ status }: Job): string | false {
 /** What the facility has changed since `firstSeen` was on screen. */
 export function JobChanges({ firstSeen, job }: { firstSeen: Job; job: Job }): ReactNode {
   const changes = formatJobChanges(firstSeen, job, useToday());
-  if (job.status !== 'open' || job.revision === firstSeen.revision) return null;
+  if (job.status !== 'open' || changedTerms(firstSeen, job).length === 0) return null;
   const what = changes.length > 0 ? 'terms' : 'details';
   return (
     <Notice tone="warning" message={`This job's ${what} changed while you were reading.`}>
