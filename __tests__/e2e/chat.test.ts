@@ -125,6 +125,10 @@ test('offline, saved screens open after a restart, and held messages go on retur
   await button(page, /Autumn cover/).click();
   await expect(button(page, 'See your application')).toBeVisible();
   await button(page, 'Back').click();
+  // The list is kept before its tab has ever been opened.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain('GET /conversations {');
   await openTab(page, 'Messages');
   await row(page).click();
   await expect(inThread(page, 'Are you free?')).toBeVisible();

@@ -10,7 +10,8 @@ import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
 
-function OneConversation({ id }: { id: string }): ReactNode {
+export default function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  const { id } = route.params;
   const go = useGo();
   const styles = useStyles();
   const page = usePageStyle('single');
@@ -42,11 +43,6 @@ function OneConversation({ id }: { id: string }): ReactNode {
       <Thread conversationId={id} thread={thread} onStepPress={openApplication} />
     </ScreenFrame>
   );
-}
-
-export default function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  // A notification can swap the id under an open screen, and what was typed must not follow.
-  return <OneConversation key={route.params.id} id={route.params.id} />;
 }
 
 const useStyles = makeStyles((colors) => ({

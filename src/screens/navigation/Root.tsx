@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { deferred } from '@/components/primitives/deferred';
@@ -9,6 +9,7 @@ import { DemoMark, OfflineBanner } from '@/components/shell/Banners';
 import { useColors } from '@/components/theme/useTheme';
 import { productName } from '@/helpers/format/labels';
 import { AccountContext } from '@/hooks/account';
+import { useConversations } from '@/hooks/chat';
 import { useConnectionWatch, useIsOnline } from '@/hooks/connection';
 import { OutboxContext, useLiveConnection } from '@/hooks/live';
 import { useOfflineCopy } from '@/hooks/offlineCopy';
@@ -19,10 +20,29 @@ import { Navigator } from './Navigator';
 const SignInScreen = deferred(() => import('../signIn/SignInScreen'));
 const OnboardingScreen = deferred(() => import('../onboarding/OnboardingScreen'));
 
+const afterFirstScreenMilliseconds = 1500;
+
+/** Keeps the list in the device's copy, also for someone who has not opened its tab. */
+function KeepConversations(): null {
+  useConversations();
+  return null;
+}
+
 function SignedIn({ userId, role }: { userId: string; role: Role }): ReactNode {
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setIsSettled(true);
+      // Signing out works offline, and leads there.
+      void SignInScreen.preload();
+    }, afterFirstScreenMilliseconds);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <OutboxContext value={useLiveConnection(userId)}>
       <Navigator role={role} />
+      {isSettled && role !== 'operator' && <KeepConversations />}
     </OutboxContext>
   );
 }
