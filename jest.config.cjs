@@ -31,6 +31,7 @@ const projectFor = (platform) => ({
 module.exports = {
   // The cache's ten-minute timers outlive the tests.
   forceExit: true,
+  maxWorkers: '100%',
   globalSetup: './__tests__/support/jestSetUp.ts',
   globalTeardown: './__tests__/support/jestTearDown.ts',
   testTimeout: 240_000,

@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: '__tests__/e2e',
   globalSetup: './__tests__/support/demoTemplate.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { resolve } from './vitest.config';
+import { resolve } from './vitest.config.js';
 
 export default defineConfig({
   resolve,

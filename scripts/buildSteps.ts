@@ -72,7 +72,6 @@ export async function buildServer(): Promise<void> {
     format: 'esm',
     target: 'node20',
   });
-  console.log('✓ Server build');
 }
 
 /** Skipped when its sources are as they were at the last build. */

@@ -10,7 +10,6 @@ export interface ServerProcess {
 }
 
 export const builtCommand = [process.execPath, 'dist/server/cli.mjs'];
-export const sourceCommand = [process.execPath, '--import', 'tsx', 'server/cli.ts'];
 
 /** Starts the command line and waits until it prints its address. Rejects with its output. */
 export function startServerProcess(

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
-import { buildServer, buildWebApp } from './buildSteps';
+import { buildWebApp } from './buildSteps';
 import { provideChromium, providePostgres } from './programs';
 import { run, type Step } from './run';
 
@@ -41,7 +41,6 @@ async function attempt(step: Step): Promise<void> {
 
 providePostgres();
 process.env.CHROMIUM_PATH = await provideChromium();
-await buildServer();
 
 const tasks = [buildWebApp, ...checks.map((check) => () => attempt(check))];
 await Promise.all(

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import { sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { createAuthenticator } from '../../server/accounts/authenticate';
 import { sessions } from '../../server/accounts/tables';
 import { mountSocket } from '../../server/chat/socket/mountSocket';
@@ -150,7 +150,7 @@ test('messages and sign-outs cross between two server processes on one database'
   const { facility, radiologist, id, stored } = await scene();
   const databaseUrl = server.ctx.database.driver.jobOptions.connectionString;
   const second = await startServerProcess([
-    ...sourceCommand,
+    ...builtCommand,
     'demo',
     '--port=0',
     `--data=${scratchFolder()}`,

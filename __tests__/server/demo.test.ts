@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from '../support/client';
 import { scratchFolder } from '../support/demoTemplate';
 import { postJob } from '../support/hiring';
 import { upload } from '../support/sampleFiles';
 
 test('the demo keeps its data and clock over a restart, and refuses a second process', async () => {
-  const command = [...sourceCommand, 'demo', '--port=0', `--data=${scratchFolder()}`];
+  const command = [...builtCommand, 'demo', '--port=0', `--data=${scratchFolder()}`];
   const first = await startServerProcess(command);
   let facility = await Client.signIn(first.url, 'facility@example.com');
   let posting, file, later;

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { sourceCommand } from '../../scripts/serverProcess';
+import { builtCommand } from '../../scripts/serverProcess';
 import { demoExclusions, leieFile } from '../../server/demo/standIns/leieSample';
 import { emptyDatabase, scratchFolder } from '../support/demoTemplate';
 
@@ -11,7 +11,7 @@ test('exclusions import loads a list, and refuses one with only its header', asy
   const file = join(scratchFolder(), 'UPDATED.csv');
   const run = (rows) => {
     writeFileSync(file, leieFile(rows));
-    return spawnSync(process.execPath, [...sourceCommand.slice(1), 'exclusions', 'import', file], {
+    return spawnSync(process.execPath, [...builtCommand.slice(1), 'exclusions', 'import', file], {
       env,
       encoding: 'utf8',
     });

@@ -1,10 +1,10 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { sourceCommand, startServerProcess, type ServerProcess } from '../../scripts/serverProcess';
+import { builtCommand, startServerProcess, type ServerProcess } from '../../scripts/serverProcess';
 import { Client } from '../support/client';
 import { copyOfDemo, emptyDatabase, scratchFolder } from '../support/demoTemplate';
 import { runCommand, serveSettings, startMailServer } from '../support/realService';
 
-const serve = [...sourceCommand, 'serve'];
+const serve = [...builtCommand, 'serve'];
 let mail, env;
 let servers: ServerProcess[];
 
@@ -43,7 +43,7 @@ test('serve names every setting that is missing or wrong', async () => {
 
 test('each command refuses a database of the other kind, and serve another key', async () => {
   const demo = [
-    ...sourceCommand,
+    ...builtCommand,
     'demo',
     `--data=${scratchFolder()}`,
     `--database-url=${env.DATABASE_URL}`,
@@ -61,7 +61,7 @@ test('each command refuses a database of the other kind, and serve another key',
 
 test("a code mailed through one server signs in on the other; the demo's code and routes do not exist", async () => {
   const [one, other] = servers.map((server) => new Client(server.url));
-  await runCommand([...sourceCommand, 'operator', 'add', 'Boss@Example.com'], {
+  await runCommand([...builtCommand, 'operator', 'add', 'Boss@Example.com'], {
     DATABASE_URL: env.DATABASE_URL,
   });
   const email = 'boss@example.com';

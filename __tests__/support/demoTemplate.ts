@@ -1,12 +1,14 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { buildServer } from '../../scripts/buildSteps';
 import { createDatabase, startPostgres } from '../../scripts/localPostgres';
-import { builtCommand, sourceCommand, startServerProcess } from '../../scripts/serverProcess';
+import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from './client';
 
 /** Seeds the demo on PostgreSQL once, for tests to copy. */
 export default async function setUp() {
+  await buildServer();
   const postgres = await startPostgres();
   const scratch = mkdtempSync(join(tmpdir(), 'marketplace-tests-'));
   const tearDown = () => {
@@ -16,7 +18,7 @@ export default async function setUp() {
   try {
     const databaseUrl = await createDatabase(postgres.url);
     const demo = await startServerProcess([
-      ...sourceCommand,
+      ...builtCommand,
       'demo',
       '--port=0',
       `--data=${join(scratch, 'template')}`,
