@@ -21,7 +21,10 @@ export async function startMailServer() {
           : null,
       ),
     async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo[0]!.address, raw: await text(stream) });
+      // A sender that is killed leaves its message unfinished.
+      const raw = await text(stream).catch(() => null);
+      if (raw === null) return;
+      received.push({ to: envelope.rcptTo[0]!.address, raw });
       done();
     },
   });
