@@ -53,6 +53,10 @@ export async function buildApp(
   );
   acceptEmptyJson(app);
 
+  // A client that has already hung up has no address, which every rate limit needs.
+  app.addHook('onRequest', (request, _reply, done) =>
+    done(request.ip ? undefined : new Problem(400, 'The connection was closed.')),
+  );
   await app.register(cookie);
   addSecurityHeaders(app, publicUrl.startsWith('https:'));
   // A flood guard in each process. Limits that must hold across processes use `spend`.
