@@ -131,14 +131,16 @@ test('a file gives the same bytes again, logs each download, and is stored seale
   expect(rows).toEqual([]);
 });
 
-test('voiding a file schedules its payouts again, under new traces', async () => {
+test('voiding a file schedules its payouts again, under new traces, and the payment stands', async () => {
   const { operator } = server;
   const { radiologist, invoice, file, trace } = await sent();
   await operator.post(`/bank/files/${file.id}/void`);
   expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'scheduled' }]);
   expect((await operator.call('POST', `/bank/files/${file.id}/download`)).status).toBe(403);
-  await operator.delete(`/invoices/${invoice.id}/payment`);
-  await pay(operator, invoice);
+  await expect(operator.delete(`/invoices/${invoice.id}/payment`)).rejects.toThrow(
+    /403.*has entered a bank file/,
+  );
+  expect((await operator.get(`/invoices/${invoice.id}`)).canTakeBackPayment).toBe(false);
 
   const second = await sendFile();
   expect(second.entries).toMatchObject([{ amountCents: 300_000 }]);

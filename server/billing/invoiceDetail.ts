@@ -5,6 +5,7 @@ import { agreements } from '../agreements/tables';
 import type { FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { hasEnteredBankFile } from './payments';
 import { readInvoice, visibleTo } from './readInvoices';
 
 async function cancellationOf(
@@ -41,5 +42,14 @@ export async function readInvoiceDetail(
 ): Promise<InvoiceDetail> {
   const invoice = await readInvoice(ctx, id, visibleTo(actor));
   const { billingEmail } = await readFacility(ctx, invoice.facilityId);
-  return { ...invoice, billingEmail, cancellation: await cancellationOf(ctx, invoice) };
+  return {
+    ...invoice,
+    billingEmail,
+    canTakeBackPayment:
+      actor.role === 'operator' &&
+      invoice.status === 'paid' &&
+      invoice.totalCents > 0 &&
+      !(await hasEnteredBankFile(ctx, id)),
+    cancellation: await cancellationOf(ctx, invoice),
+  };
 }

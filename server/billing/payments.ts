@@ -1,4 +1,4 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import type { Payment } from '@/types/invoices';
@@ -71,19 +71,24 @@ export async function recordPayment(ctx: Context, id: string, payment: Payment):
   });
 }
 
+/** A void file counts too: nothing here can prove that the bank never took it. */
+export async function hasEnteredBankFile(ctx: Context, invoiceId: string): Promise<boolean> {
+  const filed = await ctx.db
+    .select({ trace: deposits.trace })
+    .from(deposits)
+    .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
+    .where(eq(payouts.invoiceId, invoiceId))
+    .limit(1);
+  return filed.length > 0;
+}
+
 export async function takeBackPayment(ctx: Context, operator: Operator, id: string): Promise<void> {
   await lockPayouts(ctx);
   const invoice = await lockInvoice(ctx, eq(invoices.id, id));
   if (totalOf(invoice) === 0) throw refused('There was nothing to pay on this invoice.');
   await moveInvoice(ctx, invoice, 'takeBack', { paidOn: null, paymentReference: null });
-  const filed = await ctx.db
-    .select({ trace: deposits.trace })
-    .from(deposits)
-    .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
-    .where(and(eq(payouts.invoiceId, id), ne(deposits.status, 'void')))
-    .limit(1);
-  if (filed.length > 0) {
-    throw refused('A payout from this invoice is in a bank file, so its payment must stand.');
+  if (await hasEnteredBankFile(ctx, id)) {
+    throw refused('A payout from this invoice has entered a bank file, so its payment must stand.');
   }
   const dropped = await ctx.db.delete(payouts).where(eq(payouts.invoiceId, id)).returning();
   await audit(ctx, {

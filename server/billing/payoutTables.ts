@@ -69,7 +69,6 @@ export const deposits = pgTable(
     fileId: uuid()
       .notNull()
       .references(() => bankFiles.id),
-    /** Null once the file was voided and the invoice's payment taken back. */
     payoutId: uuid().references(() => payouts.id, { onDelete: 'set null' }),
     status: text().$type<'sent' | 'returned' | 'void'>().notNull(),
     changeCodes: text().array().notNull().default([]),

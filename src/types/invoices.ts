@@ -57,6 +57,8 @@ export type Invoice = z.infer<typeof invoice>;
 
 const invoiceDetail = invoice.extend({
   billingEmail: z.string(),
+  /** For the operator, until one of its payouts has entered a bank file. */
+  canTakeBackPayment: z.boolean(),
   /** While a placement is under review: how its agreement was cancelled. */
   cancellation: z
     .object({
