@@ -150,6 +150,23 @@ test('a replacement reopens a closed posting, survives a cancellation and follow
   expect(guarantee.claim.replacement).toEqual({ postingId: reposted.id, status: 'used' });
 });
 
+test('a free placement that is cancelled after reposts frees the latest one, and its live offer', async () => {
+  const { facility, claim, readPosting } = await placement({ openings: 2 });
+  await settle(await claim(), 'replaced');
+  const { body: free } = await (await freeOffer(facility, await readPosting())).accept();
+  const repost = ({ id }, rateCents) => facility.post(`/postings/${id}/repost`, { rateCents });
+  const latest = await repost(await repost(await readPosting(), 55_000_000), 60_000_000);
+  const { application } = await freeOffer(facility, latest, { feeCents: 9_000_000 });
+
+  await facility.post(`/agreements/${free.id}/cancel`);
+  expect(await facility.get(`/applications/${application.id}`)).toMatchObject({
+    hasFreeReplacement: true,
+    offer: { status: 'sent', feeCents: 0 },
+  });
+  expect(await facility.get(`/postings/${latest.id}`)).toMatchObject({ openings: 2 });
+  expect((await readPosting()).status).toBe('closed');
+});
+
 test('an unused replacement can become a credit, which withdraws the offers that showed it', async () => {
   const { facility, claim, readPosting } = await placement();
   const before = await waiting();

@@ -1,8 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import { maxOpenings } from '@/types/postings';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { requireNotTakenDown, returnOpening } from './postingLife';
-import type { PostingRow } from './readPosting';
+import { lockPosting, type PostingRow } from './readPosting';
 import { freeReplacements } from './replacementTables';
 import { postings } from './tables';
 
@@ -54,16 +55,47 @@ export async function spendReplacement(
     .where(eq(freeReplacements.id, id));
 }
 
-/** For an accepted offer whose agreement was cancelled, so that no placement came of it. */
-export async function restoreReplacement(ctx: Context, offerId: string): Promise<void> {
+/** Locks the posting that holds a replacement, which a repost may change while this waits. */
+async function lockHolder(ctx: Context, which: SQL): Promise<PostingRow | null> {
+  let locked: PostingRow | null = null;
+  for (;;) {
+    const [replacement] = await ctx.db.select().from(freeReplacements).where(which);
+    if (!replacement || replacement.postingId === locked?.id) return locked;
+    locked = await lockPosting(ctx, replacement.postingId);
+  }
+}
+
+/**
+ * Undoes a free placement whose agreement was cancelled, and gives the posting that has the
+ * replacement again, locked. Null if the placement was not a free one.
+ */
+export async function restoreReplacement(
+  ctx: Context,
+  { offerId, postingId }: { offerId: string; postingId: string },
+): Promise<PostingRow | null> {
+  const wasUsed = eq(freeReplacements.usedByOfferId, offerId);
+  const holder = await lockHolder(ctx, wasUsed);
+  if (!holder) return null;
   await ctx.db
     .update(freeReplacements)
     .set({ status: 'unused', usedByOfferId: null })
-    .where(eq(freeReplacements.usedByOfferId, offerId));
+    .where(wasUsed);
+  // The opening went back to the posting that the repost closed, where nobody can take it.
+  if (holder.id !== postingId && holder.status !== 'closed' && holder.openings < maxOpenings) {
+    await ctx.db
+      .update(postings)
+      .set({ status: 'open', openings: holder.openings + 1, revision: holder.revision + 1 })
+      .where(eq(postings.id, holder.id));
+  }
+  return holder;
 }
 
+/** Used ones move too, since cancelling their agreement makes them unused again. */
 export async function moveReplacements(ctx: Context, fromId: string, toId: string): Promise<void> {
-  await ctx.db.update(freeReplacements).set({ postingId: toId }).where(unusedOn(fromId));
+  await ctx.db
+    .update(freeReplacements)
+    .set({ postingId: toId })
+    .where(eq(freeReplacements.postingId, fromId));
 }
 
 /** Gives one up for a credit. False if it was used, or has moved to another posting. */

@@ -7,7 +7,6 @@ import { alignOfferFees } from '../offers/freeOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { postingReposted } from '../postings/events';
-import { lockPosting } from '../postings/readPosting';
 import { moveReplacements, restoreReplacement } from '../postings/replacements';
 
 export const guarantee: Capability = {
@@ -26,9 +25,9 @@ export const guarantee: Capability = {
   ],
   reactions: [
     onEvent(postingReposted, (ctx, { fromId, toId }) => moveReplacements(ctx, fromId, toId)),
-    onEvent(agreementCancelled, async (ctx, { offerId, postingId }) => {
-      await restoreReplacement(ctx, offerId);
-      await alignOfferFees(ctx, await lockPosting(ctx, postingId));
+    onEvent(agreementCancelled, async (ctx, agreement) => {
+      const holder = await restoreReplacement(ctx, agreement);
+      if (holder) await alignOfferFees(ctx, holder);
     }),
   ],
   countWaiting: async (ctx, { role }) =>

@@ -13,8 +13,16 @@ export const rateCents = z.int('Give one exact rate, in whole cents.');
 export const postingStatus = z.enum(['draft', 'open', 'filled', 'closed']);
 export type PostingStatus = z.infer<typeof postingStatus>;
 
+/** The error in the 404 for a posting that an operator took down. */
+export const takenDown = {
+  field: 'takenDown',
+  message:
+    'An operator removed this job from the marketplace, so it can no longer be read or applied to.',
+};
+
 const badShift = 'Enter 1 to 24 hours, in quarter hours.';
-const badOpenings = 'Enter 1 to 100 openings.';
+export const maxOpenings = 100;
+const badOpenings = `Enter 1 to ${maxOpenings} openings.`;
 
 /** All that a facility says about a job. Rules that span fields are in `postingErrors`. */
 export const postingTerms = z.object({
@@ -35,7 +43,7 @@ export const postingTerms = z.object({
   workMode: z.enum(workModes, `Use one of: ${workModes.join(', ')}.`),
   city: line(80, 'Enter the city.').nullable(),
   state,
-  openings: z.int(badOpenings).min(1, badOpenings).max(100, badOpenings),
+  openings: z.int(badOpenings).min(1, badOpenings).max(maxOpenings, badOpenings),
   descriptionText: text(20_000),
   attachmentRef: id.nullable(),
   attachmentUrl: webLink.nullable(),
