@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { builtCommand, startServerProcess, type ServerProcess } from '../../scripts/serverProcess';
+import { serveEnvironment } from '../../server/commands/environment';
 import { Client } from '../support/client';
 import { copyOfDemo, emptyDatabase, scratchFolder } from '../support/demoTemplate';
 import { runCommand, serveSettings, startMailServer } from '../support/realService';
@@ -39,6 +40,12 @@ test('serve names every setting that is missing or wrong', async () => {
   ]) {
     expect(stderr).toContain(complaint);
   }
+  expect(stderr).not.toContain('S3_REGION');
+
+  const { error } = serveEnvironment.safeParse({ S3_BUCKET: 'papers', S3_REGION: 'us-west-2' });
+  expect(error?.issues.map(({ path }) => path[0])).toEqual(
+    expect.arrayContaining(['DATABASE_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']),
+  );
 });
 
 test('each command refuses a database of the other kind, and serve another key', async () => {

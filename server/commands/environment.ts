@@ -24,6 +24,15 @@ export const databaseEnvironment = z.object({
   ),
 });
 
+/** Runs even when other settings are wrong, so that all complaints come at once. */
+function neededWithBucket(name: string, what: string): z.core.$ZodCheck<Record<string, unknown>> {
+  return z.refine((given) => !given.S3_BUCKET || !!given[name], {
+    path: [name],
+    message: `is missing. Give ${what}.`,
+    when: () => true,
+  });
+}
+
 export const serveEnvironment = databaseEnvironment
   .extend({
     PUBLIC_URL: url(/^https?$/, 'the https:// address at which people reach the service')
@@ -62,7 +71,11 @@ export const serveEnvironment = databaseEnvironment
       'is not a routing number. Check its nine digits.',
     ),
     FILES_DIR: z.string().optional(),
-    S3_BUCKET: z.string().optional(),
+    S3_BUCKET: z.string().default(''),
+    S3_REGION: z.string().trim().default(''),
+    S3_ENDPOINT: url(/^https?$/, 'an http(s) URL').optional(),
+    S3_ACCESS_KEY_ID: z.string().trim().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().trim().default(''),
     HOST: z.string().default('0.0.0.0'),
     PORT: wholeNumber(65_535).default(3000),
     PROXY_HOPS: wholeNumber(10).optional(),
@@ -96,15 +109,13 @@ export const serveEnvironment = databaseEnvironment
     path: ['FILES_DIR'],
     message: 'or S3_BUCKET says where files are kept. Give exactly one of them.',
     when: () => true,
-  });
+  })
+  .check(
+    neededWithBucket('S3_REGION', "the bucket's region"),
+    neededWithBucket('S3_ACCESS_KEY_ID', 'the key for the bucket'),
+    neededWithBucket('S3_SECRET_ACCESS_KEY', "that key's secret"),
+  );
 export type ServeEnvironment = z.infer<typeof serveEnvironment>;
-
-export const s3Environment = z.object({
-  S3_REGION: required("the bucket's region"),
-  S3_ENDPOINT: url(/^https?$/, 'an http(s) URL').optional(),
-  S3_ACCESS_KEY_ID: required('the key for the bucket'),
-  S3_SECRET_ACCESS_KEY: required("that key's secret"),
-});
 
 /** Names every setting that is missing or wrong, and never repeats a value. */
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {

@@ -12,7 +12,6 @@ import type { Storage } from '../platform/storage';
 import { openContext, startService } from '../service';
 import {
   readEnvironment,
-  s3Environment,
   serveEnvironment,
   settingsFrom,
   type ServeEnvironment,
@@ -20,12 +19,11 @@ import {
 import { openRealDatabase } from './realContext';
 import { stopOnSignal } from './stopOnSignal';
 
-async function storageFrom({ FILES_DIR, S3_BUCKET = '' }: ServeEnvironment): Promise<Storage> {
-  if (FILES_DIR) return diskStorage(FILES_DIR);
-  const env = readEnvironment(s3Environment);
+async function storageFrom(env: ServeEnvironment): Promise<Storage> {
+  if (env.FILES_DIR) return diskStorage(env.FILES_DIR);
   const { s3Storage } = await import('../files/s3Storage');
   return s3Storage({
-    bucket: S3_BUCKET,
+    bucket: env.S3_BUCKET,
     region: env.S3_REGION,
     endpoint: env.S3_ENDPOINT,
     accessKeyId: env.S3_ACCESS_KEY_ID,
