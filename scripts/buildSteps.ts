@@ -62,7 +62,11 @@ async function copyPdfViewer(): Promise<void> {
 export async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
-    entryPoints: { cli: 'server/cli.ts', pdfProcess: 'server/files/pdf/pdfProcess.ts' },
+    entryPoints: {
+      cli: 'server/cli.ts',
+      pdfProcess: 'server/files/pdf/pdfProcess.ts',
+      photoProcess: 'server/files/photo/photoProcess.ts',
+    },
     outdir: 'dist/server',
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -92,6 +93,8 @@ test("photos, an iPhone's included, become JPEG and lose where they were taken",
     ).metadata();
     expect([format, exif, size.width]).toEqual(['jpeg', undefined, width]);
   }
+  const loadedByTheServer = Object.keys(createRequire(import.meta.url).cache);
+  expect(loadedByTheServer.filter((path) => path.includes('libheif'))).toEqual([]);
 });
 
 test('damaged files of every type are stored or refused, never a failure', async () => {

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import type { FileKind } from '@/types/files';
 import { invalid, type Problem } from '../platform/problems';
-import { cleanPhoto, maxMegapixels, PhotoTooLarge } from './cleanPhoto';
+import { cleanPhoto, maxMegapixels } from './photo/cleanPhoto';
 
 const photoTypes = ['jpg', 'png', 'heic', 'webp', 'avif', 'tif'];
 /** Old Office files share one container. Only Word's holds a stream of this name. */
@@ -27,12 +27,10 @@ export async function examineUpload(path: string): Promise<{ kind: FileKind; pat
     );
   }
   const cleanPath = `${path}-clean`;
-  const kind = await cleanPhoto(path, cleanPath, extension).catch((error: unknown) => {
-    throw badFile(
-      error instanceof PhotoTooLarge
-        ? `That photo has more than ${maxMegapixels} megapixels. Choose a smaller one.`
-        : 'That photo is damaged and cannot be read. Take or export it again.',
-    );
-  });
-  return { kind, path: cleanPath };
+  const outcome = await cleanPhoto({ from: path, to: cleanPath, extension });
+  if (outcome === 'tooLarge')
+    throw badFile(`That photo has more than ${maxMegapixels} megapixels. Choose a smaller one.`);
+  if (outcome === 'damaged')
+    throw badFile('That photo is damaged and cannot be read. Take or export it again.');
+  return { kind: outcome, path: cleanPath };
 }

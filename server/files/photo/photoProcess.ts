@@ -1,0 +1,4 @@
+import { answerParent } from '../sideProcess';
+import { rewritePhoto } from './rewritePhoto';
+
+answerParent(rewritePhoto);
