@@ -51,7 +51,9 @@ test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6',
   await expect(sum(page, 'Work, 40 hours')).toContainText('$128,000.00');
   await expect(shown(page, /^At 8 hours a day/)).toBeVisible();
   await page.keyboard.press('Escape');
-  await radio(page, 'Shift').click();
+  await radio(page, 'Hour').press('ArrowLeft');
+  await expect(radio(page, 'Shift')).toBeFocused();
+  await expect(radio(page, 'Hour')).toHaveAttribute('tabindex', '-1');
   await tick(page, 'CT');
   const tapsToFill = await taps();
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { typeLabels } from '@/helpers/format/labels';
 import { jobTypes, type JobType } from '@/types/vocabulary';
 import { Icon, type IconName } from '../primitives/Icon';
+import { radioGroup, radioTabIndex } from '../primitives/radioKeys';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -27,19 +28,14 @@ export function TypePicker({
   const styles = useStyles();
   const isTight = useIsTight();
   return (
-    <Row
-      wraps
-      gap={isTight ? 'xs' : 'sm'}
-      align="stretch"
-      role="radiogroup"
-      aria-label="Type of job"
-    >
+    <Row wraps gap={isTight ? 'xs' : 'sm'} align="stretch" {...radioGroup('Type of job')}>
       {jobTypes.map((type) => {
         const color = type === value ? 'accent' : 'text';
         return (
           <Touchable
             key={type}
             role="radio"
+            tabIndex={radioTabIndex(type, jobTypes, value)}
             aria-label={typeLabels[type]}
             aria-checked={type === value}
             disabled={isDisabled}

@@ -13,6 +13,7 @@ interface Props {
   isDisabled?: boolean;
   spokenLabel?: string;
   trailingIcon?: IconName;
+  tabIndex?: -1;
 }
 
 export function Chip({
@@ -23,6 +24,7 @@ export function Chip({
   isDisabled,
   spokenLabel,
   trailingIcon,
+  tabIndex,
 }: Props): ReactNode {
   const styles = useStyles();
   const color = isChosen ? 'accent' : 'text';
@@ -32,6 +34,7 @@ export function Chip({
       aria-label={spokenLabel ?? label}
       aria-checked={role === 'button' ? undefined : isChosen}
       disabled={isDisabled}
+      tabIndex={tabIndex}
       onPress={() => onPress()}
       style={[styles.chip, isChosen && styles.chosen]}
     >

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Chip } from './Chip';
 import { Field, type ControlProps } from './Field';
+import { radioGroup, radioTabIndex } from './radioKeys';
 import { Row } from './Stack';
 
 /** Each value's label, in the order in which they are shown. */
@@ -30,12 +31,14 @@ export function RadioChips<Value extends string>({
   onChange,
   isDisabled,
 }: RadioProps<Value>): ReactNode {
+  const values = Object.keys(options);
   return (
-    <Row wraps role="radiogroup" aria-label={label}>
+    <Row wraps {...radioGroup(label)}>
       {entriesOf(options).map(([option, text]) => (
         <Chip
           key={option}
           role="radio"
+          tabIndex={radioTabIndex(option, values, value)}
           label={text}
           isChosen={option === value}
           isDisabled={isDisabled}

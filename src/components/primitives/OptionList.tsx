@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { minTarget, radius } from '../theme/tokens';
 import { entriesOf, type Options } from './Choices';
 import { Icon } from './Icon';
+import { radioGroup, radioTabIndex } from './radioKeys';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -32,6 +33,10 @@ export function OptionList<Value extends string>({
   const shown = all.filter(
     ([value, text]) => value.toLowerCase() === wanted || text.toLowerCase().includes(wanted),
   );
+  const values = shown.map(([value]) => value);
+  const group = allowsSeveral
+    ? ({ role: 'group', 'aria-label': label } as const)
+    : radioGroup(label, { arrowsChoose: false });
   return (
     <>
       {all.length >= searchFrom && (
@@ -44,13 +49,14 @@ export function OptionList<Value extends string>({
         />
       )}
       {shown.length === 0 && <Text color="muted">Nothing matches “{search}”.</Text>}
-      <Stack gap="none" role={allowsSeveral ? 'group' : 'radiogroup'} aria-label={label}>
+      <Stack gap="none" {...group}>
         {shown.map(([value, text]) => {
           const isChosen = chosen.includes(value);
           return (
             <Touchable
               key={value}
               role={allowsSeveral ? 'checkbox' : 'radio'}
+              tabIndex={allowsSeveral ? undefined : radioTabIndex(value, values, chosen[0])}
               aria-label={text}
               aria-checked={isChosen}
               onPress={() => onPick(value)}
