@@ -33,6 +33,13 @@ test('the operator finds a posting and takes it down, which withdraws its offer'
   expect(await isInFeed(posting)).toBe(false);
   expect((await server.radiologist.call('POST', `/offers/${offer.id}/accept`)).status).toBe(409);
   expect(await mailText(facility)).toContain('Not a real job.');
+
+  expect(await mailText(server.radiologist)).toContain('An operator removed this job');
+  const application = await server.radiologist.get(`/applications/${offer.applicationId}`);
+  expect(application.isJobTakenDown).toBe(true);
+  const { status, body } = await server.radiologist.call('GET', `/jobs/${posting.id}`);
+  expect([status, body.errors[0].field]).toEqual([404, 'takenDown']);
+  expect(JSON.stringify([application, body])).not.toContain('Not a real job.');
 });
 
 test('a suspended facility has no open posting, even one racing the suspension, until reinstated', async () => {

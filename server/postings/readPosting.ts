@@ -1,11 +1,12 @@
 import { and, eq, getTableColumns, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import type { FileInfo } from '@/types/files';
+import { takenDown } from '@/types/postings';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { fileInfoOf } from '../files/files';
 import type { Actor, FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { absent, found } from '../platform/problems';
+import { absent, found, Problem } from '../platform/problems';
 import { postings } from './tables';
 
 export type PostingRow = typeof postings.$inferSelect & {
@@ -35,15 +36,21 @@ export function isVisibleTo(actor: Actor): SQL | undefined {
   );
 }
 
+export async function isTakenDown(ctx: Context, id: string): Promise<boolean> {
+  const isIt = and(eq(postings.id, id), isNotNull(postings.takenDownReason));
+  return (await ctx.db.$count(postings, isIt)) > 0;
+}
+
 export async function readPosting(ctx: Context, actor: Actor, id: string): Promise<PostingRow> {
-  return found(
-    await ctx.db
-      .select(postingColumns)
-      .from(postings)
-      .innerJoin(facilities, withItsFacility)
-      .where(and(eq(postings.id, id), isVisibleTo(actor))),
-    'posting',
-  );
+  const rows = await ctx.db
+    .select(postingColumns)
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(and(eq(postings.id, id), isVisibleTo(actor)));
+  // It was published, so saying what became of it reveals nothing.
+  if (rows.length === 0 && (await isTakenDown(ctx, id)))
+    throw new Problem(404, takenDown.message, [takenDown]);
+  return found(rows, 'posting');
 }
 
 /**

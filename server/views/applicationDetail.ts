@@ -10,7 +10,7 @@ import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { readPosting } from '../postings/readPosting';
+import { isTakenDown, readPosting } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
 import { readApplication } from './applications';
 
@@ -74,13 +74,14 @@ export async function readApplicationDetail(
     .orderBy(desc(offers.position));
   if (party.role === 'facility') {
     const forFacility = await readForFacility(ctx, party, application, history[0]);
-    return { ...application, ...forFacility, offers: history, overlaps: [] };
+    return { ...application, ...forFacility, offers: history, overlaps: [], isJobTakenDown: false };
   }
-  const { offer } = application;
+  const { offer, job } = application;
   return {
     ...application,
     offers: history.map((sent) => ({ ...sent, senderEmail: null })),
     overlaps: offer?.status === 'sent' ? await listOverlaps(ctx, party.userId, offer) : [],
+    isJobTakenDown: job.status === 'closed' && (await isTakenDown(ctx, job.id)),
     postedTerms: '',
     lastTerms: null,
     hasFreeReplacement: false,

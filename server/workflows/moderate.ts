@@ -3,11 +3,12 @@ import { facilities } from '../accounts/tables';
 import type { Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
-import { notify } from '../platform/notify';
+import { notify, type Notice } from '../platform/notify';
 import { absent, found } from '../platform/problems';
 import { markTakenDown } from '../postings/postingLife';
 import { lockPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
+import { applicantsOf } from './applicantsOf';
 import { closePosting } from './closePosting';
 
 export async function takeDownPosting(ctx: Context, id: string, reason: string): Promise<void> {
@@ -21,6 +22,17 @@ export async function takeDownPosting(ctx: Context, id: string, reason: string):
     body: `An operator closed this posting. The reason: ${reason}`,
     opens: ['Applicants', { id }],
   });
+  const waiting = await applicantsOf(ctx, posting, ['applied', 'offered']);
+  await notify(
+    ctx,
+    ...waiting.map((application): Notice => ({
+      to: { userId: application.radiologistId },
+      topic: 'offers',
+      title: `Job taken down: ${posting.title}`,
+      body: `An operator removed this job by ${posting.facilityName}, which can no longer see your packet through it.`,
+      opens: ['Application', { id: application.id }],
+    })),
+  );
 }
 
 /**

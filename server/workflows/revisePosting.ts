@@ -1,12 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import { formatPlace } from '@/helpers/format/job';
 import { workModeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { changedTerms } from '@/helpers/rules/postings';
-import type { ApplicationStatus } from '@/types/applications';
 import type { Correction, PostingChanges } from '@/types/postings';
-import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, type Notice } from '../platform/notify';
@@ -14,20 +11,10 @@ import { postingReposted } from '../postings/events';
 import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
+import { applicantsOf } from './applicantsOf';
 import { closePosting } from './closePosting';
 
 // Each of these takes a posting that the caller has locked.
-
-function applicantsOf(
-  ctx: Context,
-  posting: PostingRow,
-  statuses: ApplicationStatus[],
-): Promise<{ id: string; radiologistId: string }[]> {
-  return ctx.db
-    .select({ id: applications.id, radiologistId: applications.radiologistId })
-    .from(applications)
-    .where(and(eq(applications.postingId, posting.id), inArray(applications.status, statuses)));
-}
 
 function describeMove(before: PostingRow, after: PostingRow): string[] {
   const changed = changedTerms(before, after);

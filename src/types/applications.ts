@@ -61,6 +61,8 @@ export type Overlap = z.infer<typeof overlap>;
 export const applicationDetail = application.extend({
   /** Every offer made, newest first. */
   offers: z.array(sentOffer),
+  /** For the radiologist: an operator took the job down. */
+  isJobTakenDown: z.boolean(),
   /** For the radiologist: work already accepted on days of the live offer. */
   overlaps: z.array(overlap),
   /** For the facility: what the posting promises, from which a first offer's terms start. */

@@ -10,8 +10,10 @@ import { useAccount, useToday } from '@/hooks/account';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useWatchedJob } from '@/hooks/watchedJob';
 import type { Job } from '@/types/feed';
+import { takenDown } from '@/types/postings';
 import { JobAttachment } from '../postings/JobAttachment';
 import { ShareButton } from '../postings/ShareButton';
+import { TakenDownScreen } from '../postings/TakenDownScreen';
 import { ApplySheet } from './ApplySheet';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
 import { SaveButton } from './SaveButton';
@@ -94,7 +96,7 @@ export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   const go = useGo();
   const remote = useWatchedJob(route.params.id);
   const job = remote.data;
-  // A job that is taken down while on screen must not stay there.
+  if (remote.failure?.errors[0]?.field === takenDown.field) return <TakenDownScreen />;
   if (!job || remote.failure?.status === 404)
     return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
   return <JobPage job={job} refresh={remote.refresh} />;

@@ -22,6 +22,7 @@ import { useToday } from '@/hooks/account';
 import { useApplication, useWithdrawApplication } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { ApplicationDetail, SentOffer } from '@/types/applications';
+import { takenDown } from '@/types/postings';
 import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
 import { OfferAnswers } from './OfferAnswers';
 
@@ -97,7 +98,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   const remote = useApplication({ params: { id: route.params.id } });
   const application = remote.data;
   if (!application) return <PendingScreen title="Application" onBack={go.back} remote={remote} />;
-  const { job, offers, note, radiologist } = application;
+  const { job, offers, note, radiologist, isJobTakenDown } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
   const unsignedId = agreementToSign(application, 'radiologist');
   const openJob = (): void => go.to('Job', { id: job.id });
@@ -114,7 +115,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
       job={job}
       today={today}
       badges={<LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
-      onPress={openJob}
+      onPress={isJobTakenDown ? undefined : openJob}
     />
   );
 
@@ -139,6 +140,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
         </>
       }
     >
+      <Notice tone="warning" message={isJobTakenDown && takenDown.message} />
       {offer ? (
         <ReceivedOffer application={application} offer={offer} />
       ) : (
