@@ -16,6 +16,8 @@ export const user = z.object({
   role: z.enum(roles).nullable(),
   facilityId: id.nullable(),
   createdAt: instant,
+  /** Null for anyone who can sign in. An account kept on a device may lack it. */
+  deletedAt: instant.nullable().default(null),
 });
 export type User = z.infer<typeof user>;
 
