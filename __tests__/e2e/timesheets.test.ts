@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { monthOf, plusDays } from '@/helpers/rules/days';
+import { closingDay } from '@/helpers/rules/months';
 import { button, desktop, expect, field, inspect, shown, test } from '../support/browser';
 import { jobsByType, skipDays } from '../support/hiring';
 import { logWork, startWork } from '../support/work';
@@ -70,6 +72,18 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await inspect(desk, 'timesheet-facility');
   });
 
+  await test.step('shift work is billed by the shift, whatever its hours', async () => {
+    const byShift = await startWork(facility, radiologist, jobsByType.partTime);
+    await phone.goto(`/agreements/${byShift.id}/timesheet`);
+    await button(phone, 'Log work').click();
+    await expect(field(phone, 'Shifts')).toHaveValue('1');
+    await expect(field(phone, 'Hours')).toHaveValue('8');
+    await field(phone, 'Hours').fill('6');
+    await button(phone, 'Submit').click();
+    await expect(entry(phone, '1 shift (6 hours)')).toContainText('$3,200.00');
+    await phone.goto(`/agreements/${agreement.id}/timesheet`);
+  });
+
   await test.step('the agreement ends, and the operator confirms what was left', async () => {
     await button(desk, 'Agreement').click();
     await button(desk, 'End agreement').click();
@@ -78,7 +92,11 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await expect(shown(desk, /ended this agreement on .* Our own reader is back/)).toBeVisible();
 
     await logWork(radiologist, agreement, { reads: 41, hours: 4 });
-    await skipDays(facility, 62);
+    const lateOn = plusDays(closingDay(monthOf(agreement.startOn)), 7);
+    await facility.post('/demo/clock', { now: `${lateOn}T20:00:00Z` });
+    await phone.reload();
+    await expect(entry(phone, '41 reads')).toContainText('Overdue');
+    await skipDays(facility, 25);
     const operator = await open('operator@example.com', '/cases/timesheets', desktop);
     await entry(operator, '41 reads').waitFor();
     await inspect(operator, 'timesheets-overdue');
