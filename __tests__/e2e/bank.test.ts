@@ -64,6 +64,8 @@ test('the operator sends a payout, voids its file, and mends its return', async 
   await button(operator, 'Enter bank details').click();
   await field(operator, 'Account holder').fill(bankAccount.holderName);
   await field(operator, 'Routing number').fill(bankAccount.routingNumber);
+  await button(operator, 'Close').click();
+  await button(operator, 'Enter bank details').click();
   await field(operator, 'Account number').fill(bankAccount.accountNumber);
   await button(operator, 'Save bank details').click();
   await expectToast(operator, /^Bank details saved/);

@@ -59,6 +59,9 @@ test('Acceptance check 7: 10 confirmed hours are invoiced at $3,000 and $450, an
   await recordPayment(operator, '3,000');
   await expect(shown(operator, /total is \$3,450\.00/)).toBeVisible();
   await inspect(operator, 'payment');
+  await button(operator, 'Close').click();
+  await button(operator, 'Record a payment').click();
+  await expect(field(operator, 'Reference')).toHaveValue('WIRE 5521');
   await field(operator, 'Amount received').fill('$3,450.00');
   await button(operator, 'Record payment').click();
   await expect(card(operator, 'invoice', '$3,450.00')).toContainText('Paid');

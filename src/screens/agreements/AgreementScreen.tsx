@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AgreementHeading } from '@/components/agreements/AgreementHeading';
 import { Clauses, Signatures } from '@/components/agreements/AgreementText';
 import { Button } from '@/components/primitives/Button';
@@ -15,6 +15,7 @@ import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
+import { PdfRow } from '../files/PdfRow';
 import { CloseAgreement } from './CloseAgreement';
 import { SignSheet } from './SignSheet';
 
@@ -26,21 +27,19 @@ function closingNote(agreement: Agreement, today: Day): string | null {
   return closeReason ? `${fact} Reason: ${closeReason}` : fact;
 }
 
-function Links({ agreement }: { agreement: Agreement }): ReactNode {
+function Links({
+  agreement,
+  refresh,
+}: {
+  agreement: Agreement;
+  refresh: () => Promise<unknown>;
+}): ReactNode {
   const go = useGo();
   const side = useSide();
   const { id, pdfRef, type, applicationId } = agreement;
   return (
     <Card>
-      {wasSigned(agreement) && (
-        <ListRow
-          icon="file-text"
-          title="Signed PDF"
-          detail={pdfRef ? 'View, share or print' : 'Being made…'}
-          isDisabled={!pdfRef}
-          onPress={() => pdfRef && go.to('File', { id: pdfRef })}
-        />
-      )}
+      {wasSigned(agreement) && <PdfRow title="Signed PDF" pdfRef={pdfRef} refresh={refresh} />}
       {wasSigned(agreement) && type === 'permanent' && side === 'facility' && (
         <ListRow
           icon="shield"
@@ -67,21 +66,13 @@ export default function AgreementScreen({ route }: ScreenProps<'Agreement'>): Re
   const { id } = route.params;
   const remote = useAgreement({ params: { id } });
   const { data: agreement, refresh } = remote;
-
-  const awaitsPdf = agreement !== undefined && wasSigned(agreement) && agreement.pdfRef === null;
-  useEffect(() => {
-    if (!awaitsPdf) return;
-    const timer = setInterval(() => void refresh(), 2000);
-    return () => clearInterval(timer);
-  }, [awaitsPdf, refresh]);
-
   if (!agreement) return <PendingScreen title="Agreement" onBack={go.back} remote={remote} />;
   const signatures = (
     <>
       <Section title="Signatures">
         <Signatures agreement={agreement} />
       </Section>
-      <Links agreement={agreement} />
+      <Links agreement={agreement} refresh={refresh} />
     </>
   );
   // On a phone the text comes first until it is signed, and the PDF first from then on.

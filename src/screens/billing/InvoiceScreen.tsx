@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { InvoiceCard } from '@/components/billing/InvoiceCard';
 import { InvoiceLineCard } from '@/components/billing/InvoiceLineCard';
 import { Card, Divider } from '@/components/primitives/Card';
@@ -14,8 +14,10 @@ import { formatHowToPay } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
 import { useAccount, useToday } from '@/hooks/account';
 import { useInvoice } from '@/hooks/billing';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { Invoice, InvoiceDetail, InvoiceLine } from '@/types/invoices';
+import { PdfRow } from '../files/PdfRow';
 import { PaymentAction, PlacementDecisions } from './OperatorActions';
 import { PaymentSheet } from './PaymentSheet';
 
@@ -71,8 +73,15 @@ function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine
   );
 }
 
-function Settlement({ invoice, isPayer }: { invoice: InvoiceDetail; isPayer: boolean }): ReactNode {
-  const go = useGo();
+function Settlement({
+  invoice,
+  isPayer,
+  refresh,
+}: {
+  invoice: InvoiceDetail;
+  isPayer: boolean;
+  refresh: () => Promise<unknown>;
+}): ReactNode {
   const today = useToday();
   const { pdfRef, paidOn } = invoice;
   return (
@@ -105,13 +114,7 @@ function Settlement({ invoice, isPayer }: { invoice: InvoiceDetail; isPayer: boo
           />
         )}
         <Fact icon="mail" text={invoice.billingEmail} detail="Billing contact" />
-        <ListRow
-          icon="file-text"
-          title="Invoice PDF"
-          detail={pdfRef ? 'View, share or print' : 'Being made. It is ready in a moment.'}
-          isDisabled={!pdfRef}
-          onPress={() => pdfRef && go.to('File', { id: pdfRef })}
-        />
+        <PdfRow title="Invoice PDF" pdfRef={pdfRef} refresh={refresh} />
       </Card>
     </>
   );
@@ -122,23 +125,22 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
   const today = useToday();
   const isOperator = !useAccount().facility;
   const remote = useInvoice({ params: { id: route.params.id } });
-  const [isRecording, setIsRecording] = useState(false);
+  const recording = useKeptSheet<true>();
   const invoice = remote.data;
   if (!invoice) return <PendingScreen title="Invoice" onBack={go.back} remote={remote} />;
-  const hasPaymentStep =
-    invoice.status === 'open' || (invoice.status === 'paid' && invoice.totalCents > 0);
+  const hasPaymentStep = invoice.status === 'open' || invoice.canTakeBackPayment;
   return (
     <Screen
       title={`Invoice ${invoice.number}`}
       onBack={go.back}
       onRefresh={remote.refresh}
-      aside={<Settlement invoice={invoice} isPayer={!isOperator} />}
+      aside={<Settlement invoice={invoice} isPayer={!isOperator} refresh={remote.refresh} />}
       footer={
         isOperator &&
         hasPaymentStep && (
           <>
             {invoice.isUnderReview && <PlacementDecisions invoice={invoice} />}
-            <PaymentAction invoice={invoice} onRecord={() => setIsRecording(true)} />
+            <PaymentAction invoice={invoice} onRecord={() => recording.open(true)} />
           </>
         )
       }
@@ -156,7 +158,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
           </InvoiceLineCard>
         ))}
       </Section>
-      {isRecording && <PaymentSheet invoice={invoice} onClose={() => setIsRecording(false)} />}
+      {recording.subject && <PaymentSheet invoice={invoice} sheet={recording} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { TextField } from '@/components/primitives/TextField';
 import { paymentFieldNames, readPaymentForm, type PaymentForm } from '@/helpers/rules/paymentForm';
 import { useRecordPayment } from '@/hooks/billing';
 import { readingResolver, showFailure } from '@/hooks/forms';
+import type { SheetControl } from '@/hooks/keptSheet';
 import type { Invoice, Payment } from '@/types/invoices';
 
 const resolver = readingResolver<PaymentForm, Payment>(readPaymentForm, paymentFieldNames);
@@ -15,10 +16,10 @@ const resolver = readingResolver<PaymentForm, Payment>(readPaymentForm, paymentF
 /** The amount starts empty: copying it from the statement is what catches a short payment. */
 export function PaymentSheet({
   invoice,
-  onClose,
+  sheet,
 }: {
   invoice: Invoice;
-  onClose: () => void;
+  sheet: SheetControl;
 }): ReactNode {
   const recordPayment = useRecordPayment();
   const { toast } = useFeedback();
@@ -27,13 +28,14 @@ export function PaymentSheet({
     const { error } = await recordPayment({ params: { id: invoice.id }, body });
     if (error) return showFailure(form, error, paymentFieldNames);
     toast(invoice.lineTotalCents > 0 ? 'Payment recorded, payouts scheduled' : 'Payment recorded');
-    onClose();
+    sheet.finish();
   });
 
+  if (!sheet.isOpen) return null;
   return (
     <Sheet
       title={`Payment of ${invoice.number}`}
-      onClose={onClose}
+      onClose={sheet.close}
       footer={<SubmitButton control={form.control} label="Record payment" onPress={submit} />}
     >
       <SumRow label={`Due from ${invoice.facilityName}`} cents={invoice.totalCents} />

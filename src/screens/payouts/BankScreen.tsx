@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { SumRow } from '@/components/primitives/SumRow';
 import { formatCount, formatMoney } from '@/helpers/format/money';
 import { useBankFiles, useBankSummary, useMakeBankFile, useUnsentPayouts } from '@/hooks/bank';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import type { BankFile, BankSummary, UnsentPayout } from '@/types/bank';
 import type { RemoteList } from '@/types/remote';
 import { BankFileCard } from './BankFileCard';
@@ -48,7 +49,7 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
 
 export default function BankScreen(): ReactNode {
   const [view, setView] = useState<keyof typeof emptyStates>('due');
-  const [payee, setPayee] = useState<UnsentPayout>();
+  const entering = useKeptSheet<UnsentPayout>();
   const summary = useBankSummary({});
   const unsent = useUnsentPayouts({ query: { show: view === 'held' ? 'held' : 'due' } });
   const files = useBankFiles({ query: {} });
@@ -76,13 +77,19 @@ export default function BankScreen(): ReactNode {
         empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
         renderItem={(item) =>
           'hold' in item ? (
-            <UnsentPayoutCard payout={item} onEnterDetails={() => setPayee(item)} />
+            <UnsentPayoutCard payout={item} onEnterDetails={() => entering.open(item)} />
           ) : (
             <BankFileCard file={item} />
           )
         }
       />
-      {payee && <PayeeSheet payout={payee} onClose={() => setPayee(undefined)} />}
+      {entering.subject && (
+        <PayeeSheet
+          key={entering.subject.radiologistId}
+          payout={entering.subject}
+          sheet={entering}
+        />
+      )}
     </>
   );
 }

@@ -8,15 +8,16 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { useSetPayeeDetails } from '@/hooks/bank';
 import { showFailure } from '@/hooks/forms';
+import type { SheetControl } from '@/hooks/keptSheet';
 import type { UnsentPayout } from '@/types/bank';
 import { bankDetails } from '@/types/bankDetails';
 
 export function PayeeSheet({
   payout,
-  onClose,
+  sheet,
 }: {
   payout: UnsentPayout;
-  onClose: () => void;
+  sheet: SheetControl;
 }): ReactNode {
   const setDetails = useSetPayeeDetails();
   const { toast } = useFeedback();
@@ -25,13 +26,14 @@ export function PayeeSheet({
     const { error } = await setDetails({ params: { id: payout.radiologistId }, body });
     if (error) return showFailure(form, error);
     toast('Bank details saved, payout due again');
-    onClose();
+    sheet.finish();
   });
 
+  if (!sheet.isOpen) return null;
   return (
     <Sheet
       title={`Bank details of ${payout.radiologistName}`}
-      onClose={onClose}
+      onClose={sheet.close}
       footer={<SubmitButton control={form.control} label="Save bank details" onPress={submit} />}
     >
       <Notice

@@ -10,6 +10,7 @@ import { formatQuantity, joinFacts } from '@/helpers/format/job';
 import { formatMoney, formatRate } from '@/helpers/format/money';
 import { estimateOf, quantityOn } from '@/helpers/rules/estimate';
 import { useToday } from '@/hooks/account';
+import type { SheetControl } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useDuplicatePosting } from '@/hooks/postings';
 import type { Posting } from '@/types/postings';
@@ -18,10 +19,10 @@ import type { Schedule } from '@/types/schedule';
 /** Publishes the same job again, asking only for its dates. */
 export function DuplicateSheet({
   posting,
-  onClose,
+  sheet,
 }: {
   posting: Posting;
-  onClose: () => void;
+  sheet: SheetControl;
 }): ReactNode {
   const go = useGo();
   const today = useToday();
@@ -36,20 +37,21 @@ export function DuplicateSheet({
     if (!dates) return setProblem('Choose the dates.');
     const { error } = await duplicate({ params: { id: posting.id }, body: dates });
     if (error) return setProblem(error.message);
-    onClose();
+    sheet.finish();
     toast('Published');
     go.to('Postings');
   }
 
   function openInFull(): void {
-    onClose();
+    sheet.finish();
     go.to('PostJob', { from: posting.id });
   }
 
+  if (!sheet.isOpen) return null;
   return (
     <Sheet
       title="Duplicate for new dates"
-      onClose={onClose}
+      onClose={sheet.close}
       footer={
         <>
           <Notice tone="danger" message={problem} />

@@ -7,6 +7,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Stack } from '@/components/primitives/Stack';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useClosePosting, useDeletePosting, usePosting } from '@/hooks/postings';
 import type { Posting } from '@/types/postings';
@@ -27,7 +28,8 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
   const { confirm, report } = useFeedback();
   const closePosting = useClosePosting();
   const deletePosting = useDeletePosting();
-  const [sheet, setSheet] = useState<'duplicate' | 'share'>();
+  const duplicating = useKeptSheet<true>();
+  const [isSharing, setIsSharing] = useState(false);
   const { id, status } = posting;
   const params = { id };
   const isOpen = status === 'open';
@@ -53,9 +55,9 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
     status !== 'draft' && {
       icon: 'copy',
       label: 'Duplicate',
-      onPress: () => setSheet('duplicate'),
+      onPress: () => duplicating.open(true),
     },
-    isOpen && { icon: 'share', label: 'Share', onPress: () => setSheet('share') },
+    isOpen && { icon: 'share', label: 'Share', onPress: () => setIsSharing(true) },
     isOpen &&
       posting.isLocked && {
         icon: 'refresh-cw',
@@ -74,10 +76,8 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
   return (
     <>
       <ActionTiles actions={actions.filter((action) => action !== false)} />
-      {sheet === 'duplicate' && (
-        <DuplicateSheet posting={posting} onClose={() => setSheet(undefined)} />
-      )}
-      {sheet === 'share' && <ShareSheet posting={posting} onClose={() => setSheet(undefined)} />}
+      {duplicating.subject && <DuplicateSheet posting={posting} sheet={duplicating} />}
+      {isSharing && <ShareSheet posting={posting} onClose={() => setIsSharing(false)} />}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { expiryProblem } from '@/helpers/rules/licences';
 import { fileKindsFor } from '@/helpers/rules/packets';
 import { useNow, useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
+import type { SheetControl } from '@/hooks/keptSheet';
 import { useSubmitDocument } from '@/hooks/verification';
 import type { Day } from '@/types/fields';
 import type { FileInfo } from '@/types/files';
@@ -23,13 +24,7 @@ interface Values {
   expiresOn: Day | null;
 }
 
-export function DocumentSheet({
-  item,
-  onClose,
-}: {
-  item: OwnItem;
-  onClose: () => void;
-}): ReactNode {
+export function DocumentSheet({ item, sheet }: { item: OwnItem; sheet: SheetControl }): ReactNode {
   const submitDocument = useSubmitDocument();
   const { toast } = useFeedback();
   const now = useNow();
@@ -53,15 +48,15 @@ export function DocumentSheet({
     const { error } = await submitDocument({ params: { id: item.id }, body });
     if (error) return showFailure(form, error, { fileRef: 'file' });
     toast('Sent for review');
-    onClose();
+    sheet.finish();
   });
 
   // The chosen file opens on another screen, which the sheet must not cover.
-  if (!useIsFocused()) return null;
+  if (!useIsFocused() || !sheet.isOpen) return null;
   return (
     <Sheet
       title={formatItemName(item)}
-      onClose={onClose}
+      onClose={sheet.close}
       footer={
         <>
           <FormFailure control={form.control} />

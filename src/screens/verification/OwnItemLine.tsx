@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
@@ -9,6 +9,7 @@ import { formatItemName, formatOwnItemDetail, formatSendAction } from '@/helpers
 import { expiresSoon } from '@/helpers/rules/licences';
 import { isApproved, takesFile } from '@/helpers/rules/packets';
 import { useNow } from '@/hooks/account';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useRecheckNpi, useRemoveLicence } from '@/hooks/verification';
 import { identityKinds, lookedUpKinds } from '@/types/packets';
@@ -69,7 +70,7 @@ function RejectedLookupActions({ item }: { item: OwnItem }): ReactNode {
 export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boolean }): ReactNode {
   const go = useGo();
   const now = useNow();
-  const [isSending, setIsSending] = useState(false);
+  const sending = useKeptSheet<true>();
   const { licenceState: state, expiresOn, reason } = item;
   const name = formatItemName(item);
   const action = formatSendAction(item);
@@ -95,7 +96,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
               icon={isPhoto ? 'camera' : 'upload'}
               label={action}
               spokenLabel={`${action}: ${name}`}
-              onPress={() => setIsSending(true)}
+              onPress={() => sending.open(true)}
             />
           )}
           {file && (
@@ -111,7 +112,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
           {isLookupRejected && <RejectedLookupActions item={item} />}
         </Row>
       )}
-      {isSending && <SendSheet item={item} onClose={() => setIsSending(false)} />}
+      {sending.subject && <SendSheet item={item} sheet={sending} />}
     </ItemLine>
   );
 }

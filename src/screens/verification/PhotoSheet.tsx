@@ -10,6 +10,7 @@ import { photoFrame } from '@/components/verification/photoFrame';
 import { pickPhoto } from '@/helpers/device/pickPhoto';
 import { itemLabels } from '@/helpers/format/packets';
 import { useUpload } from '@/hooks/files';
+import type { SheetControl } from '@/hooks/keptSheet';
 import { useSubmitDocument } from '@/hooks/verification';
 import { imageKinds, type PickedFile } from '@/types/files';
 import type { OwnItem } from '@/types/verification';
@@ -29,7 +30,7 @@ const selfieShot = {
 } as const;
 
 /** Photographs the ID or takes the selfie. Only the ID may come from the library instead. */
-export function PhotoSheet({ item, onClose }: { item: OwnItem; onClose: () => void }): ReactNode {
+export function PhotoSheet({ item, sheet }: { item: OwnItem; sheet: SheetControl }): ReactNode {
   const submit = useSubmitDocument();
   const { upload, problem } = useUpload(imageKinds);
   const { toast } = useFeedback();
@@ -45,13 +46,14 @@ export function PhotoSheet({ item, onClose }: { item: OwnItem; onClose: () => vo
     const { error } = await submit({ params: { id: item.id }, body: { fileRef: file.fileRef } });
     if (error) return setRefusal(error.message);
     toast('Sent for review');
-    onClose();
+    sheet.finish();
   }
 
+  if (!sheet.isOpen) return null;
   return (
     <Sheet
       title={label}
-      onClose={onClose}
+      onClose={sheet.close}
       footer={
         photo && (
           <>

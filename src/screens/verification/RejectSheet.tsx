@@ -7,6 +7,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { TextField } from '@/components/primitives/TextField';
 import { formatItemName } from '@/helpers/format/packets';
 import { showFailure } from '@/hooks/forms';
+import type { SheetControl } from '@/hooks/keptSheet';
 import { useReject } from '@/hooks/verification';
 import { rejection, type Review } from '@/types/verification';
 
@@ -17,10 +18,10 @@ interface Props {
   /** The revision that the operator looked at. */
   revision: number;
   onRejected: (nextId: string | null) => void;
-  onClose: () => void;
+  sheet: SheetControl;
 }
 
-export function RejectSheet({ review, revision, onRejected, onClose }: Props): ReactNode {
+export function RejectSheet({ review, revision, onRejected, sheet }: Props): ReactNode {
   const reject = useReject();
   const isExclusion = review.kind === 'exclusion';
   const form = useForm({
@@ -34,10 +35,11 @@ export function RejectSheet({ review, revision, onRejected, onClose }: Props): R
     if (error) showFailure(form, error);
     else onRejected(data.nextId);
   });
+  if (!sheet.isOpen) return null;
   return (
     <Sheet
       title={formatItemName(review)}
-      onClose={onClose}
+      onClose={sheet.close}
       footer={
         <SubmitButton control={form.control} label="Reject with this reason" onPress={submit} />
       }

@@ -11,6 +11,7 @@ import { useIsWide } from '@/components/theme/useTheme';
 import { formatShortDay } from '@/helpers/format/dates';
 import { formatItemName } from '@/helpers/format/packets';
 import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useApprove, useReview } from '@/hooks/verification';
 import type { ItemKind } from '@/types/packets';
@@ -36,11 +37,11 @@ function Decision({ review }: { review: Review }): ReactNode {
   const { report, toast } = useFeedback();
   // The screen refreshes by itself, so a file sent since must be acknowledged before it is judged.
   const [revision, setRevision] = useState(review.revision);
-  const [isRejecting, setIsRejecting] = useState(false);
+  const rejecting = useKeptSheet<true>();
   const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
 
   function moveOn(nextId: string | null): void {
-    setIsRejecting(false);
+    rejecting.finish();
     if (nextId) go.instead('Review', { id: nextId });
     else go.to('Queue');
   }
@@ -69,7 +70,7 @@ function Decision({ review }: { review: Review }): ReactNode {
             kind="danger"
             label="Reject"
             isDisabled={lacksId('reject')}
-            onPress={() => setIsRejecting(true)}
+            onPress={() => rejecting.open(true)}
             needsConnection
             grows
           />
@@ -82,11 +83,11 @@ function Decision({ review }: { review: Review }): ReactNode {
           />
         </Row>
       )}
-      {isRejecting && (
+      {rejecting.subject && (
         <RejectSheet
           review={review}
           revision={revision}
-          onClose={() => setIsRejecting(false)}
+          sheet={rejecting}
           onRejected={(nextId) => {
             toast(`${formatItemName(review)} rejected`);
             moveOn(nextId);
