@@ -8,6 +8,8 @@ configure({ asyncUtilTimeout: 60_000 });
 export function runDemoServer() {
   let demo: ServerProcess;
   beforeAll(async () => {
+    // A real server answers when it likes, so its updates cannot be wrapped in act().
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     demo = await startCopyOfDemo();
     process.env.EXPO_PUBLIC_SERVER_URL = demo.url.replace('localhost', '127.0.0.1');
   });
