@@ -44,8 +44,11 @@ test('a new radiologist gets from sign-up to verified, and shares the ID after s
   await attach(page, 'Upload', 'California licence');
   await button(page, 'Send for review').click();
   await expect(shown(page, 'Choose the expiry date that is on the licence.')).toBeVisible();
-  await inspect(page, 'send-licence');
+  await button(page, 'Close').click();
+  await button(page, 'Upload: California licence').click();
   await button(page, /^Expiry date/).click();
+  await page.getByTestId('btn-next').waitFor();
+  await inspect(page, 'licence-expiry');
   await pickDays(page, await dayFromNow(await api('robin@example.com'), 45));
   await sendForReview(page, 'California licence');
   for (const name of ['Board certificate', 'CV', 'Malpractice certificate']) {

@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
@@ -19,11 +19,28 @@ interface Props {
 /** Hears of each sheet within it: 1 as it opens, and -1 as it closes. */
 export const SheetWatcher = createContext<(change: number) => void>(() => {});
 
+const openSheets: ((isCovered: boolean) => void)[] = [];
+
+/** On the web, a sheet under another stops being a dialog, but screen readers would still find it. */
+function useIsCovered(): boolean {
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    openSheets.at(-1)?.(true);
+    openSheets.push(setIsCovered);
+    return () => {
+      openSheets.splice(openSheets.indexOf(setIsCovered), 1);
+      openSheets.at(-1)?.(false);
+    };
+  }, []);
+  return isCovered;
+}
+
 /** A bottom sheet on a phone and a dialog on a desk. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   const tellWatcher = use(SheetWatcher);
   useEffect(() => {
     tellWatcher(1);
@@ -35,6 +52,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      {...(Platform.OS === 'web' && { 'aria-hidden': isCovered })}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.scrimWide]}>
