@@ -25,7 +25,7 @@ import type { Role } from '@/types/vocabulary';
 import { caseKinds } from '../cases/caseKinds';
 import { screensFor } from './allScreens';
 import { linkingFor } from './linking';
-import { tabsFor } from './tabs';
+import { tabAbove, tabsFor } from './tabs';
 
 // Off by default on the web, where tabs that were left would stay within the keyboard's reach.
 if (!screensEnabled()) enableScreens();
@@ -85,7 +85,7 @@ export function Navigator({ role }: { role: Role }): ReactNode {
 
   function noteTab(): void {
     const name = navigation.getCurrentRoute()?.name ?? '';
-    setCurrentTab((last) => (name in tabAddresses ? name : (last ?? '')));
+    setCurrentTab((last) => (name in tabAddresses ? name : (last ?? tabAbove(name, tabs) ?? '')));
   }
 
   const caseCount = caseKinds.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/primitives/Icon';
-import type { TabName } from '@/types/addresses';
+import { addresses, type ScreenName, type TabName } from '@/types/addresses';
 import type { Role } from '@/types/vocabulary';
 import type { ScreenEntry } from '../screenEntry';
 import { screensFor } from './allScreens';
@@ -26,4 +26,10 @@ export function tabsFor(role: Role): Tab[] {
   return tabLooks.flatMap((look) =>
     screens.filter(({ name }) => name === look.name).map((entry) => ({ ...entry, ...look })),
   );
+}
+
+/** For a page that was opened by its address: the tab that it lies under. */
+export function tabAbove(name: string, tabs: Tab[]): TabName | undefined {
+  const address: string | undefined = addresses[name as ScreenName];
+  return tabs.find((tab) => address?.startsWith(addresses[tab.name]))?.name;
 }
