@@ -15,6 +15,7 @@ import { formatShortDay } from '@/helpers/format/dates';
 import { dayAt } from '@/helpers/rules/days';
 import { useAccount } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { needsFreshSignIn, useSaveBankDetails } from '@/hooks/settings';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
@@ -27,7 +28,7 @@ export default function BankDetailsScreen(): ReactNode {
   const { toast } = useFeedback();
   const saveBankDetails = useSaveBankDetails();
   const [isChanging, setIsChanging] = useState(false);
-  const [isSigningIn, setIsSigningIn] = useState(false);
+  const signingIn = useKeptSheet<true>();
   const form = useForm<BankDetails>({
     resolver: zodResolver(bankDetails),
     defaultValues: blankBankDetails,
@@ -36,7 +37,7 @@ export default function BankDetailsScreen(): ReactNode {
 
   async function save(body: BankDetails): Promise<void> {
     const { error } = await saveBankDetails({ body });
-    if (needsFreshSignIn(error)) return setIsSigningIn(true);
+    if (needsFreshSignIn(error)) return signingIn.open(true);
     if (error) return showFailure(form, error);
     form.reset();
     setIsChanging(false);
@@ -78,11 +79,8 @@ export default function BankDetailsScreen(): ReactNode {
         of it by e-mail.
       </Text>
       {showsForm && <BankFields control={form.control} />}
-      {isSigningIn && (
-        <FreshSignInSheet
-          onClose={() => setIsSigningIn(false)}
-          onRenewed={form.handleSubmit(save)}
-        />
+      {signingIn.subject && (
+        <FreshSignInSheet sheet={signingIn} onRenewed={form.handleSubmit(save)} />
       )}
     </Screen>
   );

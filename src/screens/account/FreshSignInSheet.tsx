@@ -4,6 +4,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { useAccount } from '@/hooks/account';
+import type { SheetControl } from '@/hooks/keptSheet';
 import { usePasskeys, useRenewWithPasskey } from '@/hooks/passkeys';
 import { useRequestCode } from '@/hooks/session';
 import { useRenewWithCode } from '@/hooks/settings';
@@ -12,13 +13,13 @@ import { CodeEntry } from '../signIn/CodeEntry';
 import { PasskeyButton } from '../signIn/PasskeyButton';
 
 interface Props {
-  onClose: () => void;
+  sheet: SheetControl;
   /** Does again what was refused. The sheet closes first. */
   onRenewed: () => Promise<void>;
 }
 
 /** Signs in again over the screen that needs it, which keeps what was typed. */
-export function FreshSignInSheet({ onClose, onRenewed }: Props): ReactNode {
+export function FreshSignInSheet({ sheet, onRenewed }: Props): ReactNode {
   const { email } = useAccount().user;
   const hasPasskey = !!usePasskeys({}).data?.length;
   const requestCode = useRequestCode();
@@ -28,13 +29,14 @@ export function FreshSignInSheet({ onClose, onRenewed }: Props): ReactNode {
 
   function settle(failure: Failure | undefined): Failure | undefined {
     if (failure) return failure;
-    onClose();
+    sheet.finish();
     void onRenewed();
     return undefined;
   }
 
+  if (!sheet.isOpen) return null;
   return (
-    <Sheet title="Confirm that it is you" onClose={onClose}>
+    <Sheet title="Confirm that it is you" onClose={sheet.close}>
       {sent?.data ? (
         <CodeEntry
           email={email}

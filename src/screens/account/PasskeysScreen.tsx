@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActionRow } from '@/components/account/ActionRow';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -10,6 +10,7 @@ import { supportsPasskeys } from '@/helpers/device/passkeys';
 import { formatDaysAgo } from '@/helpers/format/dates';
 import { dayAt } from '@/helpers/rules/days';
 import { useNow } from '@/hooks/account';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/hooks/passkeys';
 import { needsFreshSignIn } from '@/hooks/settings';
@@ -48,11 +49,11 @@ export default function PasskeysScreen(): ReactNode {
   const passkeys = usePasskeys({});
   const addPasskey = useAddPasskey();
   const { report } = useFeedback();
-  const [isSigningIn, setIsSigningIn] = useState(false);
+  const signingIn = useKeptSheet<true>();
 
   async function add(): Promise<void> {
     const outcome = await addPasskey();
-    if (needsFreshSignIn(outcome.error)) setIsSigningIn(true);
+    if (needsFreshSignIn(outcome.error)) signingIn.open(true);
     else report(outcome, 'Passkey added');
   }
 
@@ -83,7 +84,7 @@ export default function PasskeysScreen(): ReactNode {
           <PasskeyRow {...passkey} />
         </Card>
       ))}
-      {isSigningIn && <FreshSignInSheet onClose={() => setIsSigningIn(false)} onRenewed={add} />}
+      {signingIn.subject && <FreshSignInSheet sheet={signingIn} onRenewed={add} />}
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { agreementTransitions } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
 import { useCancelAgreement, useEndAgreement, useSide } from '@/hooks/agreements';
 import { useKeptSheet } from '@/hooks/keptSheet';
-import type { Agreement, Side } from '@/types/agreements';
-import { ReasonSheet } from './ReasonSheet';
+import { closing, type Agreement, type Side } from '@/types/agreements';
+import { ReasonSheet } from '../reasons/ReasonSheet';
 
 const wording = {
   cancel: { verb: 'Cancel', success: 'Agreement cancelled' },
@@ -56,7 +56,7 @@ export function CloseAgreement({ agreement }: { agreement: Agreement }): ReactNo
           message={`${consequenceOf(asked, agreement, side)} This cannot be undone.`}
           confirmLabel={`${wording[asked].verb} it`}
           success={wording[asked].success}
-          isReasonOptional
+          rule={closing.shape.reason.unwrap()}
           isDestructive
           send={(reason) => writes[asked]({ params: { id: agreement.id }, body: { reason } })}
         />

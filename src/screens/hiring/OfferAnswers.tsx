@@ -1,19 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { Bound, SubmitButton } from '@/components/primitives/Bound';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
-import { Sheet } from '@/components/primitives/Sheet';
 import { Row } from '@/components/primitives/Stack';
-import { TextField } from '@/components/primitives/TextField';
 import { formatCount, formatRate } from '@/helpers/format/money';
 import { formatPaymentOrder } from '@/helpers/format/offer';
-import { showFailure } from '@/hooks/forms';
 import { useAcceptOffer, useDeclineOffer } from '@/hooks/hiring';
+import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import type { ApplicationDetail } from '@/types/applications';
 import { offerRoutes, type Offer } from '@/types/offers';
+import { ReasonSheet } from '../reasons/ReasonSheet';
 
 interface Props {
   application: ApplicationDetail;
@@ -21,40 +17,21 @@ interface Props {
 }
 
 function DeclineButton({ offer }: Pick<Props, 'offer'>): ReactNode {
-  const { toast } = useFeedback();
   const declineOffer = useDeclineOffer();
-  const [isOpen, setIsOpen] = useState(false);
-  const form = useForm({
-    defaultValues: { reason: '' },
-    resolver: zodResolver(offerRoutes.decline.body),
-  });
-  const submit = form.handleSubmit(async (body) => {
-    const { error } = await declineOffer({ params: { id: offer.id }, body });
-    if (error) return showFailure(form, error);
-    setIsOpen(false);
-    toast('You declined the offer');
-  });
+  const sheet = useKeptSheet<true>();
   return (
     <>
-      <Button kind="secondary" label="Decline" onPress={() => setIsOpen(true)} needsConnection />
-      {isOpen && (
-        <Sheet
+      <Button kind="secondary" label="Decline" onPress={() => sheet.open(true)} needsConnection />
+      {sheet.subject && (
+        <ReasonSheet
+          sheet={sheet}
           title="Decline this offer?"
-          onClose={() => setIsOpen(false)}
-          footer={<SubmitButton control={form.control} label="Decline offer" onPress={submit} />}
-        >
-          <Bound control={form.control} name="reason">
-            {(field) => (
-              <TextField
-                {...field}
-                value={field.value ?? ''}
-                label="Reason (optional)"
-                hint="The facility sees it, and can send you another offer."
-                multiline
-              />
-            )}
-          </Bound>
-        </Sheet>
+          rule={offerRoutes.decline.body.shape.reason.unwrap()}
+          hint="The facility sees it, and can send you another offer."
+          confirmLabel="Decline offer"
+          success="You declined the offer"
+          send={(reason) => declineOffer({ params: { id: offer.id }, body: { reason } })}
+        />
       )}
     </>
   );

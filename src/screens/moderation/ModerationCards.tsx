@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Rate } from '@/components/jobs/Rate';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { FactLine } from '@/components/primitives/Fact';
@@ -6,7 +7,7 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
-import { formatCount, formatRate } from '@/helpers/format/money';
+import { formatCount } from '@/helpers/format/money';
 import { useReinstate, useSuspend, useTakeDown } from '@/hooks/moderation';
 import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
 import { JobAttachment } from '../postings/JobAttachment';
@@ -32,12 +33,12 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
   return (
     <Card gap="sm">
       <Row spreads wraps>
-        <Text variant="rate">{formatRate(rateCents, rateUnit)}</Text>
+        <Rate rateCents={rateCents} rateUnit={rateUnit} />
         <ReasonedAction
           key={id}
           verb="Take down"
           subject={title}
-          consequence="The posting closes for good, and its open offers are withdrawn."
+          consequence="The posting closes for good, its open offers are withdrawn, and its applicants are told."
           success="Posting taken down"
           act={(body) => takeDown({ params: { id }, body })}
         />

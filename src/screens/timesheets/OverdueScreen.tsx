@@ -10,8 +10,8 @@ import { useToday } from '@/hooks/account';
 import { useKeptSheet, type SheetControl } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useDecideEntry, useOpenEntries } from '@/hooks/timesheets';
-import type { Decision, TimesheetEntry } from '@/types/timesheets';
-import { ReasonSheet } from '../agreements/ReasonSheet';
+import { withReason, type Decision, type TimesheetEntry } from '@/types/timesheets';
+import { ReasonSheet } from '../reasons/ReasonSheet';
 
 const outcomes = {
   reject: { verb: 'Reject', success: 'Entry rejected', result: 'is neither billed nor paid' },
@@ -30,6 +30,7 @@ function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl
   return (
     <ReasonSheet
       sheet={sheet}
+      rule={withReason.shape.reason}
       title={`${verb} ${describeEntry(entry)}?`}
       message={`${formatMoney(entry.valueCents)} of work ${result}. Both sides see your reason. This cannot be undone.`}
       confirmLabel={`${verb} entry`}
@@ -76,7 +77,9 @@ export default function OverdueScreen(): ReactNode {
         )}
         empty={<EmptyState icon="check-circle" title="Nothing to decide" />}
       />
-      {choice && <DecisionSheet key={choice.entry.id} {...choice} sheet={deciding} />}
+      {choice && (
+        <DecisionSheet key={`${choice.entry.id} ${choice.outcome}`} {...choice} sheet={deciding} />
+      )}
     </>
   );
 }

@@ -8,8 +8,8 @@ import { chargeForEntries, entryTransitions } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
 import type { KeptSheet } from '@/hooks/keptSheet';
 import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
-import { maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
-import { ReasonSheet } from '../agreements/ReasonSheet';
+import { withReason, maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
+import { ReasonSheet } from '../reasons/ReasonSheet';
 
 function consequenceOf(entries: TimesheetEntry[]): string {
   const { workCents, feeCents } = chargeForEntries(entries);
@@ -66,6 +66,7 @@ export function DisputeSheet({ sheet }: { sheet: KeptSheet<TimesheetEntry> }): R
     <ReasonSheet
       key={id}
       sheet={sheet}
+      rule={withReason.shape.reason}
       title={`Dispute ${describeEntry(entry)}`}
       message={`${entry.radiologistName} sees your reason. The entry stays off your invoices until it is confirmed.`}
       confirmLabel="Dispute entry"

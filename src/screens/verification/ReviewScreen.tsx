@@ -34,14 +34,13 @@ const whatToCheck: Record<ItemKind, string> = {
 function Decision({ review }: { review: Review }): ReactNode {
   const go = useGo();
   const approve = useApprove();
-  const { report, toast } = useFeedback();
+  const { report } = useFeedback();
   // The screen refreshes by itself, so a file sent since must be acknowledged before it is judged.
   const [revision, setRevision] = useState(review.revision);
   const rejecting = useKeptSheet<true>();
   const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
 
   function moveOn(nextId: string | null): void {
-    rejecting.finish();
     if (nextId) go.instead('Review', { id: nextId });
     else go.to('Queue');
   }
@@ -84,15 +83,7 @@ function Decision({ review }: { review: Review }): ReactNode {
         </Row>
       )}
       {rejecting.subject && (
-        <RejectSheet
-          review={review}
-          revision={revision}
-          sheet={rejecting}
-          onRejected={(nextId) => {
-            toast(`${formatItemName(review)} rejected`);
-            moveOn(nextId);
-          }}
-        />
+        <RejectSheet review={review} revision={revision} sheet={rejecting} onRejected={moveOn} />
       )}
     </>
   );

@@ -10,37 +10,41 @@ import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
 import { showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/keptSheet';
-import { closing } from '@/types/agreements';
 import type { Outcome } from '@/types/remote';
-import { withReason } from '@/types/timesheets';
 
-interface Props {
+interface Props<Reply> {
   sheet: SheetControl;
   title: string;
-  message: string;
+  /** What follows from the step. */
+  message?: string;
+  /** The route's own rule for the reason, which is optional if it may be empty. */
+  rule: z.ZodString;
+  hint?: string;
+  suggestion?: string;
   confirmLabel: string;
   success: string;
-  isReasonOptional?: boolean;
   isDestructive?: boolean;
-  send: (reason: string) => Promise<Outcome<unknown>>;
+  send: (reason: string) => Promise<Outcome<Reply>>;
+  onSent?: (reply: Reply) => void;
 }
 
-/** Asks before a step that the other side is told about, and for its reason. */
-export function ReasonSheet({ sheet, isReasonOptional, ...props }: Props): ReactNode {
+/** Asks before a step that someone else is told about, and for its reason. */
+export function ReasonSheet<Reply>({ sheet, rule, ...props }: Props<Reply>): ReactNode {
   const { toast } = useFeedback();
-  const rule = isReasonOptional ? closing.shape.reason.unwrap() : withReason.shape.reason;
   const form = useForm({
     resolver: zodResolver(z.object({ reason: rule })),
-    defaultValues: { reason: '' },
+    defaultValues: { reason: props.suggestion ?? '' },
   });
   const submit = form.handleSubmit(async ({ reason }) => {
-    const { error } = await props.send(reason);
-    if (error) return showFailure(form, error);
+    const outcome = await props.send(reason);
+    if (outcome.error) return showFailure(form, outcome.error);
     toast(props.success);
     sheet.finish();
+    props.onSent?.(outcome.data);
   });
 
   if (!sheet.isOpen) return null;
+  const isOptional = rule.safeParse('').success;
   return (
     <Sheet
       title={props.title}
@@ -57,13 +61,15 @@ export function ReasonSheet({ sheet, isReasonOptional, ...props }: Props): React
         </>
       }
     >
-      <Text>{props.message}</Text>
+      {props.message ? <Text>{props.message}</Text> : null}
       <Bound control={form.control} name="reason">
         {(field) => (
           <TextField
             {...field}
-            label={isReasonOptional ? 'Reason (optional)' : 'Reason'}
+            label={isOptional ? 'Reason (optional)' : 'Reason'}
+            hint={props.hint}
             multiline
+            autoFocus={!isOptional}
           />
         )}
       </Bound>
