@@ -34,14 +34,6 @@ export function fileInfoOf(fileRef: SQLWrapper | string): SQL<FileInfo | null> {
   return sql<FileInfo | null>`(${lookup})`;
 }
 
-export async function readFileInfo(ctx: Context, fileRef: string): Promise<FileInfo | null> {
-  const [file] = await ctx.db
-    .select(fileInfoColumns)
-    .from(files)
-    .where(and(eq(files.id, fileRef), not(files.isErased)));
-  return file ?? null;
-}
-
 export async function readFileBytes(ctx: Context, fileRef: string): Promise<Buffer> {
   return buffer(await ctx.storage.get(fileRef));
 }

@@ -28,8 +28,8 @@ export const offer = schedule.extend({
 });
 export type Offer = z.infer<typeof offer>;
 
-export const maxTermsLength = 5000;
-export const maxDeclineReasonLength = 500;
+const maxTermsLength = 5000;
+const maxDeclineReasonLength = 500;
 
 /** Dates and a quantity that are left out come from the posting. */
 export const newOffer = schedule.partial().extend({

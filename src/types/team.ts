@@ -22,7 +22,7 @@ export const team = z.object({
 });
 export type Team = z.infer<typeof team>;
 
-export const nobodyInvited = "Enter a colleague's e-mail address.";
+const nobodyInvited = "Enter a colleague's e-mail address.";
 const access = ['facility'] as const;
 
 export const teamRoutes = {

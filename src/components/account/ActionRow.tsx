@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '../primitives/Button';
 import { Icon, type IconName } from '../primitives/Icon';
-import { Row, Stack } from '../primitives/Stack';
-import { Text } from '../primitives/Text';
+import { Row } from '../primitives/Stack';
+import { TwoLines } from '../primitives/TwoLines';
 
 interface Props {
   icon: IconName;
@@ -16,14 +16,7 @@ export function ActionRow({ icon, title, detail, action }: Props): ReactNode {
   return (
     <Row gap="md">
       <Icon name={icon} color="accent" />
-      <Stack gap="none" grows>
-        <Text weight={600}>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TwoLines text={title} detail={detail} weight={600} />
       {action && (
         <Button {...action} kind="link" spokenLabel={`${action.label}: ${title}`} needsConnection />
       )}

@@ -17,7 +17,7 @@ export const radiologistForm = radiologistDetails.extend({ npi: checkedNpi });
 export const profileForm = radiologistProfile.extend({ npi: checkedNpi });
 
 /** Reads addresses as they are typed, or pasted from a mail program: `"Lee, Ann" <ann@a.org>; b@a.org`. */
-export function splitAddresses(typed: string): string[] {
+function splitAddresses(typed: string): string[] {
   return typed
     .replace(/(?:"[^"]*"\s*|[^;\n<>@]*)<([^<>]*)>/g, (whole: string, address: string, at: number) =>
       // What stands before the name may be the tail of a bare address.

@@ -39,7 +39,7 @@ export type LockableField =
   'type' | 'rateCents' | 'rateUnit' | 'shiftHours' | 'state' | 'modalities';
 
 /** The fields that decide what the rate is worth, which the first application locks. */
-export function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {
+function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {
   const always: LockableField[] = ['type', 'rateCents', 'rateUnit', 'shiftHours', 'state'];
   return type === 'perRead' ? [...always, 'modalities'] : always;
 }
