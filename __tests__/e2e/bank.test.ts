@@ -3,7 +3,7 @@ import { validate } from 'achkit';
 import { bankAccount, entriesIn, invoicesFor, returnFile } from '../support/billing';
 import { expectToast, card } from '../support/billingScreens';
 import { button, expect, field, inspect, openTab, shown, test } from '../support/browser';
-import { hire, jobsByType } from '../support/hiring';
+import { hire, jobsByType, skipDays } from '../support/hiring';
 
 async function makeAndDownload(page) {
   await page.getByRole('radio', { name: /^Due/ }).click();
@@ -114,4 +114,8 @@ test('the operator takes a payment back, and voids a cancelled placement', async
   await button(operator, 'Take payment back').click();
   await button(operator, 'Take back').click();
   await expect(button(operator, 'Record a payment')).toBeVisible();
+
+  await skipDays(member, 31);
+  await operator.reload();
+  await expect(card(operator, 'invoice', '$6,128.35')).toContainText('Overdue');
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { minTarget, radius } from '../theme/tokens';
+import { minTarget, radius, space } from '../theme/tokens';
 import { entriesOf, type Options } from './Choices';
 import { Icon } from './Icon';
 import { radioGroup, radioTabIndex } from './radioKeys';
@@ -80,6 +80,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Keeps the focus ring clear of the text.
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
     borderRadius: radius.badge,
   },
 });

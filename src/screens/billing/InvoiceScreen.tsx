@@ -61,11 +61,17 @@ function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine
   const go = useGo();
   return (
     <>
-      {workMonth && (
+      {workMonth ? (
         <ListRow
           icon="clock"
           title="Timesheet entries"
           onPress={() => go.to('Timesheet', { id, month: workMonth })}
+        />
+      ) : (
+        <ListRow
+          icon="shield"
+          title="Replacement guarantee"
+          onPress={() => go.to('Guarantee', { id })}
         />
       )}
       <ListRow icon="edit-3" title="Agreement" onPress={() => go.to('Agreement', { id })} />

@@ -88,7 +88,9 @@ export function Thread({ conversationId, thread, onStepPress }: Props): ReactNod
         )
       }
       ListFooterComponent={
-        failure ? (
+        failure?.status === 'unreachable' ? (
+          <Notice message="Some messages may be missing until you reconnect." />
+        ) : failure ? (
           <Notice tone="warning" message={`Some messages may be missing. ${failure.message}`}>
             <Button
               kind="link"

@@ -41,7 +41,11 @@ function Cover({ guarantee: { placement } }: { guarantee: Guarantee }): ReactNod
       <Fact
         icon="shield"
         text="If they leave by then, your next placement for this job is free"
-        detail={`Or the whole fee of ${formatMoney(placement.feeCents)} is credited.`}
+        detail={
+          placement.feeCents > 0
+            ? `Or the whole fee of ${formatMoney(placement.feeCents)} is credited.`
+            : 'This placement was free, so it has no fee to credit.'
+        }
       />
     </Card>
   );

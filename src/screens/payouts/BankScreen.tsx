@@ -33,7 +33,7 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
   async function make(): Promise<void> {
     const isSure = await confirm({
       title: `Pay out ${formatMoney(due.dueCents)}?`,
-      message: `The file holds ${payouts}, dated the next banking day, and the radiologists are told. Download it and send it to the bank today.`,
+      message: `The file holds ${payouts}, dated the next banking day, and the radiologists are told. The payments behind them can no longer be taken back. Download it and send it to the bank today.`,
       confirmLabel: 'Make file',
     });
     if (isSure && report(await makeFile({}), 'Bank file made')) onMade();
