@@ -5,6 +5,7 @@ import { only } from '../platform/database';
 import { announce } from '../platform/events';
 import { screensOutdated } from '../platform/notify';
 import { refused } from '../platform/problems';
+import { statement, type Given } from '../platform/statement';
 import { facilityChanged } from './events';
 import { facilities } from './tables';
 import { assignRole } from './users';
@@ -26,8 +27,12 @@ export async function registerFacility(
   return facility;
 }
 
-export async function readFacility(ctx: Context, facilityId: string): Promise<FacilityRow> {
-  return only(await ctx.db.select().from(facilities).where(eq(facilities.id, facilityId)));
+const selectFacility = statement((db, { id }: Given<{ id: string }>) =>
+  db.select().from(facilities).where(eq(facilities.id, id)),
+);
+
+export async function readFacility(ctx: Context, id: string): Promise<FacilityRow> {
+  return only(await selectFacility(ctx, { id }));
 }
 
 export async function saveFacility(
@@ -41,17 +46,19 @@ export async function saveFacility(
   await announce(ctx, screensOutdated, [{ facilityId }]);
 }
 
+const lockStanding = statement((db, { id }: Given<{ id: string }>) =>
+  db
+    .select({ suspendedAt: facilities.suspendedAt })
+    .from(facilities)
+    .where(eq(facilities.id, id))
+    .for('share'),
+);
+
 /**
  * Refuses a suspended facility. The lock lasts until the caller commits, so that a suspension
  * waits for it, and then finds whatever it published.
  */
 export async function requireGoodStanding(ctx: Context, facilityId: string): Promise<void> {
-  const { suspendedAt } = only(
-    await ctx.db
-      .select({ suspendedAt: facilities.suspendedAt })
-      .from(facilities)
-      .where(eq(facilities.id, facilityId))
-      .for('share'),
-  );
+  const { suspendedAt } = only(await lockStanding(ctx, { id: facilityId }));
   if (suspendedAt) throw refused('This facility is suspended, so it cannot hire for now.');
 }

@@ -8,7 +8,6 @@ import {
 import { scheduleOf } from '@/helpers/rules/schedule';
 import type { Side } from '@/types/agreements';
 import type { TimeZone } from '@/types/vocabulary';
-import { readRadiologist } from '../accounts/radiologists';
 import { facilities } from '../accounts/tables';
 import type { OfferRow } from '../offers/offers';
 import type { Party } from '../platform/actor';
@@ -19,6 +18,7 @@ import { sha256 } from '../platform/hash';
 import type { Audience } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { found } from '../platform/problems';
+import { asRow, statement, type Given } from '../platform/statement';
 import { lockPosting, type PostingRow } from '../postings/readPosting';
 import { agreements } from './tables';
 
@@ -32,15 +32,19 @@ export function wordingOf(
   return { clauses, termsHash: sha256(clausesAsText(clauses)) };
 }
 
+const insertAgreement = statement((db, row: Given<typeof agreements.$inferInsert>) =>
+  db.insert(agreements).values(row).returning(),
+);
+
 export async function createAgreement(
   ctx: Context,
   offer: OfferRow,
   posting: PostingRow,
+  radiologistName: string,
 ): Promise<AgreementRow> {
-  const radiologist = await readRadiologist(ctx, offer.radiologistId);
   const terms = {
     facilityName: posting.facilityName,
-    radiologistName: radiologist.fullName,
+    radiologistName,
     title: posting.title,
     type: posting.type,
     rateCents: offer.rateCents,
@@ -53,38 +57,36 @@ export async function createAgreement(
   };
   const createdAt = ctx.clock.now();
   return only(
-    await ctx.db
-      .insert(agreements)
-      .values({
-        offerId: offer.id,
-        applicationId: offer.applicationId,
-        postingId: posting.id,
-        facilityId: posting.facilityId,
-        radiologistId: offer.radiologistId,
-        ...terms,
-        ...wordingOf(terms, posting),
-        consent: consentWording,
-        status: 'awaitingSignatures',
-        remindAt: after(createdAt, { days: 1 }),
-        createdAt,
-      })
-      .returning(),
+    await insertAgreement(ctx, {
+      offerId: offer.id,
+      applicationId: offer.applicationId,
+      postingId: posting.id,
+      facilityId: posting.facilityId,
+      radiologistId: offer.radiologistId,
+      ...terms,
+      ...wordingOf(terms, posting),
+      consent: consentWording,
+      status: 'awaitingSignatures',
+      remindAt: after(createdAt, { days: 1 }),
+      createdAt,
+    }),
   );
 }
+
+const selectOwn = statement((db, given: Given<Party & { id: string }>) =>
+  db
+    .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
+    .from(agreements)
+    .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
+    .where(and(eq(agreements.id, given.id), involves(agreements, given))),
+);
 
 export async function readAgreement(
   ctx: Context,
   party: Party,
   id: string,
 ): Promise<AgreementRow & { timeZone: TimeZone }> {
-  return found(
-    await ctx.db
-      .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
-      .from(agreements)
-      .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
-      .where(and(eq(agreements.id, id), involves(agreements, party))),
-    'agreement',
-  );
+  return found(await selectOwn(ctx, { ...party, id }), 'agreement');
 }
 
 export interface LockedAgreement {
@@ -92,14 +94,20 @@ export interface LockedAgreement {
   posting: PostingRow;
 }
 
+const selectAgreement = statement((db, { id }: Given<{ id: string }>) =>
+  db.select().from(agreements).where(eq(agreements.id, id)),
+);
+
 /** Locks the posting, then reads the agreement as it stands under that lock. */
 export async function lockAgreement(
   ctx: Context,
   { id, postingId }: Pick<AgreementRow, 'id' | 'postingId'>,
 ): Promise<LockedAgreement> {
-  const posting = await lockPosting(ctx, postingId);
-  const agreement = only(await ctx.db.select().from(agreements).where(eq(agreements.id, id)));
-  return { agreement, posting };
+  const [posting, rows] = await Promise.all([
+    lockPosting(ctx, postingId),
+    selectAgreement(ctx, { id }),
+  ]);
+  return { agreement: only(rows), posting };
 }
 
 export async function lockOwnAgreement(
@@ -110,14 +118,18 @@ export async function lockOwnAgreement(
   return lockAgreement(ctx, await readAgreement(ctx, party, id));
 }
 
+type Changes = Partial<Omit<AgreementRow, 'id' | 'position'>>;
+
+const applyChanges = statement((db, { id, ...changes }: Given<Changes & { id: string }>) =>
+  db.update(agreements).set(asRow<Changes>(changes)).where(eq(agreements.id, id)).returning(),
+);
+
 export async function updateAgreement(
   ctx: Context,
   id: string,
-  changes: Partial<Omit<AgreementRow, 'position'>>,
+  changes: Changes,
 ): Promise<AgreementRow> {
-  return only(
-    await ctx.db.update(agreements).set(changes).where(eq(agreements.id, id)).returning(),
-  );
+  return only(await applyChanges(ctx, { ...changes, id }));
 }
 
 export function audienceOf(

@@ -5,40 +5,43 @@ import type { TabCounts } from '@/types/tabCounts';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { involves } from '../platform/ownership';
-import { toPage } from '../platform/paging';
+import { oneMoreThan, toPage } from '../platform/paging';
+import { counting, statement, type Given } from '../platform/statement';
 import { agreements } from './tables';
 
 const isUnsigned = eq(agreements.status, 'awaitingSignatures');
 
-function awaits({ role }: Party): SQL | undefined {
+function awaits({ role }: Pick<Party, 'role'>): SQL | undefined {
   return and(isUnsigned, isNull(agreements[`${role}SignedAt`]));
 }
+
+const selectPage = statement((db, given: Given<Party & PageQuery>) => {
+  const { terms, clauses, consent, ...columns } = getTableColumns(agreements);
+  const urgency = sql`case when ${awaits(given)} then 3 when ${isUnsigned} then 2 when ${eq(agreements.status, 'signed')} then 1 else 0 end`;
+  // One number to sort and page by: urgency first, then the newest.
+  const position = sql`(${urgency}) * 1000000000000 + ${agreements.position}`.mapWith(Number);
+  return db
+    .select({ ...columns, position })
+    .from(agreements)
+    .where(and(involves(agreements, given), given.cursor && lt(position, given.cursor)))
+    .orderBy(desc(position))
+    .limit(oneMoreThan(given));
+});
 
 export async function listAgreements(
   ctx: Context,
   party: Party,
   query: PageQuery,
 ): Promise<Page<AgreementSummary>> {
-  const { terms, clauses, consent, ...columns } = getTableColumns(agreements);
-  const urgency = sql`case when ${awaits(party)} then 3 when ${isUnsigned} then 2 when ${eq(agreements.status, 'signed')} then 1 else 0 end`;
-  // One number to sort and page by: urgency first, then the newest.
-  const position = sql`(${urgency}) * 1000000000000 + ${agreements.position}`.mapWith(Number);
-  const rows = await ctx.db
-    .select({ ...columns, position })
-    .from(agreements)
-    .where(
-      and(
-        involves(agreements, party),
-        query.cursor === undefined ? undefined : lt(position, query.cursor),
-      ),
-    )
-    .orderBy(desc(position))
-    .limit(query.limit + 1);
-  return toPage(rows, query);
+  return toPage(await selectPage(ctx, { ...party, ...query }), query);
 }
+
+const countAwaited = counting(agreements, (party: Given<Party>) =>
+  and(involves(agreements, party), awaits(party)),
+);
 
 export async function countToSign(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
-  const count = await ctx.db.$count(agreements, and(involves(agreements, actor), awaits(actor)));
+  const count = await countAwaited(ctx, actor);
   return actor.role === 'facility' ? { Timesheets: count, Agreements: count } : { Work: count };
 }

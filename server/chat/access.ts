@@ -5,6 +5,7 @@ import { isSeenBy, isShownToFacilities } from '../applications/visibility';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { found } from '../platform/problems';
+import { statement, type Given, type OrGiven } from '../platform/statement';
 import { conversations } from './tables';
 
 // These conditions need `conversations` joined to `applications`.
@@ -16,12 +17,12 @@ export function isParty(actor: Actor): actor is Party {
   return actor.role === 'facility' || actor.role === 'radiologist';
 }
 
-export function readableBy(party: Party): SQL | undefined {
+export function readableBy(party: OrGiven<Party>): SQL | undefined {
   return isSeenBy(applications, party);
 }
 
 /** Why the party may read a conversation but not write to it, or null. */
-export function closedBecause(party: Party): SQL<string | null> {
+export function closedBecause(party: Pick<Party, 'role'>): SQL<string | null> {
   const otherSide =
     party.role === 'facility'
       ? eq(users.id, applications.radiologistId)
@@ -36,16 +37,20 @@ export function closedBecause(party: Party): SQL<string | null> {
   end`;
 }
 
+const selectReadable = statement((db, given: Given<Party & { id: string }>) =>
+  db
+    .select({ lastSequence: conversations.lastSequence })
+    .from(conversations)
+    .innerJoin(applications, withItsApplication)
+    .where(and(eq(conversations.id, given.id), readableBy(given))),
+);
+
 export function findConversation(
   ctx: Context,
   party: Party,
   id: string,
 ): Promise<{ lastSequence: number }[]> {
-  return ctx.db
-    .select({ lastSequence: conversations.lastSequence })
-    .from(conversations)
-    .innerJoin(applications, withItsApplication)
-    .where(and(eq(conversations.id, id), readableBy(party)));
+  return selectReadable(ctx, { ...party, id });
 }
 
 export async function requireConversation(

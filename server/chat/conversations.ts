@@ -1,15 +1,16 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Conversation } from '@/types/chat';
 import type { Page, PageQuery } from '@/types/contract';
 import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, toPage } from '../platform/paging';
+import { olderThan, oneMoreThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
+import { statement, type Given } from '../platform/statement';
 import { postings } from '../postings/tables';
 import { closedBecause, readableBy, withItsApplication } from './access';
-import { entryFor, selectEntries } from './entries';
+import { entryFor, readEntries } from './entries';
 import { conversations, threadEntries } from './tables';
 import { unreadCountFor } from './unread';
 
@@ -21,36 +22,45 @@ const latestId = sql<string | null>`(select ${threadEntries.id} from ${threadEnt
   where ${threadEntries.conversationId} = ${conversations.id}
   and ${threadEntries.sequence} = ${conversations.lastSequence})`;
 
-async function selectConversations(
-  ctx: Context,
-  party: Party,
-  which: SQL | undefined,
-  limit: number,
-): Promise<(Conversation & { position: number })[]> {
-  const rows = await ctx.db
+type Selection = Party & PageQuery & { id?: string };
+
+const selectRows = statement((db, given: Given<Selection>) =>
+  db
     .select({
       id: conversations.id,
       position: conversations.position,
       applicationId: conversations.applicationId,
       lastMessageAt: conversations.lastMessageAt,
-      withName: party.role === 'facility' ? radiologists.fullName : facilities.name,
+      withName: given.role === 'facility' ? radiologists.fullName : facilities.name,
       jobTitle: postings.title,
       participantIds,
       latestId,
-      unreadCount: unreadCountFor(party),
-      closedBecause: closedBecause(party),
+      unreadCount: unreadCountFor(given),
+      closedBecause: closedBecause(given),
     })
     .from(conversations)
     .innerJoin(applications, withItsApplication)
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, eq(facilities.id, applications.facilityId))
     .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
-    .where(and(readableBy(party), which))
+    .where(
+      and(
+        readableBy(given),
+        given.id && eq(conversations.id, given.id),
+        olderThan(conversations.position, given),
+      ),
+    )
     .orderBy(desc(conversations.position))
-    .limit(limit);
-  const latestIds = rows.flatMap((row) => row.latestId ?? []);
-  const entries = await selectEntries(ctx.db, inArray(threadEntries.id, latestIds));
-  const latest = new Map(entries.map((row) => [row.conversationId, entryFor(party.role, row)]));
+    .limit(oneMoreThan(given)),
+);
+
+async function selectConversations(
+  ctx: Context,
+  selection: Selection,
+): Promise<(Conversation & { position: number })[]> {
+  const rows = await selectRows(ctx, selection);
+  const entries = await readEntries(ctx, { ids: rows.flatMap((row) => row.latestId ?? []) });
+  const latest = new Map(entries.map((row) => [row.conversationId, entryFor(selection.role, row)]));
   return rows.map((row) => ({ ...row, latest: latest.get(row.id) ?? null }));
 }
 
@@ -59,8 +69,7 @@ export async function listConversations(
   party: Party,
   query: PageQuery,
 ): Promise<Page<Conversation>> {
-  const onPage = olderThan(conversations.position, query);
-  return toPage(await selectConversations(ctx, party, onPage, query.limit + 1), query);
+  return toPage(await selectConversations(ctx, { ...party, ...query }), query);
 }
 
 export async function readConversation(
@@ -68,5 +77,5 @@ export async function readConversation(
   party: Party,
   id: string,
 ): Promise<Conversation> {
-  return found(await selectConversations(ctx, party, eq(conversations.id, id), 1), 'conversation');
+  return found(await selectConversations(ctx, { ...party, id, limit: 1 }), 'conversation');
 }

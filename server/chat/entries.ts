@@ -8,7 +8,8 @@ import { fileInfoOf } from '../files/files';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database';
-import { toPage } from '../platform/paging';
+import { oneMoreThan, toPage } from '../platform/paging';
+import { isAmong, statement, type Given } from '../platform/statement';
 import { isShownToFacility, requireConversation, withItsApplication } from './access';
 import { conversations, threadEntries } from './tables';
 
@@ -37,6 +38,10 @@ export function selectEntries(db: Queryable, which: SQL | undefined) {
 
 export type EntryRow = Awaited<ReturnType<typeof selectEntries>>[number];
 
+export const readEntries = statement((db, { ids }: Given<{ ids: string[] }>) =>
+  selectEntries(db, isAmong(threadEntries.id, ids)),
+);
+
 /** An entry as one side sees it. Names are looked up, not stored, so a deletion reaches them all. */
 export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
   const { id, conversationId, sequence, sentAt, step, body, attachment } = row;
@@ -63,23 +68,26 @@ export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
   };
 }
 
+type ThreadQuery = PageQuery & { onlyMessages?: boolean };
+
+const selectThread = statement((db, given: Given<ThreadQuery & { conversationId: string }>) => {
+  const onPage = and(
+    eq(threadEntries.conversationId, given.conversationId),
+    // The cast lets a cursor beyond the column's range mean "from the newest".
+    given.cursor && sql`${threadEntries.sequence} < ${given.cursor}::bigint`,
+    given.onlyMessages ? isNull(threadEntries.step) : undefined,
+  );
+  return selectEntries(db, onPage).orderBy(desc(threadEntries.sequence)).limit(oneMoreThan(given));
+});
+
 export async function listThread(
   ctx: Context,
   party: Party,
   conversationId: string,
-  query: PageQuery,
-  which?: SQL,
+  query: ThreadQuery,
 ): Promise<Page<ThreadEntry>> {
   await requireConversation(ctx, party, conversationId);
-  const onPage = and(
-    eq(threadEntries.conversationId, conversationId),
-    // The cast lets a cursor beyond the column's range mean "from the newest".
-    query.cursor ? sql`${threadEntries.sequence} < ${query.cursor}::bigint` : undefined,
-    which,
-  );
-  const rows = await selectEntries(ctx.db, onPage)
-    .orderBy(desc(threadEntries.sequence))
-    .limit(query.limit + 1);
+  const rows = await selectThread(ctx, { ...query, conversationId });
   return toPage(
     rows.map((row) => ({ ...entryFor(party.role, row), position: row.sequence })),
     query,
@@ -92,6 +100,6 @@ export function listMessages(
   conversationId: string,
   query: PageQuery,
 ): Promise<Page<Message>> {
-  const page = listThread(ctx, party, conversationId, query, isNull(threadEntries.step));
+  const page = listThread(ctx, party, conversationId, { ...query, onlyMessages: true });
   return page as Promise<Page<Message>>;
 }

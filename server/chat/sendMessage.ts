@@ -1,50 +1,36 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { NewMessage, Side, ThreadEntry } from '@/types/chat';
+import { and, eq } from 'drizzle-orm';
+import type { NewMessage, ThreadEntry } from '@/types/chat';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import type { Queryable } from '../platform/database';
 import { found, refused } from '../platform/problems';
 import { spend } from '../platform/rateLimit';
+import { statement, type Given } from '../platform/statement';
 import { closedBecause, readableBy } from './access';
-import { entryValues, prepareAppend, type AppendStatement } from './appendEntry';
+import { appendEntry, entryValues, type EntryValues } from './appendEntry';
 import { attachToConversation } from './attachments';
 import { entryFor, selectEntries } from './entries';
 import { conversations, threadEntries } from './tables';
 
 const messageLimit = { what: 'messages', max: 120, minutes: 1 };
 
-/** Building and planning the statement would cost more than running it, so each handle keeps it. */
-const statements = new WeakMap<Queryable, Partial<Record<Side, AppendStatement>>>();
-
-function statementFor(db: Queryable, role: Side): AppendStatement {
-  const kept = statements.get(db) ?? {};
-  statements.set(db, kept);
-  if (kept[role]) return kept[role];
-  const anySender = {
-    role,
-    userId: sql.placeholder('senderId'),
-    facilityId: sql.placeholder('facilityId'),
-  } as unknown as Party;
-  const which = and(eq(conversations.id, sql.placeholder('conversationId')), readableBy(anySender));
-  return (kept[role] = prepareAppend(
-    db,
-    `append_${role}_message`,
-    which,
-    closedBecause(anySender),
-  ));
-}
+const appendMessage = statement(
+  (db, given: Given<Party & EntryValues & { conversationId: string }>) => {
+    const which = and(eq(conversations.id, given.conversationId), readableBy(given));
+    return appendEntry(db, given, which, closedBecause(given));
+  },
+);
 
 async function store(
   ctx: Context,
   sender: Party,
   message: NewMessage,
 ): Promise<ThreadEntry | undefined> {
-  const { userId: senderId, role, facilityId } = sender;
+  const { userId: senderId, role } = sender;
   const { conversationId, clientId, attachmentRef } = message;
   const untoldSide = role === 'facility' ? 'radiologist' : 'facility';
   const values = entryValues(ctx, { ...message, senderId, senderSide: role, untoldSide });
   const result = found(
-    await statementFor(ctx.db, role).execute({ ...values, facilityId }),
+    await appendMessage(ctx, { ...sender, ...values, conversationId }),
     'conversation',
   );
   if (result.isStored) {

@@ -4,12 +4,13 @@ import { applications } from '../applications/tables';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { statement, type Given } from '../platform/statement';
 import { isParty, readableBy, requireConversation, withItsApplication } from './access';
 import { sendSignal } from './signals';
 import { conversations, readMarks, threadEntries } from './tables';
 
 /** The other side's messages after this person's own mark: each colleague has their own. */
-export function unreadCountFor({ userId, role }: Party): SQL<number> {
+export function unreadCountFor({ userId, role }: Given<Party>): SQL<number> {
   return sql`(select count(*)::int from ${threadEntries}
     where ${threadEntries.conversationId} = ${conversations.id}
     and ${threadEntries.senderSide} <> ${role}
@@ -17,15 +18,16 @@ export function unreadCountFor({ userId, role }: Party): SQL<number> {
       where ${readMarks.userId} = ${userId} and ${readMarks.conversationId} = ${conversations.id}), 0))`;
 }
 
+const sumUnread = statement((db, party: Given<Party>) =>
+  db
+    .select({ Conversations: sql<number>`coalesce(sum(${unreadCountFor(party)}), 0)::int` })
+    .from(conversations)
+    .innerJoin(applications, withItsApplication)
+    .where(readableBy(party)),
+);
+
 export async function countUnread(ctx: Context, actor: Actor): Promise<TabCounts> {
-  if (!isParty(actor)) return {};
-  return only(
-    await ctx.db
-      .select({ Conversations: sql<number>`coalesce(sum(${unreadCountFor(actor)}), 0)::int` })
-      .from(conversations)
-      .innerJoin(applications, withItsApplication)
-      .where(readableBy(actor)),
-  );
+  return isParty(actor) ? only(await sumUnread(ctx, actor)) : {};
 }
 
 export async function markRead(

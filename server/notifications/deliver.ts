@@ -1,9 +1,11 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { addressOf } from '@/helpers/format/address';
-import { sessions } from '../accounts/tables';
-import { usersIn } from '../accounts/users';
+import type { Topic } from '@/types/topics';
+import { sessions, users } from '../accounts/tables';
+import { isIn, usersIn } from '../accounts/users';
 import { onJob, type JobHandler, type JobKind } from '../platform/jobs';
-import { noticeJob, type QueuedNotice } from '../platform/notify';
+import { noticeJob, type Audience, type QueuedNotice } from '../platform/notify';
+import { statement, type Given } from '../platform/statement';
 import { notificationPreferences, pushTickets, pushTokens } from './tables';
 
 // These name the recipient by id and look them up when they run, so that someone who has
@@ -17,29 +19,35 @@ const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = {
   waitsOn: 'push',
 };
 
+/** Each person of an audience, with their choice for the topic and the sessions of their phones. */
+const selectRecipients = statement((db, given: Given<Audience & { topic: Topic }>) =>
+  db
+    .select({
+      userId: users.id,
+      byEmail: notificationPreferences.byEmail,
+      byPush: notificationPreferences.byPush,
+      phones: sql<string[]>`array(select ${sessions.id}::text from ${pushTokens}
+        join ${sessions} on ${sessions.id} = ${pushTokens.sessionId} where ${sessions.userId} = ${users.id})`,
+    })
+    .from(users)
+    .leftJoin(
+      notificationPreferences,
+      and(
+        eq(notificationPreferences.userId, users.id),
+        eq(notificationPreferences.topic, given.topic),
+      ),
+    )
+    .where(isIn(given)),
+);
+
 /** Makes one job for each recipient and channel, so that one's retry never repeats the others. */
 const fanOut = onJob(noticeJob, async (ctx, notice) => {
-  const userIds = (await usersIn(ctx, notice.to)).map(({ id }) => id);
-  const choices = await ctx.db
-    .select()
-    .from(notificationPreferences)
-    .where(
-      and(
-        inArray(notificationPreferences.userId, userIds),
-        eq(notificationPreferences.topic, notice.topic),
-      ),
-    );
-  const wanting = (channel: 'byPush' | 'byEmail'): string[] =>
-    userIds.filter((id) => choices.find(({ userId }) => userId === id)?.[channel] ?? true);
-  const phones = await ctx.db
-    .select({ sessionId: sessions.id })
-    .from(pushTokens)
-    .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
-    .where(inArray(sessions.userId, wanting('byPush')));
-
+  const recipients = await selectRecipients(ctx, { ...notice.to, topic: notice.topic });
+  const mailed = recipients.filter(({ byEmail }) => byEmail ?? true);
+  const phones = recipients.flatMap(({ byPush, phones }) => ((byPush ?? true) ? phones : []));
   await ctx.transaction(async () => {
-    await ctx.jobs.enqueue(mailJob, ...wanting('byEmail').map((userId) => ({ userId, notice })));
-    await ctx.jobs.enqueue(pushJob, ...phones.map(({ sessionId }) => ({ sessionId, notice })));
+    await ctx.jobs.enqueue(mailJob, ...mailed.map(({ userId }) => ({ userId, notice })));
+    await ctx.jobs.enqueue(pushJob, ...phones.map((sessionId) => ({ sessionId, notice })));
   });
 });
 

@@ -8,7 +8,8 @@ import { endLiveOffers } from './offers';
 import { offers } from './tables';
 
 export async function expireOffers(ctx: Context): Promise<void> {
-  const isDue = and(eq(offers.status, 'sent'), lte(offers.expiresAt, ctx.clock.now()));
+  const dueBy = ctx.clock.now();
+  const isDue = and(eq(offers.status, 'sent'), lte(offers.expiresAt, dueBy));
   const due = await ctx.db
     .selectDistinct({ postingId: offers.postingId })
     .from(offers)
@@ -17,8 +18,7 @@ export async function expireOffers(ctx: Context): Promise<void> {
     await ctx.transaction(async () => {
       const posting = await lockPosting(ctx, postingId);
       const title = `Offer expired: ${posting.title}`;
-      const isHere = and(isDue, eq(offers.postingId, postingId));
-      for (const offer of await endLiveOffers(ctx, isHere, 'expire')) {
+      for (const offer of await endLiveOffers(ctx, { postingId, dueBy }, 'expire')) {
         const { fullName } = await readRadiologist(ctx, offer.radiologistId);
         await notify(
           ctx,

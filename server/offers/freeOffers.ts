@@ -27,7 +27,7 @@ async function reviseFees(
   );
   // Without its packet's lock, an exclusion could end the old offer and miss the new one.
   for (const { radiologistId } of await ctx.db.select().from(offers).where(isLive))
-    await lockPacket(ctx, radiologistId, 'share');
+    await lockPacket(ctx, { userId: radiologistId, isShared: true });
   const earlier = await ctx.db
     .update(offers)
     .set({ status: 'withdrawn' })
@@ -73,8 +73,7 @@ export async function alignOfferFees(ctx: Context, posting: PostingRow): Promise
     return reviseFees(ctx, posting, eq(offers.isFreeReplacement, false), true);
   await reviseFees(ctx, posting, eq(offers.wasSentWithFee, true), false);
 
-  const isFree = and(eq(offers.postingId, posting.id), eq(offers.isFreeReplacement, true));
-  const withdrawn = await endLiveOffers(ctx, isFree, 'withdraw');
+  const withdrawn = await endLiveOffers(ctx, { postingId: posting.id, onlyFree: true }, 'withdraw');
   await notify(
     ctx,
     ...withdrawn.flatMap((offer) => [

@@ -1,9 +1,10 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { before } from './clock';
 import type { Context } from './context';
 import { only } from './database';
 import { keyedHash } from './hash';
 import { changedMeanwhile } from './problems';
+import { statement, type Given, type OrGiven } from './statement';
 import { idempotencyRecords } from './tables';
 
 interface Attempt {
@@ -11,6 +12,24 @@ interface Attempt {
   key: string;
   request: unknown;
 }
+
+type RecordKey = Pick<Attempt, 'userId' | 'key'>;
+
+function hasKey({ userId, key }: OrGiven<RecordKey>): SQL | undefined {
+  return and(eq(idempotencyRecords.userId, userId), eq(idempotencyRecords.key, key));
+}
+
+const claim = statement((db, record: Given<typeof idempotencyRecords.$inferInsert>) =>
+  db
+    .insert(idempotencyRecords)
+    .values(record)
+    .onConflictDoNothing()
+    .returning({ key: idempotencyRecords.key }),
+);
+
+const storeReply = statement((db, given: Given<RecordKey & { reply: unknown }>) =>
+  db.update(idempotencyRecords).set({ reply: given.reply }).where(hasKey(given)),
+);
 
 /** Runs a write once for its key, inside its transaction, and gives repeats the first reply. */
 export async function once(
@@ -20,21 +39,15 @@ export async function once(
 ): Promise<unknown> {
   const { userId, key } = attempt;
   const requestHash = keyedHash(ctx.settings.secretKey, JSON.stringify(attempt.request));
-  const thisRecord = and(eq(idempotencyRecords.userId, userId), eq(idempotencyRecords.key, key));
   // A concurrent repeat waits at this insert until the first attempt commits or rolls back.
-  const claimed = await ctx.db
-    .insert(idempotencyRecords)
-    .values({ userId, key, requestHash, createdAt: ctx.clock.realNow() })
-    .onConflictDoNothing()
-    .returning({ key: idempotencyRecords.key });
-
+  const claimed = await claim(ctx, { userId, key, requestHash, createdAt: ctx.clock.realNow() });
   if (claimed.length === 0) {
-    const earlier = only(await ctx.db.select().from(idempotencyRecords).where(thisRecord));
+    const earlier = only(await ctx.db.select().from(idempotencyRecords).where(hasKey(attempt)));
     if (earlier.requestHash === requestHash) return earlier.reply;
     throw changedMeanwhile('That Idempotency-Key was used for another request. Send a new key.');
   }
   const reply = await write();
-  await ctx.db.update(idempotencyRecords).set({ reply }).where(thisRecord);
+  await ctx.database.sendAhead(storeReply(ctx, { userId, key, reply }));
   return reply;
 }
 

@@ -1,9 +1,19 @@
-import { lt, type Column, type SQL } from 'drizzle-orm';
+import { lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Page, PageQuery } from '@/types/contract';
+import type { Given, OrGiven } from './statement';
 
 /** For lists that run newest first: the rows after the cursor. */
-export function olderThan(position: Column, { cursor }: PageQuery): SQL | undefined {
-  return cursor === undefined ? undefined : lt(position, Number(cursor));
+export function olderThan(
+  position: Column,
+  { cursor }: OrGiven<Pick<PageQuery, 'cursor'>>,
+): SQL | undefined {
+  return cursor === undefined ? undefined : lt(position, cursor);
+}
+
+/** The `limit + 1` of `toPage`, for a statement. */
+export function oneMoreThan({ limit }: Given<Pick<PageQuery, 'limit'>>): Placeholder {
+  // Drizzle takes any SQL as a limit, although its types do not say so.
+  return sql`${limit} + 1` as unknown as Placeholder;
 }
 
 /** Makes a page of rows that were fetched with `limit + 1`; the extra one shows that more follow. */

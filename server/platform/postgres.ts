@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Driver, Queryable } from './database';
 import { migrationsFolder } from './paths';
+import { PipelinedClient } from './pipelinedClient';
 
 const migrationLock = 1;
 const connectionOptions = {
@@ -26,30 +27,45 @@ async function migrateAlone(connectionString: string): Promise<void> {
   }
 }
 
+const drizzleOptions = { casing: 'snake_case' } as const;
+
 /**
  * Drizzle's own transactions on a pool never give a connection back if BEGIN fails, so each
  * restart of the database would shrink the pool for good.
  */
-function queryThrough(pool: pg.Pool): Queryable {
-  const options = { casing: 'snake_case' } as const;
+function transactionsOn(pool: pg.Pool): Driver['transaction'] {
   const handles = new WeakMap<pg.PoolClient, Queryable>();
-  const root: Queryable = drizzle(pool, options);
-  root.transaction = async (work, config) => {
+  return async (work) => {
     const client = await pool.connect();
-    const handle = handles.get(client) ?? drizzle(client, options);
+    const handle = handles.get(client) ?? drizzle(client, drizzleOptions);
     handles.set(client, handle);
+    let isBroken = false;
+    // It travels with the first query. If it fails, no more may follow, or each would commit alone.
+    client.query('begin').catch(() => client.connection.stream.destroy());
     try {
-      return await handle.transaction(work, config);
+      const result = await work(handle);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (isBroken = true));
+      throw error;
     } finally {
-      client.release();
+      client.release(isBroken);
     }
   };
-  return root;
 }
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Driver> {
   await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, max: 16, ...connectionOptions });
+  const pool = new pg.Pool({
+    connectionString,
+    ...connectionOptions,
+    Client: PipelinedClient,
+    max: 16,
+    // A new connection has to plan every statement again, and an old one holds too many plans.
+    idleTimeoutMillis: 600_000,
+    maxLifetimeSeconds: 3600,
+  });
   const reportLoss = (error: Error): void => log.warn({ err: error }, 'Lost a database connection');
   pool.on('error', reportLoss);
   // A connection that breaks between two queries of a transaction reports it here instead.
@@ -83,7 +99,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   };
 
   return {
-    root: queryThrough(pool),
+    root: drizzle(pool, drizzleOptions),
+    transaction: transactionsOn(pool),
     jobOptions: { connectionString, max: 3 },
     listen,
     async close() {

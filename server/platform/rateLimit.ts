@@ -1,10 +1,12 @@
 import { lt, sql } from 'drizzle-orm';
 import { formatCount } from '@/helpers/format/money';
+import type { Instant } from '@/types/fields';
 import { after } from './clock';
 import type { Context } from './context';
 import { only } from './database';
 import { sha256 } from './hash';
 import { Problem } from './problems';
+import { statement, type Given } from './statement';
 import { rateLimitWindows } from './tables';
 
 export interface RateLimit {
@@ -14,21 +16,12 @@ export interface RateLimit {
   minutes: number;
 }
 
-/**
- * Counts one use in the database, so that the limit holds across server processes. Within a
- * transaction the count stays locked until the commit, so busy routes use their `limit` option.
- */
-export async function spend(ctx: Context, limit: RateLimit, by: string): Promise<void> {
-  const now = ctx.clock.realNow();
-  const isOver = lt(rateLimitWindows.endsAt, now);
-  const window = only(
-    await ctx.db
+const countUse = statement(
+  (db, { key, now, endsAt }: Given<{ key: string; now: Instant; endsAt: Instant }>) => {
+    const isOver = lt(rateLimitWindows.endsAt, now);
+    return db
       .insert(rateLimitWindows)
-      .values({
-        key: sha256(`${limit.what}\n${by}`),
-        count: 1,
-        endsAt: after(now, { minutes: limit.minutes }),
-      })
+      .values({ key, count: 1, endsAt })
       .onConflictDoUpdate({
         target: rateLimitWindows.key,
         set: {
@@ -36,8 +29,19 @@ export async function spend(ctx: Context, limit: RateLimit, by: string): Promise
           endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateLimitWindows.endsAt} end`,
         },
       })
-      .returning(),
-  );
+      .returning();
+  },
+);
+
+/**
+ * Counts one use in the database, so that the limit holds across server processes. Within a
+ * transaction the count stays locked until the commit, so busy routes use their `limit` option.
+ */
+export async function spend(ctx: Context, limit: RateLimit, by: string): Promise<void> {
+  const now = ctx.clock.realNow();
+  const key = sha256(`${limit.what}\n${by}`);
+  const endsAt = after(now, { minutes: limit.minutes });
+  const window = only(await countUse(ctx, { key, now, endsAt }));
   if (window.count > limit.max * (ctx.settings.demo?.rateLimitFactor ?? 1)) {
     const minutes = Math.ceil((Date.parse(window.endsAt) - Date.parse(now)) / 60_000);
     throw new Problem(

@@ -5,6 +5,7 @@ import { allows } from '@/helpers/rules/transitions';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused } from '../platform/problems';
+import { asRow, statement, type Given } from '../platform/statement';
 import type { PostingRow } from './readPosting';
 import { postings } from './tables';
 
@@ -14,12 +15,16 @@ type LifeChanges = Partial<
   Pick<PostingRow, 'status' | 'openingsTaken' | 'isLocked' | 'takenDownReason'>
 >;
 
+const updateLife = statement((db, { id, ...changes }: Given<LifeChanges & { id: string }>) =>
+  db.update(postings).set(asRow<LifeChanges>(changes)).where(eq(postings.id, id)),
+);
+
 async function update(
   ctx: Context,
   posting: PostingRow,
   changes: LifeChanges,
 ): Promise<PostingRow> {
-  await ctx.db.update(postings).set(changes).where(eq(postings.id, posting.id));
+  await ctx.database.sendAhead(updateLife(ctx, { ...changes, id: posting.id }));
   return { ...posting, ...changes };
 }
 

@@ -17,15 +17,35 @@ import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
+import { asRow, statement, type Given } from '../platform/statement';
 import { holdAttachment } from './attachments';
 import { retireDraft } from './drafts';
 import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
-function publication(ctx: Context): { publishedAt: string; publishOrder: SQL } {
-  return { publishedAt: ctx.clock.now(), publishOrder: sql`nextval('publish_order')` };
+/** A posting's columns, and when it is published if that is now. */
+type Written = Omit<typeof postings.$inferInsert, 'publishOrder'>;
+
+function withPublishOrder<Row extends Partial<Written>>(row: Row): Row & { publishOrder?: SQL } {
+  return row.publishedAt ? { ...row, publishOrder: sql`nextval('publish_order')` } : row;
 }
+
+const insertPosting = statement((db, row: Given<Written>) =>
+  db
+    .insert(postings)
+    .values(withPublishOrder(asRow<Written>(row)))
+    .onConflictDoNothing()
+    .returning({ id: postings.id }),
+);
+
+const updatePosting = statement(
+  (db, { id, ...changes }: Given<Partial<Written> & { id: string }>) =>
+    db
+      .update(postings)
+      .set(withPublishOrder(asRow<Partial<Written>>(changes)))
+      .where(eq(postings.id, id)),
+);
 
 function holderOf({ id }: { id: string }): { kind: 'posting'; id: string } {
   return { kind: 'posting', id };
@@ -37,23 +57,22 @@ export async function createPosting(
   facilityId: string,
   { draft, ...input }: NewPosting,
 ): Promise<PostingRow> {
-  const { timeZone } = await readFacility(ctx, facilityId);
-  if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
+  const [{ timeZone }] = await Promise.all([
+    readFacility(ctx, facilityId),
+    input.status === 'open' && requireGoodStanding(ctx, facilityId),
+  ]);
   const terms = { ...optionalTermDefaults, ...input };
   requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
   if (draft) await retireDraft(ctx, facilityId, draft);
-  const [created] = await ctx.db
-    .insert(postings)
-    .values({
-      ...terms,
-      ...(input.status === 'open' && publication(ctx)),
-      id: draft?.id,
-      facilityId,
-      subspecialtyMask: subspecialtyMask(terms.subspecialties),
-      createdAt: ctx.clock.now(),
-    })
-    .onConflictDoNothing()
-    .returning({ id: postings.id });
+  const now = ctx.clock.now();
+  const [created] = await insertPosting(ctx, {
+    ...terms,
+    id: draft?.id,
+    facilityId,
+    subspecialtyMask: subspecialtyMask(terms.subspecialties),
+    publishedAt: input.status === 'open' ? now : null,
+    createdAt: now,
+  });
   if (!created) throw changedMeanwhile('This draft has already been published.');
   if (terms.attachmentRef)
     await holdAttachment(ctx, facilityId, holderOf(created), terms.attachmentRef);
@@ -136,16 +155,16 @@ export async function editPosting(
         'Leave at least one opening free, or close the posting.',
     ),
   ]);
-  await ctx.db
-    .update(postings)
-    .set({
+  await ctx.database.sendAhead(
+    updatePosting(ctx, {
       ...changes,
-      ...(edited.status !== posting.status && publication(ctx)),
+      id: posting.id,
+      publishedAt: edited.status === posting.status ? undefined : ctx.clock.now(),
       subspecialtyMask: subspecialtyMask(edited.subspecialties),
       termsVersion: posting.termsVersion + (changedTerms.length > 0 ? 1 : 0),
       revision: posting.revision + 1,
-    })
-    .where(eq(postings.id, posting.id));
+    }),
+  );
   if (edited.attachmentRef !== posting.attachmentRef)
     await holdAttachment(ctx, posting.facilityId, holderOf(posting), edited.attachmentRef);
   return lockPosting(ctx, posting.id);

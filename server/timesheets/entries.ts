@@ -6,9 +6,10 @@ import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
 import { agreements } from '../agreements/tables';
 import type { Operator, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { only } from '../platform/database';
+import { only, type Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
 import { changedMeanwhile, found } from '../platform/problems';
+import { asRow, statement, type Given } from '../platform/statement';
 import { timesheetEntries } from './tables';
 
 export type EntryRow = typeof timesheetEntries.$inferSelect;
@@ -16,23 +17,27 @@ export type EntryView = EntryRow & TimesheetEntry;
 
 export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
 
-/** Entries with what they need from their agreements. */
-export async function selectEntries(
-  ctx: Context,
-  where: SQL | undefined,
-  { orderBy = [], limit = 1 }: { orderBy?: SQL[]; limit?: number } = {},
-): Promise<EntryView[]> {
-  const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
-  const rows = await ctx.db
-    .select({
-      ...getTableColumns(timesheetEntries),
-      ...{ title, facilityName, radiologistName, rateCents, rateUnit },
-    })
+const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
+const viewColumns = {
+  ...getTableColumns(timesheetEntries),
+  ...{ title, facilityName, radiologistName, rateCents, rateUnit },
+};
+const withItsAgreement = eq(agreements.id, timesheetEntries.agreementId);
+
+/** Entries with what they need from their agreements. `toViews` completes them. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type.
+export function selectEntries(db: Queryable, where: SQL | undefined) {
+  return db
+    .select(viewColumns)
     .from(timesheetEntries)
-    .innerJoin(agreements, eq(agreements.id, timesheetEntries.agreementId))
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
+    .innerJoin(agreements, withItsAgreement)
+    .where(where);
+}
+
+export function toViews(
+  ctx: Context,
+  rows: Awaited<ReturnType<typeof selectEntries>>,
+): EntryView[] {
   const now = ctx.clock.now();
   return rows.map((row) => {
     const isStillOpen = allows(entryTransitions.confirm, row.status);
@@ -45,8 +50,12 @@ export async function selectEntries(
   });
 }
 
+const selectEntry = statement((db, { id }: Given<{ id: string }>) =>
+  selectEntries(db, eq(timesheetEntries.id, id)),
+);
+
 export async function readEntry(ctx: Context, id: string): Promise<EntryView> {
-  return only(await selectEntries(ctx, eq(timesheetEntries.id, id)));
+  return only(toViews(ctx, await selectEntry(ctx, { id })));
 }
 
 const standings: Record<EntryStatus, string> = {
@@ -56,6 +65,15 @@ const standings: Record<EntryStatus, string> = {
   rejected: 'The operator has decided that this entry is not paid.',
 };
 
+const selectLocked = statement((db, given: Given<(Party | Operator) & { id: string }>) => {
+  const isTheirs = given.role === 'operator' ? undefined : involves(timesheetEntries, given);
+  return db
+    .select()
+    .from(timesheetEntries)
+    .where(and(eq(timesheetEntries.id, given.id), isTheirs))
+    .for('no key update');
+});
+
 /** Locks the caller's entry, if it allows the action and is still the version that they saw. */
 export async function lockEntryFor(
   ctx: Context,
@@ -64,15 +82,7 @@ export async function lockEntryFor(
   action: EntryAction,
   shownVersion?: number,
 ): Promise<EntryRow> {
-  const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
-  const entry = found(
-    await ctx.db
-      .select()
-      .from(timesheetEntries)
-      .where(and(eq(timesheetEntries.id, id), isTheirs))
-      .for('no key update'),
-    'entry',
-  );
+  const entry = found(await selectLocked(ctx, { ...actor, id }), 'entry');
   if (!allows(entryTransitions[action], entry.status)) {
     throw changedMeanwhile(standings[entry.status]);
   }
@@ -82,20 +92,21 @@ export async function lockEntryFor(
   return entry;
 }
 
+type Changes = Partial<Omit<EntryRow, 'id' | 'position'>>;
+
+const applyChanges = statement((db, { id, ...changes }: Given<Changes & { id: string }>) =>
+  db.update(timesheetEntries).set(asRow<Changes>(changes)).where(eq(timesheetEntries.id, id)),
+);
+
 /** Takes an entry that the caller has locked for this action. */
 export async function moveEntry(
   ctx: Context,
   { id }: EntryRow,
   action: EntryAction,
-  changes: Partial<Omit<EntryRow, 'position'>> = {},
+  changes: Changes = {},
 ): Promise<EntryView> {
-  await ctx.db
-    .update(timesheetEntries)
-    .set({
-      ...changes,
-      status: entryTransitions[action].to,
-      confirmedAt: action === 'confirm' ? ctx.clock.now() : null,
-    })
-    .where(eq(timesheetEntries.id, id));
+  const status = entryTransitions[action].to;
+  const confirmedAt = action === 'confirm' ? ctx.clock.now() : null;
+  await ctx.database.sendAhead(applyChanges(ctx, { ...changes, id, status, confirmedAt }));
   return readEntry(ctx, id);
 }

@@ -1,14 +1,17 @@
 import { and, asc, desc, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { daysBetween } from '@/helpers/rules/days';
 import type { Page, PageQuery } from '@/types/contract';
+import type { Instant } from '@/types/fields';
 import type { TabCounts } from '@/types/tabCounts';
 import type { EntryStatus, MonthTotal, TimesheetEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Actor, Operator, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
+import type { Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
-import { toPage } from '../platform/paging';
-import { isOpen, selectEntries } from './entries';
+import { oneMoreThan, toPage } from '../platform/paging';
+import { counting, statement, type Given } from '../platform/statement';
+import { isOpen, selectEntries, toViews } from './entries';
 import { timesheetEntries } from './tables';
 
 const { agreementId, workDate, quantity, status } = timesheetEntries;
@@ -19,20 +22,23 @@ const firstDay = '2000-01-01';
 const perDay = 10_000_000_000;
 const place = sql`(${workDate} - ${firstDay}::date) * ${perDay}::bigint + ${timesheetEntries.position}`;
 
-async function pageByWorkDate(
-  ctx: Context,
+type Selection = ReturnType<typeof selectEntries>;
+
+function byWorkDate(
+  db: Queryable,
   where: SQL | undefined,
   first: 'oldest' | 'latest',
-  query: PageQuery,
-): Promise<Page<TimesheetEntry>> {
+  query: Given<PageQuery>,
+): Pick<Selection, 'prepare'> {
   const [order, follows] = first === 'oldest' ? [asc, gt] : [desc, lt];
-  const entries = await selectEntries(
-    ctx,
-    and(where, query.cursor === undefined ? undefined : follows(place, query.cursor)),
-    { orderBy: [order(place)], limit: query.limit + 1 },
-  );
+  return selectEntries(db, and(where, query.cursor && follows(place, query.cursor)))
+    .orderBy(order(place))
+    .limit(oneMoreThan(query));
+}
+
+function pageOf(ctx: Context, rows: Awaited<Selection>, query: PageQuery): Page<TimesheetEntry> {
   return toPage(
-    entries.map((entry) => ({
+    toViews(ctx, rows).map((entry) => ({
       ...entry,
       position: daysBetween(firstDay, entry.workDate) * perDay + entry.position,
     })),
@@ -40,15 +46,21 @@ async function pageByWorkDate(
   );
 }
 
+type MonthQuery = PageQuery & { month?: string };
+
+const selectOfAgreement = statement((db, given: Given<MonthQuery & { id: string }>) => {
+  const where = and(eq(agreementId, given.id), given.month && eq(workMonth, given.month));
+  return byWorkDate(db, where, 'latest', given);
+});
+
 export async function listEntries(
   ctx: Context,
   party: Party,
   id: string,
-  { month, ...query }: PageQuery & { month?: string },
+  query: MonthQuery,
 ): Promise<Page<TimesheetEntry>> {
   await readAgreement(ctx, party, id);
-  const where = and(eq(agreementId, id), month ? eq(workMonth, month) : undefined);
-  return pageByWorkDate(ctx, where, 'latest', query);
+  return pageOf(ctx, await selectOfAgreement(ctx, { ...query, id }), query);
 }
 
 export async function sumByMonth(ctx: Context, party: Party, id: string): Promise<MonthTotal[]> {
@@ -67,22 +79,29 @@ export async function sumByMonth(ctx: Context, party: Party, id: string): Promis
     .orderBy(desc(workMonth));
 }
 
-function openFor(ctx: Context, actor: Party | Operator, only?: EntryStatus): SQL | undefined {
+type OpenQuery = (Party | Operator) & { now: Instant; status?: EntryStatus };
+
+function openFor(given: Given<OpenQuery>): SQL | undefined {
   return and(
     isOpen,
-    only && eq(status, only),
-    actor.role === 'operator'
-      ? lte(timesheetEntries.escalatesAt, ctx.clock.now())
-      : involves(timesheetEntries, actor),
+    given.status && eq(status, given.status),
+    given.role === 'operator'
+      ? lte(timesheetEntries.escalatesAt, given.now)
+      : involves(timesheetEntries, given),
   );
 }
 
-export function listOpenEntries(
+const selectOpen = statement((db, given: Given<OpenQuery & PageQuery>) =>
+  byWorkDate(db, openFor(given), 'oldest', given),
+);
+const countOpen = counting<OpenQuery>(timesheetEntries, openFor);
+
+export async function listOpenEntries(
   ctx: Context,
   actor: Party | Operator,
   query: PageQuery & { status?: EntryStatus },
 ): Promise<Page<TimesheetEntry>> {
-  return pageByWorkDate(ctx, openFor(ctx, actor, query.status), 'oldest', query);
+  return pageOf(ctx, await selectOpen(ctx, { ...actor, ...query, now: ctx.clock.now() }), query);
 }
 
 const turns = {
@@ -94,5 +113,5 @@ const turns = {
 export async function countOpenEntries(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role === null) return {};
   const { screen, only } = turns[actor.role];
-  return { [screen]: await ctx.db.$count(timesheetEntries, openFor(ctx, actor, only)) };
+  return { [screen]: await countOpen(ctx, { ...actor, status: only, now: ctx.clock.now() }) };
 }

@@ -9,6 +9,7 @@ import {
   noTimesheetBecause,
 } from '@/helpers/rules/timesheets';
 import { errorIn } from '@/helpers/rules/workErrors';
+import type { Day } from '@/types/fields';
 import { hoursInADay, type NewEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Radiologist } from '../platform/actor';
@@ -17,22 +18,22 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
+import { counting, statement, type Given } from '../platform/statement';
 import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
 
-async function requireRoomInDay(
-  ctx: Context,
-  { userId }: Radiologist,
-  { workDate, hours }: NewEntry,
-  replacedId?: string,
-): Promise<void> {
-  // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
-  await ctx.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`hours of ${userId} on ${workDate}`}, 0))`,
-  );
-  const { logged } = only(
-    await ctx.db
+// The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
+const lockDay = statement((db, { name }: Given<{ name: string }>) =>
+  db.select({ locked: sql`true` }).from(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`),
+);
+
+const sumHours = statement(
+  (
+    db,
+    { userId, workDate, replacedId }: Given<{ userId: string; workDate: Day; replacedId?: string }>,
+  ) =>
+    db
       .select({ logged: sql`coalesce(sum(${timesheetEntries.hours}), 0)`.mapWith(Number) })
       .from(timesheetEntries)
       .where(
@@ -40,10 +41,22 @@ async function requireRoomInDay(
           eq(timesheetEntries.radiologistId, userId),
           eq(timesheetEntries.workDate, workDate),
           ne(timesheetEntries.status, 'rejected'),
-          replacedId ? ne(timesheetEntries.id, replacedId) : undefined,
+          replacedId && ne(timesheetEntries.id, replacedId),
         ),
       ),
-  );
+);
+
+async function requireRoomInDay(
+  ctx: Context,
+  { userId }: Radiologist,
+  { workDate, hours }: NewEntry,
+  replacedId?: string,
+): Promise<void> {
+  const [, sums] = await Promise.all([
+    lockDay(ctx, { name: `hours of ${userId} on ${workDate}` }),
+    sumHours(ctx, { userId, workDate, replacedId }),
+  ]);
+  const { logged } = only(sums);
   requireValid(
     errorIn(
       'hours',
@@ -86,6 +99,14 @@ async function checkedEntry(
   };
 }
 
+const insertEntry = statement((db, row: Given<typeof timesheetEntries.$inferInsert>) =>
+  db.insert(timesheetEntries).values(row).returning({ id: timesheetEntries.id }),
+);
+
+const countWaiting = counting(timesheetEntries, ({ agreementId }: Given<{ agreementId: string }>) =>
+  and(eq(timesheetEntries.agreementId, agreementId), eq(timesheetEntries.status, 'submitted')),
+);
+
 export async function addEntry(
   ctx: Context,
   radiologist: Radiologist,
@@ -93,12 +114,11 @@ export async function addEntry(
   input: NewEntry,
 ): Promise<EntryView> {
   const values = await checkedEntry(ctx, radiologist, agreementId, input);
-  const { id } = only(await ctx.db.insert(timesheetEntries).values(values).returning());
-  const entry = await readEntry(ctx, id);
-  const waiting = await ctx.db.$count(
-    timesheetEntries,
-    and(eq(timesheetEntries.agreementId, agreementId), eq(timesheetEntries.status, 'submitted')),
-  );
+  const { id } = only(await insertEntry(ctx, values));
+  const [entry, waiting] = await Promise.all([
+    readEntry(ctx, id),
+    countWaiting(ctx, { agreementId }),
+  ]);
   // A week logged in one sitting should be one notice, not seven.
   if (waiting === 1) {
     const body = `${entry.radiologistName} logged ${describeEntry(entry)}.`;

@@ -10,7 +10,7 @@ import { announce } from '../platform/events';
 import { notify, screensOutdated, type Notice } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { refused } from '../platform/problems';
-import { lockEntryFor, moveEntry, selectEntries, type EntryView } from './entries';
+import { lockEntryFor, moveEntry, selectEntries, toViews, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
 
@@ -72,7 +72,7 @@ export async function confirmEntries(
     subjectId: member.facilityId,
     details: { entryIds: ids.join(' ') },
   });
-  const confirmed = await selectEntries(ctx, isUnchanged, { limit: ids.length });
+  const confirmed = toViews(ctx, await selectEntries(ctx.db, isUnchanged));
   await notify(ctx, ...oneNoticePerAgreement(confirmed));
   await announce(ctx, screensOutdated, [{ facilityId: member.facilityId }]);
   return { confirmed: ids.length, skipped: shownVersions.size - ids.length };

@@ -1,31 +1,38 @@
 import { eq, sql } from 'drizzle-orm';
+import type { Instant } from '@/types/fields';
 import type { Account } from '@/types/me';
 import { invitationsTo } from '../accounts/invitations';
 import { facilities, payoutAccounts, radiologists, users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { statement, type Given } from '../platform/statement';
 import { currentPacketStatus } from '../verification/packetStatus';
 import { packets } from '../verification/tables';
 
+const selectAccount = statement((db, { userId, now }: Given<{ userId: string; now: Instant }>) =>
+  db
+    .select({
+      user: users,
+      facility: facilities,
+      memberIds: sql<
+        string[]
+      >`array(select id::text from ${users} member where member.facility_id = ${facilities.id} order by created_at)`,
+      radiologist: radiologists,
+      packetStatus: currentPacketStatus(now),
+      payoutAccount: payoutAccounts,
+    })
+    .from(users)
+    .leftJoin(facilities, eq(facilities.id, users.facilityId))
+    .leftJoin(radiologists, eq(radiologists.userId, users.id))
+    .leftJoin(packets, eq(packets.userId, users.id))
+    .leftJoin(payoutAccounts, eq(payoutAccounts.userId, users.id))
+    .where(eq(users.id, userId)),
+);
+
 export async function readAccount(ctx: Context, userId: string): Promise<Account> {
+  const now = ctx.clock.now();
   const { user, facility, memberIds, radiologist, packetStatus, payoutAccount } = only(
-    await ctx.db
-      .select({
-        user: users,
-        facility: facilities,
-        memberIds: sql<
-          string[]
-        >`array(select id::text from ${users} member where member.facility_id = ${facilities.id} order by created_at)`,
-        radiologist: radiologists,
-        packetStatus: currentPacketStatus(ctx.clock.now()),
-        payoutAccount: payoutAccounts,
-      })
-      .from(users)
-      .leftJoin(facilities, eq(facilities.id, users.facilityId))
-      .leftJoin(radiologists, eq(radiologists.userId, users.id))
-      .leftJoin(packets, eq(packets.userId, users.id))
-      .leftJoin(payoutAccounts, eq(payoutAccounts.userId, users.id))
-      .where(eq(users.id, userId)),
+    await selectAccount(ctx, { userId, now }),
   );
   return {
     user,
@@ -38,6 +45,6 @@ export async function readAccount(ctx: Context, userId: string): Promise<Account
       },
     payoutAccount,
     invitations: user.role ? [] : await invitationsTo(ctx, user.email),
-    now: ctx.clock.now(),
+    now,
   };
 }

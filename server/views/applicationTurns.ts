@@ -6,9 +6,10 @@ import { isSeenBy } from '../applications/visibility';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { statement, type Given } from '../platform/statement';
 import { postings } from '../postings/tables';
 
-function awaitsAnswerOf({ role }: Party): SQL | undefined {
+function awaitsAnswerOf({ role }: Pick<Party, 'role'>): SQL | undefined {
   return and(
     eq(applications.status, role === 'facility' ? 'applied' : 'offered'),
     eq(postings.status, 'open'),
@@ -16,22 +17,24 @@ function awaitsAnswerOf({ role }: Party): SQL | undefined {
 }
 
 /** For applications joined to their posting and their latest offer's agreement. */
-export function isTurnOf(party: Party): SQL | undefined {
+export function isTurnOf(party: Pick<Party, 'role'>): SQL | undefined {
   return or(
     awaitsAnswerOf(party),
     and(eq(agreements.status, 'awaitingSignatures'), isNull(agreements[`${party.role}SignedAt`])),
   );
 }
 
+const countTurns = statement((db, party: Given<Party>) =>
+  db
+    .select({ waiting: count() })
+    .from(applications)
+    .innerJoin(postings, eq(postings.id, applications.postingId))
+    .where(and(isSeenBy(applications, party), awaitsAnswerOf(party))),
+);
+
 /** Applicants or offers that wait for an answer. Signatures are counted with agreements. */
 export async function countApplicationTurns(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
-  const { waiting } = only(
-    await ctx.db
-      .select({ waiting: count() })
-      .from(applications)
-      .innerJoin(postings, eq(postings.id, applications.postingId))
-      .where(and(isSeenBy(applications, actor), awaitsAnswerOf(actor))),
-  );
+  const { waiting } = only(await countTurns(ctx, actor));
   return actor.role === 'facility' ? { Postings: waiting } : { Applications: waiting };
 }

@@ -1,8 +1,9 @@
-import { and, desc, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { licenceFits } from '@/helpers/rules/licences';
 import type { Application, ApplicationsQuery } from '@/types/applications';
 import type { Page } from '@/types/contract';
+import type { Instant } from '@/types/fields';
 import type { PacketStatus } from '@/types/packets';
 import { facilities, radiologists } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
@@ -12,8 +13,9 @@ import { conversations } from '../chat/tables';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, toPage } from '../platform/paging';
+import { olderThan, oneMoreThan, toPage } from '../platform/paging';
 import { absent, found } from '../platform/problems';
+import { statement, type Given } from '../platform/statement';
 import { readPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { approvedLicencesOf } from '../verification/approvedLicences';
@@ -22,19 +24,15 @@ import { packets } from '../verification/tables';
 import { isTurnOf } from './applicationTurns';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
-async function selectApplications(
-  ctx: Context,
-  party: Party,
-  which: SQL | undefined,
-  limit: number,
-): Promise<(Application & { position: number })[]> {
+type Selection = Party & ApplicationsQuery & { id?: string; postingId?: string };
+
+const selectRows = statement((db, given: Given<Selection & { now: Instant }>) => {
   const everyOffer = alias(offers, 'every_offer');
-  const latestOffer = ctx.db
+  const latestOffer = db
     .select({ position: max(everyOffer.position) })
     .from(everyOffer)
     .where(eq(everyOffer.applicationId, applications.id));
-  const now = ctx.clock.now();
-  const rows = await ctx.db
+  return db
     .select({
       ...getTableColumns(applications),
       conversationId: conversations.id,
@@ -42,7 +40,7 @@ async function selectApplications(
       radiologist: {
         fullName: radiologists.fullName,
         subspecialties: radiologists.subspecialties,
-        packetStatus: sql<PacketStatus>`coalesce(${currentPacketStatus(now)}, 'incomplete')`,
+        packetStatus: sql<PacketStatus>`coalesce(${currentPacketStatus(given.now)}, 'incomplete')`,
       },
       licences: approvedLicencesOf(applications.radiologistId),
       offer: offers,
@@ -64,9 +62,25 @@ async function selectApplications(
       and(eq(offers.applicationId, applications.id), eq(offers.position, latestOffer)),
     )
     .leftJoin(agreements, eq(agreements.offerId, offers.id))
-    .where(and(isSeenBy(applications, party), which))
+    .where(
+      and(
+        isSeenBy(applications, given),
+        given.id && eq(applications.id, given.id),
+        given.postingId && eq(applications.postingId, given.postingId),
+        given.turn && isTurnOf(given),
+        olderThan(applications.position, given),
+      ),
+    )
     .orderBy(desc(applications.position))
-    .limit(limit);
+    .limit(oneMoreThan(given));
+});
+
+async function selectApplications(
+  ctx: Context,
+  selection: Selection,
+): Promise<(Application & { position: number })[]> {
+  const now = ctx.clock.now();
+  const rows = await selectRows(ctx, { ...selection, now });
   return rows.map((row) => ({
     ...row,
     radiologist: { ...row.radiologist, licenceFit: licenceFits(row.licences, now)(row.job.state) },
@@ -78,17 +92,15 @@ export async function readApplication(
   party: Party,
   id: string,
 ): Promise<Application> {
-  return found(await selectApplications(ctx, party, eq(applications.id, id), 1), 'application');
+  return found(await selectApplications(ctx, { ...party, id, limit: 1 }), 'application');
 }
 
 export async function listApplications(
   ctx: Context,
   party: Party,
-  query: ApplicationsQuery,
-  which?: SQL,
+  query: ApplicationsQuery & { postingId?: string },
 ): Promise<Page<Application>> {
-  const onPage = and(which, query.turn && isTurnOf(party), olderThan(applications.position, query));
-  return toPage(await selectApplications(ctx, party, onPage, query.limit + 1), query);
+  return toPage(await selectApplications(ctx, { ...party, ...query }), query);
 }
 
 export async function listApplicants(
@@ -99,5 +111,5 @@ export async function listApplicants(
 ): Promise<Page<Application>> {
   const posting = await readPosting(ctx, member, postingId);
   if (posting.facilityId !== member.facilityId) throw absent('posting');
-  return listApplications(ctx, member, query, eq(applications.postingId, postingId));
+  return listApplications(ctx, member, { ...query, postingId });
 }

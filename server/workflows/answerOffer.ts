@@ -7,28 +7,32 @@ import { issuePlacementInvoice } from '../billing/placementInvoice';
 import { alignOfferFees } from '../offers/freeOffers';
 import { toFacility, toRadiologist } from '../offers/notices';
 import { answerOffer, endLiveOffers, lockOffer, type OfferRow } from '../offers/offers';
-import { offers } from '../offers/tables';
 import type { Radiologist } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { refused } from '../platform/problems';
+import { statement, type Given } from '../platform/statement';
 import { requireOpen, takeOpening } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { spendReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
 
-async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void> {
-  await endLiveOffers(ctx, eq(offers.postingId, posting.id), 'expire');
-  const waiting = await ctx.db
+const selectWaiting = statement((db, { postingId }: Given<{ postingId: string }>) =>
+  db
     .select()
     .from(applications)
     .where(
       and(
-        eq(applications.postingId, posting.id),
+        eq(applications.postingId, postingId),
         inArray(applications.status, ['applied', 'declined']),
       ),
-    );
+    ),
+);
+
+async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void> {
+  await endLiveOffers(ctx, { postingId: posting.id }, 'expire');
+  const waiting = await selectWaiting(ctx, { postingId: posting.id });
   await notify(
     ctx,
     ...waiting.map((application) =>
@@ -45,9 +49,9 @@ async function tellFacility(
   ctx: Context,
   offer: OfferRow,
   posting: PostingRow,
+  fullName: string,
   nextStep: string,
 ): Promise<void> {
-  const { fullName } = await readRadiologist(ctx, offer.radiologistId);
   const title = `Offer ${offer.status}: ${posting.title}`;
   await notify(
     ctx,
@@ -62,11 +66,15 @@ export async function acceptOffer(
 ): Promise<AgreementRow> {
   const { offer, posting } = await lockOffer(ctx, radiologist, offerId);
   if (offer.status !== 'accepted') requireOpen(ctx, posting);
-  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
+  const [isVerified, { fullName }] = await Promise.all([
+    holdsVerifiedPacket(ctx, radiologist.userId),
+    readRadiologist(ctx, radiologist.userId),
+  ]);
+  if (!isVerified)
     throw refused('Your packet is no longer verified. Finish verification, then accept.');
   const accepted = await answerOffer(ctx, offer, 'accept');
 
-  const agreement = await createAgreement(ctx, accepted, posting);
+  const agreement = await createAgreement(ctx, accepted, posting, fullName);
   const { status } = await takeOpening(ctx, posting);
   if (status === 'filled') await turnAwayTheRest(ctx, posting);
   if (offer.isFreeReplacement) {
@@ -77,7 +85,7 @@ export async function acceptOffer(
   const nextStep = leftoverDays(posting, offer, todayIn(ctx.clock, posting.timeZone))
     ? 'Sign the agreement, and post the days left over with one tap.'
     : 'Sign the agreement next.';
-  await tellFacility(ctx, accepted, posting, nextStep);
+  await tellFacility(ctx, accepted, posting, fullName, nextStep);
   return agreement;
 }
 
@@ -91,6 +99,7 @@ export async function declineOffer(
   const declined = await answerOffer(ctx, offer, 'decline', reason || null);
   // The reason stays out of the mail, where deleting the account could not erase it.
   const nextStep = reason ? 'Read why, and offer again if you like.' : 'You can offer again.';
-  await tellFacility(ctx, declined, posting, nextStep);
+  const { fullName } = await readRadiologist(ctx, radiologist.userId);
+  await tellFacility(ctx, declined, posting, fullName, nextStep);
   return declined;
 }

@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { absent, changedMeanwhile, refused } from '../platform/problems';
 import { lockTerms, requireOpen } from '../postings/postingLife';
-import { lockPosting } from '../postings/readPosting';
+import { lockPostingToApply } from '../postings/readPosting';
 import { holdsVerifiedPacket } from '../verification/packets';
 
 export async function apply(
@@ -17,10 +17,13 @@ export async function apply(
   postingId: string,
   input: NewApplication,
 ): Promise<ApplicationRow> {
-  const posting = await lockPosting(ctx, postingId);
+  const posting = await lockPostingToApply(ctx, postingId);
   if (posting.publishedAt === null) throw absent('posting');
-  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
-    throw refused('Finish verification before you apply.');
+  const [isVerified, { fullName }] = await Promise.all([
+    holdsVerifiedPacket(ctx, radiologist.userId),
+    readRadiologist(ctx, radiologist.userId),
+  ]);
+  if (!isVerified) throw refused('Finish verification before you apply.');
   requireOpen(ctx, posting);
   if (input.termsVersion !== posting.termsVersion) {
     throw changedMeanwhile(
@@ -32,7 +35,6 @@ export async function apply(
   await lockTerms(ctx, posting);
   await openConversation(ctx, application);
   await announceStep(ctx, application.id, 'applied', radiologist.userId);
-  const { fullName } = await readRadiologist(ctx, radiologist.userId);
   await notify(ctx, {
     to: { facilityId: posting.facilityId },
     topic: 'applicants',

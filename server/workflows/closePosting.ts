@@ -2,7 +2,6 @@ import { and, eq, lt } from 'drizzle-orm';
 import { plusDays } from '@/helpers/rules/days';
 import { facilities } from '../accounts/tables';
 import { endLiveOffers } from '../offers/offers';
-import { offers } from '../offers/tables';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify, type Notice } from '../platform/notify';
@@ -17,7 +16,7 @@ export async function closePosting(
   actorId: string | null = null,
 ): Promise<PostingRow> {
   const closed = await markClosed(ctx, posting);
-  const withdrawn = await endLiveOffers(ctx, eq(offers.postingId, posting.id), 'withdraw', actorId);
+  const withdrawn = await endLiveOffers(ctx, { postingId: posting.id }, 'withdraw', actorId);
   await notify(
     ctx,
     ...withdrawn.map(({ applicationId, radiologistId }): Notice => ({

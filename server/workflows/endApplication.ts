@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { readRadiologist } from '../accounts/radiologists';
 import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';
 import { announceStep } from '../applications/steps';
 import { endLiveOffers } from '../offers/offers';
-import { offers } from '../offers/tables';
 import type { FacilityMember, Radiologist } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
@@ -16,7 +14,7 @@ export async function withdrawApplication(
   const { userId } = radiologist;
   const { application, posting } = await lockApplication(ctx, radiologist, id);
   requireAllowed(application, 'withdraw');
-  const declined = await endLiveOffers(ctx, eq(offers.applicationId, id), 'decline', userId);
+  const declined = await endLiveOffers(ctx, { applicationId: id }, 'decline', userId);
   await moveApplications(ctx, [id], 'withdraw');
   await announceStep(ctx, id, 'applicationWithdrawn', userId);
   const { fullName } = await readRadiologist(ctx, userId);
@@ -36,7 +34,7 @@ export async function rejectApplicant(
 ): Promise<void> {
   const { application, posting } = await lockApplication(ctx, member, id);
   requireAllowed(application, 'reject');
-  await endLiveOffers(ctx, eq(offers.applicationId, id), 'withdraw', member.userId);
+  await endLiveOffers(ctx, { applicationId: id }, 'withdraw', member.userId);
   await moveApplications(ctx, [id], 'reject');
   await announceStep(ctx, id, 'applicantDeclined', member.userId);
   await notify(ctx, {

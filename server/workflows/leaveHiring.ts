@@ -14,8 +14,8 @@ import { notify, screensOutdated, type Notice } from '../platform/notify';
  * hold their packet, which comes after postings in the lock order, so no posting is locked here.
  */
 export async function endRadiologistsHiring(ctx: Context, userId: string): Promise<void> {
-  await lockPacket(ctx, userId, 'no key update');
-  const endedOffers = await endLiveOffers(ctx, eq(offers.radiologistId, userId), 'withdraw');
+  await lockPacket(ctx, { userId, isShared: false });
+  const endedOffers = await endLiveOffers(ctx, { radiologistId: userId }, 'withdraw');
   const { from, to } = applicationTransitions.withdraw;
   const ended = await ctx.db
     .update(applications)

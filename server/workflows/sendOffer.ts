@@ -17,6 +17,7 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
+import { counting, statement, type Given } from '../platform/statement';
 import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
@@ -26,14 +27,25 @@ const maxOffersPerApplication = 50;
 
 type Addressee = Pick<OfferRow, 'applicationId' | 'radiologistId' | 'sentBy' | 'isRevision'>;
 
+const countOffers = counting(offers, ({ applicationId }: Given<Addressee>) =>
+  eq(offers.applicationId, applicationId),
+);
+
+const insertOffer = statement((db, row: Given<typeof offers.$inferInsert>) =>
+  db.insert(offers).values(row).returning(),
+);
+
 async function requireOfferable(ctx: Context, to: Addressee, posting: PostingRow): Promise<void> {
   requireOpen(ctx, posting);
-  if (!(await holdsVerifiedPacket(ctx, to.radiologistId))) {
+  const [isVerified, sent] = await Promise.all([
+    holdsVerifiedPacket(ctx, to.radiologistId),
+    countOffers(ctx, to),
+  ]);
+  if (!isVerified) {
     throw refused(
       "This radiologist's packet is no longer verified, so they cannot be sent an offer.",
     );
   }
-  const sent = await ctx.db.$count(offers, eq(offers.applicationId, to.applicationId));
   if (sent >= maxOffersPerApplication)
     throw refused(`One applicant can be sent at most ${maxOffersPerApplication} offers.`);
 }
@@ -67,21 +79,18 @@ async function issueOffer(
   const inAWeek = after(sentAt, { days: daysToAnswer });
   const endOfStartDay = endOfDayIn(work.startOn, posting.timeZone);
   const offer = only(
-    await ctx.db
-      .insert(offers)
-      .values({
-        ...work,
-        ...to,
-        postingId: posting.id,
-        facilityId: posting.facilityId,
-        feeCents,
-        isFreeReplacement,
-        terms: input.terms,
-        status: 'sent',
-        sentAt,
-        expiresAt: endOfStartDay < inAWeek ? endOfStartDay : inAWeek,
-      })
-      .returning(),
+    await insertOffer(ctx, {
+      ...work,
+      ...to,
+      postingId: posting.id,
+      facilityId: posting.facilityId,
+      feeCents,
+      isFreeReplacement,
+      terms: input.terms,
+      status: 'sent',
+      sentAt,
+      expiresAt: endOfStartDay < inAWeek ? endOfStartDay : inAWeek,
+    }),
   );
   await announceStep(
     ctx,
@@ -138,5 +147,5 @@ export async function withdrawOffer(
   const { offer, posting } = await lockOffer(ctx, member, offerId);
   requireLive(ctx, offer);
   await notify(ctx, withdrawalNotice(offer, posting));
-  return only(await endLiveOffers(ctx, eq(offers.id, offerId), 'withdraw', member.userId));
+  return only(await endLiveOffers(ctx, { id: offerId }, 'withdraw', member.userId));
 }

@@ -1,10 +1,8 @@
-import { sql } from 'drizzle-orm';
 import { closeCodes } from '@/types/socket';
 import type { Context } from '../../platform/context';
 import { isParty } from '../access';
-import { entryFor, selectEntries, type EntryRow } from '../entries';
+import { entryFor, readEntries, type EntryRow } from '../entries';
 import { signalChannel, type Signal } from '../signals';
-import { threadEntries } from '../tables';
 import type { Connection } from './Connection';
 import type { Connections } from './Connections';
 
@@ -31,11 +29,6 @@ function deliver(connection: Connection, signal: Signal, rows: Map<string, Entry
 
 /** Passes every process's signals on to this one's sockets, in order, with one read per batch. */
 export async function startFanOut(ctx: Context, connections: Connections): Promise<void> {
-  const { driver } = ctx.database;
-  const readEntries = selectEntries(
-    driver.root,
-    sql`${threadEntries.id} = any(${sql.placeholder('ids')}::uuid[])`,
-  ).prepare('read_entries');
   const waiting: Signal[] = [];
   let isDraining = false;
 
@@ -49,7 +42,7 @@ export async function startFanOut(ctx: Context, connections: Connections): Promi
       const batch = waiting.splice(0, maxBatch);
       const ids = batch.flatMap((signal) => (signal.kind === 'entry' ? signal.entryId : []));
       try {
-        const rows = ids.length > 0 ? await readEntries.execute({ ids }) : [];
+        const rows = ids.length > 0 ? await readEntries(ctx, { ids }) : [];
         const byId = new Map(rows.map((row) => [row.id, row]));
         for (const signal of batch)
           for (const connection of connections.of(signal.to)) deliver(connection, signal, byId);
@@ -68,5 +61,5 @@ export async function startFanOut(ctx: Context, connections: Connections): Promi
     if (!isDraining) void drain();
   }
 
-  await driver.listen(signalChannel, onPayload, startOver);
+  await ctx.database.driver.listen(signalChannel, onPayload, startOver);
 }

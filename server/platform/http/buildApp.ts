@@ -9,6 +9,7 @@ import { apiPrefix } from '@/types/contract';
 import type { Capability } from '../capability';
 import type { Context } from '../context';
 import { Problem } from '../problems';
+import { compiled } from './compiled';
 import { replyWithProblem } from './errors';
 import { registerRoute, type Authenticate } from './registerRoute';
 import { addSecurityHeaders } from './securityHeaders';
@@ -49,7 +50,7 @@ export async function buildApp(
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
       (reply) =>
-        JSON.stringify(schema.parse(reply)),
+        JSON.stringify(compiled(schema).parse(reply)),
   );
   acceptEmptyJson(app);
 

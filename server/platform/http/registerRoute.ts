@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { once } from '../idempotency';
 import { invalid, refused } from '../problems';
 import { spend } from '../rateLimit';
+import { compiled } from './compiled';
 
 /** Gives the caller, or refuses with 401. */
 export type Authenticate = (request: FastifyRequest, alongside?: SQL) => Promise<Actor>;
@@ -113,7 +114,7 @@ export function registerRoute(
       if (!isManagedWrite || !actor) return route.run(ctx, call);
       // Parsed before the commit, so that a stored reply holds only what the contract names.
       return writeManaged(ctx, request, actor, async () =>
-        response.parse(await route.run(ctx, call)),
+        compiled(response).parse(await route.run(ctx, call)),
       );
     },
   });

@@ -5,7 +5,8 @@ import { facilities } from '../../accounts/tables';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
-import { olderThan, toPage } from '../../platform/paging';
+import { olderThan, oneMoreThan, toPage } from '../../platform/paging';
+import { statement, type Given } from '../../platform/statement';
 import { hasEnded } from '../../postings/postingLife';
 import {
   isVisibleTo,
@@ -26,15 +27,14 @@ function statusNow(
   return posting.status === 'open' && hasEnded(ctx, posting) ? 'closed' : posting.status;
 }
 
+const selectStanding = statement((db, { userId, id }: Given<{ userId: string; id: string }>) =>
+  db.select(standingColumns(userId)).from(postings).where(eq(postings.id, id)),
+);
+
 export async function readJob(ctx: Context, radiologist: Radiologist, id: string): Promise<Job> {
   const posting = await readPosting(ctx, radiologist, id);
   const { fitIn } = viewerOf(ctx, radiologist);
-  const standing = only(
-    await ctx.db
-      .select(standingColumns(radiologist.userId))
-      .from(postings)
-      .where(eq(postings.id, id)),
-  );
+  const standing = only(await selectStanding(ctx, { userId: radiologist.userId, id }));
   return {
     ...posting,
     ...standing,
@@ -43,17 +43,11 @@ export async function readJob(ctx: Context, radiologist: Radiologist, id: string
   };
 }
 
-export async function listSavedJobs(
-  ctx: Context,
-  radiologist: Radiologist,
-  query: PageQuery,
-): Promise<Page<FeedCard>> {
-  const { userId } = radiologist;
-  const { fitIn } = viewerOf(ctx, radiologist);
-  const rows = await ctx.db
+const selectSaved = statement((db, given: Given<Radiologist & PageQuery>) =>
+  db
     .select({
       ...jobSummaryColumns,
-      ...standingColumns(userId),
+      ...standingColumns(given.userId),
       timeZone: facilities.timeZone,
       position: savedJobs.position,
     })
@@ -62,13 +56,22 @@ export async function listSavedJobs(
     .innerJoin(facilities, withItsFacility)
     .where(
       and(
-        eq(savedJobs.radiologistId, userId),
-        isVisibleTo(radiologist),
-        olderThan(savedJobs.position, query),
+        eq(savedJobs.radiologistId, given.userId),
+        isVisibleTo(given),
+        olderThan(savedJobs.position, given),
       ),
     )
     .orderBy(desc(savedJobs.position))
-    .limit(query.limit + 1);
+    .limit(oneMoreThan(given)),
+);
+
+export async function listSavedJobs(
+  ctx: Context,
+  radiologist: Radiologist,
+  query: PageQuery,
+): Promise<Page<FeedCard>> {
+  const { fitIn } = viewerOf(ctx, radiologist);
+  const rows = await selectSaved(ctx, { ...radiologist, ...query });
   return toPage(
     rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
     query,

@@ -1,7 +1,9 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { subspecialties } from '@/types/vocabulary';
 import type { Context } from '../../platform/context';
-import { runPrepared } from './prepared';
-import { passes, type Search } from './search';
+import { only } from '../../platform/database';
+import { statement, type Given } from '../../platform/statement';
+import { passes, type Conditions, type Search } from './search';
 import { readRankedJobs, statements, type RankedJob } from './statements';
 
 interface SampledTier {
@@ -27,6 +29,21 @@ function masksInTiers(viewerMask: number, lowest: number, highest: number): stri
   });
   return `{${masks.join()}}`;
 }
+
+type Runner = (ctx: Context, input: Conditions) => Promise<{ value: unknown }[]>;
+
+function runnerOf(build: (passes: SQL) => SQL): Runner {
+  return statement((db, conditions: Given<Conditions>) =>
+    db.select({ value: sql`value` }).from(sql`(${build(passes(conditions))}) as result (value)`),
+  );
+}
+
+const runners = {
+  walk: runnerOf(statements.walk),
+  sample: runnerOf(statements.sample),
+  sort: runnerOf(statements.sort),
+  gather: runnerOf(statements.gather),
+};
 
 /** Where a cursor stands, or the very top. */
 function startOf(search: Search, cursor?: string): { tier: number; place: number } {
@@ -57,16 +74,10 @@ export async function rankJobs(
   count: number,
 ): Promise<RankedJob[]> {
   const { tier, place } = startOf(search, cursor);
-  const run = <Value = string>(name: keyof typeof statements, more = {}): Promise<Value> =>
-    runPrepared(
-      ctx,
-      {
-        name: ['feed', name, ...search.conditions].join('_'),
-        build: () => statements[name](passes(search)),
-        plansEachTime: name === 'sort',
-      },
-      { ...search.values, tier, place, count, ...more },
-    );
+  const run = async <Value = string>(name: keyof typeof statements, more = {}): Promise<Value> => {
+    const input = { ...search.conditions, ...search.values, tier, place, count, ...more };
+    return only(await runners[name](ctx, input)).value as Value;
+  };
   const gather = (lowest: number, commonTier: number): Promise<RankedJob[]> =>
     run('gather', {
       commonTier,

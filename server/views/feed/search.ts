@@ -23,21 +23,22 @@ function worksWithinDates(): SQL {
 
 // An index tests `=` as it reads, but leaves `= any` to a later, slower step.
 const conditions = {
-  type: sql`${postings.type} = (${given('types', 'text[]')})[1]`,
-  types: sql`${postings.type} = any(${given('types', 'text[]')})`,
-  state: sql`${postings.state} = (${given('states', 'text[]')})[1]`,
-  states: sql`${postings.state} = any(${given('states', 'text[]')})`,
-  remote: sql`${postings.workMode} = 'remote'`,
-  hourly: sql`${postings.hourlyCents} >= ${given('minRateCents', 'integer')}`,
-  rate: sql`${postings.rateUnit} = ${given('rateUnit', 'text')}
+  byType: sql`${postings.type} = (${given('types', 'text[]')})[1]`,
+  byTypes: sql`${postings.type} = any(${given('types', 'text[]')})`,
+  byState: sql`${postings.state} = (${given('states', 'text[]')})[1]`,
+  byStates: sql`${postings.state} = any(${given('states', 'text[]')})`,
+  byRemote: sql`${postings.workMode} = 'remote'`,
+  byHourlyRate: sql`${postings.hourlyCents} >= ${given('minRateCents', 'integer')}`,
+  byRate: sql`${postings.rateUnit} = ${given('rateUnit', 'text')}
     and ${postings.rateCents} >= ${given('minRateCents', 'integer')}`,
-  dates: worksWithinDates(),
+  byDates: worksWithinDates(),
 };
 type Condition = keyof typeof conditions;
+export type Conditions = Record<Condition, boolean>;
 
 /** Who is looking for what. The conditions shape a statement, and the values fill it. */
 export interface Search {
-  conditions: Condition[];
+  conditions: Conditions;
   mask: number;
   values: Record<string, unknown>;
 }
@@ -48,15 +49,17 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
   const licensedStates = licensed ? held.filter((one) => viewer.fitIn(one) === 'licensed') : [];
   const states = state || licensed ? [...(state ?? []), ...licensedStates] : undefined;
   const mask = subspecialtyMask(viewer.subspecialties);
-  const chosen: (Condition | false | undefined)[] = [
-    type && (type.length === 1 ? 'type' : 'types'),
-    states && (states.length === 1 ? 'state' : 'states'),
-    remote && 'remote',
-    rateUnit && (rateUnit === 'hour' ? 'hourly' : 'rate'),
-    (from ?? until) !== undefined && 'dates',
-  ];
   return {
-    conditions: chosen.filter((condition) => !!condition),
+    conditions: {
+      byType: type?.length === 1,
+      byTypes: type !== undefined && type.length !== 1,
+      byState: states?.length === 1,
+      byStates: states !== undefined && states.length !== 1,
+      byRemote: remote === true,
+      byHourlyRate: rateUnit === 'hour',
+      byRate: rateUnit !== undefined && rateUnit !== 'hour',
+      byDates: (from ?? until) !== undefined,
+    },
     mask,
     values: {
       userId,
@@ -72,6 +75,7 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
   };
 }
 
-export function passes(search: Search): SQL {
-  return and(...search.conditions.map((condition) => conditions[condition])) ?? sql`true`;
+export function passes(chosen: Conditions): SQL {
+  const names = Object.keys(conditions) as Condition[];
+  return and(...names.filter((name) => chosen[name]).map((name) => conditions[name])) ?? sql`true`;
 }

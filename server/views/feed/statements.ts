@@ -2,6 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { feedCard, type FeedCard } from '@/types/feed';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../../accounts/tables';
+import { planEachTime } from '../../platform/pipelinedClient';
 import { covered } from '../../postings/feedLayout';
 import { withItsFacility, type PostingRow } from '../../postings/readPosting';
 import { postings } from '../../postings/tables';
@@ -93,9 +94,9 @@ export const statements = {
       from ${newest()} group by 1
     ) as tiers`,
 
-  /** Ranks every job that passes. */
+  /** Ranks every job that passes. Which index is best depends on the filters' values. */
   sort: (passes: SQL): SQL =>
-    cardsOf(sql`
+    cardsOf(sql`${sql.raw(planEachTime)}
       select ${rank} from ${postings}
       where ${isOpen} and ${passes}
         and (${tierOfJob}, ${postings.publishOrder}) < (${given('tier', 'integer')}, ${given('place', 'bigint')})
