@@ -19,7 +19,9 @@ export async function drawPdf(content: PdfContent): Promise<Buffer> {
     bufferPages: true,
     info: { Title: title, Creator: productName, CreationDate: new Date(createdAt) },
   });
-  doc.registerFont('regular', fonts.regular).registerFont('bold', fonts.bold);
+  // pdfkit also takes a font that is already open, which its types do not say.
+  for (const name of ['regular', 'bold'] as const)
+    doc.registerFont(name, fonts[name]() as unknown as Buffer);
 
   let hasCodes = false;
   const typesetter = new Typesetter(doc, (text) => {

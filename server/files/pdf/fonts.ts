@@ -8,19 +8,29 @@ function readNotoSans(style: string): Buffer {
 }
 
 interface Fonts {
-  regular: Buffer;
-  bold: Buffer;
+  regular(): Font;
+  bold(): Font;
   /** The two weights have the same characters. */
   has(character: string): boolean;
 }
 
 async function readFonts(): Promise<Fonts> {
   const { create } = await import('fontkit');
-  const regular = readNotoSans('400Regular');
-  const face = create(regular) as Font;
+  // Decoding the layout tables is most of a PDF's cost, so documents share those. They must not share
+  // a font, which remembers for each glyph the characters that it first stood for.
+  const opener = (style: string): (() => Font) => {
+    const bytes = readNotoSans(style);
+    const first = create(bytes);
+    const shared = (table: string): PropertyDescriptor => ({
+      get: () => Reflect.get(first, table),
+    });
+    return () => Object.create(create(bytes), { GPOS: shared('GPOS'), GSUB: shared('GSUB') });
+  };
+  const regular = opener('400Regular');
+  const face = regular();
   return {
     regular,
-    bold: readNotoSans('600SemiBold'),
+    bold: opener('600SemiBold'),
     has: (character) => face.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
   };
 }
