@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { provideChromium } from './scripts/programs';
 
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: '__tests__/e2e',
   globalSetup: './__tests__/support/demoTemplate.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
+  build: { external: ['**/dist/server/**'] },
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -64,6 +64,7 @@ export async function buildServer(): Promise<void> {
   await build({
     entryPoints: {
       cli: 'server/cli.ts',
+      startDemo: 'server/demo/startDemo.ts',
       pdfProcess: 'server/files/pdf/pdfProcess.ts',
       photoProcess: 'server/files/photo/photoProcess.ts',
     },

@@ -1,5 +1,5 @@
-import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
+import seedTemplate from '../__tests__/support/demoTemplate';
 import { buildWebApp } from './buildSteps';
 import { provideChromium, providePostgres } from './programs';
 import { run, type Step } from './run';
@@ -22,8 +22,8 @@ const checks: Step[] = [
 const suites: Step[] = [
   { name: 'Rule and server tests', command: 'vitest run' },
   { name: 'Screen tests for iOS and Android', command: 'jest' },
-  { name: 'Browser tests', command: 'playwright test' },
 ];
+const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
 
 const failed: string[] = [];
 let passedCount = 0;
@@ -42,14 +42,16 @@ async function attempt(step: Step): Promise<void> {
 providePostgres();
 process.env.CHROMIUM_PATH = await provideChromium();
 
-const tasks = [buildWebApp, ...checks.map((check) => () => attempt(check))];
-await Promise.all(
-  Array.from({ length: Math.min(availableParallelism(), 3) }, async () => {
-    for (let task = tasks.shift(); task; task = tasks.shift()) await task();
-  }),
-);
-// One at a time, since each suite uses every core.
-for (const suite of suites) await attempt(suite);
+const tearDown = await seedTemplate();
+const tasks = [
+  () => buildWebApp().then(() => attempt(browserTests), () => void failed.push('Web app build')),
+  ...[...suites, ...checks].map((step) => () => attempt(step)),
+];
+// Two at a time, so that one has the processor while the other waits.
+async function takeTasks(): Promise<void> {
+  for (let task = tasks.shift(); task; task = tasks.shift()) await task();
+}
+await Promise.all([takeTasks(), takeTasks()]).finally(tearDown);
 
 if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
 console.log(`${passedCount} passed, ${failed.length} failed`);

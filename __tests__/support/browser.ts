@@ -1,4 +1,5 @@
 import { mkdirSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
@@ -8,16 +9,16 @@ import {
   type Page,
 } from '@playwright/test';
 import { format, parseISO } from 'date-fns';
-import type { ServerProcess } from '../../scripts/serverProcess';
+import { createLog } from '../../server/platform/log';
 import { Client } from './client';
-import { startCopyOfDemo } from './demoTemplate';
+import { copyOfDemo } from './demoTemplate';
 
 export { expect };
 export const desktop = { viewport: { width: 1280, height: 860 } };
 
 interface Fixtures {
   /** The built demo, on this test's own PostgreSQL database. */
-  demo: ServerProcess & { databaseUrl?: string };
+  demo: { url: string; databaseUrl?: string };
   /** Calls the API as an account, to set a scene quickly. */
   api: (email: string) => Promise<Client>;
   /** Opens an address in a browser of its own, signed in unless `email` is null. */
@@ -27,10 +28,15 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async demo({}, use) {
-    const demo = await startCopyOfDemo();
-    await use(demo);
-    await demo.stop('SIGKILL');
-    expect(demo.output(), 'the server logged an error').not.toContain('"level":50');
+    const errors: string[] = [];
+    const log = createLog('error', { write: (line) => void errors.push(line) });
+    // Loading the server takes longer than most tests, so each worker does it once.
+    const { startDemo } = await import(pathToFileURL('dist/server/startDemo.mjs').href);
+    const copy = await copyOfDemo();
+    const demo = await startDemo({ ...copy, host: '127.0.0.1', port: 0 }, log);
+    await use({ url: demo.url, databaseUrl: copy.databaseUrl });
+    await demo.stop();
+    expect(errors, 'the server logged an error').toEqual([]);
   },
 
   api: ({ demo }, use) => use((email) => Client.signIn(demo.url, email)),

@@ -6,8 +6,9 @@ import { createDatabase, startPostgres } from '../../scripts/localPostgres';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from './client';
 
-/** Seeds the demo on PostgreSQL once, for tests to copy. */
+/** Seeds the demo on PostgreSQL once, for tests to copy. The suites of `npm test` share one. */
 export default async function setUp() {
+  if (process.env.TEST_TEMPLATE_URL) return () => {};
   await buildServer();
   const postgres = await startPostgres();
   const scratch = mkdtempSync(join(tmpdir(), 'marketplace-tests-'));
