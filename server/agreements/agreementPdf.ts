@@ -1,7 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-import { sides } from '@/helpers/rules/agreements';
-import type { Side } from '@/types/agreements';
 import type { Instant } from '@/types/fields';
+import { sides, type Side } from '@/types/vocabulary';
 import { storeFile } from '../files/files';
 import type { Block } from '../files/pdf/blocks';
 import { renderPdf } from '../files/pdf/renderPdf';

@@ -6,8 +6,7 @@ import {
   type AgreedTerms,
 } from '@/helpers/format/agreementWording';
 import { scheduleOf } from '@/helpers/rules/schedule';
-import type { Side } from '@/types/agreements';
-import type { TimeZone } from '@/types/vocabulary';
+import type { Side, TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import type { OfferRow } from '../offers/offers';
 import type { Party } from '../platform/actor';

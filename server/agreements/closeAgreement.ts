@@ -1,6 +1,6 @@
 import { agreementTransitions, otherSide } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
-import type { Side } from '@/types/agreements';
+import type { Side } from '@/types/vocabulary';
 import { releaseApplication } from '../applications/applications';
 import { announceStep } from '../applications/steps';
 import { todayIn } from '../platform/clock';

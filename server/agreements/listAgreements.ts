@@ -5,7 +5,7 @@ import type { TabCounts } from '@/types/tabCounts';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { involves } from '../platform/ownership';
-import { oneMoreThan, toPage } from '../platform/paging';
+import { moreThan, toPage } from '../platform/paging';
 import { counting, statement, type Given } from '../platform/statement';
 import { agreements } from './tables';
 
@@ -25,7 +25,7 @@ const selectPage = statement((db, given: Given<Party & PageQuery>) => {
     .from(agreements)
     .where(and(involves(agreements, given), given.cursor && lt(position, given.cursor)))
     .orderBy(desc(position))
-    .limit(oneMoreThan(given));
+    .limit(moreThan(given));
 });
 
 export async function listAgreements(

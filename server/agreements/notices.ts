@@ -1,4 +1,5 @@
-import type { AgreementStatus, Side } from '@/types/agreements';
+import type { AgreementStatus } from '@/types/agreements';
+import type { Side } from '@/types/vocabulary';
 import type { Notice } from '../platform/notify';
 import { changedMeanwhile, type Problem } from '../platform/problems';
 import { audienceOf, type AgreementRow } from './agreements';

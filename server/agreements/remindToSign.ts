@@ -1,5 +1,6 @@
 import { inArray, lte, sql } from 'drizzle-orm';
-import { awaitsSignatureOf, otherSide, sides } from '@/helpers/rules/agreements';
+import { awaitsSignatureOf, otherSide } from '@/helpers/rules/agreements';
+import { sides } from '@/types/vocabulary';
 import { after, before } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';

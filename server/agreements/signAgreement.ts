@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
-import { agreementTransitions, otherSide, sides } from '@/helpers/rules/agreements';
+import { agreementTransitions, otherSide } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
 import { errorIn } from '@/helpers/rules/workErrors';
 import type { Signature } from '@/types/agreements';
+import { sides } from '@/types/vocabulary';
 import { announceStep } from '../applications/steps';
 import { unprintableIn } from '../files/pdf/fonts';
 import type { Party } from '../platform/actor';

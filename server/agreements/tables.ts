@@ -10,8 +10,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { AgreementStatus, Clause, Side } from '@/types/agreements';
-import type { JobType, RateUnit } from '@/types/vocabulary';
+import type { AgreementStatus, Clause } from '@/types/agreements';
+import type { Side, JobType, RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { offers } from '../offers/tables';

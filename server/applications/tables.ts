@@ -26,6 +26,6 @@ export const applications = pgTable(
     unique('one_application_per_posting').on(table.radiologistId, table.postingId),
     index().on(table.postingId, table.position),
     index().on(table.radiologistId, table.position),
-    index().on(table.facilityId),
+    index().on(table.facilityId, table.position),
   ],
 );

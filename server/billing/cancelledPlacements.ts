@@ -1,4 +1,4 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { invoiceTransitions } from '@/helpers/rules/invoiceStates';
 import { allows } from '@/helpers/rules/transitions';
 import type { InvoiceStatus, PlacementDecision } from '@/types/invoices';
@@ -11,8 +11,6 @@ import { lockInvoice } from './moveInvoice';
 import { forgiveInvoice, lockPlacementInvoice } from './placementInvoice';
 import { numberOf, totalOf } from './readInvoices';
 import { invoices } from './tables';
-
-export const isUnderReview = isNotNull(invoices.underReviewSince);
 
 /** Cancelling removes no invoice, or the two sides could cancel and carry on with the hire. */
 export const reviewCancelledPlacement = onEvent(agreementCancelled, async (ctx, agreement) => {

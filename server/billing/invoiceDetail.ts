@@ -6,7 +6,7 @@ import type { FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { hasEnteredBankFile } from './payments';
-import { readInvoice, visibleTo } from './readInvoices';
+import { readInvoice } from './readInvoices';
 
 async function cancellationOf(
   ctx: Context,
@@ -40,7 +40,7 @@ export async function readInvoiceDetail(
   actor: FacilityMember | Operator,
   id: string,
 ): Promise<InvoiceDetail> {
-  const invoice = await readInvoice(ctx, id, visibleTo(actor));
+  const invoice = await readInvoice(ctx, id, actor);
   const { billingEmail } = await readFacility(ctx, invoice.facilityId);
   return {
     ...invoice,

@@ -1,13 +1,19 @@
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
-import type { Page, PageQuery } from '@/types/contract';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import type { Page } from '@/types/contract';
 import type { Invoice, InvoiceQuery } from '@/types/invoices';
-import type { FacilityMember, Operator } from '../platform/actor';
+import type { TabCounts } from '@/types/tabCounts';
+import type { Actor, FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, toPage } from '../platform/paging';
+import { moreThan, olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
+import { counting, isAmong, statement, type Given } from '../platform/statement';
 import { invoiceLines, invoices } from './tables';
 
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+type Reader = Pick<FacilityMember, 'role' | 'facilityId'> | Pick<Operator, 'role'>;
+
+const isUnderReview = isNotNull(invoices.underReviewSince);
 
 export function numberOf({ position }: Pick<InvoiceRow, 'position'>): string {
   return `INV-${String(position).padStart(6, '0')}`;
@@ -17,52 +23,68 @@ export function totalOf(amounts: Pick<InvoiceRow, 'lineTotalCents' | 'feeCents'>
   return amounts.lineTotalCents + amounts.feeCents;
 }
 
-export function visibleTo(actor: FacilityMember | Operator): SQL | undefined {
+function visibleTo(actor: Given<Reader>): SQL | undefined {
   return actor.role === 'facility' ? eq(invoices.facilityId, actor.facilityId) : undefined;
 }
 
-export async function pageOfInvoices(
-  ctx: Context,
-  filter: SQL | undefined,
-  query: PageQuery,
-): Promise<Page<Invoice>> {
-  const { items, nextCursor } = toPage(
-    await ctx.db
-      .select()
-      .from(invoices)
-      .where(and(filter, olderThan(invoices.position, query)))
-      .orderBy(desc(invoices.position))
-      .limit(query.limit + 1),
-    query,
-  );
-  const ids = items.map(({ id }) => id);
-  const lines = await ctx.db
+type Selection = Reader & InvoiceQuery & { id?: string; onlyUnderReview?: boolean };
+
+const selectInvoices = statement((db, given: Given<Selection>) =>
+  db
+    .select()
+    .from(invoices)
+    .where(
+      and(
+        visibleTo(given),
+        given.id && eq(invoices.id, given.id),
+        given.status && eq(invoices.status, given.status),
+        given.onlyUnderReview ? isUnderReview : undefined,
+        olderThan(invoices.position, given),
+      ),
+    )
+    .orderBy(desc(invoices.position))
+    .limit(moreThan(given)),
+);
+
+const selectLines = statement((db, { ids }: Given<{ ids: string[] }>) =>
+  db
     .select()
     .from(invoiceLines)
-    .where(inArray(invoiceLines.invoiceId, ids))
-    .orderBy(invoiceLines.position);
+    .where(isAmong(invoiceLines.invoiceId, ids))
+    .orderBy(invoiceLines.position),
+);
+
+export async function listInvoices(ctx: Context, selection: Selection): Promise<Page<Invoice>> {
+  const { items, nextCursor } = toPage(await selectInvoices(ctx, selection), selection);
+  const lines = new Map(items.map(({ id }): [string, Invoice['lines']] => [id, []]));
+  for (const line of await selectLines(ctx, { ids: [...lines.keys()] }))
+    lines.get(line.invoiceId)?.push(line);
   return {
     nextCursor,
-    items: items.map((invoice) => ({
-      ...invoice,
-      number: numberOf(invoice),
-      totalCents: totalOf(invoice),
-      isUnderReview: invoice.underReviewSince !== null,
-      lines: lines.filter((line) => line.invoiceId === invoice.id),
-    })),
+    items: items.map((invoice) =>
+      Object.assign(invoice, {
+        number: numberOf(invoice),
+        totalCents: totalOf(invoice),
+        isUnderReview: invoice.underReviewSince !== null,
+        lines: lines.get(invoice.id) ?? [],
+      }),
+    ),
   };
 }
 
-export function listInvoices(
+export async function readInvoice(
   ctx: Context,
-  actor: FacilityMember | Operator,
-  query: InvoiceQuery,
-): Promise<Page<Invoice>> {
-  const hasStatus = query.status && eq(invoices.status, query.status);
-  return pageOfInvoices(ctx, and(visibleTo(actor), hasStatus), query);
+  id: string,
+  reader: Reader = { role: 'operator' },
+): Promise<Invoice> {
+  return found((await listInvoices(ctx, { ...reader, id, limit: 1 })).items, 'invoice');
 }
 
-export async function readInvoice(ctx: Context, id: string, filter?: SQL): Promise<Invoice> {
-  const { items } = await pageOfInvoices(ctx, and(eq(invoices.id, id), filter), { limit: 1 });
-  return found(items, 'invoice');
+const countWaiting = counting(invoices, (reader: Given<Reader>) =>
+  reader.role === 'operator' ? isUnderReview : and(visibleTo(reader), eq(invoices.status, 'open')),
+);
+
+export async function countInvoicesWaiting(ctx: Context, actor: Actor): Promise<TabCounts> {
+  if (actor.role === 'operator') return { CancelledPlacements: await countWaiting(ctx, actor) };
+  return actor.role === 'facility' ? { Billing: await countWaiting(ctx, actor) } : {};
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Side } from '@/types/chat';
 import type { HiringStep } from '@/types/hiringSteps';
+import type { Side } from '@/types/vocabulary';
 import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
 import { only, type Queryable } from '../platform/database';

@@ -5,14 +5,14 @@ import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, oneMoreThan, toPage } from '../platform/paging';
+import { olderThan, moreThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
 import { statement, type Given } from '../platform/statement';
 import { postings } from '../postings/tables';
 import { closedBecause, readableBy, withItsApplication } from './access';
 import { entryFor, readEntries } from './entries';
-import { conversations, threadEntries } from './tables';
-import { unreadCountFor } from './unread';
+import { conversations, readMarks, threadEntries } from './tables';
+import { unreadCountFor, withMarkOf } from './unread';
 
 const participantIds = sql<string[]>`array(select ${users.id}::text from ${users}
   where ${users.id} = ${applications.radiologistId} or ${users.facilityId} = ${applications.facilityId}
@@ -24,8 +24,22 @@ const latestId = sql<string | null>`(select ${threadEntries.id} from ${threadEnt
 
 type Selection = Party & PageQuery & { id?: string };
 
-const selectRows = statement((db, given: Given<Selection>) =>
-  db
+const selectRows = statement((db, given: Given<Selection>) => {
+  // The page is picked first, so that the other tables are read for its rows alone.
+  const page = db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .innerJoin(applications, withItsApplication)
+    .where(
+      and(
+        readableBy(given),
+        given.id && eq(conversations.id, given.id),
+        olderThan(conversations.position, given),
+      ),
+    )
+    .orderBy(desc(conversations.position))
+    .limit(moreThan(given));
+  return db
     .select({
       id: conversations.id,
       position: conversations.position,
@@ -43,16 +57,10 @@ const selectRows = statement((db, given: Given<Selection>) =>
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, eq(facilities.id, applications.facilityId))
     .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
-    .where(
-      and(
-        readableBy(given),
-        given.id && eq(conversations.id, given.id),
-        olderThan(conversations.position, given),
-      ),
-    )
-    .orderBy(desc(conversations.position))
-    .limit(oneMoreThan(given)),
-);
+    .leftJoin(readMarks, withMarkOf(given))
+    .where(sql`${conversations.id} = any(array${page})`)
+    .orderBy(desc(conversations.position));
+});
 
 async function selectConversations(
   ctx: Context,
@@ -61,7 +69,7 @@ async function selectConversations(
   const rows = await selectRows(ctx, selection);
   const entries = await readEntries(ctx, { ids: rows.flatMap((row) => row.latestId ?? []) });
   const latest = new Map(entries.map((row) => [row.conversationId, entryFor(selection.role, row)]));
-  return rows.map((row) => ({ ...row, latest: latest.get(row.id) ?? null }));
+  return rows.map((row) => Object.assign(row, { latest: latest.get(row.id) ?? null }));
 }
 
 export async function listConversations(

@@ -1,14 +1,15 @@
 import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { deletedName } from '@/types/accounts';
-import type { Message, Side, ThreadEntry } from '@/types/chat';
+import type { Message, ThreadEntry } from '@/types/chat';
 import type { Page, PageQuery } from '@/types/contract';
+import type { Side } from '@/types/vocabulary';
 import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { fileInfoOf } from '../files/files';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database';
-import { oneMoreThan, toPage } from '../platform/paging';
+import { moreThan, toPage } from '../platform/paging';
 import { isAmong, statement, type Given } from '../platform/statement';
 import { isShownToFacility, requireConversation, withItsApplication } from './access';
 import { conversations, threadEntries } from './tables';
@@ -77,7 +78,7 @@ const selectThread = statement((db, given: Given<ThreadQuery & { conversationId:
     given.cursor && sql`${threadEntries.sequence} < ${given.cursor}::bigint`,
     given.onlyMessages ? isNull(threadEntries.step) : undefined,
   );
-  return selectEntries(db, onPage).orderBy(desc(threadEntries.sequence)).limit(oneMoreThan(given));
+  return selectEntries(db, onPage).orderBy(desc(threadEntries.sequence)).limit(moreThan(given));
 });
 
 export async function listThread(

@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
-import { sides, type Side } from '@/types/chat';
+import { sides, type Side } from '@/types/vocabulary';
 import { facilities, radiologists } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { before } from '../platform/clock';

@@ -10,8 +10,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Side } from '@/types/chat';
 import type { HiringStep } from '@/types/hiringSteps';
+import type { Side } from '@/types/vocabulary';
 import { users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { instant, primaryId } from '../platform/columns';
@@ -59,6 +59,10 @@ export const threadEntries = pgTable(
   },
   (table) => [
     unique('one_entry_per_sequence').on(table.conversationId, table.sequence),
+    // Counts what is unread without reading the table, or the hiring steps.
+    index('messages_in_order')
+      .on(table.conversationId, table.sequence, table.senderSide)
+      .where(sql`${table.senderSide} is not null`),
     unique('one_message_per_client_id').on(table.senderId, table.clientId),
     check(
       'messages_have_a_sender',

@@ -1,4 +1,4 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { TabCounts } from '@/types/tabCounts';
 import { applications } from '../applications/tables';
 import type { Actor, Party } from '../platform/actor';
@@ -10,19 +10,28 @@ import { sendSignal } from './signals';
 import { conversations, readMarks, threadEntries } from './tables';
 
 /** The other side's messages after this person's own mark: each colleague has their own. */
-export function unreadCountFor({ userId, role }: Given<Party>): SQL<number> {
-  return sql`(select count(*)::int from ${threadEntries}
-    where ${threadEntries.conversationId} = ${conversations.id}
+function isUnreadBy({ role }: Given<Party>): SQL {
+  return sql`${threadEntries.conversationId} = ${conversations.id}
     and ${threadEntries.senderSide} <> ${role}
-    and ${threadEntries.sequence} > coalesce((select ${readMarks.sequence} from ${readMarks}
-      where ${readMarks.userId} = ${userId} and ${readMarks.conversationId} = ${conversations.id}), 0))`;
+    and ${threadEntries.sequence} > coalesce(${readMarks.sequence}, 0)`;
+}
+
+export function withMarkOf({ userId }: Given<Party>): SQL | undefined {
+  return and(eq(readMarks.userId, userId), eq(readMarks.conversationId, conversations.id));
+}
+
+/** For conversations left-joined `withMarkOf` the party. */
+export function unreadCountFor(party: Given<Party>): SQL<number> {
+  return sql`(select count(*)::int from ${threadEntries} where ${isUnreadBy(party)})`;
 }
 
 const sumUnread = statement((db, party: Given<Party>) =>
   db
-    .select({ Conversations: sql<number>`coalesce(sum(${unreadCountFor(party)}), 0)::int` })
+    .select({ Conversations: count() })
     .from(conversations)
     .innerJoin(applications, withItsApplication)
+    .leftJoin(readMarks, withMarkOf(party))
+    .innerJoin(threadEntries, isUnreadBy(party))
     .where(readableBy(party)),
 );
 

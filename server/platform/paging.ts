@@ -1,6 +1,6 @@
 import { lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Page, PageQuery } from '@/types/contract';
-import type { Given, OrGiven } from './statement';
+import type { OrGiven } from './statement';
 
 /** For lists that run newest first: the rows after the cursor. */
 export function olderThan(
@@ -10,13 +10,16 @@ export function olderThan(
   return cursor === undefined ? undefined : lt(position, cursor);
 }
 
-/** The `limit + 1` of `toPage`, for a statement. */
-export function oneMoreThan({ limit }: Given<Pick<PageQuery, 'limit'>>): Placeholder {
+/**
+ * How many rows a statement fetches for `toPage`. PostgreSQL keeps a plan only if it can see the
+ * number, which is rounded up so that few texts result.
+ */
+export function moreThan({ limit }: Pick<PageQuery, 'limit'>): Placeholder {
   // Drizzle takes any SQL as a limit, although its types do not say so.
-  return sql`${limit} + 1` as unknown as Placeholder;
+  return sql.raw(String(Math.ceil(limit / 10) * 10 + 1)) as unknown as Placeholder;
 }
 
-/** Makes a page of rows that were fetched with `limit + 1`; the extra one shows that more follow. */
+/** Makes a page of rows that were fetched past the limit; an extra one shows that more follow. */
 export function toPage<Row extends { position: number | string }>(
   rows: Row[],
   { limit }: Pick<PageQuery, 'limit'>,

@@ -11,7 +11,8 @@ const names = new Map<string, string>();
 function nameFor(text: string, values: unknown[]): string | undefined {
   const known = names.get(text);
   if (known || names.size === maxNames) return known;
-  if (values.length === 0 || values.length > maxNamedValues || text.includes(planEachTime)) return;
+  // Several statements in one text cannot be given a name.
+  if (/;\s*\S/.test(text) || values.length > maxNamedValues || text.includes(planEachTime)) return;
   names.set(text, `statement_${names.size}`);
   return names.get(text);
 }

@@ -3,14 +3,16 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from './context';
 import { only, type Queryable } from './database';
 
+const keptKeys = ['role', 'limit'] as const;
+type KeptKey = (typeof keptKeys)[number];
 type Kept = boolean | null | undefined;
 
 /**
- * A statement's input as its builder sees it. Roles, booleans and what is absent are themselves, so
- * that they can shape the SQL. Every other value is a placeholder.
+ * A statement's input as its builder sees it. The role, the limit, booleans and what is absent are
+ * themselves, so that they can shape the SQL. Every other value is a placeholder.
  */
 export type Given<Input> = {
-  [Key in keyof Input]: Key extends 'role'
+  [Key in keyof Input]: Key extends KeptKey
     ? Input[Key]
     : Extract<Input[Key], Kept> | Slot<Input[Key]>;
 };
@@ -37,7 +39,12 @@ interface Prepared<Result> {
 const maxShapes = 128;
 
 function isKept(key: string, value: unknown): boolean {
-  return value === undefined || value === null || typeof value === 'boolean' || key === 'role';
+  return (
+    value === undefined ||
+    value === null ||
+    typeof value === 'boolean' ||
+    keptKeys.includes(key as KeptKey)
+  );
 }
 
 /**

@@ -82,6 +82,9 @@ export const postings = pgTable(
   (table) => [
     ...feedIndexes(table),
     index().on(table.facilityId, table.position),
+    index('open_postings_in_order')
+      .on(table.position)
+      .where(sql`${table.status} = 'open'`),
     index('postings_to_close')
       .on(table.endOn)
       .where(sql`${table.status} = 'open'`),

@@ -1,21 +1,17 @@
-import { and, eq } from 'drizzle-orm';
 import { invoiceRoutes } from '@/types/invoices';
-import {
-  decideCancelledPlacement,
-  isUnderReview,
-  reviewCancelledPlacement,
-} from '../billing/cancelledPlacements';
+import { decideCancelledPlacement, reviewCancelledPlacement } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
 import { mailInvoice, makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
 import { readInvoiceDetail } from '../billing/invoiceDetail';
 import { recordPayment, takeBackPayment } from '../billing/payments';
-import { listInvoices, pageOfInvoices, readInvoice, visibleTo } from '../billing/readInvoices';
-import { invoices } from '../billing/tables';
+import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
 import { handle, type Capability } from '../platform/capability';
 
 export const billing: Capability = {
   routes: [
-    handle(invoiceRoutes.list, (ctx, { actor, query }) => listInvoices(ctx, actor, query)),
+    handle(invoiceRoutes.list, (ctx, { actor, query }) =>
+      listInvoices(ctx, { ...actor, ...query }),
+    ),
     handle(invoiceRoutes.read, (ctx, { actor, params }) =>
       readInvoiceDetail(ctx, actor, params.id),
     ),
@@ -27,8 +23,8 @@ export const billing: Capability = {
       await takeBackPayment(ctx, actor, params.id);
       return readInvoice(ctx, params.id);
     }),
-    handle(invoiceRoutes.listCancelledPlacements, (ctx, { query }) =>
-      pageOfInvoices(ctx, isUnderReview, query),
+    handle(invoiceRoutes.listCancelledPlacements, (ctx, { actor, query }) =>
+      listInvoices(ctx, { ...actor, ...query, onlyUnderReview: true }),
     ),
     handle(invoiceRoutes.decideCancelledPlacement, async (ctx, { params, body }) => {
       await decideCancelledPlacement(ctx, params.id, body.decision);
@@ -39,12 +35,5 @@ export const billing: Capability = {
   sweeps: [closeMonths],
   reactions: [reviewCancelledPlacement],
   fileAccess: { invoice: mayReadInvoicePdf },
-  async countWaiting(ctx, actor) {
-    if (actor.role === 'operator') {
-      return { CancelledPlacements: await ctx.db.$count(invoices, isUnderReview) };
-    }
-    if (actor.role !== 'facility') return {};
-    const isOwed = and(visibleTo(actor), eq(invoices.status, 'open'));
-    return { Billing: await ctx.db.$count(invoices, isOwed) };
-  },
+  countWaiting: countInvoicesWaiting,
 };

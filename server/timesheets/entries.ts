@@ -15,7 +15,8 @@ import { timesheetEntries } from './tables';
 export type EntryRow = typeof timesheetEntries.$inferSelect;
 export type EntryView = EntryRow & TimesheetEntry;
 
-export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
+/** Written out, so that a plan made for any values can still use the indexes of open entries. */
+export const isOpen = inArray(timesheetEntries.status, [...openStatuses]).inlineParams();
 
 const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
 const viewColumns = {
@@ -41,12 +42,11 @@ export function toViews(
   const now = ctx.clock.now();
   return rows.map((row) => {
     const isStillOpen = allows(entryTransitions.confirm, row.status);
-    return {
-      ...row,
+    return Object.assign(row, {
       valueCents: chargeFor(row.rateCents, row.quantity).workCents,
       isFlagged: isStillOpen && row.flagsAt <= now,
       isWithOperator: isStillOpen && row.escalatesAt <= now,
-    };
+    });
   });
 }
 

@@ -9,7 +9,7 @@ import type { Actor, Operator, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
-import { oneMoreThan, toPage } from '../platform/paging';
+import { moreThan, toPage } from '../platform/paging';
 import { counting, statement, type Given } from '../platform/statement';
 import { isOpen, selectEntries, toViews } from './entries';
 import { timesheetEntries } from './tables';
@@ -33,15 +33,16 @@ function byWorkDate(
   const [order, follows] = first === 'oldest' ? [asc, gt] : [desc, lt];
   return selectEntries(db, and(where, query.cursor && follows(place, query.cursor)))
     .orderBy(order(place))
-    .limit(oneMoreThan(query));
+    .limit(moreThan(query));
 }
 
 function pageOf(ctx: Context, rows: Awaited<Selection>, query: PageQuery): Page<TimesheetEntry> {
   return toPage(
-    toViews(ctx, rows).map((entry) => ({
-      ...entry,
-      position: daysBetween(firstDay, entry.workDate) * perDay + entry.position,
-    })),
+    toViews(ctx, rows).map((entry) =>
+      Object.assign(entry, {
+        position: daysBetween(firstDay, entry.workDate) * perDay + entry.position,
+      }),
+    ),
     query,
   );
 }

@@ -1,5 +1,4 @@
-import { sides } from '@/helpers/rules/agreements';
-import type { Side } from '@/types/agreements';
+import { sides, type Side } from '@/types/vocabulary';
 import { audienceOf } from '../agreements/agreements';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';

@@ -1,7 +1,6 @@
 import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { formatEntryCount } from '@/helpers/format/timesheets';
-import { sides } from '@/helpers/rules/agreements';
-import type { Side } from '@/types/agreements';
+import { sides, type Side } from '@/types/vocabulary';
 import { users } from '../accounts/tables';
 import { audienceOf } from '../agreements/agreements';
 import type { Context } from '../platform/context';

@@ -1,8 +1,8 @@
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
-import { sides } from '@/helpers/rules/agreements';
 import { entryTransitions } from '@/helpers/rules/timesheets';
 import type { Decision, WithReason } from '@/types/timesheets';
+import { sides } from '@/types/vocabulary';
 import type { FacilityMember, Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';

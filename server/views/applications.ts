@@ -13,7 +13,7 @@ import { conversations } from '../chat/tables';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, oneMoreThan, toPage } from '../platform/paging';
+import { olderThan, moreThan, toPage } from '../platform/paging';
 import { absent, found } from '../platform/problems';
 import { statement, type Given } from '../platform/statement';
 import { readPosting, withItsFacility } from '../postings/readPosting';
@@ -22,7 +22,7 @@ import { approvedLicencesOf } from '../verification/approvedLicences';
 import { currentPacketStatus } from '../verification/packetStatus';
 import { packets } from '../verification/tables';
 import { isTurnOf } from './applicationTurns';
-import { jobSummaryColumns } from './jobSummaryColumns';
+import { jobSummaryJson } from './jobSummaryColumns';
 
 type Selection = Party & ApplicationsQuery & { id?: string; postingId?: string };
 
@@ -36,7 +36,7 @@ const selectRows = statement((db, given: Given<Selection & { now: Instant }>) =>
     .select({
       ...getTableColumns(applications),
       conversationId: conversations.id,
-      job: jobSummaryColumns,
+      job: jobSummaryJson,
       radiologist: {
         fullName: radiologists.fullName,
         subspecialties: radiologists.subspecialties,
@@ -72,7 +72,7 @@ const selectRows = statement((db, given: Given<Selection & { now: Instant }>) =>
       ),
     )
     .orderBy(desc(applications.position))
-    .limit(oneMoreThan(given));
+    .limit(moreThan(given));
 });
 
 async function selectApplications(
@@ -81,10 +81,14 @@ async function selectApplications(
 ): Promise<(Application & { position: number })[]> {
   const now = ctx.clock.now();
   const rows = await selectRows(ctx, { ...selection, now });
-  return rows.map((row) => ({
-    ...row,
-    radiologist: { ...row.radiologist, licenceFit: licenceFits(row.licences, now)(row.job.state) },
-  }));
+  return rows.map((row) => {
+    const { state } = row.job;
+    const licenceFit = licenceFits(
+      row.licences.filter((one) => one.state === state),
+      now,
+    )(state);
+    return Object.assign(row, { radiologist: { ...row.radiologist, licenceFit } });
+  });
 }
 
 export async function readApplication(

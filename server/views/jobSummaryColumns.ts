@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { jobSummary, type JobSummary } from '@/types/postings';
 import { postingColumns } from '../postings/readPosting';
 
@@ -5,3 +6,14 @@ import { postingColumns } from '../postings/readPosting';
 export const jobSummaryColumns = Object.fromEntries(
   jobSummary.keyof().options.map((field) => [field, postingColumns[field]]),
 ) as Pick<typeof postingColumns, keyof JobSummary>;
+
+/** Columns under their own names, for a row that is to become JSON. */
+export function asFields(columns: Record<string, SQLWrapper>): SQL {
+  const fields = Object.entries(columns).map(
+    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+  );
+  return sql.join(fields, sql`, `);
+}
+
+/** The same as one column, which is several times quicker to read than its twenty. */
+export const jobSummaryJson = sql<JobSummary>`(select row_to_json(job) from (select ${asFields(jobSummaryColumns)}) as job)`;

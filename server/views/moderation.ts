@@ -14,21 +14,19 @@ import type { ModeratedFacility, ModeratedPosting, SearchQuery } from '@/types/m
 import { facilities } from '../accounts/tables';
 import { fileInfoOf } from '../files/files';
 import type { Context } from '../platform/context';
-import { olderThan, toPage } from '../platform/paging';
+import { moreThan, olderThan, toPage } from '../platform/paging';
+import { statement, type Given } from '../platform/statement';
 import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 
-const isOpen = eq(postings.status, 'open');
+const isOpen = eq(postings.status, 'open').inlineParams();
 
-function mentions({ search }: SearchQuery, ...columns: Column[]): SQL | undefined {
+function mentions({ search }: Given<SearchQuery>, ...columns: Column[]): SQL | undefined {
   return or(...columns.map((column) => sql`strpos(lower(${column}), lower(${search})) > 0`));
 }
 
-export async function listOpenPostings(
-  ctx: Context,
-  query: SearchQuery,
-): Promise<Page<ModeratedPosting>> {
-  const rows = await ctx.db
+const selectOpenPostings = statement((db, query: Given<SearchQuery>) =>
+  db
     .select({
       id: postings.id,
       position: postings.position,
@@ -50,18 +48,21 @@ export async function listOpenPostings(
       ),
     )
     .orderBy(desc(postings.position))
-    .limit(query.limit + 1);
-  return toPage(rows, query);
-}
+    .limit(moreThan(query)),
+);
 
-export async function listFacilities(
+export async function listOpenPostings(
   ctx: Context,
   query: SearchQuery,
-): Promise<Page<ModeratedFacility>> {
-  const rows = await ctx.db
+): Promise<Page<ModeratedPosting>> {
+  return toPage(await selectOpenPostings(ctx, query), query);
+}
+
+const selectFacilities = statement((db, query: Given<SearchQuery>) =>
+  db
     .select({
       ...getTableColumns(facilities),
-      openPostings: ctx.db.$count(postings, and(withItsFacility, isOpen)),
+      openPostings: db.$count(postings, and(withItsFacility, isOpen)),
     })
     .from(facilities)
     .where(
@@ -72,6 +73,12 @@ export async function listFacilities(
       ),
     )
     .orderBy(desc(facilities.position))
-    .limit(query.limit + 1);
-  return toPage(rows, query);
+    .limit(moreThan(query)),
+);
+
+export async function listFacilities(
+  ctx: Context,
+  query: SearchQuery,
+): Promise<Page<ModeratedFacility>> {
+  return toPage(await selectFacilities(ctx, query), query);
 }

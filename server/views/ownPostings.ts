@@ -6,7 +6,7 @@ import { facilities } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { isShownToFacilities } from '../applications/visibility';
 import type { Context } from '../platform/context';
-import { olderThan, oneMoreThan, toPage } from '../platform/paging';
+import { olderThan, moreThan, toPage } from '../platform/paging';
 import { statement, type Given } from '../platform/statement';
 import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
@@ -43,7 +43,7 @@ const selectPage = statement(
         ),
       )
       .orderBy(desc(postings.position))
-      .limit(oneMoreThan(given)),
+      .limit(moreThan(given)),
 );
 
 export async function listOwnPostings(

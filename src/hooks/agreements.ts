@@ -1,4 +1,5 @@
-import { agreementRoutes, type Side } from '@/types/agreements';
+import { agreementRoutes } from '@/types/agreements';
+import type { Side } from '@/types/vocabulary';
 import { useAccount } from './account';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';

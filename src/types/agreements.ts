@@ -3,12 +3,12 @@ import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, instant, line, text } from './fields';
 import { jobType, rateCents, rateUnit } from './postings';
 import { expectedQuantity, schedule } from './schedule';
+import { sides } from './vocabulary';
 
 export const agreementStatus = z.enum(['awaitingSignatures', 'signed', 'cancelled', 'ended']);
 export type AgreementStatus = z.infer<typeof agreementStatus>;
 
-const side = z.enum(['facility', 'radiologist']);
-export type Side = z.infer<typeof side>;
+const side = z.enum(sides);
 
 const clause = z.object({ heading: z.string(), text: z.string() });
 export type Clause = z.infer<typeof clause>;

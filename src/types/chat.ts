@@ -3,10 +3,9 @@ import { byId, done, pageOf, pageQuery, route } from './contract';
 import { id, instant, text } from './fields';
 import { fileInfo } from './files';
 import { hiringSteps } from './hiringSteps';
+import { sides } from './vocabulary';
 
 const maxMessageLength = 4000;
-export const sides = ['facility', 'radiologist'] as const;
-export type Side = (typeof sides)[number];
 
 const entry = z.object({
   id,

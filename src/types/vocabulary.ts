@@ -54,3 +54,7 @@ export const timeZones = [
   'Pacific/Pago_Pago',
 ] as const;
 export type TimeZone = (typeof timeZones)[number];
+
+/** The two sides of a hire. */
+export const sides = ['facility', 'radiologist'] as const;
+export type Side = (typeof sides)[number];

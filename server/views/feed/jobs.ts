@@ -5,7 +5,7 @@ import { facilities } from '../../accounts/tables';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
-import { olderThan, oneMoreThan, toPage } from '../../platform/paging';
+import { olderThan, moreThan, toPage } from '../../platform/paging';
 import { statement, type Given } from '../../platform/statement';
 import { hasEnded } from '../../postings/postingLife';
 import {
@@ -62,7 +62,7 @@ const selectSaved = statement((db, given: Given<Radiologist & PageQuery>) =>
       ),
     )
     .orderBy(desc(savedJobs.position))
-    .limit(oneMoreThan(given)),
+    .limit(moreThan(given)),
 );
 
 export async function listSavedJobs(

@@ -1,12 +1,12 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { feedCard, type FeedCard } from '@/types/feed';
+import type { FeedCard } from '@/types/feed';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../../accounts/tables';
 import { planEachTime } from '../../platform/pipelinedClient';
 import { covered } from '../../postings/feedLayout';
 import { withItsFacility, type PostingRow } from '../../postings/readPosting';
 import { postings } from '../../postings/tables';
-import { jobSummaryColumns } from '../jobSummaryColumns';
+import { asFields, jobSummaryColumns } from '../jobSummaryColumns';
 import { given } from './search';
 import { standingColumns } from './viewer';
 
@@ -40,9 +40,6 @@ export function withCards(orderedRanks: SQL): SQL {
     ...standingColumns(given('userId', 'uuid')),
     licenceFit: sql`coalesce(${given('licenceFits', 'jsonb')} ->> ${postings.state}, 'none')`,
   };
-  const fields = feedCard
-    .keyof()
-    .options.map((name) => sql`${values[name]} as ${sql.identifier(name)}`);
   // The fixed limits keep the planner to one index lookup a card, whatever it guesses of `count`.
   return sql`(
       select * from (${orderedRanks} limit ${sql.raw(String(longestPage))}) as ranks
@@ -50,7 +47,7 @@ export function withCards(orderedRanks: SQL): SQL {
     ) as picked, lateral (
       select card, ${postings.endOn}, ${facilities.timeZone}
       from ${postings} join ${facilities} on ${withItsFacility},
-        lateral (select ${sql.join(fields, sql`, `)}) as card
+        lateral (select ${asFields(values)}) as card
       where ${isOpen} and ${postings.publishOrder} = picked.place limit 1
     ) as job
     order by tier desc, place desc`;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatMoment } from '@/helpers/format/dates';
-import { sides } from '@/helpers/rules/agreements';
 import type { Agreement, Clause } from '@/types/agreements';
+import { sides } from '@/types/vocabulary';
 import { Card } from '../primitives/Card';
 import { Fact } from '../primitives/Fact';
 import { Stack } from '../primitives/Stack';

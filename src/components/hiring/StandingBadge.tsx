@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatStanding, isTurnOf, standingOf } from '@/helpers/format/standing';
-import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
+import type { Side } from '@/types/vocabulary';
 import { Badge } from '../primitives/Badge';
 
 export function StandingBadge({

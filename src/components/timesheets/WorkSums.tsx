@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatCount } from '@/helpers/format/money';
 import { addCharges, chargeFor, feePercent, type Charge } from '@/helpers/rules/fees';
-import type { Agreement, Side } from '@/types/agreements';
+import type { Agreement } from '@/types/agreements';
 import type { MonthTotal } from '@/types/timesheets';
+import type { Side } from '@/types/vocabulary';
 import { Stack } from '../primitives/Stack';
 import { SumRow } from '../primitives/SumRow';
 

@@ -1,5 +1,5 @@
-import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
+import type { Side } from '@/types/vocabulary';
 import { currentOffer } from '../rules/applications';
 
 export interface Standing {

@@ -1,4 +1,5 @@
-import type { AgreementStatus, AgreementSummary, Side } from '@/types/agreements';
+import type { AgreementStatus, AgreementSummary } from '@/types/agreements';
+import type { Side } from '@/types/vocabulary';
 import type { Transitions } from './transitions';
 
 export const agreementTransitions = {
@@ -6,8 +7,6 @@ export const agreementTransitions = {
   cancel: { from: ['awaitingSignatures'], to: 'cancelled' },
   end: { from: ['signed'], to: 'ended' },
 } as const satisfies Transitions<AgreementStatus>;
-
-export const sides: readonly Side[] = ['facility', 'radiologist'];
 
 export function otherSide(side: Side): Side {
   return side === 'facility' ? 'radiologist' : 'facility';

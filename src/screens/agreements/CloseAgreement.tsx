@@ -4,7 +4,8 @@ import { agreementTransitions } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
 import { useCancelAgreement, useEndAgreement, useSide } from '@/hooks/agreements';
 import { useKeptSheet } from '@/hooks/keptSheet';
-import { closing, type Agreement, type Side } from '@/types/agreements';
+import { closing, type Agreement } from '@/types/agreements';
+import type { Side } from '@/types/vocabulary';
 import { ReasonSheet } from '../reasons/ReasonSheet';
 
 const wording = {

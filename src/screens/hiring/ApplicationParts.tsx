@@ -4,8 +4,8 @@ import { Card } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { isTurnOf, standingOf } from '@/helpers/format/standing';
 import { useGo } from '@/hooks/navigation';
-import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
+import type { Side } from '@/types/vocabulary';
 import { linksOf } from './applicationLinks';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/primitives/Icon';
 import type { Destination } from '@/types/addresses';
-import type { Side } from '@/types/agreements';
 import type { Application } from '@/types/applications';
+import type { Side } from '@/types/vocabulary';
 
 export interface ApplicationLink {
   icon: IconName;

@@ -1,0 +1,4 @@
+DROP INDEX "applications_facility_id_index";--> statement-breakpoint
+CREATE INDEX "applications_facility_id_position_index" ON "applications" USING btree ("facility_id","position");--> statement-breakpoint
+CREATE INDEX "messages_in_order" ON "thread_entries" USING btree ("conversation_id","sequence","sender_side") WHERE "thread_entries"."sender_side" is not null;--> statement-breakpoint
+CREATE INDEX "open_postings_in_order" ON "postings" USING btree ("position") WHERE "postings"."status" = 'open';
