@@ -4,6 +4,10 @@ import typescript from 'typescript-eslint';
 
 const sources = ['*.{ts,tsx}', '{src,server,scripts,bench}/**/*.{ts,tsx}'];
 
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 export default defineConfig(
   globalIgnores(['dist', '.demo', '.expo', 'ios', 'android', 'test-results']),
   expo,
@@ -48,8 +52,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['{server,scripts,bench}/**', '__tests__/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    files: ['{server,scripts,bench}/**', '__tests__/**', 'src/{types,helpers}/**'],
+    rules: Object.fromEntries(reactRules.map((name) => [name, 'off'])),
   },
   {
     files: ['src/**/*.tsx'],

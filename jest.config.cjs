@@ -15,6 +15,7 @@ const shippedAsModules = [
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/__tests__'],
   testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
   setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
   moduleNameMapper: {

@@ -20,7 +20,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: await provideChromium(),
-      args: ['--disable-background-networking', '--use-fake-device-for-media-stream'],
+      args: [
+        '--disable-background-networking',
+        '--use-fake-device-for-media-stream',
+        // No page lives long enough to repay the optimising compiler.
+        '--js-flags=--max-optimized-bytecode-size=0',
+      ],
     },
   },
 });

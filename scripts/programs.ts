@@ -86,14 +86,21 @@ async function browserCandidates(): Promise<string[]> {
   ];
 }
 
-export async function provideChromium(): Promise<string> {
+/** Tests take the headless shell where there is one, since it needs a quarter less processor time. */
+export async function provideChromium(
+  kind: 'chromium' | 'chromium-headless-shell' = 'chromium',
+): Promise<string> {
   const elsewhere = await browserCandidates();
   return provide(
     () =>
       process.env.CHROMIUM_PATH ??
-      onPath('chromium', 'google-chrome') ??
+      onPath(kind, 'chromium', 'google-chrome') ??
       elsewhere.find(existsSync),
-    [() => installWithApt('chromium'), () => succeeds('npx playwright install chromium')],
+    [
+      () => installWithApt(kind),
+      () => installWithApt('chromium'),
+      () => succeeds('npx playwright install chromium'),
+    ],
     'Install Chromium or Chrome (apt install chromium), or set CHROMIUM_PATH to it.',
   );
 }

@@ -40,11 +40,15 @@ async function attempt(step: Step): Promise<void> {
 }
 
 providePostgres();
-process.env.CHROMIUM_PATH = await provideChromium();
+process.env.CHROMIUM_PATH = await provideChromium('chromium-headless-shell');
 
 const tearDown = await seedTemplate();
 const tasks = [
-  () => buildWebApp().then(() => attempt(browserTests), () => void failed.push('Web app build')),
+  () =>
+    buildWebApp().then(
+      () => attempt(browserTests),
+      () => void failed.push('Web app build'),
+    ),
   ...[...suites, ...checks].map((step) => () => attempt(step)),
 ];
 // Two at a time, so that one has the processor while the other waits.

@@ -121,3 +121,26 @@ test('an acceptance and a revision, withdrawal or closing never both succeed', a
     expect(agreementId !== null).toBe(replies[both.indexOf(accept)].status === 200);
   }
 });
+
+test('whoever applies just as a job is filled is refused, or is told that it was filled', async () => {
+  const facility = await server.newFacility();
+  const posting = await postJob(facility);
+  const offer = await offerTo(facility, await applyTo(server.radiologist, posting));
+  const crowd: Client[] = [];
+  while (crowd.length < 8) crowd.push(await server.newRadiologist());
+  const apply = (one: Client) =>
+    one.call('POST', `/postings/${posting.id}/applications`, { termsVersion: 1 });
+
+  const early = crowd.slice(0, 4).map(apply);
+  const accepting = server.radiologist.post(`/offers/${offer.id}/accept`);
+  await early[0];
+  const replies = await Promise.all([...early, ...crowd.slice(4).map(apply)]);
+  await accepting;
+  for (const [at, { status, body }] of replies.entries()) {
+    const mail = await server.mailTo(crowd[at].user.email);
+    const isTold = mail.some(({ subject }) => subject === 'Night cover has been filled');
+    expect([status, body.detail]).toEqual(
+      isTold ? [200, undefined] : [409, 'This job has been filled.'],
+    );
+  }
+});

@@ -1,6 +1,5 @@
 import { mkdirSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
-import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
   expect,
@@ -10,6 +9,7 @@ import {
 } from '@playwright/test';
 import { format, parseISO } from 'date-fns';
 import { createLog } from '../../server/platform/log';
+import { axeViolations } from './axe';
 import { Client } from './client';
 import { copyOfDemo } from './demoTemplate';
 
@@ -99,20 +99,9 @@ export async function pickDays(page: Page, ...days: string[]) {
  * the screen at phone and desktop size, light and dark.
  */
 export async function inspect(page: Page, name: string) {
-  const check = async () => {
-    const { violations } = await new AxeBuilder({ page })
-      // The app has no frames, so axe can run in the page without opening a second one.
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`)),
-      name,
-    ).toEqual([]);
-  };
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await page.mouse.move(0, 0);
-  await check();
+  expect(await axeViolations(page), name).toEqual([]);
 
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
@@ -127,6 +116,7 @@ export async function inspect(page: Page, name: string) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(200);
       await page.screenshot({ path: `${folder}/${name}-${size}-${colorScheme}.png` });
+      expect.soft(await axeViolations(page), `${name}, ${size}, ${colorScheme}`).toEqual([]);
     }
   }
   await page.setViewportSize(before);

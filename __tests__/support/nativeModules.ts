@@ -43,3 +43,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 globalThis.WebSocket = jest.requireActual('ws');
+
+// React records a stack for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { statement, type Given } from '../../platform/statement';
 import { passes, type Conditions, type Search } from './search';
-import { readRankedJobs, statements, type RankedJob } from './statements';
+import { readRankedJobs, statements, walkLength, type RankedJob } from './statements';
 
 interface SampledTier {
   tier: number;
@@ -87,6 +87,12 @@ export async function rankJobs(
 
   const walked = readRankedJobs(await run('walk'));
   if (walked.length === count) return walked;
+  // So near the oldest job, the walk has seen the whole of its tier.
+  if (place <= walkLength) {
+    if (tier === 0) return walked;
+    const nextTier = `${tier - 1}-${Number.MAX_SAFE_INTEGER}`;
+    return [...walked, ...(await rankJobs(ctx, search, nextTier, count - walked.length))];
+  }
 
   const sample = await run<SampledTier[]>('sample');
   const ahead = sample.filter((sampled) => sampled.tier <= tier);

@@ -72,10 +72,15 @@ export function readRankedJobs(lines: string): RankedJob[] {
   });
 }
 
+/** Hides how many rows pass from the planner, which would otherwise plan again for each search. */
+function opaque(condition: SQL): SQL {
+  return sql`coalesce(${condition}, false)`;
+}
+
 export function walkRanks(passes: SQL): SQL {
   return sql`
     select ${rank} from ${newest(isPastCursor)}
-    where ${passes} and ${tierOfJob} = ${given('tier', 'integer')}
+    where ${opaque(passes)} and ${tierOfJob} = ${given('tier', 'integer')}
     order by place desc`;
 }
 

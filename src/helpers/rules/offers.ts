@@ -5,7 +5,7 @@ import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
 import { quantityOn, type PricedWork } from './estimate';
 import { feeLineCents } from './fees';
-import { workDays } from './schedule';
+import { hasNoWorkDay } from './schedule';
 import { errorIn, workErrors } from './workErrors';
 
 export const daysToAnswer = 7;
@@ -25,9 +25,7 @@ export function offerFeeCents(rateCents: number, isFreeReplacement: boolean): nu
 export function scheduleFrom(posted: Schedule, startOn: Day): Schedule {
   const days = posted.days && [startOn, ...posted.days.filter((day) => day > startOn)];
   const rest = { startOn, endOn: days?.at(-1) ?? posted.endOn, weekdays: posted.weekdays, days };
-  return workDays(rest)?.length === 0
-    ? { startOn, endOn: startOn, weekdays: null, days: null }
-    : rest;
+  return hasNoWorkDay(rest) ? { startOn, endOn: startOn, weekdays: null, days: null } : rest;
 }
 
 function offeredSchedule(posted: Schedule, input: NewOffer): Schedule {

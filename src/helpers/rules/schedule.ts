@@ -26,6 +26,12 @@ export function workDays(schedule: Schedule): Day[] | null {
   );
 }
 
+/** A pattern repeats weekly, so the first week decides. */
+export function hasNoWorkDay(schedule: Schedule): boolean {
+  const week = Array.from({ length: 7 }, (_, index) => plusDays(schedule.startOn, index));
+  return !(schedule.days ?? week).some((day) => isWorkDay(schedule, day));
+}
+
 export function scheduleError(schedule: Schedule, type: JobType): FieldError | null {
   const { startOn, endOn, weekdays, days } = schedule;
   if (type === 'permanent' && (endOn ?? days) !== null) {
@@ -45,7 +51,7 @@ export function scheduleError(schedule: Schedule, type: JobType): FieldError | n
   if (daysBetween(startOn, endOn) > maxSpanDays) {
     return { field: 'endOn', message: 'Dates may span at most five years.' };
   }
-  if (workDays(schedule)?.length === 0) {
+  if (hasNoWorkDay(schedule)) {
     return { field: 'weekdays', message: 'None of those weekdays falls between the dates.' };
   }
   return null;
