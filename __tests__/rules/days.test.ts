@@ -1,6 +1,9 @@
+import { format, parseISO } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { formatDay } from '@/helpers/format/dates';
 import { dayAt, daysBetween, plusDays, weekdayOf } from '@/helpers/rules/days';
+import { groupDigits } from '@/types/digits';
 import { timeZones } from '@/types/vocabulary';
 import { endOfDayIn } from '../../server/platform/clock';
 
@@ -24,6 +27,20 @@ test('a day ends at the very moment when the next begins, in every time zone', (
       const end = endOfDayIn(today, timeZone);
       expect(dayAt(end, timeZone)).toBe(plusDays(today, 1));
       expect(dayAt(new Date(Date.parse(end) - 1).toISOString(), timeZone)).toBe(today);
+    }),
+  );
+});
+
+test('days and numbers read as the general formatters write them', () => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  fc.assert(
+    fc.property(day, fc.nat(23), fc.integer({ min: 1, max: 2e9 }), (on, hour, count) => {
+      expect(formatDay(on)).toBe(format(parseISO(on), 'EEE MMM d, yyyy'));
+      expect(formatDay(on, on)).toBe(format(parseISO(on), 'EEE MMM d'));
+      const moment = new Date(Date.parse(on) + hour * 3_600_000).toISOString();
+      expect(dayAt(moment)).toBe(dayAt(moment, timeZone));
+      for (const value of [count, -count, count / 4, count / 7])
+        expect(groupDigits(value)).toBe(value.toLocaleString('en-US'));
     }),
   );
 });

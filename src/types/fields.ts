@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { groupDigits } from './digits';
 import { stateCodes } from './states';
 import { modalities, subspecialties, timeZones } from './vocabulary';
 
@@ -15,7 +16,7 @@ export function text(maxLength: number, missing = 'Enter text here.'): z.ZodStri
   return z
     .string(missing)
     .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .max(maxLength, `Use at most ${groupDigits(maxLength)} characters.`)
     .refine((value) => !unstorable.test(value), 'Remove the hidden control characters.');
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { groupDigits } from './digits';
 import { line, timeZone } from './fields';
 
 function oneOf<const Values extends readonly [string, ...string[]]>(
@@ -8,7 +9,7 @@ function oneOf<const Values extends readonly [string, ...string[]]>(
 }
 
 function wholeNumber(max: number, noun: string): z.ZodInt {
-  const message = `Enter a whole number of ${noun}, from 1 to ${max.toLocaleString('en-US')}.`;
+  const message = `Enter a whole number of ${noun}, from 1 to ${groupDigits(max)}.`;
   return z.int(message).min(1, message).max(max, message);
 }
 

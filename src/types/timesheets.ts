@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
+import { groupDigits } from './digits';
 import { cents, day, id, instant, text } from './fields';
 import { rateCents, rateUnit } from './postings';
 
@@ -16,7 +17,7 @@ function wholeNumberOf(what: string, max: number): z.ZodOptional<z.ZodNullable<z
   return z
     .int(`Enter a whole number of ${what}.`)
     .min(1, 'Enter at least 1.')
-    .max(max, `Enter at most ${max.toLocaleString('en-US')} ${what} in one entry.`)
+    .max(max, `Enter at most ${groupDigits(max)} ${what} in one entry.`)
     .nullish();
 }
 

@@ -1,21 +1,22 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day, Instant } from '@/types/fields';
-import { daysBetween } from '../rules/days';
+import { daysBetween, weekdayOf } from '../rules/days';
 
-/** The year is left out only when the reader's `today` is known and makes it plain. */
-function yearSuffix(day: Day, today?: Day): string {
-  return day.slice(0, 4) === today?.slice(0, 4) ? '' : ', yyyy';
-}
+// Every job's card names days, and a general formatter costs more than the rest of its text.
+const shortWeekdays = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
+const shortMonths = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** "Mon Mar 8" */
 export function formatDay(day: Day, today?: Day): string {
-  return format(parseISO(day), `EEE MMM d${yearSuffix(day, today)}`);
+  return `${shortWeekdays[weekdayOf(day)]} ${formatShortDay(day, today)}`;
 }
 
-/** "Mar 8" */
+/** "Mar 8". The year is left out only when the reader's `today` is known and makes it plain. */
 export function formatShortDay(day: Day, today?: Day): string {
-  return format(parseISO(day), `MMM d${yearSuffix(day, today)}`);
+  const [year, month, date] = day.split('-');
+  const inYear = `${shortMonths[Number(month) - 1]} ${Number(date)}`;
+  return year === today?.slice(0, 4) ? inYear : `${inYear}, ${year}`;
 }
 
 /** "March 2027", from 2027-03. */

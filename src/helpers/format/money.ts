@@ -1,3 +1,4 @@
+import { groupDigits } from '@/types/digits';
 import type { RateUnit } from '@/types/vocabulary';
 
 export const unitNames: Record<RateUnit, string> = {
@@ -7,13 +8,11 @@ export const unitNames: Record<RateUnit, string> = {
   salary: 'year',
 };
 
-const grouped = new Intl.NumberFormat('en-US');
-
 /** Fees and totals always show cents: $45.00. */
 export function formatMoney(cents: number): string {
   const size = Math.abs(cents);
   const fraction = String(size % 100).padStart(2, '0');
-  return `${cents < 0 ? '-' : ''}$${grouped.format(Math.trunc(size / 100))}.${fraction}`;
+  return `${cents < 0 ? '-' : ''}$${groupDigits(Math.trunc(size / 100))}.${fraction}`;
 }
 
 /** Rates show cents only when they have some: $300, $42.50. */
@@ -27,5 +26,5 @@ export function formatRate(cents: number, unit: RateUnit): string {
 
 /** "1 shift", "1,000 reads", "7.25 hours". */
 export function formatCount(count: number, noun: string, plural = `${noun}s`): string {
-  return `${grouped.format(count)} ${count === 1 ? noun : plural}`;
+  return `${groupDigits(count)} ${count === 1 ? noun : plural}`;
 }

@@ -22,10 +22,14 @@ export function monthOf(day: Day): string {
 }
 
 // Making a formatter costs far more than using one.
-const formatters = new Map<string | undefined, Intl.DateTimeFormat>();
+const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** The calendar day at that moment in a time zone, or in the device's own. */
 export function dayAt(moment: Instant, timeZone?: string): Day {
+  if (timeZone === undefined) {
+    const at = new Date(moment);
+    return new Date(at.getTime() - at.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+  }
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
