@@ -28,8 +28,21 @@ export function tabsFor(role: Role): Tab[] {
   );
 }
 
+/** Pages lie under the tab whose address theirs starts with. These tabs have more. */
+const otherPrefixes: Partial<Record<TabName, string[]>> = {
+  Feed: [addresses.SavedJobs],
+  Postings: [addresses.PostJob, addresses.Applications],
+  Work: [addresses.Agreements, addresses.Payouts],
+  Timesheets: [addresses.Agreements],
+  Account: [addresses.Verification],
+};
+
 /** For a page that was opened by its address: the tab that it lies under. */
 export function tabAbove(name: string, tabs: Tab[]): TabName | undefined {
   const address: string | undefined = addresses[name as ScreenName];
-  return tabs.find((tab) => address?.startsWith(addresses[tab.name]))?.name;
+  return tabs.find((tab) =>
+    [addresses[tab.name], ...(otherPrefixes[tab.name] ?? [])].some((prefix) =>
+      address?.startsWith(prefix),
+    ),
+  )?.name;
 }
