@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from '@/components/account/CrashScreen';
 import { useAppFonts } from '@/components/theme/fonts';
+import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { clearAddressBar } from '@/helpers/device/addressBar';
 import { reportCrash } from '@/helpers/device/crashReports';
 import { useCrashReports } from '@/hooks/crashReports';
@@ -28,7 +29,7 @@ export function App(): ReactNode {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        {hasFonts && <GuardedRoot />}
+        <ThemeProvider>{hasFonts && <GuardedRoot />}</ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );

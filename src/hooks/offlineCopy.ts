@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { discardAllLocalFiles } from '@/helpers/device/localFiles';
 import { useAppStore } from './store/createStore';
@@ -10,9 +10,13 @@ const saveAfterMilliseconds = 300;
 /** The copy only speeds things up, so a device that is full or refuses storage goes without. */
 const goWithout = (): void => {};
 
-/** Opens the app from the device's copy, and keeps that copy current. Mounted once, at the root. */
-export function useOfflineCopy(): void {
+/**
+ * Opens the app from the device's copy, and keeps that copy current. True once the device has been
+ * read. Mounted once, at the root.
+ */
+export function useOfflineCopy(): boolean {
   const store = useAppStore();
+  const [isRead, setIsRead] = useState(false);
   useEffect(() => {
     let seen = store.getState();
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +44,9 @@ export function useOfflineCopy(): void {
         timer ??= setTimeout(saveIfDue, saveAfterMilliseconds);
     });
     const leaving = AppState.addEventListener('change', saveIfDue);
-    restoreSession(store.dispatch).catch(() => store.dispatch(sessionStarted()));
+    void restoreSession(store.dispatch)
+      .catch(() => store.dispatch(sessionStarted()))
+      .then(() => setIsRead(true));
 
     return () => {
       unsubscribe();
@@ -48,4 +54,5 @@ export function useOfflineCopy(): void {
       saveIfDue();
     };
   }, [store]);
+  return isRead;
 }

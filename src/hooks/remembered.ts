@@ -1,12 +1,15 @@
 import { useCallback, useEffect, useState } from 'react';
 import * as z from 'zod';
-import { userStorage } from '@/helpers/device/userStorage';
+import { peekUserStorage, userStorage } from '@/helpers/device/userStorage';
 import { useAccount } from './account';
 
 /** Text that this device keeps for the user. It is undefined until it has been read back. */
 export function useRememberedText(name: string): [string | undefined, (text: string) => void] {
   const userId = useAccount().user.id;
-  const [text, setText] = useState<string>();
+  const [text, setText] = useState(() => {
+    const stored = peekUserStorage(userId, name, z.string());
+    return stored && (stored.value ?? '');
+  });
 
   useEffect(() => {
     void userStorage(userId)

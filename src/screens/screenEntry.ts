@@ -9,7 +9,7 @@ export interface ScreenEntry {
   /** Shown in the browser's tab and history. */
   title: string;
   roles: readonly Role[];
-  component: Deferred<object>;
+  component: ComponentType<object> & Partial<Pick<Deferred<object>, 'preload'>>;
 }
 
 /** Declares a screen. The web app fetches its code apart from the rest. */
@@ -20,4 +20,14 @@ export function screen<Name extends ScreenName>(
   load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>,
 ): ScreenEntry {
   return { name, title, roles, component: deferred(load) as Deferred<object> };
+}
+
+/** Declares a screen that most visits open with. Its code comes with the app's own. */
+export function homeScreen<Name extends ScreenName>(
+  name: Name,
+  title: string,
+  roles: readonly Role[],
+  component: ComponentType<ScreenProps<Name>>,
+): ScreenEntry {
+  return { name, title, roles, component: component as ComponentType<object> };
 }

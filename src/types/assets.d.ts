@@ -1,4 +1,9 @@
 declare module '*.woff2' {
-  const asset: number;
-  export default asset;
+  const url: string;
+  export default url;
+}
+
+declare module '*.ttf' {
+  const url: string;
+  export default url;
 }

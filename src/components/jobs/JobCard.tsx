@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   formatHourlyEquivalent,
   formatPlace,
@@ -14,6 +14,7 @@ import type { JobSummary } from '@/types/postings';
 import { Badge } from '../primitives/Badge';
 import { Card } from '../primitives/Card';
 import { FactLine } from '../primitives/Fact';
+import { PlainView } from '../primitives/Plain';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { minTarget, space } from '../theme/tokens';
@@ -70,15 +71,15 @@ export function JobCard({ job, today, badges, onPress, corner, isUndated }: Prop
   );
   if (!corner) return card;
   return (
-    <View style={styles.holder}>
+    <PlainView style={styles.holder}>
       {card}
-      <View style={styles.corner}>{corner}</View>
-    </View>
+      <PlainView style={styles.corner}>{corner}</PlainView>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
-  holder: { flexGrow: 1 },
+  holder: { flexGrow: 1, position: 'relative' },
   corner: { position: 'absolute', right: space.sm, bottom: space.sm },
   besideCorner: { marginTop: 'auto', paddingRight: minTarget - space.sm },
 });

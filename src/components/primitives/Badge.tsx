@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { styleFor } from '../theme/styleFor';
 import { radius, space, tones, type Tone } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +18,7 @@ export function Badge({
 }): ReactNode {
   const { ink, fill } = tones[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: useColors()[fill] }]}>
+    <Row gap="xs" style={[styles.badge, fillOf(useColors()[fill])]}>
       {icon && <Icon name={icon} size={13} color={ink} />}
       <Text variant="tiny" color={ink}>
         {label}
@@ -25,6 +26,8 @@ export function Badge({
     </Row>
   );
 }
+
+const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.badge },

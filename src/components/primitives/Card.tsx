@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { radius, space, type Space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
+import { PlainView } from './Plain';
+import { gapOf } from './Stack';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -20,13 +21,13 @@ export function Card({ children, gap = 'md', isTinted, onPress, fills, testID }:
   const shared = {
     testID,
     children,
-    style: [styles.card, isTinted && styles.tinted, fills && styles.fills, { gap: space[gap] }],
+    style: [styles.card, isTinted && styles.tinted, fills && styles.fills, gapOf(gap)],
   };
-  return onPress ? <Touchable {...shared} onPress={() => onPress()} /> : <View {...shared} />;
+  return onPress ? <Touchable {...shared} onPress={() => onPress()} /> : <PlainView {...shared} />;
 }
 
 export function Divider(): ReactNode {
-  return <View style={useStyles().divider} />;
+  return <PlainView style={useStyles().divider} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { PlainView } from './Plain';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { TwoLines } from './TwoLines';
@@ -9,9 +10,9 @@ import { TwoLines } from './TwoLines';
 export function FactLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row align="flex-start">
-      <View style={{ paddingTop: 2 }}>
+      <PlainView style={styles.icon}>
         <Icon name={icon} size={14} />
-      </View>
+      </PlainView>
       <Text variant="small" color="muted" grows>
         {text}
       </Text>
@@ -31,10 +32,12 @@ export function Fact({
 }): ReactNode {
   return (
     <Row gap="md" align="flex-start">
-      <View style={{ paddingTop: 2 }}>
+      <PlainView style={styles.icon}>
         <Icon name={icon} />
-      </View>
+      </PlainView>
       <TwoLines text={text} detail={detail} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ icon: { paddingTop: 2 } });

@@ -1,7 +1,7 @@
 import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { space } from '../theme/tokens';
 import { RevealContext } from './ScrollArea';
+import { gapOf } from './Stack';
 import { Text } from './Text';
 
 /** What a form calls to move to a field with an error. */
@@ -43,7 +43,7 @@ export function Field({
   }));
 
   return (
-    <View ref={view} collapsable={false} style={[{ gap: space.xs }, style]}>
+    <View ref={view} collapsable={false} style={[gapOf('xs'), style]}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

@@ -6,16 +6,14 @@ import { useColors } from '../theme/useTheme';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-/** Decoration only: whatever holds it carries the label. */
-export function Icon({
-  name,
-  size = 18,
-  color = 'muted',
-}: {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-}): ReactNode {
+}
+
+/** Decoration only: whatever holds it carries the label. */
+export function Icon({ name, size = 18, color = 'muted' }: IconProps): ReactNode {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Feather name={name} size={size} color={useColors()[color]} />

@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { RemoteList } from '@/types/remote';
 import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { PlainView } from './Plain';
 import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { usePull } from './ScrollArea';
 import { Row, Stack } from './Stack';
@@ -31,6 +32,10 @@ function inRowsOf<Item>(size: number, items: Item[]): [Item, ...Item[]][] {
   );
 }
 
+function keyOfRow([first]: [{ id: string }, ...unknown[]]): string {
+  return first.id;
+}
+
 /** A paged list with its skeleton, empty state, failure and pull to refresh. */
 export function ListScreen<Item extends { id: string }>({
   list,
@@ -45,6 +50,15 @@ export function ListScreen<Item extends { id: string }>({
   const width = isGrid ? 'double' : 'single';
   const page = usePageStyle(width);
   const rows = useMemo(() => inRowsOf(isGrid ? 2 : 1, list.data ?? []), [isGrid, list.data]);
+  const renderRow = useCallback(
+    ({ item: [first, second] }: { item: [Item, ...Item[]] }) => (
+      <Row gap="md" align="stretch" style={[page, styles.item]}>
+        <PlainView style={styles.cell}>{renderItem(first)}</PlainView>
+        {isGrid && <PlainView style={styles.cell}>{second && renderItem(second)}</PlainView>}
+      </Row>
+    ),
+    [isGrid, page, renderItem],
+  );
   const pull = usePull(list.refresh);
   // While offline, the banner already says why the list may be stale.
   const staleBecause = list.data && list.failure?.status !== 'unreachable' && list.failure?.message;
@@ -59,13 +73,8 @@ export function ListScreen<Item extends { id: string }>({
       <VirtualList
         {...pull}
         data={rows}
-        keyExtractor={([first]) => first.id}
-        renderItem={({ item: [first, second] }) => (
-          <Row gap="md" align="stretch" style={[page, styles.item]}>
-            <View style={styles.cell}>{renderItem(first)}</View>
-            {isGrid && <View style={styles.cell}>{second && renderItem(second)}</View>}
-          </Row>
-        )}
+        keyExtractor={keyOfRow}
+        renderItem={renderRow}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"
@@ -79,12 +88,12 @@ export function ListScreen<Item extends { id: string }>({
           </Stack>
         }
         ListEmptyComponent={
-          <View style={page}>{list.data ? empty : <Pending remote={list} />}</View>
+          <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
         }
         ListFooterComponent={
-          <View style={styles.end}>
+          <PlainView style={styles.end}>
             {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
-          </View>
+          </PlainView>
         }
       />
     </ScreenFrame>

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styleFor } from '../theme/styleFor';
 import { minTarget, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
 import { IconButton } from './Button';
@@ -18,14 +19,19 @@ export interface HeaderProps {
 const maxWidths = { narrow: 480, single: 800, double: 1120 };
 export type PageWidth = keyof typeof maxWidths;
 
-/** Centres a page's content and gives it its side margins. */
-export function usePageStyle(width: PageWidth): ViewStyle {
-  return {
+const pagesWithMargin = (margin: number): ((width: PageWidth) => ViewStyle) =>
+  styleFor((width) => ({
     width: '100%',
     maxWidth: maxWidths[width],
     alignSelf: 'center',
-    paddingHorizontal: useIsWide() ? space.xxl : space.lg,
-  };
+    paddingHorizontal: margin,
+  }));
+const deskPageOf = pagesWithMargin(space.xxl);
+const phonePageOf = pagesWithMargin(space.lg);
+
+/** Centres a page's content and gives it its side margins. */
+export function usePageStyle(width: PageWidth): ViewStyle {
+  return useIsWide() ? deskPageOf(width) : phonePageOf(width);
 }
 
 interface Props extends HeaderProps {

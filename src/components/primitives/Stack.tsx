@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { styleFor } from '../theme/styleFor';
 import { space, type Space } from '../theme/tokens';
+import { PlainView, type PlainViewProps } from './Plain';
 
-interface Props extends ViewProps {
+interface Props extends PlainViewProps {
   gap?: Space;
   align?: ViewStyle['alignItems'];
   /** Takes the room that its siblings leave. */
   grows?: boolean;
 }
 
+export const gapOf = styleFor((gap: Space) => ({ gap: space[gap] }));
+const alignmentOf = styleFor((alignItems: Props['align']) => ({ alignItems }));
+
+function layout(gap: Space, align: Props['align'], grows?: boolean): StyleProp<ViewStyle> {
+  return [gapOf(gap), align && alignmentOf(align), grows && styles.grows];
+}
+
 export function Stack({ gap = 'lg', align, grows, style, ...rest }: Props): ReactNode {
-  return (
-    <View {...rest} style={[{ gap: space[gap], alignItems: align }, grows && { flex: 1 }, style]} />
-  );
+  return <PlainView {...rest} style={[layout(gap, align, grows), style]} />;
 }
 
 interface RowProps extends Props {
@@ -24,22 +31,29 @@ interface RowProps extends Props {
 export function Row({
   gap = 'sm',
   align = 'center',
+  grows,
   wraps,
   spreads,
   style,
   ...rest
 }: RowProps): ReactNode {
   return (
-    <Stack
+    <PlainView
       {...rest}
-      gap={gap}
-      align={align}
       style={[
-        { flexDirection: 'row' },
-        wraps && { flexWrap: 'wrap' },
-        spreads && { justifyContent: 'space-between' },
+        styles.row,
+        layout(gap, align, grows),
+        wraps && styles.wraps,
+        spreads && styles.spreads,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  grows: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wraps: { flexWrap: 'wrap' },
+  spreads: { justifyContent: 'space-between' },
+});

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fontOf } from '../theme/fonts';
+import { styleFor } from '../theme/styleFor';
 import { typeScale, type ColorName, type Weight } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
+import { PlainText, type PlainTextProps } from './Plain';
 
 type Variant = keyof typeof typeScale;
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   variant?: Variant;
   color?: ColorName;
   weight?: Weight;
@@ -19,17 +21,14 @@ interface Props extends TextProps {
   grows?: boolean;
 }
 
-const variants = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(typeScale).map(([name, { weight, ...size }]) => [
-      name,
-      { ...size, ...fontOf(weight) },
-    ]),
-  ) as Record<Variant, TextStyle>,
-);
+const typeOf = styleFor((variant: Variant) => {
+  const { weight, ...size } = typeScale[variant];
+  return { flexShrink: 1, ...size, ...fontOf(weight) };
+});
+const weightOf = styleFor(fontOf);
+export const inkOf = styleFor((color: string) => ({ color }));
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
   grows: { flex: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
@@ -48,15 +47,14 @@ export function Text({
 }: Props): ReactNode {
   const colors = useColors();
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[
-        styles.base,
-        variants[variant],
-        { color: colors[color] },
-        weight && fontOf(weight),
+        typeOf(variant),
+        inkOf(colors[color]),
+        weight && weightOf(weight),
         isCentered && styles.centered,
         isTabular && styles.tabular,
         grows && styles.grows,

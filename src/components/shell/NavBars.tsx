@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../primitives/Icon';
+import { PlainView } from '../primitives/Plain';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -36,11 +36,11 @@ function Count({ count }: { count: number }): ReactNode {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={styles.count}>
+    <PlainView style={styles.count}>
       <Text variant="tiny" color="onAccent" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
-    </View>
+    </PlainView>
   );
 }
 
@@ -72,9 +72,9 @@ export function TabBar({ items }: { items: NavItem[] }): ReactNode {
             >
               {item.label}
             </Text>
-            <View style={styles.tabCount}>
+            <PlainView style={styles.tabCount}>
               <Count count={item.count} />
-            </View>
+            </PlainView>
           </Touchable>
         );
       })}

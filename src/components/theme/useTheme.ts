@@ -1,8 +1,14 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { palettes, tightUnder, wideFrom, type Colors } from './tokens';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { palettes, type Colors } from './tokens';
 
-export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+type Scheme = keyof typeof palettes;
+
+export const SchemeContext = createContext<Scheme>('light');
+export const WidthContext = createContext<'tight' | 'usual' | 'wide'>('usual');
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {
@@ -10,22 +16,21 @@ export function useColors(): Colors {
 }
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= wideFrom;
+  return use(WidthContext) === 'wide';
 }
 
 export function useIsTight(): boolean {
-  return useWindowDimensions().width < tightUnder;
+  return use(WidthContext) === 'tight';
 }
 
 /** Makes a hook that gives a component's styles in the current colours. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(describe(palettes.light)),
-    dark: StyleSheet.create(describe(palettes.dark)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(describe(palettes[scheme])));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
+import { readAtOnce } from './readAtOnce';
 
 /**
  * Written with every value. Drafts and held messages must open in every later release, so give a
@@ -30,8 +31,9 @@ async function keysUnder(prefix: string): Promise<string[]> {
 }
 
 function open<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
+  if (text === null) return undefined;
   try {
-    return schema.parse(envelope.parse(JSON.parse(text ?? '')).value);
+    return schema.parse(envelope.parse(JSON.parse(text)).value);
   } catch {
     return undefined;
   }
@@ -60,6 +62,16 @@ export function userStorage(userId: string): UserStorage {
 export async function clearUserStorage(userId: string): Promise<void> {
   cleared.add(userId);
   await AsyncStorage.multiRemove(await keysUnder(keyOf(userId, '')));
+}
+
+/** A stored value, on a device that can give it without waiting. Undefined on any other. */
+export function peekUserStorage<T>(
+  userId: string,
+  name: string,
+  schema: z.ZodType<T>,
+): { value: T | undefined } | undefined {
+  const text = readAtOnce(keyOf(userId, name));
+  return text === undefined ? undefined : { value: open(text, schema) };
 }
 
 export function reopenUserStorage(userId: string): void {

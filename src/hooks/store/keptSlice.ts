@@ -2,6 +2,7 @@ import {
   createSlice,
   isFulfilled,
   isRejectedWithValue,
+  original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { Failure } from '@/types/remote';
@@ -52,6 +53,8 @@ export const keptSlice = createSlice({
         const key = keyOf(meta);
         if (!key) return replies;
         const reply = (payload as { pages?: unknown[] }).pages?.[0] ?? payload;
+        // A later page of a list leaves its first as it was, so there is nothing new to store.
+        if (original(replies)?.[0]?.reply === reply) return replies;
         return [{ key, reply }, ...replies.filter((kept) => kept.key !== key)].slice(0, maxReplies);
       })
       .addMatcher(isRejectedWithValue, (replies, { meta, payload }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Notice } from '@/components/primitives/Notice';
@@ -8,12 +8,17 @@ import { useAccount } from '@/hooks/account';
 import { useFeed } from '@/hooks/feed';
 import { useFeedFilters } from '@/hooks/feedFilters';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import type { FeedCard } from '@/types/feed';
 import { VerificationPrompt } from '../verification/VerificationPrompt';
 import { FeedItem } from './FeedItem';
 import { FilterBar } from './filters/FilterBar';
 import type { FilterProps } from './filters/FilterSheet';
 
 const noMatch = 'No open roles match your subspecialties yet.';
+
+function renderJob(job: FeedCard): ReactElement {
+  return <FeedItem job={job} />;
+}
 
 function Feed({ filters, onChange }: FilterProps): ReactNode {
   const go = useGo();
@@ -49,7 +54,7 @@ function Feed({ filters, onChange }: FilterProps): ReactNode {
         )
       }
       list={list}
-      renderItem={(job) => <FeedItem job={job} />}
+      renderItem={renderJob}
       empty={
         isFiltered ? (
           <EmptyState

@@ -1,8 +1,8 @@
 import { use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Icon } from '@/components/primitives/Icon';
 import { OnlineContext } from '@/components/primitives/OnlineContext';
+import { PlainView } from '@/components/primitives/Plain';
 import { Touchable } from '@/components/primitives/Touchable';
 import { minTarget, radius, space } from '@/components/theme/tokens';
 import { makeStyles } from '@/components/theme/useTheme';
@@ -34,9 +34,9 @@ export function SaveButton({ job }: { job: FeedCard }): ReactNode {
       onPress={() => void toggle()}
       style={styles.target}
     >
-      <View style={[styles.mark, isSaved && styles.saved]}>
+      <PlainView style={[styles.mark, isSaved && styles.saved]}>
         <Icon name="bookmark" color={isSaved ? 'onAccent' : 'muted'} />
-      </View>
+      </PlainView>
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
-import { screen } from '../screenEntry';
+import { homeScreen, screen } from '../screenEntry';
+import FeedScreen from './FeedScreen';
 
 export const feedScreens = [
-  screen('Feed', 'Jobs', ['radiologist'], () => import('./FeedScreen')),
+  homeScreen('Feed', 'Jobs', ['radiologist'], FeedScreen),
   screen('Job', 'Job', ['radiologist'], () => import('./JobScreen')),
   screen('SavedJobs', 'Saved jobs', ['radiologist'], () => import('./SavedJobsScreen')),
 ];

@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   getActionFromState,
@@ -7,9 +6,7 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
 import { useColors, useIsWide, useScheme } from '@/components/theme/useTheme';
@@ -25,15 +22,18 @@ import type { Role } from '@/types/vocabulary';
 import { caseKinds } from '../cases/caseKinds';
 import { screensFor } from './allScreens';
 import { linkingFor } from './linking';
+import { Pages, Tabs } from './navigators';
 import { tabAbove, tabsFor } from './tabs';
 
-// Off by default on the web, where tabs that were left would stay within the keyboard's reach.
-if (!screensEnabled()) enableScreens();
-
-const Pages = createNativeStackNavigator<ParamListBase>();
-const Tabs = createBottomTabNavigator<ParamListBase>();
-
 const preloadAfterMilliseconds = 1500;
+
+/** Each is asked for in a task of its own, so that a tap or a scroll never waits behind them all. */
+async function preloadScreens(role: Role): Promise<void> {
+  for (const { component } of screensFor(role)) {
+    void component.preload?.();
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+}
 
 /** Going to the page that is on top only swaps its id, and what was typed must not carry over. */
 function keyedById(page: {
@@ -63,10 +63,7 @@ export function Navigator({ role }: { role: Role }): ReactNode {
 
   // Once the first screen is up, so that the others open at once, also offline.
   useEffect(() => {
-    const timer = setTimeout(
-      () => screensFor(role).forEach(({ component }) => void component.preload()),
-      preloadAfterMilliseconds,
-    );
+    const timer = setTimeout(() => void preloadScreens(role), preloadAfterMilliseconds);
     return () => clearTimeout(timer);
   }, [role]);
 

@@ -59,7 +59,6 @@ function Gate(): ReactNode {
       </AccountContext>
     );
   }
-  if (status === 'restoring') return null;
   if (status !== 'unknown' || me.failure?.status === 'unreachable')
     return <SignInScreen hasExpired={status === 'expired'} />;
   return (
@@ -67,8 +66,7 @@ function Gate(): ReactNode {
   );
 }
 
-export function Root(): ReactNode {
-  useOfflineCopy();
+function Shell(): ReactNode {
   useConnectionWatch();
   useOwedSignOut();
   const isOnline = useIsOnline();
@@ -90,4 +88,9 @@ export function Root(): ReactNode {
       </FeedbackProvider>
     </OnlineContext>
   );
+}
+
+/** Waits for the device's copy, so that the first screen is drawn whole and in one pass. */
+export function Root(): ReactNode {
+  return useOfflineCopy() && <Shell />;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/primitives/Button';
 import { Chip } from '@/components/primitives/Chip';
@@ -27,7 +27,8 @@ const sheets = {
 };
 type Title = keyof typeof sheets;
 
-export function FilterBar({ filters, onChange }: FilterProps): ReactNode {
+/** Memoised, so that a page of jobs arriving does not draw it again. */
+export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterProps): ReactNode {
   const today = useToday();
   const isWide = useIsWide();
   const [opened, setOpened] = useState<Title>();
@@ -84,7 +85,7 @@ export function FilterBar({ filters, onChange }: FilterProps): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -space.lg, flexGrow: 0 },

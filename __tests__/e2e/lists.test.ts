@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import { desktop, expect, openTab, test } from '../support/browser';
+import { postJob } from '../support/hiring';
+
+const job = (page: Page, number: number) =>
+  page.getByTestId('job card').filter({ hasText: `Night ${number}.` });
+
+test('a long list pages, keeps its place and follows the keyboard', async ({ api, open }) => {
+  const facility = await api('facility@example.com');
+  for (let number = 60; number > 0; number--)
+    await postJob(facility, { state: 'VT', title: `Night ${number}.` });
+  const page = await open('radiologist@example.com', '/jobs?state=VT');
+
+  // Each card is followed by its Save button.
+  await job(page, 1).focus();
+  for (let number = 2; number <= 12; number++) {
+    await job(page, number).waitFor();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(job(page, number)).toBeFocused();
+  }
+
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(job(page, 60)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await expect(job(page, 12)).toBeFocused();
+  await expect(job(page, 30)).toHaveCount(0);
+
+  await job(page, 59).click();
+  await expect(page).toHaveURL(/jobs\/\w/);
+  await page.goBack();
+  await expect(job(page, 60)).toBeInViewport();
+
+  await openTab(page, 'Account');
+  await page.setViewportSize({ width: 400, height: 844 });
+  await openTab(page, 'Jobs');
+  await expect(job(page, 60)).toBeInViewport();
+});
+
+test('a link to a page marks its tab in the sidebar', async ({ open }) => {
+  const page = await open('radiologist@example.com', '/payouts', desktop);
+  await expect(page.getByRole('navigation').locator('[aria-current=page]')).toHaveText(/Work/);
+});
