@@ -99,6 +99,7 @@ export async function pickDays(page: Page, ...days: string[]) {
  * the screen at phone and desktop size, light and dark.
  */
 export async function inspect(page: Page, name: string) {
+  await page.getByRole('heading').first().waitFor();
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await page.mouse.move(0, 0);
   expect(await axeViolations(page), name).toEqual([]);
