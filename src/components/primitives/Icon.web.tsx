@@ -12,7 +12,6 @@ const squareOf = styleFor((size: number) => ({
   flexShrink: 0,
   fontFamily: 'Feather',
   fontSize: size,
-  lineHeight: size,
   userSelect: 'none' as const,
 }));
 

@@ -27,14 +27,6 @@ import { tabAbove, tabsFor } from './tabs';
 
 const preloadAfterMilliseconds = 1500;
 
-/** Each is asked for in a task of its own, so that a tap or a scroll never waits behind them all. */
-async function preloadScreens(role: Role): Promise<void> {
-  for (const { component } of screensFor(role)) {
-    void component.preload?.();
-    await new Promise((resolve) => setTimeout(resolve));
-  }
-}
-
 /** Going to the page that is on top only swaps its id, and what was typed must not carry over. */
 function keyedById(page: {
   route: { params?: { id?: string } };
@@ -63,8 +55,11 @@ export function Navigator({ role }: { role: Role }): ReactNode {
 
   // Once the first screen is up, so that the others open at once, also offline.
   useEffect(() => {
-    const timer = setTimeout(() => void preloadScreens(role), preloadAfterMilliseconds);
-    return () => clearTimeout(timer);
+    // A timer each, so that a tap or a scroll never waits behind them all.
+    const timers = screensFor(role).map(({ component }) =>
+      setTimeout(() => void component.preload?.(), preloadAfterMilliseconds),
+    );
+    return () => timers.forEach(clearTimeout);
   }, [role]);
 
   usePushRegistration();
