@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { desktop, expect, openTab, test } from '../support/browser';
+import { button, desktop, expect, openTab, test } from '../support/browser';
 import { postJob } from '../support/hiring';
 
 const job = (page: Page, number: number) =>
@@ -28,8 +28,13 @@ test('a long list pages, keeps its place and follows the keyboard', async ({ api
   await expect(job(page, 12)).toBeFocused();
   await expect(job(page, 30)).toHaveCount(0);
 
-  await job(page, 59).click();
-  await expect(page).toHaveURL(/jobs\/\w/);
+  // Left before the scrolling has come to rest.
+  await job(page, 59).evaluate((card: HTMLElement) => {
+    card.scrollIntoView({ block: 'center' });
+    requestAnimationFrame(() => card.click());
+  });
+  await expect(button(page, 'Apply')).toBeVisible();
+  await page.waitForTimeout(300);
   await page.goBack();
   await expect(job(page, 60)).toBeInViewport();
 

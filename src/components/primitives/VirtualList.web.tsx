@@ -1,5 +1,6 @@
 import {
   defaultRangeExtractor,
+  observeElementOffset,
   useVirtualizer,
   type Rect,
   type Virtualizer,
@@ -37,6 +38,15 @@ function watchView({ scrollElement }: List, report: (view: Rect) => void): () =>
   });
   if (scrollElement) observer.observe(scrollElement);
   return () => observer.disconnect();
+}
+
+function watchOffset(
+  list: List,
+  report: (offset: number, isScrolling: boolean) => void,
+): (() => void) | undefined {
+  return observeElementOffset(list, (offset, isScrolling) =>
+    report(list.scrollElement?.clientHeight ? offset : (list.scrollOffset ?? 0), isScrolling),
+  );
 }
 
 function heightOf(row: HTMLDivElement, entry: ResizeObserverEntry | undefined, list: List): number {
@@ -108,6 +118,7 @@ export function VirtualList<Item>({
     rangeExtractor: (range) =>
       [...new Set([header, focused, ...defaultRangeExtractor(range)])].sort((a, b) => a - b),
     observeElementRect: watchView,
+    observeElementOffset: watchOffset,
     measureElement: heightOf,
     useFlushSync: false,
   });
