@@ -196,3 +196,41 @@ test('leaving on day 90 counts, and on day 91 does not', async () => {
   await expect(claim(day(91))).rejects.toThrow(/403.*day 90/);
   expect(await claim(day(90))).toMatchObject({ status: 'open', ...day(90) });
 });
+
+test('a cancelled free placement adds no opening to a repost that cannot use it', async () => {
+  const { facility, claim, readPosting } = await placement({ openings: 2 });
+  await settle(await claim(), 'replaced');
+  const posting = await readPosting();
+  const { body: cancelled } = await (await freeOffer(facility, posting)).accept();
+  const reposted = await facility.post(`/postings/${posting.id}/repost`, {
+    type: 'partTime',
+    rateUnit: 'hour',
+    rateCents: 30_000,
+  });
+  await facility.post(`/agreements/${cancelled.id}/cancel`);
+  expect((await facility.get(`/postings/${reposted.id}`)).openings).toBe(1);
+});
+
+test("a free placement's own replacement is never given up for a credit of nothing", async () => {
+  const { facility, claim, readPosting } = await placement();
+  await settle(await claim(), 'replaced');
+  const startOn = await dayFromNow(facility, 0);
+  const { accept, radiologist } = await freeOffer(facility, await readPosting(), { startOn });
+  const free = await signBoth(facility, radiologist, (await accept()).body);
+  const path = `/agreements/${free.id}/guarantee-claims`;
+  const refusal = {
+    status: 403,
+    body: { detail: 'This placement was free, so it has no fee to credit.' },
+  };
+  expect(await facility.call('POST', path, { reason: 'Left.', wantsCredit: true })).toMatchObject(
+    refusal,
+  );
+
+  const second = await facility.post(path, { reason: 'Left.' });
+  await settle(second, 'replaced');
+  const claimPath = `/guarantee-claims/${second.id}`;
+  expect(await facility.call('POST', `${claimPath}/ask-for-credit`)).toMatchObject(refusal);
+  expect(
+    await server.operator.call('POST', `${claimPath}/settle`, { status: 'refunded' }),
+  ).toMatchObject(refusal);
+});

@@ -69,7 +69,7 @@ export const deposits = pgTable(
     fileId: uuid()
       .notNull()
       .references(() => bankFiles.id),
-    payoutId: uuid().references(() => payouts.id, { onDelete: 'set null' }),
+    payoutId: uuid().references(() => payouts.id),
     status: text().$type<'sent' | 'returned' | 'void'>().notNull(),
     changeCodes: text().array().notNull().default([]),
   },

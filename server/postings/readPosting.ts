@@ -69,7 +69,7 @@ const selectLocked = statement((db, { id, isShared }: Given<{ id: string; isShar
 
 /**
  * Every write to a posting, its applications or its offers takes this lock first,
- * so that they happen one after another and cannot deadlock.
+ * so that they happen one after another.
  */
 export async function lockPosting(ctx: Context, id: string): Promise<PostingRow> {
   return found(await selectLocked(ctx, { id, isShared: false }), 'posting');

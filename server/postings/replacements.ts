@@ -80,8 +80,10 @@ export async function restoreReplacement(
     .update(freeReplacements)
     .set({ status: 'unused', usedByOfferId: null })
     .where(wasUsed);
-  // The opening went back to the posting that the repost closed, where nobody can take it.
-  if (holder.id !== postingId && holder.status !== 'closed' && holder.openings < maxOpenings) {
+  // The opening went back to the agreement's own posting. If that is closed, nobody can take it there.
+  const isStranded = (await lockPosting(ctx, postingId)).status === 'closed';
+  const canPlace = holder.type === 'permanent' && holder.status !== 'closed';
+  if (isStranded && canPlace && holder.openings < maxOpenings) {
     await ctx.db
       .update(postings)
       .set({ status: 'open', openings: holder.openings + 1, revision: holder.revision + 1 })

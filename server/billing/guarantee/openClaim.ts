@@ -8,6 +8,10 @@ import { changedMeanwhile, refused } from '../../platform/problems';
 import { readClaim, readGuarantee } from './readClaims';
 import { guaranteeClaims } from './tables';
 
+export function requireFeeToCredit({ feeCents }: Claim['placement']): void {
+  if (feeCents === 0) throw refused('This placement was free, so it has no fee to credit.');
+}
+
 export async function openClaim(
   ctx: Context,
   member: FacilityMember,
@@ -17,6 +21,7 @@ export async function openClaim(
   const guarantee = await readGuarantee(ctx, member, agreementId);
   const { placement, acceptedOn, whyNotCovered, timeZone } = guarantee;
   if (whyNotCovered) throw refused(whyNotCovered);
+  if (input.wantsCredit) requireFeeToCredit(placement);
   const today = todayIn(ctx.clock, timeZone);
   const { lastDayOn = today } = input;
   const message = lastDayProblem(lastDayOn, { acceptedOn, startOn: placement.startOn }, today);
@@ -37,7 +42,8 @@ export async function askForCredit(
   member: FacilityMember,
   id: string,
 ): Promise<Claim> {
-  const { status, replacement } = await readClaim(ctx, id, member);
+  const { status, replacement, placement } = await readClaim(ctx, id, member);
+  requireFeeToCredit(placement);
   if (status === 'refunded') throw changedMeanwhile('This fee has already been credited.');
   if (replacement?.status === 'used')
     throw changedMeanwhile('The free replacement has been used, so it cannot become a credit.');

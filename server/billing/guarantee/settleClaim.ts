@@ -11,6 +11,7 @@ import { changedMeanwhile } from '../../platform/problems';
 import { lockPosting, type PostingRow } from '../../postings/readPosting';
 import { giveUpReplacement, grantReplacement } from '../../postings/replacements';
 import { creditPlacement } from '../placementInvoice';
+import { requireFeeToCredit } from './openClaim';
 import { readClaim, type ClaimRow } from './readClaims';
 import { guaranteeClaims } from './tables';
 
@@ -32,6 +33,7 @@ async function replace(ctx: Context, claim: ClaimRow, posting: PostingRow): Prom
 /** The credit sends its own notice. */
 async function credit(ctx: Context, claim: ClaimRow, posting: PostingRow): Promise<Changes> {
   if (claim.replacementId) {
+    requireFeeToCredit(claim.placement);
     if (!(await giveUpReplacement(ctx, posting.id, claim.replacementId))) {
       throw changedMeanwhile(
         claim.replacement?.status === 'used'

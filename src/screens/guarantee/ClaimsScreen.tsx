@@ -38,7 +38,7 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
 
   return (
     <ClaimCard claim={claim} today={useToday()}>
-      {(status === 'open' || replacement?.status === 'unused') && (
+      {(status === 'open' || (replacement?.status === 'unused' && placement.feeCents > 0)) && (
         <Row>
           {status === 'open' && (
             <Button

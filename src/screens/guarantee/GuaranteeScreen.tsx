@@ -97,16 +97,18 @@ function ClaimForm({ id, guarantee }: { id: string; guarantee: Guarantee }): Rea
       <Bound control={control} name="reason">
         {(field) => <TextField {...field} label="Why they left" multiline />}
       </Bound>
-      <Bound control={control} name="wantsCredit">
-        {(field) => (
-          <ChoiceField
-            label="You would prefer"
-            options={remedies}
-            value={field.value ? 'credit' : 'replacement'}
-            onChange={(remedy) => field.onChange(remedy === 'credit')}
-          />
-        )}
-      </Bound>
+      {guarantee.placement.feeCents > 0 && (
+        <Bound control={control} name="wantsCredit">
+          {(field) => (
+            <ChoiceField
+              label="You would prefer"
+              options={remedies}
+              value={field.value ? 'credit' : 'replacement'}
+              onChange={(remedy) => field.onChange(remedy === 'credit')}
+            />
+          )}
+        </Bound>
+      )}
     </Screen>
   );
 }
@@ -137,7 +139,7 @@ function OwnClaim({ claim }: { claim: Claim }): ReactNode {
           onPress={() => go.to('Applicants', { id: unused.postingId })}
         />
       )}
-      {unused && !claim.wantsCredit && (
+      {unused && !claim.wantsCredit && claim.placement.feeCents > 0 && (
         <Button kind="secondary" label="Ask for a credit instead" onPress={ask} needsConnection />
       )}
     </ClaimCard>
