@@ -54,6 +54,9 @@ test('a week of on-site shifts takes at most 12 taps, and its repeat at most 6',
   await radio(page, 'Hour').press('ArrowLeft');
   await expect(radio(page, 'Shift')).toBeFocused();
   await expect(radio(page, 'Hour')).toHaveAttribute('tabindex', '-1');
+  await radio(page, 'Locum').press('ArrowLeft');
+  await expect(radio(page, 'Permanent')).toBeFocused();
+  await expect(radio(page, 'Locum')).toBeChecked();
   await tick(page, 'CT');
   const tapsToFill = await taps();
 

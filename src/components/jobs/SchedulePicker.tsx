@@ -117,6 +117,7 @@ export function SchedulePicker({ value, onChange, type, today, follows }: Props)
       {modes.length > 1 && (
         <RadioChips
           label="Kind of dates"
+          arrowsChoose={false}
           options={Object.fromEntries(modes.map((one) => [one, modeLabels[one]]))}
           value={mode}
           onChange={(next) => changeMode(next as DateMode)}

@@ -28,7 +28,12 @@ export function TypePicker({
   const styles = useStyles();
   const isTight = useIsTight();
   return (
-    <Row wraps gap={isTight ? 'xs' : 'sm'} align="stretch" {...radioGroup('Type of job')}>
+    <Row
+      wraps
+      gap={isTight ? 'xs' : 'sm'}
+      align="stretch"
+      {...radioGroup('Type of job', { arrowsChoose: false })}
+    >
       {jobTypes.map((type) => {
         const color = type === value ? 'accent' : 'text';
         return (

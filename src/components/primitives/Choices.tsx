@@ -21,6 +21,8 @@ interface RadioProps<Value extends string> {
   value: Value | null;
   onChange: (value: Value) => void;
   isDisabled?: boolean;
+  /** False where passing through a choice would discard something. */
+  arrowsChoose?: boolean;
 }
 
 /** One choice among a few, with no visible label. */
@@ -30,10 +32,11 @@ export function RadioChips<Value extends string>({
   value,
   onChange,
   isDisabled,
+  arrowsChoose,
 }: RadioProps<Value>): ReactNode {
   const values = Object.keys(options);
   return (
-    <Row wraps {...radioGroup(label)}>
+    <Row wraps {...radioGroup(label, { arrowsChoose })}>
       {entriesOf(options).map(([option, text]) => (
         <Chip
           key={option}

@@ -4,7 +4,7 @@ const steps: Record<string, number> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: 
 
 /**
  * A radio group's props. On the web, the arrows move within it and choose as they go. Where
- * choosing closes a sheet they only move, and Space or Enter chooses.
+ * choosing closes a sheet or discards dates they only move, and Space or Enter chooses.
  */
 export function radioGroup(label: string, { arrowsChoose = true } = {}): ViewProps {
   function onKeyDown(event: KeyboardEvent): void {
