@@ -27,7 +27,8 @@ test('connections that break as a transaction begins do not use up the pool', as
   const database = new Database(await openPostgres(url.href, createLog('error')));
   const ask = () => database.transaction(() => database.current.execute(sql`select 1 as one`));
   isBreaking = true;
-  for (let attempt = 0; attempt < 20; attempt++) await expect(ask()).rejects.toThrow('select 1');
+  for (let attempt = 0; attempt < 20; attempt++)
+    await expect(ask()).rejects.toThrow('Connection terminated');
   isBreaking = false;
   expect((await ask()).rows).toEqual([{ one: 1 }]);
   await database.driver.close();

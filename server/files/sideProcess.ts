@@ -2,6 +2,8 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { extname } from 'node:path';
 
 const idleMilliseconds = 30_000;
+/** One request that never ends would otherwise hold up all that follow. */
+const deadlineMilliseconds = 120_000;
 
 /** Answers the parent's requests. A failure ends this process, which the parent reports. */
 export function answerParent<Request>(work: (request: Request) => Promise<unknown>): void {
@@ -37,13 +39,17 @@ export function sideProcess<Request extends object, Answer>(
       });
     }
     const worker = child;
+    const deadline = setTimeout(() => worker.kill('SIGKILL'), deadlineMilliseconds);
     try {
       return await new Promise<Answer>((resolve, reject) => {
         worker.once('message', resolve).once('error', reject);
-        worker.once('exit', (code) => reject(new Error(`${name} ended with code ${code}.`)));
+        worker.once('exit', (code, signal) =>
+          reject(new Error(`${name} ended with ${code ?? signal}.`)),
+        );
         worker.send(request);
       });
     } finally {
+      clearTimeout(deadline);
       for (const event of ['message', 'error', 'exit']) worker.removeAllListeners(event);
       idleTimer = setTimeout(
         () => worker.connected && worker.disconnect(),

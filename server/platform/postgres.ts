@@ -40,9 +40,8 @@ function transactionsOn(pool: pg.Pool): Driver['transaction'] {
     const handle = handles.get(client) ?? drizzle(client, drizzleOptions);
     handles.set(client, handle);
     let isBroken = false;
-    // It travels with the first query. If it fails, no more may follow, or each would commit alone.
-    client.query('begin').catch(() => client.connection.stream.destroy());
     try {
+      await client.query('begin');
       const result = await work(handle);
       await client.query('commit');
       return result;

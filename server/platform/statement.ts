@@ -35,7 +35,7 @@ interface Prepared<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
-/** Past this many shapes of one statement, the rest are built each time. */
+/** With this many shapes of one statement kept, it starts afresh. */
 const maxShapes = 128;
 
 function isKept(key: string, value: unknown): boolean {
@@ -71,7 +71,8 @@ export function statement<Input extends object, Result>(
     ]);
     // The driver names it by its text.
     const prepared = build(db, Object.fromEntries(given)).prepare('');
-    if (shapes.size < maxShapes) built.set(db, shapes.set(shape, prepared));
+    if (shapes.size === maxShapes) shapes.clear();
+    built.set(db, shapes.set(shape, prepared));
     return prepared.execute(values);
   };
 }

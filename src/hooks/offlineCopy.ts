@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import { discardAllLocalFiles } from '@/helpers/device/localFiles';
 import { useAppStore } from './store/createStore';
 import { dropOfflineCopy, restoreSession, saveOfflineCopy } from './store/offlineCopy';
-import { sessionStarted } from './store/sessionSlice';
 
 const saveAfterMilliseconds = 300;
 
@@ -45,7 +44,7 @@ export function useOfflineCopy(): boolean {
     });
     const leaving = AppState.addEventListener('change', saveIfDue);
     void restoreSession(store.dispatch)
-      .catch(() => store.dispatch(sessionStarted()))
+      .catch(goWithout)
       .then(() => setIsRead(true));
 
     return () => {

@@ -7,7 +7,7 @@ import { account } from '@/types/me';
 import { entriesArrived } from './chatSlice';
 import type { AppState } from './createStore';
 import { repliesRestored } from './keptSlice';
-import { accountLoaded, sessionStarted, signedOut } from './sessionSlice';
+import { accountLoaded, signedOut } from './sessionSlice';
 
 const name = 'offline-copy';
 const entriesPerThread = 50;
@@ -56,7 +56,7 @@ export async function restoreSession(dispatch: Dispatch): Promise<void> {
   if (await isSignOutOwed()) return void dispatch(signedOut());
   const userId = await readLastUserId();
   const copy = userId ? await userStorage(userId).read(name, offlineCopy) : undefined;
-  if (!copy) return void dispatch(sessionStarted());
+  if (!copy) return;
   dispatch(accountLoaded(copy.account, copy.clockOffset));
   dispatch(repliesRestored(copy.replies));
   for (const entries of copy.threads) dispatch(entriesArrived(entries));

@@ -2,14 +2,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@/types/me';
 
 export interface Session {
-  /** It is `restoring` while the device is read, and `unknown` until the server has been asked. */
-  status: 'restoring' | 'unknown' | 'signedIn' | 'signedOut' | 'expired';
+  /** It is `unknown` until the server has been asked. */
+  status: 'unknown' | 'signedIn' | 'signedOut' | 'expired';
   account: Account | null;
   /** How far the server's clock is ahead of this device's, in milliseconds. */
   clockOffset: number;
 }
 
-const initialState: Session = { status: 'restoring', account: null, clockOffset: 0 };
+const initialState: Session = { status: 'unknown', account: null, clockOffset: 0 };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -25,7 +25,7 @@ export const sessionSlice = createSlice({
       }),
     },
     /** There may be a token, whose account has yet to be read. */
-    sessionStarted: (): Session => ({ ...initialState, status: 'unknown' }),
+    sessionStarted: (): Session => initialState,
     signedOut: (): Session => ({ ...initialState, status: 'signedOut' }),
     /** The server answered 401. */
     sessionRefused: ({ status }): Session => ({
