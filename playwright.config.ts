@@ -23,6 +23,7 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
         // No page lives long enough to repay the optimising compiler.
         '--js-flags=--max-optimized-bytecode-size=0',
       ],

@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
 import seedTemplate from '../__tests__/support/demoTemplate';
 import { buildWebApp } from './buildSteps';
 import { provideChromium, providePostgres } from './programs';
 import { run, type Step } from './run';
+
+// Each worker loads and warms up on its own, so more of them than this only add work.
+const workers = Math.ceil(availableParallelism() / 2);
 
 const checks: Step[] = [
   { name: 'Format', command: 'prettier --check .' },
@@ -14,14 +18,13 @@ const checks: Step[] = [
   },
   {
     name: 'iOS and Android bundles',
-    command:
-      'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir node_modules/.cache/native-bundles',
+    command: `expo export --platform ios --platform android --no-bytecode --no-minify --max-workers ${workers} --output-dir node_modules/.cache/native-bundles`,
   },
 ];
 
 const suites: Step[] = [
-  { name: 'Rule and server tests', command: 'vitest run' },
-  { name: 'Screen tests for iOS and Android', command: 'jest' },
+  { name: 'Rule and server tests', command: `vitest run --maxWorkers ${workers}` },
+  { name: 'Screen tests for iOS and Android', command: `jest --maxWorkers ${workers}` },
 ];
 const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
 
@@ -47,15 +50,15 @@ const tasks = [
   () =>
     buildWebApp().then(
       () => attempt(browserTests),
-      () => void failed.push('Web app build'),
+      (error: unknown) => void failed.push(String(error)),
     ),
   ...[...suites, ...checks].map((step) => () => attempt(step)),
 ];
-// Two at a time, so that one has the processor while the other waits.
+// Three at a time, so that one has the processor while another waits.
 async function takeTasks(): Promise<void> {
   for (let task = tasks.shift(); task; task = tasks.shift()) await task();
 }
-await Promise.all([takeTasks(), takeTasks()]).finally(tearDown);
+await Promise.all([takeTasks(), takeTasks(), takeTasks()]).finally(tearDown);
 
 if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
 console.log(`${passedCount} passed, ${failed.length} failed`);

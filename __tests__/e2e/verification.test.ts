@@ -116,7 +116,12 @@ test('without the camera the ID comes from the library, and doubtful lookups go 
     fullName: 'Noor Namesake, MD',
     npi: '2999900014',
   });
-  const page = await open('namesake@example.com', '/verification', { permissions: [] });
+  const page = await open('namesake@example.com', '/verification');
+  // The test browser allows every prompt, so this is the answer of a person who blocks it.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
   await button(page, 'Take a photo: Selfie').click();
   await expect(page.getByText('A selfie must be taken live')).toBeVisible();
   await expect(button(page, 'Choose a photo instead')).toHaveCount(0);
