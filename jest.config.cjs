@@ -12,11 +12,17 @@ const shippedAsModules = [
   'uuid',
 ];
 
+// These take no branch by platform, so one preset each will do until `npm run test:release`.
+const leftToTheOther = { ios: ['offline'], android: ['exactRate', 'posting', 'signing'] };
+
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/__tests__'],
   testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
+  testPathIgnorePatterns: process.env.EVERY_PRESET
+    ? []
+    : leftToTheOther[platform].map((name) => `/${name}\\.test`),
   setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
   moduleNameMapper: {
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',

@@ -8,23 +8,22 @@ import { run, type Step } from './run';
 // Each worker loads and warms up on its own, so more of them than this only add work.
 const workers = Math.ceil(availableParallelism() / 2);
 
-const checks: Step[] = [
-  { name: 'Format', command: 'prettier --check .' },
-  { name: 'Types', command: 'tsc --noEmit' },
-  { name: 'Import rules', command: 'depcruise App.tsx src server' },
-  {
-    name: 'Lint',
-    command: 'eslint --max-warnings 0 --cache --cache-location node_modules/.cache/eslint .',
-  },
+/** The longest come first, so that none is left running alone at the end. */
+const steps: Step[] = [
+  { name: 'Rule and server tests', command: `vitest run --maxWorkers ${workers}` },
+  { name: 'Screen tests for iOS and Android', command: `jest --maxWorkers ${workers}` },
   {
     name: 'iOS and Android bundles',
     command: `expo export --platform ios --platform android --no-bytecode --no-minify --max-workers ${workers} --output-dir node_modules/.cache/native-bundles`,
   },
-];
-
-const suites: Step[] = [
-  { name: 'Rule and server tests', command: `vitest run --maxWorkers ${workers}` },
-  { name: 'Screen tests for iOS and Android', command: `jest --maxWorkers ${workers}` },
+  {
+    name: 'Lint',
+    command: 'eslint --max-warnings 0 --cache --cache-location node_modules/.cache/eslint .',
+  },
+  { name: 'Format', command: 'prettier --check .' },
+  { name: 'Types', command: 'tsc --noEmit' },
+  { name: 'Lint rules that need types', command: 'oxlint --type-aware' },
+  { name: 'Import rules', command: 'depcruise App.tsx src server' },
 ];
 const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
 
@@ -52,7 +51,7 @@ const tasks = [
       () => attempt(browserTests),
       (error: unknown) => void failed.push(String(error)),
     ),
-  ...[...suites, ...checks].map((step) => () => attempt(step)),
+  ...steps.map((step) => () => attempt(step)),
 ];
 // Three at a time, so that one has the processor while another waits.
 async function takeTasks(): Promise<void> {
