@@ -24,7 +24,9 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** A throwaway server on loopback. Unless `isDurable`, it skips syncing to disk. */
+const skipsUpkeep = '-c fsync=off -c full_page_writes=off -c autovacuum=off -c jit=off';
+
+/** A throwaway server on loopback. Unless `isDurable`, it neither syncs to disk nor vacuums. */
 export async function startPostgres({ isDurable = false } = {}): Promise<LocalPostgres> {
   const programs = providePostgres();
   const folder = mkdtempSync(join(tmpdir(), 'marketplace-postgres-'));
@@ -39,7 +41,7 @@ export async function startPostgres({ isDurable = false } = {}): Promise<LocalPo
     });
 
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${isDurable ? 'on' : 'off'}`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 ${isDurable ? '' : skipsUpkeep}`;
   const startArgs = ['-w', '-l', join(folder, 'log'), '-o', options];
   call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   call('pg_ctl', ...startArgs, 'start');
@@ -53,13 +55,20 @@ export async function startPostgres({ isDurable = false } = {}): Promise<LocalPo
   };
 }
 
+async function maintain(url: string, command: string): Promise<void> {
+  const client = new pg.Client(new URL('/postgres', url).href);
+  await client.connect();
+  await client.query(command).finally(() => client.end());
+}
+
 /** Makes an empty database on the same server as `url`, or a copy of that one. Gives its URL. */
 export async function createDatabase(url: string, { isCopy = false } = {}): Promise<string> {
   const name = `db_${randomUUID().replaceAll('-', '')}`;
   const template = isCopy ? new URL(url).pathname.slice(1) : 'template1';
-  const client = new pg.Client(new URL('/postgres', url).href);
-  await client.connect();
-  await client.query(`create database ${name} template ${template}`);
-  await client.end();
+  await maintain(url, `create database ${name} template ${template} strategy file_copy`);
   return new URL(`/${name}`, url).href;
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return maintain(url, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
 }

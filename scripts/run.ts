@@ -12,8 +12,6 @@ const sharedEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  // These tools make much short-lived garbage, which V8's default nursery collects far too often.
-  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
   PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
 };
 

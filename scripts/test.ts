@@ -53,11 +53,11 @@ const tasks = [
     ),
   ...steps.map((step) => () => attempt(step)),
 ];
-// Three at a time, so that one has the processor while another waits.
+// Four at a time, so that one has the processor while another waits.
 async function takeTasks(): Promise<void> {
   for (let task = tasks.shift(); task; task = tasks.shift()) await task();
 }
-await Promise.all([takeTasks(), takeTasks(), takeTasks()]).finally(tearDown);
+await Promise.all(Array.from({ length: 4 }, takeTasks)).finally(tearDown);
 
 if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
 console.log(`${passedCount} passed, ${failed.length} failed`);

@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { format, parseISO } from 'date-fns';
+import { dropDatabase } from '../../scripts/localPostgres';
 import { createLog } from '../../server/platform/log';
 import { axeViolations } from './axe';
 import { Client } from './client';
@@ -36,6 +37,7 @@ export const test = base.extend<Fixtures>({
     const demo = await startDemo({ ...copy, host: '127.0.0.1', port: 0 }, log);
     await use({ url: demo.url, databaseUrl: copy.databaseUrl });
     await demo.stop();
+    await dropDatabase(copy.databaseUrl);
     expect(errors, 'the server logged an error').toEqual([]);
   },
 

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll } from 'vitest';
+import { dropDatabase } from '../../scripts/localPostgres';
 import { addFacility, addRadiologist, madeUpNpi } from '../../server/demo/seed/people';
 import { startDemo, type RunningDemo } from '../../server/demo/startDemo';
 import { createLog } from '../../server/platform/log';
@@ -8,14 +9,16 @@ import { copyOfDemo } from './demoTemplate';
 let serial = 100;
 
 export async function startTestServer() {
+  const copy = await copyOfDemo();
   const demo: RunningDemo = await startDemo(
-    { ...(await copyOfDemo()), host: '127.0.0.1', port: 0 },
+    { ...copy, host: '127.0.0.1', port: 0 },
     createLog('error'),
   );
   const { url, ctx } = demo;
   const as = (email: string) => Client.signIn(url, email);
   return {
     ...demo,
+    stop: () => demo.stop().then(() => dropDatabase(copy.databaseUrl)),
     as,
     nobody: new Client(url),
     facility: await as('facility@example.com'),
