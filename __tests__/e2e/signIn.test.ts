@@ -1,5 +1,6 @@
 import { ageSignIns, runSql } from '../support/accounts';
 import { button, expect, field, inspect, openTab, shown, test } from '../support/browser';
+import { Client } from '../support/client';
 
 test('sign-in copes with a lost server, a slow one, a wrong code and an ended session', async ({
   open,
@@ -34,6 +35,30 @@ test('sign-in copes with a lost server, a slow one, a wrong code and an ended se
   await button(otherDevice, 'Other devices').click();
   await button(otherDevice, 'Sign them out').click();
   await expect(shown(page, 'Your sign-in has ended. Sign in again to go on.')).toBeVisible();
+});
+
+test('replies under way when a sign-in ends neither stall nor end the next one', async ({
+  open,
+  demo,
+}) => {
+  const page = await open('facility@example.com', '/api/v1/health');
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/about', (route) => released.then(() => route.continue()), { times: 1 });
+  await page.route('**/team', (route) => released.then(() => route.fulfill({ status: 401 })), {
+    times: 1,
+  });
+  await page.goto('/account');
+  await Promise.all([page.waitForRequest('**/team'), button(page, /^Team/).click()]);
+
+  const [cookie] = await page.context().cookies();
+  await new Client(demo.url, cookie.value).post('/auth/sign-out');
+  await button(page, /Dana Testwell/).click();
+  await expect(page.getByRole('navigation')).toBeVisible();
+
+  await Promise.all([page.waitForResponse('**/team'), release()]);
+  await openTab(page, 'Account');
+  await expect(shown(page, 'radiologist@example.com')).toBeVisible();
 });
 
 test('a call that times out is made once more, and then says to try again', async ({ open }) => {

@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
+import { signInEnded } from '@/helpers/client/failure';
 import type { RouteContract } from '@/types/contract';
 import type { Failure } from '@/types/remote';
 import { connectionChanged } from './connectionSlice';
@@ -25,8 +26,10 @@ const baseQuery: BaseQueryFn<
   { contract: RouteContract; input: RouteInput },
   unknown,
   Failure
-> = async ({ contract, input }, { dispatch }) => {
+> = async ({ contract, input }, { dispatch, signal }) => {
   const { data, error } = await callRoute(contract, input);
+  // The refusal of a sign-in that has been left says nothing of the next one.
+  if (signal.aborted) return { error: signInEnded };
   if (error?.status === 'unreachable') dispatch(connectionChanged(false));
   if (error?.status === 401 && contract.access !== 'public') dispatch(sessionRefused());
   return error ? { error } : { data };

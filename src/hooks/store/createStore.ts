@@ -16,24 +16,23 @@ import { sessionSlice } from './sessionSlice';
 const slices = combineSlices(api, sessionSlice, connectionSlice, keptSlice, chatSlice);
 export type AppState = ReturnType<typeof slices>;
 
-/** Drops all that was fetched for a user once they are gone, so the next one sees none of it. */
+/** Drops what the device keeps for a user once they are gone, so the next one sees none of it. */
 function reducer(state: AppState | undefined, action: Action): AppState {
   const next = slices(state, action);
   const [before, after] = [state?.session.account?.user, next.session.account?.user];
   if (before?.id === after?.id && before?.facilityId === after?.facilityId) return next;
-  return {
-    ...(before && !after ? slices(next, api.util.resetApiState()) : next),
-    kept: keptSlice.getInitialState(),
-    chat: chatSlice.getInitialState(),
-  };
+  return { ...next, kept: keptSlice.getInitialState(), chat: chatSlice.getInitialState() };
 }
 
-/** A browser's cookie can change hands under an open app. Its screens then fetch afresh. */
-const resetForAnotherUser: Middleware<object, AppState> = (store) => (next) => (action) => {
+/**
+ * Empties the cache when a user leaves, or a browser's cookie changes hands under an open app.
+ * Only the dispatched action also gives up the calls under way, which new screens would wait on.
+ */
+const resetWhenUserLeaves: Middleware<object, AppState> = (store) => (next) => (action) => {
   const before = store.getState().session.account?.user.id;
   const result = next(action);
   const after = store.getState().session.account?.user.id;
-  if (before && after && before !== after) store.dispatch(api.util.resetApiState());
+  if (before && before !== after) store.dispatch(api.util.resetApiState());
   return result;
 };
 
@@ -43,7 +42,7 @@ export function createStore(): EnhancedStore<AppState> {
     middleware: (defaults) =>
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,
-        resetForAnotherUser,
+        resetWhenUserLeaves,
       ),
   });
 }

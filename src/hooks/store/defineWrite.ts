@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { RouteInput } from '@/helpers/client/callRoute';
-import { isTransient } from '@/helpers/client/failure';
+import { isTransient, signInEnded } from '@/helpers/client/failure';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
-import type { Failure, Outcome } from '@/types/remote';
+import type { Outcome } from '@/types/remote';
 import { api, endpointName, type Tag } from './api';
 import { useAppDispatch } from './createStore';
 
@@ -37,8 +37,10 @@ export function defineWrite<C extends RouteContract>(
         if (unanswered.current?.request !== request) unanswered.current = { request, key: uuid() };
         const call = { ...(input as RouteInput), idempotencyKey: unanswered.current.key };
         const { data, error } = await dispatch(initiate(call, { track: false }));
-        if (!error || !isTransient(error as Failure)) unanswered.current = undefined;
-        return (error ? { error } : { data }) as Outcome<ReplyOf<C>>;
+        // RTK Query gives an error of its own, with no status, for a call that it gave up.
+        const failure = error && ('status' in error ? error : signInEnded);
+        if (!failure || !isTransient(failure)) unanswered.current = undefined;
+        return (failure ? { error: failure } : { data }) as Outcome<ReplyOf<C>>;
       },
       [dispatch],
     );
