@@ -8,14 +8,20 @@ import { run, type Step } from './run';
 // Each worker loads and warms up on its own, so more of them than this only add work.
 const workers = Math.ceil(availableParallelism() / 2);
 
-/** The longest come first, so that none is left running alone at the end. */
-const steps: Step[] = [
-  { name: 'Rule and server tests', command: `vitest run --maxWorkers ${workers}` },
-  { name: 'Screen tests for iOS and Android', command: `jest --maxWorkers ${workers}` },
-  {
-    name: 'iOS and Android bundles',
-    command: `expo export --platform ios --platform android --no-bytecode --no-minify --max-workers ${workers} --output-dir node_modules/.cache/native-bundles`,
-  },
+const serverTests: Step = {
+  name: 'Rule and server tests',
+  command: `vitest run --maxWorkers ${workers}`,
+};
+const screenTests: Step = {
+  name: 'Screen tests for iOS and Android',
+  command: `jest --maxWorkers ${workers}`,
+};
+const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
+const nativeBundles: Step = {
+  name: 'iOS and Android bundles',
+  command: `expo export --platform ios --platform android --no-bytecode --no-minify --max-workers ${workers} --output-dir node_modules/.cache/native-bundles`,
+};
+const checks: Step[] = [
   {
     name: 'Lint',
     command: 'eslint --max-warnings 0 --cache --cache-location node_modules/.cache/eslint .',
@@ -25,13 +31,13 @@ const steps: Step[] = [
   { name: 'Lint rules that need types', command: 'oxlint --type-aware' },
   { name: 'Import rules', command: 'depcruise App.tsx src server' },
 ];
-const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
 
 const failed: string[] = [];
 let passedCount = 0;
 
-async function attempt(step: Step): Promise<void> {
+async function attempt(step: Step, ...needs: Promise<unknown>[]): Promise<void> {
   try {
+    await Promise.all(needs);
     const output = stripVTControlCharacters(await run(step));
     const count = Number([...output.matchAll(/(\d+) passed/g)].at(-1)?.[1] ?? 0);
     if (count > 0) console.log(`  ${count} tests`);
@@ -44,20 +50,21 @@ async function attempt(step: Step): Promise<void> {
 providePostgres();
 process.env.CHROMIUM_PATH = await provideChromium('chromium-headless-shell');
 
-const tearDown = await seedTemplate();
+const template = seedTemplate();
+// The longest come first, so that none is left running alone at the end.
 const tasks = [
-  () =>
-    buildWebApp().then(
-      () => attempt(browserTests),
-      (error: unknown) => void failed.push(String(error)),
-    ),
-  ...steps.map((step) => () => attempt(step)),
+  () => attempt(browserTests, template, buildWebApp()),
+  () => attempt(serverTests, template),
+  () => attempt(screenTests, template),
+  ...[nativeBundles, ...checks].map((step) => () => attempt(step)),
 ];
 // Four at a time, so that one has the processor while another waits.
 async function takeTasks(): Promise<void> {
   for (let task = tasks.shift(); task; task = tasks.shift()) await task();
 }
-await Promise.all(Array.from({ length: 4 }, takeTasks)).finally(tearDown);
+await Promise.all(Array.from({ length: 4 }, takeTasks));
+const tearDown = await template;
+tearDown();
 
 if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
 console.log(`${passedCount} passed, ${failed.length} failed`);
