@@ -1,4 +1,4 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { offerTransitions, type OfferAction } from '@/helpers/rules/hiringStates';
 import type { Instant } from '@/types/fields';
 import type { HiringStep } from '@/types/hiringSteps';
@@ -68,7 +68,7 @@ function picks(which: Given<OfferFilter>): SQL | undefined {
 }
 
 /** Written out, so that a plan made for any values can still use the indexes of live offers. */
-const isLive = sql`${offers.status} = 'sent'`;
+const isLive = eq(offers.status, 'sent').inlineParams();
 
 type Ending = Pick<OfferRow, 'status' | 'declineReason'>;
 

@@ -8,9 +8,15 @@ export const primaryId = () => uuid().primaryKey().defaultRandom();
 /** Rises with each row. Lists sort and page by it, since moments can tie. */
 export const position = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
 
+/** Rewriting "2027-01-06 12:00:00.5+00" is several times quicker than a Date, and lists hold many. */
+function toInstant(text: string): Instant {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`;
+}
+
 export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: toInstant,
 });
 
 export const cents = () => bigint({ mode: 'number' });

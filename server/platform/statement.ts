@@ -2,6 +2,7 @@ import { count, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from './context';
 import { only, type Queryable } from './database';
+import { planRowReading, type Selection } from './rowReader';
 
 const keptKeys = ['role', 'limit'] as const;
 type KeptKey = (typeof keptKeys)[number];
@@ -26,9 +27,10 @@ export function asRow<Input>(given: Given<Input>): Input {
   return given as Input;
 }
 
-/** `inArray` for a list that is given later. */
+/** `inArray` for a list that is given later. The planner cannot see it, and so keeps one plan. */
 export function isAmong(column: Column, list: Placeholder): SQL {
-  return sql`${column} = any(${list})`;
+  const type = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${list}::${type})::${type})`;
 }
 
 interface Prepared<Result> {
@@ -71,6 +73,7 @@ export function statement<Input extends object, Result>(
     ]);
     // The driver names it by its text.
     const prepared = build(db, Object.fromEntries(given)).prepare('');
+    planRowReading(prepared as Selection);
     if (shapes.size === maxShapes) shapes.clear();
     built.set(db, shapes.set(shape, prepared));
     return prepared.execute(values);

@@ -21,8 +21,8 @@ export function monthOf(day: Day): string {
   return day.slice(0, 7);
 }
 
-// Making a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+// Making a formatter costs far more than using one, and a list asks the same for each of its rows.
+const zones = new Map<string, { formatter: Intl.DateTimeFormat; moment: Instant; day: Day }>();
 
 /** The calendar day at that moment in a time zone, or in the device's own. */
 export function dayAt(moment: Instant, timeZone?: string): Day {
@@ -30,15 +30,18 @@ export function dayAt(moment: Instant, timeZone?: string): Day {
     const at = new Date(moment);
     return new Date(at.getTime() - at.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
   }
+  const last = zones.get(timeZone);
+  if (last?.moment === moment) return last.day;
   const formatter =
-    formatters.get(timeZone) ??
+    last?.formatter ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
     });
-  formatters.set(timeZone, formatter);
   const [month, date, year] = formatter.format(new Date(moment)).split('/');
-  return `${year}-${month}-${date}`;
+  const day = `${year}-${month}-${date}`;
+  zones.set(timeZone, { formatter, moment, day });
+  return day;
 }
