@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import type { Audience } from '../platform/notify';
 import { Problem, refused } from '../platform/problems';
-import { statement, type Given, type OrGiven } from '../platform/statement';
+import { statement, type Given } from '../platform/statement';
 import { users } from './tables';
 
 export async function findOrCreateUser(ctx: Context, email: string): Promise<User> {
@@ -47,7 +47,7 @@ export async function assignRole(
   if (assigned.length === 0) throw refused('This account already has a role.');
 }
 
-export function isIn(audience: OrGiven<Audience>): SQL | undefined {
+function isIn(audience: Given<Audience>): SQL | undefined {
   const isAddressed =
     'userId' in audience
       ? eq(users.id, audience.userId)

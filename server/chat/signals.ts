@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import type { Audience } from '../platform/notify';
+import { idOf, type Audience } from '../platform/notify';
 import { statement, type Given } from '../platform/statement';
 
 export const signalChannel = 'sockets';
@@ -26,7 +26,7 @@ export function sendSignal(ctx: Context, signal: Signal): Promise<void> {
 }
 
 export async function signalRefresh(ctx: Context, audiences: Audience[]): Promise<void> {
-  const ids = [...new Set(audiences.map((to) => ('userId' in to ? to.userId : to.facilityId)))];
+  const ids = [...new Set(audiences.map(idOf))];
   for (let start = 0; start < ids.length; start += idsPerSignal) {
     await sendSignal(ctx, { kind: 'refresh', to: ids.slice(start, start + idsPerSignal) });
   }

@@ -1,11 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { addressOf } from '@/helpers/format/address';
 import type { Topic } from '@/types/topics';
 import { sessions, users } from '../accounts/tables';
-import { isIn, usersIn } from '../accounts/users';
+import { usersIn } from '../accounts/users';
+import type { Context } from '../platform/context';
 import { onJob, type JobHandler, type JobKind } from '../platform/jobs';
-import { noticeJob, type Audience, type QueuedNotice } from '../platform/notify';
-import { statement, type Given } from '../platform/statement';
+import { idOf, type QueuedNotice } from '../platform/notify';
+import { isAmong, statement, type Given } from '../platform/statement';
 import { notificationPreferences, pushTickets, pushTokens } from './tables';
 
 // These name the recipient by id and look them up when they run, so that someone who has
@@ -19,37 +20,52 @@ const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = {
   waitsOn: 'push',
 };
 
-/** Each person of an audience, with their choice for the topic and the sessions of their phones. */
-const selectRecipients = statement((db, given: Given<Audience & { topic: Topic }>) =>
-  db
+/** Each person of some audiences, with what they have turned off and the sessions of their phones. */
+const selectRecipients = statement((db, { ids }: Given<{ ids: string[] }>) => {
+  const topicsWithout = (channel: Column): SQL<Topic[]> =>
+    sql`array${db
+      .select({ topic: notificationPreferences.topic })
+      .from(notificationPreferences)
+      .where(and(eq(notificationPreferences.userId, users.id), not(channel)))}`;
+  const phones = db
+    .select({ id: sessions.id })
+    .from(pushTokens)
+    .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
+    .where(eq(sessions.userId, users.id));
+  return db
     .select({
       userId: users.id,
-      byEmail: notificationPreferences.byEmail,
-      byPush: notificationPreferences.byPush,
-      phones: sql<string[]>`array(select ${sessions.id}::text from ${pushTokens}
-        join ${sessions} on ${sessions.id} = ${pushTokens.sessionId} where ${sessions.userId} = ${users.id})`,
+      facilityId: users.facilityId,
+      unmailed: topicsWithout(notificationPreferences.byEmail),
+      unpushed: topicsWithout(notificationPreferences.byPush),
+      phones: sql<string[]>`array${phones}::text[]`,
     })
     .from(users)
-    .leftJoin(
-      notificationPreferences,
-      and(
-        eq(notificationPreferences.userId, users.id),
-        eq(notificationPreferences.topic, given.topic),
-      ),
-    )
-    .where(isIn(given)),
-);
+    .where(
+      and(or(isAmong(users.id, ids), isAmong(users.facilityId, ids)), isNull(users.deletedAt)),
+    );
+});
 
 /** Makes one job for each recipient and channel, so that one's retry never repeats the others. */
-const fanOut = onJob(noticeJob, async (ctx, notice) => {
-  const recipients = await selectRecipients(ctx, { ...notice.to, topic: notice.topic });
-  const mailed = recipients.filter(({ byEmail }) => byEmail ?? true);
-  const phones = recipients.flatMap(({ byPush, phones }) => ((byPush ?? true) ? phones : []));
-  await ctx.transaction(async () => {
-    await ctx.jobs.enqueue(mailJob, ...mailed.map(({ userId }) => ({ userId, notice })));
-    await ctx.jobs.enqueue(pushJob, ...phones.map((sessionId) => ({ sessionId, notice })));
-  });
-});
+export async function queueDeliveries(ctx: Context, notices: QueuedNotice[]): Promise<void> {
+  const people = await selectRecipients(ctx, { ids: notices.map(({ to }) => idOf(to)) });
+  const audiences = new Map<string, typeof people>();
+  for (const person of people) {
+    for (const id of [person.userId, person.facilityId])
+      if (id) audiences.set(id, [...(audiences.get(id) ?? []), person]);
+  }
+  const deliveries = notices.flatMap((notice) =>
+    (audiences.get(idOf(notice.to)) ?? []).map((person) => ({ ...person, notice })),
+  );
+  const mails = deliveries.flatMap(({ userId, unmailed, notice }) =>
+    unmailed.includes(notice.topic) ? [] : { userId, notice },
+  );
+  const pushes = deliveries.flatMap(({ phones, unpushed, notice }) =>
+    unpushed.includes(notice.topic) ? [] : phones.map((sessionId) => ({ sessionId, notice })),
+  );
+  await ctx.jobs.enqueue(mailJob, ...mails);
+  await ctx.jobs.enqueue(pushJob, ...pushes);
+}
 
 const sendMail = onJob(mailJob, async (ctx, { userId, notice }) => {
   const recipient = (await usersIn(ctx, notice.to)).find(({ id }) => id === userId);
@@ -79,4 +95,4 @@ const sendPush = onJob(pushJob, async (ctx, { sessionId, notice: { title, body, 
       .values({ id: result.ticketId, token, sentAt: ctx.clock.now() });
 });
 
-export const deliveryJobs: JobHandler[] = [fanOut, sendMail, sendPush];
+export const deliveryJobs: JobHandler[] = [sendMail, sendPush];

@@ -2,7 +2,8 @@ import { notificationRoutes } from '@/types/notifications';
 import { accountDeleted } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
-import { deliveryJobs } from './deliver';
+import { noticesGiven } from '../platform/notify';
+import { deliveryJobs, queueDeliveries } from './deliver';
 import { sendJobAlerts } from './jobAlerts';
 import { erasePreferences, readPreferences, setPreference } from './preferences';
 import { dropDeadTokens, registerPushToken } from './pushTokens';
@@ -23,5 +24,8 @@ export const notifications: Capability = {
   ],
   jobs: deliveryJobs,
   sweeps: [sendJobAlerts, dropDeadTokens],
-  reactions: [onEvent(accountDeleted, (ctx, { userId }) => erasePreferences(ctx, userId))],
+  reactions: [
+    onEvent(noticesGiven, queueDeliveries),
+    onEvent(accountDeleted, (ctx, { userId }) => erasePreferences(ctx, userId)),
+  ],
 };

@@ -3,10 +3,13 @@ import type { Destination } from '@/types/addresses';
 import type { Topic } from '@/types/topics';
 import type { Context } from './context';
 import { announce, type EventKind } from './events';
-import type { JobKind } from './jobs';
 
-/** One person, or whoever is in a facility's team when the notice goes out. */
+/** One person, or whoever is in a facility's team. */
 export type Audience = { userId: string } | { facilityId: string };
+
+export function idOf(audience: Audience): string {
+  return 'userId' in audience ? audience.userId : audience.facilityId;
+}
 
 export interface Notice {
   to: Audience;
@@ -17,7 +20,7 @@ export interface Notice {
 }
 
 export type QueuedNotice = Omit<Notice, 'opens'> & { address: string };
-export const noticeJob: JobKind<QueuedNotice> = { name: 'notice' };
+export const noticesGiven: EventKind<QueuedNotice[]> = { name: 'notices given' };
 
 /** Something changed for these people, so their open screens are out of date. */
 export const screensOutdated: EventKind<Audience[]> = { name: 'screens outdated' };
@@ -30,8 +33,9 @@ export async function notify(ctx: Context, ...notices: Notice[]): Promise<void> 
     screensOutdated,
     notices.map((notice) => notice.to),
   );
-  await ctx.jobs.enqueue(
-    noticeJob,
-    ...notices.map(({ opens, ...notice }) => ({ ...notice, address: addressOf(...opens) })),
+  await announce(
+    ctx,
+    noticesGiven,
+    notices.map(({ opens, ...notice }) => ({ ...notice, address: addressOf(...opens) })),
   );
 }
