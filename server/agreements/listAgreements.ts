@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lt } from 'drizzle-orm';
 import type { AgreementSummary } from '@/types/agreements';
 import type { Page, PageQuery } from '@/types/contract';
 import type { TabCounts } from '@/types/tabCounts';
@@ -7,19 +7,11 @@ import type { Context } from '../platform/context';
 import { involves } from '../platform/ownership';
 import { moreThan, toPage } from '../platform/paging';
 import { counting, statement, type Given } from '../platform/statement';
-import { agreements } from './tables';
-
-const isUnsigned = eq(agreements.status, 'awaitingSignatures');
-
-function awaits({ role }: Pick<Party, 'role'>): SQL | undefined {
-  return and(isUnsigned, isNull(agreements[`${role}SignedAt`]));
-}
+import { agreements, placeInList } from './tables';
 
 const selectPage = statement((db, given: Given<Party & PageQuery>) => {
   const { terms, clauses, consent, ...columns } = getTableColumns(agreements);
-  const urgency = sql`case when ${awaits(given)} then 3 when ${isUnsigned} then 2 when ${eq(agreements.status, 'signed')} then 1 else 0 end`;
-  // One number to sort and page by: urgency first, then the newest.
-  const position = sql`(${urgency}) * 1000000000000 + ${agreements.position}`.mapWith(Number);
+  const position = placeInList(agreements, given.role).mapWith(Number);
   return db
     .select({ ...columns, position })
     .from(agreements)
@@ -37,7 +29,11 @@ export async function listAgreements(
 }
 
 const countAwaited = counting(agreements, (party: Given<Party>) =>
-  and(involves(agreements, party), awaits(party)),
+  and(
+    involves(agreements, party),
+    eq(agreements.status, 'awaitingSignatures'),
+    isNull(agreements[`${party.role}SignedAt`]),
+  ),
 );
 
 export async function countToSign(ctx: Context, actor: Actor): Promise<TabCounts> {

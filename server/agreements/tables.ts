@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   check,
   date,
@@ -17,6 +17,17 @@ import { applications } from '../applications/tables';
 import { offers } from '../offers/tables';
 import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
 import { postings } from '../postings/tables';
+
+/** One number to sort and page by: what waits for this side's signature first, then the newest. */
+export function placeInList(
+  table: Record<'status' | 'position' | `${Side}SignedAt`, Column>,
+  side: Side,
+): SQL {
+  const urgency = sql`case ${table.status}
+    when 'awaitingSignatures' then 2 + (${table[`${side}SignedAt`]} is null)::int
+    when 'signed' then 1 else 0 end`;
+  return sql`((${urgency}) * 1000000000000 + ${table.position})`;
+}
 
 /** Holds its own copy of the names and terms, so that later edits cannot alter a contract. */
 export const agreements = pgTable(
@@ -69,7 +80,7 @@ export const agreements = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.facilityId, table.position),
+    index('agreements_by_facility').on(table.facilityId, placeInList(table, 'facility')),
     index().on(table.radiologistId, table.position),
     index().on(table.applicationId),
     index('agreements_to_remind')

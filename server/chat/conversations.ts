@@ -33,6 +33,7 @@ const selectRows = statement((db, given: Given<Selection>) => {
     .where(
       and(
         readableBy(given),
+        given.role === 'facility' ? eq(conversations.facilityId, given.facilityId) : undefined,
         given.id && eq(conversations.id, given.id),
         olderThan(conversations.position, given),
       ),

@@ -8,8 +8,8 @@ const insertConversation = statement((db, row: Given<typeof conversations.$infer
 );
 
 /** An application keeps its one conversation, also when it is made again. */
-export function openConversation(ctx: Context, { id }: ApplicationRow): Promise<void> {
+export function openConversation(ctx: Context, { id, facilityId }: ApplicationRow): Promise<void> {
   return ctx.database.sendAhead(
-    insertConversation(ctx, { applicationId: id, lastMessageAt: ctx.clock.now() }),
+    insertConversation(ctx, { applicationId: id, facilityId, lastMessageAt: ctx.clock.now() }),
   );
 }

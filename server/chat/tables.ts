@@ -26,6 +26,8 @@ export const conversations = pgTable(
       .notNull()
       .unique()
       .references(() => applications.id),
+    /** The application's, repeated so that one index gives a facility's list in order. */
+    facilityId: uuid().notNull(),
     lastSequence: integer().notNull().default(0),
     lastMessageAt: instant().notNull(),
     facilityToldAt: instant(),
@@ -34,6 +36,7 @@ export const conversations = pgTable(
     untoldSide: text().$type<Side>(),
   },
   (table) => [
+    index().on(table.facilityId, table.position),
     index()
       .on(table.untoldSide)
       .where(sql`${table.untoldSide} is not null`),

@@ -17,7 +17,7 @@ import { timesheetEntries } from './tables';
 const { agreementId, workDate, quantity, status } = timesheetEntries;
 const workMonth = sql<string>`to_char(${workDate}, 'YYYY-MM')`;
 
-// One number to sort and page by: the day of the work, then the order of entry.
+// One number to page by: the day of the work, then the order of entry.
 const firstDay = '2000-01-01';
 const perDay = 10_000_000_000;
 const place = sql`(${workDate} - ${firstDay}::date) * ${perDay}::bigint + ${timesheetEntries.position}`;
@@ -32,7 +32,7 @@ function byWorkDate(
 ): Pick<Selection, 'prepare'> {
   const [order, follows] = first === 'oldest' ? [asc, gt] : [desc, lt];
   return selectEntries(db, and(where, query.cursor && follows(place, query.cursor)))
-    .orderBy(order(place))
+    .orderBy(order(workDate), order(timesheetEntries.position))
     .limit(moreThan(query));
 }
 

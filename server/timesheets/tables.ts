@@ -44,7 +44,9 @@ export const timesheetEntries = pgTable(
     return [
       index().on(table.agreementId, table.workDate),
       index().on(table.radiologistId, table.workDate),
-      index('open_entries_by_facility').on(table.facilityId).where(isOpen),
+      index('open_entries_by_facility')
+        .on(table.facilityId, table.workDate, table.position)
+        .where(isOpen),
       index('open_entries_by_deadline').on(table.flagsAt).where(isOpen),
       check(
         'confirmed_entries_say_when',

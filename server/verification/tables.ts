@@ -18,29 +18,37 @@ import { facilities, users } from '../accounts/tables';
 import { instant, primaryId } from '../platform/columns';
 
 /** Whoever changes a packet or its items locks this row first. */
-export const packets = pgTable('packets', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  /** As last settled. Select `currentPacketStatus`, which also knows the time. */
-  status: text().$type<PacketStatus>().notNull(),
-  /** When the last of the approved licences runs out. */
-  lapsesAt: instant(),
-  /** Hides the radiologist's applications from facilities. */
-  isExcluded: boolean().notNull().default(false),
-  registryRecord: jsonb().$type<RegistryRecord>(),
-  /** When to ask the registry again. Null once it has answered. */
-  registryDueAt: instant(),
-  /** The version of the exclusion list that it was last checked against. */
-  screenedVersion: integer().notNull().default(0),
-  /** The rows of that list that name this radiologist, or may. */
-  exclusionHits: jsonb().$type<ExclusionRow[]>().notNull().default([]),
-  /** The keys of the rows that the operator found to be about someone else. */
-  clearedRows: text()
-    .array()
-    .notNull()
-    .default(sql`'{}'`),
-});
+export const packets = pgTable(
+  'packets',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    /** As last settled. Select `currentPacketStatus`, which also knows the time. */
+    status: text().$type<PacketStatus>().notNull(),
+    /** When the last of the approved licences runs out. */
+    lapsesAt: instant(),
+    /** Hides the radiologist's applications from facilities. */
+    isExcluded: boolean().notNull().default(false),
+    registryRecord: jsonb().$type<RegistryRecord>(),
+    /** When to ask the registry again. Null once it has answered. */
+    registryDueAt: instant(),
+    /** The version of the exclusion list that it was last checked against. */
+    screenedVersion: integer().notNull().default(0),
+    /** The rows of that list that name this radiologist, or may. */
+    exclusionHits: jsonb().$type<ExclusionRow[]>().notNull().default([]),
+    /** The keys of the rows that the operator found to be about someone else. */
+    clearedRows: text()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+  },
+  (table) => [
+    index('excluded_packets')
+      .on(table.userId)
+      .where(sql`${table.isExcluded}`),
+  ],
+);
 
 export const verificationItems = pgTable(
   'verification_items',
