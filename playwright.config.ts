@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/Los_Angeles',
+    // Each browser would fetch the whole app once more. One test allows them.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -59,6 +59,20 @@ async function copyPdfViewer(): Promise<void> {
   }
 }
 
+/** The PDF viewer is left out: it is large, and the files that it shows need the server. */
+async function buildServiceWorker(release: string): Promise<void> {
+  const files = await Promise.all(
+    ['_expo', 'assets'].map((part) => filesIn(join(webFolder, part))),
+  );
+  const appFiles = files.flat().map((file) => file.slice(webFolder.length).replaceAll(sep, '/'));
+  await build({
+    entryPoints: ['src/helpers/device/serviceWorker.ts'],
+    outfile: join(webFolder, 'service-worker.js'),
+    bundle: true,
+    define: { appFiles: JSON.stringify(appFiles), release: JSON.stringify(release) },
+  });
+}
+
 export async function buildServer(): Promise<void> {
   await rm('dist/server', { recursive: true, force: true });
   await build({
@@ -93,6 +107,7 @@ export async function buildWebApp(): Promise<void> {
     command: `expo export --platform web --output-dir ${webFolder}`,
   });
   await copyPdfViewer();
+  await buildServiceWorker(sources);
   await Promise.all(
     (await filesIn(webFolder))
       .filter((file) => /\.(m?js|css|html|ttf)$/.test(file))

@@ -78,6 +78,25 @@ test('filters narrow the feed, live in the address and are remembered', async ({
   await expect(shown(page, 'No saved jobs')).toBeVisible();
 });
 
+test('the web app opens with its last feed while the server is gone', async ({ open, demo }) => {
+  const page = await open('radiologist@example.com', '/jobs', { serviceWorkers: 'allow' });
+  const rates = page.getByTestId('job card').getByTestId('rate');
+  const firstRate = await rates.first().innerText();
+  const kept = await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const [release] = await caches.keys();
+    return (await (await caches.open(release)).keys()).map(({ url }) => new URL(url).pathname);
+  });
+  expect(kept.filter((path) => !/^\/(_expo|assets)\//.test(path))).toEqual(['/index.html']);
+
+  await demo.stop();
+  await page.goto('/jobs');
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(rates.first()).toHaveText(firstRate);
+  await openTab(page, 'Account');
+  await expect(shown(page, 'radiologist@example.com')).toBeVisible();
+});
+
 test('the feed says when only other subspecialties are open', async ({ api, open }) => {
   const reader = await api(radiologist);
   const { radiologist: profile } = await reader.get('/me');

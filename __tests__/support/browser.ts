@@ -19,7 +19,7 @@ export const desktop = { viewport: { width: 1280, height: 860 } };
 
 interface Fixtures {
   /** The built demo, on this test's own PostgreSQL database. */
-  demo: { url: string; databaseUrl?: string };
+  demo: { url: string; databaseUrl?: string; stop(): Promise<void> };
   /** Calls the API as an account, to set a scene quickly. */
   api: (email: string) => Promise<Client>;
   /** Opens an address in a browser of its own, signed in unless `email` is null. */
@@ -35,8 +35,10 @@ export const test = base.extend<Fixtures>({
     const { startDemo } = await import(pathToFileURL('dist/server/startDemo.mjs').href);
     const copy = await copyOfDemo();
     const demo = await startDemo({ ...copy, host: '127.0.0.1', port: 0 }, log);
-    await use({ url: demo.url, databaseUrl: copy.databaseUrl });
-    await demo.stop();
+    let stopping;
+    const stop = () => (stopping ??= demo.stop());
+    await use({ url: demo.url, databaseUrl: copy.databaseUrl, stop });
+    await stop();
     await dropDatabase(copy.databaseUrl);
     expect(errors, 'the server logged an error').toEqual([]);
   },

@@ -7,6 +7,7 @@ import { OnlineContext } from '@/components/primitives/OnlineContext';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { DemoMark, OfflineBanner } from '@/components/shell/Banners';
 import { useColors } from '@/components/theme/useTheme';
+import { keepAppOnDevice } from '@/helpers/device/keepApp';
 import { productName } from '@/helpers/format/labels';
 import { AccountContext } from '@/hooks/account';
 import { useConversations } from '@/hooks/chat';
@@ -35,6 +36,7 @@ function SignedIn({ userId, role }: { userId: string; role: Role }): ReactNode {
       setIsSettled(true);
       // Signing out works offline, and leads there.
       void SignInScreen.preload();
+      keepAppOnDevice();
     }, afterFirstScreenMilliseconds);
     return () => clearTimeout(timer);
   }, []);
