@@ -1,8 +1,8 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
-const sha256 = (bytes) => createHash('sha256').update(bytes).digest();
-const encode = (bytes) => Buffer.from(bytes).toString('base64url');
+const sha256 = (bytes: Buffer | string) => createHash('sha256').update(bytes).digest();
+const encode = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
 const cbor = (entries: [any, any][]) => isoCBOR.encode(new Map(entries));
 
 const flags = { present: 0x01, verified: 0x04, withCredential: 0x40 };
@@ -28,7 +28,7 @@ export class Authenticator {
     return { id, rawId: id, type: 'public-key', response };
   }
 
-  create({ challenge, rp }) {
+  create({ challenge, rp }: { challenge: string; rp: { id: string } }) {
     const { x, y } = this.keys.publicKey.export({ format: 'jwk' });
     const coseKey = cbor([
       [1, 2],
@@ -54,7 +54,7 @@ export class Authenticator {
     }));
   }
 
-  get({ challenge, rpId }) {
+  get({ challenge, rpId }: { challenge: string; rpId: string }) {
     const data = this.data(rpId);
     return this.answer('webauthn.get', challenge, (clientData) => ({
       authenticatorData: encode(data),
