@@ -122,12 +122,16 @@ test('terms that change while applying are shown, and the note is kept', async (
   await expect(button(page, 'Send application')).toBeDisabled();
   await note.fill('Free all of those nights.');
   await page.reload();
-  const reread = () => page.waitForResponse(`**/api/v1/jobs/${job.id}`);
-  await button(page, 'Apply').waitFor();
-  await Promise.all([reread(), button(page, 'Apply').click()]);
+  await button(page, 'Apply').click();
   await expect(note).toHaveValue('Free all of those nights.');
 
-  await facility.patch(`/postings/${job.id}`, { rateCents: 28_000 });
+  // The rate changes while the application is on its way, so no refresh can show it sooner.
+  await page.route(
+    '**/postings/*/applications',
+    (route) =>
+      facility.patch(`/postings/${job.id}`, { rateCents: 28_000 }).then(() => route.continue()),
+    { times: 1 },
+  );
   await button(page, 'Send application').click();
   await expect(sheet).toContainText('Rate: now $280/hour, was $300/hour');
   await expect(sheet.getByTestId('rate')).toHaveText('$280/hour');
@@ -154,8 +158,10 @@ test('terms that change while applying are shown, and the note is kept', async (
   await button(page, 'Apply').click();
   await note.fill('Still typing');
   await facility.post(`/postings/${closing.id}/close`);
-  await page.clock.fastForward(15_000);
-  await expect(sheet).toContainText('This job has closed.');
+  await expect(async () => {
+    await page.clock.fastForward(15_000);
+    await expect(sheet).toContainText('This job has closed.', { timeout: 3000 });
+  }).toPass();
   await expect(note).toHaveValue('Still typing');
   await expect(button(page, 'Send application')).toHaveCount(0);
 });

@@ -61,6 +61,26 @@ test('replies under way when a sign-in ends neither stall nor end the next one',
   await expect(shown(page, 'radiologist@example.com')).toBeVisible();
 });
 
+test('a write that is retried after the account has changed does not reach the new one', async ({
+  open,
+  api,
+}) => {
+  const other = await api('radiologist2@example.com');
+  const before = await other.get('/me/notifications');
+  const page = await open('radiologist@example.com', '/account');
+  await button(page, /^Notifications/).click();
+  let calls = 0;
+  await page.route('**/me/notifications', async (route) => {
+    if (route.request().method() === 'GET' || calls++ > 0) return route.continue();
+    const [cookie] = await page.context().cookies();
+    await page.context().addCookies([{ ...cookie, value: other.token! }]);
+    await route.fulfill({ status: 504 });
+  });
+  await page.getByRole('main').getByRole('checkbox').or(page.getByRole('switch')).first().click();
+  await expect(shown(page, /^Another account has signed in on this device/)).toBeVisible();
+  expect(await other.get('/me/notifications')).toEqual(before);
+});
+
 test('a call that times out is made once more, and then says to try again', async ({ open }) => {
   const page = await open(null);
   // Shortens the app's own time-out, which the browser keeps in real time.

@@ -52,6 +52,18 @@ test.each([
   expect(await response.json()).toMatchObject({ status, detail: expect.any(String) });
 });
 
+test("a write that was meant for one user is refused under another's session", async () => {
+  const facility = await server.newFacility();
+  const postFor = async ({ user }) =>
+    facility.call('POST', '/postings', await jobBody(facility), { 'expected-user': user.id });
+  expect((await postFor(server.facility)).body).toMatchObject({
+    status: 403,
+    detail: 'Another account has signed in on this device, so this was not saved.',
+  });
+  expect(await facility.all('/postings')).toEqual([]);
+  expect((await postFor(facility)).status).toBe(200);
+});
+
 test('a write with no body may still be sent as JSON', async () => {
   const { id } = await postJob(server.facility);
   const reply = await server.facility.call('POST', `/postings/${id}/close`, undefined, {

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { agreements } from '../../server/agreements/tables';
@@ -20,6 +20,7 @@ test('a statement reads rows just as Drizzle does, the first time and when repea
         application: applications,
         offer: { status: offers.status, twice: sql`${offers.rateCents} * 2`.mapWith(Number) },
         mixed: { pdfRef: agreements.pdfRef, title: postings.title },
+        offerCount: db.select({ count: count() }).from(offers).as('offer_count'),
         clauses: agreements.clauses,
         aliased: sql`${postings.rateCents}::text`.mapWith(Number).as('aliased'),
       })

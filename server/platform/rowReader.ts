@@ -1,8 +1,8 @@
-import { Column, getTableName, is, SQL, type DriverValueDecoder } from 'drizzle-orm';
+import { Column, getTableName, is, SQL, Subquery, type DriverValueDecoder } from 'drizzle-orm';
 
 /** What Drizzle keeps on a prepared query, although its types do not say so. */
 export interface Selection {
-  fields?: { path: string[]; field: Column | SQL | SQL.Aliased }[];
+  fields?: { path: string[]; field: Column | SQL | SQL.Aliased | Subquery }[];
   joinsNotNullableMap?: Record<string, boolean>;
   customResultMapper?: (rows: unknown[][]) => unknown[];
 }
@@ -11,7 +11,7 @@ type Field = NonNullable<Selection['fields']>[number] & { at: number };
 type Reader = (row: unknown[]) => unknown;
 
 function valueReader({ field, at }: Field): Reader {
-  const expression: object = is(field, SQL.Aliased) ? field.sql : field;
+  const expression = is(field, Subquery) ? field._.sql : is(field, SQL.Aliased) ? field.sql : field;
   const decoder: DriverValueDecoder<unknown, unknown> = is(field, Column)
     ? field
     : Reflect.get(expression, 'decoder');

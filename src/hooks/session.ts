@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { callRoute } from '@/helpers/client/callRoute';
+import { callOnce } from '@/helpers/client/callRoute';
 import { readHeldMessages } from '@/helpers/client/Outbox';
 import { clearAddressBar } from '@/helpers/device/addressBar';
 import { isSignOutOwed, storeLastUserId, storeSignOutOwed } from '@/helpers/device/sessionMarks';
@@ -84,7 +84,8 @@ export function useForgetSession(): () => Promise<void> {
 
 async function endOwedSession(): Promise<void> {
   if (!(await isSignOutOwed())) return;
-  const { error } = await callRoute(signInRoutes.signOut);
+  // Without a retry, which could come late enough to end the next user's session.
+  const { error } = await callOnce(signInRoutes.signOut);
   // Someone may have signed in meanwhile, and their token must stay.
   if ((error && error.status !== 401) || !(await isSignOutOwed())) return;
   await storeToken(null);

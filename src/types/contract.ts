@@ -3,6 +3,7 @@ import { id } from './fields';
 import type { Role } from './vocabulary';
 
 export const apiPrefix = '/api/v1';
+export const expectedUserHeader = 'expected-user';
 
 /** One route, declared once for the server, the OpenAPI document and the app's client. */
 export interface RouteContract {

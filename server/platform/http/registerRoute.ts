@@ -1,7 +1,7 @@
 import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { apiPrefix, problem, type RouteContract } from '@/types/contract';
+import { apiPrefix, expectedUserHeader, problem, type RouteContract } from '@/types/contract';
 import type { Role } from '@/types/vocabulary';
 import type { Actor } from '../actor';
 import { audit } from '../audit';
@@ -88,6 +88,8 @@ export function registerRoute(
       reply.header('cache-control', 'no-store');
       if (access === 'public') return;
       const actor = await authenticate(request, route.alongside);
+      if ((request.headers[expectedUserHeader] ?? actor.userId) !== actor.userId)
+        throw refused('Another account has signed in on this device, so this was not saved.');
       requireAccess(access, actor);
       request.setDecorator('actor', actor);
     },

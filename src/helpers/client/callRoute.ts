@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import { apiPrefix, type RouteContract } from '@/types/contract';
+import { apiPrefix, expectedUserHeader, type RouteContract } from '@/types/contract';
 import type { Outcome } from '@/types/remote';
 import { serverUrl } from '../device/serverUrl';
 import { readToken } from '../device/sessionToken';
@@ -10,6 +10,8 @@ export interface RouteInput {
   query?: object;
   body?: unknown;
   idempotencyKey?: string;
+  /** Whom the call is for. The server refuses it if someone else has signed in meanwhile. */
+  userId?: string;
 }
 
 export const apiUrl = serverUrl + apiPrefix;
@@ -29,20 +31,26 @@ export async function send<Reply>(config: AxiosRequestConfig): Promise<Outcome<R
   }
 }
 
-/** Calls a route, and once more if it gave no verdict. The idempotency key makes that safe. */
-export async function callRoute(
+export function callOnce(
   contract: RouteContract,
   input: RouteInput = {},
 ): Promise<Outcome<unknown>> {
-  const config: AxiosRequestConfig = {
+  return send({
     method: contract.method,
     url: contract.path.replace(/:(\w+)/g, (_match, name: string) =>
       encodeURIComponent(input.params?.[name] ?? ''),
     ),
     params: input.query,
     data: contract.method === 'GET' ? undefined : (input.body ?? {}),
-    headers: { 'Idempotency-Key': input.idempotencyKey },
-  };
-  const first = await send(config);
-  return first.error && isTransient(first.error) ? send(config) : first;
+    headers: { 'Idempotency-Key': input.idempotencyKey, [expectedUserHeader]: input.userId },
+  });
+}
+
+/** Calls a route, and once more if it gave no verdict. The idempotency key makes that safe. */
+export async function callRoute(
+  contract: RouteContract,
+  input: RouteInput = {},
+): Promise<Outcome<unknown>> {
+  const first = await callOnce(contract, input);
+  return first.error && isTransient(first.error) ? callOnce(contract, input) : first;
 }

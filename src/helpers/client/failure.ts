@@ -2,9 +2,6 @@ import { isAxiosError } from 'axios';
 import { problem } from '@/types/contract';
 import type { Failure } from '@/types/remote';
 
-/** Stands for the answer to a call that was given up because its user left. */
-export const signInEnded: Failure = { status: 401, message: 'Your sign-in has ended.', errors: [] };
-
 export function toFailure(error: unknown): Failure {
   if (!isAxiosError(error)) throw error;
   const { response, code } = error;

@@ -17,6 +17,8 @@ declare const self: {
 };
 
 const page = '/index.html';
+const serversOwnPages = /^\/(api|public|privacy)\b/;
+const badGateway = 502;
 
 function kept(path: string): Promise<Response | undefined> {
   return caches.match(path, { cacheName: release, ignoreVary: true });
@@ -24,7 +26,18 @@ function kept(path: string): Promise<Response | undefined> {
 
 async function keepThisRelease(): Promise<void> {
   await (await caches.open(release)).addAll([page, ...appFiles]);
+  // During a deployment the page may come from another release. The browser tries again later.
+  const scripts = (await (await kept(page))?.text())?.match(/\/_expo\/[^"]+/g);
+  if (!scripts?.every((script) => appFiles.includes(script)))
+    throw new Error('The page is of another release.');
   await self.skipWaiting();
+}
+
+/** The server is asked first, so that a new release shows at the next load. */
+async function openPage(request: Request): Promise<Response> {
+  const reply = await fetch(request).catch(() => undefined);
+  const isAnswered = reply && reply.status < badGateway;
+  return isAnswered ? reply : ((await kept(page)) ?? reply ?? Response.error());
 }
 
 async function dropOtherReleases(): Promise<void> {
@@ -36,10 +49,8 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOtherReleases()
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
-  // The server is asked for the page first, so that a new release shows at the next load.
-  if (request.mode === 'navigate')
-    event.respondWith(fetch(request).catch(async () => (await kept(page)) ?? Response.error()));
+  if (origin !== self.location.origin || serversOwnPages.test(pathname)) return;
+  if (request.mode === 'navigate') event.respondWith(openPage(request));
   else if (appFiles.includes(pathname))
     event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
 });

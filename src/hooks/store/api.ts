@@ -1,8 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
-import { signInEnded } from '@/helpers/client/failure';
 import type { RouteContract } from '@/types/contract';
-import type { Failure } from '@/types/remote';
+import type { Failure, Outcome } from '@/types/remote';
 import { connectionChanged } from './connectionSlice';
 import { sessionRefused } from './sessionSlice';
 
@@ -22,16 +21,24 @@ export const tags = [
 ] as const;
 export type Tag = (typeof tags)[number];
 
-const baseQuery: BaseQueryFn<
-  { contract: RouteContract; input: RouteInput },
-  unknown,
-  Failure
-> = async ({ contract, input }, { dispatch, signal }) => {
-  const { data, error } = await callRoute(contract, input);
-  // The refusal of a sign-in that has been left says nothing of the next one.
-  if (signal.aborted) return { error: signInEnded };
+export interface Call {
+  contract: RouteContract;
+  outcome: Promise<Outcome<unknown>>;
+}
+
+export function startCall(contract: RouteContract, input: RouteInput): Call {
+  return { contract, outcome: callRoute(contract, input) };
+}
+
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
+  { contract, outcome },
+  { dispatch, signal },
+) => {
+  const { data, error } = await outcome;
   if (error?.status === 'unreachable') dispatch(connectionChanged(false));
-  if (error?.status === 401 && contract.access !== 'public') dispatch(sessionRefused());
+  // The refusal of a sign-in that has been left says nothing of the next one.
+  if (error?.status === 401 && contract.access !== 'public' && !signal.aborted)
+    dispatch(sessionRefused());
   return error ? { error } : { data };
 };
 
@@ -40,6 +47,8 @@ export const api = createApi({
   baseQuery,
   tagTypes: tags,
   endpoints: () => ({}),
+  // By default one slow call would hold back every refresh.
+  invalidationBehavior: 'immediately',
   keepUnusedDataFor: 600,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

@@ -11,7 +11,7 @@ import { api } from './api';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { keptSlice } from './keptSlice';
-import { sessionSlice } from './sessionSlice';
+import { sessionSlice, sessionStarted } from './sessionSlice';
 
 const slices = combineSlices(api, sessionSlice, connectionSlice, keptSlice, chatSlice);
 export type AppState = ReturnType<typeof slices>;
@@ -29,10 +29,12 @@ function reducer(state: AppState | undefined, action: Action): AppState {
  * Only the dispatched action also gives up the calls under way, which new screens would wait on.
  */
 const resetWhenUserLeaves: Middleware<object, AppState> = (store) => (next) => (action) => {
-  const before = store.getState().session.account?.user.id;
+  const { account, status } = store.getState().session;
   const result = next(action);
-  const after = store.getState().session.account?.user.id;
-  if (before && before !== after) store.dispatch(api.util.resetApiState());
+  const hasLeft = account && account.user.id !== store.getState().session.account?.user.id;
+  // Whoever was still being asked about has left too, once someone signs in.
+  if (hasLeft || (status === 'unknown' && sessionStarted.match(action)))
+    store.dispatch(api.util.resetApiState());
   return result;
 };
 

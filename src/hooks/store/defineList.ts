@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, Page, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, RemoteList } from '@/types/remote';
-import { api, endpointName, type Tag } from './api';
+import { api, endpointName, startCall, type Tag } from './api';
 import { useKeptReply } from './useKeptReply';
 
 type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
@@ -20,10 +20,8 @@ export function defineList<C extends RouteContract>(
           initialPageParam: null,
           getNextPageParam: (page) => page.nextCursor,
         },
-        query: ({ queryArg, pageParam }) => ({
-          contract,
-          input: { ...queryArg, query: { ...queryArg.query, cursor: pageParam } },
-        }),
+        query: ({ queryArg, pageParam }) =>
+          startCall(contract, { ...queryArg, query: { ...queryArg.query, cursor: pageParam } }),
         providesTags: shows,
       }),
     }),

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, Remote } from '@/types/remote';
-import { api, endpointName, type Tag } from './api';
+import { api, endpointName, startCall, type Tag } from './api';
 import { useKeptReply } from './useKeptReply';
 
 /** Makes the hook that reads a route. Passing it null fetches nothing. */
@@ -15,7 +15,7 @@ export function defineRead<C extends RouteContract>(
   const { useQuery } = api.injectEndpoints({
     endpoints: (build) => ({
       [name]: build.query<ReplyOf<C>, RouteInput>({
-        query: (input) => ({ contract, input }),
+        query: (input) => startCall(contract, input),
         providesTags: shows,
       }),
     }),

@@ -1,11 +1,11 @@
 import { useCallback, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { RouteInput } from '@/helpers/client/callRoute';
-import { isTransient, signInEnded } from '@/helpers/client/failure';
+import { isTransient } from '@/helpers/client/failure';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Outcome } from '@/types/remote';
-import { api, endpointName, type Tag } from './api';
-import { useAppDispatch } from './createStore';
+import { api, endpointName, startCall, type Call, type Tag } from './api';
+import { useAppDispatch, useAppSelector } from './createStore';
 
 export type Write<C extends RouteContract> = (input: InputOf<C>) => Promise<Outcome<ReplyOf<C>>>;
 
@@ -20,8 +20,8 @@ export function defineWrite<C extends RouteContract>(
   const name = endpointName(contract) as 'write';
   const { initiate } = api.injectEndpoints({
     endpoints: (build) => ({
-      [name]: build.mutation<ReplyOf<C>, RouteInput>({
-        query: (input) => ({ contract, input }),
+      [name]: build.mutation<ReplyOf<C>, Call>({
+        query: (call) => call,
         invalidatesTags: changes,
       }),
     }),
@@ -29,20 +29,22 @@ export function defineWrite<C extends RouteContract>(
 
   return function useWrite() {
     const dispatch = useAppDispatch();
+    const userId = useAppSelector(({ session }) => session.account?.user.id);
     // Kept until the server gives a verdict, so that "Try again" cannot do the same thing twice.
     const unanswered = useRef<{ request: string; key: string }>(undefined);
     return useCallback(
       async (input) => {
         const request = JSON.stringify(input);
         if (unanswered.current?.request !== request) unanswered.current = { request, key: uuid() };
-        const call = { ...(input as RouteInput), idempotencyKey: unanswered.current.key };
-        const { data, error } = await dispatch(initiate(call, { track: false }));
-        // RTK Query gives an error of its own, with no status, for a call that it gave up.
-        const failure = error && ('status' in error ? error : signInEnded);
-        if (!failure || !isTransient(failure)) unanswered.current = undefined;
-        return (failure ? { error: failure } : { data }) as Outcome<ReplyOf<C>>;
+        const idempotencyKey = unanswered.current.key;
+        const call = startCall(contract, { ...(input as RouteInput), idempotencyKey, userId });
+        await dispatch(initiate(call, { track: false }));
+        // The cache gives up on a call when its user leaves, but the caller still needs the verdict.
+        const outcome = await call.outcome;
+        if (!outcome.error || !isTransient(outcome.error)) unanswered.current = undefined;
+        return outcome as Outcome<ReplyOf<C>>;
       },
-      [dispatch],
+      [dispatch, userId],
     );
   };
 }
