@@ -6,7 +6,7 @@ import { accept, apply, offer, post } from '../support/mainJobSteps';
 
 // The command itself on the built-in database, as `npm start` runs it.
 const asStarted = test.extend({
-  // eslint-disable-next-line no-empty-pattern
+  // oxlint-disable-next-line no-empty-pattern
   async demo({}, use) {
     const demo = await startServerProcess([
       ...builtCommand,

@@ -20,7 +20,10 @@ test('a statement reads rows just as Drizzle does, the first time and when repea
         application: applications,
         offer: { status: offers.status, twice: sql`${offers.rateCents} * 2`.mapWith(Number) },
         mixed: { pdfRef: agreements.pdfRef, title: postings.title },
-        offerCount: db.select({ count: count() }).from(offers).as('offer_count'),
+        offerCount: db
+          .select({ count: count().as('count') })
+          .from(offers)
+          .as('offer_count'),
         clauses: agreements.clauses,
         aliased: sql`${postings.rateCents}::text`.mapWith(Number).as('aliased'),
       })

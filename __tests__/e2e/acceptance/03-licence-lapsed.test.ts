@@ -16,6 +16,10 @@ test('Acceptance check 3: a licence that expired yesterday lapses the packet, an
   const posting = await postJob(await api('facility@example.com'));
   await applyTo(radiologist, posting);
 
+  const own = await open('newcomer@example.com', '/verification');
+  await expect(shown(own, 'Expires soon. Send the renewed licence.')).toBeVisible();
+  await inspect(own, 'checklist-expiring');
+
   await skipDays(radiologist, 2);
   expect(await packetStatusOf(radiologist)).toBe('lapsed');
 
@@ -35,7 +39,6 @@ test('Acceptance check 3: a licence that expired yesterday lapses the packet, an
   await facility.getByRole('group', { name: 'Board certificate' }).getByRole('button').click();
   await expect(facility.getByTestId('pdf page')).toContainText('Board certificate');
 
-  const own = await open('newcomer@example.com', '/verification');
   await expect(button(own, 'Renew: California licence')).toBeVisible();
   await inspect(own, 'checklist-lapsed');
 });
