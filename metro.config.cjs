@@ -14,4 +14,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+if (process.env.SHARE_TRANSFORMS)
+  config.transformerPath = require.resolve('./scripts/sharedTransforms.cjs');
+
 module.exports = config;

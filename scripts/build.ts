@@ -1,4 +1,5 @@
-import { buildServer, buildWebApp } from './buildSteps';
+import { buildServer } from './buildServer';
+import { buildWebApp } from './buildWebApp';
 
 await buildServer();
 await buildWebApp();

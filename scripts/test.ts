@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
 import seedTemplate from '../__tests__/support/demoTemplate';
-import { buildWebApp } from './buildSteps';
+import { buildWebApp } from './buildWebApp';
 import { provideChromium, providePostgres } from './programs';
 import { run, type Step } from './run';
 
@@ -19,16 +19,17 @@ const screenTests: Step = {
 const browserTests: Step = { name: 'Browser tests', command: 'playwright test' };
 const nativeBundles: Step = {
   name: 'iOS and Android bundles',
-  command: `expo export --platform ios --platform android --no-bytecode --no-minify --max-workers ${workers} --output-dir node_modules/.cache/native-bundles`,
+  command:
+    'expo export --platform ios --platform android --no-bytecode --no-minify --max-workers 1 --output-dir node_modules/.cache/native-bundles',
+  env: { SHARE_TRANSFORMS: '1' },
 };
 const checks: Step[] = [
   {
     name: 'Lint',
-    command: 'eslint --max-warnings 0 --cache --cache-location node_modules/.cache/eslint .',
+    command: 'oxlint --type-aware --report-unused-disable-directives --deny-warnings',
   },
-  { name: 'Format', command: 'prettier --check .' },
   { name: 'Types', command: 'tsc --noEmit' },
-  { name: 'Lint rules that need types', command: 'oxlint --type-aware' },
+  { name: 'Format', command: 'oxfmt --check' },
   { name: 'Import rules', command: 'depcruise App.tsx src server' },
 ];
 

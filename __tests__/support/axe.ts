@@ -8,7 +8,10 @@ const source = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe
 export async function axeViolations(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${source};true`);
   return page.evaluate(async () => {
-    const { violations } = await (window as any).axe.run({ resultTypes: ['violations'] });
+    const { violations } = await (window as any).axe.run({
+      resultTypes: ['violations'],
+      selectors: false,
+    });
     return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
   });
 }

@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer } from '../../scripts/buildSteps';
+import { buildServer } from '../../scripts/buildServer';
 import { createDatabase, startPostgres } from '../../scripts/localPostgres';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from './client';

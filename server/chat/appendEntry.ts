@@ -19,7 +19,7 @@ export type EntryValues = Omit<typeof threadEntries.$inferSelect, 'conversationI
  * makes sequence order and commit order the same, and so the order of delivery. It gives no row
  * when no conversation fits.
  */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type.
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
 export function appendEntry(
   db: Queryable,
   entry: Given<EntryValues>,

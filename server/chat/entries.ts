@@ -14,7 +14,7 @@ import { isAmong, statement, type Given } from '../platform/statement';
 import { isShownToFacility, requireConversation, withItsApplication } from './access';
 import { conversations, threadEntries } from './tables';
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type.
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
 export function selectEntries(db: Queryable, which: SQL | undefined) {
   return db
     .select({

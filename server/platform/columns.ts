@@ -1,7 +1,7 @@
 import { bigint, customType, date, smallint, uuid } from 'drizzle-orm/pg-core';
 import type { Instant } from '@/types/fields';
 
-/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from these. */
+/* oxlint-disable typescript/explicit-function-return-type -- Drizzle derives row types from these. */
 
 export const primaryId = () => uuid().primaryKey().defaultRandom();
 

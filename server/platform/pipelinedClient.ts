@@ -52,7 +52,7 @@ export class PipelinedClient extends pg.Client {
     });
   }
 
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- It stands for seven overloads.
+  // oxlint-disable-next-line typescript/no-explicit-any -- It stands for seven overloads.
   override query(query: any, values?: any, callback?: any): any {
     const { stream } = this.connection;
     if (!stream.writableCorked) {

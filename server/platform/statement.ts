@@ -61,7 +61,7 @@ export function statement<Input extends object, Result>(
     const values = input as Record<string, unknown>;
     const keys = Object.keys(values);
     const shape = keys
-      .map((key) => (isKept(key, values[key]) ? `${key}=${values[key]}` : key))
+      .map((key) => (isKept(key, values[key]) ? `${key}=${String(values[key])}` : key))
       .join();
     const shapes = built.get(db) ?? new Map<string, Prepared<Result>>();
     const known = shapes.get(shape);

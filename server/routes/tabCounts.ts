@@ -8,7 +8,7 @@ export function tabCounts(capabilities: Capability[]): Capability {
     routes: [
       handle(tabCountsRoute, async (ctx, { actor }) => {
         const parts = await Promise.all(
-          capabilities.map((capability) => capability.countWaiting?.(ctx, actor) ?? {}),
+          capabilities.map(async (capability) => capability.countWaiting?.(ctx, actor) ?? {}),
         );
         const total: TabCounts = {};
         for (const [tab, count] of parts.flatMap(Object.entries) as [ScreenName, number][]) {

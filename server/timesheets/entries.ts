@@ -26,7 +26,7 @@ const viewColumns = {
 const withItsAgreement = eq(agreements.id, timesheetEntries.agreementId);
 
 /** Entries with what they need from their agreements. `toViews` completes them. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the row type.
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
 export function selectEntries(db: Queryable, where: SQL | undefined) {
   return db
     .select(viewColumns)

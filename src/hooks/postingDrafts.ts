@@ -46,7 +46,7 @@ export function useDrafts(): {
   useFocusEffect(
     useCallback(() => {
       void userStorage(user.id).readAll(draftPrefix, keptDraft).then(setUnsent);
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- News from the server means that a copy was sent.
+      // oxlint-disable-next-line react/exhaustive-deps -- News from the server means that a copy was sent.
     }, [user.id, onServer]),
   );
   const others = onServer?.items.filter(({ id }) => !unsent.some((kept) => kept.id === id)) ?? [];

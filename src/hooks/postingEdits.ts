@@ -62,7 +62,7 @@ export function useEditKeeper(
     const values = form.getValues();
     if (isSame(base, posted) || !(isSame(base, values) || isSame(posted, values))) return;
     form.reset(posted);
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- It must change together with the form's values.
+    // oxlint-disable-next-line react/set-state-in-effect -- It must change together with the form's values.
     setBase(posted);
   }, [base, form, posted]);
 

@@ -9,7 +9,7 @@ export type Day = string;
 export type Instant = string;
 
 // PostgreSQL cannot store NUL or half of a surrogate pair, and no keyboard types the others.
-// eslint-disable-next-line no-control-regex
+// oxlint-disable-next-line no-control-regex
 const unstorable = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
 
 export function text(maxLength: number, missing = 'Enter text here.'): z.ZodString {

@@ -9,7 +9,8 @@ export interface Failure {
 }
 
 export type Outcome<Reply> =
-  { data: Reply; error?: undefined } | { data?: undefined; error: Failure };
+  | { data: Reply; error?: undefined }
+  | { data?: undefined; error: Failure };
 
 /** Something fetched, as hooks hand it to components. */
 export interface Remote<Data> {

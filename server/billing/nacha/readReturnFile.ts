@@ -9,7 +9,8 @@ export interface Correction {
 
 /** What the bank says of one entry, which `trace` names as it was sent. */
 export type BankReply = { trace: string; code: string } & (
-  { kind: 'return'; amountCents: number } | { kind: 'change'; correction: Correction }
+  | { kind: 'return'; amountCents: number }
+  | { kind: 'change'; correction: Correction }
 );
 
 /** Its message names the cause, and never repeats what the file holds. */
@@ -47,7 +48,7 @@ function linesOf(text: string): Line[] {
   const pieces = new RegExp(`.{1,${recordLength}}`, 'gsu');
   return text.split(/\r\n?|\n/).flatMap((line, index) =>
     // \x1a is the end-of-file mark of older transfer programs.
-    // eslint-disable-next-line no-control-regex
+    // oxlint-disable-next-line no-control-regex
     (line.replace(/\x1a/g, '').trim().match(pieces) ?? []).map((record) => ({
       number: index + 1,
       record,

@@ -50,16 +50,14 @@ export async function unprintableIn(line: string): Promise<string[]> {
 
 /** Writes each character that the fonts lack as its code, such as [U+674E], so none is lost. */
 export function printable(text: string, { has }: Fonts): string {
-  return (
-    text
-      .normalize()
-      .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-      .replaceAll('\t', '    ')
-      // pdfkit takes seconds to split a word of thousands of letters, so offer it breaks.
-      .replace(/[^ \n]{70}(?=[^ \n])/gu, '$&\u200b')
-      .replace(/[^\n -~]/gu, (character) => {
-        const code = (character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0');
-        return has(character) ? character : `[U+${code}]`;
-      })
-  );
+  return text
+    .normalize()
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replaceAll('\t', '    ')
+    // pdfkit takes seconds to split a word of thousands of letters, so offer it breaks.
+    .replace(/[^ \n]{70}(?=[^ \n])/gu, '$&\u200b')
+    .replace(/[^\n -~]/gu, (character) => {
+      const code = (character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0');
+      return has(character) ? character : `[U+${code}]`;
+    });
 }

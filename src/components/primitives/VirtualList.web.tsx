@@ -105,7 +105,7 @@ export function VirtualList<Item>({
   );
   const focused = focusedKey ? data.findIndex((item) => keyExtractor(item) === focusedKey) + 1 : 0;
 
-  // eslint-disable-next-line react-hooks/incompatible-library -- The app does not use React Compiler.
+  // oxlint-disable-next-line react/incompatible-library -- The app does not use React Compiler.
   const list = useVirtualizer({
     count: data.length + 1,
     getScrollElement: () => scroller.current,

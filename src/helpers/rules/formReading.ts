@@ -3,7 +3,8 @@ import type { FieldError } from '@/types/contract';
 
 /** What a typed form comes to: the request's value, or errors under the server's field names. */
 export type Reading<Value> =
-  { value: Value; errors?: undefined } | { value?: undefined; errors: FieldError[] };
+  | { value: Value; errors?: undefined }
+  | { value?: undefined; errors: FieldError[] };
 
 export function fieldErrorsOf({ issues }: ZodError): FieldError[] {
   return issues.map(({ path, message }) => ({

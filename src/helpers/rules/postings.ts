@@ -36,7 +36,12 @@ export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
 }
 
 export type LockableField =
-  'type' | 'rateCents' | 'rateUnit' | 'shiftHours' | 'state' | 'modalities';
+  | 'type'
+  | 'rateCents'
+  | 'rateUnit'
+  | 'shiftHours'
+  | 'state'
+  | 'modalities';
 
 /** The fields that decide what the rate is worth, which the first application locks. */
 function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {

@@ -4,7 +4,8 @@ import { parseRate } from './parseRate';
 import { rateProblem } from './rates';
 
 export type TypedRate =
-  { cents: number; problem?: undefined } | { cents?: undefined; problem: string };
+  | { cents: number; problem?: undefined }
+  | { cents?: undefined; problem: string };
 
 /** Reads a rate field whose unit is already chosen. A different typed unit is never overruled. */
 export function readTypedRate(text: string, unit: RateUnit): TypedRate {

@@ -31,7 +31,8 @@ export function defineList<C extends RouteContract>(
     const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
       useInfiniteQuery(input as RouteInput);
     const kept = useKeptReply(contract, input, currentData === undefined) as
-      Page<ItemOf<C>> | undefined;
+      | Page<ItemOf<C>>
+      | undefined;
     return {
       data: useMemo(
         () => currentData?.pages.flatMap((page) => page.items) ?? kept?.items,

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { cp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { basename, join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { minify } from 'oxc-minify';
 import { run } from './run';
 
 const webFolder = 'dist/web';
@@ -17,6 +18,7 @@ const webSources = [
   'index.ts',
   'app.json',
   'metro.config.cjs',
+  'scripts/buildWebApp.ts',
   'package-lock.json',
 ];
 
@@ -35,6 +37,14 @@ async function fingerprint(paths: string[]): Promise<string> {
   for (const path of paths)
     for (const file of await filesIn(path)) hash.update(file).update(await readFile(file));
   return hash.digest('hex');
+}
+
+/** Metro's own minifier would take a quarter of the build. */
+async function shrink(file: string): Promise<void> {
+  const options = { compress: { target: 'es2020' } };
+  const { code, errors } = await minify(file, await readFile(file, 'utf8'), options);
+  if (errors[0]) throw new Error(`${file}: ${errors[0].message}`);
+  await writeFile(file, code);
 }
 
 async function precompress(file: string): Promise<void> {
@@ -73,26 +83,6 @@ async function buildServiceWorker(release: string): Promise<void> {
   });
 }
 
-export async function buildServer(): Promise<void> {
-  await rm('dist/server', { recursive: true, force: true });
-  await build({
-    entryPoints: {
-      cli: 'server/cli.ts',
-      startDemo: 'server/demo/startDemo.ts',
-      pdfProcess: 'server/files/pdf/pdfProcess.ts',
-      photoProcess: 'server/files/photo/photoProcess.ts',
-    },
-    outdir: 'dist/server',
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-  });
-}
-
 /** Skipped when its sources are as they were at the last build. */
 export async function buildWebApp(): Promise<void> {
   const sources = await fingerprint(webSources);
@@ -104,8 +94,9 @@ export async function buildWebApp(): Promise<void> {
     return;
   await run({
     name: 'Web app build',
-    command: `expo export --platform web --output-dir ${webFolder}`,
+    command: `expo export --platform web --no-minify --output-dir ${webFolder}`,
   });
+  await Promise.all((await filesIn(webFolder)).filter((file) => file.endsWith('.js')).map(shrink));
   await copyPdfViewer();
   await buildServiceWorker(sources);
   await Promise.all(
