@@ -208,6 +208,25 @@ test('two members who delete their accounts at once still close the facility', a
   expect(await tablesMentioning(new RegExp(one.user.email))).toEqual([]);
 });
 
+test('namesakes who delete their accounts at once all succeed', async () => {
+  const profile = { fullName: 'Sam Namesake', subspecialties: ['msk'], licenceStates: ['CA'] };
+  const namesakes = [];
+  for (let count = 0; count < 12; count++) {
+    const namesake = likeTheApp(await server.as(`namesake${count}@example.com`));
+    await onboard(namesake, profile);
+    namesakes.push(namesake);
+  }
+  // A day's stored replies take this long to search, which makes the deletions overlap.
+  await server.ctx.db.execute(sql`
+    create function linger() returns trigger language plpgsql
+      as 'begin perform pg_sleep(0.1); return null; end';
+    create trigger linger before update on idempotency_records execute function linger()`);
+  await Promise.all(namesakes.map((namesake) => namesake.delete('/me')));
+  await server.ctx.db.execute(sql`drop function linger cascade`);
+  await server.ctx.jobs.drain();
+  expect(await tablesMentioning(/Sam Namesake/)).toEqual([]);
+});
+
 test('an account with no role can be deleted, and so can an operator', async () => {
   for (const client of [await server.as('undecided@example.com'), server.operator]) {
     await client.delete('/me');

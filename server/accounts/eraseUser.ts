@@ -18,6 +18,8 @@ async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<vo
   const [profile] = await ctx.db.select().from(radiologists).where(eq(radiologists.userId, id));
   const traces = [id, JSON.stringify(email)];
   if (profile) traces.push(`Name":${JSON.stringify(profile.fullName)}`);
+  // Colleagues and namesakes are in each other's replies, and would deadlock if they left at once.
+  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('stored replies'))`);
   await ctx.db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, id));
   await ctx.db
     .update(idempotencyRecords)
