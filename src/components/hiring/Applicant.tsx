@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Application } from '@/types/applications';
 import { LicenceBadge, SubspecialtyBadges } from '../jobs/JobBadges';
 import { Avatar } from '../primitives/Avatar';
@@ -18,13 +19,15 @@ export function ApplicantHeading({ application: { radiologist }, caption }: Prop
   return (
     <Row gap="md">
       <Avatar name={radiologist.fullName} />
-      <Stack gap="none" grows>
-        <Text variant="heading">{radiologist.fullName}</Text>
-        <Text variant="small" color="muted">
-          {caption}
-        </Text>
-      </Stack>
-      <PacketBadge status={radiologist.packetStatus} />
+      <Row wraps spreads grows>
+        <Stack gap="none" style={styles.name}>
+          <Text variant="heading">{radiologist.fullName}</Text>
+          <Text variant="small" color="muted">
+            {caption}
+          </Text>
+        </Stack>
+        <PacketBadge status={radiologist.packetStatus} />
+      </Row>
     </Row>
   );
 }
@@ -54,3 +57,5 @@ export function ApplicantSummary({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -32,6 +32,7 @@ interface Toast {
   isFailure: boolean;
 }
 
+const footerHeight = 88;
 const footerAndTabsHeight = 144;
 
 const FeedbackContext = createContext<Feedback | null>(null);
@@ -44,7 +45,7 @@ export function useFeedback(): Feedback {
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? space.xl : footerAndTabsHeight);
+  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? footerHeight : footerAndTabsHeight);
   const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
   const [toast, setToast] = useState<Toast>();
 

@@ -45,7 +45,7 @@ export function TextField({
       style={style}
       onFocus={() => field.current?.focus()}
     >
-      <Row>
+      <Row wraps={Boolean(accessory)}>
         <TextInput
           ref={field}
           aria-label={label}
@@ -71,9 +71,12 @@ export function TextField({
   );
 }
 
+/** With less room than this, as under large text, an accessory moves below the input. */
+const roomForARate = 168;
+
 const styles = StyleSheet.create({
   // Mobile Safari zooms the page when an input's text is under 16 points.
   input: { flex: 1, minWidth: 0, fontSize: 16, ...fontOf(400) },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
-  prominent: { fontSize: 22, ...fontOf(700) },
+  prominent: { flexBasis: roomForARate, fontSize: 22, ...fontOf(700) },
 });

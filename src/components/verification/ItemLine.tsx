@@ -45,7 +45,7 @@ export function ItemLine({ item, detail, children }: Props): ReactNode {
       </View>
       <Stack gap="sm" grows>
         <Stack gap="xs">
-          <Row spreads align="flex-start">
+          <Row wraps spreads align="flex-start">
             <Text weight={600}>{name}</Text>
             <Badge
               label={itemStatusLabels[item.status]}
