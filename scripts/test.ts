@@ -43,7 +43,8 @@ async function attempt(step: Step, ...needs: Promise<unknown>[]): Promise<void> 
     const count = Number([...output.matchAll(/(\d+) passed/g)].at(-1)?.[1] ?? 0);
     if (count > 0) console.log(`  ${count} tests`);
     passedCount += count;
-  } catch {
+  } catch (error) {
+    console.error(String(error));
     failed.push(step.name);
   }
 }
