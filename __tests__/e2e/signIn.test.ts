@@ -76,8 +76,11 @@ test('a write that is retried after the account has changed does not reach the n
     await page.context().addCookies([{ ...cookie, value: other.token! }]);
     await route.fulfill({ status: 504 });
   });
-  await page.getByRole('main').getByRole('checkbox').or(page.getByRole('switch')).first().click();
-  await expect(shown(page, /^Another account has signed in on this device/)).toBeVisible();
+  const retry = page.waitForResponse(
+    (reply) => reply.request().method() === 'PATCH' && reply.status() !== 504,
+  );
+  await page.getByRole('switch').first().click();
+  expect((await retry).status()).toBe(403);
   expect(await other.get('/me/notifications')).toEqual(before);
 });
 
