@@ -1,6 +1,7 @@
 import { eq, or, sql } from 'drizzle-orm';
 import { deletedName, type User } from '@/types/accounts';
 import type { Context } from '../platform/context';
+import { lockName } from '../platform/lockName';
 import { idempotencyRecords } from '../platform/tables';
 import { erasePayees, readKeptEmail } from './payoutAccounts';
 import { endAllSessions } from './sessions';
@@ -19,7 +20,7 @@ async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<vo
   const traces = [id, JSON.stringify(email)];
   if (profile) traces.push(`Name":${JSON.stringify(profile.fullName)}`);
   // Colleagues and namesakes are in each other's replies, and would deadlock if they left at once.
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('stored replies'))`);
+  await lockName(ctx, { name: 'stored replies' });
   await ctx.db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, id));
   await ctx.db
     .update(idempotencyRecords)

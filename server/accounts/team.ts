@@ -1,8 +1,9 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Team } from '@/types/team';
 import type { FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
+import { lockName } from '../platform/lockName';
 import { notify, screensOutdated } from '../platform/notify';
 import { found, refused } from '../platform/problems';
 import { readFacility } from './facilities';
@@ -31,9 +32,7 @@ export async function readTeam(ctx: Context, facilityId: string): Promise<Team> 
  * because hiring takes that after a posting's, and closing a facility would take it before.
  */
 export async function lockTeam(ctx: Context, facilityId: string): Promise<Team> {
-  await ctx.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`team ${facilityId}`}, 0))`,
-  );
+  await lockName(ctx, { name: `team ${facilityId}` });
   return readTeam(ctx, facilityId);
 }
 

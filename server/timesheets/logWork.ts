@@ -16,17 +16,13 @@ import type { Radiologist } from '../platform/actor';
 import { endOfDayIn, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { lockName } from '../platform/lockName';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
 import { counting, statement, type Given } from '../platform/statement';
 import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
-
-// The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
-const lockDay = statement((db, { name }: Given<{ name: string }>) =>
-  db.select({ locked: sql`true` }).from(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`),
-);
 
 const sumHours = statement(
   (
@@ -53,7 +49,8 @@ async function requireRoomInDay(
   replacedId?: string,
 ): Promise<void> {
   const [, sums] = await Promise.all([
-    lockDay(ctx, { name: `hours of ${userId} on ${workDate}` }),
+    // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
+    lockName(ctx, { name: `hours of ${userId} on ${workDate}` }),
     sumHours(ctx, { userId, workDate, replacedId }),
   ]);
   const { logged } = only(sums);

@@ -1,12 +1,13 @@
-import { sql, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { announce } from '../../platform/events';
+import { lockName } from '../../platform/lockName';
 import { screensOutdated } from '../../platform/notify';
 import { payouts } from '../payoutTables';
 
 /** Each of the operator's changes to payouts takes this first. They are rare, so one lock serves. */
 export async function lockPayouts(ctx: Context): Promise<void> {
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('payouts'))`);
+  await lockName(ctx, { name: 'payouts' });
 }
 
 export async function scheduleAgain(ctx: Context, which: SQL | undefined): Promise<void> {
