@@ -19,7 +19,22 @@ const serverOrder = [
   'commands',
 ];
 
+/** So does each of the pure helpers, which the app and the server share. */
+const pureOrder = ['calendar', 'format', 'rules', 'wording'];
+const pure = `helpers/(${pureOrder.join('|')})`;
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const inOrder = (parent, folders) =>
+  folders
+    .slice(0, -1)
+    .map((folder, index) =>
+      forbid(
+        `${folder}-imports-only-earlier-folders`,
+        { path: `^${parent}/${folder}/` },
+        { path: `^${parent}/(${folders.slice(index + 1).join('|')})/` },
+      ),
+    );
 
 module.exports = {
   forbidden: [
@@ -37,7 +52,7 @@ module.exports = {
     ),
     forbid(
       'rules-are-pure',
-      { path: '^src/helpers/(rules|format)' },
+      { path: `^src/${pure}` },
       { path: '^src/helpers/(client|device)|node_modules/(expo|react)' },
     ),
     forbid(
@@ -52,20 +67,9 @@ module.exports = {
       { path: '^src/hooks/store|node_modules/axios' },
     ),
     forbid('app-never-imports-server', { path: '^(src|App)' }, { path: '^server' }),
-    forbid(
-      'server-takes-only-rules',
-      { path: '^server' },
-      { path: '^src/(?!types|helpers/(rules|format))' },
-    ),
-    ...serverOrder
-      .slice(0, -1)
-      .map((folder, index) =>
-        forbid(
-          `${folder}-imports-only-earlier-folders`,
-          { path: `^server/${folder}/` },
-          { path: `^server/(${serverOrder.slice(index + 1).join('|')})/` },
-        ),
-      ),
+    forbid('server-takes-only-rules', { path: '^server' }, { path: `^src/(?!types|${pure})` }),
+    ...inOrder('server', serverOrder),
+    ...inOrder('src/helpers', pureOrder),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

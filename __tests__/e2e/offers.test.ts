@@ -1,4 +1,4 @@
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { sumRow } from '../support/billingScreens';
 import { button, expect, field, inspect, pickDays, shown, test } from '../support/browser';
 import { applyTo, dayFromNow, hire, jobsByType, postJob } from '../support/hiring';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { button, desktop, expect, field, inspect, pickDays, shown, test } from '../support/browser';
 import { applyTo, postJob } from '../support/hiring';
 import {

@@ -1,4 +1,4 @@
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { confirmedWork, entriesIn, invoicesFor, pay, skipMonths } from '../support/billing';
 import { sumRow, card } from '../support/billingScreens';
 import { button, expect, shown, test } from '../support/browser';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { monthOf, plusDays } from '@/helpers/rules/days';
-import { closingDay } from '@/helpers/rules/months';
+import { monthOf, plusDays } from '@/helpers/calendar/days';
+import { closingDay } from '@/helpers/calendar/months';
 import { button, desktop, expect, field, inspect, shown, test } from '../support/browser';
 import { jobsByType, skipDays } from '../support/hiring';
 import { logWork, startWork } from '../support/work';

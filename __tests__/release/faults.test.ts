@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { dayAt, plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import { chargeFor } from '@/helpers/rules/fees';
 import { createDatabase, freePort, startPostgres } from '../../scripts/localPostgres';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';

@@ -1,4 +1,4 @@
-import { dayAt, plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { backstage, facilityToken, verifiedRadiologistToken } from '../support/backstage';
 import { button, expect, field, shown, test } from '../support/browser';

@@ -1,8 +1,8 @@
 import { format, parseISO } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { dayAt, daysBetween, plusDays, weekdayOf } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
-import { dayAt, daysBetween, plusDays, weekdayOf } from '@/helpers/rules/days';
 import { groupDigits } from '@/types/digits';
 import { timeZones } from '@/types/vocabulary';
 import { endOfDayIn } from '../../server/platform/clock';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatExactFee, formatFeeLine } from '@/helpers/format/feeLine';
 import { formatMoney, formatRate } from '@/helpers/format/money';
 import { chargeFor, feeLineCents } from '@/helpers/rules/fees';
+import { formatExactFee, formatFeeLine } from '@/helpers/wording/feeLine';
 import fees from '../cases/fees.json';
 
 const rate = fc.integer({ min: 1, max: 500_000_000 });

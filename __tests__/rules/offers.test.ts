@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { lastCoveredDay } from '@/helpers/rules/guarantee';
 import { leftoverDays, overlapOf } from '@/helpers/rules/offerDays';
 import { remainingSchedule } from '@/helpers/rules/offerForm';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { isCurrent } from '@/helpers/rules/licences';
 import { hasValidCheckDigit } from '@/helpers/rules/npi';
 import { countVerifiedRows, packetStatusOf } from '@/helpers/rules/packets';

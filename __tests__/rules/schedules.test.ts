@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { plusDays } from '@/helpers/calendar/days';
+import { dayAfterKey, weeksOf } from '@/helpers/calendar/monthGrid';
 import { formatDates } from '@/helpers/format/schedule';
-import { plusDays } from '@/helpers/rules/days';
 import { estimateOf, quantityOn } from '@/helpers/rules/estimate';
 import { chargeFor } from '@/helpers/rules/fees';
-import { dayAfterKey, weeksOf } from '@/helpers/rules/monthGrid';
 import { inMode, pickDay } from '@/helpers/rules/pickDates';
 import { scheduleError, workDays } from '@/helpers/rules/schedule';
 import type { Schedule } from '@/types/schedule';

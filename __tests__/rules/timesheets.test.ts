@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { daysBetween, plusDays } from '@/helpers/rules/days';
+import { daysBetween, plusDays } from '@/helpers/calendar/days';
 import { blankEntryForm, readEntryForm } from '@/helpers/rules/entryForm';
 import {
   billedQuantity,

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { formatStanding } from '@/helpers/format/standing';
+import { formatStanding } from '@/helpers/wording/standing';
 import { announce } from '../../server/platform/events';
 import { radiologistExcluded } from '../../server/verification/events';
 import { packets } from '../../server/verification/tables';

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dayAt, monthOf, plusDays } from '@/helpers/rules/days';
-import { closingDay, plusMonths } from '@/helpers/rules/months';
+import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
+import { closingDay, plusMonths } from '@/helpers/calendar/months';
 import { timeZones } from '@/types/vocabulary';
 import { savePayoutAccount } from '../../server/accounts/payoutAccounts';
 import { voidBankFile } from '../../server/billing/bank/bankFiles';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { dayAt, plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import { feedCard } from '@/types/feed';
 import { accountDeleted } from '../../server/accounts/events';
 import { announce } from '../../server/platform/events';

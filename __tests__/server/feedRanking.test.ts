@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { dayAt, plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import { isWorkDay } from '@/helpers/rules/schedule';
 import { jobTypes, rateUnits, subspecialties } from '@/types/vocabulary';
 import { facilities, radiologists } from '../../server/accounts/tables';

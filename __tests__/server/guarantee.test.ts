@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { applyTo, dayFromNow, hire, jobsByType, offerTo, skipDays } from '../support/hiring';
 import { useTestServer } from '../support/testServer';
 import { signBoth, startWork } from '../support/work';

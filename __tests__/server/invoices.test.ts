@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { monthOf, plusDays } from '@/helpers/rules/days';
-import { closingDay, plusMonths } from '@/helpers/rules/months';
+import { monthOf, plusDays } from '@/helpers/calendar/days';
+import { closingDay, plusMonths } from '@/helpers/calendar/months';
 import { facilities } from '../../server/accounts/tables';
 import { invoicePdfJob } from '../../server/billing/deliverInvoice';
 import { creditPlacement } from '../../server/billing/placementInvoice';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { feeCases, jobAt } from '../support/feeCases';
 import { applyTo, dayFromNow, offerTo, postJob } from '../support/hiring';
 import { useTestServer } from '../support/testServer';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { dayAt, plusDays, weekdayOf } from '@/helpers/rules/days';
+import { dayAt, plusDays, weekdayOf } from '@/helpers/calendar/days';
 import { offerFormFor } from '@/helpers/rules/offerForm';
 import { packets } from '../../server/verification/tables';
 import {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import type { MovableClock } from '../../server/demo/clock';
 import { npiOwners, packets, verificationItems } from '../../server/verification/tables';
 import { applyTo, dayFromNow, hire, postJob, skipDays } from '../support/hiring';

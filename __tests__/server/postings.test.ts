@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { applyTo, jobBody, jobsByType, offerTo, postJob, skipDays } from '../support/hiring';
 import { samplePhoto, upload } from '../support/sampleFiles';
 import { useTestServer } from '../support/testServer';

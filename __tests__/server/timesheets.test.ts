@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { dayAt, monthOf, plusDays } from '@/helpers/rules/days';
+import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
 import { lastDayOfMonth } from '@/helpers/rules/timesheets';
 import { endOfDayIn } from '../../server/platform/clock';
 import type { Client } from '../support/client';

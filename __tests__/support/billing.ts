@@ -1,5 +1,5 @@
-import { monthOf } from '@/helpers/rules/days';
-import { closingDay, plusMonths } from '@/helpers/rules/months';
+import { monthOf } from '@/helpers/calendar/days';
+import { closingDay, plusMonths } from '@/helpers/calendar/months';
 import type { Client } from './client';
 import { dayFromNow } from './hiring';
 import { logWork } from './work';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { jobsByType } from './hiring';
 
 export const feeCases: {

@@ -1,4 +1,4 @@
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { madeUpNpi } from '../../server/demo/seed/people';
 import type { Client } from './client';
 import { samplePhoto, upload } from './sampleFiles';

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { plusDays, weekdayOf } from '@/helpers/rules/days';
+import { plusDays, weekdayOf } from '@/helpers/calendar/days';
 import { button, field, pickDays } from './browser';
 import type { Client } from './client';
 import { dayFromNow } from './hiring';

@@ -1,4 +1,4 @@
-import { dayAt, plusDays } from '@/helpers/rules/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import type { Client } from './client';
 import { hire } from './hiring';
 

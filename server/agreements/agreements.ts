@@ -1,11 +1,11 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
+import { scheduleOf } from '@/helpers/rules/schedule';
 import {
   agreementClauses,
   clausesAsText,
   consentWording,
   type AgreedTerms,
-} from '@/helpers/format/agreementWording';
-import { scheduleOf } from '@/helpers/rules/schedule';
+} from '@/helpers/wording/agreementWording';
 import type { Side, TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import type { OfferRow } from '../offers/offers';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, lt, notExists, or, sql, type SQL } from 'drizzle-orm';
-import { dayAt, monthOf, plusDays } from '@/helpers/rules/days';
+import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
+import { closingDay, plusMonths } from '@/helpers/calendar/months';
 import { chargeFor } from '@/helpers/rules/fees';
-import { closingDay, plusMonths } from '@/helpers/rules/months';
 import { timeZones } from '@/types/vocabulary';
 import type { FacilityRow } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';

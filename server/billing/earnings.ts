@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { monthOf } from '@/helpers/rules/days';
+import { monthOf } from '@/helpers/calendar/days';
+import { closingDay } from '@/helpers/calendar/months';
 import { chargeFor } from '@/helpers/rules/fees';
-import { closingDay } from '@/helpers/rules/months';
 import type { Page, PageQuery } from '@/types/contract';
 import type { Earning, EarningsSummary, Payout } from '@/types/payouts';
 import { facilities, payoutAccounts } from '../accounts/tables';

@@ -1,5 +1,4 @@
 import { formatDay } from '@/helpers/format/dates';
-import { formatFeeLine } from '@/helpers/format/feeLine';
 import {
   formatHowToPay,
   formatInvoiceSubject,
@@ -8,6 +7,7 @@ import {
 } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
 import { feePercent } from '@/helpers/rules/fees';
+import { formatFeeLine } from '@/helpers/wording/feeLine';
 import type { Invoice, InvoiceLine } from '@/types/invoices';
 import type { PdfContent } from '../files/pdf/blocks';
 

@@ -1,6 +1,6 @@
+import { plusDays } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
-import { plusDays } from '@/helpers/rules/days';
 import { addCharges, type Charge } from '@/helpers/rules/fees';
 import { daysToPay } from '@/helpers/rules/invoiceStates';
 import type { Day } from '@/types/fields';

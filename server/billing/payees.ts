@@ -1,5 +1,5 @@
 import { and, eq, exists, gt, gte, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import type { BankDetails } from '@/types/bankDetails';
 import { accountDeleted, payoutDetailsChanged } from '../accounts/events';
 import { erasePayees, keepPayee, savePayoutAccount } from '../accounts/payoutAccounts';

@@ -1,9 +1,9 @@
 import { and, desc, eq, gt, inArray, isNull, lte } from 'drizzle-orm';
-import { formatPlace, joinFacts } from '@/helpers/format/job';
+import { plusDays } from '@/helpers/calendar/days';
 import { formatCount, formatRate } from '@/helpers/format/money';
-import { plusDays } from '@/helpers/rules/days';
 import { licenceFits } from '@/helpers/rules/licences';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
+import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import type { Instant } from '@/types/fields';
 import { radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';

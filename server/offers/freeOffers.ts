@@ -1,6 +1,6 @@
 import { and, eq, gt, type SQL } from 'drizzle-orm';
-import { formatFeeLine } from '@/helpers/format/feeLine';
 import { offerFeeCents } from '@/helpers/rules/offers';
+import { formatFeeLine } from '@/helpers/wording/feeLine';
 import { lockPacket } from '../applications/hiringLock';
 import { announceStep } from '../applications/steps';
 import type { Context } from '../platform/context';

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
-import { dayAt } from '@/helpers/rules/days';
+import { dayAt } from '@/helpers/calendar/days';
 import type { Day, Instant } from '@/types/fields';
 
 export interface Clock {

@@ -1,5 +1,5 @@
 import { and, asc, desc, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
-import { daysBetween } from '@/helpers/rules/days';
+import { daysBetween } from '@/helpers/calendar/days';
 import type { Page, PageQuery } from '@/types/contract';
 import type { Instant } from '@/types/fields';
 import type { TabCounts } from '@/types/tabCounts';

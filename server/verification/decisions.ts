@@ -1,6 +1,6 @@
-import { formatItemName } from '@/helpers/format/packets';
 import { isCurrent } from '@/helpers/rules/licences';
 import { isApproved, needsIdFor, type Verdict } from '@/helpers/rules/packets';
+import { formatItemName } from '@/helpers/wording/packets';
 import { readRadiologist } from '../accounts/radiologists';
 import { detachFiles } from '../files/files';
 import type { Context } from '../platform/context';

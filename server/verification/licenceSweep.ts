@@ -1,5 +1,5 @@
 import { and, eq, lte } from 'drizzle-orm';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { expiresSoon, isCurrent, reminderDays } from '@/helpers/rules/licences';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';

@@ -1,7 +1,7 @@
 import { formatShortDay } from '@/helpers/format/dates';
-import { formatItemName } from '@/helpers/format/packets';
 import { expiresSoon, isCurrent, type Licence } from '@/helpers/rules/licences';
 import { isApproved, packetStatusOf } from '@/helpers/rules/packets';
+import { formatItemName } from '@/helpers/wording/packets';
 import type { Instant } from '@/types/fields';
 import { states } from '@/types/states';
 import { readRadiologist } from '../accounts/radiologists';

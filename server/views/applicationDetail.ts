@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
-import { formatPostedTerms } from '@/helpers/format/jobFacts';
 import { leftoverDays, overlapOf } from '@/helpers/rules/offerDays';
+import { formatPostedTerms } from '@/helpers/wording/jobFacts';
 import type { Application, ApplicationDetail, Overlap } from '@/types/applications';
 import type { Offer } from '@/types/offers';
 import { users } from '../accounts/tables';

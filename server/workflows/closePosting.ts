@@ -1,5 +1,5 @@
 import { and, eq, lt } from 'drizzle-orm';
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { facilities } from '../accounts/tables';
 import { endLiveOffers } from '../offers/offers';
 import { todayIn } from '../platform/clock';

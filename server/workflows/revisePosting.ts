@@ -1,8 +1,8 @@
-import { formatPlace } from '@/helpers/format/job';
 import { workModeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { changedTerms } from '@/helpers/rules/postings';
+import { formatPlace } from '@/helpers/wording/job';
 import type { Correction, PostingChanges } from '@/types/postings';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { formatFeeLine } from '@/helpers/format/feeLine';
 import { formatRate } from '@/helpers/format/money';
 import { formatRateDifference } from '@/helpers/format/offer';
 import { daysToAnswer, offeredWork, offerErrors, offerFeeCents } from '@/helpers/rules/offers';
 import { errorIn } from '@/helpers/rules/workErrors';
+import { formatFeeLine } from '@/helpers/wording/feeLine';
 import type { NewOffer } from '@/types/offers';
 import { requireGoodStanding } from '../accounts/facilities';
 import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';

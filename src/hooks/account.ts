@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { dayAt } from '@/helpers/rules/days';
+import { dayAt } from '@/helpers/calendar/days';
 import type { Facility } from '@/types/accounts';
 import type { Day, Instant } from '@/types/fields';
 import type { Account } from '@/types/me';

@@ -1,4 +1,4 @@
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { button, expect, field, inspect, test } from '../../support/browser';
 import { feeCases, jobAt } from '../../support/feeCases';
 import { applyTo, dayFromNow, postJob } from '../../support/hiring';

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { daysBetween } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
-import { daysBetween } from '@/helpers/rules/days';
 import type { BankFile } from '@/types/bank';
 import type { Page, PageQuery } from '@/types/contract';
 import type { Operator } from '../../platform/actor';

@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
-import { dayAt } from '@/helpers/rules/days';
+import { dayAt } from '@/helpers/calendar/days';
 import { whyNotCovered } from '@/helpers/rules/guarantee';
 import type { Page } from '@/types/contract';
 import type { Claim, ClaimsQuery, Guarantee } from '@/types/guarantee';

@@ -1,5 +1,5 @@
 import holidays from '@18f/us-federal-holidays';
-import { plusDays, weekdayOf } from '@/helpers/rules/days';
+import { plusDays, weekdayOf } from '@/helpers/calendar/days';
 import type { Day } from '@/types/fields';
 
 function isBankingDay(day: Day): boolean {

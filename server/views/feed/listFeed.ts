@@ -1,4 +1,4 @@
-import { plusDays } from '@/helpers/rules/days';
+import { plusDays } from '@/helpers/calendar/days';
 import type { Page } from '@/types/contract';
 import type { FeedCard, FeedQuery } from '@/types/feed';
 import type { Radiologist } from '../../platform/actor';

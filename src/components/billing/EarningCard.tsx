@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { formatDay, formatMonth, formatShortDay } from '@/helpers/format/dates';
 import { formatWork } from '@/helpers/format/invoices';
-import { joinFacts } from '@/helpers/format/job';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
+import { joinFacts } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { Earning, EarningStage } from '@/types/payouts';
 import { Card } from '../primitives/Card';

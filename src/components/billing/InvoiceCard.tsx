@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { formatDay } from '@/helpers/format/dates';
 import { formatInvoiceSubject } from '@/helpers/format/invoices';
-import { joinFacts } from '@/helpers/format/job';
 import { formatMoney } from '@/helpers/format/money';
+import { joinFacts } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { Invoice } from '@/types/invoices';
 import { Card } from '../primitives/Card';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { formatFeeLine } from '@/helpers/format/feeLine';
 import { formatWork, formatWorkMonth } from '@/helpers/format/invoices';
-import { joinFacts } from '@/helpers/format/job';
 import { feePercent } from '@/helpers/rules/fees';
+import { formatFeeLine } from '@/helpers/wording/feeLine';
+import { joinFacts } from '@/helpers/wording/job';
 import type { InvoiceLine } from '@/types/invoices';
 import { Card, Divider } from '../primitives/Card';
 import { FactLine } from '../primitives/Fact';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/helpers/format/money';
-import { formatActivity, formatPreview } from '@/helpers/format/thread';
+import { formatActivity, formatPreview } from '@/helpers/wording/thread';
 import type { Conversation } from '@/types/chat';
 import type { Day } from '@/types/fields';
 import { Avatar } from '../primitives/Avatar';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatTime, stepLabels } from '@/helpers/format/thread';
+import { formatTime, stepLabels } from '@/helpers/wording/thread';
 import type { Step } from '@/types/chat';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { daysBetween } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
-import { joinFacts } from '@/helpers/format/job';
 import { formatMoney } from '@/helpers/format/money';
-import { daysBetween } from '@/helpers/rules/days';
 import { guaranteeDays } from '@/helpers/rules/guarantee';
+import { joinFacts } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { Claim, ClaimStatus, Placement } from '@/types/guarantee';
 import { Badge } from '../primitives/Badge';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatExactFee, formatFeeLine } from '@/helpers/format/feeLine';
 import { guaranteeDays } from '@/helpers/rules/guarantee';
 import { offerFeeCents } from '@/helpers/rules/offers';
+import { formatExactFee, formatFeeLine } from '@/helpers/wording/feeLine';
 import type { RateUnit } from '@/types/vocabulary';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';

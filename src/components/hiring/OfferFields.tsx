@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { plusDays } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
 import { formatRate, unitNames } from '@/helpers/format/money';
 import { formatRateDifference, notBilledHere } from '@/helpers/format/offer';
 import { currentOffer } from '@/helpers/rules/applications';
-import { plusDays } from '@/helpers/rules/days';
 import { suggestedQuantity, type OfferForm } from '@/helpers/rules/offerForm';
 import { daysToAnswer } from '@/helpers/rules/offers';
 import { readTypedRate } from '@/helpers/rules/typedRate';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatFeeLine } from '@/helpers/format/feeLine';
 import { formatRate } from '@/helpers/format/money';
 import { formatRateDifference, offerStatusLabels } from '@/helpers/format/offer';
+import { formatFeeLine } from '@/helpers/wording/feeLine';
 import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import type { Side } from '@/types/vocabulary';

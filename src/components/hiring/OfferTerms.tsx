@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatMoment } from '@/helpers/format/dates';
-import { formatQuantity, joinFacts } from '@/helpers/format/job';
 import { formatExpiry, notBilledHere } from '@/helpers/format/offer';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { estimateOf } from '@/helpers/rules/estimate';
+import { formatQuantity, joinFacts } from '@/helpers/wording/job';
 import type { SentOffer } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import { Fact } from '../primitives/Fact';

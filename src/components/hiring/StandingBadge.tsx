@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatStanding, isTurnOf, standingOf } from '@/helpers/format/standing';
+import { formatStanding, isTurnOf, standingOf } from '@/helpers/wording/standing';
 import type { Application } from '@/types/applications';
 import type { Side } from '@/types/vocabulary';
 import { Badge } from '../primitives/Badge';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { formatExactFee } from '@/helpers/format/feeLine';
-import { formatQuantity } from '@/helpers/format/job';
 import { unitNames } from '@/helpers/format/money';
 import { estimateOf, type PricedWork } from '@/helpers/rules/estimate';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
+import { formatExactFee } from '@/helpers/wording/feeLine';
+import { formatQuantity } from '@/helpers/wording/job';
 import type { Schedule } from '@/types/schedule';
 import { Card, Divider } from '../primitives/Card';
 import { SumRow } from '../primitives/SumRow';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { typeLabels, workModeLabels } from '@/helpers/format/labels';
+import { formatPattern, formatShortSpan } from '@/helpers/format/schedule';
+import { estimateOf } from '@/helpers/rules/estimate';
 import {
   formatHourlyEquivalent,
   formatPlace,
   formatQuantity,
   joinFacts,
-} from '@/helpers/format/job';
-import { typeLabels, workModeLabels } from '@/helpers/format/labels';
-import { formatPattern, formatShortSpan } from '@/helpers/format/schedule';
-import { estimateOf } from '@/helpers/rules/estimate';
+} from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { JobSummary } from '@/types/postings';
 import { Badge } from '../primitives/Badge';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { dayAt } from '@/helpers/calendar/days';
 import { formatDaysAgo } from '@/helpers/format/dates';
-import { joinFacts } from '@/helpers/format/job';
-import { jobFacts, type DescribedJob } from '@/helpers/format/jobFacts';
 import { typeLabels } from '@/helpers/format/labels';
-import { dayAt } from '@/helpers/rules/days';
+import { joinFacts } from '@/helpers/wording/job';
+import { jobFacts, type DescribedJob } from '@/helpers/wording/jobFacts';
 import type { Day } from '@/types/fields';
 import type { Posting } from '@/types/postings';
 import { Badge } from '../primitives/Badge';

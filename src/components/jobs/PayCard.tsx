@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { payFacts } from '@/helpers/format/jobFacts';
 import type { PricedWork } from '@/helpers/rules/estimate';
+import { payFacts } from '@/helpers/wording/jobFacts';
 import { Card } from '../primitives/Card';
 import { Text } from '../primitives/Text';
 import { Rate } from './Rate';

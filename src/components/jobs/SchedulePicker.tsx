@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { joinFacts } from '@/helpers/format/job';
 import { formatCount } from '@/helpers/format/money';
 import { formatDates, weekdayNames } from '@/helpers/format/schedule';
 import { dateModeOf, dateModesOf, inMode, pickDay, type DateMode } from '@/helpers/rules/pickDates';
 import { isWorkDay, workDays } from '@/helpers/rules/schedule';
+import { joinFacts } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatItemName, itemStatusLabels } from '@/helpers/format/packets';
+import { formatItemName, itemStatusLabels } from '@/helpers/wording/packets';
 import type { ItemKind, ItemStatus } from '@/types/packets';
 import type { PacketItem } from '@/types/verification';
 import { Badge } from '../primitives/Badge';

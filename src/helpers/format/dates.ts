@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day, Instant } from '@/types/fields';
-import { daysBetween, weekdayOf } from '../rules/days';
+import { daysBetween, weekdayOf } from '../calendar/days';
 
 // Every job's card names days, and a general formatter costs more than the rest of its text.
 const shortWeekdays = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');

@@ -1,6 +1,6 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
-import { monthOf } from '../rules/days';
+import { monthOf } from '../calendar/days';
 import { formatDay, formatShortDay } from './dates';
 import { formatCount } from './money';
 

@@ -1,7 +1,7 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { RateUnit } from '@/types/vocabulary';
-import { monthOf } from './days';
+import { monthOf } from '../calendar/days';
 import { addCharges, chargeFor, type Charge } from './fees';
 import { workDays } from './schedule';
 

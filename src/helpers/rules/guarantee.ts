@@ -2,8 +2,8 @@ import type { AgreementStatus } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import type { ClaimStatus } from '@/types/guarantee';
 import type { JobType } from '@/types/vocabulary';
+import { plusDays } from '../calendar/days';
 import { formatDay } from '../format/dates';
-import { plusDays } from './days';
 import type { Transitions } from './transitions';
 
 export const guaranteeDays = 90;

@@ -1,7 +1,7 @@
 import type { Day, Instant } from '@/types/fields';
 import type { LicenceFit } from '@/types/packets';
 import { states, type State } from '@/types/states';
-import { dayAt, daysBetween } from './days';
+import { dayAt, daysBetween } from '../calendar/days';
 
 /** A licence that the operator has approved, whether or not it has run out since. */
 export interface Licence {

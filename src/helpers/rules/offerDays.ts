@@ -1,6 +1,6 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
-import { plusDays } from './days';
+import { plusDays } from '../calendar/days';
 import { isWorkDay, workDays } from './schedule';
 
 const maxSingleDays = 400;

@@ -2,7 +2,7 @@ import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
-import { daysBetween, plusDays, weekdayOf } from './days';
+import { daysBetween, plusDays, weekdayOf } from '../calendar/days';
 
 const maxSpanDays = 5 * 366;
 

@@ -4,13 +4,13 @@ import { Bubble } from '@/components/chat/Bubble';
 import { StepLine } from '@/components/chat/StepLine';
 import { Text } from '@/components/primitives/Text';
 import { space } from '@/components/theme/tokens';
+import { dayAt } from '@/helpers/calendar/days';
 import {
   formatSender,
   formatThreadDay,
   formatTime,
   removedAttachment,
-} from '@/helpers/format/thread';
-import { dayAt } from '@/helpers/rules/days';
+} from '@/helpers/wording/thread';
 import { useAccount, useNow } from '@/hooks/account';
 import type { Message, ThreadEntry } from '@/types/chat';
 import { FileRow } from '../files/FileRow';

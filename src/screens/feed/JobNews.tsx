@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/primitives/Notice';
 import { Text } from '@/components/primitives/Text';
-import { formatJobChanges } from '@/helpers/format/jobChanges';
 import { stateNames } from '@/helpers/format/stateNames';
 import { changedTerms } from '@/helpers/rules/postings';
+import { formatJobChanges } from '@/helpers/wording/jobChanges';
 import { useToday } from '@/hooks/account';
 import type { Job } from '@/types/feed';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
-import { isTurnOf, standingOf } from '@/helpers/format/standing';
+import { isTurnOf, standingOf } from '@/helpers/wording/standing';
 import { useGo } from '@/hooks/navigation';
 import type { Application } from '@/types/applications';
 import type { Side } from '@/types/vocabulary';

@@ -5,9 +5,9 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { readPickedText } from '@/helpers/device/localFiles';
 import { pickFile } from '@/helpers/device/pickFile';
-import { joinFacts } from '@/helpers/format/job';
 import { formatMoney } from '@/helpers/format/money';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
+import { joinFacts } from '@/helpers/wording/job';
 import { useImportReturns } from '@/hooks/bank';
 import { maxReturnFileLength, returnFileTooLarge, type ReturnResult } from '@/types/bank';
 

@@ -6,8 +6,8 @@ import { FactLine } from '@/components/primitives/Fact';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatMonth } from '@/helpers/format/dates';
-import { joinFacts } from '@/helpers/format/job';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
+import { joinFacts } from '@/helpers/wording/job';
 import { useGo } from '@/hooks/navigation';
 import type { Hold, UnsentPayout } from '@/types/bank';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { Text } from '@/components/primitives/Text';
 import { ChecklistCards } from '@/components/verification/ChecklistCards';
 import { ItemLine } from '@/components/verification/ItemLine';
-import { formatPacketItemDetail } from '@/helpers/format/packets';
+import { formatPacketItemDetail } from '@/helpers/wording/packets';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useApplicantPacket } from '@/hooks/verification';
 import { FileRow } from '../files/FileRow';

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { photoFrame } from '@/components/verification/photoFrame';
 import { pickPhoto } from '@/helpers/device/pickPhoto';
-import { itemLabels } from '@/helpers/format/packets';
+import { itemLabels } from '@/helpers/wording/packets';
 import { useUpload } from '@/hooks/files';
 import type { SheetControl } from '@/hooks/keptSheet';
 import { useSubmitDocument } from '@/hooks/verification';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatItemName } from '@/helpers/format/packets';
+import { formatItemName } from '@/helpers/wording/packets';
 import type { SheetControl } from '@/hooks/keptSheet';
 import { useReject } from '@/hooks/verification';
 import { rejection, type Review } from '@/types/verification';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Notice } from '@/components/primitives/Notice';
-import { formatFieldNames } from '@/helpers/format/postingFields';
 import { changedFields, mergeForms } from '@/helpers/rules/postingFormChanges';
+import { formatFieldNames } from '@/helpers/wording/postingFields';
 import type { PostingForm } from '@/types/postingDrafts';
 import { changeForm, useFormValues, usePostingForm } from './formAccess';
 

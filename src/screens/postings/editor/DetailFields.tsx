@@ -9,7 +9,7 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { TextField, type TextFieldProps } from '@/components/primitives/TextField';
 import { space } from '@/components/theme/tokens';
-import { callLabels, travelLabels } from '@/helpers/format/jobFacts';
+import { callLabels, travelLabels } from '@/helpers/wording/jobFacts';
 import { documentKinds } from '@/types/files';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
 import { FileField } from '../../files/FileField';

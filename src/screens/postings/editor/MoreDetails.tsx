@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/primitives/Button';
 import { Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
-import { detailFields, summariseDetails } from '@/helpers/format/postingFields';
+import { detailFields, summariseDetails } from '@/helpers/wording/postingFields';
 import { DetailFields } from './DetailFields';
 import { useFormValues, usePostingForm } from './formAccess';
 

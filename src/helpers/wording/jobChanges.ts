@@ -1,9 +1,9 @@
 import type { Day } from '@/types/fields';
 import type { Posting } from '@/types/postings';
+import { modalityLabels, typeLabels, workModeLabels } from '../format/labels';
+import { formatCount, formatRate } from '../format/money';
+import { formatSchedule } from '../format/schedule';
 import { formatPlace, joinFacts } from './job';
-import { modalityLabels, typeLabels, workModeLabels } from './labels';
-import { formatCount, formatRate } from './money';
-import { formatSchedule } from './schedule';
 
 const terms: Record<string, (job: Posting, today: Day) => string> = {
   Rate: (job) => formatRate(job.rateCents, job.rateUnit),

@@ -1,6 +1,6 @@
 import type { RateUnit } from '@/types/vocabulary';
+import { formatMoney, unitNames } from '../format/money';
 import { feePercent } from '../rules/fees';
-import { formatMoney, unitNames } from './money';
 
 export function formatFeeLine(feeCents: number, unit: RateUnit): string {
   return unit === 'salary'

@@ -1,7 +1,7 @@
 import type { Application } from '@/types/applications';
 import { states } from '@/types/states';
+import { formatRate } from '../format/money';
 import { isUnusualRate } from '../rules/rates';
-import { formatRate } from './money';
 
 interface Question {
   title: string;

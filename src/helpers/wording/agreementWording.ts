@@ -2,10 +2,10 @@ import type { Agreement, Clause } from '@/types/agreements';
 import type { Schedule } from '@/types/schedule';
 import { states, type State } from '@/types/states';
 import type { Modality } from '@/types/vocabulary';
+import { modalityLabels, productName, typeLabels } from '../format/labels';
+import { formatCount, formatRate } from '../format/money';
+import { formatSchedule } from '../format/schedule';
 import { formatExactFee, formatFeeLine } from './feeLine';
-import { modalityLabels, productName, typeLabels } from './labels';
-import { formatCount, formatRate } from './money';
-import { formatSchedule } from './schedule';
 
 export type AgreedTerms = Schedule &
   Pick<

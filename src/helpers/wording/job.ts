@@ -1,7 +1,7 @@
 import type { JobSummary } from '@/types/postings';
 import type { RateUnit } from '@/types/vocabulary';
+import { formatCount, formatRate } from '../format/money';
 import type { Estimate } from '../rules/estimate';
-import { formatCount, formatRate } from './money';
 
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
   return facts.filter(Boolean).join(' · ');

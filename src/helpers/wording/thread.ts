@@ -4,9 +4,9 @@ import type { Message, ThreadEntry } from '@/types/chat';
 import type { Day, Instant } from '@/types/fields';
 import type { HiringStep } from '@/types/hiringSteps';
 import type { HeldMessage } from '@/types/outbox';
-import { dayAt, daysBetween } from '../rules/days';
-import { formatDay, formatShortDay } from './dates';
-import { formatCount } from './money';
+import { dayAt, daysBetween } from '../calendar/days';
+import { formatDay, formatShortDay } from '../format/dates';
+import { formatCount } from '../format/money';
 
 export const stepLabels: Record<HiringStep, string> = {
   applied: 'Application sent',

@@ -1,9 +1,9 @@
 import { identityKinds, lookedUpKinds, type ItemKind, type ItemStatus } from '@/types/packets';
 import type { ItemName, OwnItem, PacketItem } from '@/types/verification';
-import { dayAt } from '../rules/days';
+import { dayAt } from '../calendar/days';
+import { formatShortDay } from '../format/dates';
+import { stateNames } from '../format/stateNames';
 import { isApproved } from '../rules/packets';
-import { formatShortDay } from './dates';
-import { stateNames } from './stateNames';
 
 export const itemLabels: Record<ItemKind, string> = {
   id: 'Government ID',

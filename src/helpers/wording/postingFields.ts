@@ -1,4 +1,6 @@
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
+import { formatCount } from '../format/money';
+import { formatClockTime } from '../format/schedule';
 import { readTypedNumber } from '../rules/typedNumber';
 import { joinFacts } from './job';
 import {
@@ -9,8 +11,6 @@ import {
   readKindLabels,
   travelLabels,
 } from './jobFacts';
-import { formatCount } from './money';
-import { formatClockTime } from './schedule';
 
 const mainNames = {
   type: 'type',

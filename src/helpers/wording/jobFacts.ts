@@ -1,11 +1,11 @@
 import type { Day } from '@/types/fields';
 import type { CallDuty, MalpracticeCover, ReadKind, TravelCover } from '@/types/jobDetails';
 import type { PostingTerms } from '@/types/postings';
+import { modalityLabels, timeZoneLabels, workModeLabels } from '../format/labels';
+import { formatAmount, formatCount } from '../format/money';
+import { formatClockTime, formatSchedule } from '../format/schedule';
 import { estimateOf, type PricedWork } from '../rules/estimate';
 import { formatHourlyEquivalent, formatPlace, formatQuantity, joinFacts } from './job';
-import { modalityLabels, timeZoneLabels, workModeLabels } from './labels';
-import { formatAmount, formatCount } from './money';
-import { formatClockTime, formatSchedule } from './schedule';
 
 export const callLabels: Record<CallDuty, string> = {
   none: 'No call',
