@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DraftKeeper, type KeptDraft } from '@/helpers/client/draftKeeper';
+import { DraftKeeper, type StoredDraft } from '@/helpers/client/draftKeeper';
 import { offerFormFor } from '@/helpers/rules/offerForm';
 import { parseRate } from '@/helpers/rules/parseRate';
 import { blankPostingForm, readPostingForm } from '@/helpers/rules/postingForm';
@@ -34,7 +34,7 @@ function save(
 function device(client: Client, id: string) {
   const self = {
     losesReplies: false,
-    stored: undefined as KeptDraft | undefined,
+    stored: undefined as StoredDraft | undefined,
     open() {
       const draft = self.stored ?? { id, form: blank, base: blank, knownVersions: [], savedAt: '' };
       return new DraftKeeper(draft, self.stored !== undefined, {

@@ -5,7 +5,7 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { isUnused } from './files';
 import { files } from './tables';
 
-const daysKeptUnused = 30;
+const daysUntilErased = 30;
 const deleteBytesJob: JobKind<{ fileRef: string }> = { name: 'delete file' };
 
 export const deleteBytes = onJob(deleteBytesJob, (ctx, { fileRef }) => ctx.storage.delete(fileRef));
@@ -33,6 +33,6 @@ export function eraseUploadsOf(ctx: Context, ownerId: string): Promise<void> {
 export function eraseUnusedUploads(ctx: Context): Promise<void> {
   return erase(
     ctx,
-    and(lt(files.unusedSince, before(ctx.clock.now(), { days: daysKeptUnused })), isUnused(ctx)),
+    and(lt(files.unusedSince, before(ctx.clock.now(), { days: daysUntilErased })), isUnused(ctx)),
   );
 }

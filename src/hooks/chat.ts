@@ -23,7 +23,7 @@ import { useAppSelector } from './store/createStore';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
-import { useKeptReply } from './store/useKeptReply';
+import { useLastReply } from './store/useLastReply';
 
 const useList = defineList(chatRoutes.list, ['conversations']);
 const useOneConversation = defineRead(chatRoutes.read, ['conversations']);
@@ -41,7 +41,7 @@ export function useConversations(): RemoteList<Conversation> {
 /** Opens at once from the list's own row, which also serves offline. */
 export function useConversation(id: string): Remote<Conversation> {
   const one = useOneConversation({ params: { id } });
-  const list = useKeptReply(chatRoutes.list, wholeList, one.data === undefined);
+  const list = useLastReply(chatRoutes.list, wholeList, one.data === undefined);
   const isGone = one.failure?.status === 404;
   return {
     ...one,
@@ -125,7 +125,7 @@ export function useTypedMessage(id: string): [string, (text: string) => void] {
       hasTyped.current = false;
       void userStorage(userId)
         .read(name, z.string())
-        .then((kept) => hasTyped.current || setText(kept ?? ''));
+        .then((stored) => hasTyped.current || setText(stored ?? ''));
     }, [name, userId]),
   );
 

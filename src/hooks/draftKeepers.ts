@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
-import { DraftKeeper, keptDraft, type KeptDraft } from '@/helpers/client/draftKeeper';
+import { DraftKeeper, storedDraft, type StoredDraft } from '@/helpers/client/draftKeeper';
 import { userStorage } from '@/helpers/device/userStorage';
 import type { ReplyOf, RouteContract } from '@/types/contract';
 import { draftRoutes } from '@/types/postingDrafts';
@@ -27,12 +27,15 @@ export function readFresh<C extends RouteContract>(
 }
 
 /** The device's unsent copy of a draft, once nothing is sending it. */
-export async function readUnsentDraft(userId: string, id: string): Promise<KeptDraft | undefined> {
+export async function readUnsentDraft(
+  userId: string,
+  id: string,
+): Promise<StoredDraft | undefined> {
   await sending;
-  return userStorage(userId).read(draftPrefix + id, keptDraft);
+  return userStorage(userId).read(draftPrefix + id, storedDraft);
 }
 
-function useMakeKeeper(): (draft: KeptDraft, isAhead: boolean) => DraftKeeper {
+function useMakeKeeper(): (draft: StoredDraft, isAhead: boolean) => DraftKeeper {
   const { user } = useAccount();
   const saveDraft = useSaveDraft();
   return useCallback(
@@ -40,7 +43,7 @@ function useMakeKeeper(): (draft: KeptDraft, isAhead: boolean) => DraftKeeper {
       const storage = userStorage(user.id);
       const params = { id: draft.id };
       return new DraftKeeper(draft, isAhead, {
-        keep: (kept) => storage.write(draftPrefix + draft.id, kept),
+        keep: (stored) => storage.write(draftPrefix + draft.id, stored),
         forget: () => storage.remove(draftPrefix + draft.id),
         save: (body) => saveDraft({ params, body }),
         read: () => readFresh(draftRoutes.read, { params }),
@@ -51,7 +54,7 @@ function useMakeKeeper(): (draft: KeptDraft, isAhead: boolean) => DraftKeeper {
 }
 
 /** An open editor's keeper, which saves once more as the editor closes. */
-export function useEditorKeeper(draft: KeptDraft, isAhead: boolean): DraftKeeper {
+export function useEditorKeeper(draft: StoredDraft, isAhead: boolean): DraftKeeper {
   const makeKeeper = useMakeKeeper();
   const keeper = useMemo(() => makeKeeper(draft, isAhead), [makeKeeper, draft, isAhead]);
   useEffect(() => {
@@ -71,7 +74,7 @@ export function useSendLeftDrafts(): void {
     if (!isOnline) return;
     async function send(): Promise<void> {
       const beingEdited = [...inEditors].map(({ draft }) => draft.id);
-      for (const draft of await userStorage(user.id).readAll(draftPrefix, keptDraft))
+      for (const draft of await userStorage(user.id).readAll(draftPrefix, storedDraft))
         if (!beingEdited.includes(draft.id)) await makeKeeper(draft, true).saveAndStop();
     }
     // A draft that the device fails to read or erase stays there for the next try.

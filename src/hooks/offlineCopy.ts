@@ -29,7 +29,7 @@ export function useOfflineCopy(): boolean {
 
     const unsubscribe = store.subscribe(() => {
       const before = seen;
-      const { session, kept, chat } = (seen = store.getState());
+      const { session, lastReplies, chat } = (seen = store.getState());
       const formerId = before.session.account?.user.id;
       if (formerId && formerId !== session.account?.user.id) {
         dropOfflineCopy(formerId).catch(goWithout);
@@ -37,7 +37,7 @@ export function useOfflineCopy(): boolean {
       }
       if (
         session !== before.session ||
-        kept !== before.kept ||
+        lastReplies !== before.lastReplies ||
         chat.threads !== before.chat.threads
       )
         timer ??= setTimeout(saveIfDue, saveAfterMilliseconds);

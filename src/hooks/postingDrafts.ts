@@ -3,10 +3,10 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import {
-  keptDraft,
+  storedDraft,
   type DraftKeeper,
   type DraftState,
-  type KeptDraft,
+  type StoredDraft,
 } from '@/helpers/client/draftKeeper';
 import { userStorage } from '@/helpers/device/userStorage';
 import { blankPostingForm, postingFormOf } from '@/helpers/rules/postingForm';
@@ -41,32 +41,33 @@ export function useDrafts(): {
   const { user } = useAccount();
   const onServer = useServerDrafts({}).data;
   const removeDraft = useRemoveDraft();
-  const [unsent, setUnsent] = useState<KeptDraft[]>([]);
+  const [unsent, setUnsent] = useState<StoredDraft[]>([]);
   useSendLeftDrafts();
   useFocusEffect(
     useCallback(() => {
-      void userStorage(user.id).readAll(draftPrefix, keptDraft).then(setUnsent);
+      void userStorage(user.id).readAll(draftPrefix, storedDraft).then(setUnsent);
       // oxlint-disable-next-line react/exhaustive-deps -- News from the server means that a copy was sent.
     }, [user.id, onServer]),
   );
-  const others = onServer?.items.filter(({ id }) => !unsent.some((kept) => kept.id === id)) ?? [];
+  const others =
+    onServer?.items.filter(({ id }) => !unsent.some((stored) => stored.id === id)) ?? [];
   return {
     drafts: [
-      ...unsent.map((kept) => ({ ...kept, savedBy: user.email, isOnDeviceOnly: true })),
+      ...unsent.map((stored) => ({ ...stored, savedBy: user.email, isOnDeviceOnly: true })),
       ...others.map((draft) => ({ ...draft, isOnDeviceOnly: false })),
     ],
     async remove(id) {
       const outcome = await removeDraft({ params: { id } });
       if (outcome.error) return outcome;
       await userStorage(user.id).remove(draftPrefix + id);
-      setUnsent((all) => all.filter((kept) => kept.id !== id));
+      setUnsent((all) => all.filter((stored) => stored.id !== id));
       return outcome;
     },
   };
 }
 
 export interface DraftStart {
-  draft: KeptDraft;
+  draft: StoredDraft;
   /** True when the server has yet to see it. */
   isAhead: boolean;
 }
@@ -89,8 +90,8 @@ function startWith(
 
 async function loadStart(userId: string, request: StartRequest): Promise<Outcome<DraftStart>> {
   if (request.draft) {
-    const kept = await readUnsentDraft(userId, request.draft);
-    if (kept) return { data: { draft: kept, isAhead: true } };
+    const stored = await readUnsentDraft(userId, request.draft);
+    if (stored) return { data: { draft: stored, isAhead: true } };
     const { data, error } = await readFresh(draftRoutes.read, { params: { id: request.draft } });
     return error ? { error } : startWith(data.form, data.id, [data.version]);
   }

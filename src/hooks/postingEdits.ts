@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import * as z from 'zod';
-import { keptForm } from '@/helpers/client/draftKeeper';
+import { storedPostingForm } from '@/helpers/client/draftKeeper';
 import { userStorage } from '@/helpers/device/userStorage';
 import { changedFields } from '@/helpers/rules/postingFormChanges';
 import type { PostingForm } from '@/types/postingDrafts';
@@ -8,23 +8,23 @@ import { useAccount } from './account';
 import { useFormChanges, type PostingFormState } from './postingDrafts';
 
 /** Changes to a posting that are not saved yet, with the posting as it was when they began. */
-const keptEdit = z.object({ base: keptForm, form: keptForm });
-export type KeptEdit = z.infer<typeof keptEdit>;
+const storedEdit = z.object({ base: storedPostingForm, form: storedPostingForm });
+export type StoredEdit = z.infer<typeof storedEdit>;
 
 const isSame = (one: PostingForm, other: PostingForm): boolean =>
   changedFields(one, other).length === 0;
 const nameOf = (postingId: string): string => `posting-edit/${postingId}`;
 
 /** Undefined while the device is being read, and null when it has none. */
-export function useKeptEdit(postingId: string): KeptEdit | null | undefined {
+export function useStoredEdit(postingId: string): StoredEdit | null | undefined {
   const { user } = useAccount();
-  const [kept, setKept] = useState<KeptEdit | null>();
+  const [stored, setStored] = useState<StoredEdit | null>();
   useEffect(() => {
     void userStorage(user.id)
-      .read(nameOf(postingId), keptEdit)
-      .then((edit) => setKept(edit ?? null));
+      .read(nameOf(postingId), storedEdit)
+      .then((edit) => setStored(edit ?? null));
   }, [user.id, postingId]);
-  return kept;
+  return stored;
 }
 
 interface EditKeeper {
@@ -40,10 +40,10 @@ export function useEditKeeper(
   postingId: string,
   form: PostingFormState,
   posted: PostingForm,
-  kept: KeptEdit | null,
+  stored: StoredEdit | null,
 ): EditKeeper {
   const { user } = useAccount();
-  const [base, setBase] = useState(kept?.base ?? posted);
+  const [base, setBase] = useState(stored?.base ?? posted);
   const isSaved = useRef(false);
   const keep = useCallback(
     (values: PostingForm) => {

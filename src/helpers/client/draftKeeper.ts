@@ -11,7 +11,7 @@ import type { Outcome } from '@/types/remote';
 import { isTransient } from './failure';
 
 /** The device keeps any text, also what is too long for the server. */
-export const keptForm = z.custom<PostingForm>(
+export const storedPostingForm = z.custom<PostingForm>(
   (value) =>
     typeof value === 'object' &&
     value !== null &&
@@ -19,16 +19,16 @@ export const keptForm = z.custom<PostingForm>(
 );
 
 /** A draft with changes that the server may not have. */
-export const keptDraft = z.object({
+export const storedDraft = z.object({
   id,
-  form: keptForm,
+  form: storedPostingForm,
   /** The form as the server last had it. */
-  base: keptForm,
+  base: storedPostingForm,
   /** The server's last known version, then every one sent since without an answer. */
   knownVersions: z.array(id),
   savedAt: instant,
 });
-export type KeptDraft = z.infer<typeof keptDraft>;
+export type StoredDraft = z.infer<typeof storedDraft>;
 
 export type DraftState =
   | { status: 'untouched' | 'saving' | 'saved' | 'published' }
@@ -36,7 +36,7 @@ export type DraftState =
   | { status: 'conflict'; theirs: PostingDraft };
 
 export interface DraftPorts {
-  keep(draft: KeptDraft): Promise<void>;
+  keep(draft: StoredDraft): Promise<void>;
   forget(): Promise<void>;
   save(body: DraftSave): Promise<Outcome<unknown>>;
   read(): Promise<Outcome<PostingDraft>>;
@@ -56,7 +56,7 @@ export class DraftKeeper {
   private isOnDevice = true;
 
   constructor(
-    public draft: KeptDraft,
+    public draft: StoredDraft,
     private isAhead: boolean,
     private readonly ports: DraftPorts,
   ) {
@@ -104,7 +104,9 @@ export class DraftKeeper {
   }
 
   /** Publishes or deletes the draft with no save in between. After a failure, saving goes on. */
-  async finish<Reply>(end: (draft: KeptDraft) => Promise<Outcome<Reply>>): Promise<Outcome<Reply>> {
+  async finish<Reply>(
+    end: (draft: StoredDraft) => Promise<Outcome<Reply>>,
+  ): Promise<Outcome<Reply>> {
     this.phase = 'finishing';
     await this.lastSave;
     const outcome = await end(this.draft);

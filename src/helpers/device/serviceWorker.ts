@@ -20,14 +20,14 @@ const page = '/index.html';
 const serversOwnPages = /^\/(api|public|privacy)\b/;
 const badGateway = 502;
 
-function kept(path: string): Promise<Response | undefined> {
+function cached(path: string): Promise<Response | undefined> {
   return caches.match(path, { cacheName: release, ignoreVary: true });
 }
 
 async function keepThisRelease(): Promise<void> {
   await (await caches.open(release)).addAll([page, ...appFiles]);
   // During a deployment the page may come from another release. The browser tries again later.
-  const scripts = (await (await kept(page))?.text())?.match(/\/_expo\/[^"]+/g);
+  const scripts = (await (await cached(page))?.text())?.match(/\/_expo\/[^"]+/g);
   if (!scripts?.every((script) => appFiles.includes(script)))
     throw new Error('The page is of another release.');
   await self.skipWaiting();
@@ -37,7 +37,7 @@ async function keepThisRelease(): Promise<void> {
 async function openPage(request: Request): Promise<Response> {
   const reply = await fetch(request).catch(() => undefined);
   const isAnswered = reply && reply.status < badGateway;
-  return isAnswered ? reply : ((await kept(page)) ?? reply ?? Response.error());
+  return isAnswered ? reply : ((await cached(page)) ?? reply ?? Response.error());
 }
 
 async function dropOtherReleases(): Promise<void> {
@@ -52,7 +52,7 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin || serversOwnPages.test(pathname)) return;
   if (request.mode === 'navigate') event.respondWith(openPage(request));
   else if (appFiles.includes(pathname))
-    event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
+    event.respondWith(cached(pathname).then((file) => file ?? fetch(request)));
 });
 
 export {};

@@ -45,7 +45,7 @@ function onDays(days: Day[]): Schedule | null {
   return startOn ? { startOn, endOn: days.at(-1) ?? startOn, weekdays: null, days } : null;
 }
 
-const maxDaysKept = 100;
+const maxDaysCarried = 100;
 
 /** Keeps what it can of the dates. A range becomes its single days, so that a holiday can be dropped. */
 export function inMode(
@@ -54,7 +54,7 @@ export function inMode(
   weekdays: number[] | null,
 ): Schedule | null {
   const days = mode === 'days' ? workDays(dates) : null;
-  return days && days.length <= maxDaysKept
+  return days && days.length <= maxDaysCarried
     ? onDays(days)
     : pickDay(null, dates.startOn, mode, weekdays);
 }

@@ -79,8 +79,8 @@ export function mergeForms(base: PostingForm, mine: PostingForm, theirs: Posting
   const changed = changedFields(base, mine);
   const pricesDifferently = mine.type !== theirs.type || mine.rateUnit !== theirs.rateUnit;
   const keepsPricing = pricesDifferently && changed.some((field) => pricing.includes(field));
-  const kept = keepsPricing ? [...changed, ...pricing] : changed;
-  return { ...theirs, ...Object.fromEntries(kept.map((field) => [field, mine[field]])) };
+  const fromMine = keepsPricing ? [...changed, ...pricing] : changed;
+  return { ...theirs, ...Object.fromEntries(fromMine.map((field) => [field, mine[field]])) };
 }
 
 /** Takes back the changes to whatever an application locks, and keeps the others. */

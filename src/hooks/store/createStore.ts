@@ -10,10 +10,10 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { api } from './api';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
-import { keptSlice } from './keptSlice';
+import { lastRepliesSlice } from './lastRepliesSlice';
 import { sessionSlice, sessionStarted } from './sessionSlice';
 
-const slices = combineSlices(api, sessionSlice, connectionSlice, keptSlice, chatSlice);
+const slices = combineSlices(api, sessionSlice, connectionSlice, lastRepliesSlice, chatSlice);
 export type AppState = ReturnType<typeof slices>;
 
 /** Drops what the device keeps for a user once they are gone, so the next one sees none of it. */
@@ -21,7 +21,11 @@ function reducer(state: AppState | undefined, action: Action): AppState {
   const next = slices(state, action);
   const [before, after] = [state?.session.account?.user, next.session.account?.user];
   if (before?.id === after?.id && before?.facilityId === after?.facilityId) return next;
-  return { ...next, kept: keptSlice.getInitialState(), chat: chatSlice.getInitialState() };
+  return {
+    ...next,
+    lastReplies: lastRepliesSlice.getInitialState(),
+    chat: chatSlice.getInitialState(),
+  };
 }
 
 /**

@@ -3,7 +3,7 @@ import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, Page, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, RemoteList } from '@/types/remote';
 import { api, endpointName, startCall, type Tag } from './api';
-import { useKeptReply } from './useKeptReply';
+import { useLastReply } from './useLastReply';
 
 type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
 
@@ -30,13 +30,13 @@ export function defineList<C extends RouteContract>(
   return function useList(input) {
     const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
       useInfiniteQuery(input as RouteInput);
-    const kept = useKeptReply(contract, input, currentData === undefined) as
+    const last = useLastReply(contract, input, currentData === undefined) as
       | Page<ItemOf<C>>
       | undefined;
     return {
       data: useMemo(
-        () => currentData?.pages.flatMap((page) => page.items) ?? kept?.items,
-        [currentData, kept],
+        () => currentData?.pages.flatMap((page) => page.items) ?? last?.items,
+        [currentData, last],
       ),
       failure: error as Failure | undefined,
       refresh: refetch,

@@ -3,7 +3,7 @@ import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, Remote } from '@/types/remote';
 import { api, endpointName, startCall, type Tag } from './api';
-import { useKeptReply } from './useKeptReply';
+import { useLastReply } from './useLastReply';
 
 /** Makes the hook that reads a route. Passing it null fetches nothing. */
 export function defineRead<C extends RouteContract>(
@@ -23,7 +23,7 @@ export function defineRead<C extends RouteContract>(
 
   return function useRead(input) {
     const { currentData, error, refetch } = useQuery((input as RouteInput | null) ?? skipToken);
-    const kept = useKeptReply(contract, input, currentData === undefined);
-    return { data: currentData ?? kept, failure: error as Failure | undefined, refresh: refetch };
+    const last = useLastReply(contract, input, currentData === undefined);
+    return { data: currentData ?? last, failure: error as Failure | undefined, refresh: refetch };
   };
 }

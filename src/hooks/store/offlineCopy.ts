@@ -6,7 +6,7 @@ import { threadEntry } from '@/types/chat';
 import { account } from '@/types/me';
 import { entriesArrived } from './chatSlice';
 import type { AppState } from './createStore';
-import { repliesRestored } from './keptSlice';
+import { repliesRestored } from './lastRepliesSlice';
 import { accountLoaded, signedOut } from './sessionSlice';
 
 const name = 'offline-copy';
@@ -32,7 +32,7 @@ function withinLimit<Item>(items: Item[]): Item[] {
   });
 }
 
-export async function saveOfflineCopy({ session, kept, chat }: AppState): Promise<void> {
+export async function saveOfflineCopy({ session, lastReplies, chat }: AppState): Promise<void> {
   if (!session.account) return;
   const threads = Object.values(chat.threads)
     .map((entries) => entries.slice(0, entriesPerThread))
@@ -40,7 +40,7 @@ export async function saveOfflineCopy({ session, kept, chat }: AppState): Promis
   const copy: z.infer<typeof offlineCopy> = {
     account: session.account,
     clockOffset: session.clockOffset,
-    replies: withinLimit(kept),
+    replies: withinLimit(lastReplies),
     threads: withinLimit(threads),
   };
   const userId = session.account.user.id;

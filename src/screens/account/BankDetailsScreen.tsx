@@ -15,9 +15,9 @@ import { formatPayoutAccount } from '@/helpers/format/bankAccount';
 import { formatShortDay } from '@/helpers/format/dates';
 import { useAccount } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { needsFreshSignIn, useSaveBankDetails } from '@/hooks/settings';
+import { useSheet } from '@/hooks/sheet';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
 import { FreshSignInSheet } from './FreshSignInSheet';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -28,7 +28,7 @@ export default function BankDetailsScreen(): ReactNode {
   const { toast } = useFeedback();
   const saveBankDetails = useSaveBankDetails();
   const [isChanging, setIsChanging] = useState(false);
-  const signingIn = useKeptSheet<true>();
+  const signingIn = useSheet<true>();
   const form = useForm<BankDetails>({
     resolver: zodResolver(bankDetails),
     defaultValues: blankBankDetails,

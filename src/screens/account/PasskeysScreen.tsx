@@ -10,10 +10,10 @@ import { dayAt } from '@/helpers/calendar/days';
 import { supportsPasskeys } from '@/helpers/device/passkeys';
 import { formatDaysAgo } from '@/helpers/format/dates';
 import { useNow } from '@/hooks/account';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/hooks/passkeys';
 import { needsFreshSignIn } from '@/hooks/settings';
+import { useSheet } from '@/hooks/sheet';
 import type { Instant } from '@/types/fields';
 import type { Passkey } from '@/types/passkeys';
 import { FreshSignInSheet } from './FreshSignInSheet';
@@ -49,7 +49,7 @@ export default function PasskeysScreen(): ReactNode {
   const passkeys = usePasskeys({});
   const addPasskey = useAddPasskey();
   const { report } = useFeedback();
-  const signingIn = useKeptSheet<true>();
+  const signingIn = useSheet<true>();
 
   async function add(): Promise<void> {
     const outcome = await addPasskey();

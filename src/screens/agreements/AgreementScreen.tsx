@@ -11,8 +11,8 @@ import { useIsWide } from '@/components/theme/useTheme';
 import { formatDay } from '@/helpers/format/dates';
 import { awaitsSignatureOf, hasTimesheet, wasSigned } from '@/helpers/rules/agreements';
 import { useAgreement, useSide } from '@/hooks/agreements';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import { PdfRow } from '../files/PdfRow';
@@ -62,7 +62,7 @@ export default function AgreementScreen({ route }: ScreenProps<'Agreement'>): Re
   const go = useGo();
   const side = useSide();
   const isWide = useIsWide();
-  const signing = useKeptSheet<true>();
+  const signing = useSheet<true>();
   const { id } = route.params;
   const remote = useAgreement({ params: { id } });
   const { data: agreement, refresh } = remote;

@@ -3,7 +3,7 @@ import { Button } from '@/components/primitives/Button';
 import { agreementTransitions } from '@/helpers/rules/agreements';
 import { allows } from '@/helpers/rules/transitions';
 import { useCancelAgreement, useEndAgreement, useSide } from '@/hooks/agreements';
-import { useKeptSheet } from '@/hooks/keptSheet';
+import { useSheet } from '@/hooks/sheet';
 import { closing, type Agreement } from '@/types/agreements';
 import type { Side } from '@/types/vocabulary';
 import { ReasonSheet } from '../reasons/ReasonSheet';
@@ -34,7 +34,7 @@ function consequenceOf(action: Action, { type }: Agreement, side: Side): string 
 export function CloseAgreement({ agreement }: { agreement: Agreement }): ReactNode {
   const side = useSide();
   const writes = { cancel: useCancelAgreement(), end: useEndAgreement() };
-  const sheet = useKeptSheet<Action>();
+  const sheet = useSheet<Action>();
   const allowed = (['cancel', 'end'] as const).find((action) =>
     allows(agreementTransitions[action], agreement.status),
   );

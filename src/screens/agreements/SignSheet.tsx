@@ -9,7 +9,7 @@ import { TextField } from '@/components/primitives/TextField';
 import { confirmPresence } from '@/helpers/device/presence';
 import { useSide, useSignAgreement } from '@/hooks/agreements';
 import { showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import { signature, type Agreement } from '@/types/agreements';
 
 export function SignSheet({

@@ -14,8 +14,8 @@ import { formatHowToPay } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
 import { useAccount, useToday } from '@/hooks/account';
 import { useInvoice } from '@/hooks/billing';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import type { Invoice, InvoiceDetail, InvoiceLine } from '@/types/invoices';
 import { PdfRow } from '../files/PdfRow';
 import { PaymentAction, PlacementDecisions } from './OperatorActions';
@@ -131,7 +131,7 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
   const today = useToday();
   const isOperator = !useAccount().facility;
   const remote = useInvoice({ params: { id: route.params.id } });
-  const recording = useKeptSheet<true>();
+  const recording = useSheet<true>();
   const invoice = remote.data;
   if (!invoice) return <PendingScreen title="Invoice" onBack={go.back} remote={remote} />;
   const hasPaymentStep = invoice.status === 'open' || invoice.canTakeBackPayment;

@@ -8,7 +8,7 @@ import { TextField } from '@/components/primitives/TextField';
 import { paymentFieldNames, readPaymentForm, type PaymentForm } from '@/helpers/rules/paymentForm';
 import { useRecordPayment } from '@/hooks/billing';
 import { readingResolver, showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import type { Invoice, Payment } from '@/types/invoices';
 
 const resolver = readingResolver<PaymentForm, Payment>(readPaymentForm, paymentFieldNames);

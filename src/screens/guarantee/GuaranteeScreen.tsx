@@ -19,13 +19,13 @@ import { guaranteeDays, lastCoveredDay } from '@/helpers/rules/guarantee';
 import { useToday } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useAskForCredit, useGuarantee, useOpenClaim } from '@/hooks/guarantee';
-import { useKeptForm } from '@/hooks/keptForm';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useStoredForm } from '@/hooks/storedForm';
 import { newClaim, type Claim, type Guarantee } from '@/types/guarantee';
 
 const title = 'Replacement guarantee';
 const claimForm = newClaim.extend({ lastDayOn: z.string().min(1, 'Choose their last day.') });
-const keptClaimForm = claimForm.extend({ reason: z.string(), lastDayOn: z.string() });
+const storedClaimForm = claimForm.extend({ reason: z.string(), lastDayOn: z.string() });
 const remedies = { replacement: 'A free replacement', credit: 'A credit of the fee' };
 
 function Cover({ guarantee: { placement } }: { guarantee: Guarantee }): ReactNode {
@@ -61,7 +61,7 @@ function ClaimForm({ id, guarantee }: { id: string; guarantee: Guarantee }): Rea
     resolver: zodResolver(claimForm),
   });
   const { control } = form;
-  const forget = useKeptForm(form, `claim/${id}`, keptClaimForm);
+  const forget = useStoredForm(form, `claim/${id}`, storedClaimForm);
   const lastCovered = lastCoveredDay(guarantee.placement.startOn);
 
   const submit = form.handleSubmit(async (body) => {

@@ -5,8 +5,8 @@ import { Row } from '@/components/primitives/Stack';
 import { formatCount, formatRate } from '@/helpers/format/money';
 import { formatPaymentOrder } from '@/helpers/format/offer';
 import { useAcceptOffer, useDeclineOffer } from '@/hooks/hiring';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import type { ApplicationDetail } from '@/types/applications';
 import { offerRoutes, type Offer } from '@/types/offers';
 import { ReasonSheet } from '../reasons/ReasonSheet';
@@ -18,7 +18,7 @@ interface Props {
 
 function DeclineButton({ offer }: Pick<Props, 'offer'>): ReactNode {
   const declineOffer = useDeclineOffer();
-  const sheet = useKeptSheet<true>();
+  const sheet = useSheet<true>();
   return (
     <>
       <Button kind="secondary" label="Decline" onPress={() => sheet.open(true)} needsConnection />

@@ -15,9 +15,9 @@ import { questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useApplication, useReviseOffer, useSendOffer } from '@/hooks/hiring';
-import { useKeptForm } from '@/hooks/keptForm';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useReturnTo } from '@/hooks/returnTo';
+import { useStoredForm } from '@/hooks/storedForm';
 import type { ApplicationDetail } from '@/types/applications';
 
 function OfferEditor({ application }: { application: ApplicationDetail }): ReactNode {
@@ -45,7 +45,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
   const obstacle =
     whyNoOffer(application) ??
     (live && !revised ? 'An offer has gone to them since you opened this form.' : null);
-  const forget = useKeptForm(form, `offer/${id}/${seenOfferId}`, offerForm);
+  const forget = useStoredForm(form, `offer/${id}/${seenOfferId}`, offerForm);
 
   const submit = form.handleSubmit(async (offer) => {
     for (const question of questionsBeforeOffer(application, offer.rateCents)) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
-import { useKeptSheet } from '@/hooks/keptSheet';
+import { useSheet } from '@/hooks/sheet';
 import { moderationReason } from '@/types/moderation';
 import type { Outcome } from '@/types/remote';
 import { ReasonSheet } from '../reasons/ReasonSheet';
@@ -15,7 +15,7 @@ interface Props {
 
 /** A button that first asks for the reason that the facility will be given. */
 export function ReasonedAction({ verb, subject, consequence, success, act }: Props): ReactNode {
-  const sheet = useKeptSheet<true>();
+  const sheet = useSheet<true>();
   return (
     <>
       <Button

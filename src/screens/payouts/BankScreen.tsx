@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { SumRow } from '@/components/primitives/SumRow';
 import { formatCount, formatMoney } from '@/helpers/format/money';
 import { useBankFiles, useBankSummary, useMakeBankFile, useUnsentPayouts } from '@/hooks/bank';
-import { useKeptSheet } from '@/hooks/keptSheet';
+import { useSheet } from '@/hooks/sheet';
 import type { BankFile, BankSummary, UnsentPayout } from '@/types/bank';
 import type { RemoteList } from '@/types/remote';
 import { BankFileCard } from './BankFileCard';
@@ -49,7 +49,7 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
 
 export default function BankScreen(): ReactNode {
   const [view, setView] = useState<keyof typeof emptyStates>('due');
-  const entering = useKeptSheet<UnsentPayout>();
+  const entering = useSheet<UnsentPayout>();
   const summary = useBankSummary({});
   const unsent = useUnsentPayouts({ query: { show: view === 'held' ? 'held' : 'due' } });
   const files = useBankFiles({ query: {} });

@@ -8,7 +8,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { useSetPayeeDetails } from '@/hooks/bank';
 import { showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import type { UnsentPayout } from '@/types/bank';
 import { bankDetails } from '@/types/bankDetails';
 

@@ -10,9 +10,9 @@ import { formatMoney, formatRate } from '@/helpers/format/money';
 import { estimateOf, quantityOn } from '@/helpers/rules/estimate';
 import { formatQuantity, joinFacts } from '@/helpers/wording/job';
 import { useToday } from '@/hooks/account';
-import type { SheetControl } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
 import { useDuplicatePosting } from '@/hooks/postings';
+import type { SheetControl } from '@/hooks/sheet';
 import type { Posting } from '@/types/postings';
 import type { Schedule } from '@/types/schedule';
 

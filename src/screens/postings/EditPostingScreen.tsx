@@ -19,7 +19,7 @@ import { isEditable } from '@/helpers/rules/postingStates';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import { useEditKeeper, useKeptEdit, type KeptEdit } from '@/hooks/postingEdits';
+import { useEditKeeper, useStoredEdit, type StoredEdit } from '@/hooks/postingEdits';
 import { useEditPosting, usePosting, useRepostPosting } from '@/hooks/postings';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { Posting, PostingTerms } from '@/types/postings';
@@ -29,7 +29,7 @@ import { PostingEditor } from './editor/PostingEditor';
 
 interface Props {
   posting: Posting;
-  kept: KeptEdit | null;
+  stored: StoredEdit | null;
   startsAsRepost: boolean;
 }
 
@@ -40,7 +40,7 @@ const repostQuestion = {
   confirmLabel: 'Close and repost',
 };
 
-function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
+function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
   const go = useGo();
   const today = useToday();
   const { confirm, toast } = useFeedback();
@@ -50,13 +50,13 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
   const [isRepost, setIsRepost] = useState(startsAsRepost);
   const isLocked = posting.isLocked && !isRepost;
   const form = useForm({
-    defaultValues: kept?.form ?? posted,
+    defaultValues: stored?.form ?? posted,
     resolver: readingResolver(
       (values: PostingForm) => readPostingForm(values, today, isLocked),
       postingFieldNames,
     ),
   });
-  const { base, setBase, forget } = useEditKeeper(posting.id, form, posted, kept);
+  const { base, setBase, forget } = useEditKeeper(posting.id, form, posted, stored);
   const params = { id: posting.id };
   const { revision } = posting;
   const postedRate = formatRate(posting.rateCents, posting.rateUnit);
@@ -139,7 +139,7 @@ function Editor({ posting, kept, startsAsRepost }: Props): ReactNode {
       obstacle={obstacle()}
       notices={
         <>
-          <Notice message={kept && 'These are the changes that you left unsaved.'} />
+          <Notice message={stored && 'These are the changes that you left unsaved.'} />
           <Notice tone="warning" icon="lock" message={isLocked && !clashesWithLock && lockReason}>
             <Button kind="link" label="Close and repost" onPress={startRepost} />
           </Notice>
@@ -160,9 +160,9 @@ export default function EditPostingScreen({ route }: ScreenProps<'EditPosting'>)
   const go = useGo();
   const { id, repost } = route.params;
   const remote = usePosting({ params: { id } });
-  const kept = useKeptEdit(id);
-  return remote.data && kept !== undefined ? (
-    <Editor posting={remote.data} kept={kept} startsAsRepost={repost !== undefined} />
+  const stored = useStoredEdit(id);
+  return remote.data && stored !== undefined ? (
+    <Editor posting={remote.data} stored={stored} startsAsRepost={repost !== undefined} />
   ) : (
     <PendingScreen title="Edit posting" onBack={go.back} remote={remote} />
   );

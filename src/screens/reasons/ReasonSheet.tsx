@@ -9,7 +9,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
 import { showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import type { Outcome } from '@/types/remote';
 
 interface Props<Reply> {

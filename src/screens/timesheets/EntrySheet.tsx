@@ -19,7 +19,7 @@ import {
 import { chargeFor } from '@/helpers/rules/fees';
 import { lastLoggableDay } from '@/helpers/rules/timesheets';
 import { readingResolver, showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import { useAddEntry, useCorrectEntry } from '@/hooks/timesheets';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';

@@ -7,8 +7,8 @@ import { EntryCard } from '@/components/timesheets/EntryCard';
 import { formatMoney } from '@/helpers/format/money';
 import { describeEntry } from '@/helpers/format/timesheets';
 import { useToday } from '@/hooks/account';
-import { useKeptSheet, type SheetControl } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
+import { useSheet, type SheetControl } from '@/hooks/sheet';
 import { useDecideEntry, useOpenEntries } from '@/hooks/timesheets';
 import { withReason, type Decision, type TimesheetEntry } from '@/types/timesheets';
 import { ReasonSheet } from '../reasons/ReasonSheet';
@@ -45,7 +45,7 @@ export default function OverdueScreen(): ReactNode {
   const go = useGo();
   const today = useToday();
   const list = useOpenEntries({ query: {} });
-  const deciding = useKeptSheet<Choice>();
+  const deciding = useSheet<Choice>();
   const choice = deciding.subject;
   return (
     <>

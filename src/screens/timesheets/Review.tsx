@@ -6,7 +6,7 @@ import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
 import { feePercent } from '@/helpers/rules/fees';
 import { chargeForEntries, entryTransitions } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
-import type { KeptSheet } from '@/hooks/keptSheet';
+import type { SubjectSheet } from '@/hooks/sheet';
 import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
 import { withReason, maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
 import { ReasonSheet } from '../reasons/ReasonSheet';
@@ -57,7 +57,7 @@ export function ReviewButtons({
   );
 }
 
-export function DisputeSheet({ sheet }: { sheet: KeptSheet<TimesheetEntry> }): ReactNode {
+export function DisputeSheet({ sheet }: { sheet: SubjectSheet<TimesheetEntry> }): ReactNode {
   const dispute = useDisputeEntry();
   const entry = sheet.subject;
   if (!entry) return null;

@@ -13,8 +13,8 @@ import { formatDay, formatMonth } from '@/helpers/format/dates';
 import { hasTimesheet } from '@/helpers/rules/agreements';
 import { lastLoggableDay, noTimesheetBecause } from '@/helpers/rules/timesheets';
 import { useAgreement, useSide } from '@/hooks/agreements';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import { useEntries, useMonthTotals } from '@/hooks/timesheets';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
@@ -42,8 +42,8 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
   const remote = useAgreement({ params: { id } });
   const totals = useMonthTotals({ params: { id } });
   const entries = useEntries({ params: { id }, query: { month } });
-  const editing = useKeptSheet<{ entry?: TimesheetEntry }>();
-  const disputing = useKeptSheet<TimesheetEntry>();
+  const editing = useSheet<{ entry?: TimesheetEntry }>();
+  const disputing = useSheet<TimesheetEntry>();
   const agreement = remote.data;
   if (!agreement) return <PendingScreen title="Timesheet" onBack={go.back} remote={remote} />;
 

@@ -8,8 +8,8 @@ import { Notice } from '@/components/primitives/Notice';
 import { EmptyState } from '@/components/primitives/States';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { useToday } from '@/hooks/account';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import { useTabCounts } from '@/hooks/tabCounts';
 import { useOpenEntries } from '@/hooks/timesheets';
 import type { TimesheetEntry } from '@/types/timesheets';
@@ -33,7 +33,7 @@ export default function ToConfirmScreen(): ReactNode {
   const toSign = useTabCounts().Agreements ?? 0;
   const [status, setStatus] = useState<keyof typeof lists>('submitted');
   const list = useOpenEntries({ query: { status } });
-  const disputing = useKeptSheet<TimesheetEntry>();
+  const disputing = useSheet<TimesheetEntry>();
   const confirmable = confirmableAmong(list.data);
 
   return (

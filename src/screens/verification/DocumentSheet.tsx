@@ -12,7 +12,7 @@ import { fileKindsFor } from '@/helpers/rules/packets';
 import { formatItemName } from '@/helpers/wording/packets';
 import { useNow, useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import { useSubmitDocument } from '@/hooks/verification';
 import type { Day } from '@/types/fields';
 import type { FileInfo } from '@/types/files';

@@ -9,8 +9,8 @@ import { expiresSoon } from '@/helpers/rules/licences';
 import { isApproved, takesFile } from '@/helpers/rules/packets';
 import { formatItemName, formatOwnItemDetail, formatSendAction } from '@/helpers/wording/packets';
 import { useNow } from '@/hooks/account';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import { useRecheckNpi, useRemoveLicence } from '@/hooks/verification';
 import { identityKinds, lookedUpKinds } from '@/types/packets';
 import type { OwnItem } from '@/types/verification';
@@ -70,7 +70,7 @@ function RejectedLookupActions({ item }: { item: OwnItem }): ReactNode {
 export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boolean }): ReactNode {
   const go = useGo();
   const now = useNow();
-  const sending = useKeptSheet<true>();
+  const sending = useSheet<true>();
   const { licenceState: state, expiresOn, reason } = item;
   const name = formatItemName(item);
   const action = formatSendAction(item);

@@ -10,7 +10,7 @@ import { photoFrame } from '@/components/verification/photoFrame';
 import { pickPhoto } from '@/helpers/device/pickPhoto';
 import { itemLabels } from '@/helpers/wording/packets';
 import { useUpload } from '@/hooks/files';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import { useSubmitDocument } from '@/hooks/verification';
 import { imageKinds, type PickedFile } from '@/types/files';
 import type { OwnItem } from '@/types/verification';

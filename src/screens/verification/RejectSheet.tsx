@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatItemName } from '@/helpers/wording/packets';
-import type { SheetControl } from '@/hooks/keptSheet';
+import type { SheetControl } from '@/hooks/sheet';
 import { useReject } from '@/hooks/verification';
 import { rejection, type Review } from '@/types/verification';
 import { ReasonSheet } from '../reasons/ReasonSheet';

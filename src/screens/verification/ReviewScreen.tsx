@@ -11,8 +11,8 @@ import { useIsWide } from '@/components/theme/useTheme';
 import { formatShortDay } from '@/helpers/format/dates';
 import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
 import { formatItemName } from '@/helpers/wording/packets';
-import { useKeptSheet } from '@/hooks/keptSheet';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useSheet } from '@/hooks/sheet';
 import { useApprove, useReview } from '@/hooks/verification';
 import type { ItemKind } from '@/types/packets';
 import type { Review } from '@/types/verification';
@@ -37,7 +37,7 @@ function Decision({ review }: { review: Review }): ReactNode {
   const { report } = useFeedback();
   // The screen refreshes by itself, so a file sent since must be acknowledged before it is judged.
   const [revision, setRevision] = useState(review.revision);
-  const rejecting = useKeptSheet<true>();
+  const rejecting = useSheet<true>();
   const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
 
   function moveOn(nextId: string | null): void {

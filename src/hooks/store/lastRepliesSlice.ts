@@ -8,7 +8,7 @@ import {
 import type { Failure } from '@/types/remote';
 
 /** The reads that show at once on a return visit, and offline. Nothing from a packet or a bank. */
-const keptEndpoints = new Set([
+const offlineEndpoints = new Set([
   'GET /feed',
   'GET /jobs/:id',
   'GET /saved-jobs',
@@ -18,7 +18,7 @@ const keptEndpoints = new Set([
 ]);
 const maxReplies = 100;
 
-export interface KeptReply {
+export interface LastReply {
   key: string;
   /** For a list, its first page. */
   reply: unknown;
@@ -28,24 +28,24 @@ interface QueryMeta {
   arg?: { endpointName?: string; originalArgs?: unknown };
 }
 
-export function keptKey(endpointName: string, input: unknown): string {
+export function replyKey(endpointName: string, input: unknown): string {
   return `${endpointName} ${JSON.stringify(input)}`;
 }
 
 function keyOf(meta: unknown): string | undefined {
   const { endpointName = '', originalArgs } = (meta as QueryMeta).arg ?? {};
-  return keptEndpoints.has(endpointName) ? keptKey(endpointName, originalArgs) : undefined;
+  return offlineEndpoints.has(endpointName) ? replyKey(endpointName, originalArgs) : undefined;
 }
 
 /**
  * The latest replies, newest first. RTK Query's own cache cannot serve offline: it forgets what
  * no screen shows as soon as a write or a refresh frame touches its tags.
  */
-export const keptSlice = createSlice({
-  name: 'kept',
-  initialState: [] as KeptReply[],
+export const lastRepliesSlice = createSlice({
+  name: 'lastReplies',
+  initialState: [] as LastReply[],
   reducers: {
-    repliesRestored: (_state, { payload }: PayloadAction<KeptReply[]>) => payload,
+    repliesRestored: (_state, { payload }: PayloadAction<LastReply[]>) => payload,
   },
   extraReducers: (builder) =>
     builder
@@ -55,14 +55,14 @@ export const keptSlice = createSlice({
         const reply = (payload as { pages?: unknown[] }).pages?.[0] ?? payload;
         // A later page of a list leaves its first as it was, so there is nothing new to store.
         if (original(replies)?.[0]?.reply === reply) return replies;
-        return [{ key, reply }, ...replies.filter((kept) => kept.key !== key)].slice(0, maxReplies);
+        return [{ key, reply }, ...replies.filter((last) => last.key !== key)].slice(0, maxReplies);
       })
       .addMatcher(isRejectedWithValue, (replies, { meta, payload }) => {
         const key = keyOf(meta);
         const { status } = payload as Failure;
         const isGone = key && (status === 403 || status === 404);
-        return isGone ? replies.filter((kept) => kept.key !== key) : replies;
+        return isGone ? replies.filter((last) => last.key !== key) : replies;
       }),
 });
 
-export const { repliesRestored } = keptSlice.actions;
+export const { repliesRestored } = lastRepliesSlice.actions;

@@ -8,14 +8,14 @@ export interface SheetControl {
   finish(): void;
 }
 
-export interface KeptSheet<Subject> extends SheetControl {
+export interface SubjectSheet<Subject> extends SheetControl {
   /** Render the sheet's form for as long as there is one, keyed by it. */
   subject: Subject | undefined;
   open(subject: Subject): void;
 }
 
 /** Keeps a sheet's form mounted while it is closed, so that a stray tap beside it loses nothing. */
-export function useKeptSheet<Subject>(): KeptSheet<Subject> {
+export function useSheet<Subject>(): SubjectSheet<Subject> {
   const [subject, setSubject] = useState<Subject>();
   const [isOpen, setIsOpen] = useState(false);
   return {

@@ -8,7 +8,7 @@ import { useAccount } from './account';
  * Keeps a form's values on the device as they are typed, and puts them back when it next opens.
  * Gives the function that forgets them, for once they have been sent.
  */
-export function useKeptForm<Values extends FieldValues, Output>(
+export function useStoredForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   name: string,
   schema: ZodType<Values>,
@@ -19,8 +19,8 @@ export function useKeptForm<Values extends FieldValues, Output>(
 
   useEffect(() => {
     let isUntouched = true;
-    void storage.read(name, schema).then((kept) => {
-      if (kept && isUntouched) reset(kept, { keepDefaultValues: true });
+    void storage.read(name, schema).then((stored) => {
+      if (stored && isUntouched) reset(stored, { keepDefaultValues: true });
     });
     const unsubscribe = subscribe({
       formState: { values: true },
