@@ -64,7 +64,7 @@ module.exports = {
     forbid(
       'screens-fetch-through-hooks',
       { path: '^src/screens' },
-      { path: '^src/hooks/store|node_modules/axios' },
+      { path: '^src/hooks/store/|node_modules/axios' },
     ),
     forbid('app-never-imports-server', { path: '^(src|App)' }, { path: '^server' }),
     forbid('server-takes-only-rules', { path: '^server' }, { path: `^src/(?!types|${pure})` }),
