@@ -15,6 +15,9 @@ const shippedAsModules = [
 // These take no branch by platform, so one preset each will do until `npm run test:release`.
 const leftToTheOther = { ios: ['offline'], android: ['exactRate', 'posting', 'signing'] };
 
+// Keeps Node's fetch for the tests' own calls, in place of Expo's. The phone app does not use either.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -24,10 +27,7 @@ const projectFor = (platform) => ({
     ? []
     : leftToTheOther[platform].map((name) => `/${name}\\.test`),
   setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
-  moduleNameMapper: {
-    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    '^@/(.*)$': '<rootDir>/src/$1',
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${shippedAsModules.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -36,8 +36,6 @@ const projectFor = (platform) => ({
 });
 
 module.exports = {
-  // The cache's ten-minute timers outlive the tests.
-  forceExit: true,
   maxWorkers: '100%',
   globalSetup: './__tests__/support/jestSetUp.ts',
   globalTeardown: './__tests__/support/jestTearDown.ts',

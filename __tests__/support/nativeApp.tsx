@@ -1,8 +1,13 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { Provider } from 'react-redux';
 import type { ServerProcess } from '../../scripts/serverProcess';
 import { startCopyOfDemo } from './demoTemplate';
+import { switchOff } from './nativeNetworking';
 
 configure({ asyncUtilTimeout: 60_000 });
+
+const stores: { dispatch(action: unknown): void }[] = [];
 
 /** Runs the built demo for a test file, and points the app at it. */
 export function runDemoServer() {
@@ -13,13 +18,32 @@ export function runDemoServer() {
     demo = await startCopyOfDemo();
     process.env.EXPO_PUBLIC_SERVER_URL = demo.url.replace('localhost', '127.0.0.1');
   });
-  afterAll(() => demo.stop('SIGKILL'));
+  afterAll(async () => {
+    switchOff();
+    await demo.stop('SIGKILL');
+    // A cache keeps each reply on a ten-minute timer, which on a phone ends with the process.
+    for (const store of stores)
+      store.dispatch(jest.requireActual('@/hooks/store/api').api.util.resetApiState());
+  });
 }
 
 /** Loaded only now, because the app reads the server's address as it loads. */
 export function launchApp() {
   const { App } = jest.requireActual('../../App');
-  return render(<App />);
+  const app = render(<App />);
+  stores.push(app.UNSAFE_getByType(Provider).props.store);
+  return app;
+}
+
+/** As a tap on a link in another app does, while this one runs. */
+export async function tapLink(address: string) {
+  const url = process.env.EXPO_PUBLIC_SERVER_URL + address;
+  await act(async () => DeviceEventEmitter.emit('url', { url }));
+}
+
+/** Android's Back. */
+export async function pressBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function tap(name: string | RegExp, role = 'button') {

@@ -18,6 +18,17 @@ jest.mock('react-native-passkeys', () => ({
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-blob-util', () => ({}));
 
+// The preset's own never forgets a listener, and has no way to call one.
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    ...jest.requireActual('@react-native/jest-preset/jest/mocks/Linking').default,
+    addEventListener: jest.fn((name, listener) =>
+      jest.requireActual('react-native').DeviceEventEmitter.addListener(name, listener),
+    ),
+  },
+}));
+
 jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
   getLastNotificationResponse: jest.fn(() => null),
@@ -42,6 +53,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 150 }),
 }));
 
+jest.mock('react-native/Libraries/Network/NativeNetworkingIOS', () => ({
+  __esModule: true,
+  default: jest.requireActual('./nativeNetworking').ios,
+}));
+jest.mock('react-native/Libraries/Network/NativeNetworkingAndroid', () => ({
+  __esModule: true,
+  default: jest.requireActual('./nativeNetworking').android,
+}));
+// The preset leaves out React Native's start-up, which installs these, and Expo's patch.
+for (const name of ['XMLHttpRequest', 'FormData'])
+  globalThis[name] = jest.requireActual(`react-native/Libraries/Network/${name}`).default;
+jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
 globalThis.WebSocket = jest.requireActual('ws');
 
 // React records a stack for each element that it makes, and Jest asks for 100 frames.
