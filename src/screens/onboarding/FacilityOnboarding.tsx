@@ -8,6 +8,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { typedAddresses } from '@/helpers/rules/accountForms';
 import { useAccount } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
+import { useHardwareBack } from '@/hooks/hardwareBack';
 import { useJoinAsFacility } from '@/hooks/session';
 import { facilityDetails } from '@/types/accounts';
 
@@ -37,6 +38,8 @@ export function FacilityOnboarding({
     const { error } = await join({ body });
     if (error) showFailure(form, error);
   });
+
+  useHardwareBack(isShown && onBack);
 
   if (!isShown) return null;
   return (

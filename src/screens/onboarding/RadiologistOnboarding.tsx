@@ -12,6 +12,7 @@ import { stateNames } from '@/helpers/format/stateNames';
 import { radiologistForm } from '@/helpers/rules/accountForms';
 import { setFirstDestination } from '@/hooks/firstDestination';
 import { showFailure } from '@/hooks/forms';
+import { useHardwareBack } from '@/hooks/hardwareBack';
 import { useJoinAsRadiologist } from '@/hooks/session';
 import type { RadiologistDetails } from '@/types/accounts';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
@@ -59,13 +60,16 @@ export function RadiologistOnboarding({
     showFailure(about, error);
   }
 
+  const back = isAtBank ? () => setIsAtBank(false) : onBack;
+  useHardwareBack(isShown && back);
+
   if (!isShown) return null;
   if (isAtBank) {
     return (
       <Screen
         key="bank"
         title="Getting paid"
-        onBack={() => setIsAtBank(false)}
+        onBack={back}
         actions={<StepMark step={2} />}
         isNarrow
         footer={
@@ -87,7 +91,7 @@ export function RadiologistOnboarding({
   return (
     <Screen
       title="About you"
-      onBack={onBack}
+      onBack={back}
       actions={<StepMark step={1} />}
       isNarrow
       footer={<SubmitButton control={about.control} label="Continue" onPress={goOn} />}

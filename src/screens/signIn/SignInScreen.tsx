@@ -6,6 +6,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { Stack } from '@/components/primitives/Stack';
 import { openPrivacyPage } from '@/helpers/device/privacyPage';
 import { productName } from '@/helpers/format/labels';
+import { useHardwareBack } from '@/hooks/hardwareBack';
 import { useSignInWithPasskey } from '@/hooks/passkeys';
 import { useIsDemo, useSignInWithCode } from '@/hooks/session';
 import { CodeEntry } from './CodeEntry';
@@ -19,10 +20,12 @@ export default function SignInScreen({ hasExpired }: { hasExpired: boolean }): R
   const signInWithPasskey = useSignInWithPasskey();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const backToEmail = (): void => setIsCodeSent(false);
+  useHardwareBack(isCodeSent && backToEmail);
 
   if (isCodeSent) {
     return (
-      <Screen title="Check your e-mail" onBack={() => setIsCodeSent(false)} isNarrow>
+      <Screen title="Check your e-mail" onBack={backToEmail} isNarrow>
         <CodeEntry
           email={email}
           submitLabel="Sign in"
