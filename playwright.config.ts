@@ -11,8 +11,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  // A shared machine can stall a browser. A test that needs its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A test that fails now and then has found a race, in the app or in itself.
+  retries: 0,
   use: {
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/Los_Angeles',
