@@ -26,6 +26,6 @@ export async function addColleague(
   await member.post('/team/invitations', { emails: [email] });
   const colleague = await signIn(email);
   const [invitation] = (await colleague.get('/me')).invitations;
-  await colleague.post(`/invitations/${invitation.id}/accept`);
+  await colleague.post(`/invitations/${invitation!.id}/accept`);
   return colleague;
 }

@@ -1,12 +1,16 @@
-export interface Reply {
+import type { User } from '@/types/accounts';
+import type { ProblemBody } from '@/types/contract';
+import type { ItemAt, ReplyAt } from './replyTypes';
+
+export interface Reply<Body = any> {
   status: number;
-  body: any;
+  body: Body;
   headers: Headers;
 }
 
 /** Calls the HTTP API. `call` gives any reply; the others give the body, and throw on a refusal. */
 export class Client {
-  user: any;
+  declare user: User;
 
   constructor(
     readonly url: string,
@@ -18,7 +22,12 @@ export class Client {
     return Object.assign(new Client(url, token), { user });
   }
 
-  async call(method: string, path: string, body?: unknown, headers = {}): Promise<Reply> {
+  async call<Method extends string, Path extends string>(
+    method: Method,
+    path: Path,
+    body?: unknown,
+    headers = {},
+  ): Promise<Reply<ReplyAt<Method, Path> | ProblemBody>> {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(`${this.url}/api/v1${path}`, {
       method,
@@ -38,22 +47,26 @@ export class Client {
     };
   }
 
-  private async succeed(method: string, path: string, body?: unknown) {
-    const reply = await this.call(method, path, body);
+  private async succeed<Method extends string, Path extends string>(
+    method: Method,
+    path: Path,
+    body?: unknown,
+  ): Promise<ReplyAt<Method, Path>> {
+    const reply: Reply = await this.call(method, path, body);
     if (reply.status !== 200)
       throw new Error(`${method} ${path}: ${reply.status} ${reply.body.detail}`);
     return reply.body;
   }
 
-  get = (path: string) => this.succeed('GET', path);
-  post = (path: string, body?: unknown) => this.succeed('POST', path, body);
-  put = (path: string, body?: unknown) => this.succeed('PUT', path, body);
-  patch = (path: string, body: unknown) => this.succeed('PATCH', path, body);
-  delete = (path: string) => this.succeed('DELETE', path);
+  get = <Path extends string>(path: Path) => this.succeed('GET', path);
+  post = <Path extends string>(path: Path, body?: unknown) => this.succeed('POST', path, body);
+  put = <Path extends string>(path: Path, body?: unknown) => this.succeed('PUT', path, body);
+  patch = <Path extends string>(path: Path, body: unknown) => this.succeed('PATCH', path, body);
+  delete = <Path extends string>(path: Path) => this.succeed('DELETE', path);
 
   /** Every item of a list, page after page. */
-  async all(path: string) {
-    const items: any[] = [];
+  async all<Path extends string>(path: Path) {
+    const items: ItemAt<Path>[] = [];
     for (let cursor = ''; ;) {
       const page = await this.get(path + cursor);
       items.push(...page.items);

@@ -1,0 +1,31 @@
+// Every module that declares routes or what they carry. The OpenAPI document takes its names from
+// their exports, and the tests' client its types.
+export * as accounts from './accounts';
+export * as agreements from './agreements';
+export * as applications from './applications';
+export * as bank from './bank';
+export * as bankDetails from './bankDetails';
+export * as chat from './chat';
+export * as demo from './demo';
+export * as feed from './feed';
+export * as files from './files';
+export * as guarantee from './guarantee';
+export * as invoices from './invoices';
+export * as jobDetails from './jobDetails';
+export * as me from './me';
+export * as moderation from './moderation';
+export * as notifications from './notifications';
+export * as offers from './offers';
+export * as outsideRecords from './outsideRecords';
+export * as packets from './packets';
+export * as passkeys from './passkeys';
+export * as payouts from './payouts';
+export * as postingDrafts from './postingDrafts';
+export * as postings from './postings';
+export * as schedule from './schedule';
+export * as service from './service';
+export * as signIn from './signIn';
+export * as tabCounts from './tabCounts';
+export * as team from './team';
+export * as timesheets from './timesheets';
+export * as verification from './verification';
