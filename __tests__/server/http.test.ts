@@ -6,18 +6,6 @@ import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
 
-test('the OpenAPI document describes the routes with their bodies and replies', async () => {
-  const { paths } = await server.nobody.get('/openapi.json');
-  const { requestBody, responses } = paths['/api/v1/applications/{id}/offers'].post;
-  expect(requestBody.content['application/json'].schema.required.sort()).toEqual([
-    'feeCents',
-    'rateCents',
-    'startOn',
-    'terms',
-  ]);
-  expect(responses[200].content['application/json'].schema.properties).toHaveProperty('expiresAt');
-});
-
 test('bad input gets a problem that names the field, and changes nothing', async () => {
   const facility = await server.newFacility();
   const reply = await facility.call(

@@ -17,7 +17,11 @@ export interface RouteContract {
   body?: z.ZodType;
   /** For the rare body that may be larger than 256 KB. */
   maxBodyBytes?: number;
+  /** Its body is multipart, with one field named `file`. */
+  takesFile?: true;
   response: z.ZodType;
+  /** The content types of a reply that is a file's bytes. */
+  givesFile?: readonly string[];
 }
 
 export function route<const C extends RouteContract>(contract: C): C {

@@ -1,16 +1,15 @@
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import { productName } from '@/helpers/format/labels';
 import { apiPrefix } from '@/types/contract';
 import type { Capability } from '../capability';
 import type { Context } from '../context';
 import { Problem } from '../problems';
 import { compiled } from './compiled';
 import { replyWithProblem } from './errors';
+import { describeApi } from './openApi';
 import { registerRoute, type Authenticate } from './registerRoute';
 import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
@@ -67,16 +66,9 @@ export async function buildApp(
     errorResponseBuilder: (_request, { after }) =>
       new Problem(429, `Too many requests. Try again in ${after}.`),
   });
-  await app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: productName, version: '1' },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-      security: [{ token: [] }],
-    },
-  });
-  app.get(`${apiPrefix}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+  const routes = capabilities.flatMap((capability) => capability.routes ?? []);
+  let openApi: object | undefined;
+  app.get(`${apiPrefix}/openapi.json`, () => (openApi ??= describeApi(routes)));
 
   for (const capability of capabilities) {
     await capability.mount?.(app, ctx);
