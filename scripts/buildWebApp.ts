@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { minify } from 'oxc-minify';
-import { run } from './run';
+import { run, type Step } from './run';
 
 const webFolder = 'dist/web';
 const webStamp = 'dist/.web-built-from';
@@ -54,7 +54,12 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-async function copyPdfViewer(): Promise<void> {
+export async function precompressAll(folder: string): Promise<void> {
+  const texts = (await filesIn(folder)).filter((file) => /\.(m?js|css|html|ttf)$/.test(file));
+  await Promise.all(texts.map(precompress));
+}
+
+export async function copyPdfViewer(): Promise<void> {
   const parts = [
     'legacy/build/pdf.min.mjs',
     'legacy/build/pdf.worker.min.mjs',
@@ -83,26 +88,27 @@ async function buildServiceWorker(release: string): Promise<void> {
   });
 }
 
+export async function exportWebApp(folder: string, env?: Step['env']): Promise<void> {
+  await run({
+    name: 'Web app build',
+    command: `expo export --platform web --no-minify --output-dir ${folder}`,
+    env,
+  });
+  await Promise.all((await filesIn(folder)).filter((file) => file.endsWith('.js')).map(shrink));
+}
+
 /** Skipped when its sources are as they were at the last build. */
 export async function buildWebApp(): Promise<void> {
   const sources = await fingerprint(webSources);
   if (
-    existsSync(webFolder) &&
+    existsSync(join(webFolder, 'index.html')) &&
     existsSync(webStamp) &&
     (await readFile(webStamp, 'utf8')) === sources
   )
     return;
-  await run({
-    name: 'Web app build',
-    command: `expo export --platform web --no-minify --output-dir ${webFolder}`,
-  });
-  await Promise.all((await filesIn(webFolder)).filter((file) => file.endsWith('.js')).map(shrink));
+  await exportWebApp(webFolder);
   await copyPdfViewer();
   await buildServiceWorker(sources);
-  await Promise.all(
-    (await filesIn(webFolder))
-      .filter((file) => /\.(m?js|css|html|ttf)$/.test(file))
-      .map(precompress),
-  );
+  await precompressAll(webFolder);
   await writeFile(webStamp, sources);
 }

@@ -8,7 +8,7 @@ export interface Step {
   env?: Record<string, string>;
 }
 
-const sharedEnv = {
+export const sharedEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
