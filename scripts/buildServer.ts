@@ -1,9 +1,11 @@
 import { rm } from 'node:fs/promises';
+import { isBuiltin } from 'node:module';
 import { build } from 'esbuild';
 
-export async function buildServer(): Promise<void> {
+/** Gives the packages that the server imports. */
+export async function buildServer(): Promise<string[]> {
   await rm('dist/server', { recursive: true, force: true });
-  await build({
+  const { metafile } = await build({
     entryPoints: {
       cli: 'server/cli.ts',
       startDemo: 'server/demo/startDemo.ts',
@@ -18,5 +20,10 @@ export async function buildServer(): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    metafile: true,
   });
+  return Object.values(metafile.outputs)
+    .flatMap((output) => output.imports)
+    .filter(({ external, path }) => external && !isBuiltin(path))
+    .map(({ path }) => path.split('/', path.startsWith('@') ? 2 : 1).join('/'));
 }
