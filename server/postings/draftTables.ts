@@ -1,7 +1,14 @@
-import { index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
-import type { PostingForm } from '@/types/postingDrafts';
+import { customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { postingForm, type PostingForm } from '@/types/postingDrafts';
+import { withNewFields } from '@/types/stored';
 import { facilities, users } from '../accounts/tables';
 import { instant } from '../platform/columns';
+
+const storedForm = customType<{ data: PostingForm; driverData: unknown }>({
+  dataType: () => 'jsonb',
+  toDriver: (form) => JSON.stringify(form),
+  fromDriver: (form) => withNewFields(postingForm, form) as PostingForm,
+});
 
 /** Forms as they were typed. Nothing in them has been checked against a posting's rules. */
 export const postingDrafts = pgTable(
@@ -11,7 +18,7 @@ export const postingDrafts = pgTable(
     facilityId: uuid()
       .notNull()
       .references(() => facilities.id),
-    form: jsonb().$type<PostingForm>().notNull(),
+    form: storedForm().notNull(),
     version: uuid().notNull(),
     savedBy: uuid().references(() => users.id),
     savedAt: instant().notNull(),

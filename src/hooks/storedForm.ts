@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import * as z from 'zod';
 import { userStorage } from '@/helpers/device/userStorage';
+import { ofAnyRelease } from '@/types/stored';
 import { useAccount } from './account';
 
 /**
@@ -11,16 +12,19 @@ import { useAccount } from './account';
 export function useStoredForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   name: string,
-  schema: ZodType<Values>,
+  schema: z.ZodType<Values>,
 ): () => Promise<void> {
   const userId = useAccount().user.id;
   const storage = useMemo(() => userStorage(userId), [userId]);
-  const { reset, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
 
   useEffect(() => {
     let isUntouched = true;
-    void storage.read(name, schema).then((stored) => {
-      if (stored && isUntouched) reset(stored, { keepDefaultValues: true });
+    void storage.read(name, z.looseObject({})).then((stored) => {
+      if (!stored || !isUntouched) return;
+      // A field that is newer than the stored form starts as it does in a fresh one.
+      const { data } = ofAnyRelease(schema).safeParse({ ...getValues(), ...stored });
+      if (data) reset(data, { keepDefaultValues: true });
     });
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -35,7 +39,7 @@ export function useStoredForm<Values extends FieldValues, Output>(
       isUntouched = false;
       unsubscribe();
     };
-  }, [storage, name, schema, reset, subscribe]);
+  }, [storage, name, schema, getValues, reset, subscribe]);
 
   return () => storage.remove(name);
 }

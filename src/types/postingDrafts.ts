@@ -4,6 +4,7 @@ import { id, instant, modality, subspecialty, text } from './fields';
 import { fileInfo } from './files';
 import { knownVersions, postingTerms } from './postings';
 import { schedule } from './schedule';
+import { ofAnyRelease } from './stored';
 
 const typed = text(200);
 
@@ -61,7 +62,7 @@ export const draftSummary = postingDraft
   .extend({ form: postingForm.omit({ descriptionText: true }) });
 export type DraftSummary = z.infer<typeof draftSummary>;
 
-export const draftSave = z.object({ form: postingForm, version: id, knownVersions });
+export const draftSave = z.object({ form: ofAnyRelease(postingForm), version: id, knownVersions });
 export type DraftSave = z.infer<typeof draftSave>;
 
 /** What seldom changes from one of a facility's postings to the next. */

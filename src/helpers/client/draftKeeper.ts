@@ -8,15 +8,13 @@ import {
   type PostingForm,
 } from '@/types/postingDrafts';
 import type { Outcome } from '@/types/remote';
+import { withNewFields } from '@/types/stored';
 import { isTransient } from './failure';
 
 /** The device keeps any text, also what is too long for the server. */
-export const storedPostingForm = z.custom<PostingForm>(
-  (value) =>
-    typeof value === 'object' &&
-    value !== null &&
-    postingForm.keyof().options.every((field) => field in value),
-);
+export const storedPostingForm = z
+  .looseObject({})
+  .transform((form) => withNewFields(postingForm, form) as PostingForm);
 
 /** A draft with changes that the server may not have. */
 export const storedDraft = z.object({

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
+import { withNewFields } from '@/types/stored';
 import { readAtOnce } from './readAtOnce';
 
 /**
- * Written with every value. Drafts and held messages must open in every later release, so give a
- * new field a default in its schema. Raise this only together with code that reads the old form.
+ * Written with every value. Drafts and held messages must open in every later release. New fields
+ * are filled in on reading; for any other change, raise this together with code that reads the old form.
  */
 const version = 1;
 const envelope = z.object({ version: z.literal(version), value: z.unknown() });
@@ -33,7 +34,7 @@ async function keysUnder(prefix: string): Promise<string[]> {
 function open<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
   if (text === null) return undefined;
   try {
-    return schema.parse(envelope.parse(JSON.parse(text)).value);
+    return schema.parse(withNewFields(schema, envelope.parse(JSON.parse(text)).value));
   } catch {
     return undefined;
   }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { ReplyOf, RouteContract } from '@/types/contract';
+import { ofAnyRelease } from '@/types/stored';
 import { endpointName } from './api';
 import { useAppSelector } from './createStore';
 import { replyKey } from './lastRepliesSlice';
@@ -15,7 +16,8 @@ export function useLastReply<C extends RouteContract>(
     (state) => state.lastReplies.find((last) => last.key === key)?.reply,
   );
   return useMemo(
-    () => (reply ? (contract.response.safeParse(reply).data as ReplyOf<C>) : undefined),
+    () =>
+      reply ? (ofAnyRelease(contract.response).safeParse(reply).data as ReplyOf<C>) : undefined,
     [contract, reply],
   );
 }
