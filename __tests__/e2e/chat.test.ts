@@ -85,6 +85,32 @@ test('two sides talk live, with files, steps, unread counts and older pages', as
   }).toPass();
 });
 
+test('what arrives while the reader is scrolled up stays unread, with a cue', async ({
+  api,
+  open,
+}) => {
+  const { facility, radiologist, id } = await scene(api);
+  const unread = async () => (await radiologist.get(`/conversations/${id}`)).unreadCount;
+  await say(facility, id, ...Array.from({ length: 40 }, (_, n) => `Line ${n}`));
+  const page = await open('radiologist@example.com', `/messages/${id}`);
+  await expect.poll(unread).toBe(0);
+  await expect(async () => {
+    await page.getByRole('log').hover();
+    await page.mouse.wheel(0, -300);
+    await expect(inThread(page, 'Line 10')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await say(facility, id, 'Still there?', 'We need an answer today.');
+  await expect(button(page, '2 new messages')).toBeVisible();
+  await inspect(page, 'conversation-cue');
+  await expect(inThread(page, 'Line 10')).toBeInViewport();
+  expect(await unread()).toBe(2);
+  await button(page, '2 new messages').click();
+  await expect(inThread(page, 'We need an answer today.')).toBeInViewport();
+  await expect(button(page, '2 new messages')).toHaveCount(0);
+  await expect.poll(unread).toBe(0);
+});
+
 test('a new applicant appears without a refresh, and leads to their thread', async ({
   api,
   open,

@@ -12,7 +12,7 @@ import { AppState } from 'react-native';
 import * as z from 'zod';
 import type { Outbox } from '@/helpers/client/Outbox';
 import { userStorage } from '@/helpers/device/userStorage';
-import { cursorOfGap } from '@/helpers/rules/threads';
+import { cursorOfGap, mergeEntries } from '@/helpers/rules/threads';
 import { chatRoutes, type Conversation, type ThreadEntry } from '@/types/chat';
 import type { HeldMessage } from '@/types/outbox';
 import type { Remote, RemoteList } from '@/types/remote';
@@ -23,7 +23,7 @@ import { useAppSelector } from './store/createStore';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
-import { useLastReply } from './store/useLastReply';
+import { useListed } from './store/useListed';
 
 const useList = defineList(chatRoutes.list, ['conversations']);
 const useOneConversation = defineRead(chatRoutes.read, ['conversations']);
@@ -41,16 +41,17 @@ export function useConversations(): RemoteList<Conversation> {
 /** Opens at once from the list's own row, which also serves offline. */
 export function useConversation(id: string): Remote<Conversation> {
   const one = useOneConversation({ params: { id } });
-  const list = useLastReply(chatRoutes.list, wholeList, one.data === undefined);
+  const row = useListed(chatRoutes.list, id);
+  const isRowNewer = (row?.latest?.sequence ?? 0) > (one.data?.latest?.sequence ?? 0);
   const isGone = one.failure?.status === 404;
-  return {
-    ...one,
-    data: isGone ? undefined : (one.data ?? list?.items.find((row) => row.id === id)),
-  };
+  return { ...one, data: isGone ? undefined : isRowNewer ? row : (one.data ?? row) };
 }
 
-/** A thread, newest first. It fetches what was missed by itself, and older pages when asked. */
-export function useThread(id: string): RemoteList<ThreadEntry> {
+/**
+ * A thread, newest first. It fetches what was missed by itself, and older pages when asked. While
+ * it cannot, it still ends with `latest`, which the conversation's row has shown.
+ */
+export function useThread(id: string, latest?: ThreadEntry | null): RemoteList<ThreadEntry> {
   const entries = useAppSelector((state) => state.chat.threads[id]);
   const [olderThan, setOlderThan] = useState<number>();
   const cursor = (entries && cursorOfGap(entries)) ?? olderThan;
@@ -58,9 +59,15 @@ export function useThread(id: string): RemoteList<ThreadEntry> {
   const older = useThreadPage(
     cursor ? { params: { id }, query: { cursor: String(cursor) } } : null,
   );
-  const oldest = entries?.at(-1)?.sequence ?? 1;
+  const previewed = (!useIsOnline() || newest.failure) && latest;
+  const known = entries ?? newest.data?.items;
+  const data = useMemo(
+    () => (previewed ? mergeEntries([previewed], known ?? []) : known),
+    [known, previewed],
+  );
+  const oldest = data?.at(-1)?.sequence ?? 1;
   return {
-    data: entries ?? newest.data?.items,
+    data,
     failure: newest.failure ?? older.failure,
     refresh: newest.failure || !cursor ? newest.refresh : older.refresh,
     hasMore: oldest > 1,
@@ -98,7 +105,7 @@ function watchAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Marks what is on screen as read, but not in a hidden tab or a phone in a pocket. */
+/** Marks the thread as read up to `sequence`, but not in a hidden tab or a phone in a pocket. */
 export function useReadMark(id: string, sequence: number | undefined, unreadCount: number): void {
   const markRead = useMarkRead();
   const isInFront = useSyncExternalStore(

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { callRoute } from '@/helpers/client/callRoute';
+import { isServerReachable } from '@/helpers/client/reachability';
 import { watchNetwork } from '@/helpers/device/network';
-import { serviceRoutes } from '@/types/service';
 import { api } from './store/api';
 import { connectionChanged } from './store/connectionSlice';
 import { useAppDispatch, useAppSelector } from './store/createStore';
@@ -13,7 +12,7 @@ export function useIsOnline(): boolean {
 }
 
 /**
- * Offline starts with a lost network or an unreachable server, and ends when the server answers,
+ * Offline starts with a lost network or a server that does not answer, and ends when it does,
  * whatever the device says: a demo on this computer needs no network, and some VPNs report none.
  */
 export function useConnectionWatch(): void {
@@ -21,7 +20,7 @@ export function useConnectionWatch(): void {
   const isOnline = useIsOnline();
 
   const probe = useEffectEvent(async (): Promise<void> => {
-    if (isOnline || (await callRoute(serviceRoutes.health)).error) return;
+    if (isOnline || !(await isServerReachable())) return;
     dispatch(connectionChanged(true));
     dispatch(api.internalActions.onOnline());
   });

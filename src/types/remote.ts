@@ -1,4 +1,4 @@
-import type { FieldError } from './contract';
+import type { FieldError, Page, ReplyOf, RouteContract } from './contract';
 
 /** Every way in which a call can fail, with words for the user. */
 export interface Failure {
@@ -19,6 +19,9 @@ export interface Remote<Data> {
   failure: Failure | undefined;
   refresh(): Promise<unknown>;
 }
+
+/** One row of a paged route. */
+export type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
 
 export interface RemoteList<Item> extends Remote<Item[]> {
   hasMore: boolean;

@@ -1,10 +1,11 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { RemoteList } from '@/types/remote';
 import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { OnlineContext } from './OnlineContext';
 import { PlainView } from './Plain';
 import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { usePull } from './ScrollArea';
@@ -61,7 +62,7 @@ export function ListScreen<Item extends { id: string }>({
   );
   const pull = usePull(list.refresh);
   // While offline, the banner already says why the list may be stale.
-  const staleBecause = list.data && list.failure?.status !== 'unreachable' && list.failure?.message;
+  const staleBecause = use(OnlineContext) && list.data && list.failure?.message;
 
   return (
     <ScreenFrame {...frame} width={width}>

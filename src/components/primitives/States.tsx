@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Remote } from '@/types/remote';
 import { radius, space } from '../theme/tokens';
@@ -6,6 +6,7 @@ import { makeStyles } from '../theme/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { OnlineContext } from './OnlineContext';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -55,7 +56,16 @@ export function Skeleton(): ReactNode {
 /** Stands in for data that has not arrived: a skeleton, or the failure with "Try again". */
 export function Pending({ remote }: { remote: Remote<unknown> }): ReactNode {
   const { failure, refresh } = remote;
+  const isOnline = use(OnlineContext);
   if (!failure) return <Skeleton />;
+  if (!isOnline)
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title="Not on this device yet"
+        message="This opens by itself when you reconnect."
+      />
+    );
   return (
     <EmptyState
       icon={failure.status === 404 ? 'search' : 'alert-circle'}

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { space } from '../theme/tokens';
+import { OnlineContext } from './OnlineContext';
 import { usePageStyle } from './ScreenFrame';
 import { Pending } from './States';
 
@@ -31,9 +32,11 @@ export function deferred<Props extends object>(
       loaded ?? 'loading',
     );
     const page = usePageStyle('single');
+    const isOnline = use(OnlineContext);
     useEffect(() => {
-      if (module === 'loading') void preload().then((fetched) => setModule(fetched ?? 'failed'));
-    }, [module]);
+      if (module === 'loading' || (module === 'failed' && isOnline))
+        void preload().then((fetched) => setModule(fetched ?? 'failed'));
+    }, [isOnline, module]);
 
     if (typeof module !== 'string') return <module.default {...props} />;
     const failure = module === 'failed' ? notFetched : undefined;

@@ -3,8 +3,9 @@ import type { Offer } from '@/types/offers';
 import { applicationTransitions, type ApplicationAction } from './hiringStates';
 import { allows } from './transitions';
 
-export function can(action: ApplicationAction, { status }: Application): boolean {
-  return allows(applicationTransitions[action], status);
+/** Whether a screen offers the step. None is offered on a job that is no longer open. */
+export function can(action: ApplicationAction, { status, job }: Application): boolean {
+  return job.status === 'open' && allows(applicationTransitions[action], status);
 }
 
 /** The latest offer, unless the radiologist has withdrawn and applied again since. */

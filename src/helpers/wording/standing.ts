@@ -48,12 +48,17 @@ export function formatStanding(application: Application, reader: Side): string {
 }
 
 /** What happens next, for a radiologist who holds no offer. */
-export function formatWithoutOffer({ status, job }: Application): string {
-  if (status === 'rejected')
-    return `${job.facilityName} is not going ahead. Your conversation stays open.`;
+export function formatWithoutOffer(application: Application): string {
+  const { status, job } = application;
+  const facility = job.facilityName;
+  if (status === 'rejected') return `${facility} is not going ahead. Your conversation stays open.`;
   if (job.status !== 'open') return 'This job is no longer open. Your conversation stays open.';
   if (status === 'withdrawn') return 'You can apply again while the job is open.';
-  return status === 'declined'
-    ? `${job.facilityName} can still send you another offer.`
-    : `${job.facilityName} has your application and packet. We will tell you as soon as they answer.`;
+  if (status === 'declined') return `${facility} can still send you another offer.`;
+  const lostOffer = currentOffer(application);
+  if (!lostOffer)
+    return `${facility} has your application and packet. We will tell you as soon as they answer.`;
+  return lostOffer.status === 'expired'
+    ? `The offer ran out. If you still want the job, ask ${facility} for a new one in your conversation.`
+    : `${facility} withdrew its offer. Your application stands, so they can send you another.`;
 }

@@ -53,6 +53,14 @@ export function formatPreview(entry: ThreadEntry, readerId: string): string {
   return entry.senderId === readerId ? `You: ${text}` : text;
 }
 
+/** What came while the reader was scrolled up. */
+export function formatUnseen(entries: ThreadEntry[]): string {
+  const messages = entries.filter(({ kind }) => kind === 'message').length;
+  return messages > 0
+    ? formatCount(messages, 'new message')
+    : formatCount(entries.length, 'update');
+}
+
 export function formatUnsent(held: HeldMessage[]): string | undefined {
   const refused = held.filter(({ refusal }) => refusal !== undefined).length;
   if (refused > 0) return `${formatCount(refused, 'message')} not sent`;

@@ -1,5 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { callRoute, type RouteInput } from '@/helpers/client/callRoute';
+import { isTransient } from '@/helpers/client/failure';
+import { isServerReachable } from '@/helpers/client/reachability';
 import type { RouteContract } from '@/types/contract';
 import type { Failure, Outcome } from '@/types/remote';
 import { connectionChanged } from './connectionSlice';
@@ -30,12 +32,20 @@ export function startCall(contract: RouteContract, input: RouteInput): Call {
   return { contract, outcome: callRoute(contract, input) };
 }
 
+const slowMilliseconds = 3000;
+
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
   { contract, outcome },
   { dispatch, signal },
 ) => {
-  const { data, error } = await outcome;
+  // One slow or failing route does not mean that the server is gone, so the server is asked.
+  async function checkConnection(): Promise<void> {
+    if (!(await isServerReachable())) dispatch(connectionChanged(false));
+  }
+  const slow = setTimeout(() => void checkConnection(), slowMilliseconds);
+  const { data, error } = await outcome.finally(() => clearTimeout(slow));
   if (error?.status === 'unreachable') dispatch(connectionChanged(false));
+  else if (error && isTransient(error)) void checkConnection();
   // The refusal of a sign-in that has been left says nothing of the next one.
   if (error?.status === 401 && contract.access !== 'public' && !signal.aborted)
     dispatch(sessionRefused());

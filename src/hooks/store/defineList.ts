@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import type { RouteInput } from '@/helpers/client/callRoute';
-import type { InputOf, Page, ReplyOf, RouteContract } from '@/types/contract';
-import type { Failure, RemoteList } from '@/types/remote';
+import type { InputOf, Page, RouteContract } from '@/types/contract';
+import type { Failure, ItemOf, RemoteList } from '@/types/remote';
 import { api, endpointName, startCall, type Tag } from './api';
 import { useLastReply } from './useLastReply';
-
-type ItemOf<C extends RouteContract> = ReplyOf<C> extends Page<infer Item> ? Item : never;
 
 /** Makes the hook that reads a paged route, page after page. */
 export function defineList<C extends RouteContract>(

@@ -5,7 +5,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { ScreenFrame, usePageStyle } from '@/components/primitives/ScreenFrame';
 import { makeStyles } from '@/components/theme/useTheme';
-import { useConversation, useReadMark, useThread } from '@/hooks/chat';
+import { useConversation, useThread } from '@/hooks/chat';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
@@ -16,8 +16,7 @@ export default function ConversationScreen({ route }: ScreenProps<'Conversation'
   const styles = useStyles();
   const page = usePageStyle('single');
   const conversation = useConversation(id);
-  const thread = useThread(id);
-  useReadMark(id, thread.data?.[0]?.sequence, conversation.data?.unreadCount ?? 0);
+  const thread = useThread(id, conversation.data?.latest);
   if (!conversation.data)
     return <PendingScreen title="Conversation" onBack={go.back} remote={conversation} />;
 
@@ -40,7 +39,7 @@ export default function ConversationScreen({ route }: ScreenProps<'Conversation'
           <ListRow icon="file-text" title={jobTitle} onPress={openApplication} />
         </View>
       </View>
-      <Thread conversationId={id} thread={thread} onStepPress={openApplication} />
+      <Thread conversation={conversation.data} thread={thread} onStepPress={openApplication} />
     </ScreenFrame>
   );
 }

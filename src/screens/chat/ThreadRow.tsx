@@ -47,8 +47,14 @@ export function ThreadRow({ entry, older, newer, onStepPress }: Props): ReactNod
   const { user } = useAccount();
   const today = dayAt(useNow());
   const day = dayAt(entry.sentAt);
+  const missing = older ? entry.sequence - older.sequence - 1 : 0;
   return (
     <View style={styles.row}>
+      {missing > 0 && (
+        <Text variant="small" color="muted" isCentered style={styles.day}>
+          {`${missing} more here, not on this device yet`}
+        </Text>
+      )}
       {(!older || dayAt(older.sentAt) !== day) && (
         <Text variant="tiny" color="muted" isCentered style={styles.day}>
           {formatThreadDay(day, today)}

@@ -7,6 +7,8 @@ import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
 import { useIsWide } from '@/components/theme/useTheme';
 import { useAccount, useToday } from '@/hooks/account';
+import { useIsOnline } from '@/hooks/connection';
+import { useListedJob } from '@/hooks/feed';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useWatchedJob } from '@/hooks/watchedJob';
 import type { Job } from '@/types/feed';
@@ -16,6 +18,7 @@ import { ShareButton } from '../postings/ShareButton';
 import { TakenDownScreen } from '../postings/TakenDownScreen';
 import { ApplySheet } from './ApplySheet';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
+import { ListedJobPage } from './ListedJobPage';
 import { SaveButton } from './SaveButton';
 import { StandingBadges } from './StandingBadges';
 
@@ -96,6 +99,9 @@ export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   const go = useGo();
   const remote = useWatchedJob(route.params.id);
   const job = remote.data;
+  const isOnline = useIsOnline();
+  const listed = useListedJob(!job && !isOnline && route.params.id);
+  if (listed) return <ListedJobPage job={listed} />;
   if (remote.failure?.errors[0]?.field === takenDown.field) return <TakenDownScreen />;
   if (!job || remote.failure?.status === 404)
     return <PendingScreen title="Job" onBack={go.back} remote={remote} />;

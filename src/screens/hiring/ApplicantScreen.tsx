@@ -78,7 +78,7 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
   if (!application) return <PendingScreen title="Applicant" onBack={go.back} remote={remote} />;
   const { job, offers, hasFreeReplacement } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
-  const isUndecided = job.status === 'open' && can('reject', application);
+  const isUndecided = can('reject', application);
   const unsignedId = agreementToSign(application, 'facility');
 
   return (

@@ -106,8 +106,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   function mainAction(current: ApplicationDetail): ReactNode {
     if (offer?.status === 'sent') return <OfferAnswers application={current} offer={offer} />;
     if (unsignedId) return <SignButton agreementId={unsignedId} />;
-    const canApply = job.status === 'open' && can('applyAgain', current);
-    return canApply && <Button label="Apply again" onPress={openJob} />;
+    return can('applyAgain', current) && <Button label="Apply again" onPress={openJob} />;
   }
 
   const postedJob = (

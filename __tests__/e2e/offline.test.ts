@@ -1,0 +1,74 @@
+import { button, expect, inspect, openTab, shown, test } from '../support/browser';
+import { applyTo, postJob } from '../support/hiring';
+import { networkSwitch } from '../support/offline';
+import { say } from '../support/socket';
+
+const radiologist = 'radiologist@example.com';
+
+test('offline, a listed job or thread shows what its row did, opened before or not', async ({
+  api,
+  open,
+}) => {
+  const [facility, reader] = [await api('facility@example.com'), await api(radiologist)];
+  const threadAbout = async (title: string) =>
+    (await applyTo(reader, await postJob(facility, { title }))).conversationId;
+  const [opened, unopened] = [await threadAbout('Read before'), await threadAbout('Never read')];
+  await postJob(facility, { title: 'Only listed', descriptionText: 'Two scanners.' });
+  const page = await open(radiologist, '/api/v1/health');
+  const network = await networkSwitch(page);
+  const kept = () => page.evaluate(() => Object.values(localStorage).join());
+  await page.goto(`/messages/${opened}`);
+  await expect.poll(kept).toContain('"threads":[[');
+  await page.goto('/api/v1/health');
+  await say(facility, opened, 'One', 'Two', 'Can you start Monday?');
+  await say(facility, unopened, 'Parking is free.');
+  await page.goto('/jobs');
+  await expect.poll(kept).toMatch(/Only listed/);
+  await expect.poll(kept).toMatch(/Parking is free/);
+  await network.cut();
+  await page.goto('/messages');
+
+  const thread = page.getByRole('log').filter({ visible: true });
+  await button(page, /Read before/).click();
+  await expect(thread).toContainText('Can you start Monday?');
+  await expect(thread).toContainText('2 more here, not on this device yet');
+  await inspect(page, 'thread-gap');
+  await button(page, 'Back').click();
+  await button(page, /Never read/).click();
+  await expect(thread).toContainText('Parking is free.');
+  await expect(thread).toContainText('Earlier messages show when you reconnect.');
+  await button(page, /^Never read/).click();
+  await expect(shown(page, 'This opens by itself when you reconnect.')).toBeVisible();
+
+  await page.goto('/jobs');
+  await button(page, /Only listed/).click();
+  await expect(shown(page, 'The rest of this job shows when you reconnect.')).toBeVisible();
+  await expect(page.getByTestId('rate').filter({ visible: true })).toHaveText('$300/hour');
+  await expect(button(page, 'Apply')).toBeDisabled();
+  await inspect(page, 'job-listed');
+  network.mend();
+  await expect(shown(page, 'Two scanners.')).toBeVisible();
+  await expect(button(page, 'Apply')).toBeEnabled();
+});
+
+test('a 502 or a hanging connection is Offline, and one failing route is not', async ({ open }) => {
+  const page = await open(radiologist, '/api/v1/health');
+  const network = await networkSwitch(page);
+  await page.route('**/api/v1/saved-jobs*', (route) => route.fulfill({ status: 502 }));
+  const asked = page.waitForResponse('**/api/v1/health');
+  await page.goto('/saved');
+  await asked;
+  await expect(shown(page, 'This did not load')).toBeVisible();
+  await expect(shown(page, 'Offline')).toHaveCount(0);
+
+  await page.goto('/jobs');
+  for (const how of [(route) => route.fulfill({ status: 502, body: 'Bad Gateway' }), () => {}]) {
+    await expect(page.getByTestId('job card').first()).toBeVisible();
+    await network.cut(how);
+    await openTab(page, 'Applications');
+    await expect(shown(page, 'Offline')).toBeVisible({ timeout: 20_000 });
+    network.mend();
+    await expect(shown(page, 'Offline')).toHaveCount(0, { timeout: 20_000 });
+    await openTab(page, 'Jobs');
+  }
+});
