@@ -63,6 +63,7 @@ export function Button({
 
   return (
     <Touchable
+      actsOnce
       onPress={() => void press()}
       disabled={props.isDisabled || (props.needsConnection && !isOnline)}
       aria-label={spokenLabel ?? label}

@@ -4,27 +4,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Outcome } from '@/types/remote';
 import { radius, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
-import { Button } from './Button';
 import { Icon } from './Icon';
-import { Sheet } from './Sheet';
+import { ConfirmContext, type Confirm } from './Questions';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
-
-interface Feedback {
-  /** Asks before something that cannot be undone. */
-  confirm(question: Question): Promise<boolean>;
+interface Toasts {
   /** Says that something succeeded. */
   toast(message: string): void;
   /** Says how a write ended, for actions that have no form to show a refusal in. */
   report(outcome: Outcome<unknown>, success: string): boolean;
+}
+
+interface Feedback extends Toasts {
+  /** Asks before something that cannot be undone. Leaving the screen answers no. */
+  confirm: Confirm;
 }
 
 interface Toast {
@@ -35,23 +29,22 @@ interface Toast {
 const footerHeight = 88;
 const footerAndTabsHeight = 144;
 
-const FeedbackContext = createContext<Feedback | null>(null);
+const FeedbackContext = createContext<Toasts | null>(null);
 
 export function useFeedback(): Feedback {
-  const feedback = use(FeedbackContext);
-  if (!feedback) throw new Error('FeedbackProvider is missing.');
-  return feedback;
+  const toasts = use(FeedbackContext);
+  const confirm = use(ConfirmContext);
+  if (!toasts || !confirm) throw new Error('FeedbackProvider or Questions is missing.');
+  return { ...toasts, confirm };
 }
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + (useIsWide() ? footerHeight : footerAndTabsHeight);
-  const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
   const [toast, setToast] = useState<Toast>();
 
-  const feedback = useMemo<Feedback>(
+  const feedback = useMemo<Toasts>(
     () => ({
-      confirm: (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
       toast: (message) => setToast({ message, isFailure: false }),
       report({ error }, success) {
         setToast({ message: error?.message ?? success, isFailure: error !== undefined });
@@ -68,11 +61,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function answer(isConfirmed: boolean): void {
-    asked?.resolve(isConfirmed);
-    setAsked(undefined);
-  }
-
   return (
     <FeedbackContext value={feedback}>
       {children}
@@ -86,28 +74,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
           </Row>
         )}
       </View>
-      {asked && (
-        <Sheet
-          title={asked.title}
-          onClose={() => answer(false)}
-          footer={
-            <>
-              <Button
-                kind={asked.isDestructive ? 'danger' : 'primary'}
-                label={asked.confirmLabel}
-                onPress={() => answer(true)}
-              />
-              <Button
-                kind="secondary"
-                label={asked.cancelLabel ?? 'Go back'}
-                onPress={() => answer(false)}
-              />
-            </>
-          }
-        >
-          <Text>{asked.message}</Text>
-        </Sheet>
-      )}
     </FeedbackContext>
   );
 }

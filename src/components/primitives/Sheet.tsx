@@ -1,9 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
 import { IconButton } from './Button';
+import { noteTap } from './doubleTap';
 import { ScrollArea } from './ScrollArea';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -35,12 +37,23 @@ function useIsCovered(): boolean {
   return isCovered;
 }
 
+/** A screen that was left stays mounted, and its sheet would lie over the next one. */
+function useCloseWithScreen(onClose: () => void): void {
+  const screen = use(NavigationContext);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (screen?.isFocused() === false) close();
+    return screen?.addListener('blur', () => close());
+  }, [screen]);
+}
+
 /** A bottom sheet on a phone and a dialog on a desk. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  useCloseWithScreen(onClose);
   const tellWatcher = use(SheetWatcher);
   useEffect(() => {
     tellWatcher(1);
@@ -56,7 +69,12 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.scrimWide]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => noteTap('scrim', event) ?? onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.sheet,

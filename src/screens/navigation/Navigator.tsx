@@ -6,7 +6,8 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { Fragment, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Questions } from '@/components/primitives/Questions';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
 import { useColors, useIsWide, useScheme } from '@/components/theme/useTheme';
@@ -27,12 +28,12 @@ import { tabAbove, tabsFor } from './tabs';
 
 const preloadAfterMilliseconds = 1500;
 
-/** Going to the page that is on top only swaps its id, and what was typed must not carry over. */
-function keyedById(page: {
+/** Going to the page that is on top only swaps its id. Typing and questions must not carry over. */
+function screenLayout(page: {
   route: { params?: { id?: string } };
   children: ReactNode;
 }): ReactElement {
-  return <Fragment key={page.route.params?.id}>{page.children}</Fragment>;
+  return <Questions key={page.route.params?.id}>{page.children}</Questions>;
 }
 
 /** Pages stack over the tabs. On a desk a sidebar replaces the tab bar, and stays beside pages. */
@@ -107,11 +108,12 @@ export function Navigator({ role }: { role: Role }): ReactNode {
           <Sidebar title={facility?.name ?? radiologist?.fullName ?? 'Operator'} items={items} />
         )}
         <Stack grows>
-          <Pages.Navigator screenOptions={{ headerShown: false }} screenLayout={keyedById}>
+          <Pages.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
             <Pages.Screen name={tabsRouteName}>
               {() => (
                 <Tabs.Navigator
                   screenOptions={{ headerShown: false }}
+                  screenLayout={screenLayout}
                   backBehavior="history"
                   tabBar={() => !isWide && <TabBar items={items} />}
                 >

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { deferred } from '@/components/primitives/deferred';
 import { FeedbackProvider } from '@/components/primitives/Feedback';
 import { OnlineContext } from '@/components/primitives/OnlineContext';
+import { Questions } from '@/components/primitives/Questions';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { DemoMark, OfflineBanner } from '@/components/shell/Banners';
 import { useColors } from '@/components/theme/useTheme';
@@ -57,12 +58,18 @@ function Gate(): ReactNode {
     const { id, role } = account.user;
     return (
       <AccountContext value={account}>
-        {role ? <SignedIn key={id} userId={id} role={role} /> : <OnboardingScreen />}
+        <Questions key={id}>
+          {role ? <SignedIn userId={id} role={role} /> : <OnboardingScreen />}
+        </Questions>
       </AccountContext>
     );
   }
   if (status !== 'unknown' || me.failure?.status === 'unreachable')
-    return <SignInScreen hasExpired={status === 'expired'} />;
+    return (
+      <Questions>
+        <SignInScreen hasExpired={status === 'expired'} />
+      </Questions>
+    );
   return (
     me.failure && me.failure.status !== 401 && <PendingScreen title={productName} remote={me} />
   );
