@@ -14,7 +14,7 @@ const serverOrder = [
   'notifications',
   'workflows',
   'views',
-  'routes',
+  'capabilities',
   'demo',
   'commands',
 ];

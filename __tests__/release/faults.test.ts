@@ -6,7 +6,7 @@ import { dayAt, plusDays } from '@/helpers/calendar/days';
 import { chargeFor } from '@/helpers/rules/fees';
 import { createDatabase, freePort, startPostgres } from '../../scripts/localPostgres';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
-import { billing } from '../../server/routes/billing';
+import { billing } from '../../server/capabilities/billing';
 import { backstage, facilityToken, verifiedRadiologistToken } from '../support/backstage';
 import { Client, type Reply } from '../support/client';
 import { scratchFolder } from '../support/demoTemplate';

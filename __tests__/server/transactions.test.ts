@@ -1,23 +1,22 @@
-import { eq, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { sqlStateOf } from '../../server/platform/database';
-import { counting, statement } from '../../server/platform/statement';
+import { prepared } from '../../server/platform/prepared';
 import { installation } from '../../server/platform/tables';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
-const insertFact = statement((db, fact: any) => db.insert(installation).values(fact));
-const countFacts = counting(installation, ({ key, value }: any) =>
-  value ? eq(installation.value, value) : eq(installation.key, key),
-);
+const insertFact = (ctx, fact) => ctx.db.insert(installation).values(fact);
+const countFacts = (ctx, { key, value }: any) =>
+  ctx.db.$count(installation, value ? eq(installation.value, value) : eq(installation.key, key));
 
-test('a write that is sent ahead and fails undoes its transaction, and is the cause given', async () => {
+test('a write that fails undoes its transaction, and is the cause given', async () => {
   const { ctx } = server;
   for (const goesOn of [true, false]) {
     const failure = await ctx
       .transaction(async () => {
         await insertFact(ctx, { key: 'twice', value: 'first' });
-        await ctx.database.sendAhead(insertFact(ctx, { key: 'twice', value: 'second' }));
+        await insertFact(ctx, { key: 'twice', value: 'second' });
         if (goesOn) await countFacts(ctx, { key: 'twice' });
       })
       .catch((error) => error);
@@ -26,7 +25,7 @@ test('a write that is sent ahead and fails undoes its transaction, and is the ca
   }
 });
 
-test('a deadlock in a write that was sent ahead is tried again', async () => {
+test('a transaction that loses a deadlock is tried again', async () => {
   const { ctx } = server;
   const lock = (id: number) => ctx.db.execute(sql`select pg_advisory_xact_lock(${id})`).execute();
   let attempts = 0;
@@ -42,7 +41,7 @@ test('a deadlock in a write that was sent ahead is tried again', async () => {
         await lock(100 + own);
         held[own].resolve();
         await held[1 - own].promise;
-        await ctx.database.sendAhead(lock(101 - own));
+        await lock(101 - own);
         await insertFact(ctx, { key: `crossed ${own}`, value: 'crossed' });
       }),
     ),
@@ -63,14 +62,23 @@ test('a query that outlives its transaction is refused', async () => {
   expect(await countFacts(ctx, { key: 'late' })).toBe(0);
 });
 
-test("a statement keeps no caller's values, and takes its shape from what is given", async () => {
+test("a prepared statement keeps no caller's values, and has a shape for each variant", async () => {
   const { ctx } = server;
   for (const key of ['one', 'two']) await insertFact(ctx, { key, value: 'shared' });
+  const countBy = prepared((db, column: 'key' | 'value') =>
+    db
+      .select({ rows: count() })
+      .from(installation)
+      .where(eq(installation[column], sql.placeholder('text'))),
+  );
   const inputs = [
-    { key: 'one' },
-    { key: 'none' },
-    { key: 'none', value: 'shared' },
-    { key: 'two', value: undefined },
-  ];
-  expect(await Promise.all(inputs.map((input) => countFacts(ctx, input)))).toEqual([1, 0, 2, 1]);
+    ['key', 'one'],
+    ['key', 'none'],
+    ['value', 'shared'],
+    ['key', 'two'],
+  ] as const;
+  const counts = await Promise.all(
+    inputs.map(([column, text]) => countBy(ctx, column).execute({ text })),
+  );
+  expect(counts.map(([{ rows }]) => rows)).toEqual([1, 0, 2, 1]);
 });

@@ -1,8 +1,7 @@
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { deletedName, type User } from '@/types/accounts';
 import type { Context } from '../platform/context';
-import { lockName } from '../platform/lockName';
-import { idempotencyRecords } from '../platform/tables';
+import { eraseReplies } from '../platform/idempotency';
 import { erasePayees, readKeptEmail } from './payoutAccounts';
 import { endAllSessions } from './sessions';
 import {
@@ -14,20 +13,11 @@ import {
   users,
 } from './tables';
 
-/** Others' keys stay taken, so that repeating one of those requests is refused and not run again. */
 async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<void> {
   const [profile] = await ctx.db.select().from(radiologists).where(eq(radiologists.userId, id));
   const traces = [id, JSON.stringify(email)];
   if (profile) traces.push(`Name":${JSON.stringify(profile.fullName)}`);
-  // Colleagues and namesakes are in each other's replies, and would deadlock if they left at once.
-  await lockName(ctx, { name: 'stored replies' });
-  await ctx.db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, id));
-  await ctx.db
-    .update(idempotencyRecords)
-    .set({ reply: null, requestHash: '' })
-    .where(
-      or(...traces.map((trace) => sql`strpos(${idempotencyRecords.reply}::text, ${trace}) > 0`)),
-    );
+  await eraseReplies(ctx, id, traces);
 }
 
 /** The user's and the profile's rows stay, naming nobody, for the records that point to them. */

@@ -2,24 +2,28 @@ import type { FacilityDetails, RadiologistDetails } from '@/types/accounts';
 import type { Role } from '@/types/vocabulary';
 import type { EventKind } from '../platform/events';
 
-/** Announced before the account is anonymised. Each capability erases what it holds on them. */
-export const accountDeleted: EventKind<{
+export interface DeletedAccount {
   userId: string;
   role: Role | null;
   facilityId: string | null;
   wasLastMember: boolean;
-}> = { name: 'account deleted' };
+}
+
+/** Announced before the account is anonymised. Each capability erases what it holds on them. */
+export const accountDeleted: EventKind<DeletedAccount> = { name: 'account deleted' };
 
 /** One session ended, or with no `sessionId` all of the user's did. */
 export const accessEnded: EventKind<{ userId: string; sessionId?: string }> = {
   name: 'access ended',
 };
 
-export const profileChanged: EventKind<{
+export interface ProfileChange {
   userId: string;
   before: RadiologistDetails;
   after: RadiologistDetails;
-}> = { name: 'profile changed' };
+}
+
+export const profileChanged: EventKind<ProfileChange> = { name: 'profile changed' };
 
 export const facilityChanged: EventKind<{
   facilityId: string;

@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { FacilityDetails } from '@/types/accounts';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { announce } from '../platform/events';
 import { screensOutdated } from '../platform/notify';
 import { refused } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { facilityChanged } from './events';
 import { facilities } from './tables';
 import { assignRole } from './users';
@@ -27,12 +26,8 @@ export async function registerFacility(
   return facility;
 }
 
-const selectFacility = statement((db, { id }: Given<{ id: string }>) =>
-  db.select().from(facilities).where(eq(facilities.id, id)),
-);
-
 export async function readFacility(ctx: Context, id: string): Promise<FacilityRow> {
-  return only(await selectFacility(ctx, { id }));
+  return only(await ctx.db.select().from(facilities).where(eq(facilities.id, id)));
 }
 
 export async function saveFacility(
@@ -46,19 +41,49 @@ export async function saveFacility(
   await announce(ctx, screensOutdated, [{ facilityId }]);
 }
 
-const lockStanding = statement((db, { id }: Given<{ id: string }>) =>
-  db
-    .select({ suspendedAt: facilities.suspendedAt })
-    .from(facilities)
-    .where(eq(facilities.id, id))
-    .for('share'),
-);
-
 /**
  * Refuses a suspended facility. The lock lasts until the caller commits, so that a suspension
  * waits for it, and then finds whatever it published.
  */
 export async function requireGoodStanding(ctx: Context, facilityId: string): Promise<void> {
-  const { suspendedAt } = only(await lockStanding(ctx, { id: facilityId }));
+  const { suspendedAt } = only(
+    await ctx.db.select().from(facilities).where(eq(facilities.id, facilityId)).for('share'),
+  );
   if (suspendedAt) throw refused('This facility is suspended, so it cannot hire for now.');
+}
+
+/** Gives the facility, unless it was suspended already. */
+export async function markSuspended(
+  ctx: Context,
+  id: string,
+  reason: string,
+): Promise<FacilityRow | undefined> {
+  const [suspended] = await ctx.db
+    .update(facilities)
+    .set({ suspendedAt: ctx.clock.now(), suspensionReason: reason })
+    .where(and(eq(facilities.id, id), isNull(facilities.suspendedAt)))
+    .returning();
+  return suspended;
+}
+
+/** Gives the facility, unless it was not suspended. */
+export async function liftSuspension(ctx: Context, id: string): Promise<FacilityRow | undefined> {
+  const [reinstated] = await ctx.db
+    .update(facilities)
+    .set({ suspendedAt: null, suspensionReason: null })
+    .where(and(eq(facilities.id, id), isNotNull(facilities.suspendedAt)))
+    .returning();
+  return reinstated;
+}
+
+export async function setBillingEmail(
+  ctx: Context,
+  id: string,
+  billingEmail: string,
+): Promise<void> {
+  await ctx.db.update(facilities).set({ billingEmail }).where(eq(facilities.id, id));
+}
+
+export async function markFacilityClosed(ctx: Context, id: string): Promise<void> {
+  await ctx.db.update(facilities).set({ closedAt: ctx.clock.now() }).where(eq(facilities.id, id));
 }

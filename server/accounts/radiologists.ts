@@ -6,7 +6,6 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { announce } from '../platform/events';
 import { requireValid } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { profileChanged } from './events';
 import { radiologists } from './tables';
 import { assignRole, lockUser } from './users';
@@ -21,12 +20,8 @@ export async function registerRadiologist(
   await ctx.db.insert(radiologists).values({ ...details, userId });
 }
 
-const selectRadiologist = statement((db, { userId }: Given<{ userId: string }>) =>
-  db.select().from(radiologists).where(eq(radiologists.userId, userId)),
-);
-
 export async function readRadiologist(ctx: Context, userId: string): Promise<RadiologistDetails> {
-  return only(await selectRadiologist(ctx, { userId }));
+  return only(await ctx.db.select().from(radiologists).where(eq(radiologists.userId, userId)));
 }
 
 /** The packet's licences decide the states, and the profile follows them. */

@@ -32,7 +32,7 @@ export async function readTeam(ctx: Context, facilityId: string): Promise<Team> 
  * because hiring takes that after a posting's, and closing a facility would take it before.
  */
 export async function lockTeam(ctx: Context, facilityId: string): Promise<Team> {
-  await lockName(ctx, { name: `team ${facilityId}` });
+  await lockName(ctx, `team ${facilityId}`);
   return readTeam(ctx, facilityId);
 }
 

@@ -1,11 +1,10 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { User } from '@/types/accounts';
 import type { Role } from '@/types/vocabulary';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import type { Audience } from '../platform/notify';
 import { Problem, refused } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { users } from './tables';
 
 export async function findOrCreateUser(ctx: Context, email: string): Promise<User> {
@@ -47,14 +46,13 @@ export async function assignRole(
   if (assigned.length === 0) throw refused('This account already has a role.');
 }
 
-function isIn(audience: Given<Audience>): SQL | undefined {
+export function usersIn(ctx: Context, audience: Audience): Promise<User[]> {
   const isAddressed =
     'userId' in audience
       ? eq(users.id, audience.userId)
       : eq(users.facilityId, audience.facilityId);
-  return and(isAddressed, isNull(users.deletedAt));
+  return ctx.db
+    .select()
+    .from(users)
+    .where(and(isAddressed, isNull(users.deletedAt)));
 }
-
-export const usersIn = statement((db, audience: Given<Audience>) =>
-  db.select().from(users).where(isIn(audience)),
-);

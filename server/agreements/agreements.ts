@@ -17,7 +17,6 @@ import { sha256 } from '../platform/hash';
 import type { Audience } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { found } from '../platform/problems';
-import { asRow, statement, type Given } from '../platform/statement';
 import { lockPosting, type PostingRow } from '../postings/readPosting';
 import { agreements } from './tables';
 
@@ -30,10 +29,6 @@ export function wordingOf(
   const clauses = agreementClauses({ ...terms, state, modalities });
   return { clauses, termsHash: sha256(clausesAsText(clauses)) };
 }
-
-const insertAgreement = statement((db, row: Given<typeof agreements.$inferInsert>) =>
-  db.insert(agreements).values(row).returning(),
-);
 
 export async function createAgreement(
   ctx: Context,
@@ -56,36 +51,36 @@ export async function createAgreement(
   };
   const createdAt = ctx.clock.now();
   return only(
-    await insertAgreement(ctx, {
-      offerId: offer.id,
-      applicationId: offer.applicationId,
-      postingId: posting.id,
-      facilityId: posting.facilityId,
-      radiologistId: offer.radiologistId,
-      ...terms,
-      ...wordingOf(terms, posting),
-      consent: consentWording,
-      status: 'awaitingSignatures',
-      remindAt: after(createdAt, { days: 1 }),
-      createdAt,
-    }),
+    await ctx.db
+      .insert(agreements)
+      .values({
+        offerId: offer.id,
+        applicationId: offer.applicationId,
+        postingId: posting.id,
+        facilityId: posting.facilityId,
+        radiologistId: offer.radiologistId,
+        ...terms,
+        ...wordingOf(terms, posting),
+        consent: consentWording,
+        status: 'awaitingSignatures',
+        remindAt: after(createdAt, { days: 1 }),
+        createdAt,
+      })
+      .returning(),
   );
 }
-
-const selectOwn = statement((db, given: Given<Party & { id: string }>) =>
-  db
-    .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
-    .from(agreements)
-    .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
-    .where(and(eq(agreements.id, given.id), involves(agreements, given))),
-);
 
 export async function readAgreement(
   ctx: Context,
   party: Party,
   id: string,
 ): Promise<AgreementRow & { timeZone: TimeZone }> {
-  return found(await selectOwn(ctx, { ...party, id }), 'agreement');
+  const rows = await ctx.db
+    .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
+    .from(agreements)
+    .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
+    .where(and(eq(agreements.id, id), involves(agreements, party)));
+  return found(rows, 'agreement');
 }
 
 export interface LockedAgreement {
@@ -93,19 +88,13 @@ export interface LockedAgreement {
   posting: PostingRow;
 }
 
-const selectAgreement = statement((db, { id }: Given<{ id: string }>) =>
-  db.select().from(agreements).where(eq(agreements.id, id)),
-);
-
 /** Locks the posting, then reads the agreement as it stands under that lock. */
 export async function lockAgreement(
   ctx: Context,
   { id, postingId }: Pick<AgreementRow, 'id' | 'postingId'>,
 ): Promise<LockedAgreement> {
-  const [posting, rows] = await Promise.all([
-    lockPosting(ctx, postingId),
-    selectAgreement(ctx, { id }),
-  ]);
+  const posting = await lockPosting(ctx, postingId);
+  const rows = await ctx.db.select().from(agreements).where(eq(agreements.id, id));
   return { agreement: only(rows), posting };
 }
 
@@ -119,16 +108,14 @@ export async function lockOwnAgreement(
 
 type Changes = Partial<Omit<AgreementRow, 'id' | 'position'>>;
 
-const applyChanges = statement((db, { id, ...changes }: Given<Changes & { id: string }>) =>
-  db.update(agreements).set(asRow<Changes>(changes)).where(eq(agreements.id, id)).returning(),
-);
-
 export async function updateAgreement(
   ctx: Context,
   id: string,
   changes: Changes,
 ): Promise<AgreementRow> {
-  return only(await applyChanges(ctx, { ...changes, id }));
+  return only(
+    await ctx.db.update(agreements).set(changes).where(eq(agreements.id, id)).returning(),
+  );
 }
 
 export function audienceOf(

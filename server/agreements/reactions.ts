@@ -1,20 +1,18 @@
 import { and, asc, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import { wasSigned } from '@/helpers/rules/agreements';
 import { deletedName } from '@/types/accounts';
-import { accountDeleted } from '../accounts/events';
+import type { DeletedAccount } from '../accounts/events';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { onEvent } from '../platform/events';
 import { notify } from '../platform/notify';
 import { markClosed } from '../postings/postingLife';
 import { lockPosting } from '../postings/readPosting';
-import { radiologistExcluded } from '../verification/events';
 import { lockAgreement, updateAgreement, wordingOf, type LockedAgreement } from './agreements';
 import { cancelAgreement, endAgreement } from './closeAgreement';
 import { noticeAbout } from './notices';
 import { agreements } from './tables';
 
-export const warnOfExclusion = onEvent(radiologistExcluded, async (ctx, { userId }) => {
+export async function warnOfExclusion(ctx: Context, { userId }: { userId: string }): Promise<void> {
   // No facility's day is behind American Samoa's.
   const earliestToday = todayIn(ctx.clock, 'Pacific/Pago_Pago');
   const live = await ctx.db
@@ -35,7 +33,7 @@ export const warnOfExclusion = onEvent(radiologistExcluded, async (ctx, { userId
       return { ...notice, topic: 'account' as const };
     }),
   );
-});
+}
 
 async function eachLocked(
   ctx: Context,
@@ -101,7 +99,7 @@ async function forgetSigner(ctx: Context, { agreement }: LockedAgreement): Promi
 }
 
 /** Signed agreements are records, and keep their names. The others keep nothing of the person. */
-export const forgetAccount = onEvent(accountDeleted, async (ctx, deleted) => {
+export async function forgetAccount(ctx: Context, deleted: DeletedAccount): Promise<void> {
   const { userId, facilityId, wasLastMember } = deleted;
   if (facilityId === null) {
     return eachLocked(ctx, eq(agreements.radiologistId, userId), (locked) =>
@@ -115,4 +113,4 @@ export const forgetAccount = onEvent(accountDeleted, async (ctx, deleted) => {
   await eachLocked(ctx, and(isTheFacilitys, eq(agreements.facilitySignerId, userId)), (locked) =>
     forgetSigner(ctx, locked),
   );
-});
+}

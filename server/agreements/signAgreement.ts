@@ -11,7 +11,6 @@ import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, screensOutdated } from '../platform/notify';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
-import { counting, type Given } from '../platform/statement';
 import { packets } from '../verification/tables';
 import { agreementPdfJob } from './agreementPdf';
 import { audienceOf, lockOwnAgreement, updateAgreement, type AgreementRow } from './agreements';
@@ -28,12 +27,9 @@ async function requirePrintable(typedName: string): Promise<void> {
   );
 }
 
-const countExclusions = counting(packets, ({ userId }: Given<{ userId: string }>) =>
-  and(eq(packets.userId, userId), eq(packets.isExcluded, true)),
-);
-
 async function requireNotExcluded(ctx: Context, { radiologistId }: AgreementRow): Promise<void> {
-  if ((await countExclusions(ctx, { userId: radiologistId })) > 0) {
+  const isExcluded = and(eq(packets.userId, radiologistId), eq(packets.isExcluded, true));
+  if ((await ctx.db.$count(packets, isExcluded)) > 0) {
     throw refused(
       'This cannot be signed while the radiologist matches the federal exclusion list.',
     );

@@ -1,30 +1,16 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { applicationTransitions, type ApplicationAction } from '@/helpers/rules/hiringStates';
 import { allows } from '@/helpers/rules/transitions';
 import type { ApplicationStatus } from '@/types/applications';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, found } from '../platform/problems';
-import { asRow, isAmong, statement, type Given } from '../platform/statement';
 import type { PostingRow } from '../postings/readPosting';
 import { readLocked } from './hiringLock';
 import { applications } from './tables';
 import { isSeenBy } from './visibility';
 
 export type ApplicationRow = typeof applications.$inferSelect;
-
-const upsertApplication = statement((db, row: Given<typeof applications.$inferInsert>) => {
-  const { note, status, createdAt } = asRow<typeof applications.$inferInsert>(row);
-  return db
-    .insert(applications)
-    .values(row)
-    .onConflictDoUpdate({
-      target: [applications.radiologistId, applications.postingId],
-      set: { note, status, createdAt },
-      setWhere: inArray(applications.status, applicationTransitions.applyAgain.from),
-    })
-    .returning();
-});
 
 /** Makes the radiologist's one application to a posting, or renews the one that they withdrew. */
 export async function createApplication(
@@ -33,24 +19,20 @@ export async function createApplication(
   radiologistId: string,
   note: string,
 ): Promise<ApplicationRow> {
-  const [created] = await upsertApplication(ctx, {
-    postingId: posting.id,
-    facilityId: posting.facilityId,
-    radiologistId,
-    note,
-    status: applicationTransitions.applyAgain.to,
-    createdAt: ctx.clock.now(),
-  });
+  const { from, to } = applicationTransitions.applyAgain;
+  const renewed = { note, status: to, createdAt: ctx.clock.now() };
+  const [created] = await ctx.db
+    .insert(applications)
+    .values({ ...renewed, postingId: posting.id, facilityId: posting.facilityId, radiologistId })
+    .onConflictDoUpdate({
+      target: [applications.radiologistId, applications.postingId],
+      set: renewed,
+      setWhere: inArray(applications.status, from),
+    })
+    .returning();
   if (!created) throw changedMeanwhile('You have already applied to this job.');
   return created;
 }
-
-const selectOwn = statement((db, given: Given<Party & { id: string }>) =>
-  db
-    .select()
-    .from(applications)
-    .where(and(eq(applications.id, given.id), isSeenBy(applications, given))),
-);
 
 /** Locks the posting, then reads the caller's application as it stands under that lock. */
 export async function lockApplication(
@@ -58,8 +40,9 @@ export async function lockApplication(
   party: Party,
   id: string,
 ): Promise<{ application: ApplicationRow; posting: PostingRow }> {
+  const isIt = and(eq(applications.id, id), isSeenBy(applications, party));
   const { row, posting } = await readLocked(ctx, async () =>
-    found(await selectOwn(ctx, { ...party, id }), 'application'),
+    found(await ctx.db.select().from(applications).where(isIt), 'application'),
   );
   return { application: row, posting };
 }
@@ -77,22 +60,25 @@ export function requireAllowed({ status }: ApplicationRow, action: ApplicationAc
   if (!allows(applicationTransitions[action], status)) throw changedMeanwhile(obstacles[status]);
 }
 
-const updateStatus = statement(
-  (db, { ids, from, to }: Given<{ ids: string[]; from: readonly string[]; to: string }>) =>
-    db
-      .update(applications)
-      .set({ status: sql`${to}` })
-      .where(and(isAmong(applications.id, ids), isAmong(applications.status, from)))
-      .returning({ id: applications.id }),
-);
+function moveAllowed(
+  ctx: Context,
+  which: SQL,
+  action: ApplicationAction,
+): Promise<ApplicationRow[]> {
+  const { from, to } = applicationTransitions[action];
+  return ctx.db
+    .update(applications)
+    .set({ status: to })
+    .where(and(which, inArray(applications.status, from)))
+    .returning();
+}
 
 export async function moveApplications(
   ctx: Context,
   ids: string[],
   action: ApplicationAction,
 ): Promise<void> {
-  const { from, to } = applicationTransitions[action];
-  const moved = await updateStatus(ctx, { ids, from, to });
+  const moved = await moveAllowed(ctx, inArray(applications.id, ids), action);
   if (moved.length < ids.length)
     throw changedMeanwhile('This application has moved on. Open it again to see where it stands.');
 }
@@ -100,4 +86,12 @@ export async function moveApplications(
 /** For when its agreement is cancelled, with the posting locked: the facility may offer again. */
 export function releaseApplication(ctx: Context, id: string): Promise<void> {
   return moveApplications(ctx, [id], 'loseAgreement');
+}
+
+export function withdrawApplicationsOf(ctx: Context, userId: string): Promise<ApplicationRow[]> {
+  return moveAllowed(ctx, eq(applications.radiologistId, userId), 'withdraw');
+}
+
+export async function eraseNotesOf(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.update(applications).set({ note: '' }).where(eq(applications.radiologistId, userId));
 }

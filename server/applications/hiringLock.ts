@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { statement, type Given } from '../platform/statement';
 import { lockPosting, type PostingRow } from '../postings/readPosting';
 import { packets } from '../verification/tables';
 
@@ -13,18 +12,15 @@ export async function readLocked<Row extends { postingId: string; radiologistId:
   read: () => Promise<Row>,
 ): Promise<{ row: Row; posting: PostingRow }> {
   const { postingId, radiologistId } = await read();
-  const [posting, , row] = await Promise.all([
-    lockPosting(ctx, postingId),
-    lockPacket(ctx, { userId: radiologistId, isShared: true }),
-    read(),
-  ]);
-  return { row, posting };
+  const posting = await lockPosting(ctx, postingId);
+  await lockPacket(ctx, radiologistId, 'share');
+  return { row: await read(), posting };
 }
 
-export const lockPacket = statement((db, given: Given<{ userId: string; isShared: boolean }>) =>
-  db
-    .select({ userId: packets.userId })
-    .from(packets)
-    .where(eq(packets.userId, given.userId))
-    .for(given.isShared ? 'share' : 'no key update'),
-);
+export async function lockPacket(
+  ctx: Context,
+  userId: string,
+  strength: 'share' | 'no key update',
+): Promise<void> {
+  await ctx.db.select().from(packets).where(eq(packets.userId, userId)).for(strength);
+}

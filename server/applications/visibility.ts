@@ -1,7 +1,5 @@
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Party } from '../platform/actor';
-import { involves } from '../platform/ownership';
-import type { OrGiven } from '../platform/statement';
+import { involves, type Involved } from '../platform/ownership';
 import { packets } from '../verification/tables';
 
 /** False for a radiologist whom the exclusion list names: no facility sees their applications. */
@@ -12,7 +10,7 @@ export function isShownToFacilities(radiologistId: SQLWrapper): SQL {
 /** Limits applications or offers to the caller's own, less those hidden from facilities. */
 export function isSeenBy(
   table: { facilityId: Column; radiologistId: Column },
-  party: OrGiven<Party>,
+  party: Involved,
 ): SQL {
   const isOwn = involves(table, party);
   return party.role === 'facility'

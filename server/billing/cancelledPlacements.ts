@@ -2,9 +2,8 @@ import { eq } from 'drizzle-orm';
 import { invoiceTransitions } from '@/helpers/rules/invoiceStates';
 import { allows } from '@/helpers/rules/transitions';
 import type { InvoiceStatus, PlacementDecision } from '@/types/invoices';
-import { agreementCancelled } from '../agreements/events';
+import type { AgreementRow } from '../agreements/agreements';
 import type { Context } from '../platform/context';
-import { onEvent } from '../platform/events';
 import { notify } from '../platform/notify';
 import { changedMeanwhile } from '../platform/problems';
 import { lockInvoice } from './moveInvoice';
@@ -13,7 +12,10 @@ import { numberOf, totalOf } from './readInvoices';
 import { invoices } from './tables';
 
 /** Cancelling removes no invoice, or the two sides could cancel and carry on with the hire. */
-export const reviewCancelledPlacement = onEvent(agreementCancelled, async (ctx, agreement) => {
+export async function reviewCancelledPlacement(
+  ctx: Context,
+  agreement: AgreementRow,
+): Promise<void> {
   if (agreement.type !== 'permanent') return;
   const invoice = await lockPlacementInvoice(ctx, agreement.id);
   if (totalOf(invoice) === 0) return;
@@ -22,7 +24,7 @@ export const reviewCancelledPlacement = onEvent(agreementCancelled, async (ctx, 
     .update(invoices)
     .set({ underReviewSince: ctx.clock.now() })
     .where(eq(invoices.id, invoice.id));
-});
+}
 
 export async function decideCancelledPlacement(
   ctx: Context,

@@ -1,12 +1,11 @@
 import { and, eq, exists, gt, gte, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
 import type { BankDetails } from '@/types/bankDetails';
-import { accountDeleted, payoutDetailsChanged } from '../accounts/events';
+import type { DeletedAccount } from '../accounts/events';
 import { erasePayees, keepPayee, savePayoutAccount } from '../accounts/payoutAccounts';
 import { keptPayees, users } from '../accounts/tables';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { onEvent } from '../platform/events';
 import { refused } from '../platform/problems';
 import { isOpen } from '../timesheets/entries';
 import { timesheetEntries } from '../timesheets/tables';
@@ -42,11 +41,11 @@ function mayBeOwed(ctx: Context, userId: Column): SQL {
   return sql`(${exists(unsettledWork)} or ${exists(unsettledLines)})`;
 }
 
-export const keepIfOwed = onEvent(accountDeleted, async (ctx, { userId, role }) => {
+export async function keepIfOwed(ctx: Context, { userId, role }: DeletedAccount): Promise<void> {
   if (role !== 'radiologist') return;
   const owed = await ctx.db.$count(users, and(eq(users.id, userId), mayBeOwed(ctx, users.id)));
   if (owed > 0) await keepPayee(ctx, userId);
-});
+}
 
 export async function eraseSettledPayees(ctx: Context): Promise<void> {
   const settled = await ctx.db
@@ -58,9 +57,9 @@ export async function eraseSettledPayees(ctx: Context): Promise<void> {
   await ctx.transaction(() => erasePayees(ctx, userIds));
 }
 
-export const retryFailedPayouts = onEvent(payoutDetailsChanged, (ctx, { userId }) =>
-  scheduleAgain(ctx, and(eq(payouts.radiologistId, userId), eq(payouts.status, 'failed'))),
-);
+export function retryFailedPayouts(ctx: Context, { userId }: { userId: string }): Promise<void> {
+  return scheduleAgain(ctx, and(eq(payouts.radiologistId, userId), eq(payouts.status, 'failed')));
+}
 
 /** Anyone who can still sign in changes their own details, so an operator never may. */
 export async function setPayeeDetails(

@@ -1,12 +1,11 @@
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Page } from '@/types/contract';
 import type { Invoice, InvoiceQuery } from '@/types/invoices';
 import type { TabCounts } from '@/types/tabCounts';
 import type { Actor, FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { moreThan, olderThan, toPage } from '../platform/paging';
+import { olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
-import { counting, isAmong, statement, type Given } from '../platform/statement';
 import { invoiceLines, invoices } from './tables';
 
 export type InvoiceRow = typeof invoices.$inferSelect;
@@ -23,42 +22,35 @@ export function totalOf(amounts: Pick<InvoiceRow, 'lineTotalCents' | 'feeCents'>
   return amounts.lineTotalCents + amounts.feeCents;
 }
 
-function visibleTo(actor: Given<Reader>): SQL | undefined {
+function visibleTo(actor: Reader): SQL | undefined {
   return actor.role === 'facility' ? eq(invoices.facilityId, actor.facilityId) : undefined;
 }
 
 type Selection = Reader & InvoiceQuery & { id?: string; onlyUnderReview?: boolean };
 
-const selectInvoices = statement((db, given: Given<Selection>) =>
-  db
+export async function listInvoices(ctx: Context, selection: Selection): Promise<Page<Invoice>> {
+  const rows = await ctx.db
     .select()
     .from(invoices)
     .where(
       and(
-        visibleTo(given),
-        given.id && eq(invoices.id, given.id),
-        given.status && eq(invoices.status, given.status),
-        given.onlyUnderReview ? isUnderReview : undefined,
-        olderThan(invoices.position, given),
+        visibleTo(selection),
+        selection.id ? eq(invoices.id, selection.id) : undefined,
+        selection.status ? eq(invoices.status, selection.status) : undefined,
+        selection.onlyUnderReview ? isUnderReview : undefined,
+        olderThan(invoices.position, selection),
       ),
     )
     .orderBy(desc(invoices.position))
-    .limit(moreThan(given)),
-);
-
-const selectLines = statement((db, { ids }: Given<{ ids: string[] }>) =>
-  db
+    .limit(selection.limit + 1);
+  const { items, nextCursor } = toPage(rows, selection);
+  const lines = new Map(items.map(({ id }): [string, Invoice['lines']] => [id, []]));
+  const allLines = await ctx.db
     .select()
     .from(invoiceLines)
-    .where(isAmong(invoiceLines.invoiceId, ids))
-    .orderBy(invoiceLines.position),
-);
-
-export async function listInvoices(ctx: Context, selection: Selection): Promise<Page<Invoice>> {
-  const { items, nextCursor } = toPage(await selectInvoices(ctx, selection), selection);
-  const lines = new Map(items.map(({ id }): [string, Invoice['lines']] => [id, []]));
-  for (const line of await selectLines(ctx, { ids: [...lines.keys()] }))
-    lines.get(line.invoiceId)?.push(line);
+    .where(inArray(invoiceLines.invoiceId, [...lines.keys()]))
+    .orderBy(invoiceLines.position);
+  for (const line of allLines) lines.get(line.invoiceId)?.push(line);
   return {
     nextCursor,
     items: items.map((invoice) =>
@@ -80,11 +72,11 @@ export async function readInvoice(
   return found((await listInvoices(ctx, { ...reader, id, limit: 1 })).items, 'invoice');
 }
 
-const countWaiting = counting(invoices, (reader: Given<Reader>) =>
-  reader.role === 'operator' ? isUnderReview : and(visibleTo(reader), eq(invoices.status, 'open')),
-);
-
 export async function countInvoicesWaiting(ctx: Context, actor: Actor): Promise<TabCounts> {
-  if (actor.role === 'operator') return { CancelledPlacements: await countWaiting(ctx, actor) };
-  return actor.role === 'facility' ? { Billing: await countWaiting(ctx, actor) } : {};
+  if (actor.role === 'operator')
+    return { CancelledPlacements: await ctx.db.$count(invoices, isUnderReview) };
+  if (actor.role !== 'facility') return {};
+  return {
+    Billing: await ctx.db.$count(invoices, and(visibleTo(actor), eq(invoices.status, 'open'))),
+  };
 }

@@ -4,8 +4,8 @@ import { applications } from '../applications/tables';
 import { isSeenBy, isShownToFacilities } from '../applications/visibility';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
+import type { Involved } from '../platform/ownership';
 import { found } from '../platform/problems';
-import { statement, type Given, type OrGiven } from '../platform/statement';
 import { conversations } from './tables';
 
 // These conditions need `conversations` joined to `applications`.
@@ -17,7 +17,7 @@ export function isParty(actor: Actor): actor is Party {
   return actor.role === 'facility' || actor.role === 'radiologist';
 }
 
-export function readableBy(party: OrGiven<Party>): SQL | undefined {
+export function readableBy(party: Involved): SQL | undefined {
   return isSeenBy(applications, party);
 }
 
@@ -37,20 +37,16 @@ export function closedBecause(party: Pick<Party, 'role'>): SQL<string | null> {
   end`;
 }
 
-const selectReadable = statement((db, given: Given<Party & { id: string }>) =>
-  db
-    .select({ lastSequence: conversations.lastSequence })
-    .from(conversations)
-    .innerJoin(applications, withItsApplication)
-    .where(and(eq(conversations.id, given.id), readableBy(given))),
-);
-
 export function findConversation(
   ctx: Context,
   party: Party,
   id: string,
 ): Promise<{ lastSequence: number }[]> {
-  return selectReadable(ctx, { ...party, id });
+  return ctx.db
+    .select({ lastSequence: conversations.lastSequence })
+    .from(conversations)
+    .innerJoin(applications, withItsApplication)
+    .where(and(eq(conversations.id, id), readableBy(party)));
 }
 
 export async function requireConversation(

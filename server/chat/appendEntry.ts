@@ -5,7 +5,6 @@ import type { Side } from '@/types/vocabulary';
 import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
 import { only, type Queryable } from '../platform/database';
-import { statement, type Given } from '../platform/statement';
 import { withItsApplication } from './access';
 import { signalChannel } from './signals';
 import { conversations, threadEntries } from './tables';
@@ -22,7 +21,7 @@ export type EntryValues = Omit<typeof threadEntries.$inferSelect, 'conversationI
 // oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
 export function appendEntry(
   db: Queryable,
-  entry: Given<EntryValues>,
+  entry: (field: keyof EntryValues) => unknown,
   which: SQL | undefined,
   closedBecause: SQL = sql`null::text`,
 ) {
@@ -35,13 +34,13 @@ export function appendEntry(
   const stored = db.$with('stored', {}).as(sql`
     insert into ${threadEntries} (id, conversation_id, sequence, sent_at, step, sender_id,
       sender_side, client_id, body, attachment_ref)
-    select ${entry.id}, id, sequence, ${entry.sentAt}, ${entry.step}, ${entry.senderId},
-      ${entry.senderSide}, ${entry.clientId}, ${entry.body}, ${entry.attachmentRef}
+    select ${entry('id')}, id, sequence, ${entry('sentAt')}, ${entry('step')}, ${entry('senderId')},
+      ${entry('senderSide')}, ${entry('clientId')}, ${entry('body')}, ${entry('attachmentRef')}
     from locked where closed_because is null
     on conflict (sender_id, client_id) do nothing returning *`);
   const signalled = db.$with('signalled', {}).as(sql`
     update ${conversations} set position = default, last_sequence = stored.sequence,
-      last_message_at = stored.sent_at, untold_side = coalesce(${entry.untoldSide}, untold_side)
+      last_message_at = stored.sent_at, untold_side = coalesce(${entry('untoldSide')}, untold_side)
     from stored, locked where ${conversations.id} = stored.conversation_id
     returning pg_notify(${signalChannel},
       json_build_object('kind', 'entry', 'to', locked.audience, 'entryId', stored.id)::text)`);
@@ -67,15 +66,17 @@ export function entryValues(ctx: Context, content: Partial<EntryValues>): EntryV
   };
 }
 
-const appendStep = statement((db, given: Given<EntryValues & { applicationId: string }>) =>
-  appendEntry(db, given, eq(conversations.applicationId, given.applicationId)),
-);
-
-export function recordStep(
+export async function recordStep(
   ctx: Context,
   { applicationId, step }: { applicationId: string; step: HiringStep },
 ): Promise<void> {
+  const values = entryValues(ctx, { step });
   // It gives no row, and so fails, unless the conversation was opened before the step.
-  const appending = appendStep(ctx, { ...entryValues(ctx, { step }), applicationId });
-  return ctx.database.sendAhead(appending.then(only));
+  only(
+    await appendEntry(
+      ctx.db,
+      (field) => values[field],
+      eq(conversations.applicationId, applicationId),
+    ),
+  );
 }

@@ -5,9 +5,8 @@ import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, moreThan, toPage } from '../platform/paging';
+import { olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { postings } from '../postings/tables';
 import { closedBecause, readableBy, withItsApplication } from './access';
 import { entryFor, readEntries } from './entries';
@@ -24,51 +23,52 @@ const latestId = sql<string | null>`(select ${threadEntries.id} from ${threadEnt
 
 type Selection = Party & PageQuery & { id?: string };
 
-const selectRows = statement((db, given: Given<Selection>) => {
+async function selectConversations(
+  ctx: Context,
+  selection: Selection,
+): Promise<(Conversation & { position: number })[]> {
   // The page is picked first, so that the other tables are read for its rows alone.
-  const page = db
+  const page = ctx.db
     .select({ id: conversations.id })
     .from(conversations)
     .innerJoin(applications, withItsApplication)
     .where(
       and(
-        readableBy(given),
-        given.role === 'facility' ? eq(conversations.facilityId, given.facilityId) : undefined,
-        given.id && eq(conversations.id, given.id),
-        olderThan(conversations.position, given),
+        readableBy(selection),
+        selection.role === 'facility'
+          ? eq(conversations.facilityId, selection.facilityId)
+          : undefined,
+        selection.id ? eq(conversations.id, selection.id) : undefined,
+        olderThan(conversations.position, selection),
       ),
     )
     .orderBy(desc(conversations.position))
-    .limit(moreThan(given));
-  return db
+    .limit(selection.limit + 1);
+  const rows = await ctx.db
     .select({
       id: conversations.id,
       position: conversations.position,
       applicationId: conversations.applicationId,
       lastMessageAt: conversations.lastMessageAt,
-      withName: given.role === 'facility' ? radiologists.fullName : facilities.name,
+      withName: selection.role === 'facility' ? radiologists.fullName : facilities.name,
       jobTitle: postings.title,
       participantIds,
       latestId,
-      unreadCount: unreadCountFor(given),
-      closedBecause: closedBecause(given),
+      unreadCount: unreadCountFor(selection),
+      closedBecause: closedBecause(selection),
     })
     .from(conversations)
     .innerJoin(applications, withItsApplication)
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, eq(facilities.id, applications.facilityId))
     .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
-    .leftJoin(readMarks, withMarkOf(given))
+    .leftJoin(readMarks, withMarkOf(selection))
     .where(sql`${conversations.id} = any(array${page})`)
     .orderBy(desc(conversations.position));
-});
-
-async function selectConversations(
-  ctx: Context,
-  selection: Selection,
-): Promise<(Conversation & { position: number })[]> {
-  const rows = await selectRows(ctx, selection);
-  const entries = await readEntries(ctx, { ids: rows.flatMap((row) => row.latestId ?? []) });
+  const entries = await readEntries(
+    ctx,
+    rows.flatMap((row) => row.latestId ?? []),
+  );
   const latest = new Map(entries.map((row) => [row.conversationId, entryFor(selection.role, row)]));
   return rows.map((row) => Object.assign(row, { latest: latest.get(row.id) ?? null }));
 }

@@ -9,8 +9,8 @@ import { fileInfoOf } from '../files/files';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database';
-import { moreThan, toPage } from '../platform/paging';
-import { isAmong, statement, type Given } from '../platform/statement';
+import { toPage } from '../platform/paging';
+import { prepared } from '../platform/prepared';
 import { isShownToFacility, requireConversation, withItsApplication } from './access';
 import { conversations, threadEntries } from './tables';
 
@@ -39,9 +39,17 @@ export function selectEntries(db: Queryable, which: SQL | undefined) {
 
 export type EntryRow = Awaited<ReturnType<typeof selectEntries>>[number];
 
-export const readEntries = statement((db, { ids }: Given<{ ids: string[] }>) =>
-  selectEntries(db, isAmong(threadEntries.id, ids)),
+const selectByIds = prepared((db) =>
+  // Inside a subquery the planner cannot see the list, and so keeps one plan.
+  selectEntries(
+    db,
+    sql`${threadEntries.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`,
+  ),
 );
+
+export function readEntries(ctx: Context, ids: string[]): Promise<EntryRow[]> {
+  return selectByIds(ctx).execute({ ids });
+}
 
 /** An entry as one side sees it. Names are looked up, not stored, so a deletion reaches them all. */
 export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
@@ -71,16 +79,6 @@ export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
 
 type ThreadQuery = PageQuery & { onlyMessages?: boolean };
 
-const selectThread = statement((db, given: Given<ThreadQuery & { conversationId: string }>) => {
-  const onPage = and(
-    eq(threadEntries.conversationId, given.conversationId),
-    // The cast lets a cursor beyond the column's range mean "from the newest".
-    given.cursor && sql`${threadEntries.sequence} < ${given.cursor}::bigint`,
-    given.onlyMessages ? isNull(threadEntries.step) : undefined,
-  );
-  return selectEntries(db, onPage).orderBy(desc(threadEntries.sequence)).limit(moreThan(given));
-});
-
 export async function listThread(
   ctx: Context,
   party: Party,
@@ -88,7 +86,15 @@ export async function listThread(
   query: ThreadQuery,
 ): Promise<Page<ThreadEntry>> {
   await requireConversation(ctx, party, conversationId);
-  const rows = await selectThread(ctx, { ...query, conversationId });
+  const onPage = and(
+    eq(threadEntries.conversationId, conversationId),
+    // The cast lets a cursor beyond the column's range mean "from the newest".
+    query.cursor ? sql`${threadEntries.sequence} < ${query.cursor}::bigint` : undefined,
+    query.onlyMessages ? isNull(threadEntries.step) : undefined,
+  );
+  const rows = await selectEntries(ctx.db, onPage)
+    .orderBy(desc(threadEntries.sequence))
+    .limit(query.limit + 1);
   return toPage(
     rows.map((row) => ({ ...entryFor(party.role, row), position: row.sequence })),
     query,

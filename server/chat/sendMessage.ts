@@ -1,24 +1,25 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { NewMessage, ThreadEntry } from '@/types/chat';
+import type { Side } from '@/types/vocabulary';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
+import { prepared } from '../platform/prepared';
 import { found, refused } from '../platform/problems';
 import { spend } from '../platform/rateLimit';
-import { statement, type Given } from '../platform/statement';
 import { closedBecause, readableBy } from './access';
-import { appendEntry, entryValues, type EntryValues } from './appendEntry';
+import { appendEntry, entryValues } from './appendEntry';
 import { attachToConversation } from './attachments';
 import { entryFor, selectEntries } from './entries';
 import { conversations, threadEntries } from './tables';
 
 const messageLimit = { what: 'messages', max: 120, minutes: 1 };
 
-const appendMessage = statement(
-  (db, given: Given<Party & EntryValues & { conversationId: string }>) => {
-    const which = and(eq(conversations.id, given.conversationId), readableBy(given));
-    return appendEntry(db, given, which, closedBecause(given));
-  },
-);
+const appendMessage = prepared((db, role: Side) => {
+  const given = sql.placeholder;
+  const sender = { role, userId: given('userId'), facilityId: given('facilityId') };
+  const which = and(eq(conversations.id, given('conversationId')), readableBy(sender));
+  return appendEntry(db, given, which, closedBecause(sender));
+});
 
 async function store(
   ctx: Context,
@@ -30,7 +31,7 @@ async function store(
   const untoldSide = role === 'facility' ? 'radiologist' : 'facility';
   const values = entryValues(ctx, { ...message, senderId, senderSide: role, untoldSide });
   const result = found(
-    await appendMessage(ctx, { ...sender, ...values, conversationId }),
+    await appendMessage(ctx, role).execute({ ...sender, ...values, conversationId }),
     'conversation',
   );
   if (result.isStored) {

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { idOf, type Audience } from '../platform/notify';
-import { statement, type Given } from '../platform/statement';
 
 export const signalChannel = 'sockets';
 
@@ -17,12 +16,8 @@ export type Signal =
 /** NOTIFY refuses 8,000 bytes, and an id takes 39. */
 const idsPerSignal = 150;
 
-const notifyAll = statement((db, { payload }: Given<{ payload: string }>) =>
-  db.select({ sent: sql`true` }).from(sql`pg_notify(${signalChannel}, ${payload})`),
-);
-
-export function sendSignal(ctx: Context, signal: Signal): Promise<void> {
-  return ctx.database.sendAhead(notifyAll(ctx, { payload: JSON.stringify(signal) }));
+export async function sendSignal(ctx: Context, signal: Signal): Promise<void> {
+  await ctx.db.execute(sql`select pg_notify(${signalChannel}, ${JSON.stringify(signal)})`);
 }
 
 export async function signalRefresh(ctx: Context, audiences: Audience[]): Promise<void> {

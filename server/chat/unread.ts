@@ -4,39 +4,37 @@ import { applications } from '../applications/tables';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { statement, type Given } from '../platform/statement';
 import { isParty, readableBy, requireConversation, withItsApplication } from './access';
 import { sendSignal } from './signals';
 import { conversations, readMarks, threadEntries } from './tables';
 
 /** The other side's messages after this person's own mark: each colleague has their own. */
-function isUnreadBy({ role }: Given<Party>): SQL {
+function isUnreadBy({ role }: Party): SQL {
   return sql`${threadEntries.conversationId} = ${conversations.id}
     and ${threadEntries.senderSide} <> ${role}
     and ${threadEntries.sequence} > coalesce(${readMarks.sequence}, 0)`;
 }
 
-export function withMarkOf({ userId }: Given<Party>): SQL | undefined {
+export function withMarkOf({ userId }: Party): SQL | undefined {
   return and(eq(readMarks.userId, userId), eq(readMarks.conversationId, conversations.id));
 }
 
 /** For conversations left-joined `withMarkOf` the party. */
-export function unreadCountFor(party: Given<Party>): SQL<number> {
+export function unreadCountFor(party: Party): SQL<number> {
   return sql`(select count(*)::int from ${threadEntries} where ${isUnreadBy(party)})`;
 }
 
-const sumUnread = statement((db, party: Given<Party>) =>
-  db
-    .select({ Conversations: count() })
-    .from(conversations)
-    .innerJoin(applications, withItsApplication)
-    .leftJoin(readMarks, withMarkOf(party))
-    .innerJoin(threadEntries, isUnreadBy(party))
-    .where(readableBy(party)),
-);
-
 export async function countUnread(ctx: Context, actor: Actor): Promise<TabCounts> {
-  return isParty(actor) ? only(await sumUnread(ctx, actor)) : {};
+  if (!isParty(actor)) return {};
+  return only(
+    await ctx.db
+      .select({ Conversations: count() })
+      .from(conversations)
+      .innerJoin(applications, withItsApplication)
+      .leftJoin(readMarks, withMarkOf(actor))
+      .innerJoin(threadEntries, isUnreadBy(actor))
+      .where(readableBy(actor)),
+  );
 }
 
 export async function markRead(

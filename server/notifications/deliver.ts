@@ -1,12 +1,11 @@
-import { and, eq, isNull, not, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { addressOf } from '@/helpers/format/address';
 import type { Topic } from '@/types/topics';
 import { sessions, users } from '../accounts/tables';
 import { usersIn } from '../accounts/users';
 import type { Context } from '../platform/context';
-import { onJob, type JobHandler, type JobKind } from '../platform/jobs';
+import { onJob, type JobKind } from '../platform/jobs';
 import { idOf, type QueuedNotice } from '../platform/notify';
-import { isAmong, statement, type Given } from '../platform/statement';
 import { notificationPreferences, pushTickets, pushTokens } from './tables';
 
 // These name the recipient by id and look them up when they run, so that someone who has
@@ -21,7 +20,8 @@ const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = {
 };
 
 /** Each person of some audiences, with what they have turned off and the sessions of their phones. */
-const selectRecipients = statement((db, { ids }: Given<{ ids: string[] }>) => {
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
+function selectRecipients({ db }: Context, ids: string[]) {
   const topicsWithout = (channel: Column): SQL<Topic[]> =>
     sql`array${db
       .select({ topic: notificationPreferences.topic })
@@ -42,13 +42,13 @@ const selectRecipients = statement((db, { ids }: Given<{ ids: string[] }>) => {
     })
     .from(users)
     .where(
-      and(or(isAmong(users.id, ids), isAmong(users.facilityId, ids)), isNull(users.deletedAt)),
+      and(or(inArray(users.id, ids), inArray(users.facilityId, ids)), isNull(users.deletedAt)),
     );
-});
+}
 
 /** Makes one job for each recipient and channel, so that one's retry never repeats the others. */
 export async function queueDeliveries(ctx: Context, notices: QueuedNotice[]): Promise<void> {
-  const people = await selectRecipients(ctx, { ids: notices.map(({ to }) => idOf(to)) });
+  const people = await selectRecipients(ctx, [...new Set(notices.map(({ to }) => idOf(to)))]);
   const audiences = new Map<string, typeof people>();
   for (const person of people) {
     for (const id of [person.userId, person.facilityId])
@@ -67,7 +67,7 @@ export async function queueDeliveries(ctx: Context, notices: QueuedNotice[]): Pr
   await ctx.jobs.enqueue(pushJob, ...pushes);
 }
 
-const sendMail = onJob(mailJob, async (ctx, { userId, notice }) => {
+export const mailNotice = onJob(mailJob, async (ctx, { userId, notice }) => {
   const recipient = (await usersIn(ctx, notice.to)).find(({ id }) => id === userId);
   if (!recipient) return;
   const { publicUrl } = ctx.settings;
@@ -82,17 +82,18 @@ const sendMail = onJob(mailJob, async (ctx, { userId, notice }) => {
   });
 });
 
-const sendPush = onJob(pushJob, async (ctx, { sessionId, notice: { title, body, address } }) => {
-  const thisPhone = eq(pushTokens.sessionId, sessionId);
-  const [phone] = await ctx.db.select().from(pushTokens).where(thisPhone);
-  if (!phone) return;
-  const { token } = phone;
-  const result = await ctx.push.send({ token, title, body, address });
-  if (result === 'dead token') await ctx.db.delete(pushTokens).where(thisPhone);
-  else
-    await ctx.db
-      .insert(pushTickets)
-      .values({ id: result.ticketId, token, sentAt: ctx.clock.now() });
-});
-
-export const deliveryJobs: JobHandler[] = [sendMail, sendPush];
+export const pushNotice = onJob(
+  pushJob,
+  async (ctx, { sessionId, notice: { title, body, address } }) => {
+    const thisPhone = eq(pushTokens.sessionId, sessionId);
+    const [phone] = await ctx.db.select().from(pushTokens).where(thisPhone);
+    if (!phone) return;
+    const { token } = phone;
+    const result = await ctx.push.send({ token, title, body, address });
+    if (result === 'dead token') await ctx.db.delete(pushTokens).where(thisPhone);
+    else
+      await ctx.db
+        .insert(pushTickets)
+        .values({ id: result.ticketId, token, sentAt: ctx.clock.now() });
+  },
+);

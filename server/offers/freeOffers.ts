@@ -8,7 +8,7 @@ import { notify } from '../platform/notify';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
 import { toFacility, toRadiologist, withdrawalNotice } from './notices';
-import { endLiveOffers } from './offers';
+import { addOffer, endLiveOffers, supersedeOffers } from './offers';
 import { offers } from './tables';
 
 /** An offer never changes, so each gets a revision that differs only in its fee. */
@@ -27,21 +27,15 @@ async function reviseFees(
   );
   // Without its packet's lock, an exclusion could end the old offer and miss the new one.
   for (const { radiologistId } of await ctx.db.select().from(offers).where(isLive))
-    await lockPacket(ctx, { userId: radiologistId, isShared: true });
-  const earlier = await ctx.db
-    .update(offers)
-    .set({ status: 'withdrawn' })
-    .where(isLive)
-    .returning();
-  for (const { id, position, ...offer } of earlier) {
+    await lockPacket(ctx, radiologistId, 'share');
+  for (const { id, position, ...offer } of await supersedeOffers(ctx, isLive)) {
     const feeCents = offerFeeCents(offer.rateCents, isFreeReplacement);
-    await ctx.db.insert(offers).values({
+    await addOffer(ctx, {
       ...offer,
       feeCents,
       isFreeReplacement,
       wasSentWithFee: isFreeReplacement,
       isRevision: true,
-      status: 'sent',
       sentAt: now,
     });
     await announceStep(ctx, offer.applicationId, 'offerRevised', null);

@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { offerTransitions, type OfferAction } from '@/helpers/rules/hiringStates';
 import type { Instant } from '@/types/fields';
 import type { HiringStep } from '@/types/hiringSteps';
@@ -10,18 +10,10 @@ import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { changedMeanwhile, found } from '../platform/problems';
-import { asRow, statement, type Given } from '../platform/statement';
 import type { PostingRow } from '../postings/readPosting';
 import { offers } from './tables';
 
 export type OfferRow = typeof offers.$inferSelect;
-
-const selectOwn = statement((db, given: Given<Party & { id: string }>) =>
-  db
-    .select()
-    .from(offers)
-    .where(and(eq(offers.id, given.id), isSeenBy(offers, given))),
-);
 
 /** Locks the posting, then reads the caller's offer as it stands under that lock. */
 export async function lockOffer(
@@ -29,8 +21,9 @@ export async function lockOffer(
   party: Party,
   id: string,
 ): Promise<{ offer: OfferRow; posting: PostingRow }> {
+  const isIt = and(eq(offers.id, id), isSeenBy(offers, party));
   const { row, posting } = await readLocked(ctx, async () =>
-    found(await selectOwn(ctx, { ...party, id }), 'offer'),
+    found(await ctx.db.select().from(offers).where(isIt), 'offer'),
   );
   return { offer: row, posting };
 }
@@ -56,29 +49,47 @@ type OfferFilter =
   | { radiologistId: string }
   | { postingId: string; onlyFree?: boolean; dueBy?: Instant };
 
-function picks(which: Given<OfferFilter>): SQL | undefined {
+function picks(which: OfferFilter): SQL | undefined {
   if ('id' in which) return eq(offers.id, which.id);
   if ('applicationId' in which) return eq(offers.applicationId, which.applicationId);
   if ('radiologistId' in which) return eq(offers.radiologistId, which.radiologistId);
   return and(
     eq(offers.postingId, which.postingId),
     which.onlyFree ? eq(offers.isFreeReplacement, true) : undefined,
-    which.dueBy && lte(offers.expiresAt, which.dueBy),
+    which.dueBy ? lte(offers.expiresAt, which.dueBy) : undefined,
   );
 }
 
-/** Written out, so that a plan made for any values can still use the indexes of live offers. */
-const isLive = eq(offers.status, 'sent').inlineParams();
-
-type Ending = Pick<OfferRow, 'status' | 'declineReason'>;
-
-const endOffers = statement((db, given: Given<OfferFilter & Ending>) =>
-  db
+function moveOffers(
+  ctx: Context,
+  which: SQL | undefined,
+  action: OfferAction,
+  declineReason: string | null = null,
+): Promise<OfferRow[]> {
+  const { from, to } = offerTransitions[action];
+  return ctx.db
     .update(offers)
-    .set(asRow<Ending>({ status: given.status, declineReason: given.declineReason }))
-    .where(and(picks(given), isLive))
-    .returning(),
-);
+    .set({ status: to, declineReason })
+    .where(and(which, inArray(offers.status, from)))
+    .returning();
+}
+
+/** For offers that a revision is about to replace, so their applications stay as they are. */
+export function supersedeOffers(ctx: Context, which: SQL | undefined): Promise<OfferRow[]> {
+  return moveOffers(ctx, which, 'withdraw');
+}
+
+export async function addOffer(
+  ctx: Context,
+  offer: Omit<typeof offers.$inferInsert, 'status'>,
+): Promise<OfferRow> {
+  return only(
+    await ctx.db
+      .insert(offers)
+      .values({ ...offer, status: 'sent' })
+      .returning(),
+  );
+}
 
 /** Ends live offers, moves their applications on and announces the step for each. */
 export async function endLiveOffers(
@@ -88,8 +99,7 @@ export async function endLiveOffers(
   actorId: string | null = null,
   declineReason: string | null = null,
 ): Promise<OfferRow[]> {
-  const status = offerTransitions[action].to;
-  const ended = await endOffers(ctx, { ...which, status, declineReason });
+  const ended = await moveOffers(ctx, picks(which), action, declineReason);
   if (ended.length === 0) return ended;
   const ids = ended.map((offer) => offer.applicationId);
   const isAnswer = action === 'accept' || action === 'decline';
@@ -108,4 +118,16 @@ export async function answerOffer(
   requireLive(ctx, offer);
   const { id, radiologistId } = offer;
   return only(await endLiveOffers(ctx, { id }, answer, radiologistId, declineReason));
+}
+
+export async function noteLeftoverPosting(
+  ctx: Context,
+  id: string,
+  leftoverPostingId: string,
+): Promise<void> {
+  await ctx.db.update(offers).set({ leftoverPostingId }).where(eq(offers.id, id));
+}
+
+export async function eraseDeclineReasonsOf(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.update(offers).set({ declineReason: null }).where(eq(offers.radiologistId, userId));
 }

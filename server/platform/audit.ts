@@ -1,6 +1,4 @@
-import type { Instant } from '@/types/fields';
 import type { Context } from './context';
-import { statement, type Given } from './statement';
 import { auditEntries } from './tables';
 
 interface AuditEntry {
@@ -12,10 +10,6 @@ interface AuditEntry {
   details?: Record<string, string | number | boolean | null>;
 }
 
-const insertEntry = statement((db, entry: Given<AuditEntry & { at: Instant }>) =>
-  db.insert(auditEntries).values(entry),
-);
-
-export function audit(ctx: Context, entry: AuditEntry): Promise<void> {
-  return ctx.database.sendAhead(insertEntry(ctx, { ...entry, at: ctx.clock.now() }));
+export async function audit(ctx: Context, entry: AuditEntry): Promise<void> {
+  await ctx.db.insert(auditEntries).values({ ...entry, at: ctx.clock.now() });
 }

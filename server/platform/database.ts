@@ -24,7 +24,6 @@ export interface Driver {
 }
 
 const deadlock = '40P01';
-const afterFailure = '25P02';
 const maxAttempts = 4;
 
 /** PostgreSQL's code for an error, which Drizzle wraps in one of its own. */
@@ -36,7 +35,6 @@ export function sqlStateOf(error: unknown): unknown {
 interface Scope {
   /** Null once the transaction has ended. */
   handle: Queryable | null;
-  sentAhead: Promise<unknown>[];
   afterCommit: (() => void)[];
 }
 
@@ -62,7 +60,7 @@ export class Database {
       const afterCommit: Scope['afterCommit'] = [];
       try {
         const result = await this.driver.transaction((handle) =>
-          this.runIn({ handle, sentAhead: [], afterCommit }, work),
+          this.runIn({ handle, afterCommit }, work),
         );
         for (const callback of afterCommit) callback();
         return result;
@@ -73,27 +71,11 @@ export class Database {
   }
 
   private async runIn<T>(scope: Scope, work: () => Promise<T>): Promise<T> {
-    const working = this.scopes.run(scope, async () => work());
-    await working.catch(() => {});
-    scope.handle = null;
-    // Every query after a failed one fails too, so the first cause is the one to report.
-    for (const outcome of await Promise.allSettled([...scope.sentAhead, working])) {
-      if (outcome.status === 'rejected' && sqlStateOf(outcome.reason) !== afterFailure)
-        throw outcome.reason;
+    try {
+      return await this.scopes.run(scope, work);
+    } finally {
+      scope.handle = null;
     }
-    await Promise.all(scope.sentAhead);
-    return working;
-  }
-
-  /**
-   * For a write whose result nobody reads. In a transaction the caller goes on at once, which
-   * spares a round trip, and the commit waits for the write and fails with it.
-   */
-  async sendAhead(write: Promise<unknown>): Promise<void> {
-    const scope = this.scopes.getStore();
-    if (!scope) return void (await write);
-    write.catch(() => {});
-    scope.sentAhead.push(write);
   }
 
   afterCommit(callback: () => void): void {

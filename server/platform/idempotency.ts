@@ -1,10 +1,10 @@
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { before } from './clock';
 import type { Context } from './context';
 import { only } from './database';
 import { keyedHash } from './hash';
+import { lockName } from './lockName';
 import { changedMeanwhile } from './problems';
-import { statement, type Given, type OrGiven } from './statement';
 import { idempotencyRecords } from './tables';
 
 interface Attempt {
@@ -12,24 +12,6 @@ interface Attempt {
   key: string;
   request: unknown;
 }
-
-type RecordKey = Pick<Attempt, 'userId' | 'key'>;
-
-function hasKey({ userId, key }: OrGiven<RecordKey>): SQL | undefined {
-  return and(eq(idempotencyRecords.userId, userId), eq(idempotencyRecords.key, key));
-}
-
-const claim = statement((db, record: Given<typeof idempotencyRecords.$inferInsert>) =>
-  db
-    .insert(idempotencyRecords)
-    .values(record)
-    .onConflictDoNothing()
-    .returning({ key: idempotencyRecords.key }),
-);
-
-const storeReply = statement((db, given: Given<RecordKey & { reply: unknown }>) =>
-  db.update(idempotencyRecords).set({ reply: given.reply }).where(hasKey(given)),
-);
 
 /** Runs a write once for its key, inside its transaction, and gives repeats the first reply. */
 export async function once(
@@ -39,19 +21,40 @@ export async function once(
 ): Promise<unknown> {
   const { userId, key } = attempt;
   const requestHash = keyedHash(ctx.settings.secretKey, JSON.stringify(attempt.request));
+  const hasKey = and(eq(idempotencyRecords.userId, userId), eq(idempotencyRecords.key, key));
   // A concurrent repeat waits at this insert until the first attempt commits or rolls back.
-  const claimed = await claim(ctx, { userId, key, requestHash, createdAt: ctx.clock.realNow() });
+  const claimed = await ctx.db
+    .insert(idempotencyRecords)
+    .values({ userId, key, requestHash, createdAt: ctx.clock.realNow() })
+    .onConflictDoNothing()
+    .returning();
   if (claimed.length === 0) {
-    const earlier = only(await ctx.db.select().from(idempotencyRecords).where(hasKey(attempt)));
+    const earlier = only(await ctx.db.select().from(idempotencyRecords).where(hasKey));
     if (earlier.requestHash === requestHash) return earlier.reply;
     throw changedMeanwhile('That Idempotency-Key was used for another request. Send a new key.');
   }
   const reply = await write();
-  await ctx.database.sendAhead(storeReply(ctx, { userId, key, reply }));
+  await ctx.db.update(idempotencyRecords).set({ reply }).where(hasKey);
   return reply;
 }
 
 export async function forgetOldReplies(ctx: Context): Promise<void> {
   const cutoff = before(ctx.clock.realNow(), { days: 1 });
   await ctx.db.delete(idempotencyRecords).where(lt(idempotencyRecords.createdAt, cutoff));
+}
+
+/**
+ * Erases a user's stored replies, and others' that hold one of the traces. Others' keys stay
+ * taken, so that repeating one of those requests is refused and not run again.
+ */
+export async function eraseReplies(ctx: Context, userId: string, traces: string[]): Promise<void> {
+  // Colleagues and namesakes are in each other's replies, and would deadlock if they left at once.
+  await lockName(ctx, 'stored replies');
+  await ctx.db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, userId));
+  await ctx.db
+    .update(idempotencyRecords)
+    .set({ reply: null, requestHash: '' })
+    .where(
+      or(...traces.map((trace) => sql`strpos(${idempotencyRecords.reply}::text, ${trace}) > 0`)),
+    );
 }

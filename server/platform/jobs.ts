@@ -75,12 +75,11 @@ export class JobQueue {
   async enqueue<Data>(kind: JobKind<Data>, ...each: Data[]): Promise<void> {
     if (each.length === 0) return;
     const queue = kind.waitsOn ?? workQueue;
-    const inserting = this.boss.insert(
+    await this.boss.insert(
       queue,
       each.map((data) => ({ data: { name: kind.name, data }, priority: kind.isUrgent ? 1 : 0 })),
       { db: fromDrizzle(this.database.current, sql) },
     );
-    await this.database.sendAhead(inserting);
     const workerId = this.workerIds.get(queue);
     if (workerId && kind.isUrgent)
       this.database.afterCommit(() => this.boss.notifyWorker(workerId));

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { statement, type Given } from './statement';
+import type { Context } from './context';
 
 /** Makes transactions that give the same name take turns, for what no one row stands for. */
-export const lockName = statement((db, { name }: Given<{ name: string }>) =>
-  db.select({ locked: sql`true` }).from(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`),
-);
+export async function lockName(ctx: Context, name: string): Promise<void> {
+  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}

@@ -5,7 +5,6 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Driver, Queryable } from './database';
 import { migrationsFolder } from './paths';
-import { PipelinedClient } from './pipelinedClient';
 
 const migrationLock = 1;
 const connectionOptions = {
@@ -59,9 +58,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   const pool = new pg.Pool({
     connectionString,
     ...connectionOptions,
-    Client: PipelinedClient,
     max: 16,
-    // A new connection has to plan every statement again, and an old one holds too many plans.
+    // A new connection has to plan the prepared statements again.
     idleTimeoutMillis: 600_000,
     maxLifetimeSeconds: 3600,
   });

@@ -1,12 +1,11 @@
 import { lt, sql } from 'drizzle-orm';
 import { formatCount } from '@/helpers/format/money';
-import type { Instant } from '@/types/fields';
 import { after } from './clock';
 import type { Context } from './context';
 import { only } from './database';
 import { sha256 } from './hash';
+import { prepared } from './prepared';
 import { Problem } from './problems';
-import { statement, type Given } from './statement';
 import { rateLimitWindows } from './tables';
 
 export interface RateLimit {
@@ -16,22 +15,20 @@ export interface RateLimit {
   minutes: number;
 }
 
-const countUse = statement(
-  (db, { key, now, endsAt }: Given<{ key: string; now: Instant; endsAt: Instant }>) => {
-    const isOver = lt(rateLimitWindows.endsAt, now);
-    return db
-      .insert(rateLimitWindows)
-      .values({ key, count: 1, endsAt })
-      .onConflictDoUpdate({
-        target: rateLimitWindows.key,
-        set: {
-          count: sql`case when ${isOver} then 1 else ${rateLimitWindows.count} + 1 end`,
-          endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateLimitWindows.endsAt} end`,
-        },
-      })
-      .returning();
-  },
-);
+const countUse = prepared((db) => {
+  const isOver = lt(rateLimitWindows.endsAt, sql.placeholder('now'));
+  return db
+    .insert(rateLimitWindows)
+    .values({ key: sql.placeholder('key'), count: 1, endsAt: sql.placeholder('endsAt') })
+    .onConflictDoUpdate({
+      target: rateLimitWindows.key,
+      set: {
+        count: sql`case when ${isOver} then 1 else ${rateLimitWindows.count} + 1 end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateLimitWindows.endsAt} end`,
+      },
+    })
+    .returning();
+});
 
 /**
  * Counts one use in the database, so that the limit holds across server processes. Within a
@@ -41,7 +38,7 @@ export async function spend(ctx: Context, limit: RateLimit, by: string): Promise
   const now = ctx.clock.realNow();
   const key = sha256(`${limit.what}\n${by}`);
   const endsAt = after(now, { minutes: limit.minutes });
-  const window = only(await countUse(ctx, { key, now, endsAt }));
+  const window = only(await countUse(ctx).execute({ key, now, endsAt }));
   if (window.count > limit.max * (ctx.settings.demo?.rateLimitFactor ?? 1)) {
     const minutes = Math.ceil((Date.parse(window.endsAt) - Date.parse(now)) / 60_000);
     throw new Problem(

@@ -5,11 +5,10 @@ import {
   type FacilityFacts,
   type PostingDraft,
 } from '@/types/postingDrafts';
-import { accountDeleted } from '../accounts/events';
+import type { DeletedAccount } from '../accounts/events';
 import { users } from '../accounts/tables';
 import type { FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { onEvent } from '../platform/events';
 import { absent, changedMeanwhile, found, refused } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { holdAttachment } from './attachments';
@@ -113,16 +112,16 @@ export async function retireDraft(
     await deleteDrafts(ctx, facilityId, id);
 }
 
-export const forgetDraftAuthor = onEvent(
-  accountDeleted,
-  async (ctx, { userId, facilityId, wasLastMember }) => {
-    if (facilityId && wasLastMember) await deleteDrafts(ctx, facilityId);
-    await ctx.db
-      .update(postingDrafts)
-      .set({ savedBy: null })
-      .where(eq(postingDrafts.savedBy, userId));
-  },
-);
+export async function forgetDraftAuthor(
+  ctx: Context,
+  { userId, facilityId, wasLastMember }: DeletedAccount,
+): Promise<void> {
+  if (facilityId && wasLastMember) await deleteDrafts(ctx, facilityId);
+  await ctx.db
+    .update(postingDrafts)
+    .set({ savedBy: null })
+    .where(eq(postingDrafts.savedBy, userId));
+}
 
 export async function lastFacts(ctx: Context, facilityId: string): Promise<FacilityFacts | null> {
   const [last] = await ctx.db

@@ -2,29 +2,28 @@ import { eq } from 'drizzle-orm';
 import { postingStatusLabels } from '@/helpers/format/labels';
 import { postingTransitions } from '@/helpers/rules/postingStates';
 import { allows } from '@/helpers/rules/transitions';
+import type { Instant } from '@/types/fields';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused } from '../platform/problems';
-import { asRow, statement, type Given } from '../platform/statement';
 import type { PostingRow } from './readPosting';
 import { postings } from './tables';
 
 // Each of these takes a posting that the caller has locked.
 
 type LifeChanges = Partial<
-  Pick<PostingRow, 'status' | 'openingsTaken' | 'isLocked' | 'takenDownReason'>
+  Pick<
+    PostingRow,
+    'status' | 'openingsTaken' | 'isLocked' | 'takenDownReason' | 'applicantsSeenThrough'
+  >
 >;
-
-const updateLife = statement((db, { id, ...changes }: Given<LifeChanges & { id: string }>) =>
-  db.update(postings).set(asRow<LifeChanges>(changes)).where(eq(postings.id, id)),
-);
 
 async function update(
   ctx: Context,
   posting: PostingRow,
   changes: LifeChanges,
 ): Promise<PostingRow> {
-  await ctx.database.sendAhead(updateLife(ctx, { ...changes, id: posting.id }));
+  await ctx.db.update(postings).set(changes).where(eq(postings.id, posting.id));
   return { ...posting, ...changes };
 }
 
@@ -73,6 +72,14 @@ export async function markTakenDown(
   reason: string,
 ): Promise<void> {
   await update(ctx, posting, { takenDownReason: reason });
+}
+
+export async function markSeenThrough(
+  ctx: Context,
+  posting: PostingRow,
+  applicantsSeenThrough: Instant,
+): Promise<void> {
+  await update(ctx, posting, { applicantsSeenThrough });
 }
 
 export function requireNotTakenDown(posting: PostingRow): void {

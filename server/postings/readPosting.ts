@@ -7,7 +7,6 @@ import { fileInfoOf } from '../files/files';
 import type { Actor, FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { absent, found, Problem } from '../platform/problems';
-import { statement, type Given, type OrGiven } from '../platform/statement';
 import { postings } from './tables';
 
 export type PostingRow = typeof postings.$inferSelect & {
@@ -27,7 +26,7 @@ export const postingColumns = {
 export const withItsFacility = eq(facilities.id, postings.facilityId);
 
 /** What was never published is its facility's alone. What was taken down, operators also see. */
-export function isVisibleTo(actor: OrGiven<Actor>): SQL | undefined {
+export function isVisibleTo(actor: Actor): SQL | undefined {
   return or(
     and(
       isNotNull(postings.publishedAt),
@@ -42,42 +41,37 @@ export async function isTakenDown(ctx: Context, id: string): Promise<boolean> {
   return (await ctx.db.$count(postings, isIt)) > 0;
 }
 
-const selectVisible = statement((db, given: Given<Actor & { id: string }>) =>
-  db
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
+function selectPosting(ctx: Context, id: string, condition?: SQL) {
+  return ctx.db
     .select(postingColumns)
     .from(postings)
     .innerJoin(facilities, withItsFacility)
-    .where(and(eq(postings.id, given.id), isVisibleTo(given))),
-);
+    .where(and(eq(postings.id, id), condition));
+}
 
 export async function readPosting(ctx: Context, actor: Actor, id: string): Promise<PostingRow> {
-  const rows = await selectVisible(ctx, { ...actor, id });
+  const rows = await selectPosting(ctx, id, isVisibleTo(actor));
   // It was published, so saying what became of it reveals nothing.
   if (rows.length === 0 && (await isTakenDown(ctx, id)))
     throw new Problem(404, takenDown.message, [takenDown]);
   return found(rows, 'posting');
 }
 
-const selectLocked = statement((db, { id, isShared }: Given<{ id: string; isShared: boolean }>) =>
-  db
-    .select(postingColumns)
-    .from(postings)
-    .innerJoin(facilities, withItsFacility)
-    .where(and(eq(postings.id, id), isShared ? eq(postings.isLocked, true) : undefined))
-    .for(isShared ? 'share' : 'no key update', { of: postings }),
-);
-
 /**
  * Every write to a posting, its applications or its offers takes this lock first,
  * so that they happen one after another.
  */
 export async function lockPosting(ctx: Context, id: string): Promise<PostingRow> {
-  return found(await selectLocked(ctx, { id, isShared: false }), 'posting');
+  return found(await selectPosting(ctx, id).for('no key update', { of: postings }), 'posting');
 }
 
 /** Only the first applicant changes the posting, so the others need not wait for each other. */
 export async function lockPostingToApply(ctx: Context, id: string): Promise<PostingRow> {
-  const [withApplicants] = await selectLocked(ctx, { id, isShared: true });
+  const hasApplicants = eq(postings.isLocked, true);
+  const [withApplicants] = await selectPosting(ctx, id, hasApplicants).for('share', {
+    of: postings,
+  });
   return withApplicants ?? lockPosting(ctx, id);
 }
 

@@ -5,6 +5,7 @@ import { changedLockableFields, lockReason, postingErrors } from '@/helpers/rule
 import { isEditable } from '@/helpers/rules/postingStates';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { errorIn } from '@/helpers/rules/workErrors';
+import type { Instant } from '@/types/fields';
 import {
   optionalTermDefaults,
   postingTerms,
@@ -17,35 +18,15 @@ import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
-import { asRow, statement, type Given } from '../platform/statement';
 import { holdAttachment } from './attachments';
 import { retireDraft } from './drafts';
 import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
-/** A posting's columns, and when it is published if that is now. */
-type Written = Omit<typeof postings.$inferInsert, 'publishOrder'>;
-
-function withPublishOrder<Row extends Partial<Written>>(row: Row): Row & { publishOrder?: SQL } {
-  return row.publishedAt ? { ...row, publishOrder: sql`nextval('publish_order')` } : row;
+function publishing(ctx: Context): { publishedAt: Instant; publishOrder: SQL } {
+  return { publishedAt: ctx.clock.now(), publishOrder: sql`nextval('publish_order')` };
 }
-
-const insertPosting = statement((db, row: Given<Written>) =>
-  db
-    .insert(postings)
-    .values(withPublishOrder(asRow<Written>(row)))
-    .onConflictDoNothing()
-    .returning({ id: postings.id }),
-);
-
-const updatePosting = statement(
-  (db, { id, ...changes }: Given<Partial<Written> & { id: string }>) =>
-    db
-      .update(postings)
-      .set(withPublishOrder(asRow<Partial<Written>>(changes)))
-      .where(eq(postings.id, id)),
-);
 
 function holderOf({ id }: { id: string }): { kind: 'posting'; id: string } {
   return { kind: 'posting', id };
@@ -57,22 +38,23 @@ export async function createPosting(
   facilityId: string,
   { draft, ...input }: NewPosting,
 ): Promise<PostingRow> {
-  const [{ timeZone }] = await Promise.all([
-    readFacility(ctx, facilityId),
-    input.status === 'open' && requireGoodStanding(ctx, facilityId),
-  ]);
+  if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
+  const { timeZone } = await readFacility(ctx, facilityId);
   const terms = { ...optionalTermDefaults, ...input };
   requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
   if (draft) await retireDraft(ctx, facilityId, draft);
-  const now = ctx.clock.now();
-  const [created] = await insertPosting(ctx, {
-    ...terms,
-    id: draft?.id,
-    facilityId,
-    subspecialtyMask: subspecialtyMask(terms.subspecialties),
-    publishedAt: input.status === 'open' ? now : null,
-    createdAt: now,
-  });
+  const [created] = await ctx.db
+    .insert(postings)
+    .values({
+      ...terms,
+      id: draft?.id,
+      facilityId,
+      subspecialtyMask: subspecialtyMask(terms.subspecialties),
+      ...(input.status === 'open' && publishing(ctx)),
+      createdAt: ctx.clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning({ id: postings.id });
   if (!created) throw changedMeanwhile('This draft has already been published.');
   if (terms.attachmentRef)
     await holdAttachment(ctx, facilityId, holderOf(created), terms.attachmentRef);
@@ -155,16 +137,16 @@ export async function editPosting(
         'Leave at least one opening free, or close the posting.',
     ),
   ]);
-  await ctx.database.sendAhead(
-    updatePosting(ctx, {
+  await ctx.db
+    .update(postings)
+    .set({
       ...changes,
-      id: posting.id,
-      publishedAt: edited.status === posting.status ? undefined : ctx.clock.now(),
+      ...(edited.status !== posting.status && publishing(ctx)),
       subspecialtyMask: subspecialtyMask(edited.subspecialties),
       termsVersion: posting.termsVersion + (changedTerms.length > 0 ? 1 : 0),
       revision: posting.revision + 1,
-    }),
-  );
+    })
+    .where(eq(postings.id, posting.id));
   if (edited.attachmentRef !== posting.attachmentRef)
     await holdAttachment(ctx, posting.facilityId, holderOf(posting), edited.attachmentRef);
   return lockPosting(ctx, posting.id);

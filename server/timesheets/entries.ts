@@ -9,14 +9,12 @@ import type { Context } from '../platform/context';
 import { only, type Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
 import { changedMeanwhile, found } from '../platform/problems';
-import { asRow, statement, type Given } from '../platform/statement';
 import { timesheetEntries } from './tables';
 
 export type EntryRow = typeof timesheetEntries.$inferSelect;
 export type EntryView = EntryRow & TimesheetEntry;
 
-/** Written out, so that a plan made for any values can still use the indexes of open entries. */
-export const isOpen = inArray(timesheetEntries.status, [...openStatuses]).inlineParams();
+export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
 
 const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
 const viewColumns = {
@@ -50,12 +48,8 @@ export function toViews(
   });
 }
 
-const selectEntry = statement((db, { id }: Given<{ id: string }>) =>
-  selectEntries(db, eq(timesheetEntries.id, id)),
-);
-
 export async function readEntry(ctx: Context, id: string): Promise<EntryView> {
-  return only(toViews(ctx, await selectEntry(ctx, { id })));
+  return only(toViews(ctx, await selectEntries(ctx.db, eq(timesheetEntries.id, id))));
 }
 
 const standings: Record<EntryStatus, string> = {
@@ -65,15 +59,6 @@ const standings: Record<EntryStatus, string> = {
   rejected: 'The operator has decided that this entry is not paid.',
 };
 
-const selectLocked = statement((db, given: Given<(Party | Operator) & { id: string }>) => {
-  const isTheirs = given.role === 'operator' ? undefined : involves(timesheetEntries, given);
-  return db
-    .select()
-    .from(timesheetEntries)
-    .where(and(eq(timesheetEntries.id, given.id), isTheirs))
-    .for('no key update');
-});
-
 /** Locks the caller's entry, if it allows the action and is still the version that they saw. */
 export async function lockEntryFor(
   ctx: Context,
@@ -82,7 +67,12 @@ export async function lockEntryFor(
   action: EntryAction,
   shownVersion?: number,
 ): Promise<EntryRow> {
-  const entry = found(await selectLocked(ctx, { ...actor, id }), 'entry');
+  const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
+  const isIt = and(eq(timesheetEntries.id, id), isTheirs);
+  const entry = found(
+    await ctx.db.select().from(timesheetEntries).where(isIt).for('no key update'),
+    'entry',
+  );
   if (!allows(entryTransitions[action], entry.status)) {
     throw changedMeanwhile(standings[entry.status]);
   }
@@ -94,10 +84,6 @@ export async function lockEntryFor(
 
 type Changes = Partial<Omit<EntryRow, 'id' | 'position'>>;
 
-const applyChanges = statement((db, { id, ...changes }: Given<Changes & { id: string }>) =>
-  db.update(timesheetEntries).set(asRow<Changes>(changes)).where(eq(timesheetEntries.id, id)),
-);
-
 /** Takes an entry that the caller has locked for this action. */
 export async function moveEntry(
   ctx: Context,
@@ -107,6 +93,9 @@ export async function moveEntry(
 ): Promise<EntryView> {
   const status = entryTransitions[action].to;
   const confirmedAt = action === 'confirm' ? ctx.clock.now() : null;
-  await ctx.database.sendAhead(applyChanges(ctx, { ...changes, id, status, confirmedAt }));
+  await ctx.db
+    .update(timesheetEntries)
+    .set({ ...changes, status, confirmedAt })
+    .where(eq(timesheetEntries.id, id));
   return readEntry(ctx, id);
 }

@@ -1,16 +1,13 @@
 import { and, asc, desc, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { daysBetween } from '@/helpers/calendar/days';
 import type { Page, PageQuery } from '@/types/contract';
-import type { Instant } from '@/types/fields';
 import type { TabCounts } from '@/types/tabCounts';
 import type { EntryStatus, MonthTotal, TimesheetEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Actor, Operator, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import type { Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
-import { moreThan, toPage } from '../platform/paging';
-import { counting, statement, type Given } from '../platform/statement';
+import { toPage } from '../platform/paging';
 import { isOpen, selectEntries, toViews } from './entries';
 import { timesheetEntries } from './tables';
 
@@ -22,21 +19,17 @@ const firstDay = '2000-01-01';
 const perDay = 10_000_000_000;
 const place = sql`(${workDate} - ${firstDay}::date) * ${perDay}::bigint + ${timesheetEntries.position}`;
 
-type Selection = ReturnType<typeof selectEntries>;
-
-function byWorkDate(
-  db: Queryable,
+async function listByWorkDate(
+  ctx: Context,
   where: SQL | undefined,
   first: 'oldest' | 'latest',
-  query: Given<PageQuery>,
-): Pick<Selection, 'prepare'> {
+  query: PageQuery,
+): Promise<Page<TimesheetEntry>> {
   const [order, follows] = first === 'oldest' ? [asc, gt] : [desc, lt];
-  return selectEntries(db, and(where, query.cursor && follows(place, query.cursor)))
+  const isPastCursor = query.cursor ? follows(place, query.cursor) : undefined;
+  const rows = await selectEntries(ctx.db, and(where, isPastCursor))
     .orderBy(order(workDate), order(timesheetEntries.position))
-    .limit(moreThan(query));
-}
-
-function pageOf(ctx: Context, rows: Awaited<Selection>, query: PageQuery): Page<TimesheetEntry> {
+    .limit(query.limit + 1);
   return toPage(
     toViews(ctx, rows).map((entry) =>
       Object.assign(entry, {
@@ -47,21 +40,15 @@ function pageOf(ctx: Context, rows: Awaited<Selection>, query: PageQuery): Page<
   );
 }
 
-type MonthQuery = PageQuery & { month?: string };
-
-const selectOfAgreement = statement((db, given: Given<MonthQuery & { id: string }>) => {
-  const where = and(eq(agreementId, given.id), given.month && eq(workMonth, given.month));
-  return byWorkDate(db, where, 'latest', given);
-});
-
 export async function listEntries(
   ctx: Context,
   party: Party,
   id: string,
-  query: MonthQuery,
+  query: PageQuery & { month?: string },
 ): Promise<Page<TimesheetEntry>> {
   await readAgreement(ctx, party, id);
-  return pageOf(ctx, await selectOfAgreement(ctx, { ...query, id }), query);
+  const isInMonth = query.month ? eq(workMonth, query.month) : undefined;
+  return listByWorkDate(ctx, and(eq(agreementId, id), isInMonth), 'latest', query);
 }
 
 export async function sumByMonth(ctx: Context, party: Party, id: string): Promise<MonthTotal[]> {
@@ -80,29 +67,22 @@ export async function sumByMonth(ctx: Context, party: Party, id: string): Promis
     .orderBy(desc(workMonth));
 }
 
-type OpenQuery = (Party | Operator) & { now: Instant; status?: EntryStatus };
-
-function openFor(given: Given<OpenQuery>): SQL | undefined {
+function openFor(ctx: Context, actor: Party | Operator, only?: EntryStatus): SQL | undefined {
   return and(
     isOpen,
-    given.status && eq(status, given.status),
-    given.role === 'operator'
-      ? lte(timesheetEntries.escalatesAt, given.now)
-      : involves(timesheetEntries, given),
+    only && eq(status, only),
+    actor.role === 'operator'
+      ? lte(timesheetEntries.escalatesAt, ctx.clock.now())
+      : involves(timesheetEntries, actor),
   );
 }
 
-const selectOpen = statement((db, given: Given<OpenQuery & PageQuery>) =>
-  byWorkDate(db, openFor(given), 'oldest', given),
-);
-const countOpen = counting<OpenQuery>(timesheetEntries, openFor);
-
-export async function listOpenEntries(
+export function listOpenEntries(
   ctx: Context,
   actor: Party | Operator,
   query: PageQuery & { status?: EntryStatus },
 ): Promise<Page<TimesheetEntry>> {
-  return pageOf(ctx, await selectOpen(ctx, { ...actor, ...query, now: ctx.clock.now() }), query);
+  return listByWorkDate(ctx, openFor(ctx, actor, query.status), 'oldest', query);
 }
 
 const turns = {
@@ -114,5 +94,5 @@ const turns = {
 export async function countOpenEntries(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role === null) return {};
   const { screen, only } = turns[actor.role];
-  return { [screen]: await countOpen(ctx, { ...actor, status: only, now: ctx.clock.now() }) };
+  return { [screen]: await ctx.db.$count(timesheetEntries, openFor(ctx, actor, only)) };
 }

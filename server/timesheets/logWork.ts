@@ -9,7 +9,6 @@ import {
   noTimesheetBecause,
 } from '@/helpers/rules/timesheets';
 import { errorIn } from '@/helpers/rules/workErrors';
-import type { Day } from '@/types/fields';
 import { hoursInADay, type NewEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Radiologist } from '../platform/actor';
@@ -19,28 +18,9 @@ import { only } from '../platform/database';
 import { lockName } from '../platform/lockName';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
-import { counting, statement, type Given } from '../platform/statement';
 import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
 import { timesheetEntries } from './tables';
-
-const sumHours = statement(
-  (
-    db,
-    { userId, workDate, replacedId }: Given<{ userId: string; workDate: Day; replacedId?: string }>,
-  ) =>
-    db
-      .select({ logged: sql`coalesce(sum(${timesheetEntries.hours}), 0)`.mapWith(Number) })
-      .from(timesheetEntries)
-      .where(
-        and(
-          eq(timesheetEntries.radiologistId, userId),
-          eq(timesheetEntries.workDate, workDate),
-          ne(timesheetEntries.status, 'rejected'),
-          replacedId && ne(timesheetEntries.id, replacedId),
-        ),
-      ),
-);
 
 async function requireRoomInDay(
   ctx: Context,
@@ -48,11 +28,19 @@ async function requireRoomInDay(
   { workDate, hours }: NewEntry,
   replacedId?: string,
 ): Promise<void> {
-  const [, sums] = await Promise.all([
-    // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
-    lockName(ctx, { name: `hours of ${userId} on ${workDate}` }),
-    sumHours(ctx, { userId, workDate, replacedId }),
-  ]);
+  // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
+  await lockName(ctx, `hours of ${userId} on ${workDate}`);
+  const sums = await ctx.db
+    .select({ logged: sql`coalesce(sum(${timesheetEntries.hours}), 0)`.mapWith(Number) })
+    .from(timesheetEntries)
+    .where(
+      and(
+        eq(timesheetEntries.radiologistId, userId),
+        eq(timesheetEntries.workDate, workDate),
+        ne(timesheetEntries.status, 'rejected'),
+        replacedId ? ne(timesheetEntries.id, replacedId) : undefined,
+      ),
+    );
   const { logged } = only(sums);
   requireValid(
     errorIn(
@@ -96,14 +84,6 @@ async function checkedEntry(
   };
 }
 
-const insertEntry = statement((db, row: Given<typeof timesheetEntries.$inferInsert>) =>
-  db.insert(timesheetEntries).values(row).returning({ id: timesheetEntries.id }),
-);
-
-const countWaiting = counting(timesheetEntries, ({ agreementId }: Given<{ agreementId: string }>) =>
-  and(eq(timesheetEntries.agreementId, agreementId), eq(timesheetEntries.status, 'submitted')),
-);
-
 export async function addEntry(
   ctx: Context,
   radiologist: Radiologist,
@@ -111,11 +91,12 @@ export async function addEntry(
   input: NewEntry,
 ): Promise<EntryView> {
   const values = await checkedEntry(ctx, radiologist, agreementId, input);
-  const { id } = only(await insertEntry(ctx, values));
-  const [entry, waiting] = await Promise.all([
-    readEntry(ctx, id),
-    countWaiting(ctx, { agreementId }),
-  ]);
+  const { id } = only(await ctx.db.insert(timesheetEntries).values(values).returning());
+  const entry = await readEntry(ctx, id);
+  const waiting = await ctx.db.$count(
+    timesheetEntries,
+    and(eq(timesheetEntries.agreementId, agreementId), eq(timesheetEntries.status, 'submitted')),
+  );
   // A week logged in one sitting should be one notice, not seven.
   if (waiting === 1) {
     const body = `${entry.radiologistName} logged ${describeEntry(entry)}.`;

@@ -1,9 +1,7 @@
 import { eq } from 'drizzle-orm';
-import type { Instant } from '@/types/fields';
 import { itemKinds, lookedUpKinds } from '@/types/packets';
 import type { State } from '@/types/states';
 import type { Context } from '../platform/context';
-import { statement, type Given } from '../platform/statement';
 import { currentPacketStatus } from './packetStatus';
 import { askRegistry } from './registry/checkNpi';
 import { packets, verificationItems } from './tables';
@@ -28,16 +26,12 @@ export async function openPacket(
   await askRegistry(ctx, eq(packets.userId, userId));
 }
 
-const lockStatus = statement((db, { userId, now }: Given<{ userId: string; now: Instant }>) =>
-  db
-    .select({ status: currentPacketStatus(now) })
-    .from(packets)
-    .where(eq(packets.userId, userId))
-    .for('share'),
-);
-
 /** For writes that need a verified packet: it cannot change until their transaction ends. */
 export async function holdsVerifiedPacket(ctx: Context, userId: string): Promise<boolean> {
-  const [packet] = await lockStatus(ctx, { userId, now: ctx.clock.now() });
+  const [packet] = await ctx.db
+    .select({ status: currentPacketStatus(ctx.clock.now()) })
+    .from(packets)
+    .where(eq(packets.userId, userId))
+    .for('share');
   return packet?.status === 'verified';
 }

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { isSameTypedName } from '@/helpers/rules/personNames';
 import { lookedUpKinds } from '@/types/packets';
-import { accountDeleted, profileChanged } from '../accounts/events';
+import type { DeletedAccount, ProfileChange } from '../accounts/events';
 import { eraseFiles } from '../files/eraseFiles';
-import { onEvent } from '../platform/events';
+import type { Context } from '../platform/context';
 import { refused } from '../platform/problems';
 import {
   awaitingLookup,
@@ -35,7 +35,10 @@ function documentsToReopen(items: Item[], isNewName: boolean, isNewNpi: boolean)
   );
 }
 
-export const reopenChecks = onEvent(profileChanged, async (ctx, { userId, before, after }) => {
+export async function reopenChecks(
+  ctx: Context,
+  { userId, before, after }: ProfileChange,
+): Promise<void> {
   const isNewNpi = before.npi !== after.npi;
   const isNewName = !isSameTypedName(before.fullName, after.fullName);
   if (!isNewNpi && !isNewName) return;
@@ -59,10 +62,10 @@ export const reopenChecks = onEvent(profileChanged, async (ctx, { userId, before
     await reopenDocument(ctx, item);
   await reopenNpiCheck(ctx, userId);
   await settlePacket(ctx, userId);
-});
+}
 
 /** The packet's own row stays, empty and unverified, since applications join it. */
-export const erasePacket = onEvent(accountDeleted, async (ctx, { userId, role }) => {
+export async function erasePacket(ctx: Context, { userId, role }: DeletedAccount): Promise<void> {
   if (role !== 'radiologist') return;
   await lockPacket(ctx, userId);
   for (const item of await readItems(ctx, userId))
@@ -78,4 +81,4 @@ export const erasePacket = onEvent(accountDeleted, async (ctx, { userId, role })
     exclusionHits: [],
     clearedRows: [],
   });
-});
+}

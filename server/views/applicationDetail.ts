@@ -10,7 +10,6 @@ import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { statement, type Given } from '../platform/statement';
 import { isTakenDown, readPosting } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
 import { readApplication } from './applications';
@@ -34,15 +33,6 @@ async function listOverlaps(ctx: Context, userId: string, offer: Offer): Promise
   });
 }
 
-const selectLastTerms = statement((db, { facilityId }: Given<FacilityMember>) =>
-  db
-    .select({ terms: offers.terms })
-    .from(offers)
-    .where(and(eq(offers.facilityId, facilityId), ne(offers.terms, '')))
-    .orderBy(desc(offers.position))
-    .limit(1),
-);
-
 async function readForFacility(
   ctx: Context,
   member: FacilityMember,
@@ -51,7 +41,12 @@ async function readForFacility(
 ): Promise<
   Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement' | 'leftover'>
 > {
-  const [last] = await selectLastTerms(ctx, member);
+  const [last] = await ctx.db
+    .select({ terms: offers.terms })
+    .from(offers)
+    .where(and(eq(offers.facilityId, member.facilityId), ne(offers.terms, '')))
+    .orderBy(desc(offers.position))
+    .limit(1);
   const posting = await readPosting(ctx, member, job.id);
   const isHired = agreement?.status === 'awaitingSignatures' || agreement?.status === 'signed';
   const today = todayIn(ctx.clock, posting.timeZone);
@@ -64,15 +59,6 @@ async function readForFacility(
   };
 }
 
-const selectHistory = statement((db, { id }: Given<{ id: string }>) =>
-  db
-    .select({ ...getTableColumns(offers), senderEmail: users.email })
-    .from(offers)
-    .leftJoin(users, and(eq(users.id, offers.sentBy), isNull(users.deletedAt)))
-    .where(eq(offers.applicationId, id))
-    .orderBy(desc(offers.position)),
-);
-
 /** Neither side learns of the other's dealings with anyone else. */
 export async function readApplicationDetail(
   ctx: Context,
@@ -80,7 +66,12 @@ export async function readApplicationDetail(
   id: string,
 ): Promise<ApplicationDetail> {
   const application = await readApplication(ctx, party, id);
-  const history = await selectHistory(ctx, { id });
+  const history = await ctx.db
+    .select({ ...getTableColumns(offers), senderEmail: users.email })
+    .from(offers)
+    .leftJoin(users, and(eq(users.id, offers.sentBy), isNull(users.deletedAt)))
+    .where(eq(offers.applicationId, id))
+    .orderBy(desc(offers.position));
   if (party.role === 'facility') {
     const forFacility = await readForFacility(ctx, party, application, history[0]);
     return { ...application, ...forFacility, offers: history, overlaps: [], isJobTakenDown: false };

@@ -6,7 +6,6 @@ import { isSeenBy } from '../applications/visibility';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { statement, type Given } from '../platform/statement';
 import { postings } from '../postings/tables';
 
 function awaitsAnswerOf({ role }: Pick<Party, 'role'>): SQL | undefined {
@@ -24,17 +23,15 @@ export function isTurnOf(party: Pick<Party, 'role'>): SQL | undefined {
   );
 }
 
-const countTurns = statement((db, party: Given<Party>) =>
-  db
-    .select({ waiting: count() })
-    .from(applications)
-    .innerJoin(postings, eq(postings.id, applications.postingId))
-    .where(and(isSeenBy(applications, party), awaitsAnswerOf(party))),
-);
-
 /** Applicants or offers that wait for an answer. Signatures are counted with agreements. */
 export async function countApplicationTurns(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
-  const { waiting } = only(await countTurns(ctx, actor));
+  const { waiting } = only(
+    await ctx.db
+      .select({ waiting: count() })
+      .from(applications)
+      .innerJoin(postings, eq(postings.id, applications.postingId))
+      .where(and(isSeenBy(applications, actor), awaitsAnswerOf(actor))),
+  );
   return actor.role === 'facility' ? { Postings: waiting } : { Applications: waiting };
 }

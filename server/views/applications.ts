@@ -3,7 +3,6 @@ import { alias } from 'drizzle-orm/pg-core';
 import { licenceFits } from '@/helpers/rules/licences';
 import type { Application, ApplicationsQuery } from '@/types/applications';
 import type { Page } from '@/types/contract';
-import type { Instant } from '@/types/fields';
 import type { PacketStatus } from '@/types/packets';
 import { facilities, radiologists } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
@@ -13,9 +12,8 @@ import { conversations } from '../chat/tables';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { olderThan, moreThan, toPage } from '../platform/paging';
+import { olderThan, toPage } from '../platform/paging';
 import { absent, found } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { readPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { approvedLicencesOf } from '../verification/approvedLicences';
@@ -26,13 +24,17 @@ import { jobSummaryJson } from './jobSummaryColumns';
 
 type Selection = Party & ApplicationsQuery & { id?: string; postingId?: string };
 
-const selectRows = statement((db, given: Given<Selection & { now: Instant }>) => {
+async function selectApplications(
+  ctx: Context,
+  selection: Selection,
+): Promise<(Application & { position: number })[]> {
+  const now = ctx.clock.now();
   const everyOffer = alias(offers, 'every_offer');
-  const latestOffer = db
+  const latestOffer = ctx.db
     .select({ position: max(everyOffer.position) })
     .from(everyOffer)
     .where(eq(everyOffer.applicationId, applications.id));
-  return db
+  const rows = await ctx.db
     .select({
       ...getTableColumns(applications),
       conversationId: conversations.id,
@@ -40,7 +42,7 @@ const selectRows = statement((db, given: Given<Selection & { now: Instant }>) =>
       radiologist: {
         fullName: radiologists.fullName,
         subspecialties: radiologists.subspecialties,
-        packetStatus: sql<PacketStatus>`coalesce(${currentPacketStatus(given.now)}, 'incomplete')`,
+        packetStatus: sql<PacketStatus>`coalesce(${currentPacketStatus(now)}, 'incomplete')`,
       },
       licences: approvedLicencesOf(applications.radiologistId),
       offer: offers,
@@ -64,23 +66,15 @@ const selectRows = statement((db, given: Given<Selection & { now: Instant }>) =>
     .leftJoin(agreements, eq(agreements.offerId, offers.id))
     .where(
       and(
-        isSeenBy(applications, given),
-        given.id && eq(applications.id, given.id),
-        given.postingId && eq(applications.postingId, given.postingId),
-        given.turn && isTurnOf(given),
-        olderThan(applications.position, given),
+        isSeenBy(applications, selection),
+        selection.id ? eq(applications.id, selection.id) : undefined,
+        selection.postingId ? eq(applications.postingId, selection.postingId) : undefined,
+        selection.turn ? isTurnOf(selection) : undefined,
+        olderThan(applications.position, selection),
       ),
     )
     .orderBy(desc(applications.position))
-    .limit(moreThan(given));
-});
-
-async function selectApplications(
-  ctx: Context,
-  selection: Selection,
-): Promise<(Application & { position: number })[]> {
-  const now = ctx.clock.now();
-  const rows = await selectRows(ctx, { ...selection, now });
+    .limit(selection.limit + 1);
   return rows.map((row) => {
     const { state } = row.job;
     const licenceFit = licenceFits(

@@ -14,19 +14,21 @@ import type { ModeratedFacility, ModeratedPosting, SearchQuery } from '@/types/m
 import { facilities } from '../accounts/tables';
 import { fileInfoOf } from '../files/files';
 import type { Context } from '../platform/context';
-import { moreThan, olderThan, toPage } from '../platform/paging';
-import { statement, type Given } from '../platform/statement';
+import { olderThan, toPage } from '../platform/paging';
 import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 
-const isOpen = eq(postings.status, 'open').inlineParams();
+const isOpen = eq(postings.status, 'open');
 
-function mentions({ search }: Given<SearchQuery>, ...columns: Column[]): SQL | undefined {
+function mentions({ search }: SearchQuery, ...columns: Column[]): SQL | undefined {
   return or(...columns.map((column) => sql`strpos(lower(${column}), lower(${search})) > 0`));
 }
 
-const selectOpenPostings = statement((db, query: Given<SearchQuery>) =>
-  db
+export async function listOpenPostings(
+  ctx: Context,
+  query: SearchQuery,
+): Promise<Page<ModeratedPosting>> {
+  const rows = await ctx.db
     .select({
       id: postings.id,
       position: postings.position,
@@ -48,21 +50,18 @@ const selectOpenPostings = statement((db, query: Given<SearchQuery>) =>
       ),
     )
     .orderBy(desc(postings.position))
-    .limit(moreThan(query)),
-);
-
-export async function listOpenPostings(
-  ctx: Context,
-  query: SearchQuery,
-): Promise<Page<ModeratedPosting>> {
-  return toPage(await selectOpenPostings(ctx, query), query);
+    .limit(query.limit + 1);
+  return toPage(rows, query);
 }
 
-const selectFacilities = statement((db, query: Given<SearchQuery>) =>
-  db
+export async function listFacilities(
+  ctx: Context,
+  query: SearchQuery,
+): Promise<Page<ModeratedFacility>> {
+  const rows = await ctx.db
     .select({
       ...getTableColumns(facilities),
-      openPostings: db.$count(postings, and(withItsFacility, isOpen)),
+      openPostings: ctx.db.$count(postings, and(withItsFacility, isOpen)),
     })
     .from(facilities)
     .where(
@@ -73,12 +72,6 @@ const selectFacilities = statement((db, query: Given<SearchQuery>) =>
       ),
     )
     .orderBy(desc(facilities.position))
-    .limit(moreThan(query)),
-);
-
-export async function listFacilities(
-  ctx: Context,
-  query: SearchQuery,
-): Promise<Page<ModeratedFacility>> {
-  return toPage(await selectFacilities(ctx, query), query);
+    .limit(query.limit + 1);
+  return toPage(rows, query);
 }

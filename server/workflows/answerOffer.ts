@@ -1,8 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import { leftoverDays } from '@/helpers/rules/offerDays';
 import { readRadiologist } from '../accounts/radiologists';
 import { createAgreement, type AgreementRow } from '../agreements/agreements';
-import { applications } from '../applications/tables';
 import { issuePlacementInvoice } from '../billing/placementInvoice';
 import { alignOfferFees } from '../offers/freeOffers';
 import { toFacility, toRadiologist } from '../offers/notices';
@@ -12,32 +10,20 @@ import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { refused } from '../platform/problems';
-import { statement, type Given } from '../platform/statement';
 import { requireOpen, takeOpening } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { spendReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
-
-const selectWaiting = statement((db, { postingId }: Given<{ postingId: string }>) =>
-  db
-    .select()
-    .from(applications)
-    .where(
-      and(
-        eq(applications.postingId, postingId),
-        inArray(applications.status, ['applied', 'declined']),
-      ),
-    ),
-);
+import { applicantsOf } from './applicantsOf';
 
 async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void> {
   await endLiveOffers(ctx, { postingId: posting.id }, 'expire');
-  const waiting = await selectWaiting(ctx, { postingId: posting.id });
+  const waiting = await applicantsOf(ctx, posting, ['applied', 'declined']);
   await notify(
     ctx,
     ...waiting.map((application) =>
       toRadiologist(
-        { ...application, applicationId: application.id },
+        { ...application, applicationId: application.id, facilityId: posting.facilityId },
         `${posting.title} has been filled`,
         `${posting.facilityName} has filled this job. Your conversation stays open.`,
       ),
@@ -66,12 +52,9 @@ export async function acceptOffer(
 ): Promise<AgreementRow> {
   const { offer, posting } = await lockOffer(ctx, radiologist, offerId);
   if (offer.status !== 'accepted') requireOpen(ctx, posting);
-  const [isVerified, { fullName }] = await Promise.all([
-    holdsVerifiedPacket(ctx, radiologist.userId),
-    readRadiologist(ctx, radiologist.userId),
-  ]);
-  if (!isVerified)
+  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
     throw refused('Your packet is no longer verified. Finish verification, then accept.');
+  const { fullName } = await readRadiologist(ctx, radiologist.userId);
   const accepted = await answerOffer(ctx, offer, 'accept');
 
   const agreement = await createAgreement(ctx, accepted, posting, fullName);

@@ -19,11 +19,8 @@ export async function apply(
 ): Promise<ApplicationRow> {
   const posting = await lockPostingToApply(ctx, postingId);
   if (posting.publishedAt === null) throw absent('posting');
-  const [isVerified, { fullName }] = await Promise.all([
-    holdsVerifiedPacket(ctx, radiologist.userId),
-    readRadiologist(ctx, radiologist.userId),
-  ]);
-  if (!isVerified) throw refused('Finish verification before you apply.');
+  if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
+    throw refused('Finish verification before you apply.');
   requireOpen(ctx, posting);
   if (input.termsVersion !== posting.termsVersion) {
     throw changedMeanwhile(
@@ -35,6 +32,7 @@ export async function apply(
   await lockTerms(ctx, posting);
   await openConversation(ctx, application);
   await announceStep(ctx, application.id, 'applied', radiologist.userId);
+  const { fullName } = await readRadiologist(ctx, radiologist.userId);
   await notify(ctx, {
     to: { facilityId: posting.facilityId },
     topic: 'applicants',

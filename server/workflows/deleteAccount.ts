@@ -2,8 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { User } from '@/types/accounts';
 import { eraseUser } from '../accounts/eraseUser';
 import { accountDeleted } from '../accounts/events';
-import { readFacility } from '../accounts/facilities';
-import { facilities } from '../accounts/tables';
+import { markFacilityClosed, readFacility, setBillingEmail } from '../accounts/facilities';
 import { lockTeam } from '../accounts/team';
 import { lockUser } from '../accounts/users';
 import { agreements } from '../agreements/tables';
@@ -18,10 +17,8 @@ import { closeUnattendedPostings } from './moderate';
 async function closeFacility(ctx: Context, facilityId: string): Promise<void> {
   await closeUnattendedPostings(ctx, facilityId);
   const hasHired = (await ctx.db.$count(agreements, eq(agreements.facilityId, facilityId))) > 0;
-  await ctx.db
-    .update(facilities)
-    .set({ closedAt: ctx.clock.now(), billingEmail: hasHired ? undefined : '' })
-    .where(eq(facilities.id, facilityId));
+  await markFacilityClosed(ctx, facilityId);
+  if (!hasHired) await setBillingEmail(ctx, facilityId, '');
 }
 
 async function handOverBilling(
@@ -32,10 +29,7 @@ async function handOverBilling(
 ): Promise<void> {
   const { name, billingEmail } = await readFacility(ctx, facilityId);
   if (billingEmail !== leaver.email) return;
-  await ctx.db
-    .update(facilities)
-    .set({ billingEmail: successorEmail })
-    .where(eq(facilities.id, facilityId));
+  await setBillingEmail(ctx, facilityId, successorEmail);
   await notify(ctx, {
     to: { facilityId },
     topic: 'account',

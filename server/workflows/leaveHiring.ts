@@ -1,10 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { applicationTransitions } from '@/helpers/rules/hiringStates';
+import { eraseNotesOf, withdrawApplicationsOf } from '../applications/applications';
 import { lockPacket } from '../applications/hiringLock';
 import { announceStep } from '../applications/steps';
-import { applications } from '../applications/tables';
-import { endLiveOffers } from '../offers/offers';
-import { offers } from '../offers/tables';
+import { endLiveOffers, eraseDeclineReasonsOf } from '../offers/offers';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, screensOutdated, type Notice } from '../platform/notify';
@@ -14,14 +11,9 @@ import { notify, screensOutdated, type Notice } from '../platform/notify';
  * hold their packet, which comes after postings in the lock order, so no posting is locked here.
  */
 export async function endRadiologistsHiring(ctx: Context, userId: string): Promise<void> {
-  await lockPacket(ctx, { userId, isShared: false });
+  await lockPacket(ctx, userId, 'no key update');
   const endedOffers = await endLiveOffers(ctx, { radiologistId: userId }, 'withdraw');
-  const { from, to } = applicationTransitions.withdraw;
-  const ended = await ctx.db
-    .update(applications)
-    .set({ status: to })
-    .where(and(eq(applications.radiologistId, userId), inArray(applications.status, from)))
-    .returning();
+  const ended = await withdrawApplicationsOf(ctx, userId);
   for (const { id } of ended) await announceStep(ctx, id, 'applicationWithdrawn', null);
   await announce(ctx, screensOutdated, [
     { userId },
@@ -42,6 +34,6 @@ export async function endRadiologistsHiring(ctx: Context, userId: string): Promi
 /** Also erases all that they wrote to facilities here. */
 export async function forgetApplicant(ctx: Context, userId: string): Promise<void> {
   await endRadiologistsHiring(ctx, userId);
-  await ctx.db.update(offers).set({ declineReason: null }).where(eq(offers.radiologistId, userId));
-  await ctx.db.update(applications).set({ note: '' }).where(eq(applications.radiologistId, userId));
+  await eraseDeclineReasonsOf(ctx, userId);
+  await eraseNotesOf(ctx, userId);
 }

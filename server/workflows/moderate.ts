@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { liftSuspension, markSuspended } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';
 import type { Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
@@ -74,11 +75,7 @@ export async function suspendFacility(
 ): Promise<void> {
   await requireFacility(ctx, facilityId);
   await ctx.transaction(async () => {
-    const [suspended] = await ctx.db
-      .update(facilities)
-      .set({ suspendedAt: ctx.clock.now(), suspensionReason: reason })
-      .where(and(eq(facilities.id, facilityId), isNull(facilities.suspendedAt)))
-      .returning();
+    const suspended = await markSuspended(ctx, facilityId, reason);
     if (!suspended) return;
     await audit(ctx, {
       actorId: operator.userId,
@@ -98,11 +95,7 @@ export async function suspendFacility(
 
 export async function reinstateFacility(ctx: Context, facilityId: string): Promise<void> {
   await requireFacility(ctx, facilityId);
-  const [reinstated] = await ctx.db
-    .update(facilities)
-    .set({ suspendedAt: null, suspensionReason: null })
-    .where(and(eq(facilities.id, facilityId), isNotNull(facilities.suspendedAt)))
-    .returning();
+  const reinstated = await liftSuspension(ctx, facilityId);
   if (!reinstated) return;
   await notify(ctx, {
     to: { facilityId },

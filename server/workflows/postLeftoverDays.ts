@@ -2,8 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { leftoverDays } from '@/helpers/rules/offerDays';
 import { requireGoodStanding } from '../accounts/facilities';
 import { agreements } from '../agreements/tables';
-import { lockOffer } from '../offers/offers';
-import { offers } from '../offers/tables';
+import { lockOffer, noteLeftoverPosting } from '../offers/offers';
 import type { FacilityMember } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -29,6 +28,6 @@ export async function postLeftoverDays(
   if (!dates) throw refused('This offer leaves none of the posted days open.');
 
   const copy = await duplicatePosting(ctx, posting, { ...dates, openings: 1 });
-  await ctx.db.update(offers).set({ leftoverPostingId: copy.id }).where(eq(offers.id, offerId));
+  await noteLeftoverPosting(ctx, offerId, copy.id);
   return copy;
 }

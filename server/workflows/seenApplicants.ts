@@ -2,6 +2,7 @@ import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { applications } from '../applications/tables';
 import { isShownToFacilities } from '../applications/visibility';
 import type { Context } from '../platform/context';
+import { markSeenThrough } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 
@@ -21,15 +22,13 @@ export async function markApplicantsSeen(
   ctx: Context,
   posting: PostingRow,
 ): Promise<{ applicationIds: string[] }> {
-  const isThisPosting = eq(postings.id, posting.id);
   const unseen = await ctx.db
     .select({ id: applications.id, createdAt: applications.createdAt })
     .from(postings)
     .innerJoin(applications, isUnseen)
-    .where(isThisPosting)
+    .where(eq(postings.id, posting.id))
     .orderBy(applications.createdAt);
-  const applicantsSeenThrough = unseen.at(-1)?.createdAt;
-  if (applicantsSeenThrough)
-    await ctx.db.update(postings).set({ applicantsSeenThrough }).where(isThisPosting);
+  const latest = unseen.at(-1);
+  if (latest) await markSeenThrough(ctx, posting, latest.createdAt);
   return { applicationIds: unseen.map(({ id }) => id) };
 }

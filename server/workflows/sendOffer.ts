@@ -9,7 +9,14 @@ import { requireGoodStanding } from '../accounts/facilities';
 import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';
 import { announceStep } from '../applications/steps';
 import { toRadiologist, withdrawalNotice } from '../offers/notices';
-import { endLiveOffers, lockOffer, requireLive, type OfferRow } from '../offers/offers';
+import {
+  addOffer,
+  endLiveOffers,
+  lockOffer,
+  requireLive,
+  supersedeOffers,
+  type OfferRow,
+} from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { FacilityMember } from '../platform/actor';
 import { after, endOfDayIn, todayIn } from '../platform/clock';
@@ -17,7 +24,6 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
-import { counting, statement, type Given } from '../platform/statement';
 import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
@@ -27,25 +33,14 @@ const maxOffersPerApplication = 50;
 
 type Addressee = Pick<OfferRow, 'applicationId' | 'radiologistId' | 'sentBy' | 'isRevision'>;
 
-const countOffers = counting(offers, ({ applicationId }: Given<Addressee>) =>
-  eq(offers.applicationId, applicationId),
-);
-
-const insertOffer = statement((db, row: Given<typeof offers.$inferInsert>) =>
-  db.insert(offers).values(row).returning(),
-);
-
 async function requireOfferable(ctx: Context, to: Addressee, posting: PostingRow): Promise<void> {
   requireOpen(ctx, posting);
-  const [isVerified, sent] = await Promise.all([
-    holdsVerifiedPacket(ctx, to.radiologistId),
-    countOffers(ctx, to),
-  ]);
-  if (!isVerified) {
+  if (!(await holdsVerifiedPacket(ctx, to.radiologistId))) {
     throw refused(
       "This radiologist's packet is no longer verified, so they cannot be sent an offer.",
     );
   }
+  const sent = await ctx.db.$count(offers, eq(offers.applicationId, to.applicationId));
   if (sent >= maxOffersPerApplication)
     throw refused(`One applicant can be sent at most ${maxOffersPerApplication} offers.`);
 }
@@ -78,20 +73,17 @@ async function issueOffer(
   const sentAt = ctx.clock.now();
   const inAWeek = after(sentAt, { days: daysToAnswer });
   const endOfStartDay = endOfDayIn(work.startOn, posting.timeZone);
-  const offer = only(
-    await insertOffer(ctx, {
-      ...work,
-      ...to,
-      postingId: posting.id,
-      facilityId: posting.facilityId,
-      feeCents,
-      isFreeReplacement,
-      terms: input.terms,
-      status: 'sent',
-      sentAt,
-      expiresAt: endOfStartDay < inAWeek ? endOfStartDay : inAWeek,
-    }),
-  );
+  const offer = await addOffer(ctx, {
+    ...work,
+    ...to,
+    postingId: posting.id,
+    facilityId: posting.facilityId,
+    feeCents,
+    isFreeReplacement,
+    terms: input.terms,
+    sentAt,
+    expiresAt: endOfStartDay < inAWeek ? endOfStartDay : inAWeek,
+  });
   await announceStep(
     ctx,
     to.applicationId,
@@ -133,7 +125,7 @@ export async function reviseOffer(
   await requireGoodStanding(ctx, member.facilityId);
   const { offer, posting } = await lockOffer(ctx, member, offerId);
   requireLive(ctx, offer);
-  await ctx.db.update(offers).set({ status: 'withdrawn' }).where(eq(offers.id, offerId));
+  await supersedeOffers(ctx, eq(offers.id, offerId));
   const { applicationId, radiologistId } = offer;
   const to = { applicationId, radiologistId, sentBy: member.userId, isRevision: true };
   return issueOffer(ctx, to, posting, input);

@@ -7,7 +7,7 @@ import { payouts } from '../payoutTables';
 
 /** Each of the operator's changes to payouts takes this first. They are rare, so one lock serves. */
 export async function lockPayouts(ctx: Context): Promise<void> {
-  await lockName(ctx, { name: 'payouts' });
+  await lockName(ctx, 'payouts');
 }
 
 export async function scheduleAgain(ctx: Context, which: SQL | undefined): Promise<void> {

@@ -42,7 +42,7 @@ export async function startFanOut(ctx: Context, connections: Connections): Promi
       const batch = waiting.splice(0, maxBatch);
       const ids = batch.flatMap((signal) => (signal.kind === 'entry' ? signal.entryId : []));
       try {
-        const rows = ids.length > 0 ? await readEntries(ctx, { ids }) : [];
+        const rows = ids.length > 0 ? await readEntries(ctx, ids) : [];
         const byId = new Map(rows.map((row) => [row.id, row]));
         for (const signal of batch)
           for (const connection of connections.of(signal.to)) deliver(connection, signal, byId);

@@ -5,8 +5,7 @@ import { facilities } from '../../accounts/tables';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
-import { olderThan, moreThan, toPage } from '../../platform/paging';
-import { statement, type Given } from '../../platform/statement';
+import { olderThan, toPage } from '../../platform/paging';
 import { hasEnded } from '../../postings/postingLife';
 import {
   isVisibleTo,
@@ -27,14 +26,15 @@ function statusNow(
   return posting.status === 'open' && hasEnded(ctx, posting) ? 'closed' : posting.status;
 }
 
-const selectStanding = statement((db, { userId, id }: Given<{ userId: string; id: string }>) =>
-  db.select(standingColumns(userId)).from(postings).where(eq(postings.id, id)),
-);
-
 export async function readJob(ctx: Context, radiologist: Radiologist, id: string): Promise<Job> {
   const posting = await readPosting(ctx, radiologist, id);
   const { fitIn } = viewerOf(ctx, radiologist);
-  const standing = only(await selectStanding(ctx, { userId: radiologist.userId, id }));
+  const standing = only(
+    await ctx.db
+      .select(standingColumns(radiologist.userId))
+      .from(postings)
+      .where(eq(postings.id, id)),
+  );
   return {
     ...posting,
     ...standing,
@@ -43,11 +43,16 @@ export async function readJob(ctx: Context, radiologist: Radiologist, id: string
   };
 }
 
-const selectSaved = statement((db, given: Given<Radiologist & PageQuery>) =>
-  db
+export async function listSavedJobs(
+  ctx: Context,
+  radiologist: Radiologist,
+  query: PageQuery,
+): Promise<Page<FeedCard>> {
+  const { fitIn } = viewerOf(ctx, radiologist);
+  const rows = await ctx.db
     .select({
       ...jobSummaryColumns,
-      ...standingColumns(given.userId),
+      ...standingColumns(radiologist.userId),
       timeZone: facilities.timeZone,
       position: savedJobs.position,
     })
@@ -56,22 +61,13 @@ const selectSaved = statement((db, given: Given<Radiologist & PageQuery>) =>
     .innerJoin(facilities, withItsFacility)
     .where(
       and(
-        eq(savedJobs.radiologistId, given.userId),
-        isVisibleTo(given),
-        olderThan(savedJobs.position, given),
+        eq(savedJobs.radiologistId, radiologist.userId),
+        isVisibleTo(radiologist),
+        olderThan(savedJobs.position, query),
       ),
     )
     .orderBy(desc(savedJobs.position))
-    .limit(moreThan(given)),
-);
-
-export async function listSavedJobs(
-  ctx: Context,
-  radiologist: Radiologist,
-  query: PageQuery,
-): Promise<Page<FeedCard>> {
-  const { fitIn } = viewerOf(ctx, radiologist);
-  const rows = await selectSaved(ctx, { ...radiologist, ...query });
+    .limit(query.limit + 1);
   return toPage(
     rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
     query,

@@ -2,8 +2,8 @@ import { sql, type SQL } from 'drizzle-orm';
 import { subspecialties } from '@/types/vocabulary';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
-import { statement, type Given } from '../../platform/statement';
-import { passes, type Conditions, type Search } from './search';
+import { prepared } from '../../platform/prepared';
+import { passes, type Search } from './search';
 import { readRankedJobs, statements, walkLength, type RankedJob } from './statements';
 
 interface SampledTier {
@@ -30,18 +30,19 @@ function masksInTiers(viewerMask: number, lowest: number, highest: number): stri
   return `{${masks.join()}}`;
 }
 
-type Runner = (ctx: Context, input: Conditions) => Promise<{ value: unknown }[]>;
-
-function runnerOf(build: (passes: SQL) => SQL): Runner {
-  return statement((db, conditions: Given<Conditions>) =>
-    db.select({ value: sql`value` }).from(sql`(${build(passes(conditions))}) as result (value)`),
+// oxlint-disable-next-line typescript/explicit-function-return-type -- Drizzle derives the row type.
+function runnerOf(build: (passes: SQL) => SQL, options = {}) {
+  return prepared(
+    (db, conditions: string) =>
+      db.select({ value: sql`value` }).from(sql`(${build(passes(conditions))}) as result (value)`),
+    options,
   );
 }
 
 const runners = {
   walk: runnerOf(statements.walk),
   sample: runnerOf(statements.sample),
-  sort: runnerOf(statements.sort),
+  sort: runnerOf(statements.sort, { plansEachTime: true }),
   gather: runnerOf(statements.gather),
 };
 
@@ -75,8 +76,8 @@ export async function rankJobs(
 ): Promise<RankedJob[]> {
   const { tier, place } = startOf(search, cursor);
   const run = async <Value = string>(name: keyof typeof statements, more = {}): Promise<Value> => {
-    const input = { ...search.conditions, ...search.values, tier, place, count, ...more };
-    return only(await runners[name](ctx, input)).value as Value;
+    const input = { ...search.values, tier, place, count, ...more };
+    return only(await runners[name](ctx, search.conditions).execute(input)).value as Value;
   };
   const gather = (lowest: number, commonTier: number): Promise<RankedJob[]> =>
     run('gather', {

@@ -33,12 +33,10 @@ const conditions = {
     and ${postings.rateCents} >= ${given('minRateCents', 'integer')}`,
   byDates: worksWithinDates(),
 };
-type Condition = keyof typeof conditions;
-export type Conditions = Record<Condition, boolean>;
-
 /** Who is looking for what. The conditions shape a statement, and the values fill it. */
 export interface Search {
-  conditions: Conditions;
+  /** The names of those that apply, with spaces between them. */
+  conditions: string;
   mask: number;
   values: Record<string, unknown>;
 }
@@ -49,17 +47,20 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
   const licensedStates = licensed ? held.filter((one) => viewer.fitIn(one) === 'licensed') : [];
   const states = state || licensed ? [...(state ?? []), ...licensedStates] : undefined;
   const mask = subspecialtyMask(viewer.subspecialties);
+  const applies: Record<keyof typeof conditions, boolean> = {
+    byType: type?.length === 1,
+    byTypes: type !== undefined && type.length !== 1,
+    byState: states?.length === 1,
+    byStates: states !== undefined && states.length !== 1,
+    byRemote: remote === true,
+    byHourlyRate: rateUnit === 'hour',
+    byRate: rateUnit !== undefined && rateUnit !== 'hour',
+    byDates: (from ?? until) !== undefined,
+  };
   return {
-    conditions: {
-      byType: type?.length === 1,
-      byTypes: type !== undefined && type.length !== 1,
-      byState: states?.length === 1,
-      byStates: states !== undefined && states.length !== 1,
-      byRemote: remote === true,
-      byHourlyRate: rateUnit === 'hour',
-      byRate: rateUnit !== undefined && rateUnit !== 'hour',
-      byDates: (from ?? until) !== undefined,
-    },
+    conditions: Object.entries(applies)
+      .flatMap(([name, isOn]) => (isOn ? name : []))
+      .join(' '),
     mask,
     values: {
       userId,
@@ -75,7 +76,7 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
   };
 }
 
-export function passes(chosen: Conditions): SQL {
-  const names = Object.keys(conditions) as Condition[];
-  return and(...names.filter((name) => chosen[name]).map((name) => conditions[name])) ?? sql`true`;
+export function passes(chosen: Search['conditions']): SQL {
+  const applying = Object.entries(conditions).filter(([name]) => chosen.split(' ').includes(name));
+  return and(...applying.map(([, condition]) => condition)) ?? sql`true`;
 }

@@ -2,7 +2,6 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { FeedCard } from '@/types/feed';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../../accounts/tables';
-import { planEachTime } from '../../platform/pipelinedClient';
 import { covered } from '../../postings/feedLayout';
 import { withItsFacility, type PostingRow } from '../../postings/readPosting';
 import { postings } from '../../postings/tables';
@@ -98,7 +97,7 @@ export const statements = {
 
   /** Ranks every job that passes. Which index is best depends on the filters' values. */
   sort: (passes: SQL): SQL =>
-    cardsOf(sql`${sql.raw(planEachTime)}
+    cardsOf(sql`
       select ${rank} from ${postings}
       where ${isOpen} and ${passes}
         and (${tierOfJob}, ${postings.publishOrder}) < (${given('tier', 'integer')}, ${given('place', 'bigint')})

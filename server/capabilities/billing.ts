@@ -1,4 +1,5 @@
 import { invoiceRoutes } from '@/types/invoices';
+import { agreementCancelled } from '../agreements/events';
 import { decideCancelledPlacement, reviewCancelledPlacement } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
 import { mailInvoice, makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
@@ -6,6 +7,7 @@ import { readInvoiceDetail } from '../billing/invoiceDetail';
 import { recordPayment, takeBackPayment } from '../billing/payments';
 import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
 import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
 
 export const billing: Capability = {
   routes: [
@@ -33,7 +35,7 @@ export const billing: Capability = {
   ],
   jobs: [makeInvoicePdf, mailInvoice],
   sweeps: [closeMonths],
-  reactions: [reviewCancelledPlacement],
+  reactions: [onEvent(agreementCancelled, reviewCancelledPlacement)],
   fileAccess: { invoice: mayReadInvoicePdf },
   countWaiting: countInvoicesWaiting,
 };

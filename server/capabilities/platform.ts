@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { serviceRoutes } from '@/types/service';
-import { handle, type Capability } from './capability';
-import { forgetOldReplies } from './idempotency';
-import { Problem } from './problems';
-import { forgetOldWindows } from './rateLimit';
+import { handle, type Capability } from '../platform/capability';
+import { forgetOldReplies } from '../platform/idempotency';
+import { Problem } from '../platform/problems';
+import { forgetOldWindows } from '../platform/rateLimit';
 
 export const platform: Capability = {
   routes: [

@@ -1,6 +1,7 @@
 import { packetRoutes, queueRoutes } from '@/types/verification';
+import { accountDeleted, profileChanged } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
-import { announce } from '../platform/events';
+import { announce, onEvent } from '../platform/events';
 import { screensOutdated } from '../platform/notify';
 import { refused } from '../platform/problems';
 import { approveItem, rejectItem } from '../verification/decisions';
@@ -64,7 +65,7 @@ export const verification: Capability = {
   ],
   jobs: [checkNpiLater, downloadListLater, screenPacketsLater, announceExclusion],
   sweeps: [sweepLicences, retryRegistry, downloadListWhenDue, screenDuePackets],
-  reactions: [reopenChecks, erasePacket],
+  reactions: [onEvent(profileChanged, reopenChecks), onEvent(accountDeleted, erasePacket)],
   fileAccess: {
     submittedDocument: async (_ctx, actor) => actor.role === 'operator',
     approvedDocument: mayReadApprovedDocument,

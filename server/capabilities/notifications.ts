@@ -1,12 +1,12 @@
 import { notificationRoutes } from '@/types/notifications';
 import { accountDeleted } from '../accounts/events';
+import { mailNotice, pushNotice, queueDeliveries } from '../notifications/deliver';
+import { sendJobAlerts } from '../notifications/jobAlerts';
+import { erasePreferences, readPreferences, setPreference } from '../notifications/preferences';
+import { dropDeadTokens, registerPushToken } from '../notifications/pushTokens';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { noticesGiven } from '../platform/notify';
-import { deliveryJobs, queueDeliveries } from './deliver';
-import { sendJobAlerts } from './jobAlerts';
-import { erasePreferences, readPreferences, setPreference } from './preferences';
-import { dropDeadTokens, registerPushToken } from './pushTokens';
 
 export const notifications: Capability = {
   routes: [
@@ -22,7 +22,7 @@ export const notifications: Capability = {
       return {};
     }),
   ],
-  jobs: deliveryJobs,
+  jobs: [mailNotice, pushNotice],
   sweeps: [sendJobAlerts, dropDeadTokens],
   reactions: [
     onEvent(noticesGiven, queueDeliveries),

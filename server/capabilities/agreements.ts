@@ -1,4 +1,5 @@
 import { agreementRoutes } from '@/types/agreements';
+import { accountDeleted } from '../accounts/events';
 import { isSideOf, storeAgreementPdf } from '../agreements/agreementPdf';
 import { lockOwnAgreement, readAgreement } from '../agreements/agreements';
 import { cancelAgreement, endAgreement } from '../agreements/closeAgreement';
@@ -8,6 +9,8 @@ import { remindToSign } from '../agreements/remindToSign';
 import { signAgreement } from '../agreements/signAgreement';
 import { handle, type Capability } from '../platform/capability';
 import { todayIn } from '../platform/clock';
+import { onEvent } from '../platform/events';
+import { radiologistExcluded } from '../verification/events';
 
 export const agreements: Capability = {
   routes: [
@@ -28,7 +31,10 @@ export const agreements: Capability = {
   ],
   jobs: [storeAgreementPdf],
   sweeps: [remindToSign],
-  reactions: [warnOfExclusion, forgetAccount],
+  reactions: [
+    onEvent(radiologistExcluded, warnOfExclusion),
+    onEvent(accountDeleted, forgetAccount),
+  ],
   fileAccess: { agreement: isSideOf },
   countWaiting: countToSign,
 };

@@ -3,21 +3,19 @@ import { bankDetailsRoutes } from '@/types/bankDetails';
 import { passkeyRoutes } from '@/types/passkeys';
 import { signInRoutes, type SignedIn } from '@/types/signIn';
 import { teamRoutes } from '@/types/team';
-import { handle, type Capability } from '../platform/capability';
-import type { Context } from '../platform/context';
-import { changeBankDetails } from './changeBankDetails';
+import { changeBankDetails } from '../accounts/changeBankDetails';
 import {
   forgetExpiredInvitations,
   invite,
   mailInvitation,
   withdrawInvitation,
-} from './invitations';
-import { forgetExpiredChallenges } from './passkeyChallenges';
-import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from './passkeys';
-import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from './passkeySignIn';
-import { serveAssociationFiles } from './phoneApps';
-import { clearSessionCookie, setSessionCookie } from './sessionCookie';
-import { endOtherSessions, endSession, forgetExpiredSessions } from './sessions';
+} from '../accounts/invitations';
+import { forgetExpiredChallenges } from '../accounts/passkeyChallenges';
+import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from '../accounts/passkeys';
+import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from '../accounts/passkeySignIn';
+import { serveAssociationFiles } from '../accounts/phoneApps';
+import { clearSessionCookie, setSessionCookie } from '../accounts/sessionCookie';
+import { endOtherSessions, endSession, forgetExpiredSessions } from '../accounts/sessions';
 import {
   forgetExpiredCodes,
   mailCode,
@@ -25,8 +23,10 @@ import {
   requestCode,
   verifyCode,
   type CodeAttempt,
-} from './signInCodes';
-import { readTeam, removeMember } from './team';
+} from '../accounts/signInCodes';
+import { readTeam, removeMember } from '../accounts/team';
+import { handle, type Capability } from '../platform/capability';
+import type { Context } from '../platform/context';
 
 function attemptOf({ ip, headers }: FastifyRequest, code: string): CodeAttempt {
   return { code, clientIp: ip, idempotencyKey: headers['idempotency-key']?.toString() };

@@ -1,6 +1,8 @@
 import { draftRoutes } from '@/types/postingDrafts';
 import { postingRoutes } from '@/types/postings';
+import { accountDeleted } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
 import type { RateLimit } from '../platform/rateLimit';
 import { mayReadPosting } from '../postings/attachments';
 import {
@@ -93,7 +95,7 @@ export const postings: Capability = {
     })),
   ],
   fileAccess: { posting: mayReadPosting },
-  reactions: [forgetDraftAuthor],
+  reactions: [onEvent(accountDeleted, forgetDraftAuthor)],
   mount: mountPublicPage,
   sweeps: [closeEndedPostings],
 };

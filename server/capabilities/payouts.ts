@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { bankRoutes } from '@/types/bank';
 import { payoutRoutes } from '@/types/payouts';
+import { accountDeleted, payoutDetailsChanged } from '../accounts/events';
 import {
   downloadBankFile,
   listBankFiles,
@@ -20,6 +21,7 @@ import {
 import { bankFiles, payouts as payoutRows } from '../billing/payoutTables';
 import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
+import { onEvent } from '../platform/events';
 
 export const payouts: Capability = {
   routes: [
@@ -50,7 +52,10 @@ export const payouts: Capability = {
   ],
   jobs: [mailKeptPayee],
   sweeps: [eraseSettledPayees],
-  reactions: [keepIfOwed, retryFailedPayouts],
+  reactions: [
+    onEvent(accountDeleted, keepIfOwed),
+    onEvent(payoutDetailsChanged, retryFailedPayouts),
+  ],
   async countWaiting(ctx, actor) {
     if (actor.role === 'operator') {
       const isForgotten = and(isNull(bankFiles.downloadedAt), isNull(bankFiles.voidedAt));

@@ -1,0 +1,39 @@
+import type { Capability } from '../platform/capability';
+import { accounts } from './accounts';
+import { agreements } from './agreements';
+import { billing } from './billing';
+import { chat } from './chat';
+import { feed } from './feed';
+import { files } from './files';
+import { guarantee } from './guarantee';
+import { hiring } from './hiring';
+import { me } from './me';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { payouts } from './payouts';
+import { platform } from './platform';
+import { postings } from './postings';
+import { tabCounts } from './tabCounts';
+import { timesheets } from './timesheets';
+import { verification } from './verification';
+
+/** Sweeps and reactions run in this order. */
+const parts: Capability[] = [
+  platform,
+  accounts,
+  me,
+  verification,
+  hiring,
+  postings,
+  feed,
+  moderation,
+  chat,
+  agreements,
+  timesheets,
+  billing,
+  payouts,
+  guarantee,
+  notifications,
+];
+
+export const capabilities: Capability[] = [...parts, files(parts), tabCounts(parts)];
