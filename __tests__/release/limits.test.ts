@@ -63,7 +63,12 @@ test('input past a limit is refused before it is all read, within 500 MB', async
   expect(
     (await facility.call('POST', '/files', fileForm(await blank(12_000), 'huge.png'))).body.detail,
   ).toContain('megapixels');
-  const largest = await blank(7000);
+  const cameraSize = { width: 16_320, height: 12_240, channels: 3, background: 'white' } as const;
+  const fromCamera = await sharp({ create: cameraSize, limitInputPixels: false })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  expect((await facility.post('/files', fileForm(fromCamera, 'large.jpg'))).kind).toBe('jpg');
+  const largest = await blank(8000);
   for (const reply of await Promise.all(
     [1, 2, 3].map(() => facility.call('POST', '/files', fileForm(largest, 'large.png'))),
   ))

@@ -43,7 +43,7 @@ const textOf = ({ clauses }) =>
 describe('signing', () => {
   test('both sides get one PDF with the terms, names, times, consent and hash', async () => {
     const { facility, radiologist, agreement, path } = await newHire(jobsByType.perRead, {
-      terms: 'Ask for Dr 李. <b>Bold</b> (maybe)',
+      terms: 'Ask for Dr 李. <b>Bold</b> (maybe). STAT ≤ 30 min → ✓',
     });
     expect(textOf(agreement)).toContain('paid $12.35/read');
     expect(textOf(agreement)).toContain('Platform fee 15%: $1.85 per read. Exactly $1.8525.');
@@ -65,7 +65,7 @@ describe('signing', () => {
       facility.user.id,
       agreement.consent,
       agreement.termsHash,
-      'Ask for Dr [U+674E]. <b>Bold</b> (maybe)',
+      'Ask for Dr [U+674E]. <b>Bold</b> (maybe). STAT ≤ 30 min → ✓',
       ...agreement.clauses.slice(0, -1).map((clause) => clause.text.replace(/\s+/g, ' ')),
     ]) {
       expect(text).toContain(expected);

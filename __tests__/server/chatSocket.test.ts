@@ -91,7 +91,7 @@ test('malformed frames are answered, and the socket lives on', async () => {
     .tuple(fc.constantFrom('type', 'conversationId', 'clientId', 'attachmentRef'), fc.jsonValue())
     .filter(([, value]) => value !== null)
     .map(([field, value]) => JSON.stringify({ ...good, [field]: value }));
-  const badBodies = ['', ' \n ', 'a'.repeat(4001), 'nul\u0000', 'half \ud83d', 7, {}, null];
+  const badBodies = ['', ' \n ', 'a'.repeat(4001), '\u0000', '\ud83d', 7, {}, null];
   const frames = [
     ...fc.sample(fc.oneof(fc.string(), fc.json(), fc.uint8Array(), spoiled), 400),
     ...badBodies.map((body) => JSON.stringify({ ...good, body })),

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { auditEntries } from '../../server/platform/tables';
 import { postJob, skipDays } from '../support/hiring';
+import { pdfPages, pdfText } from '../support/pdf';
 import { fileForm, samplePdf, samplePhoto, upload } from '../support/sampleFiles';
 import { useTestServer } from '../support/testServer';
 import { sampleDocx, zipOf } from '../support/zip';
@@ -19,12 +20,19 @@ const officeFile = (streamName) =>
     Buffer.from(streamName, 'utf16le'),
     Buffer.alloc(500),
   ]);
+const blank = (width, height, background = 'white') =>
+  sharp({ create: { width, height, channels: 3, background } });
 const statusOf = async (client, fileRef) => (await client.call('GET', `/files/${fileRef}`)).status;
 
 test.each([
   ['Night Cover (v2).docx', 'Night Cover (v2).docx', sampleDocx()],
   [encodeURIComponent('Zoë’s CV 2.docx'), 'Zoë’s CV 2.docx', sampleDocx()],
   ['100% remote.docx', '100% remote.docx', sampleDocx()],
+  ['Résumé 100% final.docx', 'Résumé 100% final.docx', sampleDocx()],
+  [encodeURIComponent('Résumé 100% final.docx'), 'Résumé 100% final.docx', sampleDocx()],
+  ['Résumé 50%25 "final".docx'.normalize('NFD'), 'Résumé 50%25 "final".docx', sampleDocx()],
+  ['100%CE.docx', '100%CE.docx', sampleDocx()],
+  ['\u202aCV\u202c.docx', 'CV.docx', sampleDocx()],
   ['Old job.DOC', 'Old job.doc', officeFile('WordDocument')],
   ['Łucja’s job.html', 'Łucja’s job.docx', sampleDocx()],
 ])(
@@ -56,6 +64,61 @@ test.each([
     fileForm(content, 'job.pdf'),
   );
   expect([status, body.detail]).toEqual([400, expect.stringContaining(reason)]);
+});
+
+test.each(['\r\n', '    ', 'x'.repeat(1019)])(
+  'a PDF with bytes before its header is stored byte for byte, and opens (%#)',
+  async (preamble) => {
+    const content = Buffer.concat([Buffer.from(preamble), await samplePdf('Still a PDF')]);
+    const { fileRef, kind } = await upload(server.radiologist, content);
+    const stored = await server.radiologist.get(`/files/${fileRef}`);
+    expect([kind, stored.equals(content)]).toEqual(['pdf', true]);
+    expect(await pdfText(stored)).toBe('Still a PDF');
+  },
+);
+
+test('a header that no reader would find, or one inside an archive, makes no PDF', async () => {
+  const tooLate = Buffer.concat([Buffer.alloc(1020, 'x'), await samplePdf()]);
+  for (const content of [tooLate, zipOf({ 'job.pdf': '%PDF-1.7' })])
+    await expect(upload(server.radiologist, content)).rejects.toThrow('not a PDF');
+});
+
+test('a TIFF of several pages becomes a PDF with each of them, in order', async () => {
+  const scan = async (colours) => {
+    const pages = await Promise.all(
+      colours.map((colour) => blank(85, 110, colour).png().toBuffer()),
+    );
+    return sharp(pages, { join: { animated: true } })
+      .tiff()
+      .toBuffer();
+  };
+  const file = await upload(server.radiologist, await scan(['red', 'lime', 'blue']), 'Scan.tiff');
+  const pdf = await server.radiologist.get(`/files/${file.fileRef}`);
+  expect([file.name, (await pdfPages(pdf)).length]).toEqual(['Scan.pdf', 3]);
+  const pictures = [...pdf.toString('latin1').matchAll(/stream\n(\xff\xd8.*?)\nendstream/gs)];
+  const strongestChannels: number[] = [];
+  for (const [, jpeg] of pictures) {
+    const pixels = await sharp(Buffer.from(jpeg, 'latin1')).raw().toBuffer();
+    strongestChannels.push(pixels.findIndex((value) => value > 200));
+  }
+  expect(strongestChannels).toEqual([0, 1, 2]);
+
+  expect((await upload(server.radiologist, await blank(85, 110).tiff().toBuffer())).kind).toBe(
+    'jpg',
+  );
+  await expect(upload(server.radiologist, await scan(Array(31).fill('red')))).rejects.toThrow(
+    'more than 30 pages',
+  );
+});
+
+test("a phone's 8160 × 6144 photo is stored smaller and upright", async () => {
+  const photo = await blank(8160, 6144)
+    .withMetadata({ orientation: 6 })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  const { fileRef } = await upload(server.radiologist, photo, 'PXL_0001.jpg');
+  const stored = await sharp(await server.radiologist.get(`/files/${fileRef}`)).metadata();
+  expect([stored.height, stored.width < 3100]).toEqual([4096, true]);
 });
 
 test('20 MB is stored, and one byte more is refused', async () => {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import type { Block } from '../../server/files/pdf/blocks';
 import { unprintableIn } from '../../server/files/pdf/fonts';
 import { renderPdf } from '../../server/files/pdf/renderPdf';
-import { pdfPages, pdfText } from '../support/pdf';
+import { pdfPages, pdfText, rightmostEdge } from '../support/pdf';
 
 const render = (...blocks: Block[]) =>
   renderPdf({ title: 'Sample', createdAt: '2027-03-08T12:00:00.000Z', blocks });
@@ -18,9 +18,31 @@ test('names in Latin, Greek and Cyrillic read back exactly, in both weights', as
 
 test('a character that the fonts lack is printed as its code, and explained', async () => {
   expect(await unprintableIn('Li 李李 😀')).toEqual(['李', '😀']);
-  const text = await pdfText(await render({ text: 'Dr 李\treads ≥ 40\r\nstudies 😀' }));
-  expect(text).toContain('Dr [U+674E] reads [U+2265] 40 studies [U+1F600]');
+  const text = await pdfText(await render({ text: 'Dr 李\treads 40\r\nstudies 𠮷 ש' }));
+  expect(text).toContain('Dr [U+674E] reads 40 studies [U+20BB7] [U+05E9]');
   expect(text).toContain('Unicode number');
+});
+
+test('mathematical signs, arrows and ticks print as they were written, wherever text goes', async () => {
+  const signs = 'STAT ≤ 30 min, ≥ 40 ≈ 8 ± 1 ≠ √2 ∞ → ← ↔ ⇒ ➔ ✓ ✔ ✗ ☑ ☐ ✅ ❌ ⚠ ① Ⅲ ▪ 😀.';
+  const text = await pdfText(
+    await render(
+      { heading: signs },
+      { text: signs.replace('✔', '✔\ufe0f') },
+      { facts: [['Terms', signs]] },
+      { table: { columns: [{ title: 'Work', align: 'right' }], rows: [[signs]] } },
+    ),
+  );
+  expect(text.split(signs)).toHaveLength(5);
+  expect(text).not.toContain('Unicode number');
+});
+
+test('no line of mixed fonts or unbroken letters passes the margin, and none is lost', async () => {
+  const texts = ['reads ≤ 30 ✅ → '.repeat(400), '⟹W'.repeat(300)];
+  const bytes = await render(...texts.map((text) => ({ text })));
+  expect(await rightmostEdge(bytes)).toBeLessThanOrEqual(612 - 54 + 1);
+  const printed = await pdfText(bytes);
+  expect([printed.match(/≤/g)!.length, printed.match(/⟹/g)!.length]).toEqual([400, 300]);
 });
 
 test('a table runs over pages with its header on each, and loses no row', async () => {

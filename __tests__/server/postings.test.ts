@@ -28,7 +28,7 @@ test.each([
   ['attachmentUrl', { attachmentUrl: 'javascript:alert(1)' }],
   ['attachmentUrl', { attachmentUrl: `example.org/${'a'.repeat(1985)}` }],
   ['descriptionText', { descriptionText: 'a'.repeat(20_001) }],
-  ['title', { title: 'a\u0000b' }],
+  ['title', { title: '\u0000' }],
 ])('a bad %s is refused at that field', async (field, changes) => {
   const { status, body } = await server.facility.call(
     'POST',

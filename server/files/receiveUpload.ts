@@ -2,10 +2,9 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
-import { maxFileBytes, tooLargeMessage, type FileInfo, type FileKind } from '@/types/files';
+import { maxFileBytes, tooLargeMessage, type FileInfo } from '@/types/files';
 import type { Actor } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
@@ -14,6 +13,7 @@ import { Problem } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { badFile, examineUpload } from './examineUpload';
 import { fileInfoColumns, ownerIdOf } from './files';
+import { storedName } from './storedName';
 import { files } from './tables';
 
 export const multipartLimits = { fileSize: maxFileBytes, files: 1, fields: 10, fieldSize: 1024 };
@@ -23,16 +23,6 @@ const howToSend = 'Send the file as multipart/form-data, in the field "file".';
 
 const tooLarge = (): Problem =>
   new Problem(413, tooLargeMessage, [{ field: 'file', message: tooLargeMessage }]);
-
-/** The name is the uploader's, but the ending always tells the truth. */
-function storedName(given: string, kind: FileKind): string {
-  // React Native percent-encodes the name of a form's file, and browsers do so with its quotes.
-  const stem = unescape(given)
-    .replace(/[\p{Cc}\p{Cf}\p{Cs}/\\]/gu, '')
-    .replace(/\.[a-z][a-z0-9]{1,3}$/i, '')
-    .trim();
-  return `${[...stem].slice(0, 120).join('') || 'File'}.${kind}`;
-}
 
 /** Streams the upload to a path, so that memory holds only a chunk. Gives its name. */
 async function spool(request: FastifyRequest, path: string): Promise<string> {

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { choices, email, id, instant, line, state, subspecialty, timeZone } from './fields';
+import { withoutMarks } from './visibleText';
 import { roles } from './vocabulary';
 
 /** Numbers are copied from cards and statements with spaces, dashes and invisible marks. */
 export function withoutSeparators(typed: string): string {
-  return typed.replace(/[\s\p{Dash}\p{Cf}]/gu, '');
+  return withoutMarks(typed).replace(/[\s\p{Dash}]/gu, '');
 }
 
 /** Stands for the name of someone who deleted their account. */

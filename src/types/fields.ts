@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { groupDigits } from './digits';
 import { stateCodes } from './states';
+import { visibleText, withoutMarks } from './visibleText';
 import { modalities, subspecialties, timeZones } from './vocabulary';
 
 /** A calendar day, as YYYY-MM-DD. Days sort and compare as text. */
@@ -8,16 +9,11 @@ export type Day = string;
 /** A moment, as an ISO string in UTC. */
 export type Instant = string;
 
-// PostgreSQL cannot store NUL or half of a surrogate pair, and no keyboard types the others.
-// oxlint-disable-next-line no-control-regex
-const unstorable = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
-
 export function text(maxLength: number, missing = 'Enter text here.'): z.ZodString {
   return z
     .string(missing)
-    .trim()
-    .max(maxLength, `Use at most ${groupDigits(maxLength)} characters.`)
-    .refine((value) => !unstorable.test(value), 'Remove the hidden control characters.');
+    .overwrite(visibleText)
+    .max(maxLength, `Use at most ${groupDigits(maxLength)} characters.`);
 }
 
 /** Required text on one line, such as a name or a title. */
@@ -44,7 +40,7 @@ export const cents = z.int('Give the amount in whole cents.');
 
 export const email = z
   .string('Enter an e-mail address.')
-  .trim()
+  .overwrite(withoutMarks)
   .toLowerCase()
   .max(254, 'Use at most 254 characters.')
   .check(z.email('Enter an e-mail address, such as name@example.com.'));

@@ -5,7 +5,7 @@ import { id } from './fields';
 export const maxFileBytes = 20 * 1024 * 1024;
 export const tooLargeMessage = 'That file is larger than 20 MB. Choose a smaller one.';
 
-/** What is stored. Photos of any other type become JPEG. */
+/** What is stored. Photos of any other type become JPEG, and a scan of several pages a PDF. */
 export const fileKinds = {
   pdf: { label: 'PDF', mimeType: 'application/pdf' },
   doc: { label: 'DOC', mimeType: 'application/msword' },

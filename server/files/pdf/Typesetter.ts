@@ -1,10 +1,14 @@
 import type { Block, Column, Table } from './blocks';
+import { widthOf, type LineBreaker, type Run } from './LineBreaker';
 
 export const margin = 54;
 const cellGap = 10;
 const rowPadding = 5;
 const headingHeight = 18;
 const firstLinesHeight = 60;
+/** Noto Sans's own, in parts of the size. Signs from other fonts stand on the same line. */
+const ascent = 1.069;
+const lineHeight = 1.362;
 const ruleColour = '#DFE5EC';
 
 const ink = '#0E1B2A';
@@ -30,16 +34,27 @@ interface Cell extends Required<Omit<Column, 'title'>> {
 export class Typesetter {
   constructor(
     private readonly doc: PDFKit.PDFDocument,
-    private readonly printable: (text: string) => string,
+    private readonly lineBreaker: LineBreaker,
   ) {}
 
   private get width(): number {
     return this.doc.page.width - 2 * margin;
   }
 
-  private styled(style: Style): PDFKit.PDFDocument {
-    const { font, size, colour } = styles[style];
-    return this.doc.font(font).fontSize(size).fillColor(colour);
+  private linesOf(text: string, style: Style, width: number): Run[][] {
+    return this.lineBreaker.linesOf(text, styles[style], width);
+  }
+
+  /** Leaves the page's cursor under the line. */
+  private line(runs: Run[], style: Style, left: number, top: number): void {
+    const { size, colour } = styles[style];
+    let x = left;
+    for (const { font, text, width } of runs) {
+      this.doc.font(font).fontSize(size).fillColor(colour);
+      this.doc.text(text, x, top + size * ascent, { lineBreak: false, baseline: 'alphabetic' });
+      x += width;
+    }
+    this.doc.y = top + size * lineHeight;
   }
 
   /** Starts a new page if this much does not fit, and says whether it did. */
@@ -50,14 +65,18 @@ export class Typesetter {
   }
 
   paragraph(text: string, style: Style, spaceAfter = 6): void {
-    this.styled(style).text(this.printable(text), margin, this.doc.y, { width: this.width });
+    for (const runs of this.linesOf(text, style, this.width)) {
+      this.makeRoom(styles[style].size * lineHeight);
+      this.line(runs, style, margin, this.doc.y);
+    }
     this.doc.y += spaceAfter;
   }
 
   private heightOf(cells: Cell[]): number {
     return Math.max(
-      ...cells.map(({ text, style, width }) =>
-        this.styled(style).heightOfString(this.printable(text), { width: width - cellGap }),
+      ...cells.map(
+        ({ text, style, width }) =>
+          this.linesOf(text, style, width - cellGap).length * styles[style].size * lineHeight,
       ),
     );
   }
@@ -66,8 +85,9 @@ export class Typesetter {
     const top = this.doc.y;
     let left = margin;
     for (const { text, style, width, align } of cells) {
-      const x = align === 'right' ? left + cellGap : left;
-      this.styled(style).text(this.printable(text), x, top, { width: width - cellGap, align });
+      this.doc.y = top;
+      for (const runs of this.linesOf(text, style, width - cellGap))
+        this.line(runs, style, align === 'right' ? left + width - widthOf(runs) : left, this.doc.y);
       left += width;
     }
     this.doc.y = top + height;
@@ -138,8 +158,9 @@ export class Typesetter {
     const { count } = this.doc.bufferedPageRange();
     for (let page = 0; page < count; page++) {
       this.doc.switchToPage(page);
-      const text = this.printable(`${title} · Page ${page + 1} of ${count}`);
-      this.styled('small').text(text, margin, this.doc.page.height - 40, { lineBreak: false });
+      const text = `${title} · Page ${page + 1} of ${count}`;
+      for (const runs of this.linesOf(text, 'small', Infinity))
+        this.line(runs, 'small', margin, this.doc.page.height - 40);
     }
   }
 }

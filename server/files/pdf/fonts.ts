@@ -2,62 +2,62 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Font } from 'fontkit';
 
-function readNotoSans(style: string): Buffer {
-  const path = `@expo-google-fonts/noto-sans/${style}/NotoSans_${style}.ttf`;
-  return readFileSync(createRequire(import.meta.url).resolve(path));
-}
+const fontFiles = {
+  regular: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
+  bold: '@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
+  signs: 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+  emoji: '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
+};
+export type FontName = keyof typeof fontFiles;
+export type Weight = 'regular' | 'bold';
 
-interface Fonts {
-  regular(): Font;
-  bold(): Font;
-  /** The two weights have the same characters. */
+/** DejaVu Sans also has Arabic and Hebrew, whose words would be set in the wrong order. */
+const sign = /[\u2000-\u2bff]|\p{Math}/u;
+
+interface Typeface {
+  open(): Font;
   has(character: string): boolean;
 }
+export type Fonts = Record<FontName, Typeface>;
 
 async function readFonts(): Promise<Fonts> {
   const { create } = await import('fontkit');
-  // Decoding the layout tables is most of a PDF's cost, so documents share those. They must not share
-  // a font, which remembers for each glyph the characters that it first stood for.
-  const opener = (style: string): (() => Font) => {
-    const bytes = readNotoSans(style);
-    const first = create(bytes);
+  function read(name: FontName): Typeface {
+    const bytes = readFileSync(createRequire(import.meta.url).resolve(fontFiles[name]));
+    const first = create(bytes) as Font;
+    // Decoding the layout tables is most of a PDF's cost, so documents share those. They must not
+    // share a font, which remembers for each glyph the characters that it first stood for.
     const shared = (table: string): PropertyDescriptor => ({
       get: () => Reflect.get(first, table),
     });
-    return () => Object.create(create(bytes), { GPOS: shared('GPOS'), GSUB: shared('GSUB') });
-  };
-  const regular = opener('400Regular');
-  const face = regular();
+    return {
+      open: () => Object.create(create(bytes), { GPOS: shared('GPOS'), GSUB: shared('GSUB') }),
+      has: (character) => first.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+    };
+  }
   return {
-    regular,
-    bold: opener('600SemiBold'),
-    has: (character) => face.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+    regular: read('regular'),
+    bold: read('bold'),
+    signs: read('signs'),
+    emoji: read('emoji'),
   };
 }
 
-let fonts: Promise<Fonts> | undefined;
+let loaded: Promise<Fonts> | undefined;
 
-/** Noto Sans covers Latin, Greek, Cyrillic and Devanagari. */
 export function loadFonts(): Promise<Fonts> {
-  return (fonts ??= readFonts());
+  return (loaded ??= readFonts());
 }
 
-/** The characters of a line of text that a PDF could not show as themselves, each once. */
-export async function unprintableIn(line: string): Promise<string[]> {
-  const { has } = await loadFonts();
-  return [...new Set(line.normalize())].filter((character) => !has(character));
+/** Noto Sans covers Latin, Greek, Cyrillic and Devanagari, alike in both weights. */
+export function fontFor(character: string, weight: Weight, fonts: Fonts): FontName | undefined {
+  if (fonts[weight].has(character)) return weight;
+  if (sign.test(character) && fonts.signs.has(character)) return 'signs';
+  return fonts.emoji.has(character) ? 'emoji' : undefined;
 }
 
-/** Writes each character that the fonts lack as its code, such as [U+674E], so none is lost. */
-export function printable(text: string, { has }: Fonts): string {
-  return text
-    .normalize()
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replaceAll('\t', '    ')
-    // pdfkit takes seconds to split a word of thousands of letters, so offer it breaks.
-    .replace(/[^ \n]{70}(?=[^ \n])/gu, '$&\u200b')
-    .replace(/[^\n -~]/gu, (character) => {
-      const code = (character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0');
-      return has(character) ? character : `[U+${code}]`;
-    });
+/** The characters of a name that Noto Sans lacks, each once. */
+export async function unprintableIn(name: string): Promise<string[]> {
+  const { regular } = await loadFonts();
+  return [...new Set(name.normalize())].filter((character) => !regular.has(character));
 }

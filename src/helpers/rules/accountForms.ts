@@ -3,6 +3,7 @@ import { radiologistDetails, radiologistProfile } from '@/types/accounts';
 import type { FieldError } from '@/types/contract';
 import { email } from '@/types/fields';
 import { invitedEmails } from '@/types/team';
+import { withoutMarks } from '@/types/visibleText';
 import { hasValidCheckDigit, npiCheckProblem } from './npi';
 
 /** The contract's NPI with its check digit, for the forms and the server alike. */
@@ -30,6 +31,7 @@ function splitAddresses(typed: string): string[] {
 export const typedAddresses = z
   .string()
   .max(5000, 'Use at most 5,000 characters.')
+  .overwrite(withoutMarks)
   .transform(splitAddresses)
   .superRefine((addresses, context) => {
     const mistyped = addresses.find((address) => !email.safeParse(address).success);

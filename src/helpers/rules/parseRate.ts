@@ -1,3 +1,4 @@
+import { withoutMarks } from '@/types/visibleText';
 import type { RateUnit } from '@/types/vocabulary';
 
 export type ParsedRate = { cents: number; unit?: RateUnit } | { problem: string };
@@ -38,11 +39,10 @@ function centsOf(digits: string, scale: string | undefined): ParsedRate {
 
 /** Reads a rate as people type or paste it. Digits go straight to cents, never through a float. */
 export function parseRate(typed: string): ParsedRate {
-  const text = typed
+  const text = withoutMarks(typed)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‐-―−]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
     .replace(/(?<=\d)['’](?=\d{3})/g, ',')
     .replace(/\s+/g, ' ')
     .trim();
