@@ -10,7 +10,11 @@ type Versions = Record<string, string>;
 type Locked = Record<string, { version: string; dependencies?: Versions; peer?: true }>;
 
 /** The server reads files from these, and imports nothing. */
-const fontPackages = ['@expo-google-fonts/noto-sans'];
+const fontPackages = [
+  '@expo-google-fonts/noto-sans',
+  '@expo-google-fonts/noto-emoji',
+  'dejavu-fonts-ttf',
+];
 /** Not bundled, so that npm fetches its binaries for the machine that installs it. */
 const nativePackage = 'sharp';
 
