@@ -18,6 +18,9 @@ export const bankFile = z.object({
 });
 export type BankFile = z.infer<typeof bankFile>;
 
+export const shownBankFile = bankFile.pick({ downloadedAt: true });
+export type ShownBankFile = z.infer<typeof shownBankFile>;
+
 export const hold = z.enum(['returned', 'noBankDetails', 'tooLarge']);
 export type Hold = z.infer<typeof hold>;
 
@@ -85,6 +88,10 @@ export const bankRoutes = {
     path: '/bank/files',
     summary: 'Puts the payouts that are due into a new NACHA file, and marks them sent',
     access: ['operator'],
+    body: z.object({
+      /** The sum due, as shown. No file is made if it has changed since. */
+      totalCents: cents.optional(),
+    }),
     response: bankFile,
   }),
   download: route({
@@ -101,6 +108,7 @@ export const bankRoutes = {
     summary: 'Voids a file that the bank rejected, and schedules its payouts again',
     access: ['operator'],
     params: byId,
+    shown: shownBankFile,
     response: bankFile,
   }),
   importReturns: route({

@@ -15,6 +15,11 @@ export interface RouteContract {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /**
+   * The values of its record that a write rests on. A caller may send them back as `shown` in the
+   * body, and the write then does nothing if any has changed.
+   */
+  shown?: z.ZodObject;
   /** For the rare body that may be larger than 256 KB. */
   maxBodyBytes?: number;
   /** Its body is multipart, with one field named `file`. */
@@ -30,9 +35,13 @@ export function route<const C extends RouteContract>(contract: C): C {
 
 type Part = 'params' | 'query' | 'body';
 /** What a caller passes to a route. */
-export type InputOf<C extends RouteContract> = { [P in Part & keyof C]: z.input<C[P]> };
+export type InputOf<C extends RouteContract> = { [P in Part & keyof C]: z.input<C[P]> } & {
+  shown?: ShownOf<C>;
+};
 /** What the handler receives, with defaults filled in. */
 export type ParsedInputOf<C extends RouteContract> = { [P in Part & keyof C]: z.output<C[P]> };
+/** The record that a write rests on, or more of it. */
+export type ShownOf<C extends RouteContract> = z.output<C['shown']>;
 export type ReplyOf<C extends RouteContract> = z.output<C['response']>;
 
 export const byId = z.object({ id });

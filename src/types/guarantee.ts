@@ -34,6 +34,9 @@ export const claim = z.object({
 });
 export type Claim = z.infer<typeof claim>;
 
+export const shownClaim = claim.pick({ status: true, wantsCredit: true });
+export type ShownClaim = z.infer<typeof shownClaim>;
+
 export const guarantee = z.object({
   placement,
   acceptedOn: day,
@@ -103,6 +106,7 @@ export const guaranteeRoutes = {
     access: ['operator'],
     params: byId,
     body: settlement,
+    shown: shownClaim,
     response: claim,
   }),
 };

@@ -72,6 +72,10 @@ const invoiceDetail = invoice.extend({
 });
 export type InvoiceDetail = z.infer<typeof invoiceDetail>;
 
+/** An issued invoice's amounts never change. */
+export const shownInvoice = invoice.pick({ status: true, paymentReference: true });
+export type ShownInvoice = z.infer<typeof shownInvoice>;
+
 export const payment = z.object({
   amountCents: cents,
   reference: line(140, "Enter the bank's reference or the check number."),
@@ -108,6 +112,7 @@ export const invoiceRoutes = {
     access: ['operator'],
     params: byId,
     body: payment,
+    shown: shownInvoice,
     response: invoice,
   }),
   takeBackPayment: route({
@@ -116,6 +121,7 @@ export const invoiceRoutes = {
     summary: 'Takes a payment back, until one of its payouts is in a bank file',
     access: ['operator'],
     params: byId,
+    shown: shownInvoice,
     response: invoice,
   }),
   listCancelledPlacements: route({
@@ -133,6 +139,7 @@ export const invoiceRoutes = {
     access: ['operator'],
     params: byId,
     body: z.object({ decision: placementDecision }),
+    shown: shownInvoice,
     response: invoice,
   }),
 };

@@ -37,6 +37,16 @@ export const moderatedFacility = z.object({
 });
 export type ModeratedFacility = z.infer<typeof moderatedFacility>;
 
+export const shownAdvert = moderatedPosting.omit({
+  id: true,
+  facilityName: true,
+  attachment: true,
+});
+export type ShownAdvert = z.infer<typeof shownAdvert>;
+
+export const shownSuspension = moderatedFacility.pick({ suspensionReason: true });
+export type ShownSuspension = z.infer<typeof shownSuspension>;
+
 const access = ['operator'] as const;
 
 export const moderationRoutes = {
@@ -63,6 +73,7 @@ export const moderationRoutes = {
     access,
     params: byId,
     body: moderationReason,
+    shown: shownAdvert,
     response: done,
   }),
   suspend: route({
@@ -72,6 +83,7 @@ export const moderationRoutes = {
     access,
     params: byId,
     body: moderationReason,
+    shown: shownSuspension,
     response: done,
   }),
   reinstate: route({
@@ -80,6 +92,7 @@ export const moderationRoutes = {
     summary: 'Lifts a suspension. Closed postings stay closed',
     access,
     params: byId,
+    shown: shownSuspension,
     response: done,
   }),
 };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, route } from './contract';
 import { cents, day, id, instant, text } from './fields';
-import { posting, rateCents, rateUnit } from './postings';
+import { posting, rateCents, rateUnit, shownJob } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 export const offerStatus = z.enum(['sent', 'accepted', 'declined', 'expired', 'withdrawn']);
@@ -28,6 +28,16 @@ export const offer = schedule.extend({
 });
 export type Offer = z.infer<typeof offer>;
 
+/** Where an application stands: its latest offer, and the job as posted. */
+export const shownHiring = z.object({
+  offer: schedule.extend({ id, rateCents, rateUnit, status: offerStatus }).nullable(),
+  job: shownJob,
+});
+export type ShownHiring = z.infer<typeof shownHiring>;
+
+/** For a step that turns down an offer or an application, whatever the job now says. */
+export const shownOffer = shownHiring.pick({ offer: true });
+
 const maxTermsLength = 5000;
 const maxDeclineReasonLength = 500;
 
@@ -50,6 +60,7 @@ export const offerRoutes = {
     access: ['facility'],
     params: byId,
     body: newOffer,
+    shown: shownHiring,
     response: offer,
   }),
   revise: route({
@@ -59,6 +70,7 @@ export const offerRoutes = {
     access: ['facility'],
     params: byId,
     body: newOffer,
+    shown: shownHiring,
     response: offer,
   }),
   withdraw: route({
@@ -67,6 +79,7 @@ export const offerRoutes = {
     summary: 'Withdraws a live offer, at no cost',
     access: ['facility'],
     params: byId,
+    shown: shownOffer,
     response: offer,
   }),
   postLeftoverDays: route({
@@ -75,6 +88,7 @@ export const offerRoutes = {
     summary: 'Publishes the job again, once, for the days that an accepted offer leaves open',
     access: ['facility'],
     params: byId,
+    shown: shownHiring,
     response: posting,
   }),
   accept: route({
@@ -83,6 +97,7 @@ export const offerRoutes = {
     summary: 'Accepts an offer: makes the agreement, takes an opening and bills a placement',
     access: ['radiologist'],
     params: byId,
+    shown: shownHiring,
     response: agreement,
   }),
   decline: route({
@@ -92,6 +107,7 @@ export const offerRoutes = {
     access: ['radiologist'],
     params: byId,
     body: z.object({ reason: text(maxDeclineReasonLength).optional() }),
+    shown: shownOffer,
     response: offer,
   }),
 };

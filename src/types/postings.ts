@@ -152,6 +152,21 @@ export const jobSummary = posting.pick({
 });
 export type JobSummary = z.infer<typeof jobSummary>;
 
+/** The terms on which someone applies, offers or accepts. */
+export const shownJob = jobSummary.omit({
+  id: true,
+  title: true,
+  facilityName: true,
+  subspecialties: true,
+  status: true,
+});
+export type ShownJob = z.infer<typeof shownJob>;
+
+export const shownPosting = shownJob.extend(
+  posting.pick({ title: true, status: true, openingsTaken: true, revision: true }).shape,
+);
+export type ShownPosting = z.infer<typeof shownPosting>;
+
 export const ownPosting = jobSummary.extend({
   applicantCount: z.int(),
   /** Those who applied since anyone at the facility last looked. */
@@ -205,6 +220,7 @@ export const postingRoutes = {
     summary: 'Closes a posting and withdraws its offers',
     access: ['facility'],
     params: byId,
+    shown: shownPosting,
     response: posting,
   }),
   duplicate: route({
@@ -214,6 +230,7 @@ export const postingRoutes = {
     access: ['facility'],
     params: byId,
     body: newDates,
+    shown: shownPosting,
     response: posting,
   }),
   repost: route({
@@ -231,6 +248,7 @@ export const postingRoutes = {
     summary: 'Deletes a posting that was never published',
     access: ['facility'],
     params: byId,
+    shown: shownPosting,
     response: done,
   }),
   markApplicantsSeen: route({

@@ -27,3 +27,13 @@ export interface RemoteList<Item> extends Remote<Item[]> {
   hasMore: boolean;
   loadMore(): void;
 }
+
+/** A record that a step is bound to. */
+export interface Seen<Shown> {
+  /** As the user last saw it. */
+  record: Shown;
+  /** What has changed since, a line each. */
+  changes: string[];
+  /** Takes the changes as seen. */
+  accept(): void;
+}

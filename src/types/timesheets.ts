@@ -65,6 +65,17 @@ export const timesheetEntry = z.object({
 });
 export type TimesheetEntry = z.infer<typeof timesheetEntry>;
 
+export const shownEntry = timesheetEntry.pick({
+  workDate: true,
+  hours: true,
+  reads: true,
+  shifts: true,
+  note: true,
+  status: true,
+  disputeReason: true,
+});
+export type ShownEntry = z.infer<typeof shownEntry>;
+
 const badVersion = "Use the entry's version, unchanged.";
 const version = z.int32(badVersion);
 /** With a version, the write is refused if the entry was corrected after it was shown. */
@@ -139,6 +150,7 @@ export const timesheetRoutes = {
     summary: 'Corrects an open entry and submits it again',
     access: ['radiologist'],
     body: newEntry,
+    shown: shownEntry,
   }),
   remove: route({
     method: 'DELETE',
@@ -146,6 +158,7 @@ export const timesheetRoutes = {
     summary: 'Deletes an open entry',
     access: ['radiologist'],
     params: byId,
+    shown: shownEntry,
     response: done,
   }),
   confirm: route({
@@ -154,6 +167,7 @@ export const timesheetRoutes = {
     summary: 'Confirms a submitted or disputed entry, for good',
     access: ['facility'],
     body: asShown,
+    shown: shownEntry,
   }),
   confirmAll: route({
     method: 'POST',
@@ -174,6 +188,7 @@ export const timesheetRoutes = {
     summary: 'Disputes a submitted entry, which keeps it off invoices',
     access: ['facility'],
     body: withReason,
+    shown: shownEntry,
   }),
   decide: route({
     ...entryWrite,
@@ -181,5 +196,6 @@ export const timesheetRoutes = {
     summary: 'Confirms or rejects an entry that is still open thirty days after its month ended',
     access: ['operator'],
     body: decision,
+    shown: shownEntry,
   }),
 };

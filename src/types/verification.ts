@@ -28,6 +28,9 @@ const ownItem = packetItem.extend({
 });
 export type OwnItem = z.infer<typeof ownItem>;
 
+export const shownItem = ownItem.pick({ status: true, expiresOn: true });
+export type ShownItem = z.infer<typeof shownItem>;
+
 const ownPacket = z.object({ status: packetStatus, items: z.array(ownItem) });
 export type OwnPacket = z.infer<typeof ownPacket>;
 
@@ -106,6 +109,7 @@ export const packetRoutes = {
     path: '/packet/licences/:id',
     summary: 'Removes a state and its licence',
     params: byId,
+    shown: shownItem,
   }),
   recheckNpi: route({
     ...own,

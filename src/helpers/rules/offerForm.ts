@@ -5,9 +5,11 @@ import { newOffer, type NewOffer } from '@/types/offers';
 import { schedule, type Schedule } from '@/types/schedule';
 import { plusDays } from '../calendar/days';
 import { formatAmount } from '../format/money';
+import { formatSchedule } from '../format/schedule';
 import { currentOffer } from './applications';
 import { estimateOf, quantityOn, type PricedWork } from './estimate';
 import { fieldErrorsOf, type Reading } from './formReading';
+import { overlapOf } from './offerDays';
 import { offerErrors, offerFeeCents, scheduleFrom } from './offers';
 import { isWorkDay, scheduleOf, workDays } from './schedule';
 import { readTypedNumber } from './typedNumber';
@@ -20,6 +22,8 @@ export const offerForm = z.object({
   schedule: schedule.nullable(),
   expectedQuantity: z.string(),
   terms: z.string(),
+  /** The posting that the form follows. A form kept by an earlier release lacks it. */
+  posted: z.object({ dates: schedule, terms: z.string(), hasMoved: z.boolean() }).optional(),
 });
 export type OfferForm = z.infer<typeof offerForm>;
 
@@ -41,14 +45,36 @@ export function suggestedQuantity(dates: Schedule | null, work: PricedWork): str
 
 /** A further offer starts from the one before it, and a first from the posting. */
 export function offerFormFor(application: ApplicationDetail, today: Day): OfferForm {
+  const { job, postedTerms } = application;
   const earlier = currentOffer(application);
-  const work = earlier ?? application.job;
-  const dates = remainingSchedule(work, today) ?? remainingSchedule(application.job, today);
+  // An offer that is over lends its dates only while the posting still has some of them.
+  const work = earlier && (earlier.status === 'sent' || overlapOf(earlier, job)) ? earlier : job;
+  const dates = remainingSchedule(work, today) ?? remainingSchedule(job, today);
   return {
-    rate: formatAmount(work.rateCents),
+    rate: formatAmount((earlier ?? job).rateCents),
     schedule: dates,
     expectedQuantity: suggestedQuantity(dates, work),
-    terms: earlier?.terms ?? application.postedTerms,
+    terms: earlier?.terms ?? postedTerms,
+    posted: { dates: scheduleOf(job), terms: postedTerms, hasMoved: false },
+  };
+}
+
+/** A half-typed offer once its posting has been edited, or null if there is nothing to follow. */
+export function followPosting(
+  form: OfferForm,
+  { job, postedTerms }: ApplicationDetail,
+  today: Day,
+): OfferForm | null {
+  const { posted } = form;
+  if (!posted) return null;
+  const hasMoved = formatSchedule(posted.dates) !== formatSchedule(job);
+  if (!hasMoved && posted.terms === postedTerms) return null;
+  const dates = remainingSchedule(job, today);
+  return {
+    ...form,
+    ...(hasMoved && { schedule: dates, expectedQuantity: suggestedQuantity(dates, job) }),
+    terms: form.terms === posted.terms ? postedTerms : form.terms,
+    posted: { dates: scheduleOf(job), terms: postedTerms, hasMoved: hasMoved || posted.hasMoved },
   };
 }
 

@@ -1,11 +1,13 @@
-import type { Day } from '@/types/fields';
-import type { Posting } from '@/types/postings';
-import { modalityLabels, typeLabels, workModeLabels } from '../format/labels';
+import type { ShownHiring } from '@/types/offers';
+import type { Posting, ShownJob, ShownPosting } from '@/types/postings';
+import { modalityLabels, postingStatusLabels, typeLabels, workModeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
-import { formatSchedule } from '../format/schedule';
+import { offerStatusLabels } from '../format/offer';
+import { formatSchedule, formatShortSpan } from '../format/schedule';
+import { changesIn, type Changes } from './changes';
 import { formatPlace, joinFacts } from './job';
 
-const terms: Record<string, (job: Posting, today: Day) => string> = {
+export const jobChanges = changesIn<ShownJob & Partial<Pick<Posting, 'modalities'>>>({
   Rate: (job) => formatRate(job.rateCents, job.rateUnit),
   Type: (job) => typeLabels[job.type],
   'Shift length': (job) => (job.shiftHours ? formatCount(job.shiftHours, 'hour') : 'not stated'),
@@ -13,17 +15,42 @@ const terms: Record<string, (job: Posting, today: Day) => string> = {
   'Expected work': ({ expectedQuantity, rateUnit }) =>
     expectedQuantity ? formatCount(expectedQuantity, rateUnit) : 'not stated',
   Place: (job) => joinFacts(formatPlace(job), workModeLabels[job.workMode]),
-  Modalities: (job) =>
-    job.modalities
+  Modalities: ({ modalities = [] }) =>
+    modalities
       .map((modality) => modalityLabels[modality])
       .sort()
       .join(', '),
+});
+
+const standingChanges = changesIn<ShownPosting>({
+  Title: ({ title }) => title,
+  Status: ({ status }) => postingStatusLabels[status],
+  Hired: ({ openingsTaken }) => String(openingsTaken),
+});
+
+/** As its own facility sees it, for whom every edit counts. */
+export const postingChanges: Changes<ShownPosting> = (was, now, today) => {
+  const named = [...jobChanges(was, now, today), ...standingChanges(was, now)];
+  return named.length === 0 && was.revision !== now.revision
+    ? ['Its description or other details were edited']
+    : named;
 };
 
-/** "Rate: now $280/hour, was $300/hour", for each term that differs. */
-export function formatJobChanges(before: Posting, after: Posting, today: Day): string[] {
-  return Object.entries(terms).flatMap(([name, format]) => {
-    const [was, now] = [format(before, today), format(after, today)];
-    return was === now ? [] : [`${name}: now ${now}, was ${was}`];
-  });
-}
+const offerChanges = changesIn<ShownHiring>({
+  Offer: ({ offer }, today) =>
+    offer
+      ? `${formatRate(offer.rateCents, offer.rateUnit)} (${formatShortSpan(offer, today)}, ${offerStatusLabels[offer.status].toLowerCase()})`
+      : 'none',
+});
+
+/** An application's latest offer, and the job as posted. */
+export const hiringChanges: Changes<ShownHiring> = (was, now, today) => {
+  const named = offerChanges(was, now, today);
+  const isRevised = named.length === 0 && was.offer?.id !== now.offer?.id;
+  return [
+    ...(isRevised ? ['The offer was revised, at the same rate'] : named),
+    ...jobChanges(was.job, now.job, today).map(
+      (line) => `Posted ${line[0]?.toLowerCase()}${line.slice(1)}`,
+    ),
+  ];
+};

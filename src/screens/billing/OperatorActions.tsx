@@ -24,7 +24,11 @@ export function PaymentAction({
       confirmLabel: 'Take back',
       isDestructive: true,
     });
-    if (isSure) report(await takeBackPayment({ params: { id: invoice.id } }), 'Payment taken back');
+    if (isSure)
+      report(
+        await takeBackPayment({ params: { id: invoice.id }, shown: invoice }),
+        'Payment taken back',
+      );
   }
 
   return invoice.status === 'open' ? (
@@ -64,7 +68,10 @@ export function PlacementDecisions({ invoice }: { invoice: Invoice }): ReactNode
   async function choose(decision: PlacementDecision): Promise<void> {
     const { label, message, done } = choices[decision];
     if (await confirm({ title: `${label}?`, message, confirmLabel: 'Confirm' }))
-      report(await decide({ params: { id: invoice.id }, body: { decision } }), done);
+      report(
+        await decide({ params: { id: invoice.id }, body: { decision }, shown: invoice }),
+        done,
+      );
   }
 
   const forgiving = invoice.status === 'paid' ? 'credit' : 'void';

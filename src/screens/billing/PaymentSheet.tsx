@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Sheet } from '@/components/primitives/Sheet';
 import { SumRow } from '@/components/primitives/SumRow';
 import { TextField } from '@/components/primitives/TextField';
 import { paymentFieldNames, readPaymentForm, type PaymentForm } from '@/helpers/rules/paymentForm';
+import { invoiceChanges } from '@/helpers/wording/recordChanges';
 import { useRecordPayment } from '@/hooks/billing';
 import { readingResolver, showFailure } from '@/hooks/forms';
+import { useSeen } from '@/hooks/seen';
 import type { SheetControl } from '@/hooks/sheet';
 import type { Invoice, Payment } from '@/types/invoices';
 
@@ -23,9 +26,10 @@ export function PaymentSheet({
 }): ReactNode {
   const recordPayment = useRecordPayment();
   const { toast } = useFeedback();
+  const seen = useSeen(invoice, invoiceChanges, sheet.isOpen);
   const form = useForm({ resolver, defaultValues: { amount: '', reference: '' } });
   const submit = form.handleSubmit(async (body) => {
-    const { error } = await recordPayment({ params: { id: invoice.id }, body });
+    const { error } = await recordPayment({ params: { id: invoice.id }, body, shown: seen.record });
     if (error) return showFailure(form, error, paymentFieldNames);
     toast(invoice.lineTotalCents > 0 ? 'Payment recorded, payouts scheduled' : 'Payment recorded');
     sheet.finish();
@@ -36,7 +40,11 @@ export function PaymentSheet({
     <Sheet
       title={`Payment of ${invoice.number}`}
       onClose={sheet.close}
-      footer={<SubmitButton control={form.control} label="Record payment" onPress={submit} />}
+      footer={
+        <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
+          <SubmitButton control={form.control} label="Record payment" onPress={submit} />
+        </IfUnchanged>
+      }
     >
       <SumRow label={`Due from ${invoice.facilityName}`} cents={invoice.totalCents} />
       <Bound control={form.control} name="amount">

@@ -6,10 +6,10 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { TextField } from '@/components/primitives/TextField';
 import { formatCount } from '@/helpers/format/money';
-import { formatJobChanges } from '@/helpers/wording/jobChanges';
-import { useToday } from '@/hooks/account';
+import { jobChanges } from '@/helpers/wording/jobChanges';
 import { useApply } from '@/hooks/hiring';
 import { useRememberedText } from '@/hooks/remembered';
+import { useSeen } from '@/hooks/seen';
 import { maxNoteLength, newApplication } from '@/types/applications';
 import type { Job } from '@/types/feed';
 import { closedMessage, JobChanges } from './JobNews';
@@ -22,14 +22,10 @@ interface Props {
 
 export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
   const apply = useApply();
-  const today = useToday();
   const { toast } = useFeedback();
   const [note = '', setNote] = useRememberedText(`application note/${job.id}`);
   const [refusal, setRefusal] = useState<{ job: Job; message: string }>();
-  // Terms that arrive just before a tap on Send must not be agreed to by that tap.
-  const [agreed, setAgreed] = useState(job);
-  const hasNewTerms =
-    agreed.termsVersion !== job.termsVersion || formatJobChanges(agreed, job, today).length > 0;
+  const seen = useSeen(job, jobChanges);
   const closed = closedMessage(job);
   const noteProblem = newApplication.shape.note.safeParse(note).error?.issues[0]?.message;
   const room = maxNoteLength - note.trim().length;
@@ -38,7 +34,8 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
   async function send(): Promise<void> {
     const { error } = await apply({
       params: { id: job.id },
-      body: { note, termsVersion: agreed.termsVersion },
+      body: { note, termsVersion: seen.record.termsVersion },
+      shown: seen.record,
     });
     if (error) return setRefusal({ job, message: error.message });
     setNote('');
@@ -48,8 +45,9 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
 
   const footer = closed ? (
     <Notice tone="warning" message={closed} />
-  ) : hasNewTerms ? (
-    <Button key="agree" label="Continue with the new terms" onPress={() => setAgreed(job)} />
+  ) : seen.changes.length > 0 ? (
+    // The changes themselves are listed above, from when the job was first opened.
+    <Button key="agree" label="Continue with the new terms" onPress={seen.accept} />
   ) : (
     <>
       <Notice tone="danger" message={refusal?.job === job && refusal.message} />

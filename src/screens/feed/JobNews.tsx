@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { ChangeNotice } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
-import { Text } from '@/components/primitives/Text';
 import { stateNames } from '@/helpers/format/stateNames';
 import { changedTerms } from '@/helpers/rules/postings';
-import { formatJobChanges } from '@/helpers/wording/jobChanges';
+import { jobChanges } from '@/helpers/wording/jobChanges';
 import { useToday } from '@/hooks/account';
 import type { Job } from '@/types/feed';
 
@@ -13,17 +13,14 @@ export function closedMessage({ status }: Job): string | false {
 
 /** What the facility has changed since `firstSeen` was on screen. */
 export function JobChanges({ firstSeen, job }: { firstSeen: Job; job: Job }): ReactNode {
-  const changes = formatJobChanges(firstSeen, job, useToday());
+  const changes = jobChanges(firstSeen, job, useToday());
   if (job.status !== 'open' || changedTerms(firstSeen, job).length === 0) return null;
   const what = changes.length > 0 ? 'terms' : 'details';
   return (
-    <Notice tone="warning" message={`This job's ${what} changed while you were reading.`}>
-      {changes.map((change) => (
-        <Text key={change} variant="small">
-          {change}
-        </Text>
-      ))}
-    </Notice>
+    <ChangeNotice
+      message={`This job's ${what} changed while you were reading.`}
+      changes={changes}
+    />
   );
 }
 

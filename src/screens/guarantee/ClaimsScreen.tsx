@@ -33,7 +33,10 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
 
   async function settle(as: Settlement): Promise<void> {
     if (await confirm(questions[as]))
-      report(await settleClaim({ params: { id }, body: { status: as } }), 'Claim settled');
+      report(
+        await settleClaim({ params: { id }, body: { status: as }, shown: claim }),
+        'Claim settled',
+      );
   }
 
   return (

@@ -38,7 +38,7 @@ function Decisions({ application }: { application: ApplicationDetail }): ReactNo
       isDestructive: true,
     };
     if (await confirm(question))
-      report(await rejectApplicant({ params: { id } }), 'Applicant declined');
+      report(await rejectApplicant({ params: { id }, shown: application }), 'Applicant declined');
   }
 
   async function withdraw(offerId: string): Promise<void> {
@@ -49,7 +49,10 @@ function Decisions({ application }: { application: ApplicationDetail }): ReactNo
       isDestructive: true,
     };
     if (await confirm(question))
-      report(await withdrawOffer({ params: { id: offerId } }), 'You withdrew the offer');
+      report(
+        await withdrawOffer({ params: { id: offerId }, shown: application }),
+        'You withdrew the offer',
+      );
   }
 
   return (

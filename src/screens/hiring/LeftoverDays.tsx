@@ -38,7 +38,9 @@ export function LeftoverDays({ application }: { application: ApplicationDetail }
           kind="secondary"
           label={`Post at ${formatRate(job.rateCents, job.rateUnit)}`}
           spokenLabel={`Post at ${formatRate(job.rateCents, job.rateUnit)}: the days left over`}
-          onPress={async () => report(await postDays({ params: { id: offer.id } }), 'Published')}
+          onPress={async () =>
+            report(await postDays({ params: { id: offer.id }, shown: application }), 'Published')
+          }
           needsConnection
         />
       )}

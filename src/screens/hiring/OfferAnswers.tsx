@@ -4,8 +4,10 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Row } from '@/components/primitives/Stack';
 import { formatCount, formatRate } from '@/helpers/format/money';
 import { formatPaymentOrder } from '@/helpers/format/offer';
+import { hiringChanges } from '@/helpers/wording/jobChanges';
 import { useAcceptOffer, useDeclineOffer } from '@/hooks/hiring';
 import { useGo } from '@/hooks/navigation';
+import { useSeen } from '@/hooks/seen';
 import { useSheet } from '@/hooks/sheet';
 import type { ApplicationDetail } from '@/types/applications';
 import { offerRoutes, type Offer } from '@/types/offers';
@@ -16,21 +18,27 @@ interface Props {
   offer: Offer;
 }
 
-function DeclineButton({ offer }: Pick<Props, 'offer'>): ReactNode {
+function DeclineButton({ application, offer }: Props): ReactNode {
   const declineOffer = useDeclineOffer();
   const sheet = useSheet<true>();
+  const seen = useSeen({ ...application, offer }, hiringChanges, sheet.isOpen);
+  const shown = seen.record;
   return (
     <>
       <Button kind="secondary" label="Decline" onPress={() => sheet.open(true)} needsConnection />
       {sheet.subject && (
         <ReasonSheet
           sheet={sheet}
+          seen={seen}
           title="Decline this offer?"
+          message={`You are offered ${formatRate(shown.offer.rateCents, shown.offer.rateUnit)}.`}
           rule={offerRoutes.decline.body.shape.reason.unwrap()}
           hint="The facility sees it, and can send you another offer."
           confirmLabel="Decline offer"
           success="You declined the offer"
-          send={(reason) => declineOffer({ params: { id: offer.id }, body: { reason } })}
+          send={(reason) =>
+            declineOffer({ params: { id: shown.offer.id }, body: { reason }, shown })
+          }
         />
       )}
     </>
@@ -53,14 +61,14 @@ export function OfferAnswers({ application, offer }: Props): ReactNode {
       .filter(Boolean)
       .join('\n\n');
     if (!(await confirm({ title: 'Accept this offer?', message, confirmLabel: 'Accept' }))) return;
-    const outcome = await acceptOffer({ params: { id: offer.id } });
+    const outcome = await acceptOffer({ params: { id: offer.id }, shown: application });
     report(outcome, 'You accepted the offer');
     if (outcome.data) go.to('Agreement', { id: outcome.data.id });
   }
 
   return (
     <Row>
-      <DeclineButton offer={offer} />
+      <DeclineButton application={application} offer={offer} />
       {radiologist.packetStatus === 'verified' ? (
         <Button grows label="Accept offer" onPress={accept} needsConnection />
       ) : (

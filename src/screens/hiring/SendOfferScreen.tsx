@@ -1,22 +1,31 @@
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { ApplicantHeading } from '@/components/hiring/Applicant';
 import { OfferDeadline, OfferFields } from '@/components/hiring/OfferFields';
 import { TypedCost, TypedFeeLine } from '@/components/hiring/OfferPrice';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { liveOffer, whyNoOffer } from '@/helpers/rules/applications';
 import { workFieldNames } from '@/helpers/rules/formReading';
-import { offerForm, offerFormFor, readOfferForm, type OfferForm } from '@/helpers/rules/offerForm';
+import {
+  followPosting,
+  offerForm,
+  offerFormFor,
+  readOfferForm,
+  type OfferForm,
+} from '@/helpers/rules/offerForm';
+import { hiringChanges } from '@/helpers/wording/jobChanges';
 import { questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useApplication, useReviseOffer, useSendOffer } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useReturnTo } from '@/hooks/returnTo';
+import { useSeen } from '@/hooks/seen';
 import { useStoredForm } from '@/hooks/storedForm';
 import type { ApplicationDetail } from '@/types/applications';
 
@@ -35,17 +44,22 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
       workFieldNames,
     ),
   });
-  const { control } = form;
+  const { control, getValues, reset } = form;
 
-  // An offer that goes out while this form is open is never revised unseen.
-  const [seenOfferId] = useState(application.offer?.id ?? 'first');
+  const [storedAs] = useState(`offer/${id}/${application.offer?.id ?? 'first'}`);
+  const forget = useStoredForm(form, storedAs, offerForm);
+  const posted = useWatch({ control, name: 'posted' });
+  useEffect(() => {
+    const followed = posted && followPosting(getValues(), application, today);
+    if (followed) reset(followed, { keepDefaultValues: true });
+  }, [application, getValues, posted, reset, today]);
+
+  // Its own offer is no news to a form that has just sent it.
   const [isSent, setIsSent] = useState(false);
-  const live = liveOffer(application);
-  const revised = live?.id === seenOfferId ? live : null;
-  const obstacle =
-    whyNoOffer(application) ??
-    (live && !revised ? 'An offer has gone to them since you opened this form.' : null);
-  const forget = useStoredForm(form, `offer/${id}/${seenOfferId}`, offerForm);
+  const seen = useSeen(application, hiringChanges, !isSent);
+  const shown = seen.record;
+  const revised = isSent ? null : liveOffer(shown);
+  const obstacle = whyNoOffer(application);
 
   const submit = form.handleSubmit(async (offer) => {
     for (const question of questionsBeforeOffer(application, offer.rateCents)) {
@@ -53,8 +67,8 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
     }
     const body = { ...offer, confirmLowerRate: offer.rateCents < job.rateCents };
     const { error } = await (revised
-      ? reviseOffer({ params: { id: revised.id }, body })
-      : sendOffer({ params: { id }, body }));
+      ? reviseOffer({ params: { id: revised.id }, body, shown })
+      : sendOffer({ params: { id }, body, shown }));
     if (error) return showFailure(form, error, workFieldNames);
     setIsSent(true);
     toast(revised ? 'Your revised offer is on its way' : 'Your offer is on its way');
@@ -79,18 +93,25 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
             <Button kind="secondary" label="See the applicant" onPress={showApplicant} />
           </>
         ) : (
-          <>
+          <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
             <TypedFeeLine control={control} application={application} />
             <SubmitButton
               control={control}
               label={revised ? 'Send revised offer' : 'Send offer'}
               onPress={submit}
             />
-          </>
+          </IfUnchanged>
         )
       }
     >
       <ApplicantHeading application={application} caption={job.title} />
+      <Notice
+        tone="warning"
+        message={
+          posted?.hasMoved &&
+          'The posting has moved since you began this offer, so its dates are now the new ones.'
+        }
+      />
       <OfferFields form={form} application={application} today={today} />
     </Screen>
   );

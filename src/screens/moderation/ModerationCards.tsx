@@ -8,6 +8,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatCount } from '@/helpers/format/money';
+import { advertChanges, suspensionChanges } from '@/helpers/wording/recordChanges';
 import { useReinstate, useSuspend, useTakeDown } from '@/hooks/moderation';
 import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
 import { JobAttachment } from '../postings/JobAttachment';
@@ -36,11 +37,13 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
         <Rate rateCents={rateCents} rateUnit={rateUnit} />
         <ReasonedAction
           key={id}
+          record={posting}
+          describe={advertChanges}
           verb="Take down"
           subject={title}
           consequence="The posting closes for good, its open offers are withdrawn, and its applicants are told."
           success="Posting taken down"
-          act={(body) => takeDown({ params: { id }, body })}
+          act={(input) => takeDown({ params: { id }, ...input })}
         />
       </Row>
       <Text variant="heading">{title}</Text>
@@ -66,16 +69,20 @@ export function FacilityCard({ facility }: { facility: ModeratedFacility }): Rea
             label="Reinstate"
             spokenLabel={`Reinstate: ${name}`}
             needsConnection
-            onPress={async () => report(await reinstate({ params: { id } }), 'Suspension lifted')}
+            onPress={async () =>
+              report(await reinstate({ params: { id }, shown: facility }), 'Suspension lifted')
+            }
           />
         ) : (
           <ReasonedAction
             key={id}
+            record={facility}
+            describe={suspensionChanges}
             verb="Suspend"
             subject={name}
             consequence="Its open postings close, and it cannot publish, send offers or messages, or open documents. Timesheets and invoices go on."
             success="Facility suspended"
-            act={(body) => suspend({ params: { id }, body })}
+            act={(input) => suspend({ params: { id }, ...input })}
           />
         )}
       </Row>

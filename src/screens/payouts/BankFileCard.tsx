@@ -44,7 +44,8 @@ export function BankFileCard({ file }: { file: BankFile }): ReactNode {
       confirmLabel: 'Void file',
       isDestructive: true,
     });
-    if (isSure) report(await voidFile({ params }), 'File voided, payouts scheduled again');
+    if (isSure)
+      report(await voidFile({ params, shown: file }), 'File voided, payouts scheduled again');
   }
 
   return (

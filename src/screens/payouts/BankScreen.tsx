@@ -36,7 +36,8 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
       message: `The file holds ${payouts}, dated the next banking day, and the radiologists are told. The payments behind them can no longer be taken back. Download it and send it to the bank today.`,
       confirmLabel: 'Make file',
     });
-    if (isSure && report(await makeFile({}), 'Bank file made')) onMade();
+    const body = { totalCents: due.dueCents };
+    if (isSure && report(await makeFile({ body }), 'Bank file made')) onMade();
   }
 
   return (

@@ -5,15 +5,18 @@ import * as z from 'zod';
 import { Bound, FormFailure } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
 import { showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
-import type { Outcome } from '@/types/remote';
+import type { Outcome, Seen } from '@/types/remote';
 
 interface Props<Reply> {
   sheet: SheetControl;
+  /** The record that the step is bound to, if it can change while the sheet is open. */
+  seen?: Seen<unknown>;
   title: string;
   /** What follows from the step. */
   message?: string;
@@ -50,7 +53,7 @@ export function ReasonSheet<Reply>({ sheet, rule, ...props }: Props<Reply>): Rea
       title={props.title}
       onClose={sheet.close}
       footer={
-        <>
+        <IfUnchanged seen={props.seen} onContinue={() => form.clearErrors('root')}>
           <FormFailure control={form.control} />
           <Button
             kind={props.isDestructive ? 'danger' : 'primary'}
@@ -58,7 +61,7 @@ export function ReasonSheet<Reply>({ sheet, rule, ...props }: Props<Reply>): Rea
             onPress={submit}
             needsConnection
           />
-        </>
+        </IfUnchanged>
       }
     >
       {props.message ? <Text>{props.message}</Text> : null}

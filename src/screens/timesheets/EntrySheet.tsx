@@ -55,7 +55,7 @@ export function EntrySheet({ agreement, today, entry, logged, sheet, onSaved }: 
 
   const submit = form.handleSubmit(async (body) => {
     const { data, error } = await (entry
-      ? correct({ params: { id: entry.id }, body })
+      ? correct({ params: { id: entry.id }, body, shown: entry })
       : add({ params: { id: agreement.id }, body }));
     if (error) return showFailure(form, error);
     toast(`Sent to ${agreement.facilityName} to confirm`);

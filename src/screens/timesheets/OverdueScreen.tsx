@@ -36,7 +36,9 @@ function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl
       confirmLabel={`${verb} entry`}
       success={success}
       isDestructive={outcome === 'reject'}
-      send={(reason) => decide({ params: { id }, body: { outcome, reason, version } })}
+      send={(reason) =>
+        decide({ params: { id }, body: { outcome, reason, version }, shown: entry })
+      }
     />
   );
 }

@@ -26,7 +26,7 @@ export function OwnEntryButtons({
       isDestructive: true,
     };
     if (await confirm(question))
-      report(await deleteEntry({ params: { id: entry.id } }), 'Entry deleted');
+      report(await deleteEntry({ params: { id: entry.id }, shown: entry }), 'Entry deleted');
   }
 
   if (!allows(entryTransitions.correct, entry.status)) return null;

@@ -36,7 +36,10 @@ export function ReviewButtons({
       confirmLabel: 'Confirm entry',
     };
     if (await confirm(question))
-      report(await confirmEntry({ params: { id }, body: { version } }), 'Entry confirmed');
+      report(
+        await confirmEntry({ params: { id }, body: { version }, shown: entry }),
+        'Entry confirmed',
+      );
   }
 
   return (
@@ -71,7 +74,7 @@ export function DisputeSheet({ sheet }: { sheet: SubjectSheet<TimesheetEntry> })
       message={`${entry.radiologistName} sees your reason. The entry stays off your invoices until it is confirmed.`}
       confirmLabel="Dispute entry"
       success="Entry disputed"
-      send={(reason) => dispute({ params: { id }, body: { reason, version } })}
+      send={(reason) => dispute({ params: { id }, body: { reason, version }, shown: entry })}
     />
   );
 }

@@ -30,7 +30,8 @@ function RemoveLicence({ item }: { item: OwnItem }): ReactNode {
         confirmLabel: 'Remove licence',
         isDestructive: true,
       }));
-    if (isMeant) report(await removeLicence({ params: { id: item.id } }), 'Licence removed');
+    if (isMeant)
+      report(await removeLicence({ params: { id: item.id }, shown: item }), 'Licence removed');
   }
   return (
     <Button

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Fact } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
@@ -12,6 +13,7 @@ import { formatShortDay } from '@/helpers/format/dates';
 import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
 import { formatItemName } from '@/helpers/wording/packets';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useSeen } from '@/hooks/seen';
 import { useSheet } from '@/hooks/sheet';
 import { useApprove, useReview } from '@/hooks/verification';
 import type { ItemKind } from '@/types/packets';
@@ -35,8 +37,10 @@ function Decision({ review }: { review: Review }): ReactNode {
   const go = useGo();
   const approve = useApprove();
   const { report } = useFeedback();
-  // The screen refreshes by itself, so a file sent since must be acknowledged before it is judged.
-  const [revision, setRevision] = useState(review.revision);
+  const seen = useSeen(review, (was, now) =>
+    was.revision === now.revision ? [] : ['A new document or result has come in'],
+  );
+  const { revision } = seen.record;
   const rejecting = useSheet<true>();
   const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
 
@@ -55,32 +59,26 @@ function Decision({ review }: { review: Review }): ReactNode {
     <>
       {!review.queuedAt ? (
         <Notice message="This item is no longer waiting for a decision." />
-      ) : review.revision !== revision ? (
-        <Notice tone="warning" message="This changed while you were looking at it.">
-          <Button
-            kind="link"
-            label="Review the new version"
-            onPress={() => setRevision(review.revision)}
-          />
-        </Notice>
       ) : (
-        <Row gap="md">
-          <Button
-            kind="danger"
-            label="Reject"
-            isDisabled={lacksId('reject')}
-            onPress={() => rejecting.open(true)}
-            needsConnection
-            grows
-          />
-          <Button
-            label="Approve"
-            isDisabled={lacksId('approve')}
-            onPress={accept}
-            needsConnection
-            grows
-          />
-        </Row>
+        <IfUnchanged seen={seen} continueLabel="Review the new version">
+          <Row gap="md">
+            <Button
+              kind="danger"
+              label="Reject"
+              isDisabled={lacksId('reject')}
+              onPress={() => rejecting.open(true)}
+              needsConnection
+              grows
+            />
+            <Button
+              label="Approve"
+              isDisabled={lacksId('approve')}
+              onPress={accept}
+              needsConnection
+              grows
+            />
+          </Row>
+        </IfUnchanged>
       )}
       {rejecting.subject && (
         <RejectSheet review={review} revision={revision} sheet={rejecting} onRejected={moveOn} />

@@ -1,0 +1,76 @@
+import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
+import type { BankSummary, ShownBankFile } from '@/types/bank';
+import type { ShownClaim } from '@/types/guarantee';
+import type { ShownInvoice } from '@/types/invoices';
+import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
+import type { ShownEntry } from '@/types/timesheets';
+import type { ShownItem } from '@/types/verification';
+import { formatShortDay } from '../format/dates';
+import { subspecialtyLabels, timeZoneLabels } from '../format/labels';
+import { formatMoney, formatRate } from '../format/money';
+import { describeEntry } from '../format/timesheets';
+import { changesIn, type Changes } from './changes';
+import { formatPlace } from './job';
+
+const quoted = (text: string | null): string => (text ? `“${text}”` : 'none');
+
+export const facilityChanges = changesIn<FacilityDetails>({
+  Name: ({ name }) => name,
+  Kind: ({ kind }) => kind,
+  Place: formatPlace,
+  'Time zone': ({ timeZone }) => timeZoneLabels[timeZone],
+  'Billing contact': ({ billingEmail }) => billingEmail,
+});
+
+export const profileChanges = changesIn<RadiologistProfile>({
+  Name: ({ fullName }) => fullName,
+  NPI: ({ npi }) => npi,
+  Subspecialties: ({ subspecialties }) =>
+    subspecialties.map((subspecialty) => subspecialtyLabels[subspecialty]).join(', '),
+});
+
+export const itemChanges = changesIn<ShownItem>({
+  Status: ({ status }) => status,
+  Expiry: ({ expiresOn }) => (expiresOn ? formatShortDay(expiresOn) : 'none'),
+});
+
+export const entryChanges = changesIn<ShownEntry>({
+  Work: describeEntry,
+  Note: ({ note }) => quoted(note),
+  Status: ({ status, disputeReason }) =>
+    status === 'disputed' ? `disputed (${quoted(disputeReason)})` : status,
+});
+
+export const invoiceChanges = changesIn<ShownInvoice>({
+  Status: ({ status }) => status,
+  Payment: ({ paymentReference }) => quoted(paymentReference),
+});
+
+export const dueChanges = changesIn<Pick<BankSummary, 'dueCents'>>({
+  Due: ({ dueCents }) => formatMoney(dueCents),
+});
+
+export const bankFileChanges = changesIn<ShownBankFile>({
+  File: ({ downloadedAt }) => (downloadedAt ? 'downloaded' : 'not downloaded'),
+});
+
+export const claimChanges = changesIn<ShownClaim>({
+  Status: ({ status }) => status,
+  'Asks for': ({ wantsCredit }) => (wantsCredit ? 'a credit' : 'a free replacement'),
+});
+
+export const suspensionChanges = changesIn<ShownSuspension>({
+  Suspension: ({ suspensionReason }) => quoted(suspensionReason),
+});
+
+const headingChanges = changesIn<ShownAdvert>({
+  Title: ({ title }) => title,
+  Rate: ({ rateCents, rateUnit }) => formatRate(rateCents, rateUnit),
+  Link: ({ attachmentUrl }) => attachmentUrl ?? 'none',
+});
+
+/** A posting as the operator reads it. */
+export const advertChanges: Changes<ShownAdvert> = (was, now) => [
+  ...headingChanges(was, now),
+  ...(was.descriptionText === now.descriptionText ? [] : ['Its description was edited']),
+];
