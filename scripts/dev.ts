@@ -15,7 +15,7 @@ import { sharedEnv } from './run';
 
 const loopback = '127.0.0.1';
 const serversOwnPaths = /^\/(api|public|privacy|pdfjs|\.well-known)\b/;
-const patienceMilliseconds = 120_000;
+const patienceMilliseconds = 60_000;
 
 const { values: options } = parseArgs({
   options: {
@@ -26,28 +26,32 @@ const { values: options } = parseArgs({
   },
 });
 
-/** Holds a request while its server restarts, so that the page sees a delay and not an error. */
-async function whenListening(host: string, port: number): Promise<string> {
-  const deadline = Date.now() + patienceMilliseconds;
+interface Backend {
+  host: string;
+  port: number;
+}
+const demoBackend: Backend = { host: loopback, port: await freePort() };
+const metroBackend: Backend = { host: 'localhost', port: await freePort() };
+
+async function whenListening({ host, port }: Backend, signal?: AbortSignal): Promise<string> {
   for (;;) {
     const probe = connect(port, host);
     try {
       await once(probe, 'connect');
       return `http://${host}:${port}`;
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await sleep(200);
+    } catch {
+      await sleep(200, undefined, { signal });
     } finally {
       probe.destroy();
     }
   }
 }
 
-const [demoPort, metroPort] = [await freePort(), await freePort()];
-const whenDemoListens = (): Promise<string> => whenListening(loopback, demoPort);
-const whenMetroListens = (): Promise<string> => whenListening('localhost', metroPort);
-const targetOf = ({ url = '' }: IncomingMessage): Promise<string> =>
-  serversOwnPaths.test(url) ? whenDemoListens() : whenMetroListens();
+/** Holds a request while the server restarts, so that the page sees a delay and not an error. */
+function targetOf({ url = '' }: IncomingMessage): Promise<string> {
+  const backend = serversOwnPaths.test(url) ? demoBackend : metroBackend;
+  return whenListening(backend, AbortSignal.timeout(patienceMilliseconds));
+}
 
 const proxy = createProxyServer({ agent: false });
 const front = createServer((request, response) => {
@@ -63,18 +67,18 @@ const front = createServer((request, response) => {
 await once(front.listen(Number(options.port), options.host), 'listening');
 const publicUrl = `http://localhost:${(front.address() as AddressInfo).port}`;
 
+console.log(`Starting the demo, with its data in ${resolve(options.data)}`);
 await copyPdfViewer();
 const demo = JSON.stringify({
   publicUrl,
-  host: loopback,
-  port: demoPort,
+  ...demoBackend,
   data: resolve(options.data),
   databaseUrl: options['database-url'],
 });
 const children = [
   // The PDF and photo processes and the migrations are not among the server's imports.
   ['tsx', 'watch', '--clear-screen=false', '--include=server/**', 'scripts/devDemo.ts', demo],
-  ['expo', 'start', '--localhost', `--port=${metroPort}`],
+  ['expo', 'start', '--localhost', `--port=${metroBackend.port}`],
 ].map(([program = '', ...args]) =>
   spawn(program, args, {
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -92,5 +96,5 @@ async function stop(exitCode: number): Promise<never> {
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop(0));
 void Promise.race(ended).then(([exitCode]) => stop(exitCode ?? 0));
 
-await Promise.all([whenDemoListens(), whenMetroListens()]).catch(() => stop(1));
+await Promise.all([whenListening(demoBackend), whenListening(metroBackend)]);
 console.log(`The demo is at ${publicUrl} (every address signs in with the code ${demoCode})`);
