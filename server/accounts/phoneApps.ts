@@ -19,9 +19,7 @@ export function passkeyOrigins(settings: Settings): string[] {
 
 /** The files by which iOS and Android let the apps use this domain's passkeys and open its links. */
 export function serveAssociationFiles(app: FastifyInstance, { settings }: Context): void {
-  const hidden = { schema: { hide: true } };
-
-  app.get('/.well-known/apple-app-site-association', hidden, async () => {
+  app.get('/.well-known/apple-app-site-association', async () => {
     const { appleAppId } = settings.phoneApps;
     if (!appleAppId) throw new Problem(404, 'No iOS app is set up for this server.');
     const components = Object.values(addresses).map((path) => ({ '/': path.replace(':id', '*') }));
@@ -31,7 +29,7 @@ export function serveAssociationFiles(app: FastifyInstance, { settings }: Contex
     };
   });
 
-  app.get('/.well-known/assetlinks.json', hidden, async () => {
+  app.get('/.well-known/assetlinks.json', async () => {
     const { androidPackage } = settings.phoneApps;
     if (!androidPackage) throw new Problem(404, 'No Android app is set up for this server.');
     return [

@@ -93,7 +93,7 @@ async function findPublicJob(ctx: Context, id: string): Promise<PostingRow | und
 }
 
 export function mountPublicPage(app: FastifyInstance, ctx: Context): void {
-  app.get(publicJobAddress, { schema: { hide: true } }, async (request, reply) => {
+  app.get(publicJobAddress, async (request, reply) => {
     const id = byId.safeParse(request.params).data?.id;
     const job = id && (await findPublicJob(ctx, id));
     return reply

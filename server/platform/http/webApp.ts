@@ -18,9 +18,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     },
   });
 
-  app.get('/privacy', { schema: { hide: true } }, (_request, reply) =>
-    reply.sendFile('privacy.html'),
-  );
+  app.get('/privacy', (_request, reply) => reply.sendFile('privacy.html'));
 
   app.setNotFoundHandler((request, reply) => {
     const wantsPage =
