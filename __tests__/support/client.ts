@@ -10,7 +10,7 @@ export interface Reply<Body = any> {
 
 /** Calls the HTTP API. `call` gives any reply; the others give the body, and throw on a refusal. */
 export class Client {
-  declare user: User;
+  user!: User;
 
   constructor(
     readonly url: string,
