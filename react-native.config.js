@@ -1,13 +1,12 @@
-import { existsSync } from 'node:fs';
+import { firebaseFiles } from './scripts/firebaseFiles.js';
 
-// As in app.config.js. Native Firebase code fails at launch without these files.
-const hasFirebase = ['GoogleService-Info.plist', 'google-services.json'].every((file) =>
-  existsSync(new URL(file, import.meta.url)),
-);
-const unlinked = { platforms: { ios: null, android: null } };
+// Native Firebase code fails at launch without its file, so such a platform does not link it.
+const without = Object.entries(firebaseFiles()).filter(([, file]) => !file);
+const firebase = { platforms: Object.fromEntries(without.map(([platform]) => [platform, null])) };
 
 export default {
-  dependencies: hasFirebase
-    ? {}
-    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+  dependencies: {
+    '@react-native-firebase/app': firebase,
+    '@react-native-firebase/crashlytics': firebase,
+  },
 };

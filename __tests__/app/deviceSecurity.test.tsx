@@ -24,7 +24,7 @@ test('Crashlytics loads only in a build with Firebase, and learns only the user 
   await new Promise(setImmediate);
   expect(mockCrashlytics.loaded).not.toHaveBeenCalled();
 
-  Constants.expoConfig!.extra!.hasFirebase = true;
+  Constants.expoConfig!.extra!.firebasePlatforms = ['ios', 'android'];
   tieCrashReportsTo('an id');
   tieCrashReportsTo(null);
   reportCrash(crash);

@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 type Sdk = typeof import('@react-native-firebase/crashlytics');
 
-/** A build without the Firebase files has no native module, so the package must not even load. */
+/** A build without its Firebase file has no native module, so the package must not even load. */
 function withCrashlytics(use: (sdk: Sdk) => unknown): void {
-  if (Constants.expoConfig?.extra?.hasFirebase !== true) return;
+  if (!Constants.expoConfig?.extra?.firebasePlatforms?.includes(Platform.OS)) return;
   // A failure to report must never become another crash.
   import('@react-native-firebase/crashlytics').then(use).catch(console.warn);
 }
