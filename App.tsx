@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from '@/components/account/CrashScreen';
 import { useAppFonts } from '@/components/theme/fonts';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
-import { clearAddressBar } from '@/helpers/device/addressBar';
+import { clearAddressBar, watchAddressBar } from '@/helpers/device/addressBar';
 import { reportCrash } from '@/helpers/device/crashReports';
 import { useCrashReports } from '@/hooks/crashReports';
 import { createStore } from '@/hooks/store/createStore';
@@ -25,10 +25,11 @@ function GuardedRoot(): ReactNode {
 export function App(): ReactNode {
   const [store] = useState(createStore);
   const hasFonts = useAppFonts();
+  useEffect(() => watchAddressBar(), []);
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <StatusBar style="auto" />
+        <StatusBar />
         <ThemeProvider>{hasFonts && <GuardedRoot />}</ThemeProvider>
       </SafeAreaProvider>
     </Provider>

@@ -1,4 +1,10 @@
-/** So that the next person to sign in does not land on the last one's screen. */
+/** The browser holds the address until there is a navigator, which reads it by itself. */
+export function watchAddressBar(): () => void {
+  return () => {};
+}
+
+export const linkSource = {};
+
 export function clearAddressBar(): void {
   window.history.replaceState(null, '', '/');
 }

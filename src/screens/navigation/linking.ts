@@ -1,4 +1,5 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { linkSource } from '@/helpers/device/addressBar';
 import { serverUrl } from '@/helpers/device/serverUrl';
 import { tabsRouteName } from '@/hooks/navigation';
 import { addresses, publicJobAddress, tabAddresses, type ScreenName } from '@/types/addresses';
@@ -18,6 +19,7 @@ export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
     { path: addresses[name].slice(1), alias: aliases[name]?.map((other) => other.slice(1)) ?? [] },
   ]);
   return {
+    ...linkSource,
     prefixes: ['radiologymarketplace://', serverUrl],
     config: {
       // Puts the tabs under a linked page, so that Back has somewhere to go.
