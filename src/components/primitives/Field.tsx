@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RevealContext } from './ScrollArea';
 import { gapOf } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** What a form calls to move to a field with an error. */
 export interface Focusable {
@@ -35,6 +36,7 @@ export function Field({
 }: FieldProps & { children: ReactNode; onFocus?: () => void }): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
+  useAnnouncement(error && `${label}: ${error}`);
   useImperativeHandle(ref, () => ({
     focus() {
       onFocus?.();

@@ -5,6 +5,7 @@ import { useColors } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   /** Nothing is drawn without one, so a failure that may be absent can be passed as it is. */
@@ -18,6 +19,7 @@ interface Props {
 export function Notice({ message, tone = 'accent', icon, children }: Props): ReactNode {
   const colors = useColors();
   const { ink, fill } = tones[tone];
+  useAnnouncement(tone === 'danger' && message);
   if (!message) return null;
   return (
     <Row
