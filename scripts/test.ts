@@ -29,6 +29,7 @@ const checks: Step[] = [
     command: 'oxlint --type-aware --report-unused-disable-directives --deny-warnings',
   },
   { name: 'Types', command: 'tsc --noEmit' },
+  { name: 'Types of the web twins', command: 'tsc --noEmit -p tsconfig.web.json' },
   { name: 'Format', command: 'oxfmt --check' },
   { name: 'Import rules', command: 'depcruise App.tsx src server' },
 ];

@@ -1,8 +1,14 @@
 import { useEffect, useState } from 'react';
 import { downloadFile, uploadFile } from '@/helpers/client/transferFiles';
-import { discardLocalFile, type LocalFile } from '@/helpers/device/localFiles';
+import { discardLocalFile } from '@/helpers/device/localFiles';
 import { formatWrongKind } from '@/helpers/format/files';
-import { fileRoutes, type FileInfo, type FileKind, type PickedFile } from '@/types/files';
+import {
+  fileRoutes,
+  type FileInfo,
+  type FileKind,
+  type LocalFile,
+  type PickedFile,
+} from '@/types/files';
 import type { Outcome, Remote } from '@/types/remote';
 import { useAppDispatch } from './store/createStore';
 import { defineRead } from './store/defineRead';

@@ -65,3 +65,9 @@ export const fileRoutes = {
     response: fileInfo,
   }),
 };
+
+/** A copy on this device. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+}

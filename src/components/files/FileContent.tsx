@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import type { LocalFile } from '@/helpers/device/localFiles';
-import type { FileKind } from '@/types/files';
+import type { FileKind, LocalFile } from '@/types/files';
 import type { Remote } from '@/types/remote';
 import { deferred } from '../primitives/deferred';
 import { EmptyState, Pending } from '../primitives/States';

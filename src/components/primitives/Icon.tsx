@@ -1,16 +1,10 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ColorName } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
+import type { IconProps } from './Icon.types';
 
-export type IconName = keyof typeof Feather.glyphMap;
-
-export interface IconProps {
-  name: IconName;
-  size?: number;
-  color?: ColorName;
-}
+export type { IconName } from './Icon.types';
 
 /** Decoration only: whatever holds it carries the label. */
 export function Icon({ name, size = 18, color = 'muted' }: IconProps): ReactNode {

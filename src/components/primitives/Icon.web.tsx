@@ -2,9 +2,11 @@ import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icon
 import type { ReactNode } from 'react';
 import { styleFor } from '../theme/styleFor';
 import { useColors } from '../theme/useTheme';
-import type { IconProps } from './Icon';
+import type { IconProps } from './Icon.types';
 import { PlainText } from './Plain';
 import { inkOf } from './Text';
+
+export type { IconName } from './Icon.types';
 
 const squareOf = styleFor((size: number) => ({
   width: size,

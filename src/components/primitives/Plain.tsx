@@ -1,13 +1,6 @@
 import type { ComponentType } from 'react';
-import { Text, View, type TextProps, type ViewProps } from 'react-native';
-
-type Shared = 'children' | 'style' | 'testID' | 'role' | `aria-${string}`;
-
-export type PlainViewProps = Pick<ViewProps, (Shared & keyof ViewProps) | 'accessible'>;
-export type PlainTextProps = Pick<
-  TextProps,
-  (Shared & keyof TextProps) | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier'
->;
+import { Text, View } from 'react-native';
+import type { PlainTextProps, PlainViewProps } from './Plain.types';
 
 // A view and a text that only draw, which lets the web do far less for them. Nothing measures or
 // touches them, and a view that holds an absolute child must say `position: 'relative'`.

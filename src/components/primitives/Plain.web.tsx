@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle, type ViewStyle } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
-import type { PlainTextProps, PlainViewProps } from './Plain';
+import type { PlainTextProps, PlainViewProps } from './Plain.types';
 
 // react-native-web's View and Text each run a dozen hooks for layout events and gestures. These
 // make the same elements without them.

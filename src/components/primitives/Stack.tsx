@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { styleFor } from '../theme/styleFor';
 import { space, type Space } from '../theme/tokens';
-import { PlainView, type PlainViewProps } from './Plain';
+import { PlainView } from './Plain';
+import type { PlainViewProps } from './Plain.types';
 
 interface Props extends PlainViewProps {
   gap?: Space;

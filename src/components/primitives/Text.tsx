@@ -4,7 +4,8 @@ import { fontOf } from '../theme/fonts';
 import { styleFor } from '../theme/styleFor';
 import { typeScale, type ColorName, type Weight } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
-import { PlainText, type PlainTextProps } from './Plain';
+import { PlainText } from './Plain';
+import type { PlainTextProps } from './Plain.types';
 
 type Variant = keyof typeof typeScale;
 

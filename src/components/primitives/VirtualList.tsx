@@ -1,22 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-
-export interface VirtualListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  | 'refreshing'
-  | 'onRefresh'
-  | 'onEndReached'
-  | 'onEndReachedThreshold'
-  | 'keyboardShouldPersistTaps'
-  | 'tabIndex'
-> {
-  data: Item[];
-  keyExtractor: (item: Item) => string;
-  renderItem: (cell: { item: Item }) => ReactElement;
-  ListHeaderComponent: ReactElement;
-  ListEmptyComponent: ReactElement;
-  ListFooterComponent: ReactElement;
-}
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import type { VirtualListProps } from './VirtualList.types';
 
 const keepsTopInView = { disabled: true };
 

@@ -20,7 +20,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Dimensions } from 'react-native';
-import type { VirtualListProps } from './VirtualList';
+import type { VirtualListProps } from './VirtualList.types';
 
 const usualRowHeight = 220;
 const rowsBeyondView = 6;

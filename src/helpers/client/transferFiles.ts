@@ -3,10 +3,11 @@ import {
   maxFileBytes,
   tooLargeMessage,
   type FileInfo,
+  type LocalFile,
   type PickedFile,
 } from '@/types/files';
 import type { Outcome } from '@/types/remote';
-import { makeLocalFile, uploadForm, type LocalFile } from '../device/localFiles';
+import { makeLocalFile, uploadForm } from '../device/localFiles';
 import { send } from './callRoute';
 
 const timeout = 300_000;

@@ -2,13 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { v4 as uuid } from 'uuid';
-import type { PickedFile } from '@/types/files';
-
-/** A copy on this device. */
-export interface LocalFile {
-  uri: string;
-  name: string;
-}
+import type { LocalFile, PickedFile } from '@/types/files';
 
 export const saveLabel: string = 'Share';
 

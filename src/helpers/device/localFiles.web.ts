@@ -1,5 +1,4 @@
-import type { PickedFile } from '@/types/files';
-import type { LocalFile } from './localFiles';
+import type { LocalFile, PickedFile } from '@/types/files';
 
 export const saveLabel: string = 'Download';
 

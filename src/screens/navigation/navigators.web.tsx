@@ -6,7 +6,7 @@ import {
   type NavigationState,
   type RouterFactory,
 } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlainView } from '@/components/primitives/Plain';
 
@@ -35,7 +35,10 @@ function Scene({ isCurrent, waitsToBeOpened, children }: SceneProps): ReactNode 
 
 type Router = RouterFactory<NavigationState, never, object>;
 
-function navigatorOf(router: Router): unknown {
+/** The phone's twin types the props. These take the same, and leave aside what they do not draw. */
+type Navigator = Record<'Navigator' | 'Screen', ComponentType<Record<string, unknown>>>;
+
+function navigatorOf(router: Router): Navigator {
   function Scenes({
     tabBar,
     ...options
