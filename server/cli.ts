@@ -4,6 +4,7 @@ import { program } from 'commander';
 import { demoCommand } from './commands/demo';
 import { exclusionsCommand } from './commands/exclusions';
 import { operatorCommand } from './commands/operator';
+import { secretKeyCommand } from './commands/secretKey';
 import { serveCommand } from './commands/serve';
 import { StartupError } from './platform/problems';
 
@@ -15,6 +16,7 @@ program
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(operatorCommand)
+  .addCommand(secretKeyCommand)
   .addCommand(exclusionsCommand);
 
 try {

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { createAuthenticator } from './accounts/authenticate';
+import { holdSession } from './accounts/sessions';
 import { capabilities } from './capabilities';
 import type { Capability } from './platform/capability';
 import { createContext, type Context, type Services } from './platform/context';
@@ -57,7 +58,7 @@ export async function startService(
   extras: Capability[] = [],
 ): Promise<RunningService> {
   const all = [...capabilities, ...extras];
-  const app = await buildApp(ctx, all, createAuthenticator(ctx));
+  const app = await buildApp(ctx, all, { authenticate: createAuthenticator(ctx), holdSession });
   await app.listen(address);
   const { port } = app.server.address() as AddressInfo;
   if (address.port === 0)

@@ -189,7 +189,7 @@ test('clients are told to catch up when the server lost its notifications for a 
   const { facility, radiologist, id } = await scene();
   const socket = await TestSocket.open(facility);
   await server.ctx.db.execute(
-    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen "sockets"'`,
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = 'listener'`,
   );
   expect(await socket.closed).toBe(1013);
   expect(await (await TestSocket.open(radiologist)).say(id, 'Back')).toMatchObject({

@@ -14,7 +14,7 @@ export const ageSignIns = `update sessions set signed_in_at = now() - interval '
 export async function runSql(connectionString: string | undefined, statement: string) {
   const client = new pg.Client({ connectionString });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
 
 /** Invites an address, whose owner signs in and accepts. */

@@ -4,7 +4,7 @@ import type { Context } from '../platform/context';
 import { sha256 } from '../platform/hash';
 import type { Authenticate } from '../platform/http/registerRoute';
 import { prepared } from '../platform/prepared';
-import { Problem } from '../platform/problems';
+import { notSignedIn } from '../platform/problems';
 import { readSessionCookie } from './sessionCookie';
 import { sessions, users } from './tables';
 
@@ -40,7 +40,7 @@ export function createAuthenticator(ctx: Context): Authenticate {
           now: ctx.clock.realNow(),
         })
       : [];
-    if (!actor) throw new Problem(401, 'Sign in to continue.');
+    if (!actor) throw notSignedIn();
     // A check constraint pairs the role with the facility.
     return actor as Actor;
   };

@@ -15,9 +15,7 @@ import {
 
 async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<void> {
   const [profile] = await ctx.db.select().from(radiologists).where(eq(radiologists.userId, id));
-  const traces = [id, JSON.stringify(email)];
-  if (profile) traces.push(`Name":${JSON.stringify(profile.fullName)}`);
-  await eraseReplies(ctx, id, traces);
+  await eraseReplies(ctx, id, profile ? [id, email, profile.fullName] : [id, email]);
 }
 
 /** The user's and the profile's rows stay, naming nobody, for the records that point to them. */

@@ -4,6 +4,7 @@ import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { announce } from '../platform/events';
+import type { Reseal } from '../platform/rotateKey';
 import { seal, unseal } from '../platform/sealing';
 import { payoutDetailsChanged } from './events';
 import { keptPayees, payoutAccounts, users } from './tables';
@@ -109,4 +110,19 @@ export async function readKeptEmail(ctx: Context, userId: string): Promise<strin
 export async function erasePayees(ctx: Context, userIds: string[]): Promise<void> {
   await ctx.db.delete(payoutAccounts).where(inArray(payoutAccounts.userId, userIds));
   await ctx.db.delete(keptPayees).where(inArray(keptPayees.userId, userIds));
+}
+
+export async function resealPayees(ctx: Context, reseal: Reseal): Promise<void> {
+  for (const { userId, sealedDetails } of await ctx.db.select().from(payoutAccounts)) {
+    await ctx.db
+      .update(payoutAccounts)
+      .set({ sealedDetails: reseal(detailsLabel(userId), sealedDetails) })
+      .where(eq(payoutAccounts.userId, userId));
+  }
+  for (const { userId, sealedEmail } of await ctx.db.select().from(keptPayees)) {
+    await ctx.db
+      .update(keptPayees)
+      .set({ sealedEmail: reseal(emailLabel(userId), sealedEmail) })
+      .where(eq(keptPayees.userId, userId));
+  }
 }

@@ -8,7 +8,7 @@ import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { sha256 } from '../platform/hash';
-import { refused } from '../platform/problems';
+import { notSignedIn, refused } from '../platform/problems';
 import { accessEnded } from './events';
 import { sessions } from './tables';
 
@@ -25,6 +25,29 @@ export async function startSession(ctx: Context, user: User): Promise<SignedIn> 
   });
   await audit(ctx, { actorId: user.id, action: 'signed in', subjectId: user.id });
   return { token, user };
+}
+
+/**
+ * Refuses a write whose session ended after its headers were read. The lock makes a removal or a
+ * deletion wait for the writes under way.
+ */
+export async function holdSession(ctx: Context, { sessionId }: Actor): Promise<void> {
+  const held = await ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .for('key share');
+  if (held.length === 0) throw notSignedIn();
+}
+
+/** Waits for the user's writes under way, and holds off later ones. */
+export async function lockSessions(ctx: Context, userId: string): Promise<void> {
+  await ctx.db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(sessions.id)
+    .for('update');
 }
 
 /** For what would let someone who found an open session take money, or keep the account. */

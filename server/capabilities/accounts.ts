@@ -13,6 +13,7 @@ import {
 import { forgetExpiredChallenges } from '../accounts/passkeyChallenges';
 import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from '../accounts/passkeys';
 import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from '../accounts/passkeySignIn';
+import { resealPayees } from '../accounts/payoutAccounts';
 import { serveAssociationFiles } from '../accounts/phoneApps';
 import { clearSessionCookie, setSessionCookie } from '../accounts/sessionCookie';
 import { endOtherSessions, endSession, forgetExpiredSessions } from '../accounts/sessions';
@@ -27,6 +28,8 @@ import {
 import { readTeam, removeMember } from '../accounts/team';
 import { handle, type Capability } from '../platform/capability';
 import type { Context } from '../platform/context';
+import { onEvent } from '../platform/events';
+import { secretKeyRotated } from '../platform/rotateKey';
 
 function attemptOf({ ip, headers }: FastifyRequest, code: string): CodeAttempt {
   return { code, clientIp: ip, idempotencyKey: headers['idempotency-key']?.toString() };
@@ -119,5 +122,6 @@ export const accounts: Capability = {
     forgetExpiredChallenges,
     forgetExpiredInvitations,
   ],
+  reactions: [onEvent(secretKeyRotated, resealPayees)],
   mount: serveAssociationFiles,
 };

@@ -6,6 +6,7 @@ import {
   downloadBankFile,
   listBankFiles,
   readBankFile,
+  resealBankFiles,
   voidBankFile,
 } from '../billing/bank/bankFiles';
 import { importReturns } from '../billing/bank/importReturns';
@@ -22,6 +23,7 @@ import { bankFiles, payouts as payoutRows } from '../billing/payoutTables';
 import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
+import { secretKeyRotated } from '../platform/rotateKey';
 
 export const payouts: Capability = {
   routes: [
@@ -53,6 +55,7 @@ export const payouts: Capability = {
   jobs: [mailKeptPayee],
   sweeps: [eraseSettledPayees],
   reactions: [
+    onEvent(secretKeyRotated, resealBankFiles),
     onEvent(accountDeleted, keepIfOwed),
     onEvent(payoutDetailsChanged, retryFailedPayouts),
   ],

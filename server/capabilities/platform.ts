@@ -9,9 +9,12 @@ export const platform: Capability = {
   routes: [
     handle(serviceRoutes.health, async () => ({ status: 'ok' as const })),
     handle(serviceRoutes.ready, async (ctx) => {
-      await ctx.db.execute(sql`select 1`).catch(() => {
-        throw new Problem(503, 'The database does not answer.');
-      });
+      const { rows } = await ctx.db
+        .execute(sql`select where current_setting('transaction_read_only') = 'off'`)
+        .catch(() => {
+          throw new Problem(503, 'The database does not answer.');
+        });
+      if (rows.length === 0) throw new Problem(503, 'The database is read-only.');
       return { status: 'ok' as const };
     }),
     handle(serviceRoutes.about, async (ctx) => ({ isDemo: ctx.settings.demo !== undefined })),

@@ -24,6 +24,18 @@ export const databaseEnvironment = z.object({
   ),
 });
 
+const secretKey = required('the output of: openssl rand -base64 32').min(
+  32,
+  'must have at least 32 characters.',
+);
+
+export const rotationEnvironment = databaseEnvironment
+  .extend({ SECRET_KEY: secretKey, NEW_SECRET_KEY: secretKey })
+  .refine((given) => given.SECRET_KEY !== given.NEW_SECRET_KEY, {
+    path: ['NEW_SECRET_KEY'],
+    message: 'must differ from SECRET_KEY.',
+  });
+
 /** Runs even when other settings are wrong, so that all complaints come at once. */
 function neededWithBucket(name: string, what: string): z.core.$ZodCheck<Record<string, unknown>> {
   return z.refine((given) => !given.S3_BUCKET || !!given[name], {
@@ -41,10 +53,7 @@ export const serveEnvironment = databaseEnvironment
         'must be https:// and a host name, with no path.',
       )
       .transform((address) => new URL(address).origin),
-    SECRET_KEY: required('the output of: openssl rand -base64 32').min(
-      32,
-      'must have at least 32 characters.',
-    ),
+    SECRET_KEY: secretKey,
     SMTP_URL: url(/^smtps?$/, 'an smtp:// or smtps:// URL'),
     MAIL_FROM: required('the address that mail comes from').includes(
       '@',

@@ -18,6 +18,9 @@ export function s3Storage({ bucket, region, endpoint, ...credentials }: S3Settin
     endpoint,
     credentials,
     forcePathStyle: endpoint !== undefined,
+    // By default the SDK adds checksums that only Amazon's own service is sure to take.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: {
       connectionTimeout: 10_000,
       socketTimeout: 60_000,

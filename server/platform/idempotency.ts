@@ -1,9 +1,8 @@
-import { and, eq, lt, or, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, lt, or } from 'drizzle-orm';
 import { before } from './clock';
 import type { Context } from './context';
 import { only } from './database';
 import { keyedHash } from './hash';
-import { lockName } from './lockName';
 import { changedMeanwhile } from './problems';
 import { idempotencyRecords } from './tables';
 
@@ -11,6 +10,14 @@ interface Attempt {
   userId: string;
   key: string;
   request: unknown;
+}
+
+const idOrAddress = /^(?:[\da-f-]{36}|[^\s@]{1,254}@\S{1,254})$/;
+
+function mentionsIn(value: unknown, field = ''): string[] {
+  if (typeof value === 'string')
+    return field.endsWith('Name') || idOrAddress.test(value) ? [value] : [];
+  return Object.entries(value ?? {}).flatMap(([name, part]) => mentionsIn(part, name));
 }
 
 /** Runs a write once for its key, inside its transaction, and gives repeats the first reply. */
@@ -34,7 +41,10 @@ export async function once(
     throw changedMeanwhile('That Idempotency-Key was used for another request. Send a new key.');
   }
   const reply = await write();
-  await ctx.db.update(idempotencyRecords).set({ reply }).where(hasKey);
+  await ctx.db
+    .update(idempotencyRecords)
+    .set({ reply, mentions: [...new Set(mentionsIn(reply))] })
+    .where(hasKey);
   return reply;
 }
 
@@ -44,17 +54,22 @@ export async function forgetOldReplies(ctx: Context): Promise<void> {
 }
 
 /**
- * Erases a user's stored replies, and others' that hold one of the traces. Others' keys stay
+ * Erases a user's stored replies, and others' that mention one of the traces. Others' keys stay
  * taken, so that repeating one of those requests is refused and not run again.
  */
 export async function eraseReplies(ctx: Context, userId: string, traces: string[]): Promise<void> {
-  // Colleagues and namesakes are in each other's replies, and would deadlock if they left at once.
-  await lockName(ctx, 'stored replies');
-  await ctx.db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, userId));
+  const isOwn = eq(idempotencyRecords.userId, userId);
+  const mentionsThem = arrayOverlaps(idempotencyRecords.mentions, traces);
+  // In one order, since colleagues and namesakes are in each other's replies and may leave at once.
+  await ctx.db
+    .select({ key: idempotencyRecords.key })
+    .from(idempotencyRecords)
+    .where(or(isOwn, mentionsThem))
+    .orderBy(idempotencyRecords.userId, idempotencyRecords.key)
+    .for('update');
+  await ctx.db.delete(idempotencyRecords).where(isOwn);
   await ctx.db
     .update(idempotencyRecords)
-    .set({ reply: null, requestHash: '' })
-    .where(
-      or(...traces.map((trace) => sql`strpos(${idempotencyRecords.reply}::text, ${trace}) > 0`)),
-    );
+    .set({ reply: null, mentions: null, requestHash: '' })
+    .where(mentionsThem);
 }

@@ -27,6 +27,10 @@ export function requireValid(errors: FieldError[]): void {
   if (errors.length > 0) throw invalid(errors);
 }
 
+export function notSignedIn(): Problem {
+  return new Problem(401, 'Sign in to continue.');
+}
+
 export function refused(detail: string, errors?: FieldError[]): Problem {
   return new Problem(403, detail, errors);
 }

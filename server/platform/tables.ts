@@ -14,9 +14,15 @@ export const idempotencyRecords = pgTable(
     key: text().notNull(),
     requestHash: text().notNull(),
     reply: json(),
+    /** The ids, addresses and names in the reply, by which a deletion finds it. */
+    mentions: text().array(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index().on(table.createdAt),
+    index().using('gin', table.mentions),
+  ],
 );
 
 export const auditEntries = pgTable(

@@ -3,6 +3,7 @@ import type { User } from '@/types/accounts';
 import { eraseUser } from '../accounts/eraseUser';
 import { accountDeleted } from '../accounts/events';
 import { markFacilityClosed, readFacility, setBillingEmail } from '../accounts/facilities';
+import { lockSessions } from '../accounts/sessions';
 import { lockTeam } from '../accounts/team';
 import { lockUser } from '../accounts/users';
 import { agreements } from '../agreements/tables';
@@ -40,6 +41,7 @@ async function handOverBilling(
 }
 
 export async function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
+  await lockSessions(ctx, actor.userId);
   const team = actor.facilityId && (await lockTeam(ctx, actor.facilityId));
   const user = await lockUser(ctx, actor.userId);
   const { id: userId, role, facilityId } = user;

@@ -9,6 +9,7 @@ import { todayIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { olderThan, toPage } from '../../platform/paging';
 import { changedMeanwhile, found, refused } from '../../platform/problems';
+import type { Reseal } from '../../platform/rotateKey';
 import { unseal } from '../../platform/sealing';
 import { bankFiles, deposits, payouts } from '../payoutTables';
 import { tellPayees } from '../tellPayees';
@@ -70,6 +71,20 @@ export async function readBankFile(ctx: Context, id: string): Promise<BankFile> 
 export async function readContent(ctx: Context, id: string): Promise<string> {
   const rows = await ctx.db.select({ sealedContent }).from(bankFiles).where(eq(bankFiles.id, id));
   return unseal(ctx, contentLabel(id), found(rows, 'bank file').sealedContent);
+}
+
+export async function resealBankFiles(ctx: Context, reseal: Reseal): Promise<void> {
+  for (const { id } of await ctx.db.select({ id: bankFiles.id }).from(bankFiles)) {
+    const isIt = eq(bankFiles.id, id);
+    const file = found(
+      await ctx.db.select({ sealedContent }).from(bankFiles).where(isIt),
+      'bank file',
+    );
+    await ctx.db
+      .update(bankFiles)
+      .set({ sealedContent: reseal(contentLabel(id), file.sealedContent) })
+      .where(isIt);
+  }
 }
 
 export async function downloadBankFile(

@@ -10,7 +10,7 @@ import { Problem } from '../problems';
 import { compiled } from './compiled';
 import { replyWithProblem } from './errors';
 import { describeApi } from './openApi';
-import { registerRoute, type Authenticate } from './registerRoute';
+import { registerRoute, type Gate } from './registerRoute';
 import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
@@ -31,7 +31,7 @@ function acceptEmptyJson(app: FastifyInstance): void {
 export async function buildApp(
   ctx: Context,
   capabilities: Capability[],
-  authenticate: Authenticate,
+  gate: Gate,
 ): Promise<FastifyInstance> {
   const { proxyHops, publicUrl, demo } = ctx.settings;
   const app = Fastify({
@@ -72,7 +72,7 @@ export async function buildApp(
 
   for (const capability of capabilities) {
     await capability.mount?.(app, ctx);
-    for (const route of capability.routes ?? []) registerRoute(app, ctx, authenticate, route);
+    for (const route of capability.routes ?? []) registerRoute(app, ctx, gate, route);
   }
   await serveWebApp(app);
   return app;

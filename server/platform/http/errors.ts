@@ -4,14 +4,14 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { ProblemBody } from '@/types/contract';
 import { absent, invalid, Problem } from '../problems';
 
-/** Lost connections, shutdowns and exhausted resources, by PostgreSQL's and Node's codes. */
-const outageCodes = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
+/** Lost connections, timeouts, a read-only database and exhausted resources, by PostgreSQL's and Node's codes. */
+const outageCodes = /^(08|25006|25P03|53|55P03|57|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
 
 function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   return (
     ('code' in error && outageCodes.test(String(error.code))) ||
-    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(
+    /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered)/.test(
       error.message,
     ) ||
     isOutage(error.cause)

@@ -15,6 +15,12 @@ import { compiled } from './compiled';
 /** Gives the caller, or refuses with 401. */
 export type Authenticate = (request: FastifyRequest, alongside?: SQL) => Promise<Actor>;
 
+export interface Gate {
+  authenticate: Authenticate;
+  /** Refuses with 401 if the session has ended since, and keeps it until the transaction ends. */
+  holdSession(ctx: Context, actor: Actor): Promise<void>;
+}
+
 const audiences: Record<Role, string> = {
   facility: 'facilities',
   radiologist: 'radiologists',
@@ -51,24 +57,16 @@ function writeManaged(
     return result;
   };
   const key = request.headers['idempotency-key'];
-  if (key === undefined) return ctx.transaction(write);
+  if (key === undefined) return write();
   if (typeof key !== 'string' || key.length === 0 || key.length > 200) {
     throw invalid([{ field: 'Idempotency-Key', message: 'Use 1 to 200 characters.' }]);
   }
-  return ctx.transaction(() =>
-    once(ctx, { userId: actor.userId, key, request: [method, url, body] }, write),
-  );
+  return once(ctx, { userId: actor.userId, key, request: [method, url, body] }, write);
 }
 
-export function registerRoute(
-  app: FastifyInstance,
-  ctx: Context,
-  authenticate: Authenticate,
-  route: Route,
-): void {
+export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, route: Route): void {
   const { method, path, summary, access, params, query, body, response } = route.contract;
   const { limit } = route;
-  const isManagedWrite = method !== 'GET' && !route.unmanaged;
 
   app.route({
     method,
@@ -87,7 +85,7 @@ export function registerRoute(
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
       if (access === 'public') return;
-      const actor = await authenticate(request, route.alongside);
+      const actor = await gate.authenticate(request, route.alongside);
       if ((request.headers[expectedUserHeader] ?? actor.userId) !== actor.userId)
         throw refused('Another account has signed in on this device, so this was not saved.');
       requireAccess(access, actor);
@@ -113,11 +111,15 @@ export function registerRoute(
         query: request.query,
         body: request.body,
       };
-      if (!isManagedWrite || !actor) return route.run(ctx, call);
-      // Parsed before the commit, so that a stored reply holds only what the contract names.
-      return writeManaged(ctx, request, actor, async () =>
-        compiled(response).parse(await route.run(ctx, call)),
-      );
+      if (method === 'GET' || !actor) return route.run(ctx, call);
+      if (route.unmanaged) return gate.holdSession(ctx, actor).then(() => route.run(ctx, call));
+      return ctx.transaction(async () => {
+        await gate.holdSession(ctx, actor);
+        // Parsed before the commit, so that a stored reply holds only what the contract names.
+        return writeManaged(ctx, request, actor, async () =>
+          compiled(response).parse(await route.run(ctx, call)),
+        );
+      });
     },
   });
 }
