@@ -1,5 +1,5 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { searchWords } from '@/helpers/rules/postingSearch';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { searchTerms, type SearchTerm } from '@/helpers/rules/postingSearch';
 import type { Page } from '@/types/contract';
 import type { OwnPosting, OwnPostingsQuery } from '@/types/postings';
 import { facilities } from '../accounts/tables';
@@ -12,8 +12,18 @@ import { postings } from '../postings/tables';
 import { isUnseen } from '../workflows/seenApplicants';
 import { jobSummaryColumns } from './jobSummaryColumns';
 
-const searched = sql`replace(lower(concat_ws(' ', ${postings.title}, ${postings.type}, ${postings.city},
-  ${postings.state}, array_to_string(${postings.subspecialties} || ${postings.modalities}, ' '))), '-', '')`;
+const codesHeld = sql`(${postings.subspecialties} || ${postings.modalities} || ${postings.state}::text)`;
+const searched = sql`replace(lower(concat_ws(' ', ${postings.title}, ${postings.type},
+  ${postings.workMode}, ${postings.city}, array_to_string(${codesHeld}, ' '))), '-', '')`;
+
+function matches({ text, codes, rateCents }: SearchTerm): SQL | undefined {
+  return or(
+    sql`strpos(${searched}, ${text}) > 0`,
+    sql`${codesHeld} && ${sql.param(codes)}::text[]`,
+    // Whatever was typed may be far above what the column can hold.
+    sql`${postings.rateCents} = ${rateCents}::bigint`,
+  );
+}
 
 export async function listOwnPostings(
   ctx: Context,
@@ -40,7 +50,7 @@ export async function listOwnPostings(
       and(
         eq(postings.facilityId, facilityId),
         query.status ? eq(postings.status, query.status) : undefined,
-        ...searchWords(query.search).map((word) => sql`strpos(${searched}, ${word}) > 0`),
+        ...searchTerms(query.search).map(matches),
         olderThan(postings.position, query),
       ),
     )

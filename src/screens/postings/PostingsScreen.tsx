@@ -98,7 +98,7 @@ export default function PostingsScreen(): ReactNode {
           {typed !== null && (
             <TextField
               label="Search"
-              placeholder="Title, city, subspecialty or modality"
+              placeholder="Title, place, rate or subspecialty"
               value={typed}
               onChange={setTyped}
               inputMode="search"
