@@ -1,4 +1,5 @@
 import { feedFilters, type FeedFilters } from '@/types/feed';
+import type { Day } from '@/types/fields';
 
 type Params = Partial<Record<string, unknown>>;
 const names = feedFilters.keyof().options;
@@ -30,4 +31,10 @@ export function filtersAsText(filters: FeedFilters): string {
 
 export function paramsOfText(text: string): Record<string, string> {
   return Object.fromEntries(new URLSearchParams(text));
+}
+
+/** A first day that has passed narrows nothing, and a last one would hide every job. */
+export function withoutPastDays(filters: FeedFilters, today: Day): FeedFilters {
+  const ifAhead = (day?: Day): Day | undefined => (day && day >= today ? day : undefined);
+  return { ...filters, from: ifAhead(filters.from), until: ifAhead(filters.until) };
 }

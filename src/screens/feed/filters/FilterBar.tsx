@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/primitives/Button';
 import { Chip } from '@/components/primitives/Chip';
 import { Row } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
 import { space } from '@/components/theme/tokens';
 import { useIsWide } from '@/components/theme/useTheme';
 import {
@@ -12,6 +13,7 @@ import {
   formatTypeFilter,
 } from '@/helpers/format/feedFilters';
 import { filtersAsText } from '@/helpers/rules/feedFilters';
+import { joinFacts } from '@/helpers/wording/job';
 import { useToday } from '@/hooks/account';
 import type { FeedFilters } from '@/types/feed';
 import { StateFilter, TypeFilter } from './ChoiceFilters';
@@ -47,6 +49,13 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterPr
     );
   }
 
+  const inForce = joinFacts(
+    ...Object.values(sheets).map(({ format }) => format(filters, today)),
+    filters.remote && 'Remote',
+  );
+  const clearAll = filtersAsText(filters) !== '' && (
+    <Button kind="link" label="Clear all" onPress={() => onChange({})} />
+  );
   const chips = (
     <Row role="group" aria-label="Filters" wraps={isWide} style={!isWide && styles.chips}>
       {chipFor('Type')}
@@ -59,9 +68,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterPr
         onPress={() => update({ remote: !filters.remote })}
       />
       {chipFor('Dates')}
-      {filtersAsText(filters) !== '' && (
-        <Button kind="link" label="Clear all" onPress={() => onChange({})} />
-      )}
+      {isWide && clearAll}
     </Row>
   );
   const Opened = opened && sheets[opened].Sheet;
@@ -74,6 +81,15 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterPr
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.toEdges}>
           {chips}
         </ScrollView>
+      )}
+      {/* A phone shows only the first few chips. */}
+      {!isWide && clearAll && (
+        <Row spreads style={styles.inForce} testID="filters in force">
+          <Text variant="small" color="muted" grows>
+            Filtered by {inForce}
+          </Text>
+          {clearAll}
+        </Row>
       )}
       {Opened && (
         <Opened
@@ -89,5 +105,6 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterPr
 
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -space.lg, flexGrow: 0 },
+  inForce: { marginTop: -space.xs, marginBottom: -space.sm },
   chips: { paddingHorizontal: space.lg },
 });
