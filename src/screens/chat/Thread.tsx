@@ -4,6 +4,7 @@ import { HeldBubble } from '@/components/chat/HeldBubble';
 import { Button } from '@/components/primitives/Button';
 import { Cue } from '@/components/primitives/Cue';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { invertedKeys } from '@/components/primitives/invertedKeys';
 import { Notice } from '@/components/primitives/Notice';
 import { usePageStyle } from '@/components/primitives/ScreenFrame';
 import { Pending } from '@/components/primitives/States';
@@ -72,6 +73,7 @@ export function Thread({ conversation, thread, onStepPress }: Props): ReactNode 
       <FlatList
         ref={list}
         inverted
+        {...invertedKeys}
         role="log"
         aria-label="Messages"
         tabIndex={0}
