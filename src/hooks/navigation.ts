@@ -34,7 +34,9 @@ export function useGo(): Go {
       instead(...destination) {
         const [name, params] = destination;
         navigation.dispatch(
-          name in tabAddresses ? actionFor(...destination) : StackActions.replace(name, params),
+          name in tabAddresses
+            ? StackActions.popTo(tabsRouteName, { screen: name, params })
+            : StackActions.replace(name, params),
         );
       },
       back: () => navigation.goBack(),

@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Questions } from '@/components/primitives/Questions';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Sidebar, TabBar, type NavItem } from '@/components/shell/NavBars';
@@ -22,6 +22,7 @@ import { tabAddresses } from '@/types/addresses';
 import type { Role } from '@/types/vocabulary';
 import { caseKinds } from '../cases/caseKinds';
 import { screensFor } from './allScreens';
+import { pagesRouter, tabsBackBehavior } from './browserHistory';
 import { linkingFor } from './linking';
 import { Pages, Tabs } from './navigators';
 import { tabAbove, tabsFor } from './tabs';
@@ -33,7 +34,11 @@ function screenLayout(page: {
   route: { params?: { id?: string } };
   children: ReactNode;
 }): ReactElement {
-  return <Questions key={page.route.params?.id}>{page.children}</Questions>;
+  return (
+    <Questions key={page.route.params?.id}>
+      {page.children}
+    </Questions>
+  );
 }
 
 /** Pages stack over the tabs. On a desk a sidebar replaces the tab bar, and stays beside pages. */
@@ -76,9 +81,16 @@ export function Navigator({ role }: { role: Role }): ReactNode {
     });
   }, [isReady, linking, navigation]);
 
+  // A page lies under the tab that it was opened from, also when Back returns to it from another.
+  const tabsOfPages = useRef(new Map<string, string>());
   function noteTab(): void {
-    const name = navigation.getCurrentRoute()?.name ?? '';
-    setCurrentTab((last) => (name in tabAddresses ? name : (last ?? tabAbove(name, tabs) ?? '')));
+    const { key, name } = navigation.getCurrentRoute() ?? { key: '', name: '' };
+    const tab =
+      name in tabAddresses
+        ? name
+        : (tabsOfPages.current.get(key) ?? currentTab ?? tabAbove(name, tabs) ?? '');
+    tabsOfPages.current.set(key, tab);
+    setCurrentTab(tab);
   }
 
   const caseCount = caseKinds.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
@@ -108,13 +120,17 @@ export function Navigator({ role }: { role: Role }): ReactNode {
           <Sidebar title={facility?.name ?? radiologist?.fullName ?? 'Operator'} items={items} />
         )}
         <Stack grows>
-          <Pages.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+          <Pages.Navigator
+            UNSTABLE_router={pagesRouter}
+            screenOptions={{ headerShown: false }}
+            screenLayout={screenLayout}
+          >
             <Pages.Screen name={tabsRouteName}>
               {() => (
                 <Tabs.Navigator
                   screenOptions={{ headerShown: false }}
                   screenLayout={screenLayout}
-                  backBehavior="history"
+                  backBehavior={tabsBackBehavior}
                   tabBar={() => !isWide && <TabBar items={items} />}
                 >
                   {tabs.map(({ name, title, component }) => (
