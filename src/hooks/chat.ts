@@ -1,22 +1,11 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import {
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import * as z from 'zod';
 import type { Outbox } from '@/helpers/client/Outbox';
-import { userStorage } from '@/helpers/device/userStorage';
 import { cursorOfGap, mergeEntries } from '@/helpers/rules/threads';
 import { chatRoutes, type Conversation, type ThreadEntry } from '@/types/chat';
 import type { HeldMessage } from '@/types/outbox';
 import type { Remote, RemoteList } from '@/types/remote';
-import { useAccount } from './account';
 import { useIsOnline } from './connection';
 import { OutboxContext } from './live';
 import { useAppSelector } from './store/createStore';
@@ -118,30 +107,4 @@ export function useReadMark(id: string, sequence: number | undefined, unreadCoun
   useEffect(() => {
     if (isDue && sequence) void markRead({ params: { id }, body: { sequence } });
   }, [id, isDue, markRead, sequence]);
-}
-
-/** What is being typed to a conversation, which outlasts leaving it and restarting the app. */
-export function useTypedMessage(id: string): [string, (text: string) => void] {
-  const userId = useAccount().user.id;
-  const name = `typed-message/${id}`;
-  const [text, setText] = useState('');
-  const hasTyped = useRef(false);
-  // On each return too, since the same thread may have been opened over this one and sent it.
-  useFocusEffect(
-    useCallback(() => {
-      hasTyped.current = false;
-      void userStorage(userId)
-        .read(name, z.string())
-        .then((stored) => hasTyped.current || setText(stored ?? ''));
-    }, [name, userId]),
-  );
-
-  function type(typed: string): void {
-    hasTyped.current = true;
-    setText(typed);
-    const storage = userStorage(userId);
-    // On a full device the text is still on screen, and sending it says what is wrong.
-    (typed ? storage.write(name, typed) : storage.remove(name)).catch(() => {});
-  }
-  return [text, type];
 }

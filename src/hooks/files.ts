@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { downloadFile, uploadFile } from '@/helpers/client/transferFiles';
 import { discardLocalFile } from '@/helpers/device/localFiles';
 import { formatWrongKind } from '@/helpers/format/files';
@@ -16,6 +16,22 @@ import { sessionRefused } from './store/sessionSlice';
 
 export const useFileInfo = defineRead(fileRoutes.describe, []);
 
+/** The uploads of one page. */
+export interface Uploads {
+  isUploading: boolean;
+  /** Waits for those under way. False if one failed, which its field then shows. */
+  allArrived(): Promise<boolean>;
+  track(upload: Promise<FileInfo | null>): Promise<FileInfo | null>;
+}
+
+export const UploadsContext = createContext<Uploads | null>(null);
+
+export function useUploads(): Uploads {
+  const uploads = use(UploadsContext);
+  if (!uploads) throw new Error('Only a page can upload files.');
+  return uploads;
+}
+
 export interface Uploader {
   /** From 0 to 1 while an upload is under way. */
   progress: number | null;
@@ -26,6 +42,7 @@ export interface Uploader {
 
 export function useUpload(kinds: readonly FileKind[]): Uploader {
   const dispatch = useAppDispatch();
+  const { track } = useUploads();
   const [progress, setProgress] = useState<number | null>(null);
   const [problem, setProblem] = useState<string>();
 
@@ -38,7 +55,7 @@ export function useUpload(kinds: readonly FileKind[]): Uploader {
     setProblem(file ? formatWrongKind(file.kind, kinds) : error.message);
     return null;
   }
-  return { progress, problem, upload };
+  return { progress, problem, upload: (picked) => track(upload(picked)) };
 }
 
 /** A copy of the file on this device, for as long as the caller is on screen. */

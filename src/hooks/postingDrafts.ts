@@ -8,6 +8,7 @@ import {
   type DraftState,
   type StoredDraft,
 } from '@/helpers/client/draftKeeper';
+import { attemptOnDevice } from '@/helpers/client/failure';
 import { userStorage } from '@/helpers/device/userStorage';
 import { blankPostingForm, postingFormOf } from '@/helpers/rules/postingForm';
 import { draftRoutes, type DraftSummary, type PostingForm } from '@/types/postingDrafts';
@@ -79,13 +80,23 @@ export interface StartRequest {
   ask?: string;
 }
 
-function startWith(
-  form: PostingForm,
-  id = uuid(),
-  knownVersions: string[] = [],
-): Outcome<DraftStart> {
-  const savedAt = new Date().toISOString();
-  return { data: { draft: { id, form, base: form, knownVersions, savedAt }, isAhead: false } };
+function draftOf(form: PostingForm, id = uuid(), knownVersions: string[] = []): StoredDraft {
+  return { id, form, base: form, knownVersions, savedAt: new Date().toISOString() };
+}
+
+function startWith(...draft: Parameters<typeof draftOf>): Outcome<DraftStart> {
+  return { data: { draft: draftOf(...draft), isAhead: false } };
+}
+
+/** Makes a new draft of what was entered elsewhere, and gives its id. */
+export function useStartDraft(): (form: PostingForm) => Promise<Outcome<string>> {
+  const { user } = useAccount();
+  return async (form) => {
+    const draft = draftOf(form);
+    const stored = userStorage(user.id).write(draftPrefix + draft.id, draft);
+    const { error } = await attemptOnDevice(stored);
+    return error ? { error } : { data: draft.id };
+  };
 }
 
 async function loadStart(userId: string, request: StartRequest): Promise<Outcome<DraftStart>> {

@@ -1,10 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import * as z from 'zod';
-import { storedPostingForm } from '@/helpers/client/draftKeeper';
+import { storedPostingForm, type StoredDraft } from '@/helpers/client/draftKeeper';
+import { attemptOnDevice } from '@/helpers/client/failure';
 import { userStorage } from '@/helpers/device/userStorage';
-import { changedFields } from '@/helpers/rules/postingFormChanges';
+import { postingFormOf } from '@/helpers/rules/postingForm';
+import { asEditOf, changedFields } from '@/helpers/rules/postingFormChanges';
 import type { PostingForm } from '@/types/postingDrafts';
+import { postingRoutes } from '@/types/postings';
+import type { Outcome } from '@/types/remote';
 import { useAccount } from './account';
+import { readFresh } from './draftKeepers';
 import { useFormChanges, type PostingFormState } from './postingDrafts';
 
 /** Changes to a posting that are not saved yet, with the posting as it was when they began. */
@@ -19,12 +25,27 @@ const nameOf = (postingId: string): string => `posting-edit/${postingId}`;
 export function useStoredEdit(postingId: string): StoredEdit | null | undefined {
   const { user } = useAccount();
   const [stored, setStored] = useState<StoredEdit | null>();
-  useEffect(() => {
-    void userStorage(user.id)
-      .read(nameOf(postingId), storedEdit)
-      .then((edit) => setStored(edit ?? null));
-  }, [user.id, postingId]);
+  useFocusEffect(
+    useCallback(() => {
+      void userStorage(user.id)
+        .read(nameOf(postingId), storedEdit)
+        .then((edit) => setStored(edit ?? null));
+    }, [user.id, postingId]),
+  );
   return stored;
+}
+
+/** Keeps what a published draft's posting lacks as unsaved changes to it. */
+export function useKeepAsEdit(): (draft: StoredDraft) => Promise<Outcome<unknown>> {
+  const { user } = useAccount();
+  return async (draft) => {
+    const { data, error } = await readFresh(postingRoutes.read, { params: { id: draft.id } });
+    if (error) return { error };
+    const posted = postingFormOf(data);
+    const edit = asEditOf(posted, draft);
+    if (isSame(posted, edit.form)) return { data };
+    return attemptOnDevice(userStorage(user.id).write(nameOf(draft.id), edit));
+  };
 }
 
 interface EditKeeper {

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { callOnce } from '@/helpers/client/callRoute';
-import { readHeldMessages } from '@/helpers/client/Outbox';
 import { clearAddressBar } from '@/helpers/device/addressBar';
 import { isSignOutOwed, storeLastUserId, storeSignOutOwed } from '@/helpers/device/sessionMarks';
 import { storeToken } from '@/helpers/device/sessionToken';
-import { clearUserStorage, reopenUserStorage, userStorage } from '@/helpers/device/userStorage';
+import { clearUserStorage, reopenUserStorage } from '@/helpers/device/userStorage';
 import { meRoutes, type Account } from '@/types/me';
 import type { Failure, Remote } from '@/types/remote';
 import { serviceRoutes } from '@/types/service';
 import { signInRoutes, type SignedIn } from '@/types/signIn';
 import { useIsOnline } from './connection';
+import { forgetOnboarding } from './onboarding';
 import { useAppDispatch, useAppSelector } from './store/createStore';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
@@ -35,6 +35,7 @@ export function useAccountSync(): Remote<Account> {
   useEffect(() => {
     if (!me.data) return;
     reopenUserStorage(me.data.user.id);
+    if (me.data.user.role) void forgetOnboarding(me.data.user.id);
     dispatch(accountLoaded(me.data));
   }, [dispatch, me.data]);
   return me;
@@ -110,10 +111,4 @@ export function useOwedSignOut(): void {
   useEffect(() => {
     if (isOnline && status === 'signedOut') void endOwedSession();
   }, [isOnline, status]);
-}
-
-/** Asks the device, since another browser tab may hold some that this one has not seen. */
-export function useCountHeldMessages(): () => Promise<number> {
-  const userId = useSession().account?.user.id;
-  return async () => (userId ? (await readHeldMessages(userStorage(userId))).length : 0);
 }

@@ -7,12 +7,12 @@ import { useAccount } from './account';
 
 /**
  * Keeps a form's values on the device as they are typed, and puts them back when it next opens.
- * Gives the function that forgets them, for once they have been sent.
+ * The name is `kind/subject`. Gives the function that forgets them, for once they have been sent.
  */
 export function useStoredForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   name: string,
-  schema: z.ZodType<Values>,
+  schema: z.ZodType<Partial<Values>>,
 ): () => Promise<void> {
   const userId = useAccount().user.id;
   const storage = useMemo(() => userStorage(userId), [userId]);
@@ -20,19 +20,22 @@ export function useStoredForm<Values extends FieldValues, Output>(
 
   useEffect(() => {
     let isUntouched = true;
+    const asOpened = JSON.stringify(getValues());
     void storage.read(name, z.looseObject({})).then((stored) => {
       if (!stored || !isUntouched) return;
       // A field that is newer than the stored form starts as it does in a fresh one.
       const { data } = ofAnyRelease(schema).safeParse({ ...getValues(), ...stored });
-      if (data) reset(data, { keepDefaultValues: true });
+      if (data) reset(data as Values, { keepDefaultValues: true });
     });
     const unsubscribe = subscribe({
       formState: { values: true },
       callback({ values, type }) {
-        if (type !== 'change') return;
-        isUntouched = false;
+        // From the first keystroke on, also what the form fills in by itself.
+        if (type === 'change') isUntouched = false;
+        if (isUntouched) return;
+        const isAsOpened = JSON.stringify(values) === asOpened;
         // A full device loses only the copy: the form itself still holds the values.
-        storage.write(name, values).catch(() => undefined);
+        (isAsOpened ? storage.remove(name) : storage.write(name, values)).catch(() => undefined);
       },
     });
     return () => {

@@ -19,6 +19,7 @@ export const pageAddresses = {
   SendOffer: '/applications/:id/offer',
   PostJob: '/post',
   Applicants: '/postings/:id',
+  Posting: '/postings/:id/details',
   EditPosting: '/postings/:id/edit',
   SavedJobs: '/saved',
   Verification: '/verification',

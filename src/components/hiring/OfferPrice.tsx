@@ -6,7 +6,7 @@ import { readTypedNumber } from '@/helpers/rules/typedNumber';
 import { readTypedRate } from '@/helpers/rules/typedRate';
 import type { ApplicationDetail } from '@/types/applications';
 import type { NewOffer } from '@/types/offers';
-import { CostPanel } from '../jobs/CostPanel';
+import { CostPanel, NoCostYet } from '../jobs/CostPanel';
 import { FeeLine } from './FeeLine';
 
 // Each watches the form by itself, so that a keystroke redraws the figures and not the screen.
@@ -22,7 +22,8 @@ export function TypedCost({ control, application }: Props): ReactNode {
     control,
     name: ['rate', 'schedule', 'expectedQuantity'],
   });
-  const { cents = 0 } = readTypedRate(rate, rateUnit);
+  const { cents } = readTypedRate(rate, rateUnit);
+  if (cents === undefined) return <NoCostYet />;
   return (
     <CostPanel
       rateCents={cents}

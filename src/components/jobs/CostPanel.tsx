@@ -28,6 +28,18 @@ function Note({ children }: { children?: string | null | false }): ReactNode {
   );
 }
 
+/** In the panel's place while the rate cannot be read, since a sum of $0.00 would be false. */
+export function NoCostYet(): ReactNode {
+  return (
+    <Card>
+      <Text color="muted">
+        The rate plus a flat {feePercent}% fee, due only on a hire. No exclusivity, no minimum and
+        nothing to cancel.
+      </Text>
+    </Card>
+  );
+}
+
 /** What a hire costs the facility. Post a job and Send offer both show it. */
 export function CostPanel({
   schedule,

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 import { problem } from '@/types/contract';
-import type { Failure } from '@/types/remote';
+import type { Failure, Outcome } from '@/types/remote';
 
 export function toFailure(error: unknown): Failure {
   if (!isAxiosError(error)) throw error;
@@ -19,4 +19,13 @@ export function toFailure(error: unknown): Failure {
 /** True when the server gave no verdict, so that asking again may help. */
 export function isTransient({ status }: Failure): boolean {
   return typeof status === 'string' || status >= 502;
+}
+
+/** A write to the device, which fails when it is full, as an outcome that a screen can show. */
+export function attemptOnDevice(write: Promise<void>): Promise<Outcome<true>> {
+  const message = 'This device has no room to keep that. Free some space and try again.';
+  return write.then(
+    () => ({ data: true }),
+    () => ({ error: { status: 507, message, errors: [] } }),
+  );
 }

@@ -15,6 +15,7 @@ export interface UserStorage {
   read<T>(name: string, schema: z.ZodType<T>): Promise<T | undefined>;
   /** Every readable value whose name starts so, in the order of their names. */
   readAll<T>(namePrefix: string, schema: z.ZodType<T>): Promise<T[]>;
+  names(): Promise<string[]>;
   /** Rejects when the device is full. */
   write(name: string, value: unknown): Promise<void>;
   remove(name: string): Promise<void>;
@@ -40,7 +41,10 @@ function open<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
   }
 }
 
-/** What this device keeps for one user. Signing out clears it; an expired sign-in leaves it. */
+/**
+ * What this device keeps for one user. Signing out clears it; an expired sign-in leaves it. Name
+ * the user's own work `kind/subject`, and signing out asks before it is erased.
+ */
 export function userStorage(userId: string): UserStorage {
   return {
     read: async (name, schema) => open(await AsyncStorage.getItem(keyOf(userId, name)), schema),
@@ -50,6 +54,10 @@ export function userStorage(userId: string): UserStorage {
         const value = open(text, schema);
         return value === undefined ? [] : [value];
       });
+    },
+    async names() {
+      const prefix = keyOf(userId, '');
+      return (await keysUnder(prefix)).map((key) => key.slice(prefix.length));
     },
     async write(name, value) {
       if (cleared.has(userId)) return;

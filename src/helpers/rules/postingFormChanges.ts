@@ -101,3 +101,15 @@ export function withLockedTermsOf(posted: PostingForm, form: PostingForm): Posti
     expectedQuantity,
   };
 }
+
+/**
+ * What was typed into a draft after a colleague published it, as changes to the posting. The base
+ * differs from the posting only where both changed a field, so that only those clash.
+ */
+export function asEditOf(
+  posted: PostingForm,
+  draft: { base: PostingForm; form: PostingForm },
+): { base: PostingForm; form: PostingForm } {
+  const [base, form] = [withTidyRate(draft.base), withTidyRate(draft.form)];
+  return { base: mergeForms(form, base, posted), form: mergeForms(base, form, posted) };
+}

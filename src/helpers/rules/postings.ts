@@ -2,8 +2,11 @@ import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
 import { permanentOnlyDetails } from '@/types/jobDetails';
 import { postingTerms, type PostingTerms } from '@/types/postings';
+import type { Schedule } from '@/types/schedule';
 import { typeLabels } from '../format/labels';
 import { unitNames } from '../format/money';
+import { suggestedTitle } from '../format/postingTitle';
+import { quantityOn } from './estimate';
 import { unitsOf } from './rates';
 import { errorIn, workErrors } from './workErrors';
 
@@ -65,4 +68,17 @@ export function changedTerms(before: PostingTerms, after: PostingTerms): Term[] 
 export function changedLockableFields(before: PostingTerms, after: PostingTerms): LockableField[] {
   const changed = changedTerms(before, after);
   return lockableFields(before).filter((field) => changed.includes(field));
+}
+
+/** What changes when a job is posted again on other dates. A title that was only suggested follows them. */
+export function termsOn(
+  dates: Schedule,
+  job: Omit<PostingTerms, 'attachmentRef'>,
+): Schedule & Pick<PostingTerms, 'title' | 'expectedQuantity'> {
+  const wasSuggested = job.title === suggestedTitle({ ...job, schedule: job });
+  return {
+    ...dates,
+    title: wasSuggested ? suggestedTitle({ ...job, schedule: dates }) : job.title,
+    expectedQuantity: quantityOn(dates, job),
+  };
 }

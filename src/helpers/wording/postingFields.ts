@@ -1,8 +1,19 @@
-import type { PostingField, PostingForm } from '@/types/postingDrafts';
-import { formatCount } from '../format/money';
-import { formatClockTime } from '../format/schedule';
+import type { Day } from '@/types/fields';
+import type { FacilityFacts, PostingField, PostingForm } from '@/types/postingDrafts';
+import {
+  modalityLabels,
+  subspecialtyLabels,
+  timeZoneLabels,
+  typeLabels,
+  workModeLabels,
+} from '../format/labels';
+import { formatCount, formatRate } from '../format/money';
+import { titleOf } from '../format/postingTitle';
+import { formatClockTime, formatSchedule } from '../format/schedule';
+import { changedFields } from '../rules/postingFormChanges';
 import { readTypedNumber } from '../rules/typedNumber';
-import { joinFacts } from './job';
+import { readTypedRate } from '../rules/typedRate';
+import { formatPlace, joinFacts } from './job';
 import {
   callLabels,
   formatCredentialing,
@@ -49,10 +60,73 @@ const detailNames: Record<Exclude<PostingField, keyof typeof mainNames>, string>
 /** The fields that are folded away. */
 export const detailFields = Object.keys(detailNames) as PostingField[];
 
+const fieldNames: Record<PostingField, string> = { ...mainNames, ...detailNames };
+
 /** "rate, dates and title" */
 export function formatFieldNames(fields: PostingField[]): string {
-  const names = [...new Set(fields.map((field) => ({ ...mainNames, ...detailNames })[field]))];
+  const names = [...new Set(fields.map((field) => fieldNames[field]))];
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
+function formatWhere({ workMode, city, state }: PostingForm): string {
+  const place = formatPlace({ city: workMode === 'remote' ? null : city.trim(), state });
+  return `${workModeLabels[workMode]} in ${place}`;
+}
+
+/** A field's value in words, together with the fields that share its name. */
+function formatValue(form: PostingForm, field: PostingField, today: Day): string {
+  const { cents } = readTypedRate(form.rate, form.rateUnit);
+  const rate = cents ? formatRate(cents, form.rateUnit) : form.rate;
+  const where = formatWhere(form);
+  const start = joinFacts(
+    form.dailyStartTime && formatClockTime(form.dailyStartTime),
+    form.dailyStartZone && timeZoneLabels[form.dailyStartZone],
+  );
+  const inWords: Record<PostingField, string | null | undefined> = {
+    ...form,
+    ...{ rate, rateUnit: rate, workMode: where, city: where, state: where },
+    ...{ dailyStartTime: start, dailyStartZone: start },
+    type: typeLabels[form.type],
+    schedule: form.schedule && formatSchedule(form.schedule, today),
+    subspecialties: form.subspecialties.map((one) => subspecialtyLabels[one]).join(', '),
+    modalities: form.modalities.map((one) => modalityLabels[one]).join(', '),
+    title: titleOf(form),
+    attachment: form.attachment?.name,
+    callDuty: form.callDuty && callLabels[form.callDuty],
+    readKind: form.readKind && readKindLabels[form.readKind],
+    malpracticeCover: form.malpracticeCover && malpracticeLabels[form.malpracticeCover],
+    travelCover: form.travelCover && travelLabels[form.travelCover],
+  };
+  return inWords[field]?.trim() || 'None';
+}
+
+export interface Difference {
+  name: string;
+  before: string;
+  after: string;
+}
+
+/** What differs between two forms, in words and once for each name. */
+export function differencesOf(before: PostingForm, after: PostingForm, today: Day): Difference[] {
+  const byName = new Map(changedFields(before, after).map((field) => [fieldNames[field], field]));
+  return [...byName].map(([name, field]) => ({
+    name: name.replace(/^./, (first) => first.toUpperCase()),
+    before: formatValue(before, field, today),
+    after: formatValue(after, field, today),
+  }));
+}
+
+/** What the form still has from the facility's last posting. */
+export function summariseCarried(form: PostingForm, last: FacilityFacts): string {
+  const isCarried = (field: keyof FacilityFacts): boolean => form[field] === String(last[field]);
+  const { malpracticeCover, travelCover, workMode } = form;
+  return joinFacts(
+    isCarried('workMode') && isCarried('state') && formatWhere(form),
+    isCarried('malpracticeCover') && malpracticeCover && malpracticeLabels[malpracticeCover],
+    isCarried('travelCover') && workMode !== 'remote' && travelCover && travelLabels[travelCover],
+    isCarried('pacs') && formatPacs(form.pacs),
+    isCarried('credentialingWeeks') && formatCredentialing(Number(form.credentialingWeeks)),
+  );
 }
 
 export function summariseDetails(form: PostingForm): string {

@@ -18,7 +18,7 @@ import { useIsDemo } from '@/hooks/session';
 import { useSignOutElsewhere } from '@/hooks/settings';
 import type { Destination } from '@/types/addresses';
 import { DemoClock } from '../billing/DemoClock';
-import { SignOutButton } from '../chat/SignOutButton';
+import { SignOutButton } from './SignOutButton';
 
 function LinkRow({
   to,

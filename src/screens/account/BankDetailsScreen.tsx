@@ -19,8 +19,8 @@ import { useGo } from '@/hooks/navigation';
 import { needsFreshSignIn, useSaveBankDetails } from '@/hooks/settings';
 import { useSheet } from '@/hooks/sheet';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { FreshSignInSheet } from './FreshSignInSheet';
-import { useLeaveGuard } from './useLeaveGuard';
 
 export default function BankDetailsScreen(): ReactNode {
   const go = useGo();

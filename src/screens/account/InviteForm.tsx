@@ -10,19 +10,23 @@ import { formatCount } from '@/helpers/format/money';
 import { typedAddresses } from '@/helpers/rules/accountForms';
 import { showFailure } from '@/hooks/forms';
 import { useInvite } from '@/hooks/settings';
+import { useStoredForm } from '@/hooks/storedForm';
 import { teamRoutes } from '@/types/team';
 
 const inviteForm = z.object({ emails: typedAddresses }).pipe(teamRoutes.invite.body);
+const halfTyped = z.object({ emails: z.string() });
 
 export function InviteForm(): ReactNode {
   const invite = useInvite();
   const { toast } = useFeedback();
   const form = useForm({ resolver: zodResolver(inviteForm), defaultValues: { emails: '' } });
+  const forget = useStoredForm(form, 'invitations/team', halfTyped);
   const submit = form.handleSubmit(async (body) => {
     const { data, error } = await invite({ body });
     if (error) return showFailure(form, error);
     const sent = data.invitations.filter(({ email }) => body.emails.includes(email)).length;
     form.reset();
+    void forget();
     toast(sent === 0 ? 'Already in the team' : `${formatCount(sent, 'invitation')} sent`);
   });
   return (

@@ -21,7 +21,7 @@ import {
   type RadiologistProfile,
 } from '@/types/accounts';
 import type { Outcome } from '@/types/remote';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
 
 interface Props<Values extends FieldValues> {
   form: UseFormReturn<Values>;

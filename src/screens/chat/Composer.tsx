@@ -7,17 +7,18 @@ import { MessageInput } from '@/components/primitives/MessageInput';
 import { Notice } from '@/components/primitives/Notice';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
-import { useOutbox, useTypedMessage } from '@/hooks/chat';
+import { useOutbox } from '@/hooks/chat';
 import { useUpload } from '@/hooks/files';
+import { useRemembered, useRememberedText } from '@/hooks/remembered';
 import { messageBody } from '@/types/chat';
-import { allFileKinds, type FileInfo, type PickedFile } from '@/types/files';
+import { allFileKinds, fileInfo, type PickedFile } from '@/types/files';
 
 const deviceFull = 'This device has no room to hold the message. Free some space and send again.';
 
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
   const outbox = useOutbox();
-  const [text, setText] = useTypedMessage(conversationId);
-  const [attachment, setAttachment] = useState<FileInfo>();
+  const [text = '', setText] = useRememberedText(`typed-message/${conversationId}`);
+  const [attachment, setAttachment] = useRemembered(`attached-file/${conversationId}`, fileInfo);
   const [isDeviceFull, setIsDeviceFull] = useState(false);
   const { upload, progress, problem } = useUpload(allFileKinds);
   // State alone would let a second tap through before the next render.
@@ -30,11 +31,11 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
     if (!canSend || isHolding.current) return;
     isHolding.current = true;
     setText('');
-    setAttachment(undefined);
+    setAttachment(null);
     setIsDeviceFull(false);
-    await outbox.add({ conversationId, body, attachment }).catch(() => {
+    await outbox.add({ conversationId, body, attachment: attachment ?? undefined }).catch(() => {
       setText(text);
-      setAttachment(attachment);
+      setAttachment(attachment ?? null);
       setIsDeviceFull(true);
     });
     isHolding.current = false;
@@ -61,7 +62,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           <IconButton
             icon="x"
             label={`Remove ${attachment.name}`}
-            onPress={() => setAttachment(undefined)}
+            onPress={() => setAttachment(null)}
           />
         </Row>
       )}

@@ -14,27 +14,16 @@ import { FileRow } from './FileRow';
 
 interface Props extends ControlProps<FileInfo | null> {
   kinds: readonly FileKind[];
-  /** So that a form can wait for the upload before it is sent. */
-  onUploadingChange?: (isUploading: boolean) => void;
 }
 
 /** Uploads a file as soon as it is chosen or dropped. Its value is the stored file. */
-export function FileField({
-  value,
-  onChange,
-  kinds,
-  onUploadingChange,
-  error,
-  ...field
-}: Props): ReactNode {
+export function FileField({ value, onChange, kinds, error, ...field }: Props): ReactNode {
   const { upload, progress, problem } = useUpload(kinds);
 
   async function take(picked: PickedFile | null): Promise<void> {
     if (!picked || progress !== null) return;
-    onUploadingChange?.(true);
     const file = await upload(picked);
     if (file) onChange(file);
-    onUploadingChange?.(false);
   }
 
   return (

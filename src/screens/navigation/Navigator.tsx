@@ -26,6 +26,7 @@ import { pagesRouter, tabsBackBehavior } from './browserHistory';
 import { linkingFor } from './linking';
 import { Pages, Tabs } from './navigators';
 import { tabAbove, tabsFor } from './tabs';
+import { UploadGuard } from './UploadGuard';
 
 const preloadAfterMilliseconds = 1500;
 
@@ -36,7 +37,7 @@ function screenLayout(page: {
 }): ReactElement {
   return (
     <Questions key={page.route.params?.id}>
-      {page.children}
+      <UploadGuard>{page.children}</UploadGuard>
     </Questions>
   );
 }

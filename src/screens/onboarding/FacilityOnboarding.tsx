@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { AddressesField } from '@/components/account/AddressesField';
 import { FacilityFields } from '@/components/account/FacilityFields';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
@@ -9,10 +10,15 @@ import { typedAddresses } from '@/helpers/rules/accountForms';
 import { useAccount } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useHardwareBack } from '@/hooks/hardwareBack';
+import { onboardingNames } from '@/hooks/onboarding';
 import { useJoinAsFacility } from '@/hooks/session';
+import { useStoredForm } from '@/hooks/storedForm';
 import { facilityDetails } from '@/types/accounts';
 
 const facilityForm = facilityDetails.extend({ invitations: typedAddresses });
+const halfTyped = facilityDetails
+  .extend({ name: z.string(), city: z.string(), billingEmail: z.string(), invitations: z.string() })
+  .partial();
 
 /** Stays mounted while hidden, so that going back loses nothing. */
 export function FacilityOnboarding({
@@ -34,6 +40,7 @@ export function FacilityOnboarding({
       invitations: '',
     },
   });
+  useStoredForm(form, onboardingNames.facility, halfTyped);
   const submit = form.handleSubmit(async (body) => {
     const { error } = await join({ body });
     if (error) showFailure(form, error);

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
+import * as z from 'zod';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
@@ -6,13 +7,16 @@ import { Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { useAccount } from '@/hooks/account';
+import { onboardingNames } from '@/hooks/onboarding';
+import { useRemembered } from '@/hooks/remembered';
+import { SignOutButton } from '../account/SignOutButton';
 import { useAskToDelete } from '../account/useAskToDelete';
-import { SignOutButton } from '../chat/SignOutButton';
 import { FacilityOnboarding } from './FacilityOnboarding';
 import { InvitationCard } from './InvitationCard';
 import { RadiologistOnboarding } from './RadiologistOnboarding';
 
-type Side = 'radiologist' | 'facility';
+const sides = z.enum(['radiologist', 'facility']);
+type Side = z.infer<typeof sides>;
 
 function SideChoice({ onChoose }: { onChoose: (side: Side) => void }): ReactNode {
   const { user, invitations } = useAccount();
@@ -48,11 +52,11 @@ function SideChoice({ onChoose }: { onChoose: (side: Side) => void }): ReactNode
 }
 
 export default function OnboardingScreen(): ReactNode {
-  const [side, setSide] = useState<Side>();
-  const back = (): void => setSide(undefined);
+  const [side, setSide] = useRemembered(onboardingNames.side, sides);
+  const back = (): void => setSide(null);
   return (
     <>
-      {!side && <SideChoice onChoose={setSide} />}
+      {side === null && <SideChoice onChoose={setSide} />}
       <RadiologistOnboarding isShown={side === 'radiologist'} onBack={back} />
       <FacilityOnboarding isShown={side === 'facility'} onBack={back} />
     </>

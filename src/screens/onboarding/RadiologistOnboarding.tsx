@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { BankFields, blankBankDetails } from '@/components/account/BankFields';
 import { RadiologistFields } from '@/components/account/RadiologistFields';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
@@ -13,9 +14,20 @@ import { radiologistForm } from '@/helpers/rules/accountForms';
 import { setFirstDestination } from '@/hooks/firstDestination';
 import { showFailure } from '@/hooks/forms';
 import { useHardwareBack } from '@/hooks/hardwareBack';
+import { onboardingNames } from '@/hooks/onboarding';
 import { useJoinAsRadiologist } from '@/hooks/session';
+import { useStoredForm } from '@/hooks/storedForm';
+import { useUnloadGuard } from '@/hooks/unloadGuard';
 import type { RadiologistDetails } from '@/types/accounts';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
+import { state, subspecialty } from '@/types/fields';
+
+const halfTyped = z.object({
+  fullName: z.string(),
+  npi: z.string(),
+  subspecialties: z.array(subspecialty),
+  licenceStates: z.array(state),
+});
 
 function StepMark({ step }: { step: number }): ReactNode {
   return (
@@ -43,6 +55,8 @@ export function RadiologistOnboarding({
     resolver: zodResolver(bankDetails),
     defaultValues: blankBankDetails,
   });
+  useStoredForm(about, onboardingNames.radiologist, halfTyped);
+  useUnloadGuard(bank.formState.isDirty);
 
   const goOn = about.handleSubmit(async ({ fullName }) => {
     if (!bank.getValues('holderName')) bank.setValue('holderName', fullName.replace(/,.*/, ''));

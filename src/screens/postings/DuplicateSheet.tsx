@@ -7,10 +7,13 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatMoney, formatRate } from '@/helpers/format/money';
-import { estimateOf, quantityOn } from '@/helpers/rules/estimate';
+import { estimateOf } from '@/helpers/rules/estimate';
+import { postingFormOf } from '@/helpers/rules/postingForm';
+import { termsOn } from '@/helpers/rules/postings';
 import { formatQuantity, joinFacts } from '@/helpers/wording/job';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
+import { useStartDraft } from '@/hooks/postingDrafts';
 import { useDuplicatePosting } from '@/hooks/postings';
 import type { SheetControl } from '@/hooks/sheet';
 import type { Posting } from '@/types/postings';
@@ -28,10 +31,11 @@ export function DuplicateSheet({
   const today = useToday();
   const { toast } = useFeedback();
   const duplicate = useDuplicatePosting();
+  const startDraft = useStartDraft();
   const [dates, setDates] = useState<Schedule | null>(null);
   const [problem, setProblem] = useState<string>();
-  const estimate =
-    dates && estimateOf({ ...posting, ...dates, expectedQuantity: quantityOn(dates, posting) });
+  const copy = dates && { ...posting, ...termsOn(dates, posting) };
+  const estimate = copy && estimateOf(copy);
 
   async function publish(): Promise<void> {
     if (!dates) return setProblem('Choose the dates.');
@@ -42,9 +46,11 @@ export function DuplicateSheet({
     go.to('Postings');
   }
 
-  function openInFull(): void {
+  async function openInFull(): Promise<void> {
+    const draft = copy && (await startDraft(postingFormOf(copy)));
+    if (draft?.error) return setProblem(draft.error.message);
     sheet.finish();
-    go.to('PostJob', { from: posting.id });
+    go.to('PostJob', draft ? { draft: draft.data } : { from: posting.id });
   }
 
   if (!sheet.isOpen) return null;

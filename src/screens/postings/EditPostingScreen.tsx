@@ -19,6 +19,7 @@ import { isEditable } from '@/helpers/rules/postingStates';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
+import { useStartDraft } from '@/hooks/postingDrafts';
 import { useEditKeeper, useStoredEdit, type StoredEdit } from '@/hooks/postingEdits';
 import { useEditPosting, usePosting, useRepostPosting } from '@/hooks/postings';
 import type { PostingForm } from '@/types/postingDrafts';
@@ -40,12 +41,22 @@ const repostQuestion = {
   confirmLabel: 'Close and repost',
 };
 
-function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
+const undoQuestion = {
+  title: 'Undo your changes?',
+  message: 'All that you changed here goes back to what is posted.',
+  confirmLabel: 'Undo my changes',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
+  const [stored] = useState(props.stored);
   const go = useGo();
   const today = useToday();
-  const { confirm, toast } = useFeedback();
+  const { confirm, report, toast } = useFeedback();
   const editPosting = useEditPosting();
   const repostPosting = useRepostPosting();
+  const startDraft = useStartDraft();
   const posted = postingFormOf(posting);
   const [isRepost, setIsRepost] = useState(startsAsRepost);
   const isLocked = posting.isLocked && !isRepost;
@@ -61,6 +72,7 @@ function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
   const { revision } = posting;
   const postedRate = formatRate(posting.rateCents, posting.rateUnit);
   const values = useWatch({ control: form.control }) as PostingForm;
+  const hasChanges = changedFields(posted, values).length > 0;
   const clashesWithLock = isLocked && touchesLockedTerms(values, posting, today);
 
   async function repost(terms: PostingTerms): Promise<void> {
@@ -93,15 +105,30 @@ function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
     form.clearErrors();
   }
 
+  async function undoAll(): Promise<void> {
+    if (await confirm(undoQuestion)) undo(posted);
+  }
+
+  async function moveToDraft(): Promise<void> {
+    const outcome = await startDraft(form.getValues());
+    if (outcome.error) return void report(outcome, '');
+    await forget();
+    go.instead('PostJob', { draft: outcome.data });
+  }
+
   function obstacle(): ReactNode {
     if (form.formState.isSubmitting) return null;
     if (!isEditable(posting.status)) {
       const status = postingStatusLabels[posting.status].toLowerCase();
       return (
-        <Notice
-          tone="warning"
-          message={`This posting is ${status}, so it can no longer be edited.`}
-        />
+        <>
+          <Notice
+            tone="warning"
+            message={`This posting is ${status}, so it can no longer be edited.`}
+          />
+          {hasChanges && <Button label="Keep my changes in a new draft" onPress={moveToDraft} />}
+          {hasChanges && <Button kind="secondary" label="Discard them" onPress={undoAll} />}
+        </>
       );
     }
     if (changedFields(base, posted).length > 0)
@@ -139,7 +166,9 @@ function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
       obstacle={obstacle()}
       notices={
         <>
-          <Notice message={stored && 'These are the changes that you left unsaved.'} />
+          <Notice
+            message={stored && hasChanges && 'These are the changes that you left unsaved.'}
+          />
           <Notice tone="warning" icon="lock" message={isLocked && !clashesWithLock && lockReason}>
             <Button kind="link" label="Close and repost" onPress={startRepost} />
           </Notice>
@@ -150,7 +179,7 @@ function Editor({ posting, stored, startsAsRepost }: Props): ReactNode {
         </>
       }
       otherActions={
-        <Button kind="secondary" label="Undo my changes" onPress={() => undo(posted)} />
+        hasChanges && <Button kind="secondary" label="Undo my changes" onPress={undoAll} />
       }
     />
   );

@@ -8,13 +8,16 @@ import { Row } from '@/components/primitives/Stack';
 import { Toggle } from '@/components/primitives/Toggle';
 import { postingFieldNames, readPostingForm } from '@/helpers/rules/postingForm';
 import { useAccount, useToday } from '@/hooks/account';
+import { useUploads } from '@/hooks/files';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useDraftKeeper, useDraftStart, type DraftStart } from '@/hooks/postingDrafts';
+import { useKeepAsEdit } from '@/hooks/postingEdits';
 import { useCreatePosting } from '@/hooks/postings';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
 import { deleteDraftQuestion } from './DraftList';
+import { CarriedOver } from './editor/CarriedOver';
 import { Conflict } from './editor/Conflict';
 import { PostingEditor } from './editor/PostingEditor';
 import { SaveStatus } from './editor/SaveStatus';
@@ -27,6 +30,8 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
   const { user } = useAccount();
   const { confirm, report, toast } = useFeedback();
   const createPosting = useCreatePosting();
+  const uploads = useUploads();
+  const keepAsEdit = useKeepAsEdit();
   const form = useForm({
     defaultValues: start.draft.form,
     resolver: readingResolver(
@@ -51,6 +56,7 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
   }
 
   async function saveAndLeave(): Promise<void> {
+    if (!(await uploads.allArrived())) return form.setFocus('attachment');
     keeper.change({ ...form.getValues() });
     await keeper.saveNow();
     const { status } = keeper.getState();
@@ -64,9 +70,10 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
       go.instead('Postings');
   }
 
-  async function seePublished(): Promise<void> {
-    await discard();
-    go.instead('Applicants', { id: start.draft.id });
+  async function goToPublished(screen: 'Applicants' | 'EditPosting'): Promise<void> {
+    const outcome = await keeper.finish(keepAsEdit);
+    if (outcome.error) report(outcome, '');
+    else go.instead(screen, { id: start.draft.id });
   }
 
   function obstacle(): ReactNode {
@@ -75,9 +82,19 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
         <>
           <Notice
             tone="warning"
-            message="This draft has already been published. Anything typed since is not in the posting, which you can edit."
+            message="This draft has already been published. What you typed since is kept as unsaved changes to the posting."
           />
-          <Button label="See the posting" onPress={seePublished} needsConnection />
+          <Button
+            label="Review my changes"
+            onPress={() => goToPublished('EditPosting')}
+            needsConnection
+          />
+          <Button
+            kind="secondary"
+            label="See the posting"
+            onPress={() => goToPublished('Applicants')}
+            needsConnection
+          />
         </>
       );
     }
@@ -103,8 +120,9 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
       title={title}
       submitLabel="Publish"
       onSubmit={publish}
-      status={<SaveStatus status={state.status} />}
+      status={<SaveStatus status={uploads.isUploading ? 'saving' : state.status} />}
       obstacle={obstacle()}
+      reminder={<CarriedOver />}
       notices={
         <Notice
           tone="warning"

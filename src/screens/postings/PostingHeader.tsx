@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { ActionTiles, type Action } from '@/components/primitives/ActionTiles';
 import { Badge } from '@/components/primitives/Badge';
+import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { Stack } from '@/components/primitives/Stack';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
+import { useStoredEdit } from '@/hooks/postingEdits';
 import { useClosePosting, useDeletePosting, usePosting } from '@/hooks/postings';
 import { useSheet } from '@/hooks/sheet';
 import type { Posting } from '@/types/postings';
@@ -84,7 +86,9 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
 
 /** A facility's own posting and what it can do with it, above its applicants. */
 export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
+  const go = useGo();
   const today = useToday();
+  const unsaved = useStoredEdit(postingId);
   const facility = useFacility();
   const posting = usePosting({ params: { id: postingId } }).data;
   if (posting?.facilityId !== facility.id) return null;
@@ -103,6 +107,22 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
           </>
         }
       />
+      <Button
+        kind="link"
+        icon="file-text"
+        label="Read the whole posting"
+        onPress={() => go.to('Posting', { id: postingId })}
+      />
+      <Notice
+        icon="edit-3"
+        message={unsaved && 'This device has changes to it that are not saved.'}
+      >
+        <Button
+          kind="link"
+          label="Review my changes"
+          onPress={() => go.to('EditPosting', { id: postingId })}
+        />
+      </Notice>
       {takenDownReason === null ? (
         <Actions posting={posting} />
       ) : (

@@ -3,5 +3,6 @@ import { screen } from '../screenEntry';
 export const postingScreens = [
   screen('Postings', 'My postings', ['facility'], () => import('./PostingsScreen')),
   screen('PostJob', 'Post a job', ['facility'], () => import('./PostJobScreen')),
+  screen('Posting', 'Posting', ['facility'], () => import('./PostingScreen')),
   screen('EditPosting', 'Edit posting', ['facility'], () => import('./EditPostingScreen')),
 ];

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Bound, FormFailure } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
@@ -11,6 +11,7 @@ import { expiryProblem } from '@/helpers/rules/licences';
 import { fileKindsFor } from '@/helpers/rules/packets';
 import { formatItemName } from '@/helpers/wording/packets';
 import { useNow, useToday } from '@/hooks/account';
+import { useUploads } from '@/hooks/files';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
 import { useSubmitDocument } from '@/hooks/verification';
@@ -29,7 +30,7 @@ export function DocumentSheet({ item, sheet }: { item: OwnItem; sheet: SheetCont
   const { toast } = useFeedback();
   const now = useNow();
   const today = useToday();
-  const [isUploading, setIsUploading] = useState(false);
+  const { isUploading } = useUploads();
   const form = useForm<Values, unknown, Submission>({
     defaultValues: { file: null, expiresOn: item.submittedExpiresOn },
     resolver: readingResolver<Values, Submission>(({ file, expiresOn }) => {
@@ -73,14 +74,7 @@ export function DocumentSheet({ item, sheet }: { item: OwnItem; sheet: SheetCont
         <Text color="muted">The current one stands until the new one is approved.</Text>
       )}
       <Bound control={form.control} name="file">
-        {(field) => (
-          <FileField
-            {...field}
-            label="Document"
-            kinds={fileKindsFor(item.kind)}
-            onUploadingChange={setIsUploading}
-          />
-        )}
+        {(field) => <FileField {...field} label="Document" kinds={fileKindsFor(item.kind)} />}
       </Bound>
       {item.licenceState && (
         <Bound control={form.control} name="expiresOn">

@@ -74,11 +74,7 @@ function Group({
 }
 
 /** All that is optional. None of it alters the rate or the fee's base. */
-export function DetailFields({
-  onUploadingChange,
-}: {
-  onUploadingChange: (isUploading: boolean) => void;
-}): ReactNode {
+export function DetailFields(): ReactNode {
   const { control } = usePostingForm();
   const [rateUnit, schedule, workMode] = useWatch({
     control,
@@ -90,14 +86,7 @@ export function DetailFields({
       <Group title="Job description">
         <Typed name="descriptionText" label="Description" multiline style={undefined} />
         <Bound control={control} name="attachment">
-          {(field) => (
-            <FileField
-              {...field}
-              label="File"
-              kinds={documentKinds}
-              onUploadingChange={onUploadingChange}
-            />
-          )}
+          {(field) => <FileField {...field} label="File" kinds={documentKinds} />}
         </Bound>
         <Typed
           name="attachmentUrl"

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/primitives/Button';
 import { Stack } from '@/components/primitives/Stack';
@@ -20,12 +20,12 @@ function FoldedSummary(): ReactNode {
 }
 
 /** Stays open once opened, and opens by itself to show an error. */
-export function MoreDetails(props: ComponentProps<typeof DetailFields>): ReactNode {
+export function MoreDetails(): ReactNode {
   const { errors } = useFormState({ control: usePostingForm().control });
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen && detailFields.some((field) => errors[field])) setIsOpen(true);
   return isOpen ? (
-    <DetailFields {...props} />
+    <DetailFields />
   ) : (
     <Stack gap="none">
       <Button

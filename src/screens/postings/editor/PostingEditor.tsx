@@ -8,6 +8,7 @@ import { Row } from '@/components/primitives/Stack';
 import { useIsWide } from '@/components/theme/useTheme';
 import { formatRate } from '@/helpers/format/money';
 import { formatUsualBand, isUnusualRate } from '@/helpers/rules/rates';
+import { useUploads } from '@/hooks/files';
 import { useGo } from '@/hooks/navigation';
 import type { PostingFormState } from '@/hooks/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
@@ -27,6 +28,8 @@ interface Props {
   status?: ReactNode;
   /** Above the fields. */
   notices?: ReactNode;
+  /** Above the main button. */
+  reminder?: ReactNode;
   /** Takes the place of the main button until it is settled. */
   obstacle?: ReactNode;
   otherPrice?: ReactNode;
@@ -40,7 +43,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
   const isWide = useIsWide();
   const { confirm } = useFeedback();
   const { isSubmitting } = useFormState({ control: form.control });
-  const [isUploading, setIsUploading] = useState(false);
+  const { isUploading } = useUploads();
   const [preview, setPreview] = useState<PreviewKind>();
   const [meantRate, setMeantRate] = useState(props.postedRate);
 
@@ -65,11 +68,13 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
         title={props.title}
         onBack={go.back}
         actions={props.status}
-        aside={isWide && <PreviewColumn onOpen={() => setPreview('job')} />}
+        // An obstacle would be out of sight beneath the preview.
+        aside={isWide && (obstacle ? <></> : <PreviewColumn onOpen={() => setPreview('job')} />)}
         footer={
           obstacle || (
             <>
               <FormFailure control={form.control} />
+              {props.reminder}
               {!isWide && <CostLine onOpen={() => setPreview('cost')} />}
               <Row align="stretch">
                 {!isWide && (
@@ -90,7 +95,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
       >
         {props.notices}
         <MainFields isLocked={props.isLocked ?? false} otherPrice={props.otherPrice} />
-        <MoreDetails onUploadingChange={setIsUploading} />
+        <MoreDetails />
         {!isWide && otherActions}
       </Screen>
       {preview && <PreviewSheet kind={preview} onClose={() => setPreview(undefined)} />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CostPanel } from '@/components/jobs/CostPanel';
+import { CostPanel, NoCostYet } from '@/components/jobs/CostPanel';
 import { SubspecialtyBadges } from '@/components/jobs/JobBadges';
 import { JobCard } from '@/components/jobs/JobCard';
 import { JobDetail } from '@/components/jobs/JobDetail';
@@ -25,21 +25,19 @@ function usePreview(): { form: PostingForm; job: PostingTerms | null } {
   return { form, job: previewOf(form, useToday()) };
 }
 
-function Waiting({ children }: { children: string }): ReactNode {
-  return (
-    <Card>
-      <Text color="muted">{children}</Text>
-    </Card>
-  );
-}
-
 /** The feed's own card, and with `inFull` the Job screen's own view. */
 function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
   const { form, job } = usePreview();
   const { name } = useFacility();
   const today = useToday();
   if (!job)
-    return <Waiting>Enter the rate, and the job appears here as radiologists will see it.</Waiting>;
+    return (
+      <Card>
+        <Text color="muted">
+          Enter the rate, and the job appears here as radiologists will see it.
+        </Text>
+      </Card>
+    );
   const shared = {
     job: { ...job, facilityName: name, publishedAt: null },
     today,
@@ -64,11 +62,7 @@ function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
 
 function Cost(): ReactNode {
   const { form, job } = usePreview();
-  if (!job) {
-    return (
-      <Waiting>{`The rate plus a flat ${feePercent}% fee, due only on a hire. No exclusivity, no minimum and nothing to cancel.`}</Waiting>
-    );
-  }
+  if (!job) return <NoCostYet />;
   const lacksQuantity = job.expectedQuantity === null && ['hour', 'read'].includes(job.rateUnit);
   const perDay = lacksQuantity ? assumedPerDay(job) : null;
   const dayCount = form.schedule && workDays(form.schedule)?.length;

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
-import { formatCount } from '@/helpers/format/money';
-import { useCountHeldMessages, useSignOut } from '@/hooks/session';
+import { userStorage } from '@/helpers/device/userStorage';
+import { describeUnsentWork } from '@/helpers/wording/unsentWork';
+import { useAccount } from '@/hooks/account';
+import { useSignOut } from '@/hooks/session';
 
 export function SignOutButton({ kind = 'secondary' }: { kind?: 'secondary' | 'link' }): ReactNode {
   const signOut = useSignOut();
-  const countHeld = useCountHeldMessages();
+  const { user } = useAccount();
   const { confirm, toast } = useFeedback();
 
   async function press(): Promise<void> {
-    const count = await countHeld();
+    // Asks the device, since another browser tab may hold work that this one has not seen.
+    const unsent = describeUnsentWork(await userStorage(user.id).names());
     const mayGo =
-      count === 0 ||
+      !unsent ||
       (await confirm({
-        title: `${formatCount(count, 'message')} not sent yet`,
-        message: 'Signing out clears this device, and what has not been sent is deleted.',
+        title: unsent.title,
+        message: `Signing out clears this device, which holds the only copy of ${unsent.list}.`,
         confirmLabel: 'Delete and sign out',
         cancelLabel: 'Stay signed in',
         isDestructive: true,
