@@ -56,40 +56,41 @@ describe.each(Object.keys(sources))('installed from %s', (source) => {
     });
   });
 
-  describe.runIf(source === 'npm pack')('what it installs', () => {
-    const installed = () => packagesIn(join(folder, 'node_modules/.package-lock.json'));
+  if (source === 'npm pack')
+    describe('what it installs', () => {
+      const installed = () => packagesIn(join(folder, 'node_modules/.package-lock.json'));
 
-    test("is under 300 MB, with none of the phone's toolchain", () => {
-      const bytes = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-        .map((path) => lstatSync(join(folder, path)).blocks * 512)
-        .reduce((sum, size) => sum + size);
-      console.log(`Installed: ${Math.round(bytes / 1e6)} MB in ${installed().length} packages`);
-      expect(bytes).toBeLessThan(300e6);
-      expect(installed().filter((name) => /^(expo|react|react-native|metro)@/.test(name))).toEqual(
-        [],
-      );
-    });
+      test("is under 300 MB, with none of the phone's toolchain", () => {
+        const bytes = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+          .map((path) => lstatSync(join(folder, path)).blocks * 512)
+          .reduce((sum, size) => sum + size);
+        console.log(`Installed: ${Math.round(bytes / 1e6)} MB in ${installed().length} packages`);
+        expect(bytes).toBeLessThan(300e6);
+        expect(
+          installed().filter((name) => /^(expo|react|react-native|metro)@/.test(name)),
+        ).toEqual([]);
+      });
 
-    test('is whole, and in the versions of the lock', () => {
-      execFileSync('npm', ['ls', '--all'], { cwd: folder });
-      const { name, version } = readJson('package.json');
-      const locked = [...packagesIn('package-lock.json'), `${name}@${version}`];
-      expect(installed().filter((one) => !locked.includes(one))).toEqual([]);
-    });
+      test('is whole, and in the versions of the lock', () => {
+        execFileSync('npm', ['ls', '--all'], { cwd: folder });
+        const { name, version } = readJson('package.json');
+        const locked = [...packagesIn('package-lock.json'), `${name}@${version}`];
+        expect(installed().filter((one) => !locked.includes(one))).toEqual([]);
+      });
 
-    test('stays so when newer versions come out', () => {
-      const home = `node_modules/${readJson('package.json').name}`;
-      const { packages } = readJson(join(folder, 'node_modules/.package-lock.json'));
-      const pins = {
-        ...packages[home].dependencies,
-        ...packages['node_modules/sharp'].optionalDependencies,
-      };
-      const fetched = Object.keys(packages).filter((path) => !path.startsWith(home));
-      expect(fetched).toContain('node_modules/sharp');
-      for (const path of fetched)
-        expect(pins[path.replace('node_modules/', '')], path).toBe(packages[path].version);
+      test('stays so when newer versions come out', () => {
+        const home = `node_modules/${readJson('package.json').name}`;
+        const { packages } = readJson(join(folder, 'node_modules/.package-lock.json'));
+        const pins = {
+          ...packages[home].dependencies,
+          ...packages['node_modules/sharp'].optionalDependencies,
+        };
+        const fetched = Object.keys(packages).filter((path) => !path.startsWith(home));
+        expect(fetched).toContain('node_modules/sharp');
+        for (const path of fetched)
+          expect(pins[path.replace('node_modules/', '')], path).toBe(packages[path].version);
+      });
     });
-  });
 
   test.each(Object.keys(nodes))('the demo runs the main job on %s', async (version) => {
     const bin = join(folder, 'node_modules/.bin/radiology-marketplace');

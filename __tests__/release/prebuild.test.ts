@@ -37,6 +37,8 @@ function prebuild(variables = {}) {
 test('prebuild writes both native projects, with permissions, links and the privacy manifest', () => {
   const { read, stderr } = prebuild({ EAS_BUILD_PLATFORM: 'android' });
   expect(stderr).toContain('this build has no push');
+  // Prebuild adds Expo, React and React Native to "dependencies" if they are not there.
+  expect(read('package.json')).toBe(execFileSync('git', ['show', ':package.json']).toString());
 
   const info = read('ios/RadiologyMarketplace/Info.plist');
   for (const text of ['government ID and a selfie', 'Face ID confirms', 'radiologymarketplace'])

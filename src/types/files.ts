@@ -46,6 +46,7 @@ export const fileRoutes = {
     path: '/files',
     summary: 'Stores the multipart field "file": a PDF, Word file or photo of up to 20 MB',
     access: ['radiologist', 'facility'],
+    takesFile: true,
     response: fileInfo,
   }),
   download: route({
@@ -54,7 +55,8 @@ export const fileRoutes = {
     summary: "A file's bytes, for those who may read it",
     access: 'signedIn',
     params: byFileRef,
-    response: z.unknown().meta({ description: 'The bytes, as an attachment.' }),
+    response: z.unknown(),
+    givesFile: Object.values(fileKinds).map((kind) => kind.mimeType),
   }),
   describe: route({
     method: 'GET',
