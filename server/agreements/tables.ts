@@ -1,21 +1,12 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import {
-  check,
-  date,
-  index,
-  integer,
-  jsonb,
-  numeric,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
-import type { AgreementStatus, Clause } from '@/types/agreements';
+import { check, date, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { agreement, type AgreementStatus } from '@/types/agreements';
 import type { Side, JobType, RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { offers } from '../offers/tables';
 import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import { storedJson } from '../platform/storedJson';
 import { postings } from '../postings/tables';
 
 /** One number to sort and page by: what waits for this side's signature first, then the newest. */
@@ -62,7 +53,7 @@ export const agreements = pgTable(
     ...scheduleColumns(),
     expectedQuantity: numeric({ mode: 'number' }),
     terms: text().notNull(),
-    clauses: jsonb().$type<Clause[]>().notNull(),
+    clauses: storedJson(agreement.shape.clauses).notNull(),
     consent: text().notNull(),
     termsHash: text().notNull(),
     status: text().$type<AgreementStatus>().notNull(),

@@ -1,4 +1,5 @@
 import { inArray } from 'drizzle-orm';
+import * as z from 'zod';
 import type { Destination } from '@/types/addresses';
 import { readKeptEmail } from '../accounts/payoutAccounts';
 import { keptPayees } from '../accounts/tables';
@@ -16,6 +17,7 @@ export interface PayeeNotice {
 const keptPayeeMail: JobKind<Omit<PayeeNotice, 'opens'>> = {
   name: 'mail to a kept payee',
   waitsOn: 'mail',
+  data: z.object({ userId: z.string(), title: z.string(), body: z.string() }),
 };
 
 /** Radiologists who deleted their account are still told about their money, by mail. */

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNull, not, or, sql, type Column, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
 import { addressOf } from '@/helpers/format/address';
-import type { Topic } from '@/types/topics';
+import { topics, type Topic } from '@/types/topics';
 import { sessions, users } from '../accounts/tables';
 import { usersIn } from '../accounts/users';
 import type { Context } from '../platform/context';
@@ -8,15 +9,25 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { idOf, type QueuedNotice } from '../platform/notify';
 import { notificationPreferences, pushTickets, pushTokens } from './tables';
 
+const queuedNotice = z.object({
+  to: z.union([z.object({ userId: z.string() }), z.object({ facilityId: z.string() })]),
+  topic: z.enum(topics),
+  title: z.string(),
+  body: z.string(),
+  address: z.string(),
+});
+
 // These name the recipient by id and look them up when they run, so that someone who has
 // left or signed out during an outage gets nothing.
 const mailJob: JobKind<{ userId: string; notice: QueuedNotice }> = {
   name: 'mail notice',
   waitsOn: 'mail',
+  data: z.object({ userId: z.string(), notice: queuedNotice }),
 };
 const pushJob: JobKind<{ sessionId: string; notice: QueuedNotice }> = {
   name: 'push notice',
   waitsOn: 'push',
+  data: z.object({ sessionId: z.string(), notice: queuedNotice }),
 };
 
 /** Each person of some audiences, with what they have turned off and the sessions of their phones. */

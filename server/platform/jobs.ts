@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss, type Job, type JobResult } from 'pg-boss';
 import type { Logger } from 'pino';
+import type * as z from 'zod';
+import { withNewFields } from '@/types/stored';
 import type { Context } from './context';
 import type { Database } from './database';
 
@@ -10,8 +12,8 @@ export interface JobKind<Data> {
   waitsOn?: Exclude<(typeof jobQueues)[number], typeof workQueue>;
   /** Jobs that someone is waiting for go ahead of the rest. */
   isUrgent?: boolean;
-  /** Never set: it only carries the type. */
-  data?: Data;
+  /** For data that is more than ids: a job that an earlier release queued then gains new fields. */
+  data?: z.ZodType<Data>;
 }
 
 export interface JobHandler {
@@ -24,7 +26,11 @@ export function onJob<Data>(
   kind: JobKind<Data>,
   run: (ctx: Context, data: Data) => Promise<void>,
 ): JobHandler {
-  return { name: kind.name, run: run as JobHandler['run'] };
+  const { name, data: schema } = kind;
+  return {
+    name,
+    run: (ctx, data) => run(ctx, (schema ? withNewFields(schema, data) : data) as Data),
+  };
 }
 
 interface Envelope {

@@ -1,14 +1,8 @@
-import { customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { postingForm, type PostingForm } from '@/types/postingDrafts';
-import { withNewFields } from '@/types/stored';
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { postingForm } from '@/types/postingDrafts';
 import { facilities, users } from '../accounts/tables';
 import { instant } from '../platform/columns';
-
-const storedForm = customType<{ data: PostingForm; driverData: unknown }>({
-  dataType: () => 'jsonb',
-  toDriver: (form) => JSON.stringify(form),
-  fromDriver: (form) => withNewFields(postingForm, form) as PostingForm,
-});
+import { storedJson } from '../platform/storedJson';
 
 /** Forms as they were typed. Nothing in them has been checked against a posting's rules. */
 export const postingDrafts = pgTable(
@@ -18,7 +12,7 @@ export const postingDrafts = pgTable(
     facilityId: uuid()
       .notNull()
       .references(() => facilities.id),
-    form: storedForm().notNull(),
+    form: storedJson(postingForm).notNull(),
     version: uuid().notNull(),
     savedBy: uuid().references(() => users.id),
     savedAt: instant().notNull(),

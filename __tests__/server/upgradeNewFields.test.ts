@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { query, storedReleases } from '../upgrade/storedRelease';
+import { useUpgradedServer } from '../upgrade/upgradedServer';
+
+const release = storedReleases[0]!;
+
+// Taking a field out of what was stored is the same as adding one to today's code.
+const server = useUpgradedServer(release, (databaseUrl) =>
+  query(
+    databaseUrl,
+    `update posting_drafts set form = (form - 'pacs' - 'callDuty' - 'modalities') #- '{schedule,days}';
+    update pgboss.job set data = data #- '{data,notice,address}' #- '{data,body}';`,
+  ),
+);
+
+test('drafts are listed and read, and an app that lacks the fields can still save', async () => {
+  const { valley } = server.people;
+  const blanks = { pacs: '', callDuty: null, modalities: [] };
+  const drafts = await valley.all('/posting-drafts');
+  expect(drafts).toHaveLength(5);
+  for (const { form } of drafts) expect(form).toMatchObject(blanks);
+
+  const path = `/posting-drafts/${drafts.find(({ form }) => form.type === 'perRead').id}`;
+  const { form, version } = await valley.get(path);
+  expect(form).toMatchObject({ rate: '$12.35', schedule: { startOn: '2027-01-04', days: null } });
+  const older = { ...form, rate: '$13', pacs: undefined, callDuty: undefined };
+  await valley.put(path, { form: older, version: randomUUID(), knownVersions: [version] });
+  expect((await valley.get(path)).form).toEqual({ ...form, rate: '$13' });
+});
+
+test('queued mail goes out with no hole in its text', async () => {
+  await server.startJobs();
+  const sent = await server.people.operator.all('/demo/outbox?of=everyone');
+  expect(sent.map(({ to }) => to)).toEqual(
+    expect.arrayContaining(['dana@example.com', 'leaver@example.com']),
+  );
+  expect(sent.filter(({ text }) => text.includes('undefined'))).toEqual([]);
+});
