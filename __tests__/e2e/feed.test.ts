@@ -72,7 +72,7 @@ test('filters narrow the feed, live in the address and are remembered', async ({
   await expect(shown(page, 'Job saved')).toBeVisible();
   await facility.post(`/postings/${day.id}/close`);
   await button(page, 'Saved jobs').click();
-  await expect(cards(page)).toHaveText([/Eight-hour days.*Closed/]);
+  await expect(cards(page)).toHaveText([/Closed.*Eight-hour days/]);
   await inspect(page, 'saved-jobs');
   await tick(page, 'Save Eight-hour days').click();
   await expect(shown(page, 'No saved jobs')).toBeVisible();
@@ -153,15 +153,11 @@ test('terms that change while applying are shown, and the note is kept', async (
   await expect(field(page, 'Reason (optional)')).toHaveValue('Away that week');
 
   const closing = await postJob(facility);
-  await page.clock.install();
   await page.goto(`/jobs/${closing.id}`);
   await button(page, 'Apply').click();
   await note.fill('Still typing');
   await facility.post(`/postings/${closing.id}/close`);
-  await expect(async () => {
-    await page.clock.fastForward(15_000);
-    await expect(sheet).toContainText('This job has closed.', { timeout: 3000 });
-  }).toPass();
+  await expect(sheet).toContainText('This job has closed.');
   await expect(note).toHaveValue('Still typing');
   await expect(button(page, 'Send application')).toHaveCount(0);
 });

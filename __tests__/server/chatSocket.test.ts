@@ -8,9 +8,8 @@ import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { createAuthenticator } from '../../server/accounts/authenticate';
 import { sessions } from '../../server/accounts/tables';
 import { mountSocket } from '../../server/chat/socket/mountSocket';
-import { announce } from '../../server/platform/events';
 import { buildApp } from '../../server/platform/http/buildApp';
-import { screensOutdated } from '../../server/platform/notify';
+import { refreshScreens } from '../../server/platform/notify';
 import { scratchFolder } from '../support/demoTemplate';
 import { applyTo, postJob } from '../support/hiring';
 import { newSocket, socketUrl, TestSocket } from '../support/socket';
@@ -140,10 +139,10 @@ test('a refresh frame follows a commit and never a rollback, for any number of p
   };
   expect(
     await refreshesAfter(() =>
-      announce(ctx, screensOutdated, crowd).then(() => Promise.reject(new Error('Undo'))),
+      refreshScreens(ctx, ['account'], crowd).then(() => Promise.reject(new Error('Undo'))),
     ),
   ).toBe(0);
-  expect(await refreshesAfter(() => announce(ctx, screensOutdated, crowd))).toBe(1);
+  expect(await refreshesAfter(() => refreshScreens(ctx, ['account'], crowd))).toBe(1);
 });
 
 test('messages and sign-outs cross between two server processes on one database', async () => {

@@ -2,6 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { dayAt, plusDays } from '@/helpers/calendar/days';
+import { readFilters } from '@/helpers/rules/feedFilters';
+import { passesFilters } from '@/helpers/rules/feedOrder';
 import { isWorkDay } from '@/helpers/rules/schedule';
 import { jobTypes, rateUnits, subspecialties } from '@/types/vocabulary';
 import { facilities, radiologists } from '../../server/accounts/tables';
@@ -96,6 +98,18 @@ const fewFilters = fc
 
 test('the bulk seed leaves exactly the number of open postings asked for', () => {
   expect(jobs).toHaveLength(postingCount);
+});
+
+test("the app's own test of a new job passes just the jobs that the feed would list", () => {
+  const idsOf = (some) => some.map(({ id }) => id).sort();
+  fc.assert(
+    fc.property(fewFilters, (filters) => {
+      const asked = readFilters(Object.fromEntries(queryOf(filters)));
+      const some = jobs.slice(0, 400);
+      const passing = some.filter((job) => passesFilters(job, asked, ['CA', 'TX']));
+      expect(idsOf(passing)).toEqual(idsOf(model(some, [], filters)));
+    }),
+  );
 });
 
 test('any page, under any filters, is the one that plain sorting gives', async () => {

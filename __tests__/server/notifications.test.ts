@@ -169,4 +169,13 @@ test('job alerts come once a day, with the exact rate of each new, open, matchin
   await skipDays(server.facility, 2);
   await skipDays(server.facility, 2);
   expect(await alerts()).toEqual(['$312.50/hour · Suits · OR', '$300/hour · Later · OR']);
+
+  const two = [await postJob(server.facility, suits), await postJob(server.facility, suits)];
+  await postJob(server.facility, { ...suits, state: 'NY' });
+  await skipDays(server.facility, 2);
+  const { text } = (await server.mailTo(radiologist.user.email)).at(-1)!;
+  for (const { id } of two)
+    expect(text).toMatch(new RegExp(`Night cover · OR\\nhttp\\S+/jobs/${id}`));
+  const listed = await radiologist.all(text.match(/\/new-jobs\S+/)![0]);
+  expect(listed.map(({ id }) => id)).toEqual([two[1].id, two[0].id]);
 });

@@ -3,7 +3,6 @@ import type { FacilityDetails } from '@/types/accounts';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { announce } from '../platform/events';
-import { screensOutdated } from '../platform/notify';
 import { refused } from '../platform/problems';
 import { facilityChanged } from './events';
 import { facilities } from './tables';
@@ -38,7 +37,6 @@ export async function saveFacility(
   const before = await readFacility(ctx, facilityId);
   await ctx.db.update(facilities).set(after).where(eq(facilities.id, facilityId));
   await announce(ctx, facilityChanged, { facilityId, before, after });
-  await announce(ctx, screensOutdated, [{ facilityId }]);
 }
 
 /**

@@ -4,9 +4,8 @@ import { invitationDays, type ReceivedInvitation } from '@/types/team';
 import type { FacilityMember } from '../platform/actor';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
 import { onJob, type JobKind } from '../platform/jobs';
-import { notify, screensOutdated } from '../platform/notify';
+import { notify, refreshScreens } from '../platform/notify';
 import { found, refused } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { requireGoodStanding } from './facilities';
@@ -118,7 +117,7 @@ export async function acceptInvitation(ctx: Context, userId: string, id: string)
 
 export async function declineInvitation(ctx: Context, userId: string, id: string): Promise<void> {
   const { facilityId } = await takeInvitation(ctx, userId, id);
-  await announce(ctx, screensOutdated, [{ facilityId }]);
+  await refreshScreens(ctx, ['account'], [{ facilityId }]);
 }
 
 export async function withdrawInvitation(

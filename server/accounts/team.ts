@@ -2,9 +2,8 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Team } from '@/types/team';
 import type { FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
 import { lockName } from '../platform/lockName';
-import { notify, screensOutdated } from '../platform/notify';
+import { notify, refreshScreens } from '../platform/notify';
 import { found, refused } from '../platform/problems';
 import { readFacility } from './facilities';
 import { endAllSessions } from './sessions';
@@ -62,7 +61,7 @@ export async function removeMember(
   // Or an invitation to a second address of their own would let them back in.
   await ctx.db.delete(invitations).where(eq(invitations.invitedBy, userId));
   await endAllSessions(ctx, userId);
-  await announce(ctx, screensOutdated, [{ facilityId }]);
+  await refreshScreens(ctx, ['account'], [{ facilityId }]);
   if (userId === actor.userId) return;
   const { name } = await readFacility(ctx, facilityId);
   await notify(ctx, {

@@ -7,9 +7,8 @@ import { renderPdf } from '../files/pdf/renderPdf';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { announce } from '../platform/events';
 import { onJob, type JobKind } from '../platform/jobs';
-import { screensOutdated } from '../platform/notify';
+import { refreshScreens } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { audienceOf, updateAgreement, type AgreementRow } from './agreements';
 import { agreements } from './tables';
@@ -66,7 +65,7 @@ export const storeAgreementPdf = onJob(agreementPdfJob, (ctx, { agreementId: id 
     });
     await updateAgreement(ctx, id, { pdfRef: fileRef });
     const bothSides = sides.map((side) => audienceOf(agreement, side));
-    await announce(ctx, screensOutdated, bothSides);
+    await refreshScreens(ctx, ['agreements'], bothSides);
   }),
 );
 

@@ -6,9 +6,9 @@ import { announceStep } from '../applications/steps';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
-import { notify, screensOutdated } from '../platform/notify';
+import { notify } from '../platform/notify';
 import { returnOpening } from '../postings/postingLife';
-import { audienceOf, updateAgreement, type AgreementRow, type LockedAgreement } from './agreements';
+import { updateAgreement, type AgreementRow, type LockedAgreement } from './agreements';
 import { agreementCancelled } from './events';
 import { noticeAbout, outOfStep } from './notices';
 
@@ -35,7 +35,6 @@ async function close(
   });
   const step = action === 'cancel' ? 'agreementCancelled' : 'agreementEnded';
   await announceStep(ctx, closed.applicationId, step, userId);
-  await announce(ctx, screensOutdated, [audienceOf(closed, role)]);
   return closed;
 }
 

@@ -8,12 +8,11 @@ import { announceStep } from '../applications/steps';
 import { unprintableIn } from '../files/pdf/fonts';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
-import { notify, screensOutdated } from '../platform/notify';
+import { notify } from '../platform/notify';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
 import { packets } from '../verification/tables';
 import { agreementPdfJob } from './agreementPdf';
-import { audienceOf, lockOwnAgreement, updateAgreement, type AgreementRow } from './agreements';
+import { lockOwnAgreement, updateAgreement, type AgreementRow } from './agreements';
 import { noticeAbout, outOfStep } from './notices';
 
 async function requirePrintable(typedName: string): Promise<void> {
@@ -68,7 +67,6 @@ export async function signAgreement(
   } else {
     const body = `${signed[`${side}Name`]} has signed. Read the agreement and add your signature.`;
     await notify(ctx, noticeAbout(signed, otherSide(side), 'Your turn to sign', body));
-    await announce(ctx, screensOutdated, [audienceOf(signed, side)]);
   }
   return signed;
 }

@@ -1,4 +1,4 @@
-import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { ApplicationStatus } from '@/types/applications';
 import { facilities, users } from '../accounts/tables';
 import { instant, position, primaryId } from '../platform/columns';
@@ -27,5 +27,25 @@ export const applications = pgTable(
     index().on(table.postingId, table.position),
     index().on(table.radiologistId, table.position),
     index().on(table.facilityId, table.position),
+  ],
+);
+
+/** A facility asks a radiologist to apply to a posting, at most once. */
+export const jobInvitations = pgTable(
+  'job_invitations',
+  {
+    postingId: uuid()
+      .notNull()
+      .references(() => postings.id),
+    radiologistId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** After a repost, their application to the posting that it replaced. */
+    fromApplicationId: uuid().references(() => applications.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.postingId, table.radiologistId] }),
+    index().on(table.radiologistId, table.fromApplicationId),
   ],
 );

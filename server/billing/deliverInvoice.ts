@@ -9,9 +9,8 @@ import { renderPdf } from '../files/pdf/renderPdf';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { announce } from '../platform/events';
 import { onJob, type JobKind } from '../platform/jobs';
-import { screensOutdated } from '../platform/notify';
+import { refreshScreens } from '../platform/notify';
 import { invoiceContent } from './invoicePdf';
 import { lockInvoice } from './moveInvoice';
 import { readInvoice } from './readInvoices';
@@ -36,7 +35,7 @@ export const makeInvoicePdf = onJob(invoicePdfJob, async (ctx, { id }) => {
     });
     await ctx.db.update(invoices).set({ pdfRef }).where(eq(invoices.id, id));
     await ctx.jobs.enqueue(invoiceMailJob, { id, pdfRef });
-    await announce(ctx, screensOutdated, [{ facilityId: invoice.facilityId }]);
+    await refreshScreens(ctx, ['billing'], [{ facilityId: invoice.facilityId }]);
   });
 });
 

@@ -109,6 +109,7 @@ const team = [
 ];
 
 export const accounts: Capability = {
+  changes: ['account'],
   routes: [
     ...signIn,
     ...passkeys,

@@ -10,6 +10,7 @@ import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 
 export const billing: Capability = {
+  changes: ['billing'],
   routes: [
     handle(invoiceRoutes.list, (ctx, { actor, query }) =>
       listInvoices(ctx, { ...actor, ...query }),

@@ -12,6 +12,8 @@ import { countUnread, forgetReadMarks, markRead } from '../chat/unread';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { screensOutdated } from '../platform/notify';
+import { jobChanged } from '../postings/events';
+import { readJobSummaries } from '../views/feed/jobs';
 
 export const chat: Capability = {
   routes: [
@@ -36,6 +38,7 @@ export const chat: Capability = {
   reactions: [
     onEvent(hiringStepTaken, recordStep),
     onEvent(screensOutdated, signalRefresh),
+    onEvent(jobChanged, (ctx, { id, isNew }) => sendSignal(ctx, { kind: 'job', id, isNew })),
     onEvent(accessEnded, (ctx, { userId, sessionId }) =>
       sendSignal(ctx, { kind: 'accessEnded', to: [userId], sessionId }),
     ),
@@ -44,5 +47,5 @@ export const chat: Capability = {
   sweeps: [tellOfUnreadMessages],
   fileAccess: { conversation: mayReadAttachments },
   countWaiting: countUnread,
-  mount: mountSocket,
+  mount: (app, ctx) => mountSocket(app, ctx, (ids) => readJobSummaries(ctx, ids)),
 };

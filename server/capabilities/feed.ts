@@ -4,7 +4,7 @@ import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { sendJsonText } from '../platform/http/jsonText';
 import { eraseSavedJobs, saveJob, unsaveJob } from '../postings/savedJobs';
-import { listSavedJobs, readJob } from '../views/feed/jobs';
+import { listNewJobs, listSavedJobs, readJob } from '../views/feed/jobs';
 import { listFeed } from '../views/feed/listFeed';
 import { withViewer } from '../views/feed/viewer';
 
@@ -19,6 +19,11 @@ export const feed: Capability = {
     handle(
       feedRoutes.readJob,
       (ctx, { actor, params }) => readJob(ctx, actor, params.id),
+      withViewer,
+    ),
+    handle(
+      feedRoutes.listNew,
+      (ctx, { actor, query }) => listNewJobs(ctx, actor, query),
       withViewer,
     ),
     handle(

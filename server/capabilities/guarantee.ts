@@ -10,6 +10,7 @@ import { postingReposted } from '../postings/events';
 import { moveReplacements, restoreReplacement } from '../postings/replacements';
 
 export const guarantee: Capability = {
+  changes: ['billing', 'agreements'],
   routes: [
     handle(guaranteeRoutes.read, (ctx, { actor, params }) => readGuarantee(ctx, actor, params.id)),
     handle(guaranteeRoutes.openClaim, (ctx, { actor, params, body }) =>

@@ -1,11 +1,17 @@
 import { applicationRoutes } from '@/types/applications';
 import { offerRoutes } from '@/types/offers';
-import { accountDeleted } from '../accounts/events';
+import { accountDeleted, facilityChanged, profileChanged } from '../accounts/events';
+import {
+  refreshApplicantsOf,
+  refreshFacilitiesOf,
+  refreshFollowersOf,
+} from '../applications/otherSide';
 import { expireOffers } from '../offers/expireOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import type { RateLimit } from '../platform/rateLimit';
-import { radiologistExcluded } from '../verification/events';
+import { jobChanged } from '../postings/events';
+import { packetSettled, radiologistExcluded } from '../verification/events';
 import { readApplicationDetail } from '../views/applicationDetail';
 import { listApplicants, listApplications, readApplication } from '../views/applications';
 import { countApplicationTurns } from '../views/applicationTurns';
@@ -67,8 +73,17 @@ export const hiring: Capability = {
   ],
   reactions: [
     onEvent(radiologistExcluded, (ctx, { userId }) => endRadiologistsHiring(ctx, userId)),
-    onEvent(accountDeleted, async (ctx, { userId, role }) => {
-      if (role === 'radiologist') await forgetApplicant(ctx, userId);
+    onEvent(accountDeleted, async (ctx, { userId, role, facilityId, wasLastMember }) => {
+      if (facilityId && wasLastMember) await refreshApplicantsOf(ctx, facilityId);
+      if (role !== 'radiologist') return;
+      await forgetApplicant(ctx, userId);
+      await refreshFacilitiesOf(ctx, userId);
+    }),
+    onEvent(packetSettled, (ctx, { userId }) => refreshFacilitiesOf(ctx, userId)),
+    onEvent(profileChanged, (ctx, { userId }) => refreshFacilitiesOf(ctx, userId)),
+    onEvent(facilityChanged, (ctx, { facilityId }) => refreshApplicantsOf(ctx, facilityId)),
+    onEvent(jobChanged, async (ctx, { id, isNew }) => {
+      if (!isNew) await refreshFollowersOf(ctx, id);
     }),
   ],
   sweeps: [expireOffers],

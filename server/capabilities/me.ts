@@ -10,6 +10,7 @@ import { deleteAccount } from '../workflows/deleteAccount';
 import { joinAsRadiologist } from '../workflows/joinAsRadiologist';
 
 export const me: Capability = {
+  changes: ['account', 'postings'],
   routes: [
     handle(meRoutes.read, (ctx, { actor }) => readAccount(ctx, actor.userId)),
     handle(meRoutes.joinAsFacility, async (ctx, { actor, body }) => {

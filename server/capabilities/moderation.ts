@@ -9,6 +9,7 @@ import {
 } from '../workflows/moderate';
 
 export const moderation: Capability = {
+  changes: ['postings'],
   routes: [
     handle(moderationRoutes.listPostings, (ctx, { query }) => listOpenPostings(ctx, query)),
     handle(moderationRoutes.listFacilities, (ctx, { query }) => listFacilities(ctx, query)),

@@ -26,6 +26,7 @@ import { onEvent } from '../platform/events';
 import { secretKeyRotated } from '../platform/rotateKey';
 
 export const payouts: Capability = {
+  changes: ['billing'],
   routes: [
     handle(payoutRoutes.list, (ctx, { actor, query }) => listPayouts(ctx, actor, query)),
     handle(payoutRoutes.listEarnings, (ctx, { actor, query }) => listEarnings(ctx, actor, query)),

@@ -25,6 +25,7 @@ const newPostings: RateLimit = { what: 'new postings', max: 200, minutes: 60 };
 const edits: RateLimit = { what: 'edits to postings', max: 200, minutes: 60 };
 
 export const postings: Capability = {
+  changes: ['postings'],
   routes: [
     handle(
       postingRoutes.create,

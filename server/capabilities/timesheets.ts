@@ -14,6 +14,7 @@ import { confirmEntries, confirmEntry, decideEntry, disputeEntry } from '../time
 const entryLimit: RateLimit = { what: 'timesheet entries', max: 300, minutes: 60 };
 
 export const timesheets: Capability = {
+  changes: ['timesheets'],
   routes: [
     handle(timesheetRoutes.list, (ctx, { actor, params, query }) =>
       listEntries(ctx, actor, params.id, query),

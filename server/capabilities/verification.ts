@@ -1,8 +1,8 @@
 import { packetRoutes, queueRoutes } from '@/types/verification';
 import { accountDeleted, profileChanged } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
-import { announce, onEvent } from '../platform/events';
-import { screensOutdated } from '../platform/notify';
+import { onEvent } from '../platform/events';
+import { refreshScreens } from '../platform/notify';
 import { refused } from '../platform/problems';
 import { approveItem, rejectItem } from '../verification/decisions';
 import { downloadListLater, downloadListWhenDue } from '../verification/exclusions/download';
@@ -48,7 +48,7 @@ export const verification: Capability = {
       if (!signedWith.some(({ id }) => id === params.id))
         throw refused('You can share your ID with a facility once you have both signed.');
       await setIdentityShare(ctx, actor.userId, params.id, body.isShared);
-      await announce(ctx, screensOutdated, [{ facilityId: params.id }]);
+      await refreshScreens(ctx, ['applications'], [{ facilityId: params.id }]);
       return { facilities: await listIdentityShares(ctx, actor.userId) };
     }),
     handle(packetRoutes.readApplicant, (ctx, { actor, params }) =>

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
+import type { Tag } from '@/types/tags';
 import type { Context } from '../platform/context';
-import { idOf, type Audience } from '../platform/notify';
+import { idOf, type Outdated } from '../platform/notify';
 
 export const signalChannel = 'sockets';
 
@@ -10,19 +11,27 @@ export const signalChannel = 'sockets';
  */
 export type Signal =
   | { kind: 'entry'; to: string[]; entryId: string }
-  | { kind: 'refresh' | 'conversation.read'; to: string[] }
+  | { kind: 'refresh'; to: string[]; tags: Tag[] }
+  | { kind: 'conversation.read'; to: string[] }
   | { kind: 'accessEnded'; to: string[]; sessionId?: string };
+
+/** For every radiologist. */
+export interface JobSignal {
+  kind: 'job';
+  id: string;
+  isNew: boolean;
+}
 
 /** NOTIFY refuses 8,000 bytes, and an id takes 39. */
 const idsPerSignal = 150;
 
-export async function sendSignal(ctx: Context, signal: Signal): Promise<void> {
+export async function sendSignal(ctx: Context, signal: Signal | JobSignal): Promise<void> {
   await ctx.db.execute(sql`select pg_notify(${signalChannel}, ${JSON.stringify(signal)})`);
 }
 
-export async function signalRefresh(ctx: Context, audiences: Audience[]): Promise<void> {
-  const ids = [...new Set(audiences.map(idOf))];
-  for (let start = 0; start < ids.length; start += idsPerSignal) {
-    await sendSignal(ctx, { kind: 'refresh', to: ids.slice(start, start + idsPerSignal) });
-  }
+export async function signalRefresh(ctx: Context, { tags, to }: Outdated): Promise<void> {
+  const ids = [...new Set(to.map(idOf))];
+  // One goes even to nobody, for the operators.
+  do await sendSignal(ctx, { kind: 'refresh', tags, to: ids.splice(0, idsPerSignal) });
+  while (ids.length > 0);
 }

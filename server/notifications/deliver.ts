@@ -86,10 +86,11 @@ export const mailNotice = onJob(mailJob, async (ctx, { userId, notice }) => {
     notice.topic === 'account'
       ? []
       : [`Choose what reaches you: ${publicUrl}${addressOf('Notifications')}`];
+  const items = notice.items?.map(({ label, address }) => `${label}\n${publicUrl}${address}`) ?? [];
   await ctx.sendMail({
     to: recipient.email,
     subject: notice.title,
-    text: [notice.body, publicUrl + notice.address, ...optOut].join('\n\n'),
+    text: [notice.body, publicUrl + notice.address, ...items, ...optOut].join('\n\n'),
   });
 });
 

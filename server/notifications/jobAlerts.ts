@@ -16,7 +16,7 @@ import { approvedLicencesOf } from '../verification/approvedLicences';
 import { jobAlertProgress } from './tables';
 
 const maxJobsConsidered = 5000;
-const maxJobsListed = 5;
+const maxJobsListed = 10;
 const noticesPerInsert = 500;
 
 type NewJob = Pick<
@@ -32,18 +32,28 @@ function nextAlertTime(now: Instant): Instant {
   return on(day) >= earliest ? on(day) : on(plusDays(day, 1));
 }
 
-function alertFor(userId: string, jobs: NewJob[]): Notice {
-  const lines = jobs
-    .slice(0, maxJobsListed)
-    .map((job) => joinFacts(formatRate(job.rateCents, job.rateUnit), job.title, formatPlace(job)));
-  if (jobs.length > maxJobsListed) lines.push(`And ${jobs.length - maxJobsListed} more.`);
-  const [first] = jobs;
-  return {
+function describe(job: NewJob): string {
+  return joinFacts(formatRate(job.rateCents, job.rateUnit), job.title, formatPlace(job));
+}
+
+/** `jobs` are newest first. */
+function alertFor(userId: string, jobs: [NewJob, ...NewJob[]]): Notice {
+  const [newest] = jobs;
+  const alert = {
     to: { userId },
     topic: 'jobAlerts',
     title: `${formatCount(jobs.length, 'new job')} for you`,
-    body: lines.join('\n'),
-    opens: first && jobs.length === 1 ? ['Job', { id: first.id }] : ['Feed'],
+  } as const;
+  if (jobs.length === 1)
+    return { ...alert, body: describe(newest), opens: ['Job', { id: newest.id }] };
+  const beforeOldest = Math.min(...jobs.map(({ publishOrder }) => publishOrder ?? 1)) - 1;
+  return {
+    ...alert,
+    body: `${describe(newest)}, and ${jobs.length - 1} more.`,
+    opens: ['NewJobs', { after: String(beforeOldest) }],
+    items: jobs
+      .slice(0, maxJobsListed)
+      .map((job) => ({ label: describe(job), opens: ['Job', { id: job.id }] })),
   };
 }
 
@@ -72,13 +82,13 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
   return readers.flatMap(({ userId, subspecialties, licences }) => {
     const mask = subspecialtyMask(subspecialties);
     const fitIn = licenceFits(licences, now);
-    const matching = jobs.filter(
+    const [first, ...others] = jobs.filter(
       (job) =>
         (job.subspecialtyMask & mask) !== 0 &&
         fitIn(job.state) === 'licensed' &&
         !appliedPairs.has(userId + job.id),
     );
-    return matching.length > 0 ? [alertFor(userId, matching)] : [];
+    return first ? [alertFor(userId, [first, ...others])] : [];
   });
 }
 

@@ -2,6 +2,7 @@ import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ParsedInputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { TabCounts } from '@/types/tabCounts';
+import type { Tag } from '@/types/tags';
 import type { Actor, ActorFor } from './actor';
 import type { Context } from './context';
 import type { Reaction } from './events';
@@ -27,6 +28,8 @@ interface RouteOptions {
 
 export interface Route extends RouteOptions {
   contract: RouteContract;
+  /** Its capability's. */
+  changes?: Tag[];
   run(ctx: Context, call: Exchange & { actor: Actor | null }): Promise<unknown>;
 }
 
@@ -47,6 +50,8 @@ export type Sweep = (ctx: Context) => Promise<void>;
 
 export interface Capability {
   routes?: Route[];
+  /** What its writes change. The writer's team and other devices fetch these again. */
+  changes?: Tag[];
   jobs?: JobHandler[];
   sweeps?: Sweep[];
   reactions?: Reaction[];

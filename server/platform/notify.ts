@@ -1,5 +1,6 @@
 import { addressOf } from '@/helpers/format/address';
 import type { Destination } from '@/types/addresses';
+import { tagsOfTopic, type Tag } from '@/types/tags';
 import type { Topic } from '@/types/topics';
 import type { Context } from './context';
 import { announce, type EventKind } from './events';
@@ -17,25 +18,48 @@ export interface Notice {
   title: string;
   body: string;
   opens: Destination;
+  /** Mail lists these at its end, each with its link. */
+  items?: { label: string; opens: Destination }[];
 }
 
-export type QueuedNotice = Omit<Notice, 'opens'> & { address: string };
+export type QueuedNotice = Omit<Notice, 'opens' | 'items'> & {
+  address: string;
+  items?: { label: string; address: string }[];
+};
 export const noticesGiven: EventKind<QueuedNotice[]> = { name: 'notices given' };
 
-/** Something changed for these people, so their open screens are out of date. */
-export const screensOutdated: EventKind<Audience[]> = { name: 'screens outdated' };
+export interface Outdated {
+  tags: Tag[];
+  to: Audience[];
+}
+export const screensOutdated: EventKind<Outdated> = { name: 'screens outdated' };
+
+/**
+ * Has these people's open screens fetch what they show of `tags`, once the caller's transaction
+ * commits. Operators need not be named: they hear of every change to `operatorTags`.
+ */
+export async function refreshScreens(
+  ctx: Context,
+  tags: Tag[],
+  to: Audience[] = [],
+): Promise<void> {
+  if (tags.length > 0) await announce(ctx, screensOutdated, { tags, to });
+}
 
 /** The one way to tell users something. Nothing is sent unless the caller's transaction commits. */
 export async function notify(ctx: Context, ...notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
-  await announce(
-    ctx,
-    screensOutdated,
-    notices.map((notice) => notice.to),
-  );
+  for (const topic of new Set(notices.map((notice) => notice.topic))) {
+    const told = notices.flatMap((notice) => (notice.topic === topic ? notice.to : []));
+    await refreshScreens(ctx, tagsOfTopic[topic], told);
+  }
   await announce(
     ctx,
     noticesGiven,
-    notices.map(({ opens, ...notice }) => ({ ...notice, address: addressOf(...opens) })),
+    notices.map(({ opens, items, ...notice }) => ({
+      ...notice,
+      address: addressOf(...opens),
+      items: items?.map((item) => ({ label: item.label, address: addressOf(...item.opens) })),
+    })),
   );
 }

@@ -6,6 +6,7 @@ import type { Instant } from '@/types/fields';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, refused } from '../platform/problems';
+import { announceJob } from './events';
 import type { PostingRow } from './readPosting';
 import { postings } from './tables';
 
@@ -24,6 +25,7 @@ async function update(
   changes: LifeChanges,
 ): Promise<PostingRow> {
   await ctx.db.update(postings).set(changes).where(eq(postings.id, posting.id));
+  if (changes.status && changes.status !== posting.status) await announceJob(ctx, posting);
   return { ...posting, ...changes };
 }
 

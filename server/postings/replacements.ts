@@ -2,6 +2,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { maxOpenings } from '@/types/postings';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { announceJob } from './events';
 import { requireNotTakenDown, returnOpening } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
 import { freeReplacements } from './replacementTables';
@@ -30,6 +31,7 @@ export async function grantReplacement(ctx: Context, posting: PostingRow): Promi
       .update(postings)
       .set({ status: 'open', openings: posting.openingsTaken })
       .where(eq(postings.id, posting.id));
+    await announceJob(ctx, posting);
   }
   const granted = { postingId: posting.id, status: 'unused' } as const;
   return only(await ctx.db.insert(freeReplacements).values(granted).returning()).id;
@@ -88,6 +90,7 @@ export async function restoreReplacement(
       .update(postings)
       .set({ status: 'open', openings: holder.openings + 1, revision: holder.revision + 1 })
       .where(eq(postings.id, holder.id));
+    await announceJob(ctx, holder);
   }
   return holder;
 }

@@ -20,6 +20,7 @@ import type { Context } from '../platform/context';
 import { changedMeanwhile, refused, requireValid } from '../platform/problems';
 import { holdAttachment } from './attachments';
 import { retireDraft } from './drafts';
+import { announceJob } from './events';
 import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
 import { postings } from './tables';
@@ -58,6 +59,8 @@ export async function createPosting(
   if (!created) throw changedMeanwhile('This draft has already been published.');
   if (terms.attachmentRef)
     await holdAttachment(ctx, facilityId, holderOf(created), terms.attachmentRef);
+  if (input.status === 'open')
+    await announceJob(ctx, { id: created.id, facilityId }, { isNew: true });
   return lockPosting(ctx, created.id);
 }
 
@@ -149,6 +152,8 @@ export async function editPosting(
     .where(eq(postings.id, posting.id));
   if (edited.attachmentRef !== posting.attachmentRef)
     await holdAttachment(ctx, posting.facilityId, holderOf(posting), edited.attachmentRef);
+  if (edited.status !== 'draft')
+    await announceJob(ctx, posting, { isNew: posting.status === 'draft' });
   return lockPosting(ctx, posting.id);
 }
 

@@ -1,8 +1,7 @@
 import { sides, type Side } from '@/types/vocabulary';
 import { audienceOf } from '../agreements/agreements';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
-import { screensOutdated, type Notice } from '../platform/notify';
+import { refreshScreens, type Notice } from '../platform/notify';
 import type { EntryRow, EntryView } from './entries';
 
 export function noticeAbout(entry: EntryView, to: Side, title: string, body: string): Notice {
@@ -16,9 +15,9 @@ export function noticeAbout(entry: EntryView, to: Side, title: string, body: str
 }
 
 export function refreshBothSides(ctx: Context, entry: EntryRow): Promise<void> {
-  return announce(
+  return refreshScreens(
     ctx,
-    screensOutdated,
+    ['timesheets'],
     sides.map((side) => audienceOf(entry, side)),
   );
 }

@@ -6,8 +6,7 @@ import { sides } from '@/types/vocabulary';
 import type { FacilityMember, Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
-import { notify, screensOutdated, type Notice } from '../platform/notify';
+import { notify, type Notice } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { refused } from '../platform/problems';
 import { lockEntryFor, moveEntry, selectEntries, toViews, type EntryView } from './entries';
@@ -74,7 +73,6 @@ export async function confirmEntries(
   });
   const confirmed = toViews(ctx, await selectEntries(ctx.db, isUnchanged));
   await notify(ctx, ...oneNoticePerAgreement(confirmed));
-  await announce(ctx, screensOutdated, [{ facilityId: member.facilityId }]);
   return { confirmed: ids.length, skipped: shownVersions.size - ids.length };
 }
 

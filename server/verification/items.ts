@@ -1,13 +1,11 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { fileKindsFor } from '@/helpers/rules/packets';
 import type { ItemKind } from '@/types/packets';
-import { users } from '../accounts/tables';
 import { attachFile, detachFiles, type Holder } from '../files/files';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { announce } from '../platform/events';
-import { screensOutdated } from '../platform/notify';
-import { packets, verificationItems as items } from './tables';
+import { refreshScreens } from '../platform/notify';
+import { verificationItems as items, packets } from './tables';
 
 export type Packet = typeof packets.$inferSelect;
 export type Item = typeof items.$inferSelect;
@@ -50,7 +48,7 @@ export async function changeItem(ctx: Context, item: Item, changes: ItemChanges)
     .update(items)
     .set({ ...changes, revision: sql`${items.revision} + 1` })
     .where(eq(items.id, item.id));
-  if (item.queuedAt || changes.queuedAt) await refreshOperators(ctx);
+  if (item.queuedAt || changes.queuedAt) await refreshScreens(ctx, ['queue']);
 }
 
 export async function voidDecisionsOn(
@@ -62,14 +60,6 @@ export async function voidDecisionsOn(
     .update(items)
     .set({ revision: sql`${items.revision} + 1` })
     .where(and(eq(items.userId, userId), inArray(items.kind, kinds)));
-}
-
-async function refreshOperators(ctx: Context): Promise<void> {
-  const operators = await ctx.db
-    .select({ userId: users.id })
-    .from(users)
-    .where(eq(users.role, 'operator'));
-  await announce(ctx, screensOutdated, operators);
 }
 
 export function verified(ctx: Context): ItemChanges {

@@ -8,7 +8,8 @@ import { readRadiologist } from '../accounts/radiologists';
 import { endOfDayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
-import { notify, screensOutdated } from '../platform/notify';
+import { notify, refreshScreens } from '../platform/notify';
+import { packetSettled } from './events';
 import { changeItem, changePacket, lockPacket, readItems, rejected, type Item } from './items';
 import { tellAboutPacket } from './notices';
 import { claimNpi, npiTaken } from './npiOwners';
@@ -76,7 +77,8 @@ export async function settlePacket(ctx: Context, userId: string): Promise<void> 
   const status = packetStatusOf(items);
   const lapsesAt = lapseOf(items.flatMap((item) => approvedLicenceIn(item) ?? []));
   await changePacket(ctx, userId, { status, lapsesAt });
-  await announce(ctx, screensOutdated, [{ userId }]);
+  await refreshScreens(ctx, ['packet', 'feed', 'applications', 'conversations'], [{ userId }]);
+  await announce(ctx, packetSettled, { userId });
   if (status === 'verified' && before.status !== 'verified') {
     await notify(ctx, {
       to: { userId },

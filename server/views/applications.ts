@@ -4,9 +4,11 @@ import { licenceFits } from '@/helpers/rules/licences';
 import type { Application, ApplicationsQuery } from '@/types/applications';
 import type { Page } from '@/types/contract';
 import type { PacketStatus } from '@/types/packets';
+import type { JobSummary } from '@/types/postings';
 import { facilities, radiologists } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
-import { applications } from '../applications/tables';
+import { isAnswered } from '../applications/jobInvitations';
+import { applications, jobInvitations } from '../applications/tables';
 import { isSeenBy } from '../applications/visibility';
 import { conversations } from '../chat/tables';
 import { offers } from '../offers/tables';
@@ -18,9 +20,22 @@ import { readPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { approvedLicencesOf } from '../verification/approvedLicences';
 import { currentPacketStatus } from '../verification/packetStatus';
-import { packets } from '../verification/tables';
+import { packets, verificationItems } from '../verification/tables';
 import { isTurnOf } from './applicationTurns';
 import { jobSummaryJson } from './jobSummaryColumns';
+import { opensItsPacket } from './packetAccess';
+
+/** A deleted account's packet has no items left. */
+const isPacketOpen = sql<boolean>`${opensItsPacket} and exists (select from ${verificationItems}
+  where ${verificationItems.userId} = ${applications.radiologistId})`;
+
+// Within this, `postings` and `facilities` are the repost's.
+const invitedTo = sql<JobSummary | null>`(select ${jobSummaryJson} from ${jobInvitations}
+  join ${postings} on ${postings.id} = ${jobInvitations.postingId} join ${facilities} on ${withItsFacility}
+  where ${jobInvitations.radiologistId} = ${applications.radiologistId}
+    and ${jobInvitations.fromApplicationId} = ${applications.id}
+    and ${postings.status} = 'open' and not ${isAnswered}
+  order by ${jobInvitations.createdAt} desc limit 1)`;
 
 type Selection = Party & ApplicationsQuery & { id?: string; postingId?: string };
 
@@ -39,6 +54,8 @@ async function selectApplications(
       ...getTableColumns(applications),
       conversationId: conversations.id,
       job: jobSummaryJson,
+      isPacketOpen,
+      invitedTo,
       radiologist: {
         fullName: radiologists.fullName,
         subspecialties: radiologists.subspecialties,

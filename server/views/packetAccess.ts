@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNotNull, isNull, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { identityKinds } from '@/types/packets';
 import type { ApplicantPacket, IdentityShare } from '@/types/verification';
 import { requireGoodStanding } from '../accounts/facilities';
@@ -12,35 +12,24 @@ import { postings } from '../postings/tables';
 import { readPacket } from '../verification/readPacket';
 import { identityShares, packets, verificationItems } from '../verification/tables';
 
-/** Whether an application to the facility is live, or led to an agreement that was not cancelled. */
+/**
+ * Whether an application is live, or led to an agreement that was not cancelled. Needs it joined to
+ * its posting, facility and packet.
+ */
+export const opensItsPacket = sql<boolean>`(${facilities.suspendedAt} is null and (
+  ${inArray(applications.status, ['applied', 'offered'])} and ${postings.status} = 'open'
+    and ${packets.isExcluded} is false
+  or exists (select from ${agreements}
+    where ${agreements.applicationId} = ${applications.id} and ${agreements.status} <> 'cancelled')))`;
+
 async function opensPacket(ctx: Context, facilityId: string, which: SQL): Promise<boolean> {
-  const isLive = and(
-    inArray(applications.status, ['applied', 'offered']),
-    eq(postings.status, 'open'),
-    not(packets.isExcluded),
-  );
-  const ledToAgreement = exists(
-    ctx.db
-      .select()
-      .from(agreements)
-      .where(
-        and(eq(agreements.applicationId, applications.id), ne(agreements.status, 'cancelled')),
-      ),
-  );
   const rows = await ctx.db
     .select({ id: applications.id })
     .from(applications)
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, eq(facilities.id, applications.facilityId))
     .innerJoin(packets, eq(packets.userId, applications.radiologistId))
-    .where(
-      and(
-        which,
-        eq(applications.facilityId, facilityId),
-        isNull(facilities.suspendedAt),
-        or(isLive, ledToAgreement),
-      ),
-    )
+    .where(and(which, eq(applications.facilityId, facilityId), opensItsPacket))
     .limit(1);
   return rows.length > 0;
 }

@@ -8,6 +8,29 @@ import { notify, type Notice } from '../platform/notify';
 import { hasEnded, markClosed } from '../postings/postingLife';
 import { lockPosting, withItsFacility, type PostingRow } from '../postings/readPosting';
 import { postings } from '../postings/tables';
+import { applicantsOf } from './applicantsOf';
+
+interface WaitingApplicant {
+  id: string;
+  radiologistId: string;
+  hadOffer: boolean;
+}
+
+/**
+ * Closes a posting that the caller has locked, and withdraws its offers. The caller tells those who
+ * waited on it, so that each gets one notice that fits the cause.
+ */
+export async function endPosting(
+  ctx: Context,
+  posting: PostingRow,
+  actorId: string | null = null,
+): Promise<{ closed: PostingRow; waiting: WaitingApplicant[] }> {
+  const closed = await markClosed(ctx, posting);
+  const withdrawn = await endLiveOffers(ctx, { postingId: posting.id }, 'withdraw', actorId);
+  const offered = new Set(withdrawn.map(({ applicationId }) => applicationId));
+  const applicants = await applicantsOf(ctx, posting, ['applied', 'declined']);
+  return { closed, waiting: applicants.map((one) => ({ ...one, hadOffer: offered.has(one.id) })) };
+}
 
 /** Takes a posting that the caller has locked. */
 export async function closePosting(
@@ -15,16 +38,19 @@ export async function closePosting(
   posting: PostingRow,
   actorId: string | null = null,
 ): Promise<PostingRow> {
-  const closed = await markClosed(ctx, posting);
-  const withdrawn = await endLiveOffers(ctx, { postingId: posting.id }, 'withdraw', actorId);
+  const { title, facilityName } = posting;
+  const { closed, waiting } = await endPosting(ctx, posting, actorId);
+  const why = actorId
+    ? `${facilityName} closed this job`
+    : `This job at ${facilityName} has closed`;
   await notify(
     ctx,
-    ...withdrawn.map(({ applicationId, radiologistId }): Notice => ({
+    ...waiting.map(({ id, radiologistId, hadOffer }): Notice => ({
       to: { userId: radiologistId },
       topic: 'offers',
-      title: `Offer withdrawn: ${posting.title}`,
-      body: `${posting.facilityName} closed this job, which withdraws its offer.`,
-      opens: ['Application', { id: applicationId }],
+      title: hadOffer ? `Offer withdrawn: ${title}` : `${title} has closed`,
+      body: `${why}, which ${hadOffer ? 'withdraws its offer' : 'ends your application'}. Your conversation stays open.`,
+      opens: ['Application', { id }],
     })),
   );
   return closed;

@@ -1,10 +1,10 @@
 import { eraseNotesOf, withdrawApplicationsOf } from '../applications/applications';
 import { lockPacket } from '../applications/hiringLock';
+import { eraseInvitationsOf } from '../applications/jobInvitations';
 import { announceStep } from '../applications/steps';
 import { endLiveOffers, eraseDeclineReasonsOf } from '../offers/offers';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
-import { notify, screensOutdated, type Notice } from '../platform/notify';
+import { notify, type Notice } from '../platform/notify';
 
 /**
  * Ends the live offers and applications of someone who was excluded or has left. The caller may
@@ -14,11 +14,8 @@ export async function endRadiologistsHiring(ctx: Context, userId: string): Promi
   await lockPacket(ctx, userId, 'no key update');
   const endedOffers = await endLiveOffers(ctx, { radiologistId: userId }, 'withdraw');
   const ended = await withdrawApplicationsOf(ctx, userId);
+  await eraseInvitationsOf(ctx, userId);
   for (const { id } of ended) await announceStep(ctx, id, 'applicationWithdrawn', null);
-  await announce(ctx, screensOutdated, [
-    { userId },
-    ...ended.map(({ facilityId }) => ({ facilityId })),
-  ]);
   await notify(
     ctx,
     ...endedOffers.map(({ facilityId, postingId }): Notice => ({

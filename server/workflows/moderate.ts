@@ -1,21 +1,22 @@
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 import { liftSuspension, markSuspended } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';
+import { refreshApplicantsOf } from '../applications/otherSide';
 import type { Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
-import { notify, type Notice } from '../platform/notify';
+import { notify, refreshScreens, type Notice } from '../platform/notify';
 import { absent, found } from '../platform/problems';
 import { markTakenDown } from '../postings/postingLife';
 import { lockPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
-import { applicantsOf } from './applicantsOf';
-import { closePosting } from './closePosting';
+import { closePosting, endPosting } from './closePosting';
 
 export async function takeDownPosting(ctx: Context, id: string, reason: string): Promise<void> {
   const posting = await lockPosting(ctx, id);
   if (posting.publishedAt === null) throw absent('posting');
-  await markTakenDown(ctx, await closePosting(ctx, posting), reason);
+  const { closed, waiting } = await endPosting(ctx, posting);
+  await markTakenDown(ctx, closed, reason);
   await notify(ctx, {
     to: { facilityId: posting.facilityId },
     topic: 'account',
@@ -23,14 +24,13 @@ export async function takeDownPosting(ctx: Context, id: string, reason: string):
     body: `An operator closed this posting. The reason: ${reason}`,
     opens: ['Applicants', { id }],
   });
-  const waiting = await applicantsOf(ctx, posting, ['applied', 'offered']);
   await notify(
     ctx,
     ...waiting.map((application): Notice => ({
       to: { userId: application.radiologistId },
       topic: 'offers',
       title: `Job taken down: ${posting.title}`,
-      body: `An operator removed this job by ${posting.facilityName}, which can no longer see your packet through it.`,
+      body: `An operator removed this job by ${posting.facilityName}, which can no longer see your packet through it.${application.hadOffer ? ' Its offer is withdrawn.' : ''}`,
       opens: ['Application', { id: application.id }],
     })),
   );
@@ -62,6 +62,11 @@ export async function closeUnattendedPostings(ctx: Context, facilityId?: string)
   }
 }
 
+async function showNewStanding(ctx: Context, facilityId: string): Promise<void> {
+  await refreshScreens(ctx, ['postings', 'applications', 'conversations'], [{ facilityId }]);
+  await refreshApplicantsOf(ctx, facilityId);
+}
+
 async function requireFacility(ctx: Context, id: string): Promise<void> {
   found(await ctx.db.select().from(facilities).where(eq(facilities.id, id)), 'facility');
 }
@@ -77,6 +82,7 @@ export async function suspendFacility(
   await ctx.transaction(async () => {
     const suspended = await markSuspended(ctx, facilityId, reason);
     if (!suspended) return;
+    await showNewStanding(ctx, facilityId);
     await audit(ctx, {
       actorId: operator.userId,
       action: 'suspended facility',
@@ -97,6 +103,7 @@ export async function reinstateFacility(ctx: Context, facilityId: string): Promi
   await requireFacility(ctx, facilityId);
   const reinstated = await liftSuspension(ctx, facilityId);
   if (!reinstated) return;
+  await showNewStanding(ctx, facilityId);
   await notify(ctx, {
     to: { facilityId },
     topic: 'account',

@@ -4,6 +4,7 @@ import { formatSchedule } from '@/helpers/format/schedule';
 import { changedTerms } from '@/helpers/rules/postings';
 import { formatPlace } from '@/helpers/wording/job';
 import type { Correction, PostingChanges } from '@/types/postings';
+import { inviteToPosting, unansweredInvitees } from '../applications/jobInvitations';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, type Notice } from '../platform/notify';
@@ -12,7 +13,7 @@ import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
 import { applicantsOf } from './applicantsOf';
-import { closePosting } from './closePosting';
+import { endPosting } from './closePosting';
 
 // Each of these takes a posting that the caller has locked.
 
@@ -50,7 +51,7 @@ export async function revisePosting(
   return edited;
 }
 
-/** Those who were hired, were turned down or withdrew are not invited. */
+/** Those who were hired, were turned down or withdrew are not invited. Open invitations pass on. */
 export async function repostPosting(
   ctx: Context,
   posting: PostingRow,
@@ -59,10 +60,14 @@ export async function repostPosting(
 ): Promise<PostingRow> {
   requireOpen(ctx, posting);
   requireRevision(posting, revision);
-  const invited = await applicantsOf(ctx, posting, ['applied', 'offered', 'declined']);
   const openings = posting.openings - posting.openingsTaken;
   const reposted = await copyPosting(ctx, posting, { openings, ...changes });
-  await closePosting(ctx, posting, actorId);
+  const { waiting } = await endPosting(ctx, posting, actorId);
+  const invited = await inviteToPosting(ctx, reposted.id, [
+    ...waiting.map(({ id, radiologistId }) => ({ radiologistId, fromApplicationId: id })),
+    ...(await unansweredInvitees(ctx, posting.id)),
+  ]);
+  const offered = new Set(waiting.filter((one) => one.hadOffer).map((one) => one.radiologistId));
   await announce(ctx, postingReposted, { fromId: posting.id, toId: reposted.id });
   await notify(
     ctx,
@@ -70,7 +75,7 @@ export async function repostPosting(
       to: { userId: radiologistId },
       topic: 'offers',
       title: `You are invited to apply again: ${reposted.title}`,
-      body: `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}. Your earlier application does not carry over.`,
+      body: `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}. Your earlier application does not carry over${offered.has(radiologistId) ? ', and its offer is withdrawn' : ''}.`,
       opens: ['Job', { id: reposted.id }],
     })),
   );

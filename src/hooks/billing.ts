@@ -9,6 +9,7 @@ export const useRecordPayment = defineWrite(invoiceRoutes.recordPayment, ['billi
 export const useTakeBackPayment = defineWrite(invoiceRoutes.takeBackPayment, ['billing']);
 export const useCancelledPlacements = defineList(invoiceRoutes.listCancelledPlacements, [
   'billing',
+  'agreements',
 ]);
 export const useDecideCancelledPlacement = defineWrite(invoiceRoutes.decideCancelledPlacement, [
   'billing',

@@ -6,18 +6,19 @@ import { Outbox } from '@/helpers/client/Outbox';
 import { userStorage } from '@/helpers/device/userStorage';
 import { openWebSocket } from '@/helpers/device/webSocket';
 import { socketPath, type ServerFrame } from '@/types/socket';
+import { tags, tagsOfStep, type Tag } from '@/types/tags';
 import { useIsOnline } from './connection';
-import { api, tags, type Tag } from './store/api';
+import { api } from './store/api';
 import { entriesArrived, outboxChanged } from './store/chatSlice';
 import { useAppDispatch } from './store/createStore';
+import { jobNewsMissed, jobsChanged } from './store/jobNewsSlice';
 
 export const OutboxContext = createContext<Outbox | null>(null);
 
-/** The feed is left alone, so that it does not reorder under a reader's thumb. */
-const liveTags = tags.filter((tag) => tag !== 'feed');
 /** A burst of frames shares one round of fetching. */
 const gatherMilliseconds = 150;
 const longAbsenceMilliseconds = 5 * 60_000;
+const accountCheckMilliseconds = 5000;
 
 async function openSocket(userId: string): Promise<WebSocket> {
   const url = `${apiUrl.replace(/^http/, 'ws')}${socketPath}?frames=all&userId=${userId}`;
@@ -61,15 +62,28 @@ export function useLiveConnection(userId: string): Outbox {
 
     function onFrame(frame: ServerFrame): void {
       void outbox.receive(frame);
-      if (frame.type === 'message.new') dispatch(entriesArrived([frame.message]));
-      if (frame.type === 'step.new') dispatch(entriesArrived([frame.step]));
-      if (frame.type === 'refresh' || frame.type === 'step.new') refresh(liveTags);
-      else if (frame.type !== 'pong') refresh(['conversations']);
+      switch (frame.type) {
+        case 'message.new':
+          dispatch(entriesArrived([frame.message]));
+          return refresh(['conversations']);
+        case 'step.new':
+          dispatch(entriesArrived([frame.step]));
+          return refresh(['conversations', ...tagsOfStep[frame.step.step]]);
+        case 'conversation.read':
+        case 'error':
+          return refresh(['conversations']);
+        case 'refresh':
+          return refresh(frame.tags);
+        case 'jobs.changed':
+          return void dispatch(jobsChanged(frame.jobs));
+      }
     }
 
     const socket: ChatSocket = new ChatSocket(() => openSocket(userId), {
       onOpen() {
-        refresh(liveTags);
+        // Nobody knows what was missed while no socket was open.
+        dispatch(jobNewsMissed());
+        refresh(tags);
         void outbox.connect((frame) => socket.send(frame));
       },
       onFrame,
@@ -93,4 +107,17 @@ export function useLiveConnection(userId: string): Outbox {
   }, [dispatch, isOnline, outbox, userId]);
 
   return outbox;
+}
+
+/** Someone with no role yet has no socket, so their app asks whether a team has invited them. */
+export function useAccountChecks(isWanted: boolean): void {
+  const dispatch = useAppDispatch();
+  const isOn = useIsOnline() && isWanted;
+  useEffect(() => {
+    if (!isOn) return;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') dispatch(api.util.invalidateTags(['account']));
+    }, accountCheckMilliseconds);
+    return () => clearInterval(timer);
+  }, [dispatch, isOn]);
 }

@@ -22,6 +22,7 @@ export const pageAddresses = {
   Posting: '/postings/:id/details',
   EditPosting: '/postings/:id/edit',
   SavedJobs: '/saved',
+  NewJobs: '/new-jobs',
   Verification: '/verification',
   Packet: '/applications/:id/packet',
   Review: '/queue/:id',

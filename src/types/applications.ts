@@ -32,6 +32,10 @@ export const application = z.object({
     packetStatus,
     licenceFit,
   }),
+  /** Whether the facility may read the packet through this application. */
+  isPacketOpen: z.boolean().default(false),
+  /** The repost to which the radiologist is invited, while it is open and they have not applied. */
+  invitedTo: jobSummary.nullable().default(null),
   /** The latest offer, whatever became of it. */
   offer: offer.nullable(),
   /** The agreement that the latest offer led to. */

@@ -1,14 +1,16 @@
 import * as z from 'zod';
+import { applicationStatus } from './applications';
 import { badCursor, byId, done, pageOf, pageQuery, route } from './contract';
 import { choices, day, id, state } from './fields';
 import { licenceFit } from './packets';
-import { jobSummary, jobType, posting, rateUnit } from './postings';
+import { jobSummary, jobType, posting, rateUnit, type JobSummary } from './postings';
 
 /** How a job stands for the radiologist who is looking at it. */
 const standing = {
   licenceFit,
   /** Null also once the application is withdrawn, since they can then apply again. */
   applicationId: id.nullable(),
+  applicationStatus: applicationStatus.nullable().default(null),
   isSaved: z.boolean(),
 };
 
@@ -17,6 +19,11 @@ export type FeedCard = z.infer<typeof feedCard>;
 
 export const job = posting.extend(standing);
 export type Job = z.infer<typeof job>;
+
+/** What every radiologist's app hears of a change. A job that is not open says nothing more. */
+export type JobNews =
+  | (JobSummary & { isNew: boolean })
+  | (Pick<JobSummary, 'id' | 'status'> & { isNew?: undefined });
 
 /** A value in a query string. One left blank counts as absent. */
 function filter<T extends z.ZodType>(
@@ -67,6 +74,15 @@ export const feedQuery = pageQuery
   });
 export type FeedQuery = z.output<typeof feedQuery>;
 
+const newJobsQuery = pageQuery.extend({
+  /** From an alert's link: the place of the last job published before its own. */
+  after: z
+    .string()
+    .regex(/^\d{1,15}$/, 'Use the link in your alert, unchanged.')
+    .optional(),
+});
+export type NewJobsQuery = z.output<typeof newJobsQuery>;
+
 export const feedRoutes = {
   list: route({
     method: 'GET',
@@ -83,6 +99,14 @@ export const feedRoutes = {
     access: ['radiologist'],
     params: byId,
     response: job,
+  }),
+  listNew: route({
+    method: 'GET',
+    path: '/new-jobs',
+    summary: "Open jobs in the radiologist's subspecialties and licensed states, newest first",
+    access: ['radiologist'],
+    query: newJobsQuery,
+    response: pageOf(feedCard),
   }),
   listSaved: route({
     method: 'GET',

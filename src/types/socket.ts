@@ -1,5 +1,7 @@
 import type { Message, NewMessage, Step } from './chat';
 import type { FieldError } from './contract';
+import type { JobNews } from './feed';
+import type { Tag } from './tags';
 
 export const socketPath = '/socket';
 
@@ -21,4 +23,5 @@ export type ServerFrame =
   // The rest go only to a socket opened with `?frames=all`.
   | { type: 'step.new'; step: Step }
   | { type: 'conversation.read' }
-  | { type: 'refresh' };
+  | { type: 'refresh'; tags: Tag[] }
+  | { type: 'jobs.changed'; jobs: JobNews[] };

@@ -1,8 +1,7 @@
 import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { announce } from '../../platform/events';
 import { lockName } from '../../platform/lockName';
-import { screensOutdated } from '../../platform/notify';
+import { refreshScreens } from '../../platform/notify';
 import { payouts } from '../payoutTables';
 
 /** Each of the operator's changes to payouts takes this first. They are rare, so one lock serves. */
@@ -16,5 +15,5 @@ export async function scheduleAgain(ctx: Context, which: SQL | undefined): Promi
     .set({ status: 'scheduled', effectiveOn: null, accountLast4: null, returnCode: null })
     .where(which)
     .returning({ userId: payouts.radiologistId });
-  if (changed.length > 0) await announce(ctx, screensOutdated, changed);
+  if (changed.length > 0) await refreshScreens(ctx, ['billing'], changed);
 }

@@ -32,8 +32,12 @@ export class Connection {
   }
 
   send(frame: ServerFrame): void {
+    this.sendText(JSON.stringify(frame));
+  }
+
+  sendText(text: string): void {
     if (this.socket.bufferedAmount > maxUnsentBytes) this.socket.terminate();
-    else this.socket.send(JSON.stringify(frame));
+    else this.socket.send(text);
   }
 
   /** Drops the frames that wait, and resolves once the one under way is done. */

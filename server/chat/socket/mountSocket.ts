@@ -7,6 +7,7 @@ import type { Actor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { Problem, refused } from '../../platform/problems';
 import { NoticeTimer } from '../notices';
+import type { ReadJobs } from './Bulletin';
 import { Connection } from './Connection';
 import { Connections } from './Connections';
 import { startFanOut } from './fanOut';
@@ -27,11 +28,15 @@ interface Handshake {
 /** A client's protocol error is no fault of ours, and `ws` has already closed its socket. */
 function ignoreError(): void {}
 
-export async function mountSocket(app: FastifyInstance, ctx: Context): Promise<void> {
+export async function mountSocket(
+  app: FastifyInstance,
+  ctx: Context,
+  readJobs: ReadJobs,
+): Promise<void> {
   const authenticate = createAuthenticator(ctx);
   const connections = new Connections();
   const notices = new NoticeTimer(ctx);
-  await startFanOut(ctx, connections);
+  await startFanOut(ctx, connections, readJobs);
   const stopHeartbeat = startHeartbeat(ctx, connections);
 
   await app.register(websocket, {

@@ -72,7 +72,8 @@ export async function buildApp(
 
   for (const capability of capabilities) {
     await capability.mount?.(app, ctx);
-    for (const route of capability.routes ?? []) registerRoute(app, ctx, gate, route);
+    for (const route of capability.routes ?? [])
+      registerRoute(app, ctx, gate, { ...route, changes: capability.changes });
   }
   await serveWebApp(app);
   return app;

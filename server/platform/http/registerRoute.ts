@@ -8,6 +8,7 @@ import { audit } from '../audit';
 import type { Route } from '../capability';
 import type { Context } from '../context';
 import { once } from '../idempotency';
+import { refreshScreens } from '../notify';
 import { invalid, refused } from '../problems';
 import { spend } from '../rateLimit';
 import { compiled } from './compiled';
@@ -116,9 +117,14 @@ export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, ro
       return ctx.transaction(async () => {
         await gate.holdSession(ctx, actor);
         // Parsed before the commit, so that a stored reply holds only what the contract names.
-        return writeManaged(ctx, request, actor, async () =>
-          compiled(response).parse(await route.run(ctx, call)),
-        );
+        return writeManaged(ctx, request, actor, async () => {
+          const result = compiled(response).parse(await route.run(ctx, call));
+          const { facilityId, userId } = actor;
+          await refreshScreens(ctx, route.changes ?? [], [
+            facilityId ? { facilityId } : { userId },
+          ]);
+          return result;
+        });
       });
     },
   });

@@ -1,6 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import type { Page, PageQuery } from '@/types/contract';
-import type { FeedCard, Job } from '@/types/feed';
+import type { FeedCard, Job, NewJobsQuery } from '@/types/feed';
+import type { JobSummary } from '@/types/postings';
 import { facilities } from '../../accounts/tables';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
@@ -72,4 +74,46 @@ export async function listSavedJobs(
     rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
     query,
   );
+}
+
+/** What an alert told of, and whatever suits the radiologist that was published since. */
+export async function listNewJobs(
+  ctx: Context,
+  radiologist: Radiologist,
+  query: NewJobsQuery,
+): Promise<Page<FeedCard>> {
+  const { subspecialties, licences, fitIn } = viewerOf(ctx, radiologist);
+  const licensedIn = licences.map(({ state }) => state).filter((one) => fitIn(one) === 'licensed');
+  const rows = await ctx.db
+    .select({
+      ...jobSummaryColumns,
+      ...standingColumns(radiologist.userId),
+      timeZone: facilities.timeZone,
+      position: sql`${postings.publishOrder}`.mapWith(Number),
+    })
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(
+      and(
+        eq(postings.status, 'open'),
+        gt(postings.publishOrder, Number(query.after ?? 0)),
+        sql`${postings.subspecialtyMask} & ${subspecialtyMask(subspecialties)}::integer <> 0`,
+        inArray(postings.state, licensedIn),
+        olderThan(postings.publishOrder, query),
+      ),
+    )
+    .orderBy(desc(postings.publishOrder))
+    .limit(query.limit + 1);
+  return toPage(
+    rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
+    query,
+  );
+}
+
+export function readJobSummaries(ctx: Context, ids: string[]): Promise<JobSummary[]> {
+  return ctx.db
+    .select(jobSummaryColumns)
+    .from(postings)
+    .innerJoin(facilities, withItsFacility)
+    .where(inArray(postings.id, ids));
 }

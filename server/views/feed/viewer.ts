@@ -1,5 +1,6 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { licenceFits, type Licence } from '@/helpers/rules/licences';
+import type { ApplicationStatus } from '@/types/applications';
 import type { LicenceFit } from '@/types/packets';
 import type { State } from '@/types/states';
 import type { Subspecialty } from '@/types/vocabulary';
@@ -34,14 +35,19 @@ export function viewerOf(ctx: Context, { alongside }: Radiologist): Viewer {
 /** What the radiologist has done about a posting. Select these from postings. */
 export function standingColumns(userId: SQLWrapper | string): {
   applicationId: SQL<string | null>;
+  applicationStatus: SQL<ApplicationStatus | null>;
   isSaved: SQL<boolean>;
 } {
-  const application = sql`
-    select ${applications.id} from ${applications}
+  const ofApplication = (column: Column): SQL => sql`(
+    select ${column} from ${applications}
     where ${applications.radiologistId} = ${userId} and ${applications.postingId} = ${postings.id}
-      and ${applications.status} <> 'withdrawn'`;
+      and ${applications.status} <> 'withdrawn')`;
   const saving = sql`
     select from ${savedJobs}
     where ${savedJobs.radiologistId} = ${userId} and ${savedJobs.postingId} = ${postings.id}`;
-  return { applicationId: sql`(${application})`, isSaved: sql`exists (${saving})` };
+  return {
+    applicationId: sql`${ofApplication(applications.id)}`,
+    applicationStatus: sql`${ofApplication(applications.status)}`,
+    isSaved: sql`exists (${saving})`,
+  };
 }

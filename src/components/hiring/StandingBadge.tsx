@@ -15,6 +15,7 @@ export function StandingBadge({
   const standing = standingOf(application);
   if (isTurnOf(reader, standing)) return <Badge tone="warning" icon="arrow-right" label={label} />;
   if (standing.turn) return <Badge icon="clock" label={label} />;
+  if (application.invitedTo) return <Badge tone="accent" icon="mail" label={label} />;
   return application.agreement?.status === 'signed' ? (
     <Badge tone="accent" icon="check" label={label} />
   ) : (

@@ -24,6 +24,8 @@ interface Props {
   job: Omit<JobSummary, 'id' | 'status'>;
   today: Day;
   badges?: ReactNode;
+  /** Takes the place of the job's type, so that the card keeps its height. */
+  flag?: ReactNode;
   onPress?: () => void;
   /** A button of its own, in the bottom corner. */
   corner?: ReactNode;
@@ -31,7 +33,15 @@ interface Props {
   isUndated?: boolean;
 }
 
-export function JobCard({ job, today, badges, onPress, corner, isUndated }: Props): ReactNode {
+export function JobCard({
+  job,
+  today,
+  badges,
+  flag,
+  onPress,
+  corner,
+  isUndated,
+}: Props): ReactNode {
   const hourly = formatHourlyEquivalent(job);
   const estimate = estimateOf(job);
   const dates = isUndated
@@ -46,7 +56,7 @@ export function JobCard({ job, today, badges, onPress, corner, isUndated }: Prop
       <Stack gap="none">
         <Row spreads wraps>
           <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />
-          <Badge label={typeLabels[job.type]} />
+          {flag || <Badge label={typeLabels[job.type]} />}
         </Row>
         {hourly && (
           <Text variant="small" color="muted">

@@ -1,9 +1,10 @@
-import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/types/remote';
 import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
 import { Button } from './Button';
+import { Cue } from './Cue';
 import { Notice } from './Notice';
 import { OnlineContext } from './OnlineContext';
 import { PlainView } from './Plain';
@@ -22,6 +23,8 @@ interface Props<Item> extends HeaderProps {
   /** Scrolls with the list, above its first item. */
   lead?: ReactNode;
   footer?: ReactNode;
+  /** Rows that wait to join the top of the list. Showing them also goes there. */
+  news?: { label: string | false; show(): void };
   /** Sets the items two abreast on a desk. */
   hasColumns?: boolean;
 }
@@ -45,6 +48,7 @@ export function ListScreen<Item extends { id: string }>({
   toolbar,
   lead,
   hasColumns,
+  news,
   ...frame
 }: Props<Item>): ReactNode {
   const isGrid = useIsWide() && hasColumns === true;
@@ -60,9 +64,11 @@ export function ListScreen<Item extends { id: string }>({
     ),
     [isGrid, page, renderItem],
   );
+  const [returnsToTop, setReturnsToTop] = useState(0);
+  const isOnline = use(OnlineContext);
   const pull = usePull(list.refresh);
   // While offline, the banner already says why the list may be stale.
-  const staleBecause = use(OnlineContext) && list.data && list.failure?.message;
+  const staleBecause = isOnline && list.data && list.failure?.message;
 
   return (
     <ScreenFrame {...frame} width={width}>
@@ -71,32 +77,45 @@ export function ListScreen<Item extends { id: string }>({
           {toolbar}
         </Stack>
       )}
-      <VirtualList
-        {...pull}
-        data={rows}
-        keyExtractor={keyOfRow}
-        renderItem={renderRow}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        ListHeaderComponent={
-          <Stack gap="md" style={[page, styles.top, (!!lead || !!staleBecause) && styles.item]}>
-            <Notice tone="danger" message={staleBecause}>
-              <Button kind="link" label="Try again" onPress={async () => await list.refresh()} />
-            </Notice>
-            {lead}
-          </Stack>
-        }
-        ListEmptyComponent={
-          <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
-        }
-        ListFooterComponent={
-          <PlainView style={styles.end}>
-            {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
-          </PlainView>
-        }
-      />
+      <View style={styles.cell}>
+        {news && (
+          <Cue
+            edge="top"
+            label={isOnline && news.label}
+            onPress={() => {
+              news.show();
+              setReturnsToTop(returnsToTop + 1);
+            }}
+          />
+        )}
+        <VirtualList
+          key={returnsToTop}
+          {...pull}
+          data={rows}
+          keyExtractor={keyOfRow}
+          renderItem={renderRow}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={2}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          ListHeaderComponent={
+            <Stack gap="md" style={[page, styles.top, (!!lead || !!staleBecause) && styles.item]}>
+              <Notice tone="danger" message={staleBecause}>
+                <Button kind="link" label="Try again" onPress={async () => await list.refresh()} />
+              </Notice>
+              {lead}
+            </Stack>
+          }
+          ListEmptyComponent={
+            <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
+          }
+          ListFooterComponent={
+            <PlainView style={styles.end}>
+              {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
+            </PlainView>
+          }
+        />
+      </View>
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import type { Application } from '@/types/applications';
+import type { Application, ApplicationStatus } from '@/types/applications';
 import type { Side } from '@/types/vocabulary';
 import { currentOffer } from '../rules/applications';
 
@@ -7,6 +7,16 @@ export interface Standing {
   /** Who has to act next, if anyone. */
   turn: Side | 'both' | null;
 }
+
+/** As the radiologist reads it on a job's card, which knows nothing of offers or agreements. */
+export const applicationLabels: Record<ApplicationStatus, string> = {
+  applied: 'Applied',
+  offered: 'Offer received',
+  accepted: 'Offer accepted',
+  declined: 'Offer ended',
+  withdrawn: 'Withdrawn',
+  rejected: 'Not selected',
+};
 
 function standingOfHire({ agreement }: Application): Standing {
   if (agreement?.status === 'signed') return { label: 'Agreement signed', turn: null };
@@ -25,8 +35,9 @@ export function standingOf(application: Application): Standing {
   if (status === 'offered')
     return { label: offer?.isRevision ? 'Offer revised' : 'Offer sent', turn: 'radiologist' };
   if (status === 'accepted') return standingOfHire(application);
-  if (status === 'withdrawn') return { label: 'Withdrawn', turn: null };
-  if (status === 'rejected') return { label: 'Not selected', turn: null };
+  if (status === 'withdrawn' || status === 'rejected')
+    return { label: applicationLabels[status], turn: null };
+  if (application.invitedTo) return { label: 'Invited to apply again', turn: null };
   if (job.status !== 'open')
     return { label: job.status === 'filled' ? 'Job filled' : 'Job closed', turn: null };
   if (status === 'declined')
@@ -52,6 +63,8 @@ export function formatWithoutOffer(application: Application): string {
   const { status, job } = application;
   const facility = job.facilityName;
   if (status === 'rejected') return `${facility} is not going ahead. Your conversation stays open.`;
+  if (application.invitedTo)
+    return `${facility} reposted this job, and invites you to apply again. This application does not carry over.`;
   if (job.status !== 'open') return 'This job is no longer open. Your conversation stays open.';
   if (status === 'withdrawn') return 'You can apply again while the job is open.';
   if (status === 'declined') return `${facility} can still send you another offer.`;

@@ -4,24 +4,9 @@ import { isTransient } from '@/helpers/client/failure';
 import { isServerReachable } from '@/helpers/client/reachability';
 import type { RouteContract } from '@/types/contract';
 import type { Failure, Outcome } from '@/types/remote';
+import { tags } from '@/types/tags';
 import { connectionChanged } from './connectionSlice';
 import { sessionRefused } from './sessionSlice';
-
-/** Reads say which of these they show, and writes which they change. */
-export const tags = [
-  'account',
-  'packet',
-  'postings',
-  'drafts',
-  'feed',
-  'applications',
-  'conversations',
-  'agreements',
-  'timesheets',
-  'billing',
-  'queue',
-] as const;
-export type Tag = (typeof tags)[number];
 
 export interface Call {
   contract: RouteContract;

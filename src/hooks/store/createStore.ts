@@ -10,10 +10,18 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { api } from './api';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
+import { jobNewsSlice } from './jobNewsSlice';
 import { lastRepliesSlice } from './lastRepliesSlice';
 import { sessionSlice, sessionStarted } from './sessionSlice';
 
-const slices = combineSlices(api, sessionSlice, connectionSlice, lastRepliesSlice, chatSlice);
+const slices = combineSlices(
+  api,
+  sessionSlice,
+  connectionSlice,
+  lastRepliesSlice,
+  chatSlice,
+  jobNewsSlice,
+);
 export type AppState = ReturnType<typeof slices>;
 
 /** Drops what the device keeps for a user once they are gone, so the next one sees none of it. */

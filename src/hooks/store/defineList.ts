@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, Page, RouteContract } from '@/types/contract';
 import type { Failure, ItemOf, RemoteList } from '@/types/remote';
-import { api, endpointName, startCall, type Tag } from './api';
+import type { Tag } from '@/types/tags';
+import { api, endpointName, startCall } from './api';
 import { useLastReply } from './useLastReply';
 
 /** Makes the hook that reads a paged route, page after page. */
 export function defineList<C extends RouteContract>(
   contract: C,
   shows: Tag[],
-): (input: InputOf<C>) => RemoteList<ItemOf<C>> {
+): (input: InputOf<C>) => RemoteList<ItemOf<C>> & { fetchedAt?: number } {
   const name = endpointName(contract) as 'list';
   const { useInfiniteQuery } = api.injectEndpoints({
     endpoints: (build) => ({
@@ -26,8 +27,15 @@ export function defineList<C extends RouteContract>(
   }).endpoints[name];
 
   return function useList(input) {
-    const { currentData, error, refetch, isFetching, hasNextPage, fetchNextPage } =
-      useInfiniteQuery(input as RouteInput);
+    const {
+      currentData,
+      error,
+      refetch,
+      isFetching,
+      hasNextPage,
+      fetchNextPage,
+      fulfilledTimeStamp,
+    } = useInfiniteQuery(input as RouteInput);
     const last = useLastReply(contract, input, currentData === undefined) as
       | Page<ItemOf<C>>
       | undefined;
@@ -37,6 +45,7 @@ export function defineList<C extends RouteContract>(
         [currentData, last],
       ),
       failure: error as Failure | undefined,
+      fetchedAt: fulfilledTimeStamp,
       refresh: refetch,
       hasMore: hasNextPage,
       loadMore() {

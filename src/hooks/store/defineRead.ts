@@ -2,7 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Failure, Remote } from '@/types/remote';
-import { api, endpointName, startCall, type Tag } from './api';
+import type { Tag } from '@/types/tags';
+import { api, endpointName, startCall } from './api';
 import { useLastReply } from './useLastReply';
 
 /** Makes the hook that reads a route. Passing it null fetches nothing. */

@@ -4,7 +4,8 @@ import type { RouteInput } from '@/helpers/client/callRoute';
 import { isTransient } from '@/helpers/client/failure';
 import type { InputOf, ReplyOf, RouteContract } from '@/types/contract';
 import type { Outcome } from '@/types/remote';
-import { api, endpointName, startCall, type Call, type Tag } from './api';
+import type { Tag } from '@/types/tags';
+import { api, endpointName, startCall, type Call } from './api';
 import { useAppDispatch, useAppSelector } from './createStore';
 
 export type Write<C extends RouteContract> = (input: InputOf<C>) => Promise<Outcome<ReplyOf<C>>>;

@@ -3,12 +3,13 @@ import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Notice } from '@/components/primitives/Notice';
 import { EmptyState } from '@/components/primitives/States';
-import { filterParams, filtersAsText } from '@/helpers/rules/feedFilters';
+import { formatCount } from '@/helpers/format/money';
+import { filtersAsText } from '@/helpers/rules/feedFilters';
+import { countInCommon } from '@/helpers/rules/feedOrder';
 import { useAccount } from '@/hooks/account';
-import { useFeed } from '@/hooks/feed';
 import { useFeedFilters } from '@/hooks/feedFilters';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import type { FeedCard } from '@/types/feed';
+import { useSteadyFeed, type FeedRow } from '@/hooks/steadyFeed';
 import { VerificationPrompt } from '../verification/VerificationPrompt';
 import { FeedItem } from './FeedItem';
 import { FilterBar } from './filters/FilterBar';
@@ -16,19 +17,19 @@ import type { FilterProps } from './filters/FilterSheet';
 
 const noMatch = 'No open roles match your subspecialties yet.';
 
-function renderJob(job: FeedCard): ReactElement {
+function renderJob(job: FeedRow): ReactElement {
   return <FeedItem job={job} />;
 }
 
 function Feed({ filters, onChange }: FilterProps): ReactNode {
   const go = useGo();
   const { radiologist } = useAccount();
-  const list = useFeed({ query: filterParams(filters) });
+  const list = useSteadyFeed(filters);
   const isFiltered = filtersAsText(filters) !== '';
-  // The best match comes first, so if it has nothing in common, none has.
-  const hasOnlyOthers = list.data?.[0]?.subspecialties.every(
-    (one) => !radiologist?.subspecialties.includes(one),
-  );
+  // The best matches come first, so if none of these has anything in common, none has.
+  const hasOnlyOthers =
+    !!list.data?.length &&
+    list.data.every((job) => countInCommon(job, radiologist?.subspecialties ?? []) === 0);
   const onlyOthers = isFiltered ? 'None of these jobs is in your subspecialties.' : noMatch;
 
   return (
@@ -54,6 +55,10 @@ function Feed({ filters, onChange }: FilterProps): ReactNode {
         )
       }
       list={list}
+      news={{
+        label: list.newCount > 0 && formatCount(list.newCount, 'new job'),
+        show: list.showNew,
+      }}
       renderItem={renderJob}
       empty={
         isFiltered ? (

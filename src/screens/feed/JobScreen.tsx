@@ -20,7 +20,7 @@ import { ApplySheet } from './ApplySheet';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
 import { ListedJobPage } from './ListedJobPage';
 import { SaveButton } from './SaveButton';
-import { StandingBadges } from './StandingBadges';
+import { closedBadge, StandingBadges } from './StandingBadges';
 
 function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNode {
   const go = useGo();
@@ -85,7 +85,12 @@ function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }
         job={job}
         today={today}
         hidesPay={isWide}
-        badges={<StandingBadges job={job} />}
+        badges={
+          <>
+            {closedBadge(job)}
+            <StandingBadges job={job} />
+          </>
+        }
         attachment={<JobAttachment job={job} />}
       />
       {isApplying && (

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import type { FeedCard } from '@/types/feed';
 import type { JobSummary } from '@/types/postings';
-import { StandingBadges } from './StandingBadges';
+import { closedBadge, StandingBadges } from './StandingBadges';
 
 /** Offline, a job that was never opened shows what its list said of it. */
 export function ListedJobPage({ job }: { job: FeedCard | JobSummary }): ReactNode {
@@ -20,7 +20,12 @@ export function ListedJobPage({ job }: { job: FeedCard | JobSummary }): ReactNod
       onBack={go.back}
       footer={canApply && <Button label="Apply" isDisabled onPress={() => {}} />}
     >
-      <JobCard job={job} today={useToday()} badges={card && <StandingBadges job={card} />} />
+      <JobCard
+        job={job}
+        today={useToday()}
+        flag={closedBadge(job)}
+        badges={card && <StandingBadges job={card} />}
+      />
       <Notice icon="wifi-off" message="The rest of this job shows when you reconnect." />
     </Screen>
   );

@@ -13,7 +13,7 @@ export default function SavedJobsScreen(): ReactNode {
       title="Saved jobs"
       hasColumns
       onBack={go.back}
-      list={useSavedJobs({ query: {} })}
+      list={useSavedJobs()}
       renderItem={(job) => <FeedItem job={job} />}
       empty={
         <EmptyState

@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { LicenceBadge, SubspecialtyBadges } from '@/components/jobs/JobBadges';
 import { Badge } from '@/components/primitives/Badge';
 import { postingStatusLabels } from '@/helpers/format/labels';
+import { applicationLabels } from '@/helpers/wording/standing';
 import { useAccount } from '@/hooks/account';
 import type { FeedCard } from '@/types/feed';
 
-/** How a job stands for the radiologist: what matches, their licence, and whether they applied. */
+export function closedBadge({ status }: Pick<FeedCard, 'status'>): ReactNode {
+  return status !== 'open' && <Badge tone="warning" label={postingStatusLabels[status]} />;
+}
+
+/** How a job stands for the radiologist: what matches, their licence, and their application. */
 export function StandingBadges({
   job,
   othersShown,
@@ -16,8 +21,9 @@ export function StandingBadges({
   const matching = useAccount().radiologist?.subspecialties;
   return (
     <>
-      {job.status !== 'open' && <Badge tone="warning" label={postingStatusLabels[job.status]} />}
-      {job.applicationId && <Badge icon="send" label="Applied" />}
+      {job.applicationStatus && (
+        <Badge icon="send" label={applicationLabels[job.applicationStatus]} />
+      )}
       <SubspecialtyBadges all={job.subspecialties} matching={matching} othersShown={othersShown} />
       <LicenceBadge fit={job.licenceFit} state={job.state} />
     </>

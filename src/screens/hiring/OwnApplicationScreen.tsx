@@ -24,6 +24,7 @@ import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { ApplicationDetail, SentOffer } from '@/types/applications';
 import { takenDown } from '@/types/postings';
 import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
+import { InvitationButton, InvitedJob } from './Invitation';
 import { OfferAnswers } from './OfferAnswers';
 
 interface Props {
@@ -98,7 +99,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   const remote = useApplication({ params: { id: route.params.id } });
   const application = remote.data;
   if (!application) return <PendingScreen title="Application" onBack={go.back} remote={remote} />;
-  const { job, offers, note, radiologist, isJobTakenDown } = application;
+  const { job, offers, note, radiologist, isJobTakenDown, invitedTo } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
   const unsignedId = agreementToSign(application, 'radiologist');
   const openJob = (): void => go.to('Job', { id: job.id });
@@ -106,6 +107,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   function mainAction(current: ApplicationDetail): ReactNode {
     if (offer?.status === 'sent') return <OfferAnswers application={current} offer={offer} />;
     if (unsignedId) return <SignButton agreementId={unsignedId} />;
+    if (invitedTo) return <InvitationButton job={invitedTo} />;
     return can('applyAgain', current) && <Button label="Apply again" onPress={openJob} />;
   }
 
@@ -150,7 +152,12 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
             </Row>
             <Text>{formatWithoutOffer(application)}</Text>
           </Card>
-          {postedJob}
+          {invitedTo && <InvitedJob job={invitedTo} />}
+          {invitedTo ? (
+            <Section title="The posting that you applied to">{postedJob}</Section>
+          ) : (
+            postedJob
+          )}
         </>
       )}
       <OfferHistory

@@ -13,15 +13,15 @@ export interface ApplicationLink {
 
 /** The screens that an application leads on to. */
 export function linksOf(application: Application, reader: Side): ApplicationLink[] {
-  const { id, status, conversationId, agreementId } = application;
-  const isPacketOpen = reader === 'facility' && ['applied', 'offered', 'accepted'].includes(status);
+  const { id, isPacketOpen, conversationId, agreementId } = application;
   const links: (ApplicationLink | false)[] = [
-    isPacketOpen && {
-      icon: 'shield',
-      shortLabel: 'Packet',
-      label: 'Review packet',
-      to: ['Packet', { id }],
-    },
+    reader === 'facility' &&
+      isPacketOpen && {
+        icon: 'shield',
+        shortLabel: 'Packet',
+        label: 'Review packet',
+        to: ['Packet', { id }],
+      },
     {
       icon: 'message-circle',
       shortLabel: 'Message',

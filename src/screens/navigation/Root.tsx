@@ -13,7 +13,7 @@ import { productName } from '@/helpers/format/labels';
 import { AccountContext } from '@/hooks/account';
 import { useConversations } from '@/hooks/chat';
 import { useConnectionWatch, useIsOnline } from '@/hooks/connection';
-import { OutboxContext, useLiveConnection } from '@/hooks/live';
+import { OutboxContext, useAccountChecks, useLiveConnection } from '@/hooks/live';
 import { useOfflineCopy } from '@/hooks/offlineCopy';
 import { useAccountSync, useIsDemo, useOwedSignOut, useSession } from '@/hooks/session';
 import type { Role } from '@/types/vocabulary';
@@ -53,7 +53,9 @@ function SignedIn({ userId, role }: { userId: string; role: Role }): ReactNode {
 /** Sign-in and onboarding show at any address, which then opens once they are done. */
 function Gate(): ReactNode {
   const me = useAccountSync();
+  const isOnline = useIsOnline();
   const { status, account } = useSession();
+  useAccountChecks(account?.user.role === null);
   if (account) {
     const { id, role } = account.user;
     return (
@@ -64,7 +66,7 @@ function Gate(): ReactNode {
       </AccountContext>
     );
   }
-  if (status !== 'unknown' || me.failure?.status === 'unreachable')
+  if (status !== 'unknown' || (me.failure && !isOnline))
     return (
       <Questions>
         <SignInScreen hasExpired={status === 'expired'} />

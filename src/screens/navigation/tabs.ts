@@ -30,7 +30,7 @@ export function tabsFor(role: Role): Tab[] {
 
 /** Pages lie under the tab whose address theirs starts with. These tabs have more. */
 const otherPrefixes: Partial<Record<TabName, string[]>> = {
-  Feed: [addresses.SavedJobs],
+  Feed: [addresses.SavedJobs, addresses.NewJobs],
   Postings: [addresses.PostJob, addresses.Applications],
   Work: [addresses.Agreements, addresses.Payouts],
   Timesheets: [addresses.Agreements],
