@@ -300,3 +300,19 @@ test('a posting closes by itself after its end date, and its public page goes', 
     404,
   ]);
 });
+
+test("a duplicate's suggested title follows its days, and a typed one stays", async () => {
+  const facility = await server.newFacility();
+  const titleOn = async (title: string, from: number[], weekdays: number[]) => {
+    const { id, startOn, endOn } = await postJob(facility, {
+      title,
+      subspecialties: ['neuro'],
+      weekdays: from,
+    });
+    return (await facility.post(`/postings/${id}/duplicate`, { startOn, endOn, weekdays })).title;
+  };
+  const [weekend, plain] = ['Weekend neuroradiology locum cover', 'Neuroradiology locum cover'];
+  expect(await titleOn(weekend, [0, 6], [1, 2])).toBe(plain);
+  expect(await titleOn(plain, [1, 2], [6])).toBe(weekend);
+  expect(await titleOn('Weekend stroke call', [0, 6], [1, 2])).toBe('Weekend stroke call');
+});

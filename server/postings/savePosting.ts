@@ -1,7 +1,11 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { postingStatusLabels } from '@/helpers/format/labels';
-import { quantityOn } from '@/helpers/rules/estimate';
-import { changedLockableFields, lockReason, postingErrors } from '@/helpers/rules/postings';
+import {
+  changedLockableFields,
+  lockReason,
+  postingErrors,
+  termsOn,
+} from '@/helpers/rules/postings';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { errorIn } from '@/helpers/rules/workErrors';
@@ -96,7 +100,7 @@ export function duplicatePosting(
   input: NewDates,
 ): Promise<PostingRow> {
   const dates = { endOn: null, weekdays: null, days: null, ...input };
-  return copyPosting(ctx, posting, { expectedQuantity: quantityOn(dates, posting), ...dates });
+  return copyPosting(ctx, posting, { ...termsOn(dates, posting), ...dates });
 }
 
 export function requireRevision(posting: PostingRow, revision = posting.revision): void {
