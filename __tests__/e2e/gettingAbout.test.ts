@@ -70,6 +70,15 @@ test("the browser's Back and Forward retrace every step, through pages and tabs"
   await expectAt(page, ...list);
   await page.goBack();
   await expect(page).not.toHaveURL(/draft=/);
+
+  // A step that waits for an answer is still one step.
+  await page.goto('/account/profile');
+  await field(page, 'City').fill('Clovis');
+  await openTab(page, 'Messages');
+  await button(page, 'Leave').click();
+  await expectAt(page, ...messages);
+  await page.goBack();
+  await expectAt(page, '/account/profile', 'Profile', 'Account');
 });
 
 test("a thread's keys scroll the way that they point", async ({ open, api }) => {

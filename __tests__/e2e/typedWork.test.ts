@@ -11,7 +11,7 @@ import {
   shown,
   test,
 } from '../support/browser';
-import { applyTo, jobBody, postJob } from '../support/hiring';
+import { applyTo, jobBody, offerTo, postJob } from '../support/hiring';
 import { nextNpi } from '../support/packets';
 import { expectToast, mondayNextMonth, publish, tick, unfoldDetails } from '../support/postingForm';
 
@@ -233,5 +233,28 @@ test('onboarding and invitations outlast a reload, and what is never stored asks
   await page.goto('/account/profile');
   await field(page, 'City').click();
   await page.keyboard.type(' North');
+  await expectReloadToAsk(page);
+});
+
+test('a sheet keeps its document through a reload, and asks before one drops its text', async ({
+  open,
+  api,
+}) => {
+  const radiologist = 'radiologist@example.com';
+  const facility = await api(email);
+  const application = await applyTo(await api(radiologist), await postJob(facility));
+  await offerTo(facility, application);
+  const page = await open(radiologist, '/verification');
+  const openSheet = () => button(page, /^Replace.*CV/).click();
+  await openSheet();
+  (await startUpload(page, 'Choose a file', 'New CV.pdf'))();
+  await expect(button(page, 'Remove New CV.pdf')).toBeVisible();
+  await page.reload();
+  await openSheet();
+  await expect(button(page, 'Remove New CV.pdf')).toBeVisible();
+
+  await page.goto(`/applications/${application.id}`);
+  await button(page, 'Decline').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('My dates have changed.');
   await expectReloadToAsk(page);
 });

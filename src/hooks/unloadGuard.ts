@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
-import { askBeforeUnload } from '@/helpers/device/unload';
+import { Platform } from 'react-native';
 
-/** For work that lives only in the page, such as bank details, which the device must not store. */
+/** Has a browser ask before a reload or a closed tab drops work that lives only in the page. */
 export function useUnloadGuard(hasUnsavedWork: boolean): void {
-  useEffect(() => (hasUnsavedWork ? askBeforeUnload() : undefined), [hasUnsavedWork]);
+  useEffect(() => {
+    if (!hasUnsavedWork || Platform.OS !== 'web') return;
+    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasUnsavedWork]);
 }

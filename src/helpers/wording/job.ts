@@ -1,5 +1,6 @@
 import type { JobSummary } from '@/types/postings';
 import type { RateUnit } from '@/types/vocabulary';
+import { workModeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import type { Estimate } from '../rules/estimate';
 
@@ -9,6 +10,12 @@ export function joinFacts(...facts: (string | null | undefined | false)[]): stri
 
 export function formatPlace({ city, state }: Pick<JobSummary, 'city' | 'state'>): string {
   return city ? `${city}, ${state}` : state;
+}
+
+/** "Remote in TX". A form may still hold the city that Remote hides. */
+export function formatWhere(job: Pick<JobSummary, 'workMode' | 'city' | 'state'>): string {
+  const place = formatPlace(job.workMode === 'remote' ? { ...job, city: null } : job);
+  return `${workModeLabels[job.workMode]} in ${place}`;
 }
 
 /** "5 shifts", or "80 hours a month" for ongoing work. */

@@ -1,19 +1,13 @@
 import type { Day } from '@/types/fields';
 import type { FacilityFacts, PostingField, PostingForm } from '@/types/postingDrafts';
-import {
-  modalityLabels,
-  subspecialtyLabels,
-  timeZoneLabels,
-  typeLabels,
-  workModeLabels,
-} from '../format/labels';
+import { modalityLabels, subspecialtyLabels, timeZoneLabels, typeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { titleOf } from '../format/postingTitle';
 import { formatClockTime, formatSchedule } from '../format/schedule';
 import { changedFields } from '../rules/postingFormChanges';
 import { readTypedNumber } from '../rules/typedNumber';
 import { readTypedRate } from '../rules/typedRate';
-import { formatPlace, joinFacts } from './job';
+import { formatWhere, joinFacts } from './job';
 import {
   callLabels,
   formatCredentialing,
@@ -66,11 +60,6 @@ const fieldNames: Record<PostingField, string> = { ...mainNames, ...detailNames 
 export function formatFieldNames(fields: PostingField[]): string {
   const names = [...new Set(fields.map((field) => fieldNames[field]))];
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-}
-
-function formatWhere({ workMode, city, state }: PostingForm): string {
-  const place = formatPlace({ city: workMode === 'remote' ? null : city.trim(), state });
-  return `${workModeLabels[workMode]} in ${place}`;
 }
 
 /** A field's value in words, together with the fields that share its name. */

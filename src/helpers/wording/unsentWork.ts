@@ -7,6 +7,7 @@ const nouns: Partial<Record<string, string>> = {
   'posting-draft': 'posting draft',
   'posting-edit': 'edited posting',
   'application note': 'application note',
+  document: 'document',
   offer: 'offer',
 };
 

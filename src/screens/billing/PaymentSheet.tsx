@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { IfUnchanged } from '@/components/primitives/IfUnchanged';
@@ -12,6 +11,7 @@ import { useRecordPayment } from '@/hooks/billing';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useSeen } from '@/hooks/seen';
 import type { SheetControl } from '@/hooks/sheet';
+import { useSheetForm } from '@/hooks/sheetForm';
 import type { Invoice, Payment } from '@/types/invoices';
 
 const resolver = readingResolver<PaymentForm, Payment>(readPaymentForm, paymentFieldNames);
@@ -27,7 +27,7 @@ export function PaymentSheet({
   const recordPayment = useRecordPayment();
   const { toast } = useFeedback();
   const seen = useSeen(invoice, invoiceChanges, sheet.isOpen);
-  const form = useForm({ resolver, defaultValues: { amount: '', reference: '' } });
+  const form = useSheetForm(sheet, { resolver, defaultValues: { amount: '', reference: '' } });
   const submit = form.handleSubmit(async (body) => {
     const { error } = await recordPayment({ params: { id: invoice.id }, body, shown: seen.record });
     if (error) return showFailure(form, error, paymentFieldNames);

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { BankFields, blankBankDetails } from '@/components/account/BankFields';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { useFeedback } from '@/components/primitives/Feedback';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { useSetPayeeDetails } from '@/hooks/bank';
 import { showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
+import { useSheetForm } from '@/hooks/sheetForm';
 import type { UnsentPayout } from '@/types/bank';
 import { bankDetails } from '@/types/bankDetails';
 
@@ -21,7 +21,10 @@ export function PayeeSheet({
 }): ReactNode {
   const setDetails = useSetPayeeDetails();
   const { toast } = useFeedback();
-  const form = useForm({ resolver: zodResolver(bankDetails), defaultValues: blankBankDetails });
+  const form = useSheetForm(sheet, {
+    resolver: zodResolver(bankDetails),
+    defaultValues: blankBankDetails,
+  });
   const submit = form.handleSubmit(async (body) => {
     const { error } = await setDetails({ params: { id: payout.radiologistId }, body });
     if (error) return showFailure(form, error);

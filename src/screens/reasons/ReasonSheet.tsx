@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Bound, FormFailure } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
 import { showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
+import { useSheetForm } from '@/hooks/sheetForm';
 import type { Outcome, Seen } from '@/types/remote';
 
 interface Props<Reply> {
@@ -34,7 +34,7 @@ interface Props<Reply> {
 /** Asks before a step that someone else is told about, and for its reason. */
 export function ReasonSheet<Reply>({ sheet, rule, ...props }: Props<Reply>): ReactNode {
   const { toast } = useFeedback();
-  const form = useForm({
+  const form = useSheetForm(sheet, {
     resolver: zodResolver(z.object({ reason: rule })),
     defaultValues: { reason: props.suggestion ?? '' },
   });

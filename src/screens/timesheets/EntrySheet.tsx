@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { DateField } from '@/components/primitives/DateField';
 import { useFeedback } from '@/components/primitives/Feedback';
@@ -20,6 +20,7 @@ import { chargeFor } from '@/helpers/rules/fees';
 import { lastLoggableDay } from '@/helpers/rules/timesheets';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
+import { useSheetForm } from '@/hooks/sheetForm';
 import { useAddEntry, useCorrectEntry } from '@/hooks/timesheets';
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
@@ -41,7 +42,7 @@ export function EntrySheet({ agreement, today, entry, logged, sheet, onSaved }: 
   const add = useAddEntry();
   const correct = useCorrectEntry();
   const { toast } = useFeedback();
-  const form = useForm<EntryForm, unknown, NewEntry>({
+  const form = useSheetForm<EntryForm, NewEntry>(sheet, {
     resolver: readingResolver((values: EntryForm) => readEntryForm(values, agreement, today)),
     defaultValues: entry ? entryFormOf(entry) : blankEntryForm(agreement, today),
   });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { Bound, FormFailure } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
 import { DateField } from '@/components/primitives/DateField';
@@ -14,16 +15,15 @@ import { useNow, useToday } from '@/hooks/account';
 import { useUploads } from '@/hooks/files';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import type { SheetControl } from '@/hooks/sheet';
+import { useStoredForm } from '@/hooks/storedForm';
 import { useSubmitDocument } from '@/hooks/verification';
-import type { Day } from '@/types/fields';
-import type { FileInfo } from '@/types/files';
+import { day } from '@/types/fields';
+import { fileInfo } from '@/types/files';
 import { missingFile, type OwnItem, type Submission } from '@/types/verification';
 import { FileField } from '../files/FileField';
 
-interface Values {
-  file: FileInfo | null;
-  expiresOn: Day | null;
-}
+const documentForm = z.object({ file: fileInfo.nullable(), expiresOn: day.nullable() });
+type Values = z.infer<typeof documentForm>;
 
 export function DocumentSheet({ item, sheet }: { item: OwnItem; sheet: SheetControl }): ReactNode {
   const submitDocument = useSubmitDocument();
@@ -45,11 +45,13 @@ export function DocumentSheet({ item, sheet }: { item: OwnItem; sheet: SheetCont
       };
     }),
   });
+  const forget = useStoredForm(form, `document/${item.id}`, documentForm);
   const submit = form.handleSubmit(async (body) => {
     const { error } = await submitDocument({ params: { id: item.id }, body });
     if (error) return showFailure(form, error, { fileRef: 'file' });
     toast('Sent for review');
     sheet.finish();
+    await forget();
   });
 
   // The chosen file opens on another screen, which the sheet must not cover.
