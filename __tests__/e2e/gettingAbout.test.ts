@@ -133,7 +133,7 @@ test('a facility sees what a new posting carries over, no sum for an unreadable 
   await button(page, 'Change what was carried over').click();
   await expect(radio(page, 'On site')).toBeInViewport();
   await radio(page, 'On site').click();
-  await expect(carried).toContainText('As last time: Malpractice covered');
+  await expect(carried).toHaveText(/^On site in TX · Malpractice covered/);
 
   await page.goto(`/applications/${application.id}/offer`);
   await field(page, 'Rate per hour').fill('3.200');

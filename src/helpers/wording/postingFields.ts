@@ -1,5 +1,5 @@
 import type { Day } from '@/types/fields';
-import type { FacilityFacts, PostingField, PostingForm } from '@/types/postingDrafts';
+import type { PostingField, PostingForm } from '@/types/postingDrafts';
 import { modalityLabels, subspecialtyLabels, timeZoneLabels, typeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { titleOf } from '../format/postingTitle';
@@ -105,24 +105,25 @@ export function differencesOf(before: PostingForm, after: PostingForm, today: Da
   }));
 }
 
-/** What the form still has from the facility's last posting. */
-export function summariseCarried(form: PostingForm, last: FacilityFacts): string {
-  const isCarried = (field: keyof FacilityFacts): boolean => form[field] === String(last[field]);
-  const { malpracticeCover, travelCover, workMode } = form;
-  return joinFacts(
-    isCarried('workMode') && isCarried('state') && formatWhere(form),
-    isCarried('malpracticeCover') && malpracticeCover && malpracticeLabels[malpracticeCover],
-    isCarried('travelCover') && workMode !== 'remote' && travelCover && travelLabels[travelCover],
-    isCarried('pacs') && formatPacs(form.pacs),
-    isCarried('credentialingWeeks') && formatCredentialing(Number(form.credentialingWeeks)),
-  );
+function facilityPhrases(form: PostingForm): (string | null | false)[] {
+  const weeks = readTypedNumber(form.credentialingWeeks);
+  return [
+    form.malpracticeCover && malpracticeLabels[form.malpracticeCover],
+    form.workMode !== 'remote' && form.travelCover && travelLabels[form.travelCover],
+    form.pacs && formatPacs(form.pacs),
+    !!weeks && formatCredentialing(weeks),
+  ];
+}
+
+/** The answers that a new form takes from the last posting, as they now stand. */
+export function summariseCarried(form: PostingForm): string {
+  return joinFacts(formatWhere(form), ...facilityPhrases(form));
 }
 
 export function summariseDetails(form: PostingForm): string {
   const isPermanent = form.type === 'permanent';
   const quantity = readTypedNumber(form.expectedQuantity);
   const openings = readTypedNumber(form.openings) ?? 1;
-  const weeks = readTypedNumber(form.credentialingWeeks);
   return joinFacts(
     form.descriptionText && 'A description',
     form.attachment?.name,
@@ -136,9 +137,6 @@ export function summariseDetails(form: PostingForm): string {
     form.dailyStartTime && `From ${formatClockTime(form.dailyStartTime)}`,
     form.callDuty && callLabels[form.callDuty],
     form.readKind && readKindLabels[form.readKind],
-    form.malpracticeCover && malpracticeLabels[form.malpracticeCover],
-    form.workMode !== 'remote' && form.travelCover && travelLabels[form.travelCover],
-    form.pacs && formatPacs(form.pacs),
-    !!weeks && formatCredentialing(weeks),
+    ...facilityPhrases(form),
   );
 }

@@ -4,7 +4,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 const stillUploading = {
   title: 'A file is still uploading',
-  message: 'If you leave now, it will not be attached.',
+  message: 'If you leave now, you may have to attach it again.',
   confirmLabel: 'Leave without it',
   cancelLabel: 'Wait for it',
 };

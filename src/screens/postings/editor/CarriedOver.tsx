@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
+import { blankPostingForm } from '@/helpers/rules/postingForm';
 import { summariseCarried } from '@/helpers/wording/postingFields';
+import { useFacility } from '@/hooks/account';
 import { useFacilityFacts } from '@/hooks/postingDrafts';
 import { useFormValues, usePostingForm } from './formAccess';
 
-/** Beside Publish: the answers that nobody gave this time, and that may be out of sight. */
+/** Beside Publish: the answers that the form came with, which may be out of sight. */
 export function CarriedOver(): ReactNode {
   const form = usePostingForm();
-  const values = useFormValues();
+  const facility = useFacility();
   const last = useFacilityFacts({}).data?.facts;
-  const summary = last && summariseCarried(values, last);
-  if (!summary) return null;
+  const summary = summariseCarried(useFormValues());
+  const isAsLast = last && summary === summariseCarried(blankPostingForm(facility, last));
   return (
     <Row spreads testID="carried over">
       <Text variant="small" color="muted" numberOfLines={2} grows>
-        As last time: {summary}
+        {isAsLast ? `As last time: ${summary}` : summary}
       </Text>
       <Button
         kind="link"
