@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { request, type ClientRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { DeviceEventEmitter } from 'react-native';
 
 type Headers = Record<string, string> | [string, string][];
 
@@ -13,7 +14,7 @@ let isSwitchedOff = false;
 const pairsOf = (headers: Headers) => (Array.isArray(headers) ? headers : Object.entries(headers));
 
 function emit(name: string, ...args: unknown[]) {
-  jest.requireActual('react-native').DeviceEventEmitter.emit(name, args);
+  DeviceEventEmitter.emit(name, args);
 }
 
 /** Reads each file from the device, as the native side does. */
@@ -30,7 +31,6 @@ function multipart(parts, boundary: string) {
 }
 
 function send(id: number, { method, url, headers: given, data, responseType, timeout }) {
-  if (isSwitchedOff) return;
   const headers = Object.fromEntries(pairsOf(given));
   const boundary = randomUUID();
   if (data.formData) headers['content-type'] = `multipart/form-data; boundary=${boundary}`;
@@ -55,6 +55,7 @@ function send(id: number, { method, url, headers: given, data, responseType, tim
     }, complete);
   });
   try {
+    if (isSwitchedOff) throw new Error('The network is off.');
     const body = data.formData ? multipart(data.formData, boundary) : (data.string ?? '');
     const size = Buffer.byteLength(body);
     outgoing.end(body, () => tell('didSendNetworkData', size, size));
@@ -69,10 +70,10 @@ function abortRequest(id: number) {
   outgoing?.destroy();
 }
 
-/** Nothing is sent or answered from now on, so nothing that is left of the app tries again. */
+/** Every call fails from now on, so that none is left waiting for its timeout. */
 export function switchOff() {
   isSwitchedOff = true;
-  for (const id of underWay.keys()) abortRequest(id);
+  for (const outgoing of underWay.values()) outgoing.destroy(new Error('The network is off.'));
 }
 
 export const ios = {
