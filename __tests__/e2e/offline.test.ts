@@ -72,3 +72,36 @@ test('a 502 or a hanging connection is Offline, and one failing route is not', a
     await openTab(page, 'Jobs');
   }
 });
+
+test('after a gap the feed keeps its rows and says what changed, and after a long absence starts afresh', async ({
+  api,
+  open,
+}) => {
+  const facility = await api('facility@example.com');
+  const post = (title: string) => postJob(facility, { state: 'VT', title });
+  const [, closing] = [await post('Stays'), await post('Goes')];
+  const page = await open(radiologist, '/api/v1/health');
+  const network = await networkSwitch(page);
+  const cards = page.getByTestId('job card');
+  await page.goto('/jobs?state=VT');
+  await expect(cards).toHaveCount(2);
+
+  await network.cut();
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await facility.post(`/postings/${closing.id}/close`);
+  await post('Comes');
+  network.mend();
+  await expect(cards).toHaveText([/(Not listed|Closed).*Goes/, /Stays/]);
+  await expect(button(page, '1 new job')).toBeVisible();
+
+  const turn = (state: string) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await turn('hidden');
+  await page.clock.setSystemTime(Date.now() + 600_000);
+  await turn('visible');
+  await expect(cards).toHaveText([/Comes/, /Stays/]);
+  await expect(button(page, '1 new job')).toHaveCount(0);
+});

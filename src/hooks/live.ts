@@ -1,4 +1,4 @@
-import { createContext, useEffect, useMemo } from 'react';
+import { createContext, useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { apiUrl, authorization } from '@/helpers/client/callRoute';
 import { ChatSocket } from '@/helpers/client/ChatSocket';
@@ -25,6 +25,19 @@ async function openSocket(userId: string): Promise<WebSocket> {
   return openWebSocket(url, await authorization());
 }
 
+/** A phone app may sleep for days. This says when it is back after more than a few minutes. */
+export function useLongAbsence(onReturn: () => void): void {
+  const comeBack = useEffectEvent(onReturn);
+  useEffect(() => {
+    let leftAt = Infinity;
+    const returning = AppState.addEventListener('change', (state) => {
+      if (Date.now() - leftAt > longAbsenceMilliseconds) comeBack();
+      leftAt = state === 'active' ? Infinity : Date.now();
+    });
+    return () => returning.remove();
+  }, []);
+}
+
 /** Keeps the user's socket open, their screens fresh and their outbox draining. Mounted once. */
 export function useLiveConnection(userId: string): Outbox {
   const dispatch = useAppDispatch();
@@ -35,16 +48,7 @@ export function useLiveConnection(userId: string): Outbox {
   );
   useEffect(() => void outbox.load(), [outbox]);
 
-  // A phone app may sleep for days, and then be opened by an alert about jobs that its feed lacks.
-  useEffect(() => {
-    let leftAt = Infinity;
-    const returning = AppState.addEventListener('change', (state) => {
-      if (Date.now() - leftAt > longAbsenceMilliseconds)
-        dispatch(api.util.invalidateTags([...tags]));
-      leftAt = state === 'active' ? Infinity : Date.now();
-    });
-    return () => returning.remove();
-  }, [dispatch]);
+  useLongAbsence(() => dispatch(api.util.invalidateTags([...tags])));
 
   useEffect(() => {
     if (!isOnline) return;

@@ -7,9 +7,10 @@ import type { FeedCard, FeedFilters } from '@/types/feed';
 import type { RemoteList } from '@/types/remote';
 import { useAccount } from './account';
 import { useFeed, useJobNews, withNews } from './feed';
+import { useLongAbsence } from './live';
 import { useOwnPacket } from './verification';
 
-export type FeedRow = FeedCard & { isFresh?: boolean };
+export type FeedRow = FeedCard & { isFresh?: boolean; isGone?: boolean };
 
 interface SteadyFeed extends RemoteList<FeedRow> {
   /** Jobs that belong among those on screen, and wait to be asked for. */
@@ -51,6 +52,7 @@ export function useSteadyFeed(filters: FeedFilters): SteadyFeed {
   const ask = { search: filtersAsText(filters), standInAt: fetchedAt, freshIds: [] as string[] };
   const [asked, setAsked] = useState(ask);
   if (asked.search !== ask.search) setAsked(ask);
+  useLongAbsence(() => setAsked(ask));
 
   const inputs = { fetched, fetchedAt, news, isFocused, asked };
   const [drawn, setDrawn] = useState<{ inputs?: typeof inputs; rows?: FeedRow[] }>({});
@@ -62,7 +64,7 @@ export function useSteadyFeed(filters: FeedFilters): SteadyFeed {
     ];
     const isHeld =
       isFocused && drawn.inputs?.asked === asked && drawn.inputs.fetchedAt !== asked.standInAt;
-    const rows = isHeld && wanted ? holdOrder(drawn.rows ?? [], wanted) : wanted;
+    const rows = isHeld && wanted ? holdOrder(drawn.rows ?? [], wanted, list.hasMore) : wanted;
     setDrawn({ inputs, rows: rows?.map((job) => withNews(job, news)) });
   }
 

@@ -45,12 +45,20 @@ export async function readJob(ctx: Context, radiologist: Radiologist, id: string
   };
 }
 
+function asCards<Row extends Pick<PostingRow, 'status' | 'endOn' | 'timeZone' | 'state'>>(
+  ctx: Context,
+  radiologist: Radiologist,
+  rows: Row[],
+): (Row & Pick<FeedCard, 'licenceFit'>)[] {
+  const { fitIn } = viewerOf(ctx, radiologist);
+  return rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) }));
+}
+
 export async function listSavedJobs(
   ctx: Context,
   radiologist: Radiologist,
   query: PageQuery,
 ): Promise<Page<FeedCard>> {
-  const { fitIn } = viewerOf(ctx, radiologist);
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,
@@ -70,10 +78,7 @@ export async function listSavedJobs(
     )
     .orderBy(desc(savedJobs.position))
     .limit(query.limit + 1);
-  return toPage(
-    rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
-    query,
-  );
+  return toPage(asCards(ctx, radiologist, rows), query);
 }
 
 /** What an alert told of, and whatever suits the radiologist that was published since. */
@@ -104,10 +109,7 @@ export async function listNewJobs(
     )
     .orderBy(desc(postings.publishOrder))
     .limit(query.limit + 1);
-  return toPage(
-    rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) })),
-    query,
-  );
+  return toPage(asCards(ctx, radiologist, rows), query);
 }
 
 export function readJobSummaries(ctx: Context, ids: string[]): Promise<JobSummary[]> {

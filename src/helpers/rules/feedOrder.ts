@@ -36,10 +36,21 @@ export function countInCommon(job: JobSummary, own: Subspecialty[]): number {
   return job.subspecialties.filter((one) => own.includes(one)).length;
 }
 
-/** Updates the rows that show, each in its place, and adds only those that come after them all. */
-export function holdOrder<Row extends { id: string }>(shown: Row[], fetched: Row[]): Row[] {
+/**
+ * Updates the rows that show, each in its place, and adds only those that come after them all. One
+ * that has left the list is marked, unless it may only have slipped to a page that was not fetched.
+ */
+export function holdOrder<Row extends { id: string; isGone?: boolean }>(
+  shown: Row[],
+  fetched: Row[],
+  hasMore: boolean,
+): Row[] {
   const fresh = new Map(fetched.map((row) => [row.id, row]));
   const shownIds = new Set(shown.map(({ id }) => id));
   const end = fetched.map(({ id }) => shownIds.has(id)).lastIndexOf(true) + 1;
-  return [...shown.map((row) => fresh.get(row.id) ?? row), ...fetched.slice(end)];
+  const covered = hasMore ? shown.map(({ id }) => fresh.has(id)).lastIndexOf(true) : shown.length;
+  return [
+    ...shown.map((row, at) => fresh.get(row.id) ?? (at < covered ? { ...row, isGone: true } : row)),
+    ...fetched.slice(end),
+  ];
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { Page, RouteContract } from '@/types/contract';
 import type { ItemOf } from '@/types/remote';
+import { ofAnyRelease } from '@/types/stored';
 import { api, endpointName } from './api';
 import { useAppSelector, type AppState } from './createStore';
 
@@ -27,9 +28,10 @@ export function useListed<C extends RouteContract>(
           .find((item) => item[field] === id)
       : undefined,
   );
-  // An earlier release may have kept it in a shape that no longer fits.
+  // An earlier release may have kept it in an older shape.
   return useMemo(() => {
-    const page = row && list.response.safeParse({ items: [row], nextCursor: null }).data;
+    const page =
+      row && ofAnyRelease(list.response).safeParse({ items: [row], nextCursor: null }).data;
     return (page as Page<ItemOf<C>> | undefined)?.items[0];
   }, [list, row]);
 }

@@ -15,7 +15,7 @@ export const FeedItem = memo(function FeedItem({ job }: { job: FeedRow }): React
       job={job}
       today={useToday()}
       onPress={() => go.to('Job', { id: job.id })}
-      flag={closedBadge(job)}
+      flag={closedBadge(job) || (job.isGone && <Badge tone="warning" label="Not listed" />)}
       badges={
         <>
           {job.isFresh && <Badge tone="accent" icon="star" label="New" />}

@@ -21,8 +21,8 @@ export function StandingBadges({
   const matching = useAccount().radiologist?.subspecialties;
   return (
     <>
-      {job.applicationStatus && (
-        <Badge icon="send" label={applicationLabels[job.applicationStatus]} />
+      {job.applicationId && (
+        <Badge icon="send" label={applicationLabels[job.applicationStatus ?? 'applied']} />
       )}
       <SubspecialtyBadges all={job.subspecialties} matching={matching} othersShown={othersShown} />
       <LicenceBadge fit={job.licenceFit} state={job.state} />
