@@ -24,7 +24,10 @@ test('the document describes the routes with their bodies and replies, by shared
   const { paths, components } = await server.nobody.get('/openapi.json');
   const { requestBody, responses } = paths['/api/v1/applications/{id}/offers'].post;
   expect(requestBody.content['application/json'].schema).toEqual({
-    $ref: '#/components/schemas/NewOfferInput',
+    allOf: [
+      { $ref: '#/components/schemas/NewOfferInput' },
+      { type: 'object', properties: { shown: expect.objectContaining({ type: 'object' }) } },
+    ],
   });
   expect(components.schemas.NewOfferInput.required.sort()).toEqual([
     'feeCents',

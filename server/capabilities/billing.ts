@@ -8,6 +8,8 @@ import { recordPayment, takeBackPayment } from '../billing/payments';
 import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
+import { handleShown } from '../platform/shown';
+import * as shown from '../views/shownRecords';
 
 export const billing: Capability = {
   changes: ['billing'],
@@ -18,21 +20,25 @@ export const billing: Capability = {
     handle(invoiceRoutes.read, (ctx, { actor, params }) =>
       readInvoiceDetail(ctx, actor, params.id),
     ),
-    handle(invoiceRoutes.recordPayment, async (ctx, { params, body }) => {
+    handleShown(invoiceRoutes.recordPayment, shown.invoice, async (ctx, { params, body }) => {
       await recordPayment(ctx, params.id, body);
       return readInvoice(ctx, params.id);
     }),
-    handle(invoiceRoutes.takeBackPayment, async (ctx, { actor, params }) => {
+    handleShown(invoiceRoutes.takeBackPayment, shown.invoice, async (ctx, { actor, params }) => {
       await takeBackPayment(ctx, actor, params.id);
       return readInvoice(ctx, params.id);
     }),
     handle(invoiceRoutes.listCancelledPlacements, (ctx, { actor, query }) =>
       listInvoices(ctx, { ...actor, ...query, onlyUnderReview: true }),
     ),
-    handle(invoiceRoutes.decideCancelledPlacement, async (ctx, { params, body }) => {
-      await decideCancelledPlacement(ctx, params.id, body.decision);
-      return readInvoice(ctx, params.id);
-    }),
+    handleShown(
+      invoiceRoutes.decideCancelledPlacement,
+      shown.invoice,
+      async (ctx, { params, body }) => {
+        await decideCancelledPlacement(ctx, params.id, body.decision);
+        return readInvoice(ctx, params.id);
+      },
+    ),
   ],
   jobs: [makeInvoicePdf, mailInvoice],
   sweeps: [closeMonths],

@@ -6,8 +6,10 @@ import { settleClaim } from '../billing/guarantee/settleClaim';
 import { alignOfferFees } from '../offers/freeOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
+import { handleShown } from '../platform/shown';
 import { postingReposted } from '../postings/events';
 import { moveReplacements, restoreReplacement } from '../postings/replacements';
+import * as shown from '../views/shownRecords';
 
 export const guarantee: Capability = {
   changes: ['billing', 'agreements'],
@@ -20,7 +22,7 @@ export const guarantee: Capability = {
       askForCredit(ctx, actor, params.id),
     ),
     handle(guaranteeRoutes.listClaims, (ctx, { query }) => listClaims(ctx, query)),
-    handle(guaranteeRoutes.settle, (ctx, { params, body }) =>
+    handleShown(guaranteeRoutes.settle, shown.claim, (ctx, { params, body }) =>
       settleClaim(ctx, params.id, body.status),
     ),
   ],

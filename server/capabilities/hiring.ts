@@ -10,11 +10,13 @@ import { expireOffers } from '../offers/expireOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import type { RateLimit } from '../platform/rateLimit';
+import { handleShown } from '../platform/shown';
 import { jobChanged } from '../postings/events';
 import { packetSettled, radiologistExcluded } from '../verification/events';
 import { readApplicationDetail } from '../views/applicationDetail';
 import { listApplicants, listApplications, readApplication } from '../views/applications';
 import { countApplicationTurns } from '../views/applicationTurns';
+import * as shown from '../views/shownRecords';
 import { acceptOffer, declineOffer } from '../workflows/answerOffer';
 import { apply } from '../workflows/apply';
 import { rejectApplicant, withdrawApplication } from '../workflows/endApplication';
@@ -27,8 +29,9 @@ const newOffers: RateLimit = { what: 'offers', max: 200, minutes: 60 };
 
 export const hiring: Capability = {
   routes: [
-    handle(
+    handleShown(
       applicationRoutes.create,
+      shown.job,
       async (ctx, { actor, params, body }) => {
         const { id } = await apply(ctx, actor, params.id, body);
         return readApplication(ctx, actor, id);
@@ -44,30 +47,36 @@ export const hiring: Capability = {
     handle(applicationRoutes.read, (ctx, { actor, params }) =>
       readApplicationDetail(ctx, actor, params.id),
     ),
-    handle(applicationRoutes.withdraw, async (ctx, { actor, params }) => {
+    handleShown(applicationRoutes.withdraw, shown.application, async (ctx, { actor, params }) => {
       await withdrawApplication(ctx, actor, params.id);
       return readApplication(ctx, actor, params.id);
     }),
-    handle(applicationRoutes.reject, async (ctx, { actor, params }) => {
+    handleShown(applicationRoutes.reject, shown.application, async (ctx, { actor, params }) => {
       await rejectApplicant(ctx, actor, params.id);
       return readApplication(ctx, actor, params.id);
     }),
-    handle(
+    handleShown(
       offerRoutes.send,
+      shown.application,
       (ctx, { actor, params, body }) => sendOffer(ctx, actor, params.id, body),
       { limit: newOffers },
     ),
-    handle(
+    handleShown(
       offerRoutes.revise,
+      shown.applicationOfOffer,
       (ctx, { actor, params, body }) => reviseOffer(ctx, actor, params.id, body),
       { limit: newOffers },
     ),
-    handle(offerRoutes.withdraw, (ctx, { actor, params }) => withdrawOffer(ctx, actor, params.id)),
-    handle(offerRoutes.postLeftoverDays, (ctx, { actor, params }) =>
+    handleShown(offerRoutes.withdraw, shown.applicationOfOffer, (ctx, { actor, params }) =>
+      withdrawOffer(ctx, actor, params.id),
+    ),
+    handleShown(offerRoutes.postLeftoverDays, shown.applicationOfOffer, (ctx, { actor, params }) =>
       postLeftoverDays(ctx, actor, params.id),
     ),
-    handle(offerRoutes.accept, (ctx, { actor, params }) => acceptOffer(ctx, actor, params.id)),
-    handle(offerRoutes.decline, (ctx, { actor, params, body }) =>
+    handleShown(offerRoutes.accept, shown.applicationOfOffer, (ctx, { actor, params }) =>
+      acceptOffer(ctx, actor, params.id),
+    ),
+    handleShown(offerRoutes.decline, shown.applicationOfOffer, (ctx, { actor, params, body }) =>
       declineOffer(ctx, actor, params.id, body.reason),
     ),
   ],

@@ -1,6 +1,8 @@
 import { moderationRoutes } from '@/types/moderation';
 import { handle, type Capability } from '../platform/capability';
+import { handleShown } from '../platform/shown';
 import { listFacilities, listOpenPostings } from '../views/moderation';
+import * as shown from '../views/shownRecords';
 import {
   closeUnattendedPostings,
   reinstateFacility,
@@ -13,19 +15,20 @@ export const moderation: Capability = {
   routes: [
     handle(moderationRoutes.listPostings, (ctx, { query }) => listOpenPostings(ctx, query)),
     handle(moderationRoutes.listFacilities, (ctx, { query }) => listFacilities(ctx, query)),
-    handle(moderationRoutes.takeDown, async (ctx, { params, body }) => {
+    handleShown(moderationRoutes.takeDown, shown.advert, async (ctx, { params, body }) => {
       await takeDownPosting(ctx, params.id, body.reason);
       return {};
     }),
-    handle(
+    handleShown(
       moderationRoutes.suspend,
+      shown.suspension,
       async (ctx, { actor, params, body }) => {
         await suspendFacility(ctx, actor, params.id, body.reason);
         return {};
       },
       { unmanaged: true },
     ),
-    handle(moderationRoutes.reinstate, async (ctx, { params }) => {
+    handleShown(moderationRoutes.reinstate, shown.suspension, async (ctx, { params }) => {
       await reinstateFacility(ctx, params.id);
       return {};
     }),

@@ -24,6 +24,8 @@ import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { secretKeyRotated } from '../platform/rotateKey';
+import { handleShown } from '../platform/shown';
+import * as shown from '../views/shownRecords';
 
 export const payouts: Capability = {
   changes: ['billing'],
@@ -34,14 +36,16 @@ export const payouts: Capability = {
     handle(bankRoutes.summary, summariseBank),
     handle(bankRoutes.listUnsent, (ctx, { query }) => listUnsentPayouts(ctx, query)),
     handle(bankRoutes.listFiles, (ctx, { query }) => listBankFiles(ctx, query)),
-    handle(bankRoutes.makeFile, async (ctx) => readBankFile(ctx, await makeBankFile(ctx))),
+    handle(bankRoutes.makeFile, async (ctx, { body }) =>
+      readBankFile(ctx, await makeBankFile(ctx, body.totalCents)),
+    ),
     handle(
       bankRoutes.download,
       (ctx, { actor, params }) => ctx.transaction(() => downloadBankFile(ctx, actor, params.id)),
       // The reply holds account numbers, so it must never be stored for a repeat.
       { unmanaged: true },
     ),
-    handle(bankRoutes.voidFile, async (ctx, { params }) => {
+    handleShown(bankRoutes.voidFile, shown.bankFile, async (ctx, { params }) => {
       await voidBankFile(ctx, params.id);
       return readBankFile(ctx, params.id);
     }),

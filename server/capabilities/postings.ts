@@ -4,6 +4,7 @@ import { accountDeleted } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import type { RateLimit } from '../platform/rateLimit';
+import { handleShown } from '../platform/shown';
 import { mayReadPosting } from '../postings/attachments';
 import {
   deleteDrafts,
@@ -17,6 +18,7 @@ import { mountPublicPage } from '../postings/publicPage';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
+import * as shown from '../views/shownRecords';
 import { closeEndedPostings, closePosting } from '../workflows/closePosting';
 import { repostPosting, revisePosting } from '../workflows/revisePosting';
 import { markApplicantsSeen } from '../workflows/seenApplicants';
@@ -44,11 +46,12 @@ export const postings: Capability = {
       },
       { limit: edits },
     ),
-    handle(postingRoutes.close, async (ctx, { actor, params }) =>
+    handleShown(postingRoutes.close, shown.ownPosting, async (ctx, { actor, params }) =>
       closePosting(ctx, await lockOwnPosting(ctx, actor, params.id), actor.userId),
     ),
-    handle(
+    handleShown(
       postingRoutes.duplicate,
+      shown.ownPosting,
       async (ctx, { actor, params, body }) => {
         const posting = await lockOwnPosting(ctx, actor, params.id);
         return duplicatePosting(ctx, posting, body);
@@ -63,7 +66,7 @@ export const postings: Capability = {
       },
       { limit: newPostings },
     ),
-    handle(postingRoutes.remove, async (ctx, { actor, params }) => {
+    handleShown(postingRoutes.remove, shown.ownPosting, async (ctx, { actor, params }) => {
       await deletePosting(ctx, await lockOwnPosting(ctx, actor, params.id));
       return {};
     }),

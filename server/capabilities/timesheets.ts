@@ -1,6 +1,7 @@
 import { timesheetRoutes } from '@/types/timesheets';
 import { handle, type Capability } from '../platform/capability';
 import type { RateLimit } from '../platform/rateLimit';
+import { handleShown } from '../platform/shown';
 import {
   countOpenEntries,
   listEntries,
@@ -10,6 +11,7 @@ import {
 import { addEntry, correctEntry, deleteEntry } from '../timesheets/logWork';
 import { noticeOverdueEntries } from '../timesheets/overdue';
 import { confirmEntries, confirmEntry, decideEntry, disputeEntry } from '../timesheets/reviewWork';
+import * as shown from '../views/shownRecords';
 
 const entryLimit: RateLimit = { what: 'timesheet entries', max: 300, minutes: 60 };
 
@@ -28,25 +30,26 @@ export const timesheets: Capability = {
       (ctx, { actor, params, body }) => addEntry(ctx, actor, params.id, body),
       { limit: entryLimit },
     ),
-    handle(
+    handleShown(
       timesheetRoutes.correct,
+      shown.entry,
       (ctx, { actor, params, body }) => correctEntry(ctx, actor, params.id, body),
       { limit: entryLimit },
     ),
-    handle(timesheetRoutes.remove, async (ctx, { actor, params }) => {
+    handleShown(timesheetRoutes.remove, shown.entry, async (ctx, { actor, params }) => {
       await deleteEntry(ctx, actor, params.id);
       return {};
     }),
-    handle(timesheetRoutes.confirm, (ctx, { actor, params, body }) =>
+    handleShown(timesheetRoutes.confirm, shown.entry, (ctx, { actor, params, body }) =>
       confirmEntry(ctx, actor, params.id, body.version),
     ),
     handle(timesheetRoutes.confirmAll, (ctx, { actor, body }) =>
       confirmEntries(ctx, actor, body.entries),
     ),
-    handle(timesheetRoutes.dispute, (ctx, { actor, params, body }) =>
+    handleShown(timesheetRoutes.dispute, shown.entry, (ctx, { actor, params, body }) =>
       disputeEntry(ctx, actor, params.id, body),
     ),
-    handle(timesheetRoutes.decide, (ctx, { actor, params, body }) =>
+    handleShown(timesheetRoutes.decide, shown.entry, (ctx, { actor, params, body }) =>
       decideEntry(ctx, actor, params.id, body),
     ),
   ],

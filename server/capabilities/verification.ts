@@ -4,6 +4,7 @@ import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { refreshScreens } from '../platform/notify';
 import { refused } from '../platform/problems';
+import { handleShown } from '../platform/shown';
 import { approveItem, rejectItem } from '../verification/decisions';
 import { downloadListLater, downloadListWhenDue } from '../verification/exclusions/download';
 import { announceExclusion } from '../verification/exclusions/outcomes';
@@ -20,6 +21,7 @@ import {
   mayReadApprovedDocument,
   readApplicantPacket,
 } from '../views/packetAccess';
+import * as shown from '../views/shownRecords';
 
 export const verification: Capability = {
   routes: [
@@ -32,7 +34,7 @@ export const verification: Capability = {
       await addLicence(ctx, actor.userId, body.state);
       return readPacket(ctx, actor.userId);
     }),
-    handle(packetRoutes.removeLicence, async (ctx, { actor, params }) => {
+    handleShown(packetRoutes.removeLicence, shown.licence, async (ctx, { actor, params }) => {
       await removeLicence(ctx, actor.userId, params.id);
       return readPacket(ctx, actor.userId);
     }),

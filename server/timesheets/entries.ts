@@ -59,6 +59,19 @@ const standings: Record<EntryStatus, string> = {
   rejected: 'The operator has decided that this entry is not paid.',
 };
 
+export async function lockEntry(
+  ctx: Context,
+  actor: Party | Operator,
+  id: string,
+): Promise<EntryRow> {
+  const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
+  const isIt = and(eq(timesheetEntries.id, id), isTheirs);
+  return found(
+    await ctx.db.select().from(timesheetEntries).where(isIt).for('no key update'),
+    'entry',
+  );
+}
+
 /** Locks the caller's entry, if it allows the action and is still the version that they saw. */
 export async function lockEntryFor(
   ctx: Context,
@@ -67,12 +80,7 @@ export async function lockEntryFor(
   action: EntryAction,
   shownVersion?: number,
 ): Promise<EntryRow> {
-  const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
-  const isIt = and(eq(timesheetEntries.id, id), isTheirs);
-  const entry = found(
-    await ctx.db.select().from(timesheetEntries).where(isIt).for('no key update'),
-    'entry',
-  );
+  const entry = await lockEntry(ctx, actor, id);
   if (!allows(entryTransitions[action], entry.status)) {
     throw changedMeanwhile(standings[entry.status]);
   }

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { day, id, instant, subspecialty, text } from './fields';
-import { offer } from './offers';
+import { offer, shownOffer } from './offers';
 import { licenceFit, packetStatus } from './packets';
-import { jobSummary } from './postings';
+import { jobSummary, shownJob } from './postings';
 import { schedule } from './schedule';
 
 export const applicationStatus = z.enum([
@@ -101,6 +101,7 @@ export const applicationRoutes = {
     access: ['radiologist'],
     params: byId,
     body: newApplication,
+    shown: shownJob,
     response: application,
   }),
   listForPosting: route({
@@ -134,6 +135,7 @@ export const applicationRoutes = {
     summary: 'Withdraws an application, which declines its live offer',
     access: ['radiologist'],
     params: byId,
+    shown: shownOffer,
     response: application,
   }),
   reject: route({
@@ -142,6 +144,7 @@ export const applicationRoutes = {
     summary: 'Declines an applicant, which withdraws their live offer',
     access: ['facility'],
     params: byId,
+    shown: shownOffer,
     response: application,
   }),
 };

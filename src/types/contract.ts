@@ -14,7 +14,7 @@ export interface RouteContract {
   access: 'public' | 'signedIn' | readonly Role[];
   params?: z.ZodObject;
   query?: z.ZodObject;
-  body?: z.ZodType;
+  body?: z.ZodObject;
   /**
    * The values of its record that a write rests on. A caller may send them back as `shown` in the
    * body, and the write then does nothing if any has changed.
@@ -35,9 +35,7 @@ export function route<const C extends RouteContract>(contract: C): C {
 
 type Part = 'params' | 'query' | 'body';
 /** What a caller passes to a route. */
-export type InputOf<C extends RouteContract> = { [P in Part & keyof C]: z.input<C[P]> } & {
-  shown?: ShownOf<C>;
-};
+export type InputOf<C extends RouteContract> = { [P in Part & keyof C]: z.input<C[P]> };
 /** What the handler receives, with defaults filled in. */
 export type ParsedInputOf<C extends RouteContract> = { [P in Part & keyof C]: z.output<C[P]> };
 /** The record that a write rests on, or more of it. */

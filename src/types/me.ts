@@ -74,7 +74,6 @@ export const meRoutes = {
     summary: 'Changes the profile. A new name or NPI reopens the checks that rest on it',
     access: ['radiologist'],
     body: radiologistProfile,
-    shown: radiologistProfile,
     response: account,
   }),
   saveFacility: route({
@@ -83,7 +82,6 @@ export const meRoutes = {
     summary: "Changes the facility's details",
     access: ['facility'],
     body: facilityDetails,
-    shown: facilityDetails,
     response: account,
   }),
   deleteAccount: route({

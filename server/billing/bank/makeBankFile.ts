@@ -5,11 +5,13 @@ import { eq, max, sql } from 'drizzle-orm';
 import { dayAt } from '@/helpers/calendar/days';
 import { formatDay, formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
+import { dueChanges } from '@/helpers/wording/recordChanges';
 import { readBankDetails } from '../../accounts/payoutAccounts';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { refused } from '../../platform/problems';
 import { seal } from '../../platform/sealing';
+import { notAsShown } from '../../platform/shown';
 import { nextBankingDay } from '../nacha/bankingDays';
 import {
   fileModifiers,
@@ -22,7 +24,7 @@ import { bankFiles, deposits, payouts } from '../payoutTables';
 import { tellPayees } from '../tellPayees';
 import { bankTimeZone, contentLabel } from './bankFiles';
 import { lockPayouts } from './lockPayouts';
-import { isDue } from './unsentPayouts';
+import { isDue, summariseBank } from './unsentPayouts';
 
 /** The rest stay due, for another file. */
 const maxPayoutsPerFile = 5000;
@@ -81,9 +83,13 @@ async function markSent(
 }
 
 /** Gives the new file's id. */
-export async function makeBankFile(ctx: Context): Promise<string> {
+export async function makeBankFile(ctx: Context, shownCents?: number): Promise<string> {
   await lockPayouts(ctx);
   const credits = await creditsDue(ctx);
+  // Summed after the credits are read, since recording a payment does not wait for the lock.
+  const due = await summariseBank(ctx);
+  if (shownCents !== undefined && shownCents !== due.dueCents)
+    throw notAsShown(dueChanges({ dueCents: shownCents }, due));
   if (credits.length === 0) throw refused('No payouts are due.');
   const createdAt = ctx.clock.now();
   const createdOn = dayAt(createdAt, bankTimeZone);

@@ -46,13 +46,20 @@ async function credit(ctx: Context, claim: ClaimRow, posting: PostingRow): Promi
   return creditPlacement(ctx, claim.agreementId);
 }
 
-export async function settleClaim(ctx: Context, id: string, status: Settlement): Promise<Claim> {
-  const { facilityId, postingId, replacement } = await readClaim(ctx, id);
-  if (status === 'replaced') await requireGoodStanding(ctx, facilityId);
+export async function lockClaim(
+  ctx: Context,
+  id: string,
+): Promise<{ claim: ClaimRow; posting: PostingRow }> {
+  const { postingId, replacement } = await readClaim(ctx, id);
   const posting = await lockPosting(ctx, replacement?.postingId ?? postingId);
   // A replacement can move between postings, so their locks alone would let two operators in.
   await ctx.db.select().from(guaranteeClaims).where(eq(guaranteeClaims.id, id)).for('update');
-  const claim = await readClaim(ctx, id);
+  return { claim: await readClaim(ctx, id), posting };
+}
+
+export async function settleClaim(ctx: Context, id: string, status: Settlement): Promise<Claim> {
+  const { claim, posting } = await lockClaim(ctx, id);
+  if (status === 'replaced') await requireGoodStanding(ctx, claim.facilityId);
   if (!allows(claimTransitions[status], claim.status))
     throw changedMeanwhile('This claim has already been settled.');
 

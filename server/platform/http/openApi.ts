@@ -3,6 +3,7 @@ import { productName } from '@/helpers/format/labels';
 import * as api from '@/types/api';
 import { apiPrefix, problem } from '@/types/contract';
 import type { Route } from '../capability';
+import { shownField } from '../shown';
 
 type Side = 'input' | 'output';
 type Convert = (schema: z.ZodType, side: Side) => object;
@@ -66,7 +67,11 @@ function contentOf(types: readonly string[], schema: object): { content: object 
 }
 
 function operationOf({ contract, unmanaged }: Route, convert: Convert): object {
-  const { method, summary, access, params, query, body, takesFile, response, givesFile } = contract;
+  const { method, summary, access, params, query, body, shown, takesFile, response, givesFile } =
+    contract;
+  const parts = [body, shown && z.object(shownField(shown))].flatMap((part) =>
+    part ? [convert(part, 'input')] : [],
+  );
   const takesKey = method !== 'GET' && access !== 'public' && !unmanaged;
   const parametersIn = (place: string, fields?: z.ZodObject): object[] =>
     Object.entries<z.ZodType>(fields?.shape ?? {}).map(([name, field]) => ({
@@ -77,7 +82,7 @@ function operationOf({ contract, unmanaged }: Route, convert: Convert): object {
     }));
   const sent = takesFile
     ? contentOf(['multipart/form-data'], fileForm)
-    : body && contentOf(['application/json'], convert(body, 'input'));
+    : parts[0] && contentOf(['application/json'], parts.length > 1 ? { allOf: parts } : parts[0]);
   const reply = givesFile
     ? contentOf(givesFile, bytes)
     : contentOf(['application/json'], convert(response, 'output'));
@@ -91,7 +96,7 @@ function operationOf({ contract, unmanaged }: Route, convert: Convert): object {
       ...parametersIn('query', query),
       ...(takesKey ? [idempotencyKey] : []),
     ],
-    requestBody: sent && { required: !body?.safeParse({}).success, ...sent },
+    requestBody: sent && { required: takesFile ?? body?.safeParse({}).success === false, ...sent },
     responses: {
       200: { description: 'Done', ...reply },
       default: { description: 'Refused or failed', ...refusal },

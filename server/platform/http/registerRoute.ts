@@ -11,6 +11,7 @@ import { once } from '../idempotency';
 import { refreshScreens } from '../notify';
 import { invalid, refused } from '../problems';
 import { spend } from '../rateLimit';
+import { wholeBodyOf } from '../shown';
 import { compiled } from './compiled';
 
 /** Gives the caller, or refuses with 401. */
@@ -68,6 +69,7 @@ function writeManaged(
 export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, route: Route): void {
   const { method, path, summary, access, params, query, body, response } = route.contract;
   const { limit } = route;
+  const wholeBody = wholeBodyOf(route.contract);
 
   app.route({
     method,
@@ -79,7 +81,7 @@ export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, ro
       ...(typeof access !== 'string' && { description: `For: ${access.join(', ')}.` }),
       ...(params && { params }),
       ...(query && { querystring: query }),
-      ...(body && { body }),
+      ...(wholeBody && { body: wholeBody }),
       response: { 200: response, '4xx': problem },
     },
     // Before the body is read, so that strangers cost nothing.

@@ -3,7 +3,7 @@ import type { Posting, ShownJob, ShownPosting } from '@/types/postings';
 import { modalityLabels, postingStatusLabels, typeLabels, workModeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { offerStatusLabels } from '../format/offer';
-import { formatSchedule, formatShortSpan } from '../format/schedule';
+import { formatSchedule } from '../format/schedule';
 import { changesIn, type Changes } from './changes';
 import { formatPlace, joinFacts } from './job';
 
@@ -36,21 +36,27 @@ export const postingChanges: Changes<ShownPosting> = (was, now, today) => {
     : named;
 };
 
-const offerChanges = changesIn<ShownHiring>({
-  Offer: ({ offer }, today) =>
-    offer
-      ? `${formatRate(offer.rateCents, offer.rateUnit)} (${formatShortSpan(offer, today)}, ${offerStatusLabels[offer.status].toLowerCase()})`
-      : 'none',
+type ShownOffer = NonNullable<ShownHiring['offer']>;
+
+const revisionChanges = changesIn<ShownOffer>({
+  Offer: (offer) => formatRate(offer.rateCents, offer.rateUnit),
+  'Offered dates': formatSchedule,
 });
 
-/** An application's latest offer, and the job as posted. */
-export const hiringChanges: Changes<ShownHiring> = (was, now, today) => {
-  const named = offerChanges(was, now, today);
-  const isRevised = named.length === 0 && was.offer?.id !== now.offer?.id;
-  return [
-    ...(isRevised ? ['The offer was revised, at the same rate'] : named),
-    ...jobChanges(was.job, now.job, today).map(
-      (line) => `Posted ${line[0]?.toLowerCase()}${line.slice(1)}`,
-    ),
-  ];
+const offerChanges: Changes<ShownOffer | null> = (was, now, today) => {
+  if (!now || (was?.id === now.id && was.status === now.status)) return [];
+  const offer = `offer of ${formatRate(now.rateCents, now.rateUnit)}`;
+  const status = offerStatusLabels[now.status].toLowerCase();
+  if (was?.id === now.id) return [`The ${offer} is now ${status}`];
+  if (was?.status !== 'sent' || now.status !== 'sent') return [`A new ${offer} is ${status}`];
+  const named = revisionChanges(was, now, today);
+  return named.length > 0 ? named : ["The offer's terms were revised"];
 };
+
+/** An application's latest offer, and the job as posted. */
+export const hiringChanges: Changes<ShownHiring> = (was, now, today) => [
+  ...offerChanges(was.offer, now.offer, today),
+  ...jobChanges(was.job, now.job, today).map(
+    (line) => `Posted ${line.charAt(0).toLowerCase()}${line.slice(1)}`,
+  ),
+];

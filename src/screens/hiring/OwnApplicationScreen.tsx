@@ -77,7 +77,7 @@ function WithdrawButton({ application }: Props): ReactNode {
     };
     if (await confirm(question)) {
       report(
-        await withdrawApplication({ params: { id: application.id } }),
+        await withdrawApplication({ params: { id: application.id }, shown: application }),
         'You withdrew your application',
       );
     }

@@ -109,7 +109,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
         tone="warning"
         message={
           posted?.hasMoved &&
-          'The posting has moved since you began this offer, so its dates are now the new ones.'
+          'The posting has moved since you began. This offer now starts from its new dates.'
         }
       />
       <OfferFields form={form} application={application} today={today} />

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { SchedulePicker, ScheduleSummary } from '@/components/jobs/SchedulePicker';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Row } from '@/components/primitives/Stack';
@@ -11,10 +12,12 @@ import { estimateOf } from '@/helpers/rules/estimate';
 import { postingFormOf } from '@/helpers/rules/postingForm';
 import { termsOn } from '@/helpers/rules/postings';
 import { formatQuantity, joinFacts } from '@/helpers/wording/job';
+import { postingChanges } from '@/helpers/wording/jobChanges';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useStartDraft } from '@/hooks/postingDrafts';
 import { useDuplicatePosting } from '@/hooks/postings';
+import { useSeen } from '@/hooks/seen';
 import type { SheetControl } from '@/hooks/sheet';
 import type { Posting } from '@/types/postings';
 import type { Schedule } from '@/types/schedule';
@@ -32,6 +35,7 @@ export function DuplicateSheet({
   const { toast } = useFeedback();
   const duplicate = useDuplicatePosting();
   const startDraft = useStartDraft();
+  const seen = useSeen(posting, postingChanges, sheet.isOpen);
   const [dates, setDates] = useState<Schedule | null>(null);
   const [problem, setProblem] = useState<string>();
   const copy = dates && { ...posting, ...termsOn(dates, posting) };
@@ -39,7 +43,11 @@ export function DuplicateSheet({
 
   async function publish(): Promise<void> {
     if (!dates) return setProblem('Choose the dates.');
-    const { error } = await duplicate({ params: { id: posting.id }, body: dates });
+    const { error } = await duplicate({
+      params: { id: posting.id },
+      body: dates,
+      shown: seen.record,
+    });
     if (error) return setProblem(error.message);
     sheet.finish();
     toast('Published');
@@ -59,7 +67,7 @@ export function DuplicateSheet({
       title="Duplicate for new dates"
       onClose={sheet.close}
       footer={
-        <>
+        <IfUnchanged seen={seen} onContinue={() => setProblem(undefined)}>
           <Notice tone="danger" message={problem} />
           <ScheduleSummary value={dates} today={today} />
           <Text variant="small" color="muted" isCentered>
@@ -73,7 +81,7 @@ export function DuplicateSheet({
             <Button kind="secondary" label="Change more" onPress={openInFull} needsConnection />
             <Button grows label="Publish" onPress={publish} needsConnection />
           </Row>
-        </>
+        </IfUnchanged>
       }
     >
       <SchedulePicker

@@ -37,13 +37,14 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
   const isOpen = status === 'open';
 
   async function close(): Promise<void> {
-    if (await confirm(closeQuestion)) report(await closePosting({ params }), 'Posting closed');
+    if (await confirm(closeQuestion))
+      report(await closePosting({ params, shown: posting }), 'Posting closed');
   }
 
   async function remove(): Promise<void> {
     if (
       (await confirm(deleteDraftQuestion)) &&
-      report(await deletePosting({ params }), 'Draft deleted')
+      report(await deletePosting({ params, shown: posting }), 'Draft deleted')
     )
       go.back();
   }

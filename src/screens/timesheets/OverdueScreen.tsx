@@ -26,7 +26,7 @@ interface Choice {
 function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl }): ReactNode {
   const decide = useDecideEntry();
   const { verb, success, result } = outcomes[outcome];
-  const { id, version } = entry;
+  const { id } = entry;
   return (
     <ReasonSheet
       sheet={sheet}
@@ -36,9 +36,7 @@ function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl
       confirmLabel={`${verb} entry`}
       success={success}
       isDestructive={outcome === 'reject'}
-      send={(reason) =>
-        decide({ params: { id }, body: { outcome, reason, version }, shown: entry })
-      }
+      send={(reason) => decide({ params: { id }, body: { outcome, reason }, shown: entry })}
     />
   );
 }

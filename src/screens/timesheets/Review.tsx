@@ -25,7 +25,7 @@ export function ReviewButtons({
 }): ReactNode {
   const confirmEntry = useConfirmEntry();
   const { confirm, report } = useFeedback();
-  const { id, version, status } = entry;
+  const { id, status } = entry;
   const what = describeEntry(entry);
   const confirmLabel = status === 'disputed' ? 'Confirm after all' : 'Confirm';
 
@@ -36,10 +36,7 @@ export function ReviewButtons({
       confirmLabel: 'Confirm entry',
     };
     if (await confirm(question))
-      report(
-        await confirmEntry({ params: { id }, body: { version }, shown: entry }),
-        'Entry confirmed',
-      );
+      report(await confirmEntry({ params: { id }, body: {}, shown: entry }), 'Entry confirmed');
   }
 
   return (
@@ -64,7 +61,7 @@ export function DisputeSheet({ sheet }: { sheet: SubjectSheet<TimesheetEntry> })
   const dispute = useDisputeEntry();
   const entry = sheet.subject;
   if (!entry) return null;
-  const { id, version } = entry;
+  const { id } = entry;
   return (
     <ReasonSheet
       key={id}
@@ -74,7 +71,7 @@ export function DisputeSheet({ sheet }: { sheet: SubjectSheet<TimesheetEntry> })
       message={`${entry.radiologistName} sees your reason. The entry stays off your invoices until it is confirmed.`}
       confirmLabel="Dispute entry"
       success="Entry disputed"
-      send={(reason) => dispute({ params: { id }, body: { reason, version }, shown: entry })}
+      send={(reason) => dispute({ params: { id }, body: { reason }, shown: entry })}
     />
   );
 }
