@@ -10,6 +10,8 @@ const server = useUpgradedServer(release, (databaseUrl) =>
   query(
     databaseUrl,
     `update posting_drafts set form = (form - 'pacs' - 'callDuty' - 'modalities') #- '{schedule,days}';
+    update agreements set clauses = clauses #- '{0,heading}';
+    update idempotency_records set reply = reply::jsonb - 'termsVersion' - 'pacs';
     update pgboss.job set data = data #- '{data,notice,address}' #- '{data,body}';`,
   ),
 );
@@ -27,6 +29,20 @@ test('drafts are listed and read, and an app that lacks the fields can still sav
   const older = { ...form, rate: '$13', pacs: undefined, callDuty: undefined };
   await valley.put(path, { form: older, version: randomUUID(), knownVersions: [version] });
   expect((await valley.get(path)).form).toEqual({ ...form, rate: '$13' });
+});
+
+test('an agreement is read', async () => {
+  const { dana } = server.people;
+  expect((await dana.get(`/agreements/${release.scene.ids.hourly}`)).clauses[0].heading).toBe('');
+});
+
+test('a stored reply is given again, with no number made up for it', async () => {
+  const { who, method, path, body, key, reply } = release
+    .replies()
+    .writes.find((write) => write.path === '/postings');
+  const again = await server.people[who].call(method, path, body, { 'idempotency-key': key });
+  expect(again.body).toMatchObject({ id: reply.id, rateCents: reply.rateCents, pacs: null });
+  expect(again.body).not.toHaveProperty('termsVersion');
 });
 
 test('queued mail goes out with no hole in its text', async () => {

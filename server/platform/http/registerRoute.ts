@@ -2,6 +2,7 @@ import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { apiPrefix, expectedUserHeader, problem, type RouteContract } from '@/types/contract';
+import { withNewFields } from '@/types/stored';
 import type { Role } from '@/types/vocabulary';
 import type { Actor } from '../actor';
 import { audit } from '../audit';
@@ -104,7 +105,7 @@ export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, ro
       if (body) request.body ??= {};
       next();
     },
-    handler(request, reply) {
+    async handler(request, reply) {
       const actor = request.getDecorator<Actor | null>('actor');
       const call = {
         actor,
@@ -116,7 +117,7 @@ export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, ro
       };
       if (method === 'GET' || !actor) return route.run(ctx, call);
       if (route.unmanaged) return gate.holdSession(ctx, actor).then(() => route.run(ctx, call));
-      return ctx.transaction(async () => {
+      const written = await ctx.transaction(async () => {
         await gate.holdSession(ctx, actor);
         // Parsed before the commit, so that a stored reply holds only what the contract names.
         return writeManaged(ctx, request, actor, async () => {
@@ -128,6 +129,9 @@ export function registerRoute(app: FastifyInstance, ctx: Context, gate: Gate, ro
           return result;
         });
       });
+      // Sent as text, which is not checked again: an earlier release may have stored this reply.
+      reply.type('application/json; charset=utf-8');
+      return JSON.stringify(withNewFields(response, written));
     },
   });
 }
