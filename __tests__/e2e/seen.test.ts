@@ -3,6 +3,7 @@ import { pay } from '../support/billing';
 import { button, desktop, expect, field, inspect, pickDays, shown, test } from '../support/browser';
 import { applyTo, offerBody, offerTo, postJob } from '../support/hiring';
 import { send } from '../support/packets';
+import { logWork, startWork } from '../support/work';
 
 test('a question closes with its screen, and when the sign-in ends', async ({ open, api }) => {
   const [facility, reader] = [
@@ -129,6 +130,41 @@ test("a duplicate waits until a colleague's edit has been seen", async ({ open, 
   await button(page, 'Continue with these changes').click();
   await button(page, 'Publish').click();
   await expect(shown(page, 'Published')).toBeVisible();
+});
+
+test('an entry that is corrected or disputed meanwhile is neither confirmed nor resubmitted unseen', async ({
+  open,
+  api,
+}) => {
+  const [client, reader] = [
+    await api('facility@example.com'),
+    await api('radiologist@example.com'),
+  ];
+  const agreement = await startWork(client, reader);
+  const entry = await logWork(reader, agreement);
+  const path = `/timesheet-entries/${entry.id}`;
+  const facility = await open('facility@example.com', `/agreements/${agreement.id}/timesheet`);
+  await button(facility, /^Confirm 8 hours/).click();
+  await reader.put(path, { ...entry, hours: 12 });
+  await button(facility, 'Confirm entry').click();
+  await expect(
+    shown(facility, /^Nothing was done.*Work: now 12 hours .*, was 8 hours/),
+  ).toBeVisible();
+
+  const radiologist = await open(
+    'radiologist@example.com',
+    `/agreements/${agreement.id}/timesheet`,
+  );
+  await button(radiologist, /^Correct 12 hours/).click();
+  await field(radiologist, 'Hours').fill('11');
+  await client.post(`${path}/dispute`, { reason: 'We count 9.' });
+  await expect(
+    shown(radiologist, 'Status: now disputed (“We count 9.”), was submitted'),
+  ).toBeVisible();
+  await inspect(radiologist, 'changed-entry');
+  await button(radiologist, 'Continue with these changes').click();
+  await button(radiologist, 'Resubmit').click();
+  await expect(button(facility, /^Confirm 11 hours/)).toBeVisible();
 });
 
 test('no bank file is made for more than was asked about', async ({ open, api }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { everyRoute, nameOf } from '../support/everyRoute';
-import { applyTo, hire, postJob } from '../support/hiring';
+import { applyTo, hire, offerTo, postJob } from '../support/hiring';
 import { staleWrites } from '../support/staleWrites';
 import { useTestServer } from '../support/testServer';
 import { logWork, startWork } from '../support/work';
@@ -124,6 +124,8 @@ test('a wrong guess tells a stranger nothing about a record', async () => {
   const application = await applyTo(radiologist, await postJob(facility));
   const { offer } = await hire(facility, radiologist);
   const entry = await logWork(radiologist, await startWork(facility, radiologist));
+  await offerTo(facility, application);
+  expect((await facility2.get(`/postings/${application.postingId}`)).liveOfferCount).toBe(0);
   const shown = { rateCents: 1, hours: 1, offer: { ...offer, rateCents: 1 } };
   for (const [stranger, path] of [
     [radiologist, `/postings/${draft.id}/applications`],

@@ -70,6 +70,13 @@ const offerSent =
     };
   };
 
+const offerOnPosting: Scene = async (parties) => {
+  const stale = await offerSent('facility')(parties);
+  const { postingId } = await stale.read();
+  const read = () => parties.facility.get(`/postings/${postingId}`);
+  return { ...stale, id: postingId, read, says: /Open offers: now 1, was 0/ };
+};
+
 const offerMet =
   (side: 'facility' | 'radiologist', by: 'revising' | 'declining' | 'moving'): Scene =>
   async (parties) => {
@@ -185,8 +192,8 @@ const suspended: Scene = async ({ facility, operator }) => {
 /** For each write that names what was shown, a way in which that goes out of date. */
 export const staleWrites: Record<string, Scene> = {
   'PATCH /postings/:id': atRevision,
-  'POST /postings/:id/repost': atRevision,
-  'POST /postings/:id/close': rateRaised(),
+  'POST /postings/:id/repost': offerOnPosting,
+  'POST /postings/:id/close': offerOnPosting,
   'DELETE /postings/:id': rateRaised('draft'),
   'POST /postings/:id/duplicate': withBody(rateRaised(), ({ startOn, endOn }) => ({
     startOn,

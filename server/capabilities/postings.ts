@@ -18,6 +18,7 @@ import { mountPublicPage } from '../postings/publicPage';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
 import { listOwnPostings } from '../views/ownPostings';
+import { detailOf } from '../views/postingDetail';
 import * as shown from '../views/shownRecords';
 import { closeEndedPostings, closePosting } from '../workflows/closePosting';
 import { repostPosting, revisePosting } from '../workflows/revisePosting';
@@ -37,7 +38,9 @@ export const postings: Capability = {
     handle(postingRoutes.listOwn, (ctx, { actor, query }) =>
       listOwnPostings(ctx, actor.facilityId, query),
     ),
-    handle(postingRoutes.read, (ctx, { actor, params }) => readPosting(ctx, actor, params.id)),
+    handle(postingRoutes.read, async (ctx, { actor, params }) =>
+      detailOf(ctx, actor, await readPosting(ctx, actor, params.id)),
+    ),
     handle(
       postingRoutes.edit,
       async (ctx, { actor, params, body }) => {
@@ -46,7 +49,7 @@ export const postings: Capability = {
       },
       { limit: edits },
     ),
-    handleShown(postingRoutes.close, shown.ownPosting, async (ctx, { actor, params }) =>
+    handleShown(postingRoutes.close, shown.closing, async (ctx, { actor, params }) =>
       closePosting(ctx, await lockOwnPosting(ctx, actor, params.id), actor.userId),
     ),
     handleShown(
@@ -58,8 +61,9 @@ export const postings: Capability = {
       },
       { limit: newPostings },
     ),
-    handle(
+    handleShown(
       postingRoutes.repost,
+      shown.closing,
       async (ctx, { actor, params, body }) => {
         const posting = await lockOwnPosting(ctx, actor, params.id);
         return repostPosting(ctx, posting, body, actor.userId);

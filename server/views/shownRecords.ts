@@ -1,5 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { hiringChanges, jobChanges, postingChanges } from '@/helpers/wording/jobChanges';
+import {
+  closingChanges,
+  hiringChanges,
+  jobChanges,
+  postingChanges,
+} from '@/helpers/wording/jobChanges';
 import {
   advertChanges,
   bankFileChanges,
@@ -17,7 +22,7 @@ import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
 import type { ShownHiring } from '@/types/offers';
-import type { ShownJob, ShownPosting } from '@/types/postings';
+import type { ShownClosing, ShownJob, ShownPosting } from '@/types/postings';
 import type { ShownEntry } from '@/types/timesheets';
 import type { ShownItem } from '@/types/verification';
 import type { FacilityRow } from '../accounts/facilities';
@@ -45,12 +50,19 @@ import { lockEntry } from '../timesheets/entries';
 import { lockPacket } from '../verification/items';
 import { readPacket } from '../verification/readPacket';
 import { readApplication } from './applications';
+import { detailOf } from './postingDetail';
 
 type ById<Caller, Current> = ShownRecord<{ actor: Caller; params: { id: string } }, Current>;
 
 export const ownPosting: ById<FacilityMember, ShownPosting> = {
   lock: (ctx, { actor, params }) => lockOwnPosting(ctx, actor, params.id),
   describe: postingChanges,
+};
+
+export const closing: ById<FacilityMember, ShownClosing> = {
+  lock: async (ctx, { actor, params }) =>
+    detailOf(ctx, actor, await lockOwnPosting(ctx, actor, params.id)),
+  describe: closingChanges,
 };
 
 export const job: ById<Radiologist, ShownJob> = {

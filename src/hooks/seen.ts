@@ -14,7 +14,8 @@ export function useSeen<Shown>(
 ): Seen<Shown> {
   const today = useToday();
   const [held, setHeld] = useState(hasBegun ? live : undefined);
-  if (hasBegun !== (held !== undefined)) setHeld(hasBegun ? live : undefined);
+  const toHold = hasBegun ? (held ?? live) : undefined;
+  if (toHold !== held) setHeld(toHold);
   const changes = held === undefined ? [] : describe(held, live, today);
   return {
     record: held !== undefined && changes.length > 0 ? held : live,

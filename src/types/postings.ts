@@ -167,6 +167,15 @@ export const shownPosting = shownJob.extend(
 );
 export type ShownPosting = z.infer<typeof shownPosting>;
 
+export const postingDetail = posting.extend({
+  /** For its own facility: the offers that await an answer, which closing it would withdraw. */
+  liveOfferCount: z.int().default(0),
+});
+export type PostingDetail = z.infer<typeof postingDetail>;
+
+export const shownClosing = shownPosting.extend({ liveOfferCount: z.int() });
+export type ShownClosing = z.infer<typeof shownClosing>;
+
 export const ownPosting = jobSummary.extend({
   applicantCount: z.int(),
   /** Those who applied since anyone at the facility last looked. */
@@ -203,7 +212,7 @@ export const postingRoutes = {
     summary: "One posting. A draft is its facility's alone",
     access: roles,
     params: byId,
-    response: posting,
+    response: postingDetail,
   }),
   edit: route({
     method: 'PATCH',
@@ -220,7 +229,7 @@ export const postingRoutes = {
     summary: 'Closes a posting and withdraws its offers',
     access: ['facility'],
     params: byId,
-    shown: shownPosting,
+    shown: shownClosing,
     response: posting,
   }),
   duplicate: route({
@@ -240,6 +249,7 @@ export const postingRoutes = {
     access: ['facility'],
     params: byId,
     body: correction,
+    shown: shownClosing,
     response: posting,
   }),
   remove: route({

@@ -47,3 +47,10 @@ export function formatPaymentOrder({ rateUnit }: Rated): string {
 export function formatExpiry({ expiresAt }: Pick<Offer, 'expiresAt'>): string {
   return `Expires ${formatMoment(new Date(Date.parse(expiresAt) - 1).toISOString())}`;
 }
+
+/** What closing a posting does to its offers. */
+export function formatOffersWithdrawn(count: number): string {
+  return count === 0
+    ? 'It has no open offers.'
+    : `Its ${formatCount(count, 'open offer')} ${count === 1 ? 'is' : 'are'} withdrawn.`;
+}

@@ -1,5 +1,5 @@
 import type { ShownHiring } from '@/types/offers';
-import type { Posting, ShownJob, ShownPosting } from '@/types/postings';
+import type { Posting, ShownClosing, ShownJob, ShownPosting } from '@/types/postings';
 import { modalityLabels, postingStatusLabels, typeLabels, workModeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { offerStatusLabels } from '../format/offer';
@@ -35,6 +35,15 @@ export const postingChanges: Changes<ShownPosting> = (was, now, today) => {
     ? ['Its description or other details were edited']
     : named;
 };
+
+const liveOfferChanges = changesIn<ShownClosing>({
+  'Open offers': ({ liveOfferCount }) => String(liveOfferCount),
+});
+
+export const closingChanges: Changes<ShownClosing> = (was, now, today) => [
+  ...postingChanges(was, now, today),
+  ...liveOfferChanges(was, now),
+];
 
 type ShownOffer = NonNullable<ShownHiring['offer']>;
 

@@ -6,6 +6,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { postingStatusLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
+import { formatOffersWithdrawn } from '@/helpers/format/offer';
 import {
   postingFieldNames,
   postingFormOf,
@@ -23,23 +24,16 @@ import { useStartDraft } from '@/hooks/postingDrafts';
 import { useEditKeeper, useStoredEdit, type StoredEdit } from '@/hooks/postingEdits';
 import { useEditPosting, usePosting, useRepostPosting } from '@/hooks/postings';
 import type { PostingForm } from '@/types/postingDrafts';
-import type { Posting, PostingTerms } from '@/types/postings';
+import type { PostingDetail, PostingTerms } from '@/types/postings';
 import { Conflict } from './editor/Conflict';
 import { changeForm } from './editor/formAccess';
 import { PostingEditor } from './editor/PostingEditor';
 
 interface Props {
-  posting: Posting;
+  posting: PostingDetail;
   stored: StoredEdit | null;
   startsAsRepost: boolean;
 }
-
-const repostQuestion = {
-  title: 'Close and repost?',
-  message:
-    'This posting closes and its open offers are withdrawn. The corrected one is published, and your applicants are invited to apply to it.',
-  confirmLabel: 'Close and repost',
-};
 
 const undoQuestion = {
   title: 'Undo your changes?',
@@ -76,9 +70,18 @@ function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
   const clashesWithLock = isLocked && touchesLockedTerms(values, posting, today);
 
   async function repost(terms: PostingTerms): Promise<void> {
-    if (!(await confirm(repostQuestion))) return;
+    const question = {
+      title: 'Close and repost?',
+      message: `This posting closes. ${formatOffersWithdrawn(posting.liveOfferCount)} The corrected one is published, and your applicants are invited to apply to it.`,
+      confirmLabel: 'Close and repost',
+    };
+    if (!(await confirm(question))) return;
     const openings = Math.max(1, terms.openings - posting.openingsTaken);
-    const { error } = await repostPosting({ params, body: { ...terms, openings, revision } });
+    const { error } = await repostPosting({
+      params,
+      body: { ...terms, openings, revision },
+      shown: posting,
+    });
     if (error) return showFailure(form, error, postingFieldNames);
     await forget();
     toast('Reposted. Your applicants are invited.');

@@ -6,26 +6,20 @@ import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { Stack } from '@/components/primitives/Stack';
+import { formatOffersWithdrawn } from '@/helpers/format/offer';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useStoredEdit } from '@/hooks/postingEdits';
 import { useClosePosting, useDeletePosting, usePosting } from '@/hooks/postings';
 import { useSheet } from '@/hooks/sheet';
-import type { Posting } from '@/types/postings';
+import type { PostingDetail } from '@/types/postings';
 import { deleteDraftQuestion } from './DraftList';
 import { DuplicateSheet } from './DuplicateSheet';
 import { ShareSheet } from './ShareSheet';
 import { StatusBadge } from './StatusBadge';
 
-const closeQuestion = {
-  title: 'Close this posting?',
-  message: 'It leaves the feed, and its open offers are withdrawn.',
-  confirmLabel: 'Close posting',
-  isDestructive: true,
-};
-
-function Actions({ posting }: { posting: Posting }): ReactNode {
+function Actions({ posting }: { posting: PostingDetail }): ReactNode {
   const go = useGo();
   const { confirm, report } = useFeedback();
   const closePosting = useClosePosting();
@@ -37,7 +31,13 @@ function Actions({ posting }: { posting: Posting }): ReactNode {
   const isOpen = status === 'open';
 
   async function close(): Promise<void> {
-    if (await confirm(closeQuestion))
+    const question = {
+      title: 'Close this posting?',
+      message: `It leaves the feed. ${formatOffersWithdrawn(posting.liveOfferCount)}`,
+      confirmLabel: 'Close posting',
+      isDestructive: true,
+    };
+    if (await confirm(question))
       report(await closePosting({ params, shown: posting }), 'Posting closed');
   }
 

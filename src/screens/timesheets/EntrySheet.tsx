@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { DateField } from '@/components/primitives/DateField';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { SumRow } from '@/components/primitives/SumRow';
@@ -18,7 +19,9 @@ import {
 } from '@/helpers/rules/entryForm';
 import { chargeFor } from '@/helpers/rules/fees';
 import { lastLoggableDay } from '@/helpers/rules/timesheets';
+import { entryChanges } from '@/helpers/wording/recordChanges';
 import { readingResolver, showFailure } from '@/hooks/forms';
+import { useSeen } from '@/hooks/seen';
 import type { SheetControl } from '@/hooks/sheet';
 import { useSheetForm } from '@/hooks/sheetForm';
 import { useAddEntry, useCorrectEntry } from '@/hooks/timesheets';
@@ -37,7 +40,21 @@ interface Props {
   onSaved: (entry: TimesheetEntry) => void;
 }
 
-export function EntrySheet({ agreement, today, entry, logged, sheet, onSaved }: Props): ReactNode {
+export function EntrySheet({
+  agreement,
+  today,
+  logged,
+  sheet,
+  onSaved,
+  ...props
+}: Props): ReactNode {
+  const live = logged.find(({ id }) => id === props.entry?.id) ?? props.entry;
+  const seen = useSeen(
+    live,
+    (was, now) => (was && now ? entryChanges(was, now) : []),
+    sheet.isOpen,
+  );
+  const entry = seen.record;
   const { rateCents, rateUnit } = agreement;
   const add = useAddEntry();
   const correct = useCorrectEntry();
@@ -70,14 +87,14 @@ export function EntrySheet({ agreement, today, entry, logged, sheet, onSaved }: 
       title={entry ? 'Correct entry' : 'Log work'}
       onClose={sheet.close}
       footer={
-        <>
+        <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
           <SumRow
             kind="total"
             label={`${formatCount(quantity, rateUnit)} at ${formatRate(rateCents, rateUnit)}`}
             cents={chargeFor(rateCents, quantity).workCents}
           />
           <SubmitButton control={control} label={entry ? 'Resubmit' : 'Submit'} onPress={submit} />
-        </>
+        </IfUnchanged>
       }
     >
       <Notice

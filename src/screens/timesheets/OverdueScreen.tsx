@@ -6,8 +6,10 @@ import { Text } from '@/components/primitives/Text';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { formatMoney } from '@/helpers/format/money';
 import { describeEntry } from '@/helpers/format/timesheets';
+import { entryChanges } from '@/helpers/wording/recordChanges';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
+import { useSeen } from '@/hooks/seen';
 import { useSheet, type SheetControl } from '@/hooks/sheet';
 import { useDecideEntry, useOpenEntries } from '@/hooks/timesheets';
 import { withReason, type Decision, type TimesheetEntry } from '@/types/timesheets';
@@ -23,13 +25,20 @@ interface Choice {
   outcome: Decision['outcome'];
 }
 
-function DecisionSheet({ entry, outcome, sheet }: Choice & { sheet: SheetControl }): ReactNode {
+function DecisionSheet({
+  entry: live,
+  outcome,
+  sheet,
+}: Choice & { sheet: SheetControl }): ReactNode {
+  const seen = useSeen(live, entryChanges, sheet.isOpen);
+  const entry = seen.record;
   const decide = useDecideEntry();
   const { verb, success, result } = outcomes[outcome];
   const { id } = entry;
   return (
     <ReasonSheet
       sheet={sheet}
+      seen={seen}
       rule={withReason.shape.reason}
       title={`${verb} ${describeEntry(entry)}?`}
       message={`${formatMoney(entry.valueCents)} of work ${result}. Both sides see your reason. This cannot be undone.`}
@@ -78,7 +87,12 @@ export default function OverdueScreen(): ReactNode {
         empty={<EmptyState icon="check-circle" title="Nothing to decide" />}
       />
       {choice && (
-        <DecisionSheet key={`${choice.entry.id} ${choice.outcome}`} {...choice} sheet={deciding} />
+        <DecisionSheet
+          key={`${choice.entry.id} ${choice.outcome}`}
+          entry={list.data?.find(({ id }) => id === choice.entry.id) ?? choice.entry}
+          outcome={choice.outcome}
+          sheet={deciding}
+        />
       )}
     </>
   );
