@@ -86,7 +86,8 @@
         A facility sees your packet only once you apply to it, and only while that application is
         live or has led to an agreement. It sees your ID and selfie only if you share them after
         signing. No facility ever sees bank details. Our operators see your documents in order to
-        review them.
+        review them. If either side reports a conversation, they read it up to the report, with its
+        files.
       </p>
       <p>
         Your NPI is sent to the national provider registry. Our bank receives your bank details to

@@ -172,7 +172,11 @@ describe('the NPI check', () => {
     expect(await statuses(radiologist)).toEqual(Array(4).fill('verified'));
 
     // No ID has been matched to the second name, so nothing approved under it can be kept.
+    for (const name of certificates.slice(1))
+      await sendAndApprove(server.operator, radiologist, name);
     await editProfile(radiologist, { fullName: 'Eve Elsewho, MD' });
+    expect(await statuses(radiologist)).toEqual(['verified', 'pending', 'pending', 'pending']);
+    await editProfile(radiologist, { fullName: 'Eve Another, MD', npi: nextNpi() });
     expect(await statuses(radiologist)).toEqual(Array(4).fill('pending'));
     await decide(server.operator, radiologist, 'CA');
     expect(await itemOf(radiologist, 'CA')).toMatchObject({ status: 'verified', file, expiresOn });

@@ -16,6 +16,8 @@ beforeAll(async () => {
     DATABASE_URL: await emptyDatabase(),
     SMTP_URL: mail.url,
     FILES_DIR: scratchFolder(),
+    SUPPORT_EMAIL: 'help@example.com',
+    STORE_REVIEW_SIGN_INS: 'Reviewer@example.com:482913, chief@example.com:771204',
   };
   // Together, so that both migrate the empty database at once.
   servers = await Promise.all([startServerProcess(serve, env), startServerProcess(serve, env)]);
@@ -82,6 +84,32 @@ test("a code mailed through one server signs in on the other; the demo's code an
   expect(await operator.get('/ready')).toEqual({ status: 'ok' });
   for (const server of servers)
     expect(server.output()).not.toMatch(new RegExp(`\\b${code}\\b|${operator.token}|${email}`));
+});
+
+test("a store's reviewer signs in with a fixed code, which opens no other account and no operator's", async () => {
+  const nobody = new Client(servers[0]!.url);
+  const statusOf = async (email, code) =>
+    (await nobody.call('POST', '/auth/verify', { email, code })).status;
+  const email = 'reviewer@example.com';
+  expect(await statusOf(email, '482913')).toBe(401);
+  await nobody.post('/auth/code', { email });
+  await expect.poll(() => statusOf(email, '482913'), { timeout: 30_000, interval: 300 }).toBe(200);
+
+  await runCommand([...builtCommand, 'operator', 'add', 'chief@example.com'], {
+    DATABASE_URL: env.DATABASE_URL,
+  });
+  for (const other of ['chief@example.com', 'someone@example.com']) {
+    await nobody.post('/auth/code', { email: other });
+    await mail.takeCode(other);
+    expect([await statusOf(other, '771204'), await statusOf(other, '482913')]).toEqual([401, 401]);
+  }
+  expect(mail.received.filter(({ to }) => to === email)).toEqual([]);
+  expect((await nobody.get('/about')).supportEmail).toBe('help@example.com');
+
+  for (const list of ['a@example.com:000000', 'a@example.com', ':482913']) {
+    const { error } = serveEnvironment.safeParse({ ...env, STORE_REVIEW_SIGN_INS: list });
+    expect(error?.issues.map(({ path }) => path[0])).toEqual(['STORE_REVIEW_SIGN_INS']);
+  }
 });
 
 test('a rate limit holds across servers, and each job runs once', async () => {

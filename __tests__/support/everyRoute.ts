@@ -50,6 +50,10 @@ export async function setScene(server: TestServer) {
   const application = await applyTo(radiologist, posting);
   const offer = await offerTo(facility, application);
   await say(radiologist, application.conversationId, 'Hello');
+  await radiologist.post(`/conversations/${application.conversationId}/reports`, {
+    reason: 'Rude.',
+  });
+  const [report] = await operator.all('/reports');
   const colleague = await addColleague(facility, server.as, `colleague.${facility.user.email}`);
   const [invitation] = (
     await facility.post('/team/invitations', { emails: [`invited.${facility.user.email}`] })
@@ -78,6 +82,7 @@ export async function setScene(server: TestServer) {
     applications: application.id,
     offers: offer.id,
     conversations: application.conversationId,
+    reports: report.id,
     agreements: agreement.id,
     'timesheet-entries': entry.id,
     invoices: invoice.id,

@@ -295,6 +295,16 @@ export const staleWrites: Record<string, Scene> = {
 
   'POST /verification-items/:id/approve': documentReplaced,
   'POST /verification-items/:id/reject': documentReplaced,
+  async 'POST /verification-items/:id/reopen'({ radiologist, operator }) {
+    return {
+      caller: operator,
+      id: (await itemOf(radiologist, 'cv')).id,
+      read: () => reviewOf(operator, radiologist, 'cv'),
+      change: () => sendAndApprove(operator, radiologist, 'cv'),
+      body: ({ revision }) => ({ revision, reason: 'A second look.' }),
+      says: /changed while you were looking/,
+    };
+  },
   async 'DELETE /packet/licences/:id'({ radiologist, operator }) {
     await radiologist.post('/packet/licences', { state: 'NM' });
     return {
@@ -306,6 +316,20 @@ export const staleWrites: Record<string, Scene> = {
     };
   },
 
+  async 'POST /reports/:id/decision'({ facility, radiologist, operator }) {
+    const { conversationId } = await applyTo(radiologist, await postJob(facility));
+    await facility.post(`/conversations/${conversationId}/reports`, { reason: 'Rude.' });
+    const [{ id }] = await operator.all('/reports');
+    return {
+      caller: operator,
+      id,
+      read: () => operator.get(`/reports/${id}`),
+      change: () =>
+        operator.post(`/reports/${id}/decision`, { outcome: 'upheld', reason: 'It is.' }),
+      body: () => ({ outcome: 'dismissed', reason: 'It is not.' }),
+      says: /Report: now upheld, was open/,
+    };
+  },
   'POST /facilities/:id/suspend': withBody(suspended, reason),
   'POST /facilities/:id/reinstate': suspended,
 };

@@ -10,7 +10,7 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { Problem } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { renewSession, startSession } from './sessions';
-import { signInCodes } from './tables';
+import { signInCodes, users } from './tables';
 import { findOrCreateUser, readUser } from './users';
 
 const codeMinutes = 10;
@@ -37,9 +37,17 @@ export async function requestCode(ctx: Context, email: string, clientIp: string)
   await ctx.jobs.enqueue(mailCodeJob, { email });
 }
 
+/** Never an operator's. It is asked for, runs out and limits guesses as any other code does. */
+async function storeReviewCodeOf(ctx: Context, email: string): Promise<string | undefined> {
+  const code = ctx.settings.storeReviewCodes?.get(email);
+  const isOperator = and(eq(users.email, email), eq(users.role, 'operator'));
+  return code && (await ctx.db.$count(users, isOperator)) === 0 ? code : undefined;
+}
+
 /** The job makes the code, so that it never rests in the queue. */
 export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
-  const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
+  const reviewCode = await storeReviewCodeOf(ctx, email);
+  const code = reviewCode ?? String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
   const fresh = {
     codeHash: hashCode(ctx, email, code),
     guesses: 0,
@@ -50,6 +58,7 @@ export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
     .insert(signInCodes)
     .values({ email, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
+  if (reviewCode) return;
   await ctx.sendMail({
     to: email,
     subject: `Your ${productName} sign-in code`,

@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import { lockName } from '../platform/lockName';
 import { notify, refreshScreens } from '../platform/notify';
 import { found, refused } from '../platform/problems';
-import { readFacility } from './facilities';
+import { readFacility, setBillingEmail } from './facilities';
 import { endAllSessions } from './sessions';
 import { invitations, users } from './tables';
 
@@ -43,13 +43,35 @@ export async function lockOwnTeam(ctx: Context, actor: FacilityMember): Promise<
   return team;
 }
 
+/** Invoices never follow someone out of a team. They pass to the member with the oldest account. */
+export async function handOverBilling(
+  ctx: Context,
+  facilityId: string,
+  { members }: Team,
+  leaverId: string,
+): Promise<void> {
+  const leaver = members.find(({ id }) => id === leaverId);
+  const successor = members.find(({ id }) => id !== leaverId);
+  const { name, billingEmail } = await readFacility(ctx, facilityId);
+  if (!successor || billingEmail !== leaver?.email) return;
+  await setBillingEmail(ctx, facilityId, successor.email);
+  await notify(ctx, {
+    to: { facilityId },
+    topic: 'account',
+    title: `New billing contact for ${name}`,
+    body: `Your billing contact is no longer in the team, so invoices now go to ${successor.email}.`,
+    opens: ['Profile'],
+  });
+}
+
 export async function removeMember(
   ctx: Context,
   actor: FacilityMember,
   userId: string,
 ): Promise<void> {
   const { facilityId } = actor;
-  const { members } = await lockOwnTeam(ctx, actor);
+  const team = await lockOwnTeam(ctx, actor);
+  const { members } = team;
   found(
     members.filter(({ id }) => id === userId),
     'member',
@@ -61,6 +83,7 @@ export async function removeMember(
   // Or an invitation to a second address of their own would let them back in.
   await ctx.db.delete(invitations).where(eq(invitations.invitedBy, userId));
   await endAllSessions(ctx, userId);
+  await handOverBilling(ctx, facilityId, team, userId);
   await refreshScreens(ctx, ['account'], [{ facilityId }]);
   if (userId === actor.userId) return;
   const { name } = await readFacility(ctx, facilityId);

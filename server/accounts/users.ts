@@ -56,3 +56,7 @@ export function usersIn(ctx: Context, audience: Audience): Promise<User[]> {
     .from(users)
     .where(and(isAddressed, isNull(users.deletedAt)));
 }
+
+export function listOperators(ctx: Context): Promise<{ userId: string }[]> {
+  return ctx.db.select({ userId: users.id }).from(users).where(eq(users.role, 'operator'));
+}

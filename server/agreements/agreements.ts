@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { scheduleOf } from '@/helpers/rules/schedule';
 import {
   agreementClauses,
@@ -8,9 +8,10 @@ import {
 } from '@/helpers/wording/agreementWording';
 import type { Side, TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
+import { isShownToFacilities } from '../applications/visibility';
 import type { OfferRow } from '../offers/offers';
 import type { Party } from '../platform/actor';
-import { after } from '../platform/clock';
+import { after, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { sha256 } from '../platform/hash';
@@ -21,6 +22,14 @@ import { lockPosting, type PostingRow } from '../postings/readPosting';
 import { agreements } from './tables';
 
 export type AgreementRow = typeof agreements.$inferSelect;
+
+export const isExcluded = sql<boolean>`not ${isShownToFacilities(agreements.radiologistId)}`;
+
+/** Its last day has not passed everywhere: no facility's day is behind American Samoa's. */
+export function isNotOver(ctx: Context): SQL | undefined {
+  const earliestToday = todayIn(ctx.clock, 'Pacific/Pago_Pago');
+  return or(isNull(agreements.endOn), gte(agreements.endOn, earliestToday));
+}
 
 export function wordingOf(
   terms: Omit<AgreedTerms, 'state' | 'modalities'>,
@@ -74,9 +83,9 @@ export async function readAgreement(
   ctx: Context,
   party: Party,
   id: string,
-): Promise<AgreementRow & { timeZone: TimeZone }> {
+): Promise<AgreementRow & { timeZone: TimeZone; isExcluded: boolean }> {
   const rows = await ctx.db
-    .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone })
+    .select({ ...getTableColumns(agreements), timeZone: facilities.timeZone, isExcluded })
     .from(agreements)
     .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
     .where(and(eq(agreements.id, id), involves(agreements, party)));

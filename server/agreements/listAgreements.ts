@@ -6,6 +6,7 @@ import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { involves } from '../platform/ownership';
 import { olderThan, toPage } from '../platform/paging';
+import { isExcluded } from './agreements';
 import { agreements, placeInList } from './tables';
 
 export async function listAgreements(
@@ -16,7 +17,7 @@ export async function listAgreements(
   const { terms, clauses, consent, ...columns } = getTableColumns(agreements);
   const position = placeInList(agreements, party.role).mapWith(Number);
   const rows = await ctx.db
-    .select({ ...columns, position })
+    .select({ ...columns, position, isExcluded })
     .from(agreements)
     .where(and(involves(agreements, party), olderThan(position, query)))
     .orderBy(desc(position))

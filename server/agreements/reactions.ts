@@ -1,8 +1,7 @@
-import { and, asc, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, asc, eq, type SQL } from 'drizzle-orm';
 import { wasSigned } from '@/helpers/rules/agreements';
 import { deletedName } from '@/types/accounts';
 import type { DeletedAccount } from '../accounts/events';
-import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { markClosed } from '../postings/postingLife';
@@ -11,29 +10,6 @@ import { lockAgreement, updateAgreement, wordingOf, type LockedAgreement } from 
 import { cancelAgreement, endAgreement } from './closeAgreement';
 import { noticeAbout } from './notices';
 import { agreements } from './tables';
-
-export async function warnOfExclusion(ctx: Context, { userId }: { userId: string }): Promise<void> {
-  // No facility's day is behind American Samoa's.
-  const earliestToday = todayIn(ctx.clock, 'Pacific/Pago_Pago');
-  const live = await ctx.db
-    .select()
-    .from(agreements)
-    .where(
-      and(
-        eq(agreements.radiologistId, userId),
-        inArray(agreements.status, ['awaitingSignatures', 'signed']),
-        or(isNull(agreements.endOn), gte(agreements.endOn, earliestToday)),
-      ),
-    );
-  await notify(
-    ctx,
-    ...live.map((agreement) => {
-      const body = `${agreement.radiologistName} now matches the federal exclusion list. Review your agreement before any further work. You can cancel or end it at any time.`;
-      const notice = noticeAbout(agreement, 'facility', 'Exclusion list match', body);
-      return { ...notice, topic: 'account' as const };
-    }),
-  );
-}
 
 async function eachLocked(
   ctx: Context,

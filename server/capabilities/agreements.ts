@@ -3,14 +3,15 @@ import { accountDeleted } from '../accounts/events';
 import { isSideOf, storeAgreementPdf } from '../agreements/agreementPdf';
 import { lockOwnAgreement, readAgreement } from '../agreements/agreements';
 import { cancelAgreement, endAgreement } from '../agreements/closeAgreement';
+import { warnOfExclusion, withdrawWarning } from '../agreements/exclusionNotices';
 import { countToSign, listAgreements } from '../agreements/listAgreements';
-import { forgetAccount, warnOfExclusion } from '../agreements/reactions';
+import { forgetAccount } from '../agreements/reactions';
 import { remindToSign } from '../agreements/remindToSign';
 import { signAgreement } from '../agreements/signAgreement';
 import { handle, type Capability } from '../platform/capability';
 import { todayIn } from '../platform/clock';
 import { onEvent } from '../platform/events';
-import { radiologistExcluded } from '../verification/events';
+import { exclusionLifted, radiologistExcluded } from '../verification/events';
 
 export const agreements: Capability = {
   routes: [
@@ -33,6 +34,7 @@ export const agreements: Capability = {
   sweeps: [remindToSign],
   reactions: [
     onEvent(radiologistExcluded, warnOfExclusion),
+    onEvent(exclusionLifted, withdrawWarning),
     onEvent(accountDeleted, forgetAccount),
   ],
   fileAccess: { agreement: isSideOf },

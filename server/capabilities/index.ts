@@ -13,6 +13,8 @@ import { notifications } from './notifications';
 import { payouts } from './payouts';
 import { platform } from './platform';
 import { postings } from './postings';
+import { reopening } from './reopening';
+import { reports } from './reports';
 import { tabCounts } from './tabCounts';
 import { timesheets } from './timesheets';
 import { verification } from './verification';
@@ -23,11 +25,13 @@ const parts: Capability[] = [
   accounts,
   me,
   verification,
+  reopening,
   hiring,
   postings,
   feed,
   moderation,
   chat,
+  reports,
   agreements,
   timesheets,
   billing,

@@ -6,6 +6,7 @@ import { saveProfile } from '../accounts/radiologists';
 import { clearSessionCookie } from '../accounts/sessionCookie';
 import { handle, type Capability } from '../platform/capability';
 import { readAccount } from '../views/account';
+import { readDeletionEffects } from '../views/deletionEffects';
 import { deleteAccount } from '../workflows/deleteAccount';
 import { joinAsRadiologist } from '../workflows/joinAsRadiologist';
 
@@ -41,6 +42,7 @@ export const me: Capability = {
       await saveFacility(ctx, actor.facilityId, body);
       return readAccount(ctx, actor.userId);
     }),
+    handle(meRoutes.readDeletionEffects, (ctx, { actor }) => readDeletionEffects(ctx, actor)),
     handle(
       meRoutes.deleteAccount,
       async (ctx, { actor, reply }) => {

@@ -17,7 +17,10 @@ export const platform: Capability = {
       if (rows.length === 0) throw new Problem(503, 'The database is read-only.');
       return { status: 'ok' as const };
     }),
-    handle(serviceRoutes.about, async (ctx) => ({ isDemo: ctx.settings.demo !== undefined })),
+    handle(serviceRoutes.about, async (ctx) => ({
+      isDemo: ctx.settings.demo !== undefined,
+      supportEmail: ctx.settings.supportEmail,
+    })),
   ],
   sweeps: [forgetOldReplies, forgetOldWindows, (ctx) => ctx.jobs.forgetFinished()],
 };

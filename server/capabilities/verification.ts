@@ -1,5 +1,5 @@
 import { packetRoutes, queueRoutes } from '@/types/verification';
-import { accountDeleted, profileChanged } from '../accounts/events';
+import { accountDeleted } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { refreshScreens } from '../platform/notify';
@@ -12,7 +12,7 @@ import { screenDuePackets, screenPacketsLater } from '../verification/exclusions
 import { setIdentityShare } from '../verification/identityShares';
 import { sweepLicences } from '../verification/licenceSweep';
 import { countQueue, listQueue, nextAfter, readReview } from '../verification/queue';
-import { erasePacket, reopenChecks } from '../verification/reactions';
+import { erasePacket } from '../verification/reactions';
 import { readPacket } from '../verification/readPacket';
 import { checkNpiLater, recheckNpi, retryRegistry } from '../verification/registry/checkNpi';
 import { addLicence, removeLicence, submitDocument } from '../verification/submissions';
@@ -67,7 +67,7 @@ export const verification: Capability = {
   ],
   jobs: [checkNpiLater, downloadListLater, screenPacketsLater, announceExclusion],
   sweeps: [sweepLicences, retryRegistry, downloadListWhenDue, screenDuePackets],
-  reactions: [onEvent(profileChanged, reopenChecks), onEvent(accountDeleted, erasePacket)],
+  reactions: [onEvent(accountDeleted, erasePacket)],
   fileAccess: {
     submittedDocument: async (_ctx, actor) => actor.role === 'operator',
     approvedDocument: mayReadApprovedDocument,

@@ -3,6 +3,7 @@ import { attachFile } from '../files/files';
 import type { Actor, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { findConversation, isParty } from './access';
+import { isReported } from './readReports';
 
 export async function attachToConversation(
   ctx: Context,
@@ -15,5 +16,6 @@ export async function attachToConversation(
 }
 
 export async function mayReadAttachments(ctx: Context, actor: Actor, id: string): Promise<boolean> {
+  if (actor.role === 'operator') return isReported(ctx, id);
   return isParty(actor) && (await findConversation(ctx, actor, id)).length > 0;
 }

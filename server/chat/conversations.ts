@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
 import { postings } from '../postings/tables';
-import { closedBecause, readableBy, withItsApplication } from './access';
+import { closedBecause, isBlocked, readableBy, withItsApplication } from './access';
 import { entryFor, readEntries } from './entries';
 import { conversations, readMarks, threadEntries } from './tables';
 import { unreadCountFor, withMarkOf } from './unread';
@@ -56,6 +56,7 @@ async function selectConversations(
       latestId,
       unreadCount: unreadCountFor(selection),
       closedBecause: closedBecause(selection),
+      hasBlocked: isBlocked(selection.role),
     })
     .from(conversations)
     .innerJoin(applications, withItsApplication)

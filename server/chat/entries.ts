@@ -2,7 +2,7 @@ import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-o
 import { deletedName } from '@/types/accounts';
 import type { Message, ThreadEntry } from '@/types/chat';
 import type { Page, PageQuery } from '@/types/contract';
-import type { Side } from '@/types/vocabulary';
+import type { Role } from '@/types/vocabulary';
 import { facilities, radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { fileInfoOf } from '../files/files';
@@ -52,7 +52,7 @@ export function readEntries(ctx: Context, ids: string[]): Promise<EntryRow[]> {
 }
 
 /** An entry as one side sees it. Names are looked up, not stored, so a deletion reaches them all. */
-export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
+export function entryFor(reader: Role, row: EntryRow): ThreadEntry {
   const { id, conversationId, sequence, sentAt, step, body, attachment } = row;
   if (step) return { kind: 'step', id, conversationId, sequence, sentAt, step };
   // A check constraint gives every message these three.
@@ -77,28 +77,40 @@ export function entryFor(reader: Side, row: EntryRow): ThreadEntry {
   };
 }
 
-type ThreadQuery = PageQuery & { onlyMessages?: boolean };
+export const isMessage = isNull(threadEntries.step);
 
-export async function listThread(
+/** Newest first. The caller has seen to it that the reader may read them. */
+export async function pageOfEntries(
   ctx: Context,
-  party: Party,
+  reader: Role,
   conversationId: string,
-  query: ThreadQuery,
+  query: PageQuery,
+  which?: SQL,
 ): Promise<Page<ThreadEntry>> {
-  await requireConversation(ctx, party, conversationId);
   const onPage = and(
     eq(threadEntries.conversationId, conversationId),
     // The cast lets a cursor beyond the column's range mean "from the newest".
     query.cursor ? sql`${threadEntries.sequence} < ${query.cursor}::bigint` : undefined,
-    query.onlyMessages ? isNull(threadEntries.step) : undefined,
+    which,
   );
   const rows = await selectEntries(ctx.db, onPage)
     .orderBy(desc(threadEntries.sequence))
     .limit(query.limit + 1);
   return toPage(
-    rows.map((row) => ({ ...entryFor(party.role, row), position: row.sequence })),
+    rows.map((row) => ({ ...entryFor(reader, row), position: row.sequence })),
     query,
   );
+}
+
+export async function listThread(
+  ctx: Context,
+  party: Party,
+  conversationId: string,
+  query: PageQuery,
+  which?: SQL,
+): Promise<Page<ThreadEntry>> {
+  await requireConversation(ctx, party, conversationId);
+  return pageOfEntries(ctx, party.role, conversationId, query, which);
 }
 
 export function listMessages(
@@ -107,6 +119,5 @@ export function listMessages(
   conversationId: string,
   query: PageQuery,
 ): Promise<Page<Message>> {
-  const page = listThread(ctx, party, conversationId, { ...query, onlyMessages: true });
-  return page as Promise<Page<Message>>;
+  return listThread(ctx, party, conversationId, query, isMessage) as Promise<Page<Message>>;
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { sides, type Side } from '@/types/vocabulary';
 import { facilities, radiologists } from '../accounts/tables';
 import { applications } from '../applications/tables';
@@ -6,7 +6,7 @@ import { before } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify, type Notice } from '../platform/notify';
 import { postings } from '../postings/tables';
-import { isShownToFacility, withItsApplication } from './access';
+import { isBlocked, isShownToFacility, withItsApplication } from './access';
 import { conversations } from './tables';
 
 /** Long enough for someone who has the thread open to read it, and so get no notice. */
@@ -52,7 +52,7 @@ async function tellSome(ctx: Context, side: Side): Promise<number> {
     .innerJoin(postings, eq(postings.id, applications.postingId))
     .innerJoin(facilities, eq(facilities.id, applications.facilityId))
     .innerJoin(radiologists, eq(radiologists.userId, applications.radiologistId))
-    .where(and(inArray(conversations.id, ids), isShownToFacility));
+    .where(and(inArray(conversations.id, ids), isShownToFacility, not(isBlocked())));
   await notify(
     ctx,
     ...rows.map(({ id, facilityId, userId, from, jobTitle }): Notice => ({

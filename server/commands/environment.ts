@@ -45,6 +45,16 @@ function neededWithBucket(name: string, what: string): z.core.$ZodCheck<Record<s
   });
 }
 
+const storeReviewSignIns = z
+  .string()
+  .toLowerCase()
+  .transform((list) => list.trim().split(/[\s,]+/))
+  .refine(
+    (pairs) => pairs.every((pair) => /^[^@:]+@[^@:]+:(?!(\d)\1{5}|123456)\d{6}$/.test(pair)),
+    'must list addresses, each with a colon and six random digits.',
+  )
+  .transform((pairs) => new Map(pairs.map((pair) => pair.split(':') as [string, string])));
+
 export const serveEnvironment = databaseEnvironment
   .extend({
     PUBLIC_URL: url(/^https?$/, 'the https:// address at which people reach the service')
@@ -98,6 +108,8 @@ export const serveEnvironment = databaseEnvironment
     EXCLUSION_LIST_URL: url(/^https?$/, 'an http(s) URL').default(
       'https://oig.hhs.gov/exclusions/downloadables/UPDATED.csv',
     ),
+    SUPPORT_EMAIL: z.email('must be an e-mail address.').optional(),
+    STORE_REVIEW_SIGN_INS: storeReviewSignIns.optional(),
     APPLE_APP_ID: z.string().optional(),
     ANDROID_PACKAGE: z.string().optional(),
     ANDROID_FINGERPRINTS: z
@@ -153,6 +165,8 @@ export function settingsFrom(env: ServeEnvironment): Settings {
       bankName: env.ACH_BANK_NAME,
       bankRouting: env.ACH_BANK_ROUTING,
     },
+    supportEmail: env.SUPPORT_EMAIL,
+    storeReviewCodes: env.STORE_REVIEW_SIGN_INS,
     phoneApps: {
       appleAppId: env.APPLE_APP_ID,
       androidPackage: env.ANDROID_PACKAGE,

@@ -13,6 +13,10 @@ export interface Settings {
   originator: { companyName: string; companyId: string; bankName: string; bankRouting: string };
   /** Ties the phone apps to this domain, for passkeys and links. */
   phoneApps: { appleAppId?: string; androidPackage?: string; androidFingerprints: string[] };
+  /** Shown in Account. */
+  supportEmail?: string;
+  /** By address: codes that never change, for an app store's reviewer, who cannot read mail. */
+  storeReviewCodes?: Map<string, string>;
   /** Present in the demo alone. */
   demo?: {
     signInCode: string;

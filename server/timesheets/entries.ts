@@ -3,6 +3,7 @@ import { chargeFor } from '@/helpers/rules/fees';
 import { entryTransitions, openStatuses, type EntryAction } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
+import { isExcluded } from '../agreements/agreements';
 import { agreements } from '../agreements/tables';
 import type { Operator, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
@@ -19,7 +20,7 @@ export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
 const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
 const viewColumns = {
   ...getTableColumns(timesheetEntries),
-  ...{ title, facilityName, radiologistName, rateCents, rateUnit },
+  ...{ title, facilityName, radiologistName, rateCents, rateUnit, isExcluded },
 };
 const withItsAgreement = eq(agreements.id, timesheetEntries.agreementId);
 

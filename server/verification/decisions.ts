@@ -4,15 +4,13 @@ import { formatItemName } from '@/helpers/wording/packets';
 import { readRadiologist } from '../accounts/radiologists';
 import { detachFiles } from '../files/files';
 import type { Context } from '../platform/context';
-import { changedMeanwhile, found, refused } from '../platform/problems';
+import { changedMeanwhile, refused } from '../platform/problems';
 import { clearHits, exclude } from './exclusions/outcomes';
 import {
   changeItem,
   holderOf,
   holdFile,
-  lockPacket,
   readItem,
-  readItems,
   rejected,
   verified,
   type Item,
@@ -20,7 +18,7 @@ import {
 } from './items';
 import { tellAboutPacket } from './notices';
 import { npiTaken, ownerOf } from './npiOwners';
-import { radiologistOf } from './queue';
+import { lockItem } from './queue';
 import { settlePacket } from './settlePacket';
 
 /** Locks the item's packet, and refuses unless the item is still as the operator saw it. */
@@ -30,11 +28,7 @@ async function takeUp(
   revision: number,
   verdict: Verdict,
 ): Promise<{ item: Item; packet: Packet }> {
-  const packet = await lockPacket(ctx, await radiologistOf(ctx, itemId));
-  const item = found(
-    (await readItems(ctx, packet.userId)).filter(({ id }) => id === itemId),
-    'item',
-  );
+  const { item, packet } = await lockItem(ctx, itemId);
   if (!item.queuedAt) throw changedMeanwhile('This item is no longer waiting for a decision.');
   if (item.revision !== revision)
     throw changedMeanwhile('This item changed while you were looking at it. Review it again.');
@@ -56,6 +50,7 @@ async function approveDocument(ctx: Context, item: Item, fileRef: string): Promi
     ...verified(ctx),
     fileRef,
     expiresOn,
+    outlastedName: false,
     submittedFileRef: null,
     submittedExpiresOn: null,
   });

@@ -5,3 +5,5 @@ export const radiologistExcluded: EventKind<{ userId: string }> = { name: 'radio
 
 /** Something in a packet changed, which may be its status or a licence. */
 export const packetSettled: EventKind<{ userId: string }> = { name: 'packet settled' };
+
+export const exclusionLifted: EventKind<{ userId: string }> = { name: 'exclusion lifted' };

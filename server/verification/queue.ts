@@ -1,5 +1,6 @@
-import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Page, PageQuery } from '@/types/contract';
+import type { Instant } from '@/types/fields';
 import type { FileInfo } from '@/types/files';
 import type { ItemKind } from '@/types/packets';
 import type { QueueEntry, Review } from '@/types/verification';
@@ -8,18 +9,38 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { toPage } from '../platform/paging';
 import { found } from '../platform/problems';
-import type { Item } from './items';
+import { lockPacket, type Item, type Packet } from './items';
 import { readPacket } from './readPacket';
 import { packets, verificationItems as items } from './tables';
 
 const isQueued = isNotNull(items.queuedAt);
 
-const cursorOf = ({ queuedAt, id }: Item): string => `${Date.parse(queuedAt ?? '')}_${id}`;
+const isListedByNpi = sql`${packets.exclusionHits} @> jsonb_build_array(jsonb_build_object('npi', ${radiologists.npi}))`;
+
+/**
+ * For items joined to their packets and profiles. The exclusion list's own verdicts, a match by NPI
+ * or no match at all, are nobody's decision.
+ */
+export const isReopenable = sql<boolean>`(${items.queuedAt} is null and ${items.checkedAt} is not null and case
+  when ${items.kind} = 'npi' then true
+  when ${items.kind} <> 'exclusion' then coalesce(${items.fileRef}, ${items.submittedFileRef}) is not null
+  when ${items.status} = 'rejected' then not ${isListedByNpi}
+  else cardinality(${packets.clearedRows}) > 0
+end)`;
+
+export function cursorOf(moment: Instant | null, id: string): string {
+  return `${Date.parse(moment ?? '')}_${id}`;
+}
+
+/** A pair to compare with a moment and an id. */
+export function asCursor(cursor: string): SQL {
+  const [time, id] = cursor.split('_');
+  return sql`(${new Date(Number(time)).toISOString()}::timestamptz, ${id}::uuid)`;
+}
 
 export async function listQueue(ctx: Context, query: PageQuery): Promise<Page<QueueEntry>> {
-  const [time, id] = query.cursor?.split('_') ?? [];
-  const isAfterCursor = id
-    ? sql`(${items.queuedAt}, ${items.id}) > (${new Date(Number(time)).toISOString()}::timestamptz, ${id}::uuid)`
+  const isAfterCursor = query.cursor
+    ? sql`(${items.queuedAt}, ${items.id}) > ${asCursor(query.cursor)}`
     : undefined;
   const rows = await ctx.db
     .select({ item: items, fullName: radiologists.fullName })
@@ -32,7 +53,7 @@ export async function listQueue(ctx: Context, query: PageQuery): Promise<Page<Qu
     rows.map(({ item, fullName }) => ({
       ...item,
       fullName,
-      position: cursorOf(item),
+      position: cursorOf(item.queuedAt, item.id),
     })),
     query,
   );
@@ -40,7 +61,7 @@ export async function listQueue(ctx: Context, query: PageQuery): Promise<Page<Qu
 
 /** Looks only ahead, so that an item that was passed over does not keep coming back. */
 export async function nextAfter(ctx: Context, item: Item): Promise<{ nextId: string | null }> {
-  const page = await listQueue(ctx, { limit: 1, cursor: cursorOf(item) });
+  const page = await listQueue(ctx, { limit: 1, cursor: cursorOf(item.queuedAt, item.id) });
   return { nextId: page.items[0]?.id ?? null };
 }
 
@@ -48,8 +69,20 @@ export async function countQueue(ctx: Context): Promise<number> {
   return only(await ctx.db.select({ waiting: count() }).from(items).where(isQueued)).waiting;
 }
 
-export async function radiologistOf(ctx: Context, itemId: string): Promise<string> {
+async function radiologistOf(ctx: Context, itemId: string): Promise<string> {
   return found(await ctx.db.select().from(items).where(eq(items.id, itemId)), 'item').userId;
+}
+
+/** Locks the item's packet, then reads the item as it stands under that lock. */
+export async function lockItem(
+  ctx: Context,
+  itemId: string,
+): Promise<{ item: Item; packet: Packet }> {
+  const packet = await lockPacket(ctx, await radiologistOf(ctx, itemId));
+  return {
+    packet,
+    item: found(await ctx.db.select().from(items).where(eq(items.id, itemId)), 'item'),
+  };
 }
 
 export function readReview(ctx: Context, itemId: string): Promise<Review> {
@@ -57,12 +90,19 @@ export function readReview(ctx: Context, itemId: string): Promise<Review> {
   return ctx.transaction(async () => {
     const userId = await radiologistOf(ctx, itemId);
     await ctx.db.select().from(packets).where(eq(packets.userId, userId)).for('share');
-    const { packet, ...person } = only(
+    const { packet, ...person } = found(
       await ctx.db
-        .select({ packet: packets, fullName: radiologists.fullName, npi: radiologists.npi })
-        .from(packets)
+        .select({
+          packet: packets,
+          fullName: radiologists.fullName,
+          npi: radiologists.npi,
+          canReopen: isReopenable,
+        })
+        .from(items)
+        .innerJoin(packets, eq(packets.userId, items.userId))
         .innerJoin(radiologists, eq(radiologists.userId, packets.userId))
-        .where(eq(packets.userId, userId)),
+        .where(eq(items.id, itemId)),
+      'item',
     );
     const all = (await readPacket(ctx, userId)).items;
     const usableFileOf = (wanted: ItemKind): FileInfo | null => {

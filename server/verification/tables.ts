@@ -72,6 +72,8 @@ export const verificationItems = pgTable(
     queuedAt: instant(),
     /** Rises whenever what the operator would judge changes. */
     revision: integer().notNull().default(0),
+    /** Approved in an earlier name, which the ID and the NPI had proved. */
+    outlastedName: boolean().notNull().default(false),
     /** The expiry date that the radiologist was last reminded of. */
     remindedOf: date(),
   },

@@ -45,6 +45,10 @@ export function useIsDemo(): boolean {
   return useAbout({}).data?.isDemo ?? false;
 }
 
+export function useSupportEmail(): string | undefined {
+  return useAbout({}).data?.supportEmail;
+}
+
 export function useStartSession(): (session: SignedIn) => Promise<void> {
   const dispatch = useAppDispatch();
   return async ({ token }) => {

@@ -19,6 +19,10 @@ export const useSignOutElsewhere = defineWrite(signInRoutes.signOutElsewhere, []
 export const useDeleteAccount = defineWrite(meRoutes.deleteAccount, []);
 export const useRemoveMember = defineWrite(teamRoutes.removeMember, []);
 
+export const useDeletionEffects = defineRead(meRoutes.readDeletionEffects, [
+  'account',
+  'agreements',
+]);
 export const useTeam = defineRead(teamRoutes.read, ['account']);
 export const useInvite = defineWrite(teamRoutes.invite, ['account']);
 export const useWithdrawInvitation = defineWrite(teamRoutes.withdrawInvitation, ['account']);

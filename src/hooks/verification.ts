@@ -1,3 +1,4 @@
+import { reopeningRoutes } from '@/types/reopening';
 import { packetRoutes, queueRoutes } from '@/types/verification';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
@@ -10,6 +11,7 @@ export const useSubmitDocument = defineWrite(packetRoutes.submit, packetAndItsUs
 export const useAddLicence = defineWrite(packetRoutes.addLicence, packetAndItsUses);
 export const useRemoveLicence = defineWrite(packetRoutes.removeLicence, packetAndItsUses);
 export const useRecheckNpi = defineWrite(packetRoutes.recheckNpi, packetAndItsUses);
+export const usePreviewProfile = defineWrite(reopeningRoutes.previewProfile, []);
 export const useIdentityShares = defineRead(packetRoutes.listShares, ['packet', 'agreements']);
 export const useSetIdentityShare = defineWrite(packetRoutes.setShare, ['packet']);
 
@@ -19,3 +21,5 @@ export const useQueue = defineList(queueRoutes.list, ['queue']);
 export const useReview = defineRead(queueRoutes.read, ['queue']);
 export const useApprove = defineWrite(queueRoutes.approve, ['queue']);
 export const useReject = defineWrite(queueRoutes.reject, ['queue']);
+export const useDecidedItems = defineList(reopeningRoutes.listDecided, ['queue']);
+export const useReopen = defineWrite(reopeningRoutes.reopen, ['queue']);

@@ -36,6 +36,8 @@ export const pageAddresses = {
   Payouts: '/payouts',
   Guarantee: '/agreements/:id/guarantee',
   Claims: '/cases/claims',
+  Reports: '/cases/reports',
+  Report: '/cases/reports/:id',
   Moderation: '/cases/moderation',
   Profile: '/account/profile',
   PayoutDetails: '/account/bank-details',

@@ -51,7 +51,12 @@ export const agreement = schedule.extend({
 });
 export type Agreement = z.infer<typeof agreement>;
 
-const agreementSummary = agreement.omit({ terms: true, clauses: true, consent: true });
+/** The radiologist matches the federal exclusion list now. Reads give it, and writes do not. */
+const standing = { isExcluded: z.boolean().optional() };
+
+const agreementSummary = agreement
+  .omit({ terms: true, clauses: true, consent: true })
+  .extend(standing);
 export type AgreementSummary = z.infer<typeof agreementSummary>;
 
 const missingName = 'Type your full name.';
@@ -83,6 +88,7 @@ export const agreementRoutes = {
     path: '/agreements/:id',
     summary: 'One agreement, for either of its sides',
     response: agreement.extend({
+      ...standing,
       /** The facility's day, which decides what work can be logged. */
       today: day,
     }),

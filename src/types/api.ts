@@ -22,6 +22,8 @@ export * as passkeys from './passkeys';
 export * as payouts from './payouts';
 export * as postingDrafts from './postingDrafts';
 export * as postings from './postings';
+export * as reopening from './reopening';
+export * as reports from './reports';
 export * as schedule from './schedule';
 export * as service from './service';
 export * as signIn from './signIn';

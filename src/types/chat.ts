@@ -47,6 +47,8 @@ export const conversation = z.object({
   unreadCount: z.int(),
   /** Why the caller can only read it, if so. */
   closedBecause: z.string().nullable(),
+  /** The caller's side has blocked the other, and can lift that. */
+  hasBlocked: z.boolean().default(false),
 });
 export type Conversation = z.infer<typeof conversation>;
 

@@ -28,6 +28,14 @@ export const account = z.object({
 });
 export type Account = z.infer<typeof account>;
 
+export const deletionEffects = z.object({
+  agreementsEnded: z.int(),
+  agreementsCancelled: z.int(),
+  isLastMember: z.boolean(),
+  isLastOperator: z.boolean(),
+});
+export type DeletionEffects = z.infer<typeof deletionEffects>;
+
 export const meRoutes = {
   read: route({
     method: 'GET',
@@ -84,10 +92,18 @@ export const meRoutes = {
     body: facilityDetails,
     response: account,
   }),
+  readDeletionEffects: route({
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'What deleting the account would do to others',
+    access: 'signedIn',
+    response: deletionEffects,
+  }),
   deleteAccount: route({
     method: 'DELETE',
     path: '/me',
-    summary: 'Deletes the account. Signed agreements, invoices and payouts are kept',
+    summary:
+      'Deletes the account and ends its agreements. Their records, invoices and payouts stay',
     access: 'signedIn',
     response: done,
   }),

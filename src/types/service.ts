@@ -19,8 +19,8 @@ export const serviceRoutes = {
   about: route({
     method: 'GET',
     path: '/about',
-    summary: 'Says whether this server is the demo',
+    summary: 'Says whether this server is the demo, and whom to ask for help',
     access: 'public',
-    response: z.object({ isDemo: z.boolean() }),
+    response: z.object({ isDemo: z.boolean(), supportEmail: z.string().optional() }),
   }),
 };

@@ -40,6 +40,8 @@ export const timesheetEntry = z.object({
   title: z.string(),
   facilityName: z.string(),
   radiologistName: z.string(),
+  /** The radiologist matches the federal exclusion list now. */
+  isExcluded: z.boolean().default(false),
   rateCents,
   rateUnit,
   workDate: day,

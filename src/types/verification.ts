@@ -5,7 +5,7 @@ import { fileInfo } from './files';
 import { exclusionRow, registryRecord } from './outsideRecords';
 import { itemKinds, itemStatuses, packetStatus } from './packets';
 
-const itemName = z.object({ id, kind: z.enum(itemKinds), licenceState: state.nullable() });
+export const itemName = z.object({ id, kind: z.enum(itemKinds), licenceState: state.nullable() });
 export type ItemName = z.infer<typeof itemName>;
 
 /** An item as facilities see it. `file` and `expiresOn` are what the operator approved. */
@@ -61,6 +61,8 @@ const review = ownItem.extend({
   selfieFile: fileInfo.nullable(),
   registryRecord: registryRecord.nullable(),
   exclusionHits: z.array(exclusionRow),
+  /** It holds a decision that the operator can take back. */
+  canReopen: z.boolean(),
 });
 export type Review = z.infer<typeof review>;
 
@@ -71,13 +73,13 @@ const submission = z.object({
 });
 export type Submission = z.infer<typeof submission>;
 
-const approval = z.object({ revision: z.int('Send the revision that you reviewed.') });
+export const approval = z.object({ revision: z.int('Send the revision that you reviewed.') });
 export const rejection = approval.extend({
   reason: line(500, 'Say what is wrong, so that they can put it right.'),
 });
 const decided = z.object({ nextId: id.nullable() });
 
-const queueQuery = pageQuery.extend({
+export const queueQuery = pageQuery.extend({
   cursor: z
     .string()
     .regex(/^\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, badCursor)

@@ -2,7 +2,7 @@ import type { ExclusionRow } from '@/types/outsideRecords';
 import type { Context } from '../../platform/context';
 import { announce } from '../../platform/events';
 import { onJob, type JobKind } from '../../platform/jobs';
-import { radiologistExcluded } from '../events';
+import { exclusionLifted, radiologistExcluded } from '../events';
 import { changeItem, changePacket, rejected, verified, type Item, type Packet } from '../items';
 import { tellAboutPacket } from '../notices';
 
@@ -32,9 +32,21 @@ export async function exclude(
   );
 }
 
-export async function clear(ctx: Context, { userId }: Packet, item: Item): Promise<void> {
+export async function clear(
+  ctx: Context,
+  { userId, isExcluded }: Packet,
+  item: Item,
+): Promise<void> {
   await changeItem(ctx, item, verified(ctx));
   await changePacket(ctx, userId, { isExcluded: false, exclusionHits: [] });
+  if (!isExcluded) return;
+  await announce(ctx, exclusionLifted, { userId });
+  await tellAboutPacket(
+    ctx,
+    userId,
+    'Your exclusion is lifted',
+    'The check no longer finds a match. Applications that were withdrawn can be sent again.',
+  );
 }
 
 /** The operator found that the rows are about someone else, so they are not raised again. */

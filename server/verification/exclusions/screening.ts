@@ -82,7 +82,9 @@ async function judge(ctx: Context, subject: Subject, candidates: ListEntry[]): P
     // What the operator confirmed stands, and what they are looking at stays as it is.
     const isAllRemaining = known.length > 0 && remaining.length === known.length;
     if (isAllRemaining && (item.status === 'rejected' || sameName.length === known.length)) return;
-    await changeItem(ctx, item, awaitingOperator(ctx, item));
+    // A check that was reopened keeps the reason for that.
+    const reason = item.status === 'pending' ? item.reason : null;
+    await changeItem(ctx, item, { ...awaitingOperator(ctx, item), reason });
     await changePacket(ctx, packet.userId, { exclusionHits: sameName });
     if (item.status === 'verified') {
       await tellAboutPacket(

@@ -11,6 +11,7 @@ import { Badge } from '../primitives/Badge';
 import { FactLine } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { ExclusionNotice } from './ExclusionNotice';
 
 interface Props {
   agreement: AgreementSummary;
@@ -46,6 +47,7 @@ export function AgreementHeading(props: Props): ReactNode {
         text={agreement[`${otherSide(reader)}Name`]}
       />
       <FactLine icon="calendar" text={`${typeLabels[agreement.type]} · ${dates}`} />
+      {agreement.status !== 'cancelled' && <ExclusionNotice about={agreement} />}
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { formatMoney, formatRate } from '@/helpers/format/money';
 import { formatWork } from '@/helpers/format/timesheets';
 import type { Day } from '@/types/fields';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
+import { ExclusionNotice } from '../agreements/ExclusionNotice';
 import { Badge } from '../primitives/Badge';
 import { Card } from '../primitives/Card';
 import { FactLine } from '../primitives/Fact';
@@ -43,6 +44,7 @@ export function EntryCard({ entry, today, context, children }: Props): ReactNode
         </Text>
       </Stack>
       {context ? <FactLine icon="user" text={context} /> : null}
+      {context ? <ExclusionNotice about={entry} /> : null}
       {note ? <FactLine icon="message-square" text={`Radiologist's note: ${note}`} /> : null}
       {status === 'disputed' ? (
         <Notice tone="warning" message={`Facility's reason: ${disputeReason}`} />

@@ -66,6 +66,12 @@ export function formatOwnItemDetail(item: OwnItem): string {
     : `Sent ${formatShortDay(dayAt(item.queuedAt))}. A reviewer will check it.`;
 }
 
+/** What the operator wrote, if anything. */
+export function formatItemReason(item: OwnItem): string | null {
+  if (!item.reason || item.status === 'rejected') return item.reason;
+  return `${isApproved(item) ? 'The new file was rejected' : 'Reopened'}: ${item.reason}`;
+}
+
 /** The line under an item in the facility's view. */
 export function formatPacketItemDetail(item: PacketItem): string {
   const isWithheld = identityKinds.includes(item.kind) && isApproved(item) && !item.file;

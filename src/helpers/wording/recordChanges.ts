@@ -3,6 +3,7 @@ import type { BankSummary, ShownBankFile } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
+import type { ShownReport } from '@/types/reports';
 import type { ShownEntry } from '@/types/timesheets';
 import type { ShownItem } from '@/types/verification';
 import { formatShortDay } from '../format/dates';
@@ -74,3 +75,8 @@ export const advertChanges: Changes<ShownAdvert> = (was, now) => [
   ...headingChanges(was, now),
   ...(was.descriptionText === now.descriptionText ? [] : ['Its description was edited']),
 ];
+
+export const reportChanges = changesIn<ShownReport>({ Report: ({ status }) => status });
+
+export const reviewChanges: Changes<{ revision: number }> = (was, now) =>
+  was.revision === now.revision ? [] : ['A new document or result has come in'];

@@ -19,6 +19,7 @@ import { useSignOutElsewhere } from '@/hooks/settings';
 import type { Destination } from '@/types/addresses';
 import { DemoClock } from '../billing/DemoClock';
 import { SignOutButton } from './SignOutButton';
+import { SupportRow } from './SupportRow';
 
 function LinkRow({
   to,
@@ -116,6 +117,7 @@ export default function AccountScreen(): ReactNode {
           )}
           <LinkRow to={['Passkeys']} icon="key" title="Passkeys" />
           <OtherDevicesRow />
+          <SupportRow />
           <ListRow icon="lock" title="Privacy" onPress={openPrivacyPage} />
           <LinkRow to={['DeleteAccount']} icon="trash-2" title="Delete account" />
         </Card>

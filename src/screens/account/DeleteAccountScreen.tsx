@@ -3,19 +3,24 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Fact } from '@/components/primitives/Fact';
 import { Notice } from '@/components/primitives/Notice';
-import { Screen } from '@/components/primitives/Screen';
+import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
+import { deletionWarnings } from '@/helpers/wording/deletion';
 import { useAccount } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
-import { useTeam } from '@/hooks/settings';
+import { useDeletionEffects } from '@/hooks/settings';
 import { deletedName } from '@/types/accounts';
 import { useAskToDelete } from './useAskToDelete';
 
 export default function DeleteAccountScreen(): ReactNode {
   const go = useGo();
   const { facility, radiologist } = useAccount();
-  const isLastMember = useTeam(facility && {}).data?.members.length === 1;
-  const askToDelete = useAskToDelete();
+  const remote = useDeletionEffects({});
+  const askToDelete = useAskToDelete(remote.data);
+  if (!remote.data)
+    return <PendingScreen title="Delete account" onBack={go.back} remote={remote} />;
+  const warnings = deletionWarnings(remote.data);
+  const { isLastMember } = remote.data;
   return (
     <Screen
       title="Delete account"
@@ -25,13 +30,9 @@ export default function DeleteAccountScreen(): ReactNode {
         <Button kind="danger" label="Delete my account" needsConnection onPress={askToDelete} />
       }
     >
-      <Notice
-        tone="warning"
-        message={
-          isLastMember &&
-          `You are the last member of ${facility?.name}. Its postings close and its offers are withdrawn. Its invoices are still due. If it ever hired, its billing contact, ${facility?.billingEmail}, is kept for them.`
-        }
-      />
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
       <Section title="Deleted at once">
         <Card>
           <Fact icon="mail" text="Your e-mail address and passkeys" />
@@ -54,7 +55,22 @@ export default function DeleteAccountScreen(): ReactNode {
       <Section title="Kept">
         <Card>
           {(radiologist ?? facility) && (
-            <Fact icon="edit-3" text="Signed agreements and billing records" />
+            <Fact
+              icon="edit-3"
+              text="Records of signed agreements and billing"
+              detail={
+                radiologist || isLastMember
+                  ? 'The agreements themselves end.'
+                  : "Your team's agreements go on."
+              }
+            />
+          )}
+          {facility && isLastMember && (
+            <Fact
+              icon="mail"
+              text={`The billing contact, ${facility.billingEmail}`}
+              detail="Only if the facility ever hired, for its invoices."
+            />
           )}
           {radiologist && (
             <Fact

@@ -10,10 +10,12 @@ import { ListRow } from '@/components/primitives/ListRow';
 import { Screen } from '@/components/primitives/Screen';
 import { stateNames } from '@/helpers/format/stateNames';
 import { profileForm } from '@/helpers/rules/accountForms';
+import { formatItemName } from '@/helpers/wording/packets';
 import { useAccount, useFacility } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useGo } from '@/hooks/navigation';
 import { useSaveFacility, useSaveRadiologist } from '@/hooks/settings';
+import { usePreviewProfile } from '@/hooks/verification';
 import {
   facilityDetails,
   type FacilityDetails,
@@ -66,18 +68,21 @@ function OwnProfile({
   const go = useGo();
   const { confirm } = useFeedback();
   const saveRadiologist = useSaveRadiologist();
+  const previewProfile = usePreviewProfile();
   const form = useForm<RadiologistProfile>({
     resolver: zodResolver(profileForm),
     defaultValues: { fullName, npi, subspecialties },
   });
 
   async function save(body: RadiologistProfile): Promise<Outcome<unknown> | undefined> {
+    const preview = await previewProfile({ body });
+    if (preview.error) return preview;
+    const names = preview.data.reopens.map(formatItemName);
     const isMeant =
-      (body.fullName === fullName && body.npi === npi) ||
+      names.length === 0 ||
       (await confirm({
         title: 'Reopen your checks?',
-        message:
-          'A new name or NPI reopens the checks that rest on it. You cannot apply for jobs until they are verified again.',
+        message: `These are checked again: ${names.join(', ')}. You cannot apply for jobs until they are verified.`,
         confirmLabel: 'Save and reopen',
       }));
     return isMeant ? saveRadiologist({ body }) : undefined;

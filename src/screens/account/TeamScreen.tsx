@@ -23,10 +23,17 @@ export default function TeamScreen(): ReactNode {
   const withdraw = useWithdrawInvitation();
   const forgetSession = useForgetSession();
 
+  function handOverNote(email: string): string {
+    const successor = team.data?.members.find((member) => member.email !== email);
+    return email === facility.billingEmail && successor
+      ? ` Invoices go to ${successor.email} in place of ${email}.`
+      : '';
+  }
+
   async function remove(id: string, email: string): Promise<void> {
     const isSure = await confirm({
       title: 'Remove this member?',
-      message: `${email} loses access at once. Invitations that they sent are withdrawn.`,
+      message: `${email} loses access at once. Invitations that they sent are withdrawn.${handOverNote(email)}`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -38,7 +45,7 @@ export default function TeamScreen(): ReactNode {
   async function leave(): Promise<void> {
     const isSure = await confirm({
       title: 'Leave this team?',
-      message: `You are signed out, and need a new invitation to return to ${facility.name}.`,
+      message: `You are signed out, and need a new invitation to return to ${facility.name}.${handOverNote(user.email)}`,
       confirmLabel: 'Leave',
       isDestructive: true,
     });

@@ -1,6 +1,12 @@
 /** The operator's screens that the Cases tab leads to, and whose counts its badge adds up. */
 export const caseKinds = [
   {
+    name: 'Reports',
+    icon: 'flag',
+    title: 'Reports',
+    detail: 'Conversations that one side reported',
+  },
+  {
     name: 'OverdueTimesheets',
     icon: 'clock',
     title: 'Overdue timesheets',

@@ -8,6 +8,7 @@ import { makeStyles } from '@/components/theme/useTheme';
 import { useConversation, useThread } from '@/hooks/chat';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { Composer } from './Composer';
+import { ReportOrBlock, UnblockButton } from './ReportOrBlock';
 import { Thread } from './Thread';
 
 export default function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
@@ -20,15 +21,18 @@ export default function ConversationScreen({ route }: ScreenProps<'Conversation'
   if (!conversation.data)
     return <PendingScreen title="Conversation" onBack={go.back} remote={conversation} />;
 
-  const { withName, jobTitle, applicationId, closedBecause } = conversation.data;
+  const { withName, jobTitle, applicationId, closedBecause, hasBlocked } = conversation.data;
   const openApplication = (): void => go.to('Application', { id: applicationId });
   return (
     <ScreenFrame
       title={withName}
       onBack={go.back}
+      actions={<ReportOrBlock key={id} conversation={conversation.data} />}
       footer={
         closedBecause ? (
-          <Notice icon="lock" message={closedBecause} />
+          <Notice icon="lock" message={closedBecause}>
+            {hasBlocked && <UnblockButton conversation={conversation.data} />}
+          </Notice>
         ) : (
           <Composer conversationId={id} />
         )

@@ -26,7 +26,7 @@ function isFollowedUp(message: Message, newer: ThreadEntry | undefined): boolean
   );
 }
 
-function attachmentOf({ attachment, body }: Message): ReactNode {
+export function attachmentOf({ attachment, body }: Message): ReactNode {
   if (attachment)
     return (
       <View style={styles.file}>

@@ -12,6 +12,7 @@ import { moderationScreens } from '../moderation/screens';
 import { notificationScreens } from '../notifications/screens';
 import { payoutScreens } from '../payouts/screens';
 import { postingScreens } from '../postings/screens';
+import { reportScreens } from '../reports/screens';
 import type { ScreenEntry } from '../screenEntry';
 import { timesheetScreens } from '../timesheets/screens';
 import { verificationScreens } from '../verification/screens';
@@ -28,6 +29,7 @@ const allScreens = [
   payoutScreens,
   guaranteeScreens,
   moderationScreens,
+  reportScreens,
   fileScreens,
   caseScreens,
   notificationScreens,

@@ -6,6 +6,7 @@ import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
 import { feePercent } from '@/helpers/rules/fees';
 import { chargeForEntries, entryTransitions } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
+import { formatExclusion } from '@/helpers/wording/exclusion';
 import type { SubjectSheet } from '@/hooks/sheet';
 import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
 import { withReason, maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
@@ -13,7 +14,7 @@ import { ReasonSheet } from '../reasons/ReasonSheet';
 
 function consequenceOf(entries: TimesheetEntry[]): string {
   const { workCents, feeCents } = chargeForEntries(entries);
-  return `${formatMoney(workCents)} of work goes on your invoice, plus the ${feePercent}% fee of ${formatMoney(feeCents)}. This cannot be undone.`;
+  return `${formatExclusion(entries)} ${formatMoney(workCents)} of work goes on your invoice, plus the ${feePercent}% fee of ${formatMoney(feeCents)}. This cannot be undone.`.trim();
 }
 
 export function ReviewButtons({

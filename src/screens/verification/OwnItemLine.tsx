@@ -6,8 +6,13 @@ import { Row } from '@/components/primitives/Stack';
 import { space } from '@/components/theme/tokens';
 import { ItemLine } from '@/components/verification/ItemLine';
 import { expiresSoon } from '@/helpers/rules/licences';
-import { isApproved, takesFile } from '@/helpers/rules/packets';
-import { formatItemName, formatOwnItemDetail, formatSendAction } from '@/helpers/wording/packets';
+import { takesFile } from '@/helpers/rules/packets';
+import {
+  formatItemName,
+  formatItemReason,
+  formatOwnItemDetail,
+  formatSendAction,
+} from '@/helpers/wording/packets';
 import { useNow } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useSheet } from '@/hooks/sheet';
@@ -72,7 +77,7 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
   const go = useGo();
   const now = useNow();
   const sending = useSheet<true>();
-  const { licenceState: state, expiresOn, reason } = item;
+  const { licenceState: state, expiresOn } = item;
   const name = formatItemName(item);
   const action = formatSendAction(item);
   const file = item.submittedFile ?? item.file;
@@ -85,8 +90,8 @@ export function OwnItemLine({ item, canRemove }: { item: OwnItem; canRemove: boo
   return (
     <ItemLine item={item} detail={formatOwnItemDetail(item)}>
       <Notice
-        tone="danger"
-        message={reason && (isApproved(item) ? `The new file was rejected: ${reason}` : reason)}
+        tone={item.status === 'pending' ? 'warning' : 'danger'}
+        message={formatItemReason(item)}
       />
       <Notice tone="warning" message={isRunningOut && 'Expires soon. Send the renewed licence.'} />
       {(takesFile(item) || file || isLookupRejected) && (

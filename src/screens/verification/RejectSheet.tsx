@@ -7,7 +7,7 @@ import { ReasonSheet } from '../reasons/ReasonSheet';
 
 const exclusionWording = {
   message:
-    'This withdraws their applications and tells facilities with a live agreement. It stands for as long as the row is on the list.',
+    'This withdraws their applications and tells facilities with a live agreement. It stands while the row is on the list, unless it is reopened under Decided.',
   suggestion: 'Your name and birth date are on the OIG exclusion list.',
 };
 

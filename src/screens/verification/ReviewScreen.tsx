@@ -10,8 +10,9 @@ import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { useIsWide } from '@/components/theme/useTheme';
 import { formatShortDay } from '@/helpers/format/dates';
-import { needsIdFor, type Verdict } from '@/helpers/rules/packets';
-import { formatItemName } from '@/helpers/wording/packets';
+import { isApproved, needsIdFor, type Verdict } from '@/helpers/rules/packets';
+import { formatItemName, formatItemReason, itemStatusLabels } from '@/helpers/wording/packets';
+import { reviewChanges } from '@/helpers/wording/recordChanges';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useSeen } from '@/hooks/seen';
 import { useSheet } from '@/hooks/sheet';
@@ -20,6 +21,7 @@ import type { ItemKind } from '@/types/packets';
 import type { Review } from '@/types/verification';
 import { Evidence } from './Evidence';
 import { RejectSheet } from './RejectSheet';
+import { ReopenDecision } from './ReopenDecision';
 
 const whatToCheck: Record<ItemKind, string> = {
   id: 'Approve if it is a current government ID in the name on the profile and in the registry.',
@@ -37,9 +39,7 @@ function Decision({ review }: { review: Review }): ReactNode {
   const go = useGo();
   const approve = useApprove();
   const { report } = useFeedback();
-  const seen = useSeen(review, (was, now) =>
-    was.revision === now.revision ? [] : ['A new document or result has come in'],
-  );
+  const seen = useSeen(review, reviewChanges);
   const { revision } = seen.record;
   const rejecting = useSheet<true>();
   const lacksId = (verdict: Verdict): boolean => needsIdFor(review.kind, verdict) && !review.idFile;
@@ -87,21 +87,37 @@ function Decision({ review }: { review: Review }): ReactNode {
   );
 }
 
+/** A replacement that was rejected is not what the approval rests on. */
+function whatStands(review: Review): Review {
+  return isApproved(review) && !review.queuedAt
+    ? { ...review, submittedFile: null, submittedExpiresOn: null }
+    : review;
+}
+
 function Subject({ review }: { review: Review }): ReactNode {
-  const { expiresOn, submittedExpiresOn } = review;
+  const { expiresOn, submittedExpiresOn, queuedAt, status } = review;
+  const lastDay = submittedExpiresOn ?? expiresOn;
   return (
     <Card>
       <Fact icon="user" text={review.fullName} detail={`NPI ${review.npi}`} />
-      {submittedExpiresOn && (
+      {lastDay && (
         <Fact
           icon="calendar"
-          text={`Expires ${formatShortDay(submittedExpiresOn)}`}
-          detail={expiresOn && `Renews the licence to ${formatShortDay(expiresOn)}`}
+          text={`Expires ${formatShortDay(lastDay)}`}
+          detail={
+            submittedExpiresOn &&
+            expiresOn &&
+            `Replaces the licence on file, whose last day is ${formatShortDay(expiresOn)}`
+          }
         />
       )}
-      <Text variant="small" color="muted">
-        {whatToCheck[review.kind]}
-      </Text>
+      {!queuedAt && <Fact icon="shield" text={itemStatusLabels[status]} />}
+      <Notice tone="warning" message={formatItemReason(review)} />
+      {queuedAt && (
+        <Text variant="small" color="muted">
+          {whatToCheck[review.kind]}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -110,7 +126,7 @@ export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNod
   const go = useGo();
   const remote = useReview({ params: { id: route.params.id } });
   const isWide = useIsWide();
-  const review = remote.data;
+  const review = remote.data && whatStands(remote.data);
   if (!review) return <PendingScreen title="Review" onBack={go.back} remote={remote} />;
   return (
     <Screen
@@ -118,7 +134,13 @@ export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNod
       onBack={go.back}
       onRefresh={remote.refresh}
       aside={isWide && <Subject review={review} />}
-      footer={<Decision key={review.id} review={review} />}
+      footer={
+        review.canReopen ? (
+          <ReopenDecision key={review.id} review={review} />
+        ) : (
+          <Decision key={review.id} review={review} />
+        )
+      }
     >
       {!isWide && <Subject review={review} />}
       <Evidence review={review} />
