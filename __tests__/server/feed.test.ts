@@ -78,7 +78,7 @@ test("a job leaves at its facility's midnight, before any sweep has closed it", 
   const endOn = (job, day) =>
     server.ctx.db
       .update(postings)
-      .set({ startOn: plusDays(dayAt(job.createdAt), -9), endOn: day })
+      .set({ startOn: plusDays(dayAt(job.createdAt), -9), endOn: day, lastOpenDay: day })
       .where(eq(postings.id, job.id));
   await endOn(lastDay, today);
   for (const job of ended) await endOn(job, plusDays(today, -1));

@@ -8,6 +8,7 @@ import { isWorkDay } from '@/helpers/rules/schedule';
 import { jobTypes, rateUnits, subspecialties } from '@/types/vocabulary';
 import { facilities, radiologists } from '../../server/accounts/tables';
 import { seedBulkPostings } from '../../server/demo/seed/bulkPostings';
+import { storedCover } from '../../server/postings/storedCover';
 import { postings } from '../../server/postings/tables';
 import { walkLength } from '../../server/views/feed/statements';
 import { postJob } from '../support/hiring';
@@ -25,9 +26,21 @@ beforeAll(async () => {
   const all = await ctx.db.select().from(facilities);
   const otherFacilities = all.map((details) => ({ facilityId: details.id, details }));
   await seedBulkPostings({ ctx, postingCount } as any, { otherFacilities } as any);
-  await ctx.db.execute(sql`
-    update postings set days = array[start_on, end_on], weekdays = null
-    where publish_order % 7 = 0 and end_on > start_on`);
+  for (const job of await openJobs()) {
+    if (job.publishOrder! % 7 !== 0 || !job.endOn || job.endOn === job.startOn) continue;
+    const singles = {
+      days: [job.startOn, job.endOn],
+      weekdays: null,
+      unneeded: job.publishOrder! % 2 ? [job.startOn] : [],
+    };
+    await ctx.db
+      .update(postings)
+      .set({ ...singles, ...storedCover({ ...job, ...singles }, []) })
+      .where(eq(postings.id, job.id));
+  }
+  await ctx.db.execute(
+    sql`update postings set other_states = '{TX,WY}' where publish_order % 5 = 0 and work_mode = 'remote'`,
+  );
   await ctx.db.execute(sql`update postings set shift_hours = null where publish_order % 9 = 0`);
   await ctx.db.execute(sql`vacuum analyze postings`);
   jobs = await openJobs();
@@ -42,16 +55,18 @@ function paysEnough(job, { rateUnit, minRateCents = 0 }) {
 
 /** The feed, done the plain way. */
 function model(all, own, { type, state, licensed, remote, rate, dates }: any) {
-  const states = [...(state ?? []), ...(licensed ? ['CA', 'TX'] : [])];
+  const isInPlace = (states) =>
+    states.some((one) => state?.includes(one)) ||
+    (licensed && states.every((one) => ['CA', 'TX'].includes(one)));
   const free = Array.from({ length: dates?.length ?? 0 }, (_, at) => inDays(dates.start + at));
   return all
     .filter(
       (job) =>
         (!type || type.includes(job.type)) &&
-        (states.length === 0 || states.includes(job.state)) &&
+        ((!state && !licensed) || isInPlace([job.state, ...job.otherStates])) &&
         (!remote || job.workMode === 'remote') &&
         (!rate || paysEnough(job, rate)) &&
-        (!dates || free.some((day) => isWorkDay(job, day))),
+        (!dates || free.some((day) => isWorkDay(job, day) && !job.takenDays.includes(day))),
     )
     .map((job) => ({ ...job, tier: tierOf(job, own) }))
     .sort((a, b) => b.tier - a.tier || b.publishOrder - a.publishOrder);
@@ -106,7 +121,7 @@ test("the app's own test of a new job passes just the jobs that the feed would l
     fc.property(fewFilters, (filters) => {
       const asked = readFilters(Object.fromEntries(queryOf(filters)));
       const some = jobs.slice(0, 400);
-      const passing = some.filter((job) => passesFilters(job, asked, ['CA', 'TX']));
+      const passing = some.filter((job) => passesFilters(job, asked, ['CA', 'TX'], inDays(0)));
       expect(idsOf(passing)).toEqual(idsOf(model(some, [], filters)));
     }),
   );

@@ -208,7 +208,10 @@ test('a cancelled free placement adds no opening to a repost that cannot use it'
     rateCents: 30_000,
   });
   await facility.post(`/agreements/${cancelled.id}/cancel`);
-  expect((await facility.get(`/postings/${reposted.id}`)).openings).toBe(1);
+  expect(await facility.get(`/postings/${reposted.id}`)).toMatchObject({
+    openings: reposted.openings,
+    openingsTaken: 0,
+  });
 });
 
 test("a free placement's own replacement is never given up for a credit of nothing", async () => {

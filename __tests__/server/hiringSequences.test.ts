@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { jobsByType, offerBody, postJob, skipDays, dayFromNow } from '../support/hiring';
+import { dayFromNow, jobsByType, offerBody, postJob, skipDays } from '../support/hiring';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
@@ -69,7 +69,7 @@ class Model {
   }
 
   close() {
-    if (this.posting !== 'open') return false;
+    if (this.posting === 'closed') return false;
     this.posting = 'closed';
     this.candidates.forEach((one) => this.withdrawOffer(one));
     return true;

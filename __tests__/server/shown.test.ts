@@ -57,6 +57,7 @@ const needNoShown = {
     'POST /agreements/:id/sign',
     'POST /agreements/:id/cancel',
     'POST /agreements/:id/end',
+    'POST /agreements/:id/reopen',
     'POST /agreements/:id/timesheet-entries',
     'POST /agreements/:id/guarantee-claims',
     'POST /guarantee-claims/:id/ask-for-credit',

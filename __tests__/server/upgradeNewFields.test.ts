@@ -11,6 +11,8 @@ const server = useUpgradedServer(release, (databaseUrl) =>
     databaseUrl,
     `update posting_drafts set form = (form - 'pacs' - 'callDuty' - 'modalities') #- '{schedule,days}';
     update agreements set clauses = clauses #- '{0,heading}';
+    update packets set registry_record = registry_record - 'specialties',
+      exclusion_hits = exclusion_hits #- '{0,bornOn}';
     update idempotency_records set reply = reply::jsonb - 'termsVersion' - 'pacs';
     update pgboss.job set data = data #- '{data,notice,address}' #- '{data,body}';`,
   ),
@@ -31,9 +33,15 @@ test('drafts are listed and read, and an app that lacks the fields can still sav
   expect((await valley.get(path)).form).toEqual({ ...form, rate: '$13' });
 });
 
-test('an agreement is read', async () => {
-  const { dana } = server.people;
+test('agreements and the records of registries are read', async () => {
+  const { dana, operator } = server.people;
   expect((await dana.get(`/agreements/${release.scene.ids.hourly}`)).clauses[0].heading).toBe('');
+
+  const { reads } = release.replies();
+  const reviews = reads.filter(({ path }) => path.startsWith('/verification-items/'));
+  const now = JSON.stringify(await Promise.all(reviews.map(({ path }) => operator.get(path))));
+  expect(now).toContain('"specialties":[]');
+  expect(now).toContain('"bornOn":null');
 });
 
 test('a stored reply is given again, with no number made up for it', async () => {

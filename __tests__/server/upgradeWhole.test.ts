@@ -11,7 +11,10 @@ import { useUpgradedServer } from '../upgrade/upgradedServer';
  * Each `table` or `table.column` that a migration moves or rewrites on purpose, with where its
  * data now is. The replies below still have to show that data.
  */
-const reshaped: Record<string, string> = {};
+const reshaped: Record<string, string> = {
+  'postings.last_day': 'It only repeated end_on, for the feed.',
+  'offers.leftover_posting_id': "The days that were posted again are their posting's `unneeded`.",
+};
 
 async function everyRow(databaseUrl: string) {
   const tables = await query(
@@ -76,6 +79,8 @@ describe.each(storedReleases)('what $version stored', (release) => {
       const sha256 = Buffer.isBuffer(body) && createHash('sha256').update(body).digest('hex');
       // The account comes with the time of the reply.
       delete before.body?.now;
+      // It went with its route, as the changelog says.
+      delete before.body?.leftover;
       const at = `${who}: GET ${path}`;
       lost.push(...(status === 200 ? losses(before, { body, sha256 }, at) : [`${at}: ${status}`]));
     }

@@ -45,9 +45,10 @@ export async function postJob(facility: Client, changes = {}) {
   return facility.post('/postings', await jobBody(facility, changes));
 }
 
-export function applyTo(radiologist: Client, posting) {
+export function applyTo(radiologist: Client, posting, chosenDays = {}) {
   return radiologist.post(`/postings/${posting.id}/applications`, {
     termsVersion: posting.termsVersion,
+    ...chosenDays,
   });
 }
 

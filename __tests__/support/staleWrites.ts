@@ -223,21 +223,6 @@ export const staleWrites: Record<string, Scene> = {
   'POST /offers/:id/accept': offerMet('radiologist', 'moving'),
   'POST /offers/:id/decline': offerMet('radiologist', 'revising'),
   'POST /offers/:id/withdraw': offerMet('facility', 'declining'),
-  async 'POST /offers/:id/leftover-days'({ facility, radiologist }) {
-    const posting = await postJob(facility, { openings: 2 });
-    const application = await applyTo(radiologist, posting);
-    const { id } = await offerTo(facility, application, { endOn: posting.startOn });
-    await radiologist.post(`/offers/${id}/accept`);
-    return {
-      caller: facility,
-      id,
-      read: () => facility.get(`/applications/${application.id}`),
-      change: () =>
-        facility.patch(`/postings/${posting.id}`, { endOn: plusDays(posting.endOn, 9) }),
-      says: /Posted dates: now .*, was /,
-    };
-  },
-
   'POST /timesheet-entries/:id/confirm': entryMet('facility', 'disputing'),
   'POST /timesheet-entries/:id/dispute': withBody(entryMet('facility', 'correcting'), reason),
   'POST /timesheet-entries/:id/decision': withBody(entryMet('operator', 'correcting'), () => ({

@@ -6,6 +6,7 @@ import {
   consentWording,
   type AgreedTerms,
 } from '@/helpers/wording/agreementWording';
+import { agreedPlace } from '@/types/agreements';
 import type { Side, TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { isShownToFacilities } from '../applications/visibility';
@@ -32,10 +33,10 @@ export function isNotOver(ctx: Context): SQL | undefined {
 }
 
 export function wordingOf(
-  terms: Omit<AgreedTerms, 'state' | 'modalities'>,
-  { state, modalities }: PostingRow,
+  terms: Omit<AgreedTerms, 'modalities'>,
+  { modalities }: PostingRow,
 ): Pick<AgreementRow, 'clauses' | 'termsHash'> {
-  const clauses = agreementClauses({ ...terms, state, modalities });
+  const clauses = agreementClauses({ ...terms, modalities });
   return { clauses, termsHash: sha256(clausesAsText(clauses)) };
 }
 
@@ -55,6 +56,7 @@ export async function createAgreement(
     feeCents: offer.feeCents,
     shiftHours: posting.shiftHours,
     ...scheduleOf(offer),
+    ...agreedPlace.parse(posting),
     expectedQuantity: offer.expectedQuantity,
     terms: offer.terms,
   };

@@ -5,7 +5,7 @@ import type { DeletedAccount } from '../accounts/events';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { markClosed } from '../postings/postingLife';
-import { lockPosting } from '../postings/readPosting';
+import { lockLatestOf } from '../postings/readPosting';
 import { lockAgreement, updateAgreement, wordingOf, type LockedAgreement } from './agreements';
 import { cancelAgreement, endAgreement } from './closeAgreement';
 import { noticeAbout } from './notices';
@@ -53,10 +53,9 @@ async function closeForFacility(
 ): Promise<void> {
   const by = { role: 'facility', userId } as const;
   if (locked.agreement.status === 'signed') await endAgreement(ctx, locked, by);
-  if (locked.agreement.status !== 'awaitingSignatures') return;
-  await cancelAgreement(ctx, locked, by);
-  // The returned opening reopens a filled posting, which no one is left to answer.
-  const posting = await lockPosting(ctx, locked.posting.id);
+  if (locked.agreement.status === 'awaitingSignatures') await cancelAgreement(ctx, locked, by);
+  // The returned days reopen a filled posting, which no one is left to answer.
+  const posting = await lockLatestOf(ctx, locked.posting);
   if (posting.status === 'open') await markClosed(ctx, posting);
 }
 

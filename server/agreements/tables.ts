@@ -1,11 +1,21 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import { check, date, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { agreement, type AgreementStatus } from '@/types/agreements';
-import type { Side, JobType, RateUnit } from '@/types/vocabulary';
+import type { JobType, RateUnit, Side } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { offers } from '../offers/tables';
-import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import { instant, placeColumns, position, primaryId, scheduleColumns } from '../platform/columns';
 import { storedJson } from '../platform/storedJson';
 import { postings } from '../postings/tables';
 
@@ -51,6 +61,7 @@ export const agreements = pgTable(
     feeCents: integer().notNull(),
     shiftHours: numeric({ mode: 'number' }),
     ...scheduleColumns(),
+    ...placeColumns(),
     expectedQuantity: numeric({ mode: 'number' }),
     terms: text().notNull(),
     clauses: storedJson(agreement.shape.clauses).notNull(),
@@ -68,12 +79,14 @@ export const agreements = pgTable(
     closedOn: date(),
     closedBy: text().$type<Side>(),
     closeReason: text(),
+    isReleased: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
     index('agreements_by_facility').on(table.facilityId, placeInList(table, 'facility')),
     index().on(table.radiologistId, table.position),
     index().on(table.applicationId),
+    index().on(table.postingId),
     index('agreements_to_remind')
       .on(table.remindAt)
       .where(sql`${table.remindAt} is not null`),

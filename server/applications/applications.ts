@@ -1,7 +1,12 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { applicationTransitions, type ApplicationAction } from '@/helpers/rules/hiringStates';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  applicationTransitions,
+  returnsToHire,
+  type ApplicationAction,
+} from '@/helpers/rules/hiringStates';
 import { allows } from '@/helpers/rules/transitions';
 import type { ApplicationStatus } from '@/types/applications';
+import type { ChosenDays } from '@/types/schedule';
 import type { Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, found } from '../platform/problems';
@@ -12,15 +17,15 @@ import { isSeenBy } from './visibility';
 
 export type ApplicationRow = typeof applications.$inferSelect;
 
-/** Makes the radiologist's one application to a posting, or renews the one that they withdrew. */
+/** Makes the radiologist's one application to a posting, or renews one that they withdrew or were hired through. */
 export async function createApplication(
   ctx: Context,
   posting: PostingRow,
   radiologistId: string,
-  note: string,
+  wish: ChosenDays & { note: string },
 ): Promise<ApplicationRow> {
   const { from, to } = applicationTransitions.applyAgain;
-  const renewed = { note, status: to, createdAt: ctx.clock.now() };
+  const renewed = { ...wish, status: to, createdAt: ctx.clock.now() };
   const [created] = await ctx.db
     .insert(applications)
     .values({ ...renewed, postingId: posting.id, facilityId: posting.facilityId, radiologistId })
@@ -68,7 +73,12 @@ function moveAllowed(
   const { from, to } = applicationTransitions[action];
   return ctx.db
     .update(applications)
-    .set({ status: to })
+    .set({
+      status: returnsToHire.includes(action)
+        ? sql`case when ${applications.isHired} then 'accepted' else ${to} end`
+        : to,
+      isHired: action === 'accept' || undefined,
+    })
     .where(and(which, inArray(applications.status, from)))
     .returning();
 }
@@ -83,9 +93,16 @@ export async function moveApplications(
     throw changedMeanwhile('This application has moved on. Open it again to see where it stands.');
 }
 
-/** For when its agreement is cancelled, with the posting locked: the facility may offer again. */
-export function releaseApplication(ctx: Context, id: string): Promise<void> {
-  return moveApplications(ctx, [id], 'loseAgreement');
+/** For when its last standing agreement is cancelled, with the posting locked: the facility may offer again. */
+export async function releaseApplication(ctx: Context, id: string): Promise<void> {
+  await ctx.db.update(applications).set({ isHired: false }).where(eq(applications.id, id));
+  await moveAllowed(ctx, eq(applications.id, id), 'loseAgreement');
+}
+
+/** For a posting that has no more days to give: those who asked for further ones are simply hired again. */
+export async function returnToHires(ctx: Context, postingId: string): Promise<void> {
+  const askedForMore = sql`${eq(applications.postingId, postingId)} and ${applications.isHired} and ${applications.status} = 'applied'`;
+  await moveAllowed(ctx, askedForMore, 'withdraw');
 }
 
 export function withdrawApplicationsOf(ctx: Context, userId: string): Promise<ApplicationRow[]> {

@@ -1,4 +1,14 @@
-import { index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { ApplicationStatus } from '@/types/applications';
 import { facilities, users } from '../accounts/tables';
 import { instant, position, primaryId } from '../platform/columns';
@@ -20,6 +30,9 @@ export const applications = pgTable(
       .references(() => users.id),
     note: text().notNull(),
     status: text().$type<ApplicationStatus>().notNull(),
+    days: date().array(),
+    weekdays: smallint().array(),
+    isHired: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -21,7 +21,6 @@ import { acceptOffer, declineOffer } from '../workflows/answerOffer';
 import { apply } from '../workflows/apply';
 import { rejectApplicant, withdrawApplication } from '../workflows/endApplication';
 import { endRadiologistsHiring, forgetApplicant } from '../workflows/leaveHiring';
-import { postLeftoverDays } from '../workflows/postLeftoverDays';
 import { reviseOffer, sendOffer, withdrawOffer } from '../workflows/sendOffer';
 
 const newApplications: RateLimit = { what: 'applications', max: 100, minutes: 60 };
@@ -69,9 +68,6 @@ export const hiring: Capability = {
     ),
     handleShown(offerRoutes.withdraw, shown.applicationOfOffer, (ctx, { actor, params }) =>
       withdrawOffer(ctx, actor, params.id),
-    ),
-    handleShown(offerRoutes.postLeftoverDays, shown.applicationOfOffer, (ctx, { actor, params }) =>
-      postLeftoverDays(ctx, actor, params.id),
     ),
     handleShown(offerRoutes.accept, shown.applicationOfOffer, (ctx, { actor, params }) =>
       acceptOffer(ctx, actor, params.id),

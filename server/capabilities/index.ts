@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { agreements } from './agreements';
 import { billing } from './billing';
 import { chat } from './chat';
+import { cover } from './cover';
 import { feed } from './feed';
 import { files } from './files';
 import { guarantee } from './guarantee';
@@ -33,6 +34,7 @@ const parts: Capability[] = [
   chat,
   reports,
   agreements,
+  cover,
   timesheets,
   billing,
   payouts,

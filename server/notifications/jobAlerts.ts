@@ -1,7 +1,8 @@
 import { and, desc, eq, gt, inArray, isNull, lte } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
 import { formatCount, formatRate } from '@/helpers/format/money';
-import { licenceFits } from '@/helpers/rules/licences';
+import { licensingOf } from '@/helpers/rules/licences';
+import { statesOf } from '@/helpers/rules/postings';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import type { Instant } from '@/types/fields';
@@ -21,7 +22,15 @@ const noticesPerInsert = 500;
 
 type NewJob = Pick<
   PostingRow,
-  'id' | 'title' | 'rateCents' | 'rateUnit' | 'city' | 'state' | 'subspecialtyMask' | 'publishOrder'
+  | 'id'
+  | 'title'
+  | 'rateCents'
+  | 'rateUnit'
+  | 'city'
+  | 'state'
+  | 'otherStates'
+  | 'subspecialtyMask'
+  | 'publishOrder'
 >;
 
 /** The first 16:00 UTC, which is daytime in every state, that is about a day away or more. */
@@ -81,11 +90,11 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
   const now = ctx.clock.now();
   return readers.flatMap(({ userId, subspecialties, licences }) => {
     const mask = subspecialtyMask(subspecialties);
-    const fitIn = licenceFits(licences, now);
+    const { current } = licensingOf(licences, now);
     const [first, ...others] = jobs.filter(
       (job) =>
         (job.subspecialtyMask & mask) !== 0 &&
-        fitIn(job.state) === 'licensed' &&
+        statesOf(job).every((state) => current.includes(state)) &&
         !appliedPairs.has(userId + job.id),
     );
     return first ? [alertFor(userId, [first, ...others])] : [];
@@ -117,6 +126,7 @@ export async function sendJobAlerts(ctx: Context): Promise<void> {
         rateUnit,
         city,
         state,
+        otherStates: postings.otherStates,
         publishOrder,
         subspecialtyMask: postings.subspecialtyMask,
       })

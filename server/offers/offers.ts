@@ -44,13 +44,13 @@ const steps: Record<OfferAction, HiringStep> = {
 };
 
 type OfferFilter =
-  | { id: string }
+  | { ids: string[] }
   | { applicationId: string }
   | { radiologistId: string }
   | { postingId: string; onlyFree?: boolean; dueBy?: Instant };
 
 function picks(which: OfferFilter): SQL | undefined {
-  if ('id' in which) return eq(offers.id, which.id);
+  if ('ids' in which) return inArray(offers.id, which.ids);
   if ('applicationId' in which) return eq(offers.applicationId, which.applicationId);
   if ('radiologistId' in which) return eq(offers.radiologistId, which.radiologistId);
   return and(
@@ -117,15 +117,14 @@ export async function answerOffer(
 ): Promise<OfferRow> {
   requireLive(ctx, offer);
   const { id, radiologistId } = offer;
-  return only(await endLiveOffers(ctx, { id }, answer, radiologistId, declineReason));
+  return only(await endLiveOffers(ctx, { ids: [id] }, answer, radiologistId, declineReason));
 }
 
-export async function noteLeftoverPosting(
-  ctx: Context,
-  id: string,
-  leftoverPostingId: string,
-): Promise<void> {
-  await ctx.db.update(offers).set({ leftoverPostingId }).where(eq(offers.id, id));
+export function readLiveOffers(ctx: Context, postingId: string): Promise<OfferRow[]> {
+  return ctx.db
+    .select()
+    .from(offers)
+    .where(and(eq(offers.postingId, postingId), eq(offers.status, 'sent')));
 }
 
 export async function eraseDeclineReasonsOf(ctx: Context, userId: string): Promise<void> {

@@ -47,8 +47,6 @@ export const offers = pgTable(
     isFreeReplacement: boolean().notNull().default(false),
     /** On a free offer: the facility sent it at the usual fee, before it was owed a replacement. */
     wasSentWithFee: boolean().notNull().default(false),
-    /** The posting that was made for the days that this offer left open. */
-    leftoverPostingId: uuid().references(() => postings.id),
     declineReason: text(),
     sentAt: instant().notNull(),
     expiresAt: instant().notNull(),

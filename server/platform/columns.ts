@@ -1,5 +1,7 @@
-import { bigint, customType, date, smallint, uuid } from 'drizzle-orm/pg-core';
+import { bigint, customType, date, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import type { Instant } from '@/types/fields';
+import type { State } from '@/types/states';
+import type { TimeZone } from '@/types/vocabulary';
 
 /* oxlint-disable typescript/explicit-function-return-type -- Drizzle derives row types from these. */
 
@@ -26,4 +28,15 @@ export const scheduleColumns = () => ({
   endOn: date(),
   weekdays: smallint().array(),
   days: date().array(),
+});
+
+/** Where a job is and its hours of the day, which its agreements copy. */
+export const placeColumns = () => ({
+  siteName: text(),
+  city: text(),
+  state: text().$type<State>().notNull(),
+  otherStates: text().array().$type<State[]>().notNull().default([]),
+  dailyStartTime: text(),
+  dailyEndTime: text(),
+  dailyStartZone: text().$type<TimeZone>(),
 });

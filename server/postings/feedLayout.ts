@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  customType,
   date,
   index,
   integer,
@@ -7,20 +8,23 @@ import {
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 
+const bits = customType<{ data: string }>({ dataType: () => 'varbit' });
+
 /** Columns of `postings` that exist only so that an index can test a filter by itself. */
 export const feedColumns = {
   /** Rounded down, which passes or fails a whole-cent minimum just as the exact figure would. */
   hourlyCents: integer().generatedAlwaysAs(
     sql`case rate_unit when 'hour' then rate_cents when 'shift' then floor(rate_cents / shift_hours)::integer end`,
   ),
-  lastDay: date().generatedAlwaysAs(sql`coalesce(end_on, 'infinity')`),
+  lastOpenDay: date().notNull(),
+  openMask: bits(),
 };
 
 /** All that ranking and filtering read. Fixed widths come first, since those are found fastest. */
 export const covered = [
   'publishOrder',
   'subspecialtyMask',
-  'lastDay',
+  'lastOpenDay',
   'startOn',
   'rateCents',
   'state',
@@ -28,8 +32,9 @@ export const covered = [
   'rateUnit',
   'workMode',
   'hourlyCents',
-  'weekdays',
-  'days',
+  'openWeekdays',
+  'openMask',
+  'otherStates',
 ] as const;
 type Covered = (typeof covered)[number];
 
@@ -45,6 +50,9 @@ export function feedIndexes(table: Record<Covered | 'status', ExtraConfigColumn>
     leadingWith('feed_by_age', 'publishOrder'),
     leadingWith('feed_by_subspecialties', 'subspecialtyMask'),
     leadingWith('feed_by_state', 'state'),
+    leadingWith('feed_by_other_states', 'otherStates').where(
+      sql`${table.status} = 'open' and ${table.otherStates} <> '{}'`,
+    ),
     leadingWith('feed_by_start', 'startOn'),
     leadingWith('feed_by_type', 'type', 'hourlyCents'),
     leadingWith('feed_by_rate', 'rateUnit', 'rateCents'),

@@ -1,3 +1,4 @@
+import { countedBy } from '@/helpers/rules/cover';
 import type { JobType, RateUnit } from '@/types/vocabulary';
 import { endOfDayIn } from '../platform/clock';
 import type { PostingRow } from './readPosting';
@@ -28,9 +29,10 @@ export function jobPostingData(job: PostingRow, descriptionHtml: string, url: st
     title: job.title,
     description: descriptionHtml,
     datePosted: job.publishedAt,
-    validThrough: job.endOn ? endOfDayIn(job.endOn, job.timeZone) : undefined,
+    validThrough: job.endOn ? endOfDayIn(job.lastOpenDay, job.timeZone) : undefined,
     jobStartDate: job.startOn,
-    totalJobOpenings: job.openings - job.openingsTaken,
+    totalJobOpenings:
+      countedBy(job) === 'whole' ? Math.max(1, job.openings - job.openingsTaken) : undefined,
     employmentType: employmentTypes[job.type],
     hiringOrganization: { '@type': 'Organization', name: job.facilityName },
     ...(job.workMode === 'remote'

@@ -5,6 +5,7 @@ import { addressOf } from '@/helpers/format/address';
 import { sharedAddressOf } from '@/helpers/format/jobLink';
 import { productName, subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
+import { advertisedWork } from '@/helpers/rules/openDays';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import { jobFacts, payFacts } from '@/helpers/wording/jobFacts';
 import { publicJobAddress } from '@/types/addresses';
@@ -14,7 +15,7 @@ import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { jobPostingData } from './jobPostingData';
 import { hasEnded } from './postingLife';
-import { postingColumns, withItsFacility, type PostingRow } from './readPosting';
+import { postingColumns, withItsFacility, withOpenDays, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
 const style = `
@@ -44,8 +45,9 @@ const gonePage = page(
 
 /** The page and its structured data share this, so that each shows all that the other does. */
 function descriptionHtml(ctx: Context, job: PostingRow): string {
-  const pay = payFacts(job);
-  const facts = jobFacts(job, todayIn(ctx.clock, job.timeZone)).map(
+  const today = todayIn(ctx.clock, job.timeZone);
+  const pay = payFacts(advertisedWork(job, today) ?? job);
+  const facts = jobFacts(job, today).map(
     ({ text, detail }) =>
       `<li>${escape(text)}${detail && `<br><small>${escape(detail)}</small>`}</li>`,
   );
@@ -89,7 +91,7 @@ async function findPublicJob(ctx: Context, id: string): Promise<PostingRow | und
     .from(postings)
     .innerJoin(facilities, withItsFacility)
     .where(and(eq(postings.id, id), eq(postings.status, 'open'), eq(postings.isPublic, true)));
-  return job && !hasEnded(ctx, job) ? job : undefined;
+  return job && !hasEnded(ctx, job) ? withOpenDays(ctx, job) : undefined;
 }
 
 export function mountPublicPage(app: FastifyInstance, ctx: Context): void {

@@ -1,19 +1,29 @@
 import { and, eq, getTableColumns, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { openSlotsOf } from '@/helpers/rules/openDays';
+import type { Day } from '@/types/fields';
 import type { FileInfo } from '@/types/files';
 import { takenDown } from '@/types/postings';
 import type { TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { fileInfoOf } from '../files/files';
 import type { Actor, FacilityMember } from '../platform/actor';
+import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { absent, found, Problem } from '../platform/problems';
 import { postings } from './tables';
 
-export type PostingRow = typeof postings.$inferSelect & {
+type SelectedPosting = typeof postings.$inferSelect & {
   facilityName: string;
   timeZone: TimeZone;
   attachment: FileInfo | null;
 };
+
+export type PostingRow = SelectedPosting & { openDays: Day[] | null };
+
+export function withOpenDays(ctx: Context, posting: SelectedPosting): PostingRow {
+  const today = todayIn(ctx.clock, posting.timeZone);
+  return { ...posting, openDays: posting.endOn === null ? null : openSlotsOf(posting, today) };
+}
 
 /** Select these from postings joined to facilities. */
 export const postingColumns = {
@@ -55,7 +65,7 @@ export async function readPosting(ctx: Context, actor: Actor, id: string): Promi
   // It was published, so saying what became of it reveals nothing.
   if (rows.length === 0 && (await isTakenDown(ctx, id)))
     throw new Problem(404, takenDown.message, [takenDown]);
-  return found(rows, 'posting');
+  return withOpenDays(ctx, found(rows, 'posting'));
 }
 
 /**
@@ -63,7 +73,13 @@ export async function readPosting(ctx: Context, actor: Actor, id: string): Promi
  * so that they happen one after another.
  */
 export async function lockPosting(ctx: Context, id: string): Promise<PostingRow> {
-  return found(await selectPosting(ctx, id).for('no key update', { of: postings }), 'posting');
+  const rows = await selectPosting(ctx, id).for('no key update', { of: postings });
+  return withOpenDays(ctx, found(rows, 'posting'));
+}
+
+/** For a locked posting: its latest repost, locked too, or else itself. */
+export function lockLatestOf(ctx: Context, { id, replacedBy }: PostingRow): Promise<PostingRow> {
+  return lockPosting(ctx, replacedBy ?? id);
 }
 
 /** Only the first applicant changes the posting, so the others need not wait for each other. */
@@ -72,7 +88,7 @@ export async function lockPostingToApply(ctx: Context, id: string): Promise<Post
   const [withApplicants] = await selectPosting(ctx, id, hasApplicants).for('share', {
     of: postings,
   });
-  return withApplicants ?? lockPosting(ctx, id);
+  return withApplicants ? withOpenDays(ctx, withApplicants) : lockPosting(ctx, id);
 }
 
 export async function lockOwnPosting(

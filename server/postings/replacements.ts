@@ -2,11 +2,9 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { maxOpenings } from '@/types/postings';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { announceJob } from './events';
-import { requireNotTakenDown, returnOpening } from './postingLife';
-import { lockPosting, type PostingRow } from './readPosting';
+import { reopenWith, requireNotTakenDown } from './postingLife';
+import { lockLatestOf, lockPosting, type PostingRow } from './readPosting';
 import { freeReplacements } from './replacementTables';
-import { postings } from './tables';
 
 // Each write here needs the replacement's posting locked.
 
@@ -22,17 +20,10 @@ export async function hasFreeReplacement(
   return (await ctx.db.$count(freeReplacements, unusedOn(posting.id))) > 0;
 }
 
-/** Opens the leaver's place again. Other openings that the facility closed stay closed. */
+/** For a posting whose leaver's place is released. Other openings that the facility closed stay closed. */
 export async function grantReplacement(ctx: Context, posting: PostingRow): Promise<string> {
   requireNotTakenDown(posting);
-  await returnOpening(ctx, posting);
-  if (posting.status === 'closed') {
-    await ctx.db
-      .update(postings)
-      .set({ status: 'open', openings: posting.openingsTaken })
-      .where(eq(postings.id, posting.id));
-    await announceJob(ctx, posting);
-  }
+  if (posting.status === 'closed') await reopenWith(ctx, posting, posting.openingsTaken + 1);
   const granted = { postingId: posting.id, status: 'unused' } as const;
   return only(await ctx.db.insert(freeReplacements).values(granted).returning()).id;
 }
@@ -82,16 +73,12 @@ export async function restoreReplacement(
     .update(freeReplacements)
     .set({ status: 'unused', usedByOfferId: null })
     .where(wasUsed);
-  // The opening went back to the agreement's own posting. If that is closed, nobody can take it there.
-  const isStranded = (await lockPosting(ctx, postingId)).status === 'closed';
+  // A repost by release 1.0.0 does not count the earlier posting's hires, so the place stays behind there.
+  const isStranded =
+    (await lockLatestOf(ctx, await lockPosting(ctx, postingId))).status === 'closed';
   const canPlace = holder.type === 'permanent' && holder.status !== 'closed';
-  if (isStranded && canPlace && holder.openings < maxOpenings) {
-    await ctx.db
-      .update(postings)
-      .set({ status: 'open', openings: holder.openings + 1, revision: holder.revision + 1 })
-      .where(eq(postings.id, holder.id));
-    await announceJob(ctx, holder);
-  }
+  if (isStranded && canPlace && holder.openings < maxOpenings)
+    await reopenWith(ctx, holder, holder.openings + 1);
   return holder;
 }
 

@@ -1,14 +1,16 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { postingStatusLabels } from '@/helpers/format/labels';
+import { slotsOf, type Holding, type Slot } from '@/helpers/rules/cover';
 import {
   changedLockableFields,
   lockReason,
   postingErrors,
   termsOn,
+  withFollowingAmounts,
 } from '@/helpers/rules/postings';
-import { isEditable } from '@/helpers/rules/postingStates';
+import { isEditable, postingTransitions } from '@/helpers/rules/postingStates';
+import { hiredDayErrors } from '@/helpers/rules/slotProblems';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
-import { errorIn } from '@/helpers/rules/workErrors';
 import type { Instant } from '@/types/fields';
 import {
   optionalTermDefaults,
@@ -16,7 +18,6 @@ import {
   type NewDates,
   type NewPosting,
   type PostingChanges,
-  type PostingTerms,
 } from '@/types/postings';
 import { readFacility, requireGoodStanding } from '../accounts/facilities';
 import { todayIn } from '../platform/clock';
@@ -27,6 +28,7 @@ import { retireDraft } from './drafts';
 import { announceJob } from './events';
 import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
+import { storedCover } from './storedCover';
 import { postings } from './tables';
 
 function publishing(ctx: Context): { publishedAt: Instant; publishOrder: SQL } {
@@ -41,17 +43,19 @@ function holderOf({ id }: { id: string }): { kind: 'posting'; id: string } {
 export async function createPosting(
   ctx: Context,
   facilityId: string,
-  { draft, ...input }: NewPosting,
+  { draft, unneeded = [], ...input }: NewPosting & { unneeded?: Slot[] },
 ): Promise<PostingRow> {
   if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
   const { timeZone } = await readFacility(ctx, facilityId);
-  const terms = { ...optionalTermDefaults, ...input };
+  const given = { ...optionalTermDefaults, ...input };
+  const terms = { ...given, ...withFollowingAmounts(given, input), unneeded };
   requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
   if (draft) await retireDraft(ctx, facilityId, draft);
   const [created] = await ctx.db
     .insert(postings)
     .values({
       ...terms,
+      ...storedCover(terms, []),
       id: draft?.id,
       facilityId,
       subspecialtyMask: subspecialtyMask(terms.subspecialties),
@@ -68,20 +72,11 @@ export async function createPosting(
   return lockPosting(ctx, created.id);
 }
 
-/** 40 hours are not 40 shifts: a new unit drops the amounts that are not given again with it. */
-function withoutStaleAmounts<Changes extends Partial<PostingTerms>>(
-  posting: PostingRow,
-  changes: Changes,
-): Changes {
-  const keepsUnit = (changes.rateUnit ?? posting.rateUnit) === posting.rateUnit;
-  return keepsUnit ? changes : { shiftHours: null, expectedQuantity: null, ...changes };
-}
-
 /** Publishes a posting's terms again, with changes. */
 export function copyPosting(
   ctx: Context,
   posting: PostingRow,
-  changes: Partial<NewPosting>,
+  changes: Partial<NewPosting> & { unneeded?: Slot[] },
 ): Promise<PostingRow> {
   requireNotTakenDown(posting);
   const terms = postingTerms.parse(posting);
@@ -89,7 +84,7 @@ export function copyPosting(
   return createPosting(ctx, posting.facilityId, {
     ...terms,
     attachmentRef,
-    ...withoutStaleAmounts(posting, changes),
+    ...withFollowingAmounts(posting, changes),
     status: 'open',
   });
 }
@@ -111,24 +106,30 @@ export function requireRevision(posting: PostingRow, revision = posting.revision
   }
 }
 
-/** Takes a posting that the caller has locked. */
+/** Takes a posting that the caller has locked, and whose cover the caller then settles. */
 export async function editPosting(
   ctx: Context,
   posting: PostingRow,
   { revision, ...given }: PostingChanges,
+  hires: readonly Holding[],
 ): Promise<PostingRow> {
-  const changes = withoutStaleAmounts(posting, given);
+  const changes = withFollowingAmounts(posting, given);
   if (!isEditable(posting.status)) {
     throw refused(
       `This posting is ${postingStatusLabels[posting.status].toLowerCase()}, so it can no longer be edited.`,
     );
   }
-  if (posting.status === 'open' && changes.status === 'draft') {
+  if (posting.status !== 'draft' && changes.status === 'draft') {
     throw refused('A published posting cannot go back to being a draft. Close it instead.');
   }
   requireRevision(posting, revision);
-  const edited = { ...posting, ...changes };
-  if (edited.status === 'open') await requireGoodStanding(ctx, posting.facilityId);
+  const isPublishing = posting.status === 'draft' && changes.status === 'open';
+  const edited = {
+    ...posting,
+    ...changes,
+    status: isPublishing ? postingTransitions.publish.to : posting.status,
+  };
+  if (edited.status !== 'draft') await requireGoodStanding(ctx, posting.facilityId);
   const changedTerms = changedLockableFields(posting, edited);
   if (posting.isLocked && changedTerms.length > 0) {
     throw refused(
@@ -136,19 +137,18 @@ export async function editPosting(
       changedTerms.map((field) => ({ field, message: lockReason })),
     );
   }
-  requireValid([
-    ...postingErrors(edited, todayIn(ctx.clock, posting.timeZone)),
-    ...errorIn(
-      'openings',
-      edited.openings <= posting.openingsTaken &&
-        'Leave at least one opening free, or close the posting.',
-    ),
-  ]);
+  const today = todayIn(ctx.clock, posting.timeZone);
+  requireValid(postingErrors(edited, today));
+  requireValid(hiredDayErrors(posting, edited, hires, today));
+  const slots = slotsOf(edited);
   await ctx.db
     .update(postings)
     .set({
       ...changes,
-      ...(edited.status !== posting.status && publishing(ctx)),
+      status: edited.status,
+      // A day that is removed and posted again is needed after all.
+      unneeded: posting.unneeded.filter((slot) => slots.includes(slot)),
+      ...(isPublishing && publishing(ctx)),
       subspecialtyMask: subspecialtyMask(edited.subspecialties),
       termsVersion: posting.termsVersion + (changedTerms.length > 0 ? 1 : 0),
       revision: posting.revision + 1,
@@ -156,8 +156,7 @@ export async function editPosting(
     .where(eq(postings.id, posting.id));
   if (edited.attachmentRef !== posting.attachmentRef)
     await holdAttachment(ctx, posting.facilityId, holderOf(posting), edited.attachmentRef);
-  if (edited.status !== 'draft')
-    await announceJob(ctx, posting, { isNew: posting.status === 'draft' });
+  if (edited.status !== 'draft') await announceJob(ctx, posting, { isNew: isPublishing });
   return lockPosting(ctx, posting.id);
 }
 

@@ -2,28 +2,22 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  check,
+  date,
   index,
   integer,
   numeric,
   pgSequence,
   pgTable,
+  smallint,
   text,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import type { CallDuty, MalpracticeCover, ReadKind, TravelCover } from '@/types/jobDetails';
 import type { PostingStatus } from '@/types/postings';
-import type { State } from '@/types/states';
-import type {
-  JobType,
-  Modality,
-  RateUnit,
-  Subspecialty,
-  TimeZone,
-  WorkMode,
-} from '@/types/vocabulary';
+import type { JobType, Modality, RateUnit, Subspecialty, WorkMode } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
-import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import { instant, placeColumns, position, primaryId, scheduleColumns } from '../platform/columns';
 import { feedColumns, feedIndexes } from './feedLayout';
 
 export const publishOrder = pgSequence('publish_order');
@@ -48,15 +42,20 @@ export const postings = pgTable(
     subspecialtyMask: integer().notNull(),
     modalities: text().array().$type<Modality[]>().notNull(),
     workMode: text().$type<WorkMode>().notNull(),
-    city: text(),
-    state: text().$type<State>().notNull(),
+    ...placeColumns(),
     openings: integer().notNull(),
+    allDaysRequired: boolean().notNull().default(false),
+    /** Slots that never open: those that release 1.0.0 had filled without a hire, or posted again. */
+    unneeded: text().array().notNull().default([]),
+    /** The latest repost of the job, whose cover this one's hires count toward. */
+    replacedBy: uuid().references((): AnyPgColumn => postings.id),
+    // These and two of `feedColumns` are `storedCover`.
     openingsTaken: integer().notNull().default(0),
+    takenDays: date().array().notNull().default([]),
+    openWeekdays: smallint().array(),
     descriptionText: text().notNull(),
     attachmentRef: uuid(),
     attachmentUrl: text(),
-    dailyStartTime: text(),
-    dailyStartZone: text().$type<TimeZone>(),
     studiesPerDay: integer(),
     callDuty: text().$type<CallDuty>(),
     readKind: text().$type<ReadKind>(),
@@ -86,8 +85,10 @@ export const postings = pgTable(
       .on(table.position)
       .where(sql`${table.status} = 'open'`),
     index('postings_to_close')
-      .on(table.endOn)
+      .on(table.lastOpenDay)
       .where(sql`${table.status} = 'open'`),
-    check('openings_suffice', sql`${table.openingsTaken} between 0 and ${table.openings}`),
+    index()
+      .on(table.replacedBy)
+      .where(sql`${table.replacedBy} is not null`),
   ],
 );

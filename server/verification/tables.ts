@@ -4,18 +4,18 @@ import {
   date,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { ExclusionRow, RegistryRecord } from '@/types/outsideRecords';
+import { exclusionRow, registryRecord } from '@/types/outsideRecords';
 import type { ItemKind, ItemStatus, PacketStatus } from '@/types/packets';
 import type { State } from '@/types/states';
 import { facilities, users } from '../accounts/tables';
 import { instant, primaryId } from '../platform/columns';
+import { storedJson } from '../platform/storedJson';
 
 /** Whoever changes a packet or its items locks this row first. */
 export const packets = pgTable(
@@ -30,13 +30,13 @@ export const packets = pgTable(
     lapsesAt: instant(),
     /** Hides the radiologist's applications from facilities. */
     isExcluded: boolean().notNull().default(false),
-    registryRecord: jsonb().$type<RegistryRecord>(),
+    registryRecord: storedJson(registryRecord),
     /** When to ask the registry again. Null once it has answered. */
     registryDueAt: instant(),
     /** The version of the exclusion list that it was last checked against. */
     screenedVersion: integer().notNull().default(0),
     /** The rows of that list that name this radiologist, or may. */
-    exclusionHits: jsonb().$type<ExclusionRow[]>().notNull().default([]),
+    exclusionHits: storedJson(exclusionRow.array()).notNull().default([]),
     /** The keys of the rows that the operator found to be about someone else. */
     clearedRows: text()
       .array()
@@ -127,7 +127,7 @@ export const exclusionRows = pgTable(
   {
     npi: text(),
     nameKeys: text().array().notNull(),
-    details: jsonb().$type<Omit<ExclusionRow, 'key'>>().notNull(),
+    details: storedJson(exclusionRow.omit({ key: true })).notNull(),
   },
   (table) => [
     index()

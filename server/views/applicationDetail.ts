@@ -1,14 +1,13 @@
 import { and, desc, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
-import { leftoverDays, overlapOf } from '@/helpers/rules/offerDays';
+import { overlapOf } from '@/helpers/rules/offerDays';
 import { formatPostedTerms } from '@/helpers/wording/jobFacts';
 import type { Application, ApplicationDetail, Overlap } from '@/types/applications';
 import type { Offer } from '@/types/offers';
 import { users } from '../accounts/tables';
+import { readHires } from '../agreements/hires';
 import { agreements } from '../agreements/tables';
-import type { OfferRow } from '../offers/offers';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
-import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { isTakenDown, readPosting } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
@@ -36,11 +35,8 @@ async function listOverlaps(ctx: Context, userId: string, offer: Offer): Promise
 async function readForFacility(
   ctx: Context,
   member: FacilityMember,
-  { job, agreement }: Application,
-  latest: OfferRow | undefined,
-): Promise<
-  Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement' | 'leftover'>
-> {
+  { job }: Application,
+): Promise<Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement'>> {
   const [last] = await ctx.db
     .select({ terms: offers.terms })
     .from(offers)
@@ -48,14 +44,10 @@ async function readForFacility(
     .orderBy(desc(offers.position))
     .limit(1);
   const posting = await readPosting(ctx, member, job.id);
-  const isHired = agreement?.status === 'awaitingSignatures' || agreement?.status === 'signed';
-  const today = todayIn(ctx.clock, posting.timeZone);
-  const dates = isHired && latest && leftoverDays(job, latest, today);
   return {
     postedTerms: formatPostedTerms(posting),
     lastTerms: last?.terms ?? null,
     hasFreeReplacement: await hasFreeReplacement(ctx, job),
-    leftover: dates ? { ...dates, postingId: latest.leftoverPostingId } : null,
   };
 }
 
@@ -65,7 +57,8 @@ export async function readApplicationDetail(
   party: Party,
   id: string,
 ): Promise<ApplicationDetail> {
-  const application = await readApplication(ctx, party, id);
+  const read = await readApplication(ctx, party, id);
+  const application = { ...read, hires: await readHires(ctx, read.postingId, read.radiologistId) };
   const history = await ctx.db
     .select({ ...getTableColumns(offers), senderEmail: users.email })
     .from(offers)
@@ -73,7 +66,7 @@ export async function readApplicationDetail(
     .where(eq(offers.applicationId, id))
     .orderBy(desc(offers.position));
   if (party.role === 'facility') {
-    const forFacility = await readForFacility(ctx, party, application, history[0]);
+    const forFacility = await readForFacility(ctx, party, application);
     return { ...application, ...forFacility, offers: history, overlaps: [], isJobTakenDown: false };
   }
   const { offer, job } = application;
@@ -85,6 +78,5 @@ export async function readApplicationDetail(
     postedTerms: '',
     lastTerms: null,
     hasFreeReplacement: false,
-    leftover: null,
   };
 }

@@ -1,8 +1,11 @@
-import { and, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { licenceFits } from '@/helpers/rules/licences';
+import { weekdayOf } from '@/helpers/calendar/days';
+import { licensingOf, standingIn } from '@/helpers/rules/licences';
+import { statesOf } from '@/helpers/rules/postings';
 import type { Application, ApplicationsQuery } from '@/types/applications';
 import type { Page } from '@/types/contract';
+import type { Day } from '@/types/fields';
 import type { PacketStatus } from '@/types/packets';
 import type { JobSummary } from '@/types/postings';
 import { facilities, radiologists } from '../accounts/tables';
@@ -36,6 +39,14 @@ const invitedTo = sql<JobSummary | null>`(select ${jobSummaryJson} from ${jobInv
     and ${jobInvitations.fromApplicationId} = ${applications.id}
     and ${postings.status} = 'open' and not ${isAnswered}
   order by ${jobInvitations.createdAt} desc limit 1)`;
+
+const shownAgreement = sql`(select each.id from ${agreements} as each
+  where each.application_id = ${applications.id} and (each.status <> 'cancelled' or each.offer_id = ${offers.id})
+  order by each.status = 'cancelled', each.position desc limit 1)`;
+
+function isFor(day: Day): SQL {
+  return sql`coalesce(${day}::date = any(${applications.days}), ${weekdayOf(day)}::smallint = any(${applications.weekdays}), true)`;
+}
 
 type Selection = Party & ApplicationsQuery & { id?: string; postingId?: string };
 
@@ -80,25 +91,25 @@ async function selectApplications(
       offers,
       and(eq(offers.applicationId, applications.id), eq(offers.position, latestOffer)),
     )
-    .leftJoin(agreements, eq(agreements.offerId, offers.id))
+    .leftJoin(agreements, eq(agreements.id, shownAgreement))
     .where(
       and(
         isSeenBy(applications, selection),
         selection.id ? eq(applications.id, selection.id) : undefined,
         selection.postingId ? eq(applications.postingId, selection.postingId) : undefined,
         selection.turn ? isTurnOf(selection) : undefined,
+        selection.day ? isFor(selection.day) : undefined,
         olderThan(applications.position, selection),
       ),
     )
     .orderBy(desc(applications.position))
     .limit(selection.limit + 1);
   return rows.map((row) => {
-    const { state } = row.job;
-    const licenceFit = licenceFits(
-      row.licences.filter((one) => one.state === state),
-      now,
-    )(state);
-    return Object.assign(row, { radiologist: { ...row.radiologist, licenceFit } });
+    const jobStates = statesOf(row.job);
+    const licences = row.licences.filter(({ state }) => jobStates.includes(state));
+    return Object.assign(row, {
+      radiologist: { ...row.radiologist, ...standingIn(jobStates, licensingOf(licences, now)) },
+    });
   });
 }
 

@@ -1,35 +1,25 @@
-import { leftoverDays } from '@/helpers/rules/offerDays';
+import { countedBy } from '@/helpers/rules/cover';
+import { openSlotsOf } from '@/helpers/rules/openDays';
+import { offerProblem } from '@/helpers/rules/slotProblems';
+import { formatSlots } from '@/helpers/wording/days';
 import { readRadiologist } from '../accounts/radiologists';
 import { createAgreement, type AgreementRow } from '../agreements/agreements';
+import { readHires } from '../agreements/hires';
+import { settleCover } from '../agreements/settleCover';
 import { issuePlacementInvoice } from '../billing/placementInvoice';
 import { alignOfferFees } from '../offers/freeOffers';
-import { toFacility, toRadiologist } from '../offers/notices';
-import { answerOffer, endLiveOffers, lockOffer, type OfferRow } from '../offers/offers';
+import { toFacility } from '../offers/notices';
+import { answerOffer, lockOffer, type OfferRow } from '../offers/offers';
 import type { Radiologist } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
 import { refused } from '../platform/problems';
-import { requireOpen, takeOpening } from '../postings/postingLife';
+import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { spendReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
-import { applicantsOf } from './applicantsOf';
-
-async function turnAwayTheRest(ctx: Context, posting: PostingRow): Promise<void> {
-  await endLiveOffers(ctx, { postingId: posting.id }, 'expire');
-  const waiting = await applicantsOf(ctx, posting, ['applied', 'declined']);
-  await notify(
-    ctx,
-    ...waiting.map((application) =>
-      toRadiologist(
-        { ...application, applicationId: application.id, facilityId: posting.facilityId },
-        `${posting.title} has been filled`,
-        `${posting.facilityName} has filled this job. Your conversation stays open.`,
-      ),
-    ),
-  );
-}
+import { requireFreeDays } from './requireFreeDays';
 
 async function tellFacility(
   ctx: Context,
@@ -51,23 +41,32 @@ export async function acceptOffer(
   offerId: string,
 ): Promise<AgreementRow> {
   const { offer, posting } = await lockOffer(ctx, radiologist, offerId);
-  if (offer.status !== 'accepted') requireOpen(ctx, posting);
+  const today = todayIn(ctx.clock, posting.timeZone);
+  // A filled posting's live offers are for days that it lacks, and can still be accepted.
+  const isPastFilling = posting.status === 'filled' && offer.status === 'sent';
+  if (offer.status !== 'accepted' && !isPastFilling) requireOpen(ctx, posting);
+  if (
+    offer.status === 'sent' ||
+    (offer.status === 'expired' && offer.expiresAt > ctx.clock.now())
+  ) {
+    const ownHires = await readHires(ctx, posting.id, radiologist.userId);
+    const problem = offerProblem(posting, offer, ownHires, today);
+    if (problem?.isTaken) requireFreeDays(problem);
+  }
   if (!(await holdsVerifiedPacket(ctx, radiologist.userId)))
     throw refused('Your packet is no longer verified. Finish verification, then accept.');
   const { fullName } = await readRadiologist(ctx, radiologist.userId);
   const accepted = await answerOffer(ctx, offer, 'accept');
 
   const agreement = await createAgreement(ctx, accepted, posting, fullName);
-  const { status } = await takeOpening(ctx, posting);
-  if (status === 'filled') await turnAwayTheRest(ctx, posting);
+  const settled = await settleCover(ctx, posting);
   if (offer.isFreeReplacement) {
     await spendReplacement(ctx, posting.id, offer.id);
     await alignOfferFees(ctx, posting);
   }
   if (agreement.type === 'permanent') await issuePlacementInvoice(ctx, agreement, posting.timeZone);
-  const nextStep = leftoverDays(posting, offer, todayIn(ctx.clock, posting.timeZone))
-    ? 'Sign the agreement, and post the days left over with one tap.'
-    : 'Sign the agreement next.';
+  const open = countedBy(settled) === 'whole' ? [] : openSlotsOf(settled, today);
+  const nextStep = `Sign the agreement next.${open.length > 0 ? ` Still open: ${formatSlots(settled, open, today)}.` : ''}`;
   await tellFacility(ctx, accepted, posting, fullName, nextStep);
   return agreement;
 }

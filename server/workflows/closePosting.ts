@@ -1,6 +1,8 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
 import { facilities } from '../accounts/tables';
+import { applicantsOf } from '../applications/applicantsOf';
+import { returnToHires } from '../applications/applications';
 import { endLiveOffers } from '../offers/offers';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -8,7 +10,6 @@ import { notify, type Notice } from '../platform/notify';
 import { hasEnded, markClosed } from '../postings/postingLife';
 import { lockPosting, withItsFacility, type PostingRow } from '../postings/readPosting';
 import { postings } from '../postings/tables';
-import { applicantsOf } from './applicantsOf';
 
 interface WaitingApplicant {
   id: string;
@@ -26,9 +27,15 @@ export async function endPosting(
   actorId: string | null = null,
 ): Promise<{ closed: PostingRow; waiting: WaitingApplicant[] }> {
   const closed = await markClosed(ctx, posting);
+  // Those on a filled posting were told when it filled.
+  const statuses =
+    posting.status === 'filled'
+      ? (['offered'] as const)
+      : (['applied', 'offered', 'declined'] as const);
+  const applicants = await applicantsOf(ctx, posting, [...statuses]);
   const withdrawn = await endLiveOffers(ctx, { postingId: posting.id }, 'withdraw', actorId);
   const offered = new Set(withdrawn.map(({ applicationId }) => applicationId));
-  const applicants = await applicantsOf(ctx, posting, ['applied', 'declined']);
+  await returnToHires(ctx, posting.id);
   return { closed, waiting: applicants.map((one) => ({ ...one, hadOffer: offered.has(one.id) })) };
 }
 
@@ -59,11 +66,14 @@ export async function closePosting(
 export async function closeEndedPostings(ctx: Context): Promise<void> {
   // No time zone is more than a day ahead of UTC; each facility's own decides.
   const candidates = await ctx.db
-    .select({ id: postings.id, endOn: postings.endOn, timeZone: facilities.timeZone })
+    .select({ id: postings.id, lastOpenDay: postings.lastOpenDay, timeZone: facilities.timeZone })
     .from(postings)
     .innerJoin(facilities, withItsFacility)
     .where(
-      and(eq(postings.status, 'open'), lt(postings.endOn, plusDays(todayIn(ctx.clock, 'UTC'), 1))),
+      and(
+        eq(postings.status, 'open'),
+        lt(postings.lastOpenDay, plusDays(todayIn(ctx.clock, 'UTC'), 1)),
+      ),
     );
   for (const { id } of candidates.filter((candidate) => hasEnded(ctx, candidate))) {
     await ctx.transaction(async () => {

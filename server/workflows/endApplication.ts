@@ -15,7 +15,8 @@ export async function withdrawApplication(
   const { application, posting } = await lockApplication(ctx, radiologist, id);
   requireAllowed(application, 'withdraw');
   const declined = await endLiveOffers(ctx, { applicationId: id }, 'decline', userId);
-  await moveApplications(ctx, [id], 'withdraw');
+  // Ending the offer of someone who is hired has taken them back to `accepted` already.
+  if (!application.isHired || declined.length === 0) await moveApplications(ctx, [id], 'withdraw');
   await announceStep(ctx, id, 'applicationWithdrawn', userId);
   const { fullName } = await readRadiologist(ctx, userId);
   await notify(ctx, {
@@ -34,14 +35,14 @@ export async function rejectApplicant(
 ): Promise<void> {
   const { application, posting } = await lockApplication(ctx, member, id);
   requireAllowed(application, 'reject');
-  await endLiveOffers(ctx, { applicationId: id }, 'withdraw', member.userId);
-  await moveApplications(ctx, [id], 'reject');
+  const withdrawn = await endLiveOffers(ctx, { applicationId: id }, 'withdraw', member.userId);
+  if (!application.isHired || withdrawn.length === 0) await moveApplications(ctx, [id], 'reject');
   await announceStep(ctx, id, 'applicantDeclined', member.userId);
   await notify(ctx, {
     to: { userId: application.radiologistId },
     topic: 'offers',
     title: `Your application: ${posting.title}`,
-    body: `${posting.facilityName} is not going ahead with your application. Your conversation stays open.`,
+    body: `${posting.facilityName} is not going ahead with ${application.isHired ? 'the further days. Your agreement stands' : 'your application. Your conversation stays open'}.`,
     opens: ['Application', { id }],
   });
 }

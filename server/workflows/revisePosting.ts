@@ -2,17 +2,24 @@ import { workModeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { changedTerms } from '@/helpers/rules/postings';
+import { hiredDayErrors } from '@/helpers/rules/slotProblems';
+import { errorIn } from '@/helpers/rules/workErrors';
+import { formatDailyHours } from '@/helpers/wording/days';
 import { formatPlace } from '@/helpers/wording/job';
 import type { Correction, PostingChanges } from '@/types/postings';
+import { readHires } from '../agreements/hires';
+import { settleCover } from '../agreements/settleCover';
+import { applicantsOf } from '../applications/applicantsOf';
 import { inviteToPosting, unansweredInvitees } from '../applications/jobInvitations';
+import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
 import { notify, type Notice } from '../platform/notify';
+import { requireValid } from '../platform/problems';
 import { postingReposted } from '../postings/events';
-import { requireOpen } from '../postings/postingLife';
+import { markReplaced, requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
-import { applicantsOf } from './applicantsOf';
 import { endPosting } from './closePosting';
 
 // Each of these takes a posting that the caller has locked.
@@ -24,17 +31,21 @@ function describeMove(before: PostingRow, after: PostingRow): string[] {
   const mode = workModeLabels[after.workMode].toLowerCase();
   return [
     touches('startOn', 'endOn', 'weekdays', 'days') && `New dates: ${formatSchedule(after)}.`,
-    touches('city', 'state', 'workMode') && `New place: ${formatPlace(after)}, ${mode}.`,
+    touches('dailyStartTime', 'dailyEndTime', 'dailyStartZone') &&
+      `New hours: ${formatDailyHours(after) ?? 'not stated'}.`,
+    touches('siteName', 'city', 'state', 'workMode') &&
+      `New place: ${formatPlace(after)}, ${mode}.`,
   ].filter((sentence) => sentence !== false);
 }
 
-/** Edits a posting, and tells those who wait on it when its dates or place change. */
+/** Edits a posting, and tells those who wait on it when its dates, hours or place change. */
 export async function revisePosting(
   ctx: Context,
   posting: PostingRow,
   changes: PostingChanges,
 ): Promise<PostingRow> {
-  const edited = await editPosting(ctx, posting, changes);
+  const hires = await readHires(ctx, posting.id);
+  const edited = await settleCover(ctx, await editPosting(ctx, posting, changes, hires));
   const news = describeMove(posting, edited);
   if (news.length === 0) return edited;
   const waiting = await applicantsOf(ctx, posting, ['applied', 'offered']);
@@ -51,7 +62,7 @@ export async function revisePosting(
   return edited;
 }
 
-/** Those who were hired, were turned down or withdrew are not invited. Open invitations pass on. */
+/** Its hires count toward the repost. Those who were turned down or withdrew are not invited. Open invitations pass on. */
 export async function repostPosting(
   ctx: Context,
   posting: PostingRow,
@@ -60,9 +71,19 @@ export async function repostPosting(
 ): Promise<PostingRow> {
   requireOpen(ctx, posting);
   requireRevision(posting, revision);
-  const openings = posting.openings - posting.openingsTaken;
-  const reposted = await copyPosting(ctx, posting, { openings, ...changes });
+  const copy = await copyPosting(ctx, posting, { unneeded: posting.unneeded, ...changes });
+  const hires = await readHires(ctx, posting.id);
+  requireValid(hiredDayErrors(posting, copy, hires, todayIn(ctx.clock, posting.timeZone)));
   const { waiting } = await endPosting(ctx, posting, actorId);
+  await markReplaced(ctx, posting, copy.id);
+  const reposted = await settleCover(ctx, copy);
+  requireValid(
+    errorIn(
+      'openings',
+      reposted.status === 'filled' &&
+        'Those who are hired already fill this. Add an opening or a day, or close the posting.',
+    ),
+  );
   const invited = await inviteToPosting(ctx, reposted.id, [
     ...waiting.map(({ id, radiologistId }) => ({ radiologistId, fromApplicationId: id })),
     ...(await unansweredInvitees(ctx, posting.id)),

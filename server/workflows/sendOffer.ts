@@ -1,11 +1,21 @@
 import { eq } from 'drizzle-orm';
 import { formatRate } from '@/helpers/format/money';
 import { formatRateDifference } from '@/helpers/format/offer';
-import { daysToAnswer, offeredWork, offerErrors, offerFeeCents } from '@/helpers/rules/offers';
+import {
+  daysToAnswer,
+  offeredWork,
+  offerErrors,
+  offerFeeCents,
+  startErrors,
+} from '@/helpers/rules/offers';
+import { slotsWanted } from '@/helpers/rules/openDays';
+import { offerProblem } from '@/helpers/rules/slotProblems';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { formatFeeLine } from '@/helpers/wording/feeLine';
 import type { NewOffer } from '@/types/offers';
 import { requireGoodStanding } from '../accounts/facilities';
+import { readHires } from '../agreements/hires';
+import type { ApplicationRow } from '../applications/applications';
 import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';
 import { announceStep } from '../applications/steps';
 import { toRadiologist, withdrawalNotice } from '../offers/notices';
@@ -28,6 +38,7 @@ import { requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
 import { holdsVerifiedPacket } from '../verification/packets';
+import { requireFreeDays } from './requireFreeDays';
 
 const maxOffersPerApplication = 50;
 
@@ -48,12 +59,16 @@ async function requireOfferable(ctx: Context, to: Addressee, posting: PostingRow
 async function issueOffer(
   ctx: Context,
   to: Addressee,
-  posting: PostingRow,
+  { application, posting }: { application: ApplicationRow; posting: PostingRow },
   input: NewOffer,
 ): Promise<OfferRow> {
   await requireOfferable(ctx, to, posting);
-  const work = offeredWork(posting, input);
-  requireValid(offerErrors(work, posting.type, todayIn(ctx.clock, posting.timeZone)));
+  const today = todayIn(ctx.clock, posting.timeZone);
+  requireValid(startErrors(input.startOn, today));
+  const ownHires = await readHires(ctx, posting.id, to.radiologistId);
+  const work = offeredWork(posting, slotsWanted(posting, application, ownHires, today), input);
+  requireValid(offerErrors({ ...work, shiftHours: posting.shiftHours }, posting.type, today));
+  requireFreeDays(offerProblem(posting, work, ownHires, today));
   const isFreeReplacement = await hasFreeReplacement(ctx, posting);
   const feeCents = offerFeeCents(work.rateCents, isFreeReplacement);
   if (input.feeCents !== feeCents) {
@@ -112,7 +127,7 @@ export async function sendOffer(
   await moveApplications(ctx, [applicationId], 'offer');
   const { radiologistId } = application;
   const to = { applicationId, radiologistId, sentBy: member.userId, isRevision: false };
-  return issueOffer(ctx, to, posting, input);
+  return issueOffer(ctx, to, { application, posting }, input);
 }
 
 /** The new offer has a new id, so nobody can accept terms that they did not see. */
@@ -123,12 +138,12 @@ export async function reviseOffer(
   input: NewOffer,
 ): Promise<OfferRow> {
   await requireGoodStanding(ctx, member.facilityId);
-  const { offer, posting } = await lockOffer(ctx, member, offerId);
+  const { offer } = await lockOffer(ctx, member, offerId);
   requireLive(ctx, offer);
   await supersedeOffers(ctx, eq(offers.id, offerId));
   const { applicationId, radiologistId } = offer;
   const to = { applicationId, radiologistId, sentBy: member.userId, isRevision: true };
-  return issueOffer(ctx, to, posting, input);
+  return issueOffer(ctx, to, await lockApplication(ctx, member, applicationId), input);
 }
 
 export async function withdrawOffer(
@@ -139,5 +154,5 @@ export async function withdrawOffer(
   const { offer, posting } = await lockOffer(ctx, member, offerId);
   requireLive(ctx, offer);
   await notify(ctx, withdrawalNotice(offer, posting));
-  return only(await endLiveOffers(ctx, { id: offerId }, 'withdraw', member.userId));
+  return only(await endLiveOffers(ctx, { ids: [offerId] }, 'withdraw', member.userId));
 }

@@ -30,4 +30,3 @@ export const useRejectApplicant = defineWrite(applicationRoutes.reject, byFacili
 export const useSendOffer = defineWrite(offerRoutes.send, byFacility);
 export const useReviseOffer = defineWrite(offerRoutes.revise, byFacility);
 export const useWithdrawOffer = defineWrite(offerRoutes.withdraw, byFacility);
-export const usePostLeftoverDays = defineWrite(offerRoutes.postLeftoverDays, byFacility);

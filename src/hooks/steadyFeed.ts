@@ -5,7 +5,7 @@ import { filterParams, filtersAsText } from '@/helpers/rules/feedFilters';
 import { countInCommon, holdOrder, passesFilters } from '@/helpers/rules/feedOrder';
 import type { FeedCard, FeedFilters } from '@/types/feed';
 import type { RemoteList } from '@/types/remote';
-import { useAccount } from './account';
+import { useAccount, useToday } from './account';
 import { useFeed, useJobNews, withNews } from './feed';
 import { useLongAbsence } from './live';
 import { useOwnPacket } from './verification';
@@ -21,6 +21,7 @@ interface SteadyFeed extends RemoteList<FeedRow> {
 /** Jobs published since the feed was fetched that would stand within its loaded pages. */
 function useAnnouncedIds(list: RemoteList<FeedCard>, filters: FeedFilters): string[] {
   const news = useJobNews();
+  const today = useToday();
   const own = useAccount().radiologist?.subspecialties;
   const items = useOwnPacket(filters.licensed ? {} : null).data?.items;
   const last = list.hasMore ? list.data?.at(-1) : undefined;
@@ -30,11 +31,13 @@ function useAnnouncedIds(list: RemoteList<FeedCard>, filters: FeedFilters): stri
     );
     const least = last ? countInCommon(last, own ?? []) : 0;
     return Object.values(news).flatMap((job) =>
-      job.isNew && countInCommon(job, own ?? []) >= least && passesFilters(job, filters, licensedIn)
+      job.isNew &&
+      countInCommon(job, own ?? []) >= least &&
+      passesFilters(job, filters, licensedIn, today)
         ? job.id
         : [],
     );
-  }, [filters, items, last, news, own]);
+  }, [filters, items, last, news, own, today]);
 }
 
 /**

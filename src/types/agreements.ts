@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, instant, line, text } from './fields';
-import { jobType, rateCents, rateUnit } from './postings';
+import { jobType, postingTerms, rateCents, rateUnit } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 import { sides } from './vocabulary';
 
@@ -12,6 +12,17 @@ const side = z.enum(sides);
 
 const clause = z.object({ heading: z.string(), text: z.string() });
 export type Clause = z.infer<typeof clause>;
+
+/** Where and at what hours the work is, as the posting said when the offer was accepted. */
+export const agreedPlace = postingTerms.pick({
+  siteName: true,
+  city: true,
+  state: true,
+  otherStates: true,
+  dailyStartTime: true,
+  dailyEndTime: true,
+  dailyStartZone: true,
+});
 
 export const agreement = schedule.extend({
   id,
@@ -28,6 +39,7 @@ export const agreement = schedule.extend({
   rateUnit,
   feeCents: cents,
   shiftHours: z.number().nullable(),
+  ...agreedPlace.shape,
   expectedQuantity,
   terms: z.string(),
   /** The whole text that is signed. */
@@ -47,6 +59,8 @@ export const agreement = schedule.extend({
   closedOn: day.nullable(),
   closedBy: side.nullable(),
   closeReason: z.string().nullable(),
+  /** True once an ended ongoing or permanent hire's place is open again. */
+  isReleased: z.boolean(),
   createdAt: instant,
 });
 export type Agreement = z.infer<typeof agreement>;
@@ -104,7 +118,7 @@ export const agreementRoutes = {
     ...forEitherSide,
     method: 'POST',
     path: '/agreements/:id/cancel',
-    summary: 'Cancels an agreement that both sides have not yet signed, and returns its opening',
+    summary: 'Cancels an agreement that both sides have not yet signed, and returns its days',
     body: closing,
   }),
   end: route({

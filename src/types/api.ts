@@ -6,6 +6,7 @@ export * as applications from './applications';
 export * as bank from './bank';
 export * as bankDetails from './bankDetails';
 export * as chat from './chat';
+export * as cover from './cover';
 export * as demo from './demo';
 export * as feed from './feed';
 export * as files from './files';

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, pageOf, pageQuery, route } from './contract';
+import { hire } from './cover';
 import { day, id, instant, subspecialty, text } from './fields';
 import { offer, shownOffer } from './offers';
-import { licenceFit, packetStatus } from './packets';
+import { licenceStanding, packetStatus } from './packets';
 import { jobSummary, shownJob } from './postings';
-import { schedule } from './schedule';
+import { chosenDays } from './schedule';
 
 export const applicationStatus = z.enum([
   'applied',
@@ -24,13 +25,16 @@ export const application = z.object({
   conversationId: id,
   note: z.string(),
   status: applicationStatus,
+  ...chosenDays.shape,
+  /** True while any of its agreements is not cancelled. */
+  isHired: z.boolean(),
   createdAt: instant,
   job: jobSummary,
   radiologist: z.object({
     fullName: z.string(),
     subspecialties: z.array(subspecialty),
     packetStatus,
-    licenceFit,
+    ...licenceStanding.shape,
   }),
   /** Whether the facility may read the packet through this application. */
   isPacketOpen: z.boolean().default(false),
@@ -38,7 +42,7 @@ export const application = z.object({
   invitedTo: jobSummary.nullable().default(null),
   /** The latest offer, whatever became of it. */
   offer: offer.nullable(),
-  /** The agreement that the latest offer led to. */
+  /** The latest agreement that is not cancelled, or else the latest offer's. */
   agreementId: id.nullable(),
   agreement: agreement
     .pick({ status: true, facilitySignedAt: true, radiologistSignedAt: true })
@@ -75,19 +79,22 @@ export const applicationDetail = application.extend({
   lastTerms: z.string().nullable(),
   /** For the facility: whether the next offer on this posting carries no fee. */
   hasFreeReplacement: z.boolean(),
-  /** For the facility: posted days that the accepted offer leaves open, and their new posting. */
-  leftover: schedule.extend({ postingId: id.nullable() }).nullable(),
+  /** The radiologist's agreements for this job that are not cancelled, oldest first. */
+  hires: z.array(hire),
 });
 export type ApplicationDetail = z.infer<typeof applicationDetail>;
 
 const applicationsQuery = pageQuery.extend({
   /** `mine` keeps those that wait for the caller's answer or signature. */
   turn: z.literal('mine', 'Use mine, or leave it out.').optional(),
+  /** Keeps those who applied for this day, or for its weekday. */
+  day: day.optional(),
 });
 export type ApplicationsQuery = z.output<typeof applicationsQuery>;
 
 export const maxNoteLength = 1000;
-export const newApplication = z.object({
+/** Days or weekdays that are left out are all that are open. */
+export const newApplication = chosenDays.partial().extend({
   termsVersion: z.int('Give the termsVersion of the posting that you read.'),
   note: text(maxNoteLength).default(''),
 });

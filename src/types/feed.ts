@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { applicationStatus } from './applications';
 import { badCursor, byId, done, pageOf, pageQuery, route } from './contract';
+import { hire } from './cover';
 import { choices, day, id, state } from './fields';
-import { licenceFit } from './packets';
+import { licenceStanding } from './packets';
 import { jobSummary, jobType, posting, rateUnit, type JobSummary } from './postings';
 
 /** How a job stands for the radiologist who is looking at it. */
 const standing = {
-  licenceFit,
+  ...licenceStanding.shape,
   /** Null also once the application is withdrawn, since they can then apply again. */
   applicationId: id.nullable(),
   applicationStatus: applicationStatus.nullable().default(null),
@@ -17,7 +18,11 @@ const standing = {
 export const feedCard = jobSummary.extend(standing);
 export type FeedCard = z.infer<typeof feedCard>;
 
-export const job = posting.extend(standing);
+export const job = posting.extend({
+  ...standing,
+  /** The radiologist's own agreements for this job. */
+  ownHires: z.array(hire),
+});
 export type Job = z.infer<typeof job>;
 
 /** What every radiologist's app hears of a change. A job that is not open says nothing more. */
@@ -45,12 +50,12 @@ const badMinimum = 'Give the minimum in whole cents, from 0 to 500,000,000.';
 export const feedFilters = z.object({
   type: filter(choices(jobType, 'Choose a type.'), splitList),
   state: filter(choices(state, 'Choose a state.'), (text) => splitList(text.toUpperCase())),
-  /** Adds the states in which the radiologist has a current licence to `state`. */
+  /** Also, or only, the jobs in all of whose states the radiologist has a current licence. */
   licensed: flag,
   remote: flag,
   minRateCents: filter(z.int(badMinimum).min(0, badMinimum).max(500_000_000, badMinimum), Number),
   rateUnit: filter(rateUnit),
-  /** Jobs with at least one day of work from `from` to `until`. */
+  /** Jobs with at least one open day from `from` to `until`. */
   from: filter(day),
   until: filter(day),
 });

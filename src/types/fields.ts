@@ -23,11 +23,11 @@ export function line(maxLength: number, missing: string): z.ZodString {
     .min(1, missing);
 }
 
-export function choices<T extends z.ZodType>(item: T, missing: string): z.ZodArray<T> {
+export function choices<T extends z.ZodType>(item: T, missing: string, max = 400): z.ZodArray<T> {
   return z
     .array(item, missing)
     .min(1, missing)
-    .max(400, 'Choose at most 400.')
+    .max(max, `Choose at most ${groupDigits(max)}.`)
     .overwrite((values) => [...new Set(values)]);
 }
 

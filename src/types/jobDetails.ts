@@ -25,12 +25,14 @@ export type MalpracticeCover = z.infer<typeof malpracticeCover>;
 export const travelCover = oneOf(['covered', 'stipend', 'notCovered']);
 export type TravelCover = z.infer<typeof travelCover>;
 
+const clockTime = z.iso.time({ precision: -1, error: 'Give the time as HH:MM.' }).nullable();
 const badBonus = 'Enter a bonus above zero and at most $1,000,000.';
 
 /** What a facility may add about a job. None of it alters the rate or the fee's base. */
 export const jobDetails = z.object({
-  /** On a 24-hour clock, in `dailyStartZone`. */
-  dailyStartTime: z.iso.time({ precision: -1, error: 'Give the time as HH:MM.' }).nullable(),
+  /** On a 24-hour clock, in `dailyStartZone`. An end that is not after the start is the next day's. */
+  dailyStartTime: clockTime,
+  dailyEndTime: clockTime,
   dailyStartZone: timeZone.nullable(),
   studiesPerDay: wholeNumber(1000, 'studies').nullable(),
   callDuty: callDuty.nullable(),

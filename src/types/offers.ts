@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, route } from './contract';
 import { cents, day, id, instant, text } from './fields';
-import { posting, rateCents, rateUnit, shownJob } from './postings';
+import { rateCents, rateUnit, shownJob } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 export const offerStatus = z.enum(['sent', 'accepted', 'declined', 'expired', 'withdrawn']);
@@ -41,7 +41,7 @@ export const shownOffer = shownHiring.pick({ offer: true });
 const maxTermsLength = 5000;
 const maxDeclineReasonLength = 500;
 
-/** Dates and a quantity that are left out come from the posting. */
+/** Dates that are left out are those applied for that are still open, and the quantity follows them. */
 export const newOffer = schedule.partial().extend({
   rateCents,
   feeCents: cents,
@@ -82,19 +82,10 @@ export const offerRoutes = {
     shown: shownOffer,
     response: offer,
   }),
-  postLeftoverDays: route({
-    method: 'POST',
-    path: '/offers/:id/leftover-days',
-    summary: 'Publishes the job again, once, for the days that an accepted offer leaves open',
-    access: ['facility'],
-    params: byId,
-    shown: shownHiring,
-    response: posting,
-  }),
   accept: route({
     method: 'POST',
     path: '/offers/:id/accept',
-    summary: 'Accepts an offer: makes the agreement, takes an opening and bills a placement',
+    summary: 'Accepts an offer: makes the agreement, takes its days and bills a placement',
     access: ['radiologist'],
     params: byId,
     shown: shownHiring,

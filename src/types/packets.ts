@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { state } from './fields';
 
 export const packetStatus = z.enum(['incomplete', 'pending', 'verified', 'lapsed']);
 export type PacketStatus = z.infer<typeof packetStatus>;
@@ -23,6 +24,13 @@ export const lookedUpKinds: readonly ItemKind[] = ['npi', 'exclusion'];
 export const itemStatuses = ['missing', 'pending', 'verified', 'rejected', 'expired'] as const;
 export type ItemStatus = (typeof itemStatuses)[number];
 
-/** How a radiologist's licences stand in the state of a job. */
+/** How a radiologist's licences stand in the states of a job, taken together. */
 export const licenceFit = z.enum(['licensed', 'expired', 'none']);
 export type LicenceFit = z.infer<typeof licenceFit>;
+
+export const licenceStanding = z.object({
+  licenceFit,
+  /** The job's states in which they have no current licence. */
+  unlicensedStates: z.array(state),
+});
+export type LicenceStanding = z.infer<typeof licenceStanding>;

@@ -15,7 +15,10 @@ export const postingForm = postingTerms
     rateUnit: true,
     workMode: true,
     state: true,
+    otherStates: true,
+    allDaysRequired: true,
     dailyStartTime: true,
+    dailyEndTime: true,
     dailyStartZone: true,
     callDuty: true,
     readKind: true,
@@ -28,6 +31,7 @@ export const postingForm = postingTerms
     schedule: schedule.nullable(),
     subspecialties: z.array(subspecialty).max(20),
     modalities: z.array(modality).max(20),
+    siteName: typed,
     city: typed,
     /** Null while the suggested title stands. */
     title: typed.nullable(),

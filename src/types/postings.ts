@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
-import { choices, id, instant, line, modality, state, subspecialty, text } from './fields';
+import {
+  choices,
+  day,
+  id,
+  instant,
+  line,
+  modality,
+  state,
+  subspecialty,
+  text,
+  timeZone,
+} from './fields';
 import { fileInfo } from './files';
 import { jobDetails, noJobDetails, webLink } from './jobDetails';
 import { expectedQuantity, schedule } from './schedule';
@@ -21,6 +32,7 @@ export const takenDown = {
 };
 
 const badShift = 'Enter 1 to 24 hours, in quarter hours.';
+export const maxSingleDays = 400;
 export const maxOpenings = 100;
 const badOpenings = `Enter 1 to ${maxOpenings} openings.`;
 
@@ -37,12 +49,25 @@ export const postingTerms = z.object({
     .multipleOf(0.25, badShift)
     .nullable(),
   ...schedule.shape,
+  days: schedule.shape.days
+    .unwrap()
+    .max(maxSingleDays, `Choose at most ${maxSingleDays}.`)
+    .nullable(),
   expectedQuantity,
   subspecialties: choices(subspecialty, 'Choose at least one subspecialty.'),
   modalities: choices(modality, 'Choose at least one modality.'),
   workMode: z.enum(workModes, `Use one of: ${workModes.join(', ')}.`),
+  siteName: line(80, 'Name the site.').nullable(),
   city: line(80, 'Enter the city.').nullable(),
   state,
+  /** Further states where a remote job's patients are. It needs a licence in each. */
+  otherStates: z
+    .array(state, 'Give a list of states.')
+    .max(60, 'Choose at most 60.')
+    .overwrite((all) => [...new Set(all)].sort()),
+  /** Whether a radiologist must apply for every open day. */
+  allDaysRequired: z.boolean('Use true or false.'),
+  /** How many radiologists are needed on each day. */
   openings: z.int(badOpenings).min(1, badOpenings).max(maxOpenings, badOpenings),
   descriptionText: text(20_000),
   attachmentRef: id.nullable(),
@@ -58,7 +83,10 @@ export const optionalTermDefaults = {
   days: null,
   expectedQuantity: null,
   workMode: 'onSite',
+  siteName: null,
   city: null,
+  otherStates: [],
+  allDaysRequired: false,
   openings: 1,
   descriptionText: '',
   attachmentRef: null,
@@ -122,7 +150,16 @@ export const posting = postingTerms.extend({
   revision,
   /** Whether anyone may read it on the web while it is open. */
   isPublic,
+  /** How many hires stand, those on the postings that it replaced included. */
   openingsTaken: z.int(),
+  /** A dated job's days that are full or not needed. */
+  takenDays: z.array(day),
+  /** A dated job's days that can still be applied for. */
+  openDays: z.array(day).nullable(),
+  /** The same for an ongoing job that names weekdays. */
+  openWeekdays: z.array(z.int()).nullable(),
+  /** The facility's, which decides when a day has passed. */
+  timeZone: timeZone.default('America/New_York'),
   /** Why an operator took it down. Only its facility and operators can still read it. */
   takenDownReason: z.string().nullable(),
   publishedAt: instant.nullable(),
@@ -146,8 +183,17 @@ export const jobSummary = posting.pick({
   expectedQuantity: true,
   subspecialties: true,
   workMode: true,
+  siteName: true,
   city: true,
   state: true,
+  otherStates: true,
+  dailyStartTime: true,
+  dailyEndTime: true,
+  dailyStartZone: true,
+  allDaysRequired: true,
+  takenDays: true,
+  openWeekdays: true,
+  timeZone: true,
   status: true,
 });
 export type JobSummary = z.infer<typeof jobSummary>;
@@ -158,6 +204,9 @@ export const shownJob = jobSummary.omit({
   title: true,
   facilityName: true,
   subspecialties: true,
+  takenDays: true,
+  openWeekdays: true,
+  timeZone: true,
   status: true,
 });
 export type ShownJob = z.infer<typeof shownJob>;

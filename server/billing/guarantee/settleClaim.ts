@@ -4,6 +4,8 @@ import { claimTransitions } from '@/helpers/rules/guarantee';
 import { allows } from '@/helpers/rules/transitions';
 import type { Claim, Settlement } from '@/types/guarantee';
 import { requireGoodStanding } from '../../accounts/facilities';
+import { lockAgreement } from '../../agreements/agreements';
+import { releasePlace } from '../../agreements/releasePlace';
 import { alignOfferFees } from '../../offers/freeOffers';
 import type { Context } from '../../platform/context';
 import { notify } from '../../platform/notify';
@@ -17,7 +19,11 @@ import { guaranteeClaims } from './tables';
 
 type Changes = Partial<typeof guaranteeClaims.$inferInsert>;
 
-async function replace(ctx: Context, claim: ClaimRow, posting: PostingRow): Promise<Changes> {
+async function replace(ctx: Context, claim: ClaimRow): Promise<Changes> {
+  const { posting } = await releasePlace(
+    ctx,
+    await lockAgreement(ctx, { id: claim.agreementId, postingId: claim.postingId }),
+  );
   const replacementId = await grantReplacement(ctx, posting);
   await alignOfferFees(ctx, posting);
   await notify(ctx, {

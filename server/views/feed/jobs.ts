@@ -1,9 +1,13 @@
 import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { standingIn } from '@/helpers/rules/licences';
+import { statesOf } from '@/helpers/rules/postings';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import type { Page, PageQuery } from '@/types/contract';
 import type { FeedCard, Job, NewJobsQuery } from '@/types/feed';
+import type { LicenceStanding } from '@/types/packets';
 import type { JobSummary } from '@/types/postings';
 import { facilities } from '../../accounts/tables';
+import { readHires } from '../../agreements/hires';
 import type { Radiologist } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
@@ -18,19 +22,20 @@ import {
 import { savedJobs } from '../../postings/savedJobTables';
 import { postings } from '../../postings/tables';
 import { jobSummaryColumns } from '../jobSummaryColumns';
+import { isLicensedFor } from './search';
 import { standingColumns, viewerOf } from './viewer';
 
-/** A job whose dates have passed reads as closed even before the sweep has closed it. */
+/** A job whose last open day has passed reads as closed even before the sweep has closed it. */
 function statusNow(
   ctx: Context,
-  posting: Pick<PostingRow, 'status' | 'endOn' | 'timeZone'>,
+  posting: Pick<PostingRow, 'status' | 'lastOpenDay' | 'timeZone'>,
 ): Job['status'] {
   return posting.status === 'open' && hasEnded(ctx, posting) ? 'closed' : posting.status;
 }
 
 export async function readJob(ctx: Context, radiologist: Radiologist, id: string): Promise<Job> {
   const posting = await readPosting(ctx, radiologist, id);
-  const { fitIn } = viewerOf(ctx, radiologist);
+  const viewer = viewerOf(ctx, radiologist);
   const standing = only(
     await ctx.db
       .select(standingColumns(radiologist.userId))
@@ -41,17 +46,20 @@ export async function readJob(ctx: Context, radiologist: Radiologist, id: string
     ...posting,
     ...standing,
     status: statusNow(ctx, posting),
-    licenceFit: fitIn(posting.state),
+    ...standingIn(statesOf(posting), viewer),
+    ownHires: await readHires(ctx, id, radiologist.userId),
   };
 }
 
-function asCards<Row extends Pick<PostingRow, 'status' | 'endOn' | 'timeZone' | 'state'>>(
-  ctx: Context,
-  radiologist: Radiologist,
-  rows: Row[],
-): (Row & Pick<FeedCard, 'licenceFit'>)[] {
-  const { fitIn } = viewerOf(ctx, radiologist);
-  return rows.map((row) => ({ ...row, status: statusNow(ctx, row), licenceFit: fitIn(row.state) }));
+function asCards<
+  Row extends Pick<PostingRow, 'status' | 'lastOpenDay' | 'timeZone' | 'state' | 'otherStates'>,
+>(ctx: Context, radiologist: Radiologist, rows: Row[]): (Row & LicenceStanding)[] {
+  const viewer = viewerOf(ctx, radiologist);
+  return rows.map((row) => ({
+    ...row,
+    status: statusNow(ctx, row),
+    ...standingIn(statesOf(row), viewer),
+  }));
 }
 
 export async function listSavedJobs(
@@ -63,7 +71,7 @@ export async function listSavedJobs(
     .select({
       ...jobSummaryColumns,
       ...standingColumns(radiologist.userId),
-      timeZone: facilities.timeZone,
+      lastOpenDay: postings.lastOpenDay,
       position: savedJobs.position,
     })
     .from(savedJobs)
@@ -87,13 +95,12 @@ export async function listNewJobs(
   radiologist: Radiologist,
   query: NewJobsQuery,
 ): Promise<Page<FeedCard>> {
-  const { subspecialties, licences, fitIn } = viewerOf(ctx, radiologist);
-  const licensedIn = licences.map(({ state }) => state).filter((one) => fitIn(one) === 'licensed');
+  const viewer = viewerOf(ctx, radiologist);
   const rows = await ctx.db
     .select({
       ...jobSummaryColumns,
       ...standingColumns(radiologist.userId),
-      timeZone: facilities.timeZone,
+      lastOpenDay: postings.lastOpenDay,
       position: sql`${postings.publishOrder}`.mapWith(Number),
     })
     .from(postings)
@@ -102,8 +109,8 @@ export async function listNewJobs(
       and(
         eq(postings.status, 'open'),
         gt(postings.publishOrder, Number(query.after ?? 0)),
-        sql`${postings.subspecialtyMask} & ${subspecialtyMask(subspecialties)}::integer <> 0`,
-        inArray(postings.state, licensedIn),
+        sql`${postings.subspecialtyMask} & ${subspecialtyMask(viewer.subspecialties)}::integer <> 0`,
+        isLicensedFor(sql`${sql.param(viewer.current)}::text[]`),
         olderThan(postings.publishOrder, query),
       ),
     )

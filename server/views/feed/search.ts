@@ -1,6 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import type { FeedFilters } from '@/types/feed';
+import type { Day } from '@/types/fields';
 import { postings } from '../../postings/tables';
 import type { Viewer } from './viewer';
 
@@ -11,22 +12,33 @@ export function given(name: string, type: string): SQL {
 function worksWithinDates(): SQL {
   const [from, until] = [given('from', 'date'), given('until', 'date')];
   const first = sql`greatest(${postings.startOn}, ${from})`;
-  const length = sql`least(${postings.lastDay}, ${until}) - ${first}`;
+  const length = sql`least(${postings.lastOpenDay}, ${until}) - ${first}`;
   // Cut out of two weeks of weekdays, counted from a Sunday.
   const at = sql`(${first} - date '1999-12-26') % 7 + 1`;
   const weekdays = sql`('{0,1,2,3,4,5,6,0,1,2,3,4,5,6}'::smallint[])[${at} : ${at} + ${length}]`;
-  return sql`${postings.startOn} <= ${until} and ${postings.lastDay} >= ${from}
-    and (${postings.weekdays} is null or ${postings.weekdays} && ${weekdays})
-    and (${postings.days} is null
-      or exists (select from unnest(${postings.days}) as day where day between ${from} and ${until}))`;
+  return sql`${from} <= ${until} and ${postings.startOn} <= ${until} and ${postings.lastOpenDay} >= ${from}
+    and (${postings.openWeekdays} is null or ${postings.openWeekdays} && ${weekdays})
+    and (${postings.openMask} is null or position(b'1' in
+      substring(${postings.openMask} from ${first} - ${postings.startOn} + 1 for greatest(${length} + 1, 0))) > 0)`;
 }
+
+export function isLicensedFor(current: SQL): SQL {
+  return sql`(${postings.state} = any(${current}) and ${postings.otherStates} <@ ${current})`;
+}
+
+const states = given('states', 'text[]');
+// Written so, the planner can use the index of the few jobs that have further states.
+const hasOtherState = sql`${postings.otherStates} <> '{}' and ${postings.otherStates} && ${states}`;
+const isInStates = sql`(${postings.state} = any(${states}) or ${hasOtherState})`;
+const isLicensed = isLicensedFor(given('currentStates', 'text[]'));
 
 // An index tests `=` as it reads, but leaves `= any` to a later, slower step.
 const conditions = {
   byType: sql`${postings.type} = (${given('types', 'text[]')})[1]`,
   byTypes: sql`${postings.type} = any(${given('types', 'text[]')})`,
-  byState: sql`${postings.state} = (${given('states', 'text[]')})[1]`,
-  byStates: sql`${postings.state} = any(${given('states', 'text[]')})`,
+  byStates: isInStates,
+  byLicence: isLicensed,
+  byStatesOrLicence: sql`(${isInStates} or ${isLicensed})`,
   byRemote: sql`${postings.workMode} = 'remote'`,
   byHourlyRate: sql`${postings.hourlyCents} >= ${given('minRateCents', 'integer')}`,
   byRate: sql`${postings.rateUnit} = ${given('rateUnit', 'text')}
@@ -41,17 +53,20 @@ export interface Search {
   values: Record<string, unknown>;
 }
 
-export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters): Search {
+export function searchFor(
+  userId: string,
+  viewer: Viewer,
+  filters: FeedFilters,
+  earliestToday: Day,
+): Search {
   const { type, state, licensed, remote, minRateCents = 0, rateUnit, from, until } = filters;
-  const held = viewer.licences.map((licence) => licence.state);
-  const licensedStates = licensed ? held.filter((one) => viewer.fitIn(one) === 'licensed') : [];
-  const states = state || licensed ? [...(state ?? []), ...licensedStates] : undefined;
   const mask = subspecialtyMask(viewer.subspecialties);
   const applies: Record<keyof typeof conditions, boolean> = {
     byType: type?.length === 1,
     byTypes: type !== undefined && type.length !== 1,
-    byState: states?.length === 1,
-    byStates: states !== undefined && states.length !== 1,
+    byStates: !!state && !licensed,
+    byLicence: !state && !!licensed,
+    byStatesOrLicence: !!state && !!licensed,
     byRemote: remote === true,
     byHourlyRate: rateUnit === 'hour',
     byRate: rateUnit !== undefined && rateUnit !== 'hour',
@@ -65,12 +80,13 @@ export function searchFor(userId: string, viewer: Viewer, filters: FeedFilters):
     values: {
       userId,
       mask,
-      licenceFits: JSON.stringify(Object.fromEntries(held.map((one) => [one, viewer.fitIn(one)]))),
+      heldStates: viewer.held,
+      currentStates: viewer.current,
       types: type,
-      states,
+      states: state,
       minRateCents,
       rateUnit,
-      from: from ?? '2000-01-01',
+      from: from && from > earliestToday ? from : earliestToday,
       until: until ?? '2099-12-31',
     },
   };

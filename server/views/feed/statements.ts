@@ -34,17 +34,21 @@ function newest(condition: SQL = sql`true`): SQL {
 
 /** The first `count` ranks, each with its `card`. Only these touch the table itself. */
 export function withCards(orderedRanks: SQL): SQL {
+  const jobStates = sql`(${postings.state} || ${postings.otherStates})`;
+  const current = given('currentStates', 'text[]');
   const values: Record<keyof FeedCard, SQLWrapper> = {
     ...jobSummaryColumns,
     ...standingColumns(given('userId', 'uuid')),
-    licenceFit: sql`coalesce(${given('licenceFits', 'jsonb')} ->> ${postings.state}, 'none')`,
+    licenceFit: sql`case when ${jobStates} <@ ${current} then 'licensed'
+      when ${jobStates} <@ ${given('heldStates', 'text[]')} then 'expired' else 'none' end`,
+    unlicensedStates: sql`array(select each from unnest(${jobStates}) as each where each <> all(${current}))`,
   };
   // The fixed limits keep the planner to one index lookup a card, whatever it guesses of `count`.
   return sql`(
       select * from (${orderedRanks} limit ${sql.raw(String(longestPage))}) as ranks
       limit ${given('count', 'integer')}
     ) as picked, lateral (
-      select card, ${postings.endOn}, ${facilities.timeZone}
+      select card, ${postings.lastOpenDay}, ${facilities.timeZone}
       from ${postings} join ${facilities} on ${withItsFacility},
         lateral (select ${asFields(values)}) as card
       where ${isOpen} and ${postings.publishOrder} = picked.place limit 1
@@ -52,7 +56,7 @@ export function withCards(orderedRanks: SQL): SQL {
     order by tier desc, place desc`;
 }
 
-export interface RankedJob extends Pick<PostingRow, 'endOn' | 'timeZone'> {
+export interface RankedJob extends Pick<PostingRow, 'lastOpenDay' | 'timeZone'> {
   position: string;
   /** The card's JSON, which reaches the client without being parsed on the way. */
   card: string;
@@ -60,14 +64,14 @@ export interface RankedJob extends Pick<PostingRow, 'endOn' | 'timeZone'> {
 
 /** A line for each job, with tabs between its parts. JSON escapes both. */
 function cardsOf(orderedRanks: SQL): SQL {
-  const line = sql`concat(tier, '-', place, chr(9), end_on, chr(9), time_zone, chr(9), row_to_json(card))`;
+  const line = sql`concat(tier, '-', place, chr(9), last_open_day, chr(9), time_zone, chr(9), row_to_json(card))`;
   return sql`select array_to_string(array(select ${line} from ${withCards(orderedRanks)}), chr(10))`;
 }
 
 export function readRankedJobs(lines: string): RankedJob[] {
   return (lines === '' ? [] : lines.split('\n')).map((line) => {
-    const [position = '', endOn, timeZone, card = ''] = line.split('\t');
-    return { position, endOn: endOn || null, timeZone: timeZone as TimeZone, card };
+    const [position = '', lastOpenDay = '', timeZone, card = ''] = line.split('\t');
+    return { position, lastOpenDay, timeZone: timeZone as TimeZone, card };
   });
 }
 

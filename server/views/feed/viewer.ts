@@ -1,8 +1,6 @@
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { licenceFits, type Licence } from '@/helpers/rules/licences';
+import { licensingOf, type Licence, type Licensing } from '@/helpers/rules/licences';
 import type { ApplicationStatus } from '@/types/applications';
-import type { LicenceFit } from '@/types/packets';
-import type { State } from '@/types/states';
 import type { Subspecialty } from '@/types/vocabulary';
 import { radiologists, users } from '../../accounts/tables';
 import { applications } from '../../applications/tables';
@@ -12,10 +10,8 @@ import { savedJobs } from '../../postings/savedJobTables';
 import { postings } from '../../postings/tables';
 import { approvedLicencesOf } from '../../verification/approvedLicences';
 
-export interface Viewer {
+export interface Viewer extends Licensing {
   subspecialties: Subspecialty[];
-  licences: Licence[];
-  fitIn(state: State): LicenceFit;
 }
 
 export function viewerStatement(userId: SQLWrapper): SQL {
@@ -29,7 +25,7 @@ export const withViewer = { alongside: sql`(${viewerStatement(users.id)})` };
 
 export function viewerOf(ctx: Context, { alongside }: Radiologist): Viewer {
   const [subspecialties, licences] = alongside as [Subspecialty[], Licence[]];
-  return { subspecialties, licences, fitIn: licenceFits(licences, ctx.clock.now()) };
+  return { subspecialties, ...licensingOf(licences, ctx.clock.now()) };
 }
 
 /** What the radiologist has done about a posting. Select these from postings. */

@@ -36,7 +36,7 @@ export function SubspecialtyBadges({
 }
 
 export function LicenceBadge({ fit, state }: { fit: LicenceFit; state: State }): ReactNode {
-  const label = formatLicenceFit(fit, state);
+  const label = formatLicenceFit({ licenceFit: fit, unlicensedStates: [state] }, [state]);
   return fit === 'licensed' ? (
     <Badge tone="accent" icon="check" label={label} />
   ) : (

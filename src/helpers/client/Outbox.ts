@@ -6,7 +6,7 @@ import type { UserStorage } from '../device/userStorage';
 const namePrefix = 'held-message/';
 const resendMilliseconds = 10_000;
 
-async function readHeldMessages(storage: UserStorage): Promise<HeldMessage[]> {
+export async function readHeldMessages(storage: UserStorage): Promise<HeldMessage[]> {
   return (await storage.readAll(namePrefix, heldMessage)).sort((a, b) => a.order - b.order);
 }
 

@@ -1,4 +1,4 @@
-import type { LicenceFit, PacketStatus } from '@/types/packets';
+import type { LicenceStanding, PacketStatus } from '@/types/packets';
 import type { PostingStatus } from '@/types/postings';
 import type { State } from '@/types/states';
 import type { JobType, Modality, Subspecialty, TimeZone, WorkMode } from '@/types/vocabulary';
@@ -73,10 +73,20 @@ export const packetStatusLabels: Record<PacketStatus, string> = {
   lapsed: 'Licence expired',
 };
 
-export function formatLicenceFit(fit: LicenceFit, state: State): string {
+/** "TX", "TX and NM", "AZ, NM and TX". */
+export function formatList(items: readonly string[], joiner = 'and'): string {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}`
+    : items.join('');
+}
+
+export function formatLicenceFit(
+  { licenceFit, unlicensedStates }: LicenceStanding,
+  jobStates: State[],
+): string {
   return {
-    licensed: `Licensed in ${state}`,
+    licensed: `Licensed in ${formatList(jobStates)}`,
     expired: 'Licence expired',
-    none: `No ${state} licence`,
-  }[fit];
+    none: `No ${formatList(unlicensedStates, 'or')} licence`,
+  }[licenceFit];
 }

@@ -1,11 +1,13 @@
 import type { Application } from '@/types/applications';
 import type { Offer } from '@/types/offers';
+import { countedBy } from './cover';
 import { applicationTransitions, type ApplicationAction } from './hiringStates';
 import { allows } from './transitions';
 
-/** Whether a screen offers the step. None is offered on a job that is no longer open. */
+/** Whether a screen offers the step. A filled job may still have an offer for days that it lacks. */
 export function can(action: ApplicationAction, { status, job }: Application): boolean {
-  return job.status === 'open' && allows(applicationTransitions[action], status);
+  const isLive = job.status === 'open' || (job.status === 'filled' && status === 'offered');
+  return isLive && allows(applicationTransitions[action], status);
 }
 
 /** The latest offer, unless the radiologist has withdrawn and applied again since. */
@@ -19,7 +21,8 @@ export function liveOffer({ offer }: Application): Offer | null {
 
 /** Why the facility can neither send nor revise an offer now, or null when it can. */
 export function whyNoOffer({ status, job, radiologist }: Application): string | null {
-  if (status === 'accepted') return 'They have accepted your offer.';
+  if (status === 'accepted' && (job.status !== 'open' || countedBy(job) === 'whole'))
+    return 'They have accepted your offer.';
   if (status === 'withdrawn') return 'They have withdrawn their application.';
   if (status === 'rejected') return 'You declined this applicant.';
   if (job.status !== 'open')
@@ -31,5 +34,8 @@ export function whyNoOffer({ status, job, radiologist }: Application): string | 
 
 /** The offer that awaits an answer, or that was accepted and not cancelled. */
 export function standingOffer({ status, offer }: Application): Offer | null {
-  return status === 'offered' || status === 'accepted' ? offer : null;
+  return (status === 'offered' || status === 'accepted') &&
+    (offer?.status === 'sent' || offer?.status === 'accepted')
+    ? offer
+    : null;
 }

@@ -1,11 +1,14 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { RateUnit } from '@/types/vocabulary';
-import { monthOf } from '../calendar/days';
+import { monthOf, plusDays } from '../calendar/days';
+import { closingDay } from '../calendar/months';
+import { formatCount } from '../format/money';
+import { timedHours, type DailyHours } from './dailyHours';
 import { addCharges, chargeFor, type Charge } from './fees';
 import { workDays } from './schedule';
 
-export interface PricedWork extends Schedule {
+export interface PricedWork extends Schedule, Partial<DailyHours> {
   rateCents: number;
   rateUnit: RateUnit;
   expectedQuantity: number | null;
@@ -19,6 +22,32 @@ export interface Estimate extends Charge {
 
 function stepOf(unit: RateUnit): number {
   return unit === 'hour' ? 0.25 : 1;
+}
+
+/** The most that one radiologist could work on these dates, or in a month of ongoing work. */
+function mostOf(work: PricedWork): { quantity: number; dayCount: number } {
+  const dayCount = workDays(work)?.length ?? Math.min(31, (work.weekdays?.length ?? 7) * 5);
+  const perDay = {
+    hour: 24,
+    shift: Math.floor(24 / (work.shiftHours ?? 1)),
+    read: Infinity,
+    salary: 0,
+  };
+  return { quantity: dayCount * perDay[work.rateUnit], dayCount };
+}
+
+export function excessProblem(work: PricedWork): string | null {
+  const { quantity, dayCount } = mostOf(work);
+  if ((work.expectedQuantity ?? 0) <= quantity) return null;
+  const period = work.endOn === null ? 'in a month' : `in ${formatCount(dayCount, 'day')}`;
+  return `That is more than 24 hours a day. At most ${formatCount(quantity, work.rateUnit)} fit ${period}.`;
+}
+
+/** As stated, or as it follows from the days: a shift each, or the hours between their start and end. */
+function quantityOf(work: PricedWork, days: Day[] | null): number | null {
+  if (work.expectedQuantity !== null) return Math.min(work.expectedQuantity, mostOf(work).quantity);
+  const perDay = work.rateUnit === 'shift' ? 1 : work.rateUnit === 'hour' ? timedHours(work) : null;
+  return days && perDay && days.length * perDay;
 }
 
 export function quantityProblem(quantity: number, unit: RateUnit): string | null {
@@ -41,7 +70,7 @@ function quantityByMonth(quantity: number, step: number, days: readonly Day[]): 
 export function estimateOf(work: PricedWork): Estimate | null {
   const { rateCents, rateUnit } = work;
   const days = workDays(work);
-  const quantity = work.expectedQuantity ?? (rateUnit === 'shift' ? days?.length : null);
+  const quantity = quantityOf(work, days);
   if (!quantity || days?.length === 0 || quantityProblem(quantity, rateUnit)) return null;
   const months = days ? quantityByMonth(quantity, stepOf(rateUnit), days) : [quantity];
   const total = addCharges(months.map((inMonth) => chargeFor(rateCents, inMonth)));
@@ -58,13 +87,35 @@ export function assumedPerDay(job: {
   return job.rateUnit === 'hour' ? usualHoursADay : job.studiesPerDay;
 }
 
-/** The same pace of work on other dates: 120 hours over 15 days are 40 over 5. */
-export function quantityOn(dates: Schedule, work: PricedWork): number | null {
+/** How many months of an ongoing job some days come to, each day by its share of its own month. */
+function monthsIn(days: Day[], weekdays: number[] | null): number {
+  const months = [...new Set(days.map(monthOf))].map((month) => {
+    const whole = {
+      startOn: `${month}-01`,
+      endOn: plusDays(closingDay(month), -1),
+      weekdays,
+      days: null,
+    };
+    return days.filter((day) => monthOf(day) === month).length / (workDays(whole)?.length ?? 1);
+  });
+  return months.reduce((sum, share) => sum + share, 0);
+}
+
+/** How much work some dates hold, as a multiple of the work's own. Null when nothing says. */
+function shareOf(dates: Schedule, work: Schedule): number | null {
   const [before, after] = [workDays(work), workDays(dates)];
-  if (work.expectedQuantity === null || (!before && !after)) return work.expectedQuantity;
-  if (!before?.length || !after?.length) return null;
+  if (before) return after && before.length > 0 ? after.length / before.length : null;
+  if (after) return monthsIn(after, work.weekdays ?? dates.weekdays);
+  return work.weekdays
+    ? (dates.weekdays?.length ?? work.weekdays.length) / work.weekdays.length
+    : 1;
+}
+
+/** The same pace of work on other dates: 120 hours over 15 days are 40 over 5, and 64 a month are 384 over six. */
+export function quantityOn(dates: Schedule, work: PricedWork): number | null {
+  const share = shareOf(dates, work);
+  if (work.expectedQuantity === null || !share) return null;
   const step = stepOf(work.rateUnit);
-  return (
-    Math.max(1, Math.round((work.expectedQuantity * after.length) / before.length / step)) * step
-  );
+  const steps = Math.max(1, Math.round((work.expectedQuantity * share) / step));
+  return Math.min(steps * step, mostOf({ ...work, ...dates }).quantity);
 }

@@ -1,33 +1,45 @@
 import type { FeedFilters } from '@/types/feed';
+import type { Day } from '@/types/fields';
 import type { JobSummary } from '@/types/postings';
 import type { State } from '@/types/states';
 import type { Subspecialty } from '@/types/vocabulary';
 import { plusDays } from '../calendar/days';
-import { isWorkDay } from './schedule';
+import { slotOn } from './cover';
+import { openSlotsOf } from './openDays';
+import { statesOf } from './postings';
 
 function paysEnough(job: JobSummary, { rateUnit, minRateCents = 0 }: FeedFilters): boolean {
   if (rateUnit === 'hour' && job.shiftHours) return job.rateCents >= minRateCents * job.shiftHours;
   return job.rateUnit === rateUnit && job.rateCents >= minRateCents;
 }
 
-function worksWithin(job: JobSummary, { from, until }: FeedFilters): boolean {
-  const first = from && from > job.startOn ? from : job.startOn;
+/** Whether the job has an open day between the filter's dates. */
+export function worksWithin(job: JobSummary, { from, until }: FeedFilters, today: Day): boolean {
+  const first = [from ?? today, today, job.startOn].sort().at(-1) ?? today;
+  const open = openSlotsOf(job, today);
   const week = Array.from({ length: 7 }, (_, index) => plusDays(first, index));
-  return (job.days ?? week).some(
-    (day) => day >= first && (!until || day <= until) && isWorkDay(job, day),
-  );
+  const days = job.endOn === null ? week.filter((day) => open.includes(slotOn(job, day))) : open;
+  return days.some((day) => day >= first && (!until || day <= until));
 }
 
 /** The server's search for one job, so that an app can tell without asking. A test holds them equal. */
-export function passesFilters(job: JobSummary, filters: FeedFilters, licensedIn: State[]): boolean {
+export function passesFilters(
+  job: JobSummary,
+  filters: FeedFilters,
+  licensedIn: State[],
+  today: Day,
+): boolean {
   const { type, state, licensed, remote, rateUnit, from, until } = filters;
-  const states = [...(state ?? []), ...(licensed ? licensedIn : [])];
+  const states = statesOf(job);
+  const isInPlace =
+    states.some((one) => state?.includes(one)) ||
+    (!!licensed && states.every((one) => licensedIn.includes(one)));
   return (
     (!type || type.includes(job.type)) &&
-    (!(state || licensed) || states.includes(job.state)) &&
+    (!(state || licensed) || isInPlace) &&
     (!remote || job.workMode === 'remote') &&
     (!rateUnit || paysEnough(job, filters)) &&
-    (!(from ?? until) || worksWithin(job, filters))
+    (!(from ?? until) || worksWithin(job, filters, today))
   );
 }
 

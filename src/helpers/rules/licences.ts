@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@/types/fields';
-import type { LicenceFit } from '@/types/packets';
+import type { LicenceStanding } from '@/types/packets';
 import { states, type State } from '@/types/states';
 import { dayAt, daysBetween } from '../calendar/days';
 
@@ -25,15 +25,25 @@ export function expiresSoon(licence: Licence, now: Instant): boolean {
   return isCurrent(licence, now) && daysLeft(licence, now) <= reminderDays;
 }
 
+/** The states in which someone holds a licence, and those of them in which it is current. */
+export interface Licensing {
+  held: State[];
+  current: State[];
+}
+
 /** Works the dates out once, for use on a whole page of jobs. */
-export function licenceFits(
-  licences: readonly Licence[],
-  now: Instant,
-): (state: State) => LicenceFit {
-  const fits = new Map<State, LicenceFit>(
-    licences.map((licence) => [licence.state, isCurrent(licence, now) ? 'licensed' : 'expired']),
-  );
-  return (state) => fits.get(state) ?? 'none';
+export function licensingOf(licences: readonly Licence[], now: Instant): Licensing {
+  return {
+    held: licences.map(({ state }) => state),
+    current: licences.filter((licence) => isCurrent(licence, now)).map(({ state }) => state),
+  };
+}
+
+export function standingIn(jobStates: State[], { held, current }: Licensing): LicenceStanding {
+  const unlicensedStates = jobStates.filter((state) => !current.includes(state));
+  if (unlicensedStates.length === 0) return { licenceFit: 'licensed', unlicensedStates };
+  const isAllHeld = unlicensedStates.every((state) => held.includes(state));
+  return { licenceFit: isAllHeld ? 'expired' : 'none', unlicensedStates };
 }
 
 const maxYearsAhead = 10;

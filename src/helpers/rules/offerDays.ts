@@ -3,8 +3,6 @@ import type { Schedule } from '@/types/schedule';
 import { plusDays } from '../calendar/days';
 import { isWorkDay, workDays } from './schedule';
 
-const maxSingleDays = 400;
-
 /** The days that two pieces of work share. `dayCount` is null when that never ends. */
 export function overlapOf(
   one: Schedule,
@@ -17,14 +15,4 @@ export function overlapOf(
   const shared = candidates.filter((day) => isWorkDay(one, day) && isWorkDay(other, day));
   const [firstDay] = shared;
   return firstDay ? { firstDay, dayCount: bounded ? shared.length : null } : null;
-}
-
-/** Posted days from today on that an offer does not cover, as a range where they form one. */
-export function leftoverDays(posted: Schedule, offered: Schedule, today: Day): Schedule | null {
-  const days = workDays(posted)?.filter((day) => day >= today && !isWorkDay(offered, day)) ?? [];
-  const [startOn, endOn] = [days[0], days.at(-1)];
-  if (!startOn || !endOn) return null;
-  const range = { startOn, endOn, weekdays: posted.weekdays, days: null };
-  if (workDays(range)?.length === days.length) return range;
-  return days.length <= maxSingleDays ? { startOn, endOn, weekdays: null, days } : null;
 }

@@ -3,15 +3,15 @@ import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import { newOffer, type NewOffer } from '@/types/offers';
 import { schedule, type Schedule } from '@/types/schedule';
-import { plusDays } from '../calendar/days';
 import { formatAmount } from '../format/money';
 import { formatSchedule } from '../format/schedule';
 import { currentOffer } from './applications';
-import { estimateOf, quantityOn, type PricedWork } from './estimate';
+import { estimateOf, type PricedWork } from './estimate';
 import { fieldErrorsOf, type Reading } from './formReading';
-import { overlapOf } from './offerDays';
-import { offerErrors, offerFeeCents, scheduleFrom } from './offers';
-import { isWorkDay, scheduleOf, workDays } from './schedule';
+import { offeredQuantity, offerErrors, offerFeeCents, scheduleFrom } from './offers';
+import { slotsWanted } from './openDays';
+import { scheduleOf } from './schedule';
+import { offerProblem } from './slotProblems';
 import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
 import { errorIn } from './workErrors';
@@ -27,19 +27,21 @@ export const offerForm = z.object({
 });
 export type OfferForm = z.infer<typeof offerForm>;
 
-/** What is left of some dates from today on, or null when they are all past. */
-export function remainingSchedule(dates: Schedule, today: Day): Schedule | null {
-  if (dates.startOn >= today) return scheduleOf(dates);
-  const candidates =
-    workDays(dates) ?? Array.from({ length: 7 }, (_, days) => plusDays(today, days));
-  const next = candidates.find((day) => day >= today && isWorkDay(dates, day));
-  return next ? scheduleFrom(dates, next) : null;
+/** The days applied for that are still open, from today on, or null when there are none. */
+export function wantedSchedule(
+  { job, hires, ...applied }: ApplicationDetail,
+  today: Day,
+): Schedule | null {
+  const wanted = slotsWanted(job, applied, hires, today);
+  return wanted.length > 0
+    ? scheduleFrom(job, wanted, job.startOn > today ? job.startOn : today)
+    : null;
 }
 
 /** The quantity to suggest on some dates, at the pace of the work that the form started from. */
 export function suggestedQuantity(dates: Schedule | null, work: PricedWork): string {
   if (!dates) return '';
-  const expectedQuantity = quantityOn(dates, work);
+  const expectedQuantity = offeredQuantity(work, dates);
   return String(estimateOf({ ...work, ...dates, expectedQuantity })?.quantity ?? '');
 }
 
@@ -47,9 +49,10 @@ export function suggestedQuantity(dates: Schedule | null, work: PricedWork): str
 export function offerFormFor(application: ApplicationDetail, today: Day): OfferForm {
   const { job, postedTerms } = application;
   const earlier = currentOffer(application);
-  // An offer that is over lends its dates only while the posting still has some of them.
-  const work = earlier && (earlier.status === 'sent' || overlapOf(earlier, job)) ? earlier : job;
-  const dates = remainingSchedule(work, today) ?? remainingSchedule(job, today);
+  // Only a live offer lends its dates: since any other, days may have been taken or have passed.
+  const live = earlier?.status === 'sent' ? earlier : null;
+  const work = live ?? job;
+  const dates = live ? scheduleOf(live) : wantedSchedule(application, today);
   return {
     rate: formatAmount((earlier ?? job).rateCents),
     schedule: dates,
@@ -62,14 +65,15 @@ export function offerFormFor(application: ApplicationDetail, today: Day): OfferF
 /** A half-typed offer once its posting has been edited, or null if there is nothing to follow. */
 export function followPosting(
   form: OfferForm,
-  { job, postedTerms }: ApplicationDetail,
+  application: ApplicationDetail,
   today: Day,
 ): OfferForm | null {
+  const { job, postedTerms } = application;
   const { posted } = form;
   if (!posted) return null;
   const hasMoved = formatSchedule(posted.dates) !== formatSchedule(job);
   if (!hasMoved && posted.terms === postedTerms) return null;
-  const dates = remainingSchedule(job, today);
+  const dates = wantedSchedule(application, today);
   return {
     ...form,
     ...(hasMoved && { schedule: dates, expectedQuantity: suggestedQuantity(dates, job) }),
@@ -80,7 +84,7 @@ export function followPosting(
 
 export function readOfferForm(
   form: OfferForm,
-  { job, hasFreeReplacement }: ApplicationDetail,
+  { job, hires, hasFreeReplacement }: ApplicationDetail,
   today: Day,
 ): Reading<NewOffer> {
   const { cents, problem } = readTypedRate(form.rate, job.rateUnit);
@@ -96,10 +100,13 @@ export function readOfferForm(
     ...form.schedule,
     rateCents: cents,
     rateUnit: job.rateUnit,
+    shiftHours: job.shiftHours,
     expectedQuantity: readTypedNumber(form.expectedQuantity),
   };
   const feeCents = offerFeeCents(cents, hasFreeReplacement);
   const parsed = newOffer.safeParse({ ...work, feeCents, terms: form.terms });
   const errors = parsed.success ? offerErrors(work, job.type, today) : fieldErrorsOf(parsed.error);
+  const inDays = errors.length === 0 && offerProblem(job, work, hires, today);
+  if (inDays) errors.push(inDays);
   return parsed.success && errors.length === 0 ? { value: parsed.data } : { errors };
 }

@@ -3,42 +3,60 @@ import type { Day } from '@/types/fields';
 import type { NewOffer } from '@/types/offers';
 import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
-import { quantityOn, type PricedWork } from './estimate';
+import { countedBy, wholeJob, type Dated, type Slot } from './cover';
+import { estimateOf, quantityOn, type PricedWork } from './estimate';
 import { feeLineCents } from './fees';
-import { hasNoWorkDay } from './schedule';
+import { scheduleOfSlots } from './openDays';
 import { errorIn, workErrors } from './workErrors';
 
 export const daysToAnswer = 7;
 
+export function startErrors(startOn: Day, today: Day): FieldError[] {
+  return errorIn('startOn', startOn < today && 'The start date is in the past.');
+}
+
 export function offerErrors(work: PricedWork, type: JobType, today: Day): FieldError[] {
-  return [
-    ...errorIn('startOn', work.startOn < today && 'The start date is in the past.'),
-    ...workErrors(work, type),
-  ];
+  return [...startErrors(work.startOn, today), ...workErrors(work, type)];
 }
 
 export function offerFeeCents(rateCents: number, isFreeReplacement: boolean): number {
   return isFreeReplacement ? 0 : feeLineCents(rateCents);
 }
 
-/** The posting's dates from a given day on. With none of them left, that day alone. */
-export function scheduleFrom(posted: Schedule, startOn: Day): Schedule {
-  const days = posted.days && [startOn, ...posted.days.filter((day) => day > startOn)];
-  const rest = { startOn, endOn: days?.at(-1) ?? posted.endOn, weekdays: posted.weekdays, days };
-  return hasNoWorkDay(rest) ? { startOn, endOn: startOn, weekdays: null, days: null } : rest;
+/** Some of a job's slots from a given day on. With none of them left, that day alone. */
+export function scheduleFrom(job: Dated, slots: Slot[], startOn: Day): Schedule {
+  const dates = scheduleOfSlots(
+    job,
+    job.endOn === null ? slots : slots.filter((day) => day >= startOn),
+  );
+  if (!dates) return { startOn, endOn: startOn, weekdays: null, days: null };
+  return dates.endOn === null ? { ...dates, startOn } : dates;
 }
 
-function offeredSchedule(posted: Schedule, input: NewOffer): Schedule {
+function offeredSchedule(job: Dated, wanted: Slot[], input: NewOffer): Schedule {
   const { startOn, endOn, weekdays = null, days = null } = input;
   if (endOn !== undefined) return { startOn, endOn, weekdays, days };
-  if (days) return { startOn, endOn: days.at(-1) ?? null, weekdays, days };
-  if (weekdays) return { startOn, endOn: posted.endOn, weekdays, days };
-  return scheduleFrom(posted, startOn);
+  if (days?.[0])
+    return {
+      startOn: days[0] > startOn ? days[0] : startOn,
+      endOn: days.at(-1) ?? null,
+      weekdays,
+      days,
+    };
+  if (weekdays) return { startOn, endOn: job.endOn, weekdays, days };
+  return scheduleFrom(job, countedBy(job) === 'whole' ? [wholeJob] : wanted, startOn);
 }
 
-/** Fills in what an offer leaves out from its posting, whose unit it always keeps. */
-export function offeredWork(posted: PricedWork, input: NewOffer): PricedWork {
-  const schedule = offeredSchedule(posted, input);
-  const { rateCents, expectedQuantity = quantityOn(schedule, posted) } = input;
-  return { ...schedule, rateCents, rateUnit: posted.rateUnit, expectedQuantity };
+/** The quantity that goes with an offer's dates. An offer has no times, so hours that follow from them are stated. */
+export function offeredQuantity(job: PricedWork, dates: Schedule): number | null {
+  const expectedQuantity = quantityOn(dates, job);
+  if (job.rateUnit !== 'hour') return expectedQuantity;
+  return estimateOf({ ...job, ...dates, expectedQuantity })?.quantity ?? null;
+}
+
+/** Fills in what an offer leaves out. `wanted` are the slots applied for that are still free. */
+export function offeredWork(job: Dated & PricedWork, wanted: Slot[], input: NewOffer): PricedWork {
+  const schedule = offeredSchedule(job, wanted, input);
+  const { rateCents, expectedQuantity = offeredQuantity(job, schedule) } = input;
+  return { ...schedule, rateCents, rateUnit: job.rateUnit, expectedQuantity };
 }

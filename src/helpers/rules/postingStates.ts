@@ -5,9 +5,10 @@ export const postingTransitions = {
   publish: { from: ['draft'], to: 'open' },
   fill: { from: ['open'], to: 'filled' },
   reopen: { from: ['filled'], to: 'open' },
-  close: { from: ['draft', 'open'], to: 'closed' },
+  reopenForReplacement: { from: ['open', 'filled', 'closed'], to: 'open' },
+  close: { from: ['draft', 'open', 'filled'], to: 'closed' },
 } as const satisfies Transitions<PostingStatus>;
 
 export function isEditable(status: PostingStatus): boolean {
-  return status === 'draft' || status === 'open';
+  return status !== 'closed';
 }

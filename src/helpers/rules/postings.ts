@@ -2,10 +2,12 @@ import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
 import { permanentOnlyDetails } from '@/types/jobDetails';
 import { postingTerms, type PostingTerms } from '@/types/postings';
-import type { Schedule } from '@/types/schedule';
+import { schedule, type Schedule } from '@/types/schedule';
+import type { State } from '@/types/states';
 import { typeLabels } from '../format/labels';
 import { unitNames } from '../format/money';
 import { suggestedTitle } from '../format/postingTitle';
+import { dailyHoursError, timedHours } from './dailyHours';
 import { quantityOn } from './estimate';
 import { unitsOf } from './rates';
 import { errorIn, workErrors } from './workErrors';
@@ -18,8 +20,20 @@ export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
     const names = units.map((unit) => unitNames[unit]).join(' or ');
     return errorIn('rateUnit', `${typeLabels[type]} jobs pay per ${names}.`);
   }
+  const inHours = dailyHoursError(terms);
   return [
     ...workErrors(terms, type),
+    ...(inHours ? [inHours] : []),
+    ...errorIn(
+      'otherStates',
+      terms.otherStates.length > 0 &&
+        terms.workMode !== 'remote' &&
+        'Only remote work can name further states.',
+    ),
+    ...errorIn(
+      'otherStates',
+      terms.otherStates.includes(terms.state) && `${terms.state} is already the job's state.`,
+    ),
     ...errorIn(
       'shiftHours',
       shiftHours !== null && rateUnit !== 'shift' && 'Only shift jobs have a shift length.',
@@ -44,11 +58,19 @@ export type LockableField =
   | 'rateUnit'
   | 'shiftHours'
   | 'state'
+  | 'otherStates'
   | 'modalities';
 
 /** The fields that decide what the rate is worth, which the first application locks. */
 function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {
-  const always: LockableField[] = ['type', 'rateCents', 'rateUnit', 'shiftHours', 'state'];
+  const always: LockableField[] = [
+    'type',
+    'rateCents',
+    'rateUnit',
+    'shiftHours',
+    'state',
+    'otherStates',
+  ];
   return type === 'perRead' ? [...always, 'modalities'] : always;
 }
 
@@ -80,5 +102,35 @@ export function termsOn(
     ...dates,
     title: wasSuggested ? suggestedTitle({ ...job, schedule: dates }) : job.title,
     expectedQuantity: quantityOn(dates, job),
+  };
+}
+
+export function statesOf({
+  state,
+  otherStates,
+}: Pick<PostingTerms, 'state' | 'otherStates'>): State[] {
+  return [state, ...otherStates];
+}
+
+/**
+ * Some changes to a job, with the amounts that follow from them unless they are given too. A new
+ * unit drops them, since 40 hours are not 40 shifts. New dates keep the pace, and times give a shift its length.
+ */
+export function withFollowingAmounts<Changes extends Partial<PostingTerms>>(
+  job: PostingTerms,
+  changes: Changes,
+): Changes {
+  const changed = { ...job, ...changes };
+  const keepsUnit = changed.rateUnit === job.rateUnit;
+  const hasMoved = changedTerms(job, changed).some((term) => term in schedule.shape);
+  const hours = changed.rateUnit === 'shift' ? timedHours(changed) : null;
+  return {
+    shiftHours: hours ?? (keepsUnit ? job.shiftHours : null),
+    expectedQuantity: keepsUnit
+      ? hasMoved
+        ? quantityOn(changed, job)
+        : job.expectedQuantity
+      : null,
+    ...changes,
   };
 }

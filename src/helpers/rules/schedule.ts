@@ -1,10 +1,8 @@
 import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
-import type { Schedule } from '@/types/schedule';
+import { maxSpanDays, type Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
 import { daysBetween, plusDays, weekdayOf } from '../calendar/days';
-
-const maxSpanDays = 5 * 366;
 
 export function scheduleOf({ startOn, endOn, weekdays, days }: Schedule): Schedule {
   return { startOn, endOn, weekdays, days };
@@ -24,6 +22,16 @@ export function workDays(schedule: Schedule): Day[] | null {
   return Array.from({ length }, (_, index) => plusDays(startOn, index)).filter((day) =>
     isWorkDay(schedule, day),
   );
+}
+
+/** Some days in order, written as the schedule that they came from where they still form one. */
+export function scheduleOn(days: Day[], like: Schedule): Schedule | null {
+  const [startOn, endOn] = [days[0], days.at(-1)];
+  if (!startOn || !endOn) return null;
+  const rangeEnd = endOn === workDays(like)?.at(-1) ? like.endOn : endOn;
+  const range = { startOn, endOn: rangeEnd, weekdays: like.weekdays, days: null };
+  const isRange = !like.days && workDays(range)?.length === days.length;
+  return isRange ? range : { startOn, endOn, weekdays: null, days };
 }
 
 /** A pattern repeats weekly, so the first week decides. */

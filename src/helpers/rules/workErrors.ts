@@ -1,6 +1,6 @@
 import type { FieldError } from '@/types/contract';
 import type { JobType } from '@/types/vocabulary';
-import { quantityProblem, type PricedWork } from './estimate';
+import { excessProblem, quantityProblem, type PricedWork } from './estimate';
 import { rateProblem } from './rates';
 import { scheduleError } from './schedule';
 
@@ -18,7 +18,8 @@ export function workErrors(work: PricedWork, type: JobType): FieldError[] {
     ...(inDates ? [inDates] : []),
     ...errorIn(
       'expectedQuantity',
-      expectedQuantity !== null && quantityProblem(expectedQuantity, rateUnit),
+      expectedQuantity !== null &&
+        (quantityProblem(expectedQuantity, rateUnit) ?? (inDates ? null : excessProblem(work))),
     ),
   ];
 }

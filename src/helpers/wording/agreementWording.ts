@@ -1,10 +1,12 @@
-import type { Agreement, Clause } from '@/types/agreements';
+import type { agreedPlace, Agreement, Clause } from '@/types/agreements';
 import type { Schedule } from '@/types/schedule';
-import { states, type State } from '@/types/states';
+import { states } from '@/types/states';
 import type { Modality } from '@/types/vocabulary';
-import { modalityLabels, productName, typeLabels } from '../format/labels';
+import { formatList, modalityLabels, productName, typeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { formatSchedule } from '../format/schedule';
+import { statesOf } from '../rules/postings';
+import { formatDailyHours } from './days';
 import { formatExactFee, formatFeeLine } from './feeLine';
 
 export type AgreedTerms = Schedule &
@@ -19,7 +21,8 @@ export type AgreedTerms = Schedule &
     | 'feeCents'
     | 'shiftHours'
     | 'terms'
-  > & { state: State; modalities: Modality[] };
+    | keyof typeof agreedPlace.shape
+  > & { modalities: Modality[] };
 
 export const consentWording =
   'I have read this agreement, have the authority to sign it, and agree to it. ' +
@@ -83,6 +86,7 @@ function placementClauses(terms: AgreedTerms): Clause[] {
 /** The one template. An agreement stores the result, so a change here alters only later ones. */
 export function agreementClauses(terms: AgreedTerms): Clause[] {
   const isPermanent = terms.type === 'permanent';
+  const hours = formatDailyHours(terms);
   return [
     {
       heading: 'Parties',
@@ -91,9 +95,13 @@ export function agreementClauses(terms: AgreedTerms): Clause[] {
     {
       heading: 'The work',
       text: [
-        `${typeLabels[terms.type]} work for patients in ${states[terms.state].name}: ${terms.title}`,
+        `${typeLabels[terms.type]} work for patients in ${formatList(statesOf(terms).map((state) => states[state].name))}: ${terms.title}`,
+        terms.siteName && `Site: ${[terms.siteName, terms.city].filter(Boolean).join(', ')}`,
         `Dates: ${formatSchedule(terms)}`,
-      ].join('\n'),
+        hours && `Hours: ${hours}`,
+      ]
+        .filter(Boolean)
+        .join('\n'),
     },
     ...(isPermanent ? placementClauses(terms) : billedWorkClauses(terms)),
     {

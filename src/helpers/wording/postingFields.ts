@@ -1,6 +1,12 @@
 import type { Day } from '@/types/fields';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
-import { modalityLabels, subspecialtyLabels, timeZoneLabels, typeLabels } from '../format/labels';
+import {
+  formatList,
+  modalityLabels,
+  subspecialtyLabels,
+  timeZoneLabels,
+  typeLabels,
+} from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { titleOf } from '../format/postingTitle';
 import { formatClockTime, formatSchedule } from '../format/schedule';
@@ -28,6 +34,7 @@ const mainNames = {
   workMode: 'place',
   city: 'place',
   state: 'place',
+  otherStates: 'further states',
   title: 'title',
 };
 
@@ -39,6 +46,9 @@ const detailNames: Record<Exclude<PostingField, keyof typeof mainNames>, string>
   openings: 'openings',
   dailyStartTime: 'start time',
   dailyStartZone: 'start time',
+  dailyEndTime: 'end time',
+  siteName: 'site',
+  allDaysRequired: 'who may apply',
   studiesPerDay: 'studies a day',
   callDuty: 'call',
   readKind: 'kind of reads',
@@ -59,7 +69,7 @@ const fieldNames: Record<PostingField, string> = { ...mainNames, ...detailNames 
 /** "rate, dates and title" */
 export function formatFieldNames(fields: PostingField[]): string {
   const names = [...new Set(fields.map((field) => fieldNames[field]))];
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return formatList(names);
 }
 
 /** A field's value in words, together with the fields that share its name. */
@@ -80,6 +90,9 @@ function formatValue(form: PostingForm, field: PostingField, today: Day): string
     subspecialties: form.subspecialties.map((one) => subspecialtyLabels[one]).join(', '),
     modalities: form.modalities.map((one) => modalityLabels[one]).join(', '),
     title: titleOf(form),
+    otherStates: form.otherStates.join(', '),
+    dailyEndTime: form.dailyEndTime && formatClockTime(form.dailyEndTime),
+    allDaysRequired: form.allDaysRequired ? 'One radiologist for all days' : 'Any days',
     attachment: form.attachment?.name,
     callDuty: form.callDuty && callLabels[form.callDuty],
     readKind: form.readKind && readKindLabels[form.readKind],

@@ -20,7 +20,6 @@ import { useApplication, useRejectApplicant, useWithdrawOffer } from '@/hooks/hi
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import type { ApplicationDetail } from '@/types/applications';
 import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
-import { LeftoverDays } from './LeftoverDays';
 
 function Decisions({ application }: { application: ApplicationDetail }): ReactNode {
   const go = useGo();
@@ -124,7 +123,6 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
           `Under your guarantee, the next placement for this job carries a fee of ${formatMoney(0)}.`
         }
       />
-      <LeftoverDays application={application} />
       <LinksCard application={application} reader="facility" />
       {offer && (
         <Section title="Your offer">

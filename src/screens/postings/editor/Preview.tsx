@@ -28,7 +28,7 @@ function usePreview(): { form: PostingForm; job: PostingTerms | null } {
 /** The feed's own card, and with `inFull` the Job screen's own view. */
 function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
   const { form, job } = usePreview();
-  const { name } = useFacility();
+  const { name, timeZone } = useFacility();
   const today = useToday();
   if (!job)
     return (
@@ -39,7 +39,14 @@ function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
       </Card>
     );
   const shared = {
-    job: { ...job, facilityName: name, publishedAt: null },
+    job: {
+      ...job,
+      facilityName: name,
+      timeZone,
+      takenDays: [],
+      openWeekdays: null,
+      publishedAt: null,
+    },
     today,
     isUndated: !form.schedule,
     badges: job.subspecialties.length > 0 && <SubspecialtyBadges all={job.subspecialties} />,

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ApplicationStatus } from '@/types/applications';
-import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
+import { applications } from './tables';
 
 export function applicantsOf(
   ctx: Context,
