@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { capabilities } from '../../server/capabilities';
 import { lockPosting } from '../../server/postings/readPosting';
+import { postings } from '../../server/postings/tables';
 import { deleteAccount } from '../../server/workflows/deleteAccount';
 import { addColleague } from '../support/accounts';
 import type { Client } from '../support/client';
-import { jobBody, postJob } from '../support/hiring';
+import { applyTo, jobBody, postJob } from '../support/hiring';
+import { say } from '../support/socket';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
@@ -83,4 +86,40 @@ test('a deletion finds the stored replies that name someone through an index', a
     return (await ctx.db.execute<{ rows: number }>(scanned)).rows[0].rows - before;
   });
   expect(rowsScanned).toBe(0);
+});
+
+test("a facility's badges cost what is waiting, and not its whole history", async () => {
+  const { ctx } = server;
+  const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
+  const { conversationId } = await applyTo(radiologist, await postJob(facility));
+  await say(radiologist, conversationId, 'One', 'Two');
+  const past = await postJob(facility);
+  await facility.post(`/postings/${past.id}/close`);
+  const { id: pastId, position, hourlyCents, ...closed } = await lockPosting(ctx, past.id);
+  await ctx.db.insert(postings).values(Array(500).fill(closed));
+  await ctx.db.execute(sql`
+    with people as (
+      insert into users (email, created_at) select 'past' || n || '@example.com', now() from generate_series(1, 10) n returning id
+    ), applied as (
+      insert into applications (posting_id, facility_id, radiologist_id, note, status, created_at)
+      select postings.id, facility_id, people.id, '', 'applied', now() from people, postings
+      where facility_id = ${closed.facilityId} and status = 'closed'
+      returning id, facility_id
+    ), talked as (
+      insert into conversations (application_id, facility_id, last_sequence, last_message_at)
+      select id, facility_id, 1, now() from applied returning id
+    )
+    insert into read_marks (user_id, conversation_id, sequence, latest_for_them) select ${facility.user.id}, id, 1, 1 from talked`);
+  await ctx.db.execute(sql`vacuum analyze`);
+
+  const actor = { ...facility.user, userId: facility.user.id };
+  const fetched = sql`select sum(seq_tup_read + coalesce(idx_tup_fetch, 0))::int as rows from pg_stat_xact_user_tables`;
+  await ctx.transaction(async () => {
+    const before = (await ctx.db.execute<{ rows: number }>(fetched)).rows[0].rows;
+    for (const capability of capabilities) await capability.countWaiting?.(ctx, actor);
+    expect((await ctx.db.execute<{ rows: number }>(fetched)).rows[0].rows - before).toBeLessThan(
+      1000,
+    );
+  });
+  expect(await facility.get('/tab-counts')).toMatchObject({ Conversations: 2, Postings: 1 });
 });

@@ -1,6 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { requestCode, verifyCode } from '../../server/accounts/signInCodes';
 import { sessions, signInCodes } from '../../server/accounts/tables';
+import { networkOf } from '../../server/platform/http/clientNetwork';
 import { rateLimitWindows } from '../../server/platform/tables';
 import { Client } from '../support/client';
 import { useTestServer } from '../support/testServer';
@@ -168,11 +170,69 @@ describe('limits', () => {
     expect((await minutesLater(61, () => ask(email))).status).toBe(200);
   });
 
-  test('a client gets 120 codes and 300 guesses an hour', async () => {
-    expect(await inTurn(121, () => ask(newAddress()))).toEqual([...Array(120).fill(200), 429]);
-    expect(await inTurn(301, () => verify(newAddress(), '123456'))).toEqual([
-      ...Array(300).fill(401),
-      429,
-    ]);
+  test('a network gets 1,000 codes and 2,000 guesses an hour, enough for a whole staff', async () => {
+    expect(await inTurn(200, () => ask(newAddress()))).toEqual(Array(200).fill(200));
+    const spendUpTo = (count) =>
+      server.ctx.db
+        .update(rateLimitWindows)
+        .set({ count })
+        .where(sql`count >= 200`);
+    await spendUpTo(999);
+    expect(await statuses([ask(newAddress()), ask(newAddress())])).toEqual([200, 429]);
+    const guess = () => verify(newAddress(), '123456');
+    expect(await inTurn(200, guess)).toEqual(Array(200).fill(401));
+    await spendUpTo(1999);
+    expect(await statuses([guess(), guess()])).toEqual([401, 429]);
+  });
+});
+
+describe('a stranger on another network', () => {
+  const [owner, stranger] = ['192.0.2.1', '198.51.100.1'];
+  const from = (ip: string) => networkOf({ ip } as any);
+  const tryCode = (email, code, ip) =>
+    verifyCode(server.ctx, email, { code, network: from(ip) }).then(
+      () => true,
+      () => false,
+    );
+  const askFrom = (email, ip) =>
+    requestCode(server.ctx, email, from(ip)).then(
+      () => true,
+      () => false,
+    );
+  async function codeFor(email, ip) {
+    expect(await askFrom(email, ip)).toBe(true);
+    return /\d{6}/.exec((await server.mailTo(email)).at(-1)!.text)![0];
+  }
+
+  test('locks nobody out by asking or by guessing, however long they go on', async () => {
+    const email = newAddress();
+    let granted = 0;
+    for (let hour = 0; hour < 12; hour++)
+      for (let turn = 0; turn < 7; turn++)
+        granted += Number(await minutesLater(hour * 61, () => askFrom(email, stranger)));
+    expect(granted).toBe(15);
+    await server.mailTo(email);
+    const code = await codeFor(email, owner);
+    for (let turn = 0; turn < 20; turn++) await tryCode(email, otherThan(code), stranger);
+    expect(await tryCode(email, code, stranger)).toBe(false);
+    expect(await tryCode(email, code, owner)).toBe(true);
+  });
+
+  test('does not stop a code from being typed after a change of network', async () => {
+    const email = newAddress();
+    const code = await codeFor(email, owner);
+    await codeFor(email, stranger);
+    expect(await tryCode(email, code, '203.0.113.1')).toBe(true);
+  });
+
+  test('gets 50 codes a day for one address from any number of networks, and a /64 is one', async () => {
+    const granted = async (email, ipAt) => {
+      let count = 0;
+      for (let at = 1; at <= 52; at++) count += Number(await askFrom(email, ipAt(at)));
+      return count;
+    };
+    expect(await granted(newAddress(), (at) => `2001:db8:0:${at}::1`)).toBe(50);
+    expect(await granted(newAddress(), (at) => `2001:db8::${at}:1`)).toBe(6);
+    expect(from('::ffff:192.0.2.1')).toBe(from('192.0.2.1'));
   });
 });

@@ -6,7 +6,7 @@ import { passkeyOrigins } from './phoneApps';
 import { passkeyChallenges } from './tables';
 
 const challengeMinutes = 5;
-const challengesPerClient: RateLimit = { what: 'passkey attempts', max: 300, minutes: 60 };
+const challengesPerClient: RateLimit = { what: 'passkey attempts', max: 2000, minutes: 60 };
 
 export const challengeMilliseconds = challengeMinutes * 60_000;
 
@@ -19,9 +19,9 @@ export async function rememberChallenge(
   ctx: Context,
   challenge: string,
   userId: string | null,
-  clientIp: string,
+  network: string,
 ): Promise<void> {
-  await spend(ctx, challengesPerClient, clientIp);
+  await spend(ctx, challengesPerClient, network);
   const expiresAt = after(ctx.clock.realNow(), { minutes: challengeMinutes });
   await ctx.db.insert(passkeyChallenges).values({ challenge, userId, expiresAt });
 }

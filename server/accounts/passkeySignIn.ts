@@ -22,13 +22,13 @@ import { readUser } from './users';
 const refusal = 'Passkey not accepted. Use a code from your e-mail.';
 
 /** Names no account: the device offers the passkeys that it holds for this site. */
-export async function startPasskeySignIn(ctx: Context, clientIp: string): Promise<RequestOptions> {
+export async function startPasskeySignIn(ctx: Context, network: string): Promise<RequestOptions> {
   const options = await generateAuthenticationOptions({
     rpID: relyingPartyId(ctx),
     timeout: challengeMilliseconds,
     userVerification: 'required',
   });
-  await rememberChallenge(ctx, options.challenge, null, clientIp);
+  await rememberChallenge(ctx, options.challenge, null, network);
   return requestOptions.parse(options);
 }
 

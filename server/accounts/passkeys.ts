@@ -47,7 +47,7 @@ function requireRoom(held: unknown[]): void {
 export async function startAddingPasskey(
   ctx: Context,
   actor: Actor,
-  clientIp: string,
+  network: string,
 ): Promise<CreationOptions> {
   requireFreshSignIn(ctx, actor);
   const { id, email } = await readUser(ctx, actor.userId);
@@ -63,7 +63,7 @@ export async function startAddingPasskey(
     excludeCredentials: held.map(({ credentialId }) => ({ id: credentialId })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
-  await rememberChallenge(ctx, options.challenge, id, clientIp);
+  await rememberChallenge(ctx, options.challenge, id, network);
   return creationOptions.parse(options);
 }
 

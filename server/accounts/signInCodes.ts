@@ -15,26 +15,38 @@ import { findOrCreateUser, readUser } from './users';
 
 const codeMinutes = 10;
 const maxGuesses = 5;
-const codesPerAddress: RateLimit = { what: 'codes for this address', max: 6, minutes: 60 };
-const codesPerClient: RateLimit = { what: 'codes from this network', max: 120, minutes: 60 };
-const guessesPerClient: RateLimit = { what: 'sign-in attempts', max: 300, minutes: 60 };
+// One network cannot use up an address's codes, and all of them together get 500 guesses a day.
+const codesPerAsker: RateLimit[] = [
+  { what: 'codes for this address', max: 6, minutes: 60 },
+  { what: 'codes for this address today', max: 15, minutes: 1440 },
+];
+const codesPerAddress: RateLimit = {
+  what: 'codes for this address in all',
+  max: 50,
+  minutes: 1440,
+};
+// A hospital's whole staff may share one network address.
+const codesPerNetwork: RateLimit = { what: 'codes from this network', max: 1000, minutes: 60 };
+const guessesPerNetwork: RateLimit = { what: 'sign-in attempts', max: 2000, minutes: 60 };
 
-const mailCodeJob: JobKind<{ email: string }> = {
+const mailCodeJob: JobKind<{ email: string; asker?: string }> = {
   name: 'mail sign-in code',
   waitsOn: 'mail',
   isUrgent: true,
 };
 
 /** Keyed, because a plain hash of six digits is undone in an instant. */
-function hashCode(ctx: Context, email: string, code: string): string {
-  return keyedHash(ctx.settings.secretKey, `${email}\n${code}`);
+function hashWith(ctx: Context, email: string, secret: string): string {
+  return keyedHash(ctx.settings.secretKey, `${email}\n${secret}`);
 }
 
 /** Never looks at the accounts, so neither the answer nor its timing tells who has one. */
-export async function requestCode(ctx: Context, email: string, clientIp: string): Promise<void> {
-  await spend(ctx, codesPerClient, clientIp);
+export async function requestCode(ctx: Context, email: string, network: string): Promise<void> {
+  const asker = hashWith(ctx, email, network);
+  await spend(ctx, codesPerNetwork, network);
+  for (const limit of codesPerAsker) await spend(ctx, limit, asker);
   await spend(ctx, codesPerAddress, email);
-  await ctx.jobs.enqueue(mailCodeJob, { email });
+  await ctx.jobs.enqueue(mailCodeJob, { email, asker });
 }
 
 /** Never an operator's. It is asked for, runs out and limits guesses as any other code does. */
@@ -45,19 +57,20 @@ async function storeReviewCodeOf(ctx: Context, email: string): Promise<string | 
 }
 
 /** The job makes the code, so that it never rests in the queue. */
-export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
+export const mailCode = onJob(mailCodeJob, async (ctx, { email, asker = '' }) => {
   const reviewCode = await storeReviewCodeOf(ctx, email);
   const code = reviewCode ?? String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
   const fresh = {
-    codeHash: hashCode(ctx, email, code),
+    codeHash: hashWith(ctx, email, code),
     guesses: 0,
+    guessesFromElsewhere: 0,
     usedBy: null,
     expiresAt: after(ctx.clock.realNow(), { minutes: codeMinutes }),
   };
   await ctx.db
     .insert(signInCodes)
-    .values({ email, ...fresh })
-    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
+    .values({ email, network: asker, ...fresh })
+    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.network], set: fresh });
   if (reviewCode) return;
   await ctx.sendMail({
     to: email,
@@ -68,29 +81,39 @@ export const mailCode = onJob(mailCodeJob, async (ctx, { email }) => {
 
 export interface CodeAttempt {
   code: string;
-  clientIp: string;
+  network: string;
   /** Lets the one request whose answer was lost on the way be repeated. */
   idempotencyKey?: string;
 }
 
+/** A code takes five guesses from the network that asked for it, and five from all others together. */
 async function redeemCode(ctx: Context, email: string, attempt: CodeAttempt): Promise<boolean> {
   if (attempt.code === ctx.settings.demo?.signInCode) return true;
   const forAddress = eq(signInCodes.email, email);
   const usedBy = sha256(attempt.idempotencyKey || randomUUID());
-  const [live] = await ctx.db
+  const { guesses, guessesFromElsewhere, network, codeHash } = signInCodes;
+  const isOwn = sql`${network} = ${hashWith(ctx, email, attempt.network)}`;
+  const compared = await ctx.db
     .update(signInCodes)
-    .set({ guesses: sql`${signInCodes.guesses} + 1` })
+    .set({
+      guesses: sql`${guesses} + (${isOwn})::int`,
+      guessesFromElsewhere: sql`${guessesFromElsewhere} + (not ${isOwn})::int`,
+    })
     .where(
       and(
         forAddress,
-        lt(signInCodes.guesses, maxGuesses),
+        sql`case when ${isOwn} then ${guesses} else ${guessesFromElsewhere} end < ${maxGuesses}`,
         gt(signInCodes.expiresAt, ctx.clock.realNow()),
         or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
       ),
     )
-    .returning();
-  if (live?.codeHash !== hashCode(ctx, email, attempt.code)) return false;
-  await ctx.db.update(signInCodes).set({ usedBy }).where(forAddress);
+    .returning({ codeHash });
+  const guessed = hashWith(ctx, email, attempt.code);
+  if (!compared.some((code) => code.codeHash === guessed)) return false;
+  await ctx.db
+    .update(signInCodes)
+    .set({ usedBy })
+    .where(and(forAddress, eq(codeHash, guessed)));
   return true;
 }
 
@@ -101,7 +124,7 @@ async function withCode<Result>(
   refusalStatus: 401 | 403,
   onAccepted: () => Promise<Result>,
 ): Promise<Result> {
-  await spend(ctx, guessesPerClient, attempt.clientIp);
+  await spend(ctx, guessesPerNetwork, attempt.network);
   // The refusal is thrown after the commit, or a wrong guess would not count.
   const accepted = await ctx.transaction(
     async () => (await redeemCode(ctx, email, attempt)) && { result: await onAccepted() },

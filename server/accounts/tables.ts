@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { FacilityDetails } from '@/types/accounts';
 import type { AccountType } from '@/types/bankDetails';
 import type { State } from '@/types/states';
@@ -65,14 +75,22 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  guesses: integer().notNull(),
-  /** Names the request that used the code, which alone may be repeated. */
-  usedBy: text(),
-  expiresAt: instant().notNull(),
-});
+/** One for each address and network that asked, so that a stranger's request replaces only their own. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().notNull(),
+    /** Hashed. Empty where release 1.0.0 made the code. */
+    network: text().notNull().default(''),
+    codeHash: text().notNull(),
+    guesses: integer().notNull(),
+    guessesFromElsewhere: integer().notNull().default(0),
+    /** Names the request that used the code, which alone may be repeated. */
+    usedBy: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.network] })],
+);
 
 export const payoutAccounts = pgTable('payout_accounts', {
   userId: uuid()

@@ -87,6 +87,9 @@ export const agreements = pgTable(
     index().on(table.radiologistId, table.position),
     index().on(table.applicationId),
     index().on(table.postingId),
+    index('agreements_to_sign')
+      .on(table.facilityId)
+      .where(sql`${table.status} = 'awaitingSignatures'`),
     index('agreements_to_remind')
       .on(table.remindAt)
       .where(sql`${table.remindAt} is not null`),

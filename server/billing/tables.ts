@@ -46,6 +46,9 @@ export const invoices = pgTable(
     index().on(table.facilityId, table.position),
     index().on(table.status, table.position),
     uniqueIndex('one_invoice_per_month').on(table.facilityId, table.periodMonth),
+    index('open_invoices')
+      .on(table.facilityId)
+      .where(sql`${table.status} = 'open'`),
     index('invoices_under_review')
       .on(table.position)
       .where(sql`${table.underReviewSince} is not null`),

@@ -29,10 +29,15 @@ import { readTeam, removeMember } from '../accounts/team';
 import { handle, type Capability } from '../platform/capability';
 import type { Context } from '../platform/context';
 import { onEvent } from '../platform/events';
+import { networkOf } from '../platform/http/clientNetwork';
 import { secretKeyRotated } from '../platform/rotateKey';
 
-function attemptOf({ ip, headers }: FastifyRequest, code: string): CodeAttempt {
-  return { code, clientIp: ip, idempotencyKey: headers['idempotency-key']?.toString() };
+function attemptOf(request: FastifyRequest, code: string): CodeAttempt {
+  return {
+    code,
+    network: networkOf(request),
+    idempotencyKey: request.headers['idempotency-key']?.toString(),
+  };
 }
 
 function handOver(ctx: Context, reply: FastifyReply, session: SignedIn): SignedIn {
@@ -42,7 +47,7 @@ function handOver(ctx: Context, reply: FastifyReply, session: SignedIn): SignedI
 
 const signIn = [
   handle(signInRoutes.requestCode, async (ctx, { body, request }) => {
-    await requestCode(ctx, body.email, request.ip);
+    await requestCode(ctx, body.email, networkOf(request));
     return {};
   }),
   handle(signInRoutes.verifyCode, async (ctx, { body, request, reply }) =>
@@ -68,7 +73,9 @@ const signIn = [
 ];
 
 const passkeys = [
-  handle(passkeyRoutes.startSignIn, (ctx, { request }) => startPasskeySignIn(ctx, request.ip)),
+  handle(passkeyRoutes.startSignIn, (ctx, { request }) =>
+    startPasskeySignIn(ctx, networkOf(request)),
+  ),
   handle(passkeyRoutes.signIn, async (ctx, { body, reply }) =>
     handOver(ctx, reply, await signInWithPasskey(ctx, body.credential)),
   ),
@@ -82,7 +89,7 @@ const passkeys = [
   })),
   handle(
     passkeyRoutes.startAdding,
-    (ctx, { actor, request }) => startAddingPasskey(ctx, actor, request.ip),
+    (ctx, { actor, request }) => startAddingPasskey(ctx, actor, networkOf(request)),
     { unmanaged: true },
   ),
   handle(passkeyRoutes.add, (ctx, { actor, body }) => addPasskey(ctx, actor.userId, body)),

@@ -2,19 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { HiringStep } from '@/types/hiringSteps';
 import type { Side } from '@/types/vocabulary';
+import { users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import type { Context } from '../platform/context';
 import { only, type Queryable } from '../platform/database';
 import { withItsApplication } from './access';
 import { signalChannel } from './signals';
-import { conversations, threadEntries } from './tables';
+import { conversations, readMarks, threadEntries } from './tables';
 
 export type EntryValues = Omit<typeof threadEntries.$inferSelect, 'conversationId' | 'sequence'> & {
   untoldSide: Side | null;
 };
 
 /**
- * One statement locks the conversation, numbers and stores the entry, and signals it. The lock
+ * One statement locks the conversation, numbers and stores the entry, marks it unread and signals it. The lock
  * makes sequence order and commit order the same, and so the order of delivery. It gives no row
  * when no conversation fits.
  */
@@ -28,6 +29,7 @@ export function appendEntry(
   const locked = db.$with('locked', {}).as(sql`
     select ${conversations.id}, ${conversations.lastSequence} + 1 as sequence,
       json_build_array(${applications.facilityId}, ${applications.radiologistId}) as audience,
+      ${applications.facilityId}, ${applications.radiologistId},
       ${closedBecause} as closed_because
     from ${conversations} join ${applications} on ${withItsApplication}
     where ${which} for no key update of ${conversations}`);
@@ -44,8 +46,16 @@ export function appendEntry(
     from stored, locked where ${conversations.id} = stored.conversation_id
     returning pg_notify(${signalChannel},
       json_build_object('kind', 'entry', 'to', locked.audience, 'entryId', stored.id)::text)`);
+  const marked = db.$with('marked', {}).as(sql`
+    insert into ${readMarks} (user_id, conversation_id, sequence, latest_for_them)
+    select reader.id, stored.conversation_id, 0, stored.sequence from stored, locked, lateral (
+      select id from ${users} where stored.sender_side = 'facility' and id = locked.radiologist_id
+      union all
+      select id from ${users} where stored.sender_side = 'radiologist' and facility_id = locked.facility_id
+    ) as reader
+    on conflict (user_id, conversation_id) do update set latest_for_them = excluded.latest_for_them`);
   return db
-    .with(locked, stored, signalled)
+    .with(locked, stored, signalled, marked)
     .select({
       closedBecause: sql<string | null>`closed_because`,
       /** False when it is closed, or the sender has used this `clientId` before. */

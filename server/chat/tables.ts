@@ -84,6 +84,13 @@ export const readMarks = pgTable(
       .notNull()
       .references(() => conversations.id),
     sequence: integer().notNull(),
+    /** The other side's latest message since this person joined, so that what is unread is found directly. */
+    latestForThem: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.conversationId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.conversationId] }),
+    index('unread_threads')
+      .on(table.userId)
+      .where(sql`${table.latestForThem} > ${table.sequence}`),
+  ],
 );

@@ -12,7 +12,7 @@ import { conversations, readMarks, threadEntries } from './tables';
 function isUnreadBy({ role }: Party): SQL {
   return sql`${threadEntries.conversationId} = ${conversations.id}
     and ${threadEntries.senderSide} <> ${role}
-    and ${threadEntries.sequence} > coalesce(${readMarks.sequence}, 0)`;
+    and ${readMarks.latestForThem} > ${readMarks.sequence} and ${threadEntries.sequence} > ${readMarks.sequence}`;
 }
 
 export function withMarkOf({ userId }: Party): SQL | undefined {
@@ -31,7 +31,7 @@ export async function countUnread(ctx: Context, actor: Actor): Promise<TabCounts
       .select({ Conversations: count() })
       .from(conversations)
       .innerJoin(applications, withItsApplication)
-      .leftJoin(readMarks, withMarkOf(actor))
+      .innerJoin(readMarks, withMarkOf(actor))
       .innerJoin(threadEntries, isUnreadBy(actor))
       .where(readableBy(actor)),
   );

@@ -81,6 +81,9 @@ export const postings = pgTable(
   (table) => [
     ...feedIndexes(table),
     index().on(table.facilityId, table.position),
+    index('open_postings_by_facility')
+      .on(table.facilityId)
+      .where(sql`${table.status} = 'open'`),
     index('open_postings_in_order')
       .on(table.position)
       .where(sql`${table.status} = 'open'`),

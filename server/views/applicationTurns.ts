@@ -26,12 +26,14 @@ export function isTurnOf(party: Pick<Party, 'role'>): SQL | undefined {
 /** Applicants or offers that wait for an answer. Signatures are counted with agreements. */
 export async function countApplicationTurns(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
+  // Lets the count start from the facility's open postings, and not from all its applicants.
+  const isOwnPosting = actor.facilityId ? eq(postings.facilityId, actor.facilityId) : undefined;
   const { waiting } = only(
     await ctx.db
       .select({ waiting: count() })
       .from(applications)
       .innerJoin(postings, eq(postings.id, applications.postingId))
-      .where(and(isSeenBy(applications, actor), awaitsAnswerOf(actor))),
+      .where(and(isSeenBy(applications, actor), awaitsAnswerOf(actor), isOwnPosting)),
   );
   return actor.role === 'facility' ? { Postings: waiting } : { Applications: waiting };
 }
