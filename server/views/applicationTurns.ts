@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { TabCounts } from '@/types/tabCounts';
 import { agreements } from '../agreements/tables';
 import { applications } from '../applications/tables';
@@ -26,8 +26,10 @@ export function isTurnOf(party: Pick<Party, 'role'>): SQL | undefined {
 /** Applicants or offers that wait for an answer. Signatures are counted with agreements. */
 export async function countApplicationTurns(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return {};
-  // Lets the count start from the facility's open postings, and not from all its applicants.
-  const isOwnPosting = actor.facilityId ? eq(postings.facilityId, actor.facilityId) : undefined;
+  // Makes the count start from the facility's open postings, and not from all who ever applied.
+  const isOwnPosting = actor.facilityId
+    ? sql`${applications.postingId} = any(array(select id from ${postings} where facility_id = ${actor.facilityId} and status = 'open'))`
+    : undefined;
   const { waiting } = only(
     await ctx.db
       .select({ waiting: count() })
