@@ -43,6 +43,8 @@ test('a double click approves one item', async ({ open, api }) => {
   expect(await operator.all('/verification-items')).toEqual(rest);
 });
 
+const changed = 'This changed while you were looking at it.';
+
 test('an offer that is revised, sent or declined meanwhile is never answered unseen', async ({
   open,
   api,
@@ -109,7 +111,10 @@ test('a half-typed offer follows its posting to new dates', async ({ open, api }
   });
 });
 
-test("a duplicate waits until a colleague's edit has been seen", async ({ open, api }) => {
+test("a duplicate and a profile wait until a colleague's edit has been seen", async ({
+  open,
+  api,
+}) => {
   const colleague = await api('facility@example.com');
   const posting = await postJob(colleague, {
     rateCents: 300_000,
@@ -130,6 +135,23 @@ test("a duplicate waits until a colleague's edit has been seen", async ({ open, 
   await button(page, 'Continue with these changes').click();
   await button(page, 'Publish').click();
   await expect(shown(page, 'Published')).toBeVisible();
+
+  await page.goto('/account/profile');
+  await field(page, 'City').fill('Clovis');
+  const { facility } = await colleague.get('/me');
+  await colleague.put('/me/facility', { ...facility, billingEmail: 'ap@example.com' });
+  await expect(shown(page, /^Billing contact: now ap@example.com/)).toBeVisible();
+  await inspect(page, 'changed-profile');
+  await button(page, 'Continue with these changes').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  expect((await colleague.get('/me')).facility).toMatchObject({
+    city: 'Clovis',
+    billingEmail: 'ap@example.com',
+  });
+  await field(page, 'City').fill('Madera');
+  await expect(button(page, 'Save')).toBeVisible();
+  await expect(shown(page, changed)).toHaveCount(0);
 });
 
 test('an entry that is corrected or disputed meanwhile is neither confirmed nor resubmitted unseen', async ({

@@ -43,8 +43,6 @@ const needNoShown = {
     'POST /onboarding/facility',
     'POST /onboarding/radiologist',
     'POST /team/invitations',
-    'PUT /me/facility',
-    'PUT /me/radiologist',
     'PUT /me/payout-details',
     'PUT /bank/payees/:id',
     'POST /bank/returns',
@@ -70,7 +68,6 @@ const needNoShown = {
   'names each of its records, and leaves out those that have changed': [
     'POST /timesheet-entries/confirm',
   ],
-  'must always work': ['DELETE /me'],
 };
 
 const writes = everyRoute.filter(({ method }) => method !== 'GET');

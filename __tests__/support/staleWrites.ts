@@ -1,5 +1,5 @@
 import { plusDays } from '@/helpers/calendar/days';
-import { someBankDetails } from './accounts';
+import { addColleague, someBankDetails } from './accounts';
 import { confirmedWork, invoicesFor, pay, skipMonths } from './billing';
 import type { Client } from './client';
 import { applyTo, hire, jobsByType, offerBody, offerTo, postJob } from './hiring';
@@ -317,4 +317,33 @@ export const staleWrites: Record<string, Scene> = {
   },
   'POST /facilities/:id/suspend': withBody(suspended, reason),
   'POST /facilities/:id/reinstate': suspended,
+  'DELETE /me': async ({ facility, radiologist }) => ({
+    caller: radiologist,
+    read: () => radiologist.get('/me/deletion'),
+    change: () => startWork(facility, radiologist),
+    says: /Agreements that end: now 1, was 0/,
+  }),
+  async 'PUT /me/facility'({ server, facility }) {
+    const colleague = await addColleague(facility, server.as, `colleague.${facility.user.email}`);
+    const read = async () => (await facility.get('/me')).facility;
+    return {
+      caller: facility,
+      read,
+      change: async () =>
+        colleague.put('/me/facility', { ...(await read()), billingEmail: 'ap@example.com' }),
+      body: (details) => ({ ...details, city: 'Clovis' }),
+      says: /Billing contact: now ap@example.com, was /,
+    };
+  },
+  async 'PUT /me/radiologist'({ radiologist }) {
+    const read = async () => (await radiologist.get('/me')).radiologist;
+    return {
+      caller: radiologist,
+      read,
+      change: async () =>
+        radiologist.put('/me/radiologist', { ...(await read()), subspecialties: ['body'] }),
+      body: (profile) => profile,
+      says: /Subspecialties: now Body, was Neuro/,
+    };
+  },
 };

@@ -5,8 +5,10 @@ import { savePayoutAccount } from '../accounts/payoutAccounts';
 import { saveProfile } from '../accounts/radiologists';
 import { clearSessionCookie } from '../accounts/sessionCookie';
 import { handle, type Capability } from '../platform/capability';
+import { handleShown } from '../platform/shown';
 import { readAccount } from '../views/account';
 import { readDeletionEffects } from '../views/deletionEffects';
+import * as shown from '../views/shownRecords';
 import { deleteAccount } from '../workflows/deleteAccount';
 import { joinAsRadiologist } from '../workflows/joinAsRadiologist';
 
@@ -34,17 +36,18 @@ export const me: Capability = {
       await declineInvitation(ctx, actor.userId, params.id);
       return {};
     }),
-    handle(meRoutes.saveRadiologist, async (ctx, { actor, body }) => {
+    handleShown(meRoutes.saveRadiologist, shown.ownProfile, async (ctx, { actor, body }) => {
       await saveProfile(ctx, actor.userId, body);
       return readAccount(ctx, actor.userId);
     }),
-    handle(meRoutes.saveFacility, async (ctx, { actor, body }) => {
+    handleShown(meRoutes.saveFacility, shown.ownFacility, async (ctx, { actor, body }) => {
       await saveFacility(ctx, actor.facilityId, body);
       return readAccount(ctx, actor.userId);
     }),
     handle(meRoutes.readDeletionEffects, (ctx, { actor }) => readDeletionEffects(ctx, actor)),
-    handle(
+    handleShown(
       meRoutes.deleteAccount,
+      shown.deletion,
       async (ctx, { actor, reply }) => {
         await ctx.transaction(() => deleteAccount(ctx, actor));
         clearSessionCookie(reply);

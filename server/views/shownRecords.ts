@@ -9,6 +9,7 @@ import {
   advertChanges,
   bankFileChanges,
   claimChanges,
+  deletionChanges,
   entryChanges,
   facilityChanges,
   invoiceChanges,
@@ -20,6 +21,7 @@ import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
 import type { ShownBankFile } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
+import type { DeletionEffects } from '@/types/me';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
 import type { ShownHiring } from '@/types/offers';
 import type { ShownClosing, ShownJob, ShownPosting } from '@/types/postings';
@@ -36,7 +38,7 @@ import { lockClaim } from '../billing/guarantee/settleClaim';
 import { lockInvoice } from '../billing/moveInvoice';
 import { invoices } from '../billing/tables';
 import { lockOffer } from '../offers/offers';
-import type { FacilityMember, Operator, Party, Radiologist } from '../platform/actor';
+import type { Actor, FacilityMember, Operator, Party, Radiologist } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { found } from '../platform/problems';
 import type { ShownRecord } from '../platform/shown';
@@ -50,6 +52,7 @@ import { lockEntry } from '../timesheets/entries';
 import { lockPacket } from '../verification/items';
 import { readPacket } from '../verification/readPacket';
 import { readApplication } from './applications';
+import { readDeletionEffects } from './deletionEffects';
 import { detailOf } from './postingDetail';
 
 type ById<Caller, Current> = ShownRecord<{ actor: Caller; params: { id: string } }, Current>;
@@ -158,4 +161,10 @@ export const ownProfile: ShownRecord<{ actor: Radiologist }, RadiologistProfile>
     return readRadiologist(ctx, actor.userId);
   },
   describe: profileChanges,
+};
+
+/** It spans many records, so it is read without a lock, just before the deletion begins. */
+export const deletion: ShownRecord<{ actor: Actor }, DeletionEffects> = {
+  lock: (ctx, { actor }) => readDeletionEffects(ctx, actor),
+  describe: deletionChanges,
 };

@@ -82,6 +82,7 @@ export const meRoutes = {
     summary: 'Changes the profile. A new name or NPI reopens the checks that rest on it',
     access: ['radiologist'],
     body: radiologistProfile,
+    shown: radiologistProfile,
     response: account,
   }),
   saveFacility: route({
@@ -90,6 +91,7 @@ export const meRoutes = {
     summary: "Changes the facility's details",
     access: ['facility'],
     body: facilityDetails,
+    shown: facilityDetails,
     response: account,
   }),
   readDeletionEffects: route({
@@ -105,6 +107,7 @@ export const meRoutes = {
     summary:
       'Deletes the account and ends its agreements. Their records, invoices and payouts stay',
     access: 'signedIn',
+    shown: deletionEffects,
     response: done,
   }),
 };

@@ -2,6 +2,7 @@ import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
 import type { BankSummary, ShownBankFile } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
+import type { DeletionEffects } from '@/types/me';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
 import type { ShownReport } from '@/types/reports';
 import type { ShownEntry } from '@/types/timesheets';
@@ -28,6 +29,13 @@ export const profileChanges = changesIn<RadiologistProfile>({
   NPI: ({ npi }) => npi,
   Subspecialties: ({ subspecialties }) =>
     subspecialties.map((subspecialty) => subspecialtyLabels[subspecialty]).join(', '),
+});
+
+export const deletionChanges = changesIn<DeletionEffects>({
+  'Agreements that end': ({ agreementsEnded }) => String(agreementsEnded),
+  'Agreements that are cancelled': ({ agreementsCancelled }) => String(agreementsCancelled),
+  'Last member of the team': ({ isLastMember }) => (isLastMember ? 'yes' : 'no'),
+  'Only operator': ({ isLastOperator }) => (isLastOperator ? 'yes' : 'no'),
 });
 
 export const itemChanges = changesIn<ShownItem>({

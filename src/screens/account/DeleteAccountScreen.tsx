@@ -16,7 +16,7 @@ export default function DeleteAccountScreen(): ReactNode {
   const go = useGo();
   const { facility, radiologist } = useAccount();
   const remote = useDeletionEffects({});
-  const askToDelete = useAskToDelete(remote.data);
+  const askToDelete = useAskToDelete(remote);
   if (!remote.data)
     return <PendingScreen title="Delete account" onBack={go.back} remote={remote} />;
   const warnings = deletionWarnings(remote.data);

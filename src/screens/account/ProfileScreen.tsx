@@ -6,14 +6,18 @@ import { RadiologistFields } from '@/components/account/RadiologistFields';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Card } from '@/components/primitives/Card';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Screen } from '@/components/primitives/Screen';
 import { stateNames } from '@/helpers/format/stateNames';
 import { profileForm } from '@/helpers/rules/accountForms';
+import type { Changes } from '@/helpers/wording/changes';
 import { formatItemName } from '@/helpers/wording/packets';
+import { facilityChanges, profileChanges } from '@/helpers/wording/recordChanges';
 import { useAccount, useFacility } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useGo } from '@/hooks/navigation';
+import { useSeen } from '@/hooks/seen';
 import { useSaveFacility, useSaveRadiologist } from '@/hooks/settings';
 import { usePreviewProfile } from '@/hooks/verification';
 import {
@@ -27,24 +31,33 @@ import { useLeaveGuard } from '../navigation/useLeaveGuard';
 
 interface Props<Values extends FieldValues> {
   form: UseFormReturn<Values>;
+  saved: Values;
+  describe: Changes<Values>;
   /** Gives nothing when the user thinks better of it. */
-  save: (values: Values) => Promise<Outcome<unknown> | undefined>;
+  save: (values: Values, shown: Values) => Promise<Outcome<unknown> | undefined>;
   children: ReactNode;
 }
 
+/** Fields that the user has not touched follow what is saved elsewhere meanwhile. */
+const resetOptions = { keepDirtyValues: true };
+
 function ProfileForm<Values extends FieldValues>({
   form,
+  saved,
+  describe,
   save,
   children,
 }: Props<Values>): ReactNode {
   const go = useGo();
   const { toast } = useFeedback();
-  useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const seen = useSeen(saved, describe, isDirty);
+  useLeaveGuard(isDirty);
   const submit = form.handleSubmit(async (values) => {
-    const outcome = await save(values);
+    const outcome = await save(values, seen.record);
     if (!outcome) return;
     if (outcome.error) return showFailure(form, outcome.error);
-    form.reset(values);
+    form.reset(values, { keepDirtyValues: false });
     toast('Profile saved');
   });
   return (
@@ -52,7 +65,11 @@ function ProfileForm<Values extends FieldValues>({
       title="Profile"
       onBack={go.back}
       isNarrow
-      footer={<SubmitButton control={form.control} label="Save" onPress={submit} />}
+      footer={
+        <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
+          <SubmitButton control={form.control} label="Save" onPress={submit} />
+        </IfUnchanged>
+      }
     >
       <FormProvider {...form}>{children}</FormProvider>
     </Screen>
@@ -69,12 +86,17 @@ function OwnProfile({
   const { confirm } = useFeedback();
   const saveRadiologist = useSaveRadiologist();
   const previewProfile = usePreviewProfile();
+  const saved = { fullName, npi, subspecialties };
   const form = useForm<RadiologistProfile>({
     resolver: zodResolver(profileForm),
-    defaultValues: { fullName, npi, subspecialties },
+    values: saved,
+    resetOptions,
   });
 
-  async function save(body: RadiologistProfile): Promise<Outcome<unknown> | undefined> {
+  async function save(
+    body: RadiologistProfile,
+    shown: RadiologistProfile,
+  ): Promise<Outcome<unknown> | undefined> {
     const preview = await previewProfile({ body });
     if (preview.error) return preview;
     const names = preview.data.reopens.map(formatItemName);
@@ -85,11 +107,11 @@ function OwnProfile({
         message: `These are checked again: ${names.join(', ')}. You cannot apply for jobs until they are verified.`,
         confirmLabel: 'Save and reopen',
       }));
-    return isMeant ? saveRadiologist({ body }) : undefined;
+    return isMeant ? saveRadiologist({ body, shown }) : undefined;
   }
 
   return (
-    <ProfileForm form={form} save={save}>
+    <ProfileForm form={form} saved={saved} describe={profileChanges} save={save}>
       <RadiologistFields />
       <Card>
         <ListRow
@@ -105,12 +127,19 @@ function OwnProfile({
 
 function FacilityProfile(): ReactNode {
   const saveFacility = useSaveFacility();
+  const saved = useFacility();
   const form = useForm<FacilityDetails>({
     resolver: zodResolver(facilityDetails),
-    defaultValues: useFacility(),
+    values: saved,
+    resetOptions,
   });
   return (
-    <ProfileForm form={form} save={(body) => saveFacility({ body })}>
+    <ProfileForm
+      form={form}
+      saved={saved}
+      describe={facilityChanges}
+      save={(body, shown) => saveFacility({ body, shown })}
+    >
       <FacilityFields />
     </ProfileForm>
   );

@@ -4,8 +4,18 @@ import { useAccount } from '@/hooks/account';
 import { useForgetSession } from '@/hooks/session';
 import { useDeleteAccount } from '@/hooks/settings';
 import type { DeletionEffects } from '@/types/me';
+import type { Remote } from '@/types/remote';
 
-export function useAskToDelete(effects?: DeletionEffects): () => Promise<void> {
+/** As for someone who has not finished onboarding. */
+const noEffects = {
+  agreementsEnded: 0,
+  agreementsCancelled: 0,
+  isLastMember: false,
+  isLastOperator: false,
+};
+
+export function useAskToDelete(remote?: Remote<DeletionEffects>): () => Promise<void> {
+  const effects = remote?.data ?? noEffects;
   const { user } = useAccount();
   const { confirm, report } = useFeedback();
   const deleteAccount = useDeleteAccount();
@@ -15,11 +25,13 @@ export function useAskToDelete(effects?: DeletionEffects): () => Promise<void> {
       title: 'Delete your account?',
       message: [
         `This deletes the account of ${user.email} at once, and cannot be undone.`,
-        ...(effects ? deletionWarnings(effects) : []),
+        ...deletionWarnings(effects),
       ].join('\n\n'),
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
-    if (isSure && report(await deleteAccount({}), 'Your account is deleted')) await forgetSession();
+    if (!isSure) return;
+    const isDeleted = report(await deleteAccount({ shown: effects }), 'Your account is deleted');
+    await (isDeleted ? forgetSession() : remote?.refresh());
   };
 }
