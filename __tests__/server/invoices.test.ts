@@ -144,6 +144,7 @@ test("an invoice's PDF is made once, mailed once, and open to its facility alone
   expect(await facility.get(`/invoices/${invoice.id}`)).toEqual({
     ...invoice,
     billingEmail: `billing.${facility.user.email}`,
+    mailing: 'sent',
     canTakeBackPayment: false,
     cancellation: null,
   });

@@ -25,6 +25,7 @@ const needNoShown = {
     'POST /me/passkeys/options',
     'PATCH /me/notifications',
     'POST /me/push-tokens',
+    'DELETE /delivery-faults/:id',
     'POST /files',
     'PUT /posting-drafts/:id',
     'DELETE /posting-drafts/:id',

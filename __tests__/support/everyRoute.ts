@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { blankPostingForm } from '@/helpers/rules/postingForm';
 import { capabilities } from '../../server/capabilities';
+import { DeliveryError, recordFault } from '../../server/platform/deliveryFaults';
 import { addColleague, someBankDetails } from './accounts';
 import { Authenticator } from './authenticator';
 import { confirmedWork, pay, returnFile, skipMonths } from './billing';
@@ -74,6 +75,9 @@ export async function setScene(server: TestServer) {
   };
   await facility.put(`/posting-drafts/${draftId}`, draft);
 
+  await recordFault(server.ctx, new DeliveryError('mail', 'A made-up fault.'));
+  const [fault] = (await operator.get('/delivery-faults')).faults;
+
   /** By the part of a path that comes before its parameter. */
   const ids = {
     postings: posting.id,
@@ -100,6 +104,7 @@ export async function setScene(server: TestServer) {
     'verification-items': licence.id,
     'packet/identity-shares': facility.user.facilityId,
     files: fileRef,
+    'delivery-faults': fault.id,
     'posting-drafts': draftId,
   };
 

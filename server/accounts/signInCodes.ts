@@ -1,6 +1,7 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { and, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import { productName } from '@/helpers/format/labels';
+import type { Instant } from '@/types/fields';
 import { codeLength, codeRefusal, type SignedIn } from '@/types/signIn';
 import type { Actor } from '../platform/actor';
 import { after } from '../platform/clock';
@@ -29,7 +30,15 @@ const codesPerAddress: RateLimit = {
 const codesPerNetwork: RateLimit = { what: 'codes from this network', max: 1000, minutes: 60 };
 const guessesPerNetwork: RateLimit = { what: 'sign-in attempts', max: 2000, minutes: 60 };
 
-const mailCodeJob: JobKind<{ email: string; asker?: string }> = {
+interface CodeRequest {
+  email: string;
+  asker?: string;
+  askedAt?: Instant;
+  /** With the secret key it gives the code, which so never rests in the queue. */
+  seed?: string;
+}
+
+const mailCodeJob: JobKind<CodeRequest> = {
   name: 'mail sign-in code',
   waitsOn: 'mail',
   isUrgent: true,
@@ -46,7 +55,12 @@ export async function requestCode(ctx: Context, email: string, network: string):
   await spend(ctx, codesPerNetwork, network);
   for (const limit of codesPerAsker) await spend(ctx, limit, asker);
   await spend(ctx, codesPerAddress, email);
-  await ctx.jobs.enqueue(mailCodeJob, { email, asker });
+  await ctx.jobs.enqueue(mailCodeJob, {
+    email,
+    asker,
+    askedAt: ctx.clock.realNow(),
+    seed: randomUUID(),
+  });
 }
 
 /** Never an operator's. It is asked for, runs out and limits guesses as any other code does. */
@@ -56,22 +70,53 @@ async function storeReviewCodeOf(ctx: Context, email: string): Promise<string | 
   return code && (await ctx.db.$count(users, isOperator)) === 0 ? code : undefined;
 }
 
-/** The job makes the code, so that it never rests in the queue. */
-export const mailCode = onJob(mailCodeJob, async (ctx, { email, asker = '' }) => {
-  const reviewCode = await storeReviewCodeOf(ctx, email);
-  const code = reviewCode ?? String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
-  const fresh = {
-    codeHash: hashWith(ctx, email, code),
-    guesses: 0,
-    guessesFromElsewhere: 0,
-    usedBy: null,
-    expiresAt: after(ctx.clock.realNow(), { minutes: codeMinutes }),
-  };
+function codeFrom(ctx: Context, seed: string): string {
+  const number = BigInt(`0x${keyedHash(ctx.settings.secretKey, `code ${seed}`)}`);
+  return String(number % BigInt(10 ** codeLength)).padStart(codeLength, '0');
+}
+
+/** Says whether the code is still worth sending: it is unused, and no later one was asked for. */
+async function storeCode(
+  ctx: Context,
+  code: Pick<typeof signInCodes.$inferSelect, 'email' | 'network' | 'codeHash'> & {
+    askedAt: Instant;
+  },
+): Promise<boolean> {
+  const { email, network, codeHash, askedAt, usedBy } = signInCodes;
+  const expiresAt = after(ctx.clock.realNow(), { minutes: codeMinutes });
+  const fresh = { ...code, guesses: 0, guessesFromElsewhere: 0, usedBy: null, expiresAt };
   await ctx.db
     .insert(signInCodes)
-    .values({ email, network: asker, ...fresh })
-    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.network], set: fresh });
-  if (reviewCode) return;
+    .values(fresh)
+    .onConflictDoUpdate({
+      target: [email, network],
+      set: fresh,
+      setWhere: or(isNull(askedAt), lt(askedAt, code.askedAt)),
+    });
+  // A second try renews the code's minutes, and not its guesses.
+  const live = await ctx.db
+    .update(signInCodes)
+    .set({ expiresAt })
+    .where(
+      and(
+        eq(email, code.email),
+        eq(network, code.network),
+        eq(codeHash, code.codeHash),
+        isNull(usedBy),
+      ),
+    )
+    .returning({ email });
+  return live.length > 0;
+}
+
+/** Every try sends the same code, since one that seemed to fail may have arrived. */
+export const mailCode = onJob(mailCodeJob, async (ctx, request) => {
+  const { email, asker = '', askedAt = ctx.clock.realNow(), seed = randomUUID() } = request;
+  const reviewCode = await storeReviewCodeOf(ctx, email);
+  const code = reviewCode ?? codeFrom(ctx, seed);
+  const codeHash = hashWith(ctx, email, code);
+  const isLive = await storeCode(ctx, { email, network: asker, codeHash, askedAt });
+  if (!isLive || reviewCode) return;
   await ctx.sendMail({
     to: email,
     subject: `Your ${productName} sign-in code`,

@@ -87,6 +87,8 @@ export const signInCodes = pgTable(
     guessesFromElsewhere: integer().notNull().default(0),
     /** Names the request that used the code, which alone may be repeated. */
     usedBy: text(),
+    /** So that the job of an earlier request, tried again, leaves this code alone. */
+    askedAt: instant(),
     expiresAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.email, table.network] })],

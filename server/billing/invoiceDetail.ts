@@ -5,6 +5,7 @@ import { agreements } from '../agreements/tables';
 import type { FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { readMailing } from './mailInvoice';
 import { hasEnteredBankFile } from './payments';
 import { readInvoice } from './readInvoices';
 
@@ -45,6 +46,7 @@ export async function readInvoiceDetail(
   return {
     ...invoice,
     billingEmail,
+    mailing: await readMailing(ctx, id, billingEmail),
     canTakeBackPayment:
       actor.role === 'operator' &&
       invoice.status === 'paid' &&

@@ -13,6 +13,8 @@ export type InvoiceRow = typeof invoices.$inferSelect;
 type Reader = Pick<FacilityMember, 'role' | 'facilityId'> | Pick<Operator, 'role'>;
 
 const isUnderReview = isNotNull(invoices.underReviewSince);
+/** Once an invoice is settled, it no longer matters that it did not arrive. */
+export const hasBounced = and(isNotNull(invoices.refusedEmail), eq(invoices.status, 'open'));
 
 export function numberOf({ position }: Pick<InvoiceRow, 'position'>): string {
   return `INV-${String(position).padStart(6, '0')}`;
@@ -26,7 +28,8 @@ function visibleTo(actor: Reader): SQL | undefined {
   return actor.role === 'facility' ? eq(invoices.facilityId, actor.facilityId) : undefined;
 }
 
-type Selection = Reader & InvoiceQuery & { id?: string; onlyUnderReview?: boolean };
+type Selection = Reader &
+  InvoiceQuery & { id?: string; onlyUnderReview?: boolean; onlyBounced?: boolean };
 
 export async function listInvoices(ctx: Context, selection: Selection): Promise<Page<Invoice>> {
   const rows = await ctx.db
@@ -38,6 +41,7 @@ export async function listInvoices(ctx: Context, selection: Selection): Promise<
         selection.id ? eq(invoices.id, selection.id) : undefined,
         selection.status ? eq(invoices.status, selection.status) : undefined,
         selection.onlyUnderReview ? isUnderReview : undefined,
+        selection.onlyBounced ? hasBounced : undefined,
         olderThan(invoices.position, selection),
       ),
     )
@@ -74,7 +78,10 @@ export async function readInvoice(
 
 export async function countInvoicesWaiting(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role === 'operator')
-    return { CancelledPlacements: await ctx.db.$count(invoices, isUnderReview) };
+    return {
+      CancelledPlacements: await ctx.db.$count(invoices, isUnderReview),
+      Deliveries: await ctx.db.$count(invoices, hasBounced),
+    };
   if (actor.role !== 'facility') return {};
   return {
     Billing: await ctx.db.$count(invoices, and(visibleTo(actor), eq(invoices.status, 'open'))),

@@ -35,6 +35,8 @@ export const invoices = pgTable(
     paymentInstructions: text().notNull(),
     pdfRef: uuid(),
     mailedAt: instant(),
+    /** The billing contact that the mail server refused for good. */
+    refusedEmail: text(),
     status: text().$type<InvoiceStatus>().notNull(),
     paidOn: date(),
     paymentReference: text(),
@@ -49,6 +51,9 @@ export const invoices = pgTable(
     index('open_invoices')
       .on(table.facilityId)
       .where(sql`${table.status} = 'open'`),
+    index('bounced_invoices')
+      .on(table.position)
+      .where(sql`${table.refusedEmail} is not null`),
     index('invoices_under_review')
       .on(table.position)
       .where(sql`${table.underReviewSince} is not null`),

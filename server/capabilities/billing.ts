@@ -2,8 +2,9 @@ import { invoiceRoutes } from '@/types/invoices';
 import { agreementCancelled } from '../agreements/events';
 import { decideCancelledPlacement, reviewCancelledPlacement } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
-import { mailInvoice, makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
+import { makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
 import { readInvoiceDetail } from '../billing/invoiceDetail';
+import { mailBouncedInvoicesAgain, mailInvoice } from '../billing/mailInvoice';
 import { recordPayment, takeBackPayment } from '../billing/payments';
 import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
 import { handle, type Capability } from '../platform/capability';
@@ -19,6 +20,9 @@ export const billing: Capability = {
     ),
     handle(invoiceRoutes.read, (ctx, { actor, params }) =>
       readInvoiceDetail(ctx, actor, params.id),
+    ),
+    handle(invoiceRoutes.listBounced, (ctx, { actor, query }) =>
+      listInvoices(ctx, { ...actor, ...query, onlyBounced: true }),
     ),
     handleShown(invoiceRoutes.recordPayment, shown.invoice, async (ctx, { params, body }) => {
       await recordPayment(ctx, params.id, body);
@@ -41,7 +45,7 @@ export const billing: Capability = {
     ),
   ],
   jobs: [makeInvoicePdf, mailInvoice],
-  sweeps: [closeMonths],
+  sweeps: [closeMonths, mailBouncedInvoicesAgain],
   reactions: [onEvent(agreementCancelled, reviewCancelledPlacement)],
   fileAccess: { invoice: mayReadInvoicePdf },
   countWaiting: countInvoicesWaiting,

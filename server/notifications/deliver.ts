@@ -5,9 +5,11 @@ import { topics, type Topic } from '@/types/topics';
 import { sessions, users } from '../accounts/tables';
 import { usersIn } from '../accounts/users';
 import type { Context } from '../platform/context';
+import { recordingFault } from '../platform/deliveryFaults';
 import { onJob, type JobKind } from '../platform/jobs';
 import { idOf, type QueuedNotice } from '../platform/notify';
 import { notificationPreferences, pushTickets, pushTokens } from './tables';
+import { unsubscribeUrlOf } from './unsubscribe';
 
 const queuedNotice = z.object({
   to: z.union([z.object({ userId: z.string() }), z.object({ facilityId: z.string() })]),
@@ -86,11 +88,14 @@ export const mailNotice = onJob(mailJob, async (ctx, { userId, notice }) => {
     notice.topic === 'account'
       ? []
       : [`Choose what reaches you: ${publicUrl}${addressOf('Notifications')}`];
+  const unsubscribeUrl = notice.topic === 'jobAlerts' ? unsubscribeUrlOf(ctx, userId) : undefined;
+  if (unsubscribeUrl) optOut.push(`Unsubscribe from job alerts: ${unsubscribeUrl}`);
   const items = notice.items?.map(({ label, address }) => `${label}\n${publicUrl}${address}`) ?? [];
   await ctx.sendMail({
     to: recipient.email,
     subject: notice.title,
     text: [notice.body, publicUrl + notice.address, ...items, ...optOut].join('\n\n'),
+    unsubscribeUrl,
   });
 });
 
@@ -101,7 +106,7 @@ export const pushNotice = onJob(
     const [phone] = await ctx.db.select().from(pushTokens).where(thisPhone);
     if (!phone) return;
     const { token } = phone;
-    const result = await ctx.push.send({ token, title, body, address });
+    const result = await recordingFault(ctx, ctx.push.send({ token, title, body, address }));
     if (result === 'dead token') await ctx.db.delete(pushTokens).where(thisPhone);
     else
       await ctx.db

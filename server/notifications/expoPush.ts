@@ -1,25 +1,50 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
 import { androidChannel } from '@/types/notifications';
+import { DeliveryError } from '../platform/deliveryFaults';
 import type { PushService } from '../platform/push';
 
 // Expo refuses payloads over 4,096 bytes, and a character can take four.
 const maxBodyCharacters = 500;
 
-/** The SDK has no setting for this, and would wait five minutes for an answer. */
-function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
-  const givingUp = sleep(20_000, undefined, { ref: false }).then(() => {
-    throw new Error('The push service did not answer.');
-  });
-  return Promise.race([call, givingUp]);
+const checkCredentials = 'Check the Apple and Firebase credentials of your Expo project.';
+const remedies: Record<string, string> = {
+  InvalidCredentials: checkCredentials,
+  MismatchSenderId: checkCredentials,
+  401: 'Check EXPO_ACCESS_TOKEN.',
+};
+
+/** The service's own words may name a token, so only its code is passed on. */
+function refusal(code: string | number = 'no reason given'): DeliveryError {
+  return new DeliveryError(
+    'push',
+    `The push service refused (${code}). ${remedies[code] ?? ''}`.trim(),
+  );
 }
 
-function isDead(answer: ExpoPushTicket | ExpoPushReceipt): boolean {
-  return answer.status === 'error' && answer.details?.error === 'DeviceNotRegistered';
+function failureIn({ details }: ExpoPushErrorReceipt): 'dead token' | DeliveryError {
+  return details?.error === 'DeviceNotRegistered' ? 'dead token' : refusal(details?.error);
 }
 
-export function expoPush(accessToken?: string): PushService {
-  const expo = new Expo({ accessToken });
+export function expoPush(accessToken?: string, timeoutMilliseconds = 20_000): PushService {
+  // A call that was given up on would keep its place under the SDK's limit, and six would block all.
+  const expo = new Expo({ accessToken, maxConcurrentRequests: Infinity });
+
+  /** The SDK has no setting for this, and waits five minutes for an answer. */
+  async function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
+    const givingUp = sleep(timeoutMilliseconds, undefined, { ref: false }).then(() => {
+      throw new Error('Timed out.');
+    });
+    try {
+      return await Promise.race([call, givingUp]);
+    } catch (error) {
+      const { statusCode } = error as { statusCode?: number };
+      throw statusCode
+        ? refusal(statusCode)
+        : new DeliveryError('push', 'The push service cannot be reached, or does not answer.');
+    }
+  }
+
   return {
     async send({ token, title, body, address }) {
       const [ticket] = await inTime(
@@ -37,21 +62,18 @@ export function expoPush(accessToken?: string): PushService {
         ]),
       );
       if (ticket?.status === 'ok') return { ticketId: ticket.id };
-      if (ticket && isDead(ticket)) return 'dead token';
-      // The ticket's own message names the token, which must stay out of the log.
-      throw new Error(`The push service refused a message: ${ticket?.details?.error}`);
+      const failure = ticket ? failureIn(ticket) : refusal();
+      if (failure === 'dead token') return failure;
+      throw failure;
     },
-    async findDead(ticketIds) {
-      const dead: string[] = [];
+    async findFailed(ticketIds) {
+      const failed = new Map<string, 'dead token' | DeliveryError>();
       for (const chunk of expo.chunkPushNotificationReceiptIds(ticketIds)) {
         const receipts = await inTime(expo.getPushNotificationReceiptsAsync(chunk));
-        dead.push(
-          ...Object.entries(receipts)
-            .filter(([, receipt]) => isDead(receipt))
-            .map(([id]) => id),
-        );
+        for (const [id, receipt] of Object.entries(receipts))
+          if (receipt.status === 'error') failed.set(id, failureIn(receipt));
       }
-      return dead;
+      return failed;
     },
   };
 }

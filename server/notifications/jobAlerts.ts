@@ -1,11 +1,12 @@
-import { and, desc, eq, gt, inArray, isNull, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lte, max, type SQL } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
 import { formatCount, formatRate } from '@/helpers/format/money';
-import { licensingOf } from '@/helpers/rules/licences';
+import { licensingOf, type Licence } from '@/helpers/rules/licences';
 import { statesOf } from '@/helpers/rules/postings';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import type { Instant } from '@/types/fields';
+import type { Subspecialty } from '@/types/vocabulary';
 import { radiologists, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { after, before } from '../platform/clock';
@@ -18,7 +19,7 @@ import { jobAlertProgress } from './tables';
 
 const maxJobsConsidered = 5000;
 const maxJobsListed = 10;
-const noticesPerInsert = 500;
+const readersPerTurn = 200;
 
 type NewJob = Pick<
   PostingRow,
@@ -55,7 +56,7 @@ function alertFor(userId: string, jobs: [NewJob, ...NewJob[]]): Notice {
   } as const;
   if (jobs.length === 1)
     return { ...alert, body: describe(newest), opens: ['Job', { id: newest.id }] };
-  const beforeOldest = Math.min(...jobs.map(({ publishOrder }) => publishOrder ?? 1)) - 1;
+  const beforeOldest = (jobs.at(-1)?.publishOrder ?? 1) - 1;
   return {
     ...alert,
     body: `${describe(newest)}, and ${jobs.length - 1} more.`,
@@ -66,18 +67,38 @@ function alertFor(userId: string, jobs: [NewJob, ...NewJob[]]): Notice {
   };
 }
 
-async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
-  const applied = await ctx.db
-    .select({ postingId: applications.postingId, userId: applications.radiologistId })
-    .from(applications)
-    .where(
-      inArray(
-        applications.postingId,
-        jobs.map(({ id }) => id),
-      ),
-    );
-  const appliedPairs = new Set(applied.map(({ userId, postingId }) => userId + postingId));
-  const readers = await ctx.db
+function isOpenSince(publishOrder: number): SQL | undefined {
+  return and(eq(postings.status, 'open'), gt(postings.publishOrder, publishOrder));
+}
+
+function selectNewJobs(ctx: Context, afterOrder: number, lastOrder: number): Promise<NewJob[]> {
+  const { id, title, rateCents, rateUnit, city, state, otherStates, publishOrder } = postings;
+  return ctx.db
+    .select({
+      id,
+      title,
+      rateCents,
+      rateUnit,
+      city,
+      state,
+      otherStates,
+      publishOrder,
+      subspecialtyMask: postings.subspecialtyMask,
+    })
+    .from(postings)
+    .where(and(isOpenSince(afterOrder), lte(publishOrder, lastOrder)))
+    .orderBy(desc(publishOrder))
+    .limit(maxJobsConsidered);
+}
+
+interface Reader {
+  userId: string;
+  subspecialties: Subspecialty[];
+  licences: Licence[];
+}
+
+function selectReaders(ctx: Context, afterId: string | null): Promise<Reader[]> {
+  return ctx.db
     .select({
       userId: users.id,
       subspecialties: radiologists.subspecialties,
@@ -85,66 +106,107 @@ async function alertsAbout(ctx: Context, jobs: NewJob[]): Promise<Notice[]> {
     })
     .from(radiologists)
     .innerJoin(users, eq(users.id, radiologists.userId))
-    .where(isNull(users.deletedAt));
+    .where(and(isNull(users.deletedAt), afterId ? gt(radiologists.userId, afterId) : undefined))
+    .orderBy(radiologists.userId)
+    .limit(readersPerTurn);
+}
+
+async function alertsFor(
+  ctx: Context,
+  readers: Reader[],
+  afterOrder: number,
+  lastOrder: number,
+): Promise<Notice[]> {
+  const jobs = (await selectNewJobs(ctx, afterOrder, lastOrder)).map((job) => ({
+    job,
+    states: statesOf(job),
+  }));
+  const applied = await ctx.db
+    .select({ postingId: applications.postingId, userId: applications.radiologistId })
+    .from(applications)
+    .innerJoin(postings, eq(postings.id, applications.postingId))
+    .where(
+      and(
+        isOpenSince(afterOrder),
+        inArray(
+          applications.radiologistId,
+          readers.map(({ userId }) => userId),
+        ),
+      ),
+    );
 
   const now = ctx.clock.now();
   return readers.flatMap(({ userId, subspecialties, licences }) => {
     const mask = subspecialtyMask(subspecialties);
-    const { current } = licensingOf(licences, now);
-    const [first, ...others] = jobs.filter(
-      (job) =>
-        (job.subspecialtyMask & mask) !== 0 &&
-        statesOf(job).every((state) => current.includes(state)) &&
-        !appliedPairs.has(userId + job.id),
+    const licensed = new Set(licensingOf(licences, now).current);
+    const appliedTo = new Set(
+      applied.flatMap((row) => (row.userId === userId ? row.postingId : [])),
     );
+    const [first, ...others] = jobs
+      .filter(
+        ({ job, states }) =>
+          (job.subspecialtyMask & mask) !== 0 &&
+          states.every((state) => licensed.has(state)) &&
+          !appliedTo.has(job.id),
+      )
+      .map(({ job }) => job);
     return first ? [alertFor(userId, [first, ...others])] : [];
   });
 }
 
-/** Once a day, tells radiologists of the jobs published since, that suit them and are still open. */
-export async function sendJobAlerts(ctx: Context): Promise<void> {
+/** Fixes which jobs the day's alerts are about, when they are due and the last day's are made. */
+async function startRound(ctx: Context): Promise<void> {
   const now = ctx.clock.now();
-  await ctx.transaction(async () => {
-    await ctx.db
-      .insert(jobAlertProgress)
-      .values({ lastPublishOrder: 0, nextAt: now })
-      .onConflictDoNothing();
-    const [progress] = await ctx.db
-      .update(jobAlertProgress)
-      .set({ nextAt: nextAlertTime(now) })
-      .where(lte(jobAlertProgress.nextAt, now))
-      .returning();
-    if (!progress) return;
+  await ctx.db
+    .insert(jobAlertProgress)
+    .values({ lastPublishOrder: 0, nextAt: now })
+    .onConflictDoNothing();
+  const [progress] = await ctx.db
+    .update(jobAlertProgress)
+    .set({ nextAt: nextAlertTime(now) })
+    .where(and(lte(jobAlertProgress.nextAt, now), isNull(jobAlertProgress.roundAfterOrder)))
+    .returning();
+  if (!progress) return;
+  // The last minute waits for tomorrow, since an earlier publication may not have committed yet.
+  const [newest] = await ctx.db
+    .select({ order: max(postings.publishOrder) })
+    .from(postings)
+    .where(
+      and(
+        isOpenSince(progress.lastPublishOrder),
+        lte(postings.publishedAt, before(now, { minutes: 1 })),
+      ),
+    );
+  if (!newest?.order) return;
+  await ctx.db
+    .update(jobAlertProgress)
+    .set({ lastPublishOrder: newest.order, roundAfterOrder: progress.lastPublishOrder });
+}
 
-    const { id, title, rateCents, rateUnit, city, state, publishOrder } = postings;
-    // The last minute waits for tomorrow, since an earlier publication may not have committed yet.
-    const jobs = await ctx.db
-      .select({
-        id,
-        title,
-        rateCents,
-        rateUnit,
-        city,
-        state,
-        otherStates: postings.otherStates,
-        publishOrder,
-        subspecialtyMask: postings.subspecialtyMask,
-      })
-      .from(postings)
-      .where(
-        and(
-          eq(postings.status, 'open'),
-          gt(publishOrder, progress.lastPublishOrder),
-          lte(postings.publishedAt, before(now, { minutes: 1 })),
-        ),
-      )
-      .orderBy(desc(publishOrder))
-      .limit(maxJobsConsidered);
-    const lastPublishOrder = jobs[0]?.publishOrder;
-    if (!lastPublishOrder) return;
+/** Alerts the round's next few radiologists, and says whether there were any. */
+async function takeTurn(ctx: Context): Promise<boolean> {
+  const [progress] = await ctx.db.select().from(jobAlertProgress).for('update');
+  if (!progress || progress.roundAfterOrder === null) return false;
+  const readers = await selectReaders(ctx, progress.roundReachedId);
+  const last = readers.at(-1);
+  if (!last) {
+    await ctx.db.update(jobAlertProgress).set({ roundAfterOrder: null, roundReachedId: null });
+    return false;
+  }
+  await notify(
+    ctx,
+    ...(await alertsFor(ctx, readers, progress.roundAfterOrder, progress.lastPublishOrder)),
+  );
+  await ctx.db.update(jobAlertProgress).set({ roundReachedId: last.userId });
+  return true;
+}
 
-    await ctx.db.update(jobAlertProgress).set({ lastPublishOrder });
-    const alerts = await alertsAbout(ctx, jobs);
-    while (alerts.length > 0) await notify(ctx, ...alerts.splice(0, noticesPerInsert));
-  });
+/**
+ * Once a day, tells radiologists of the jobs published since, that suit them and are still open.
+ * Each turn commits by itself, so requests are served in between, and a restart repeats no one.
+ */
+export async function sendJobAlerts(ctx: Context): Promise<void> {
+  await ctx.transaction(() => startRound(ctx));
+  let hasMore = true;
+  while (hasMore) hasMore = await ctx.transaction(() => takeTurn(ctx));
 }

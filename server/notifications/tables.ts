@@ -43,4 +43,8 @@ export const jobAlertProgress = pgTable('job_alert_progress', {
   isOnlyRow: boolean().primaryKey().default(true),
   lastPublishOrder: bigint({ mode: 'number' }).notNull(),
   nextAt: instant().notNull(),
+  /** Set while a day's alerts are being made: they are about the jobs published after this one. */
+  roundAfterOrder: bigint({ mode: 'number' }),
+  /** The last radiologist, by id, whom that round has matched. */
+  roundReachedId: uuid(),
 });

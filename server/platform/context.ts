@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database, Queryable } from './database';
+import { recordingFault } from './deliveryFaults';
 import type { Reaction } from './events';
 import type { JobQueue } from './jobs';
 import type { SendMail } from './mail';
@@ -29,8 +30,9 @@ export interface Context extends Services {
 
 export function createContext(services: Services, jobs: JobQueue, reactions: Reaction[]): Context {
   const { database } = services;
-  return {
+  const ctx: Context = {
     ...services,
+    sendMail: (mail) => recordingFault(ctx, services.sendMail(mail)),
     jobs,
     reactions,
     get db() {
@@ -38,4 +40,5 @@ export function createContext(services: Services, jobs: JobQueue, reactions: Rea
     },
     transaction: (work) => database.transaction(work),
   };
+  return ctx;
 }

@@ -1,3 +1,5 @@
+import type { DeliveryError } from './deliveryFaults';
+
 export interface Push {
   token: string;
   title: string;
@@ -10,6 +12,6 @@ export interface Push {
 export interface PushService {
   /** A ticket only says that the push is queued. Its receipt comes later. */
   send(push: Push): Promise<{ ticketId: string } | 'dead token'>;
-  /** Those of the tickets whose receipts say that the app has left the phone. */
-  findDead(ticketIds: string[]): Promise<string[]>;
+  /** The tickets whose push did not arrive, by id: the app has left the phone, or why else. */
+  findFailed(ticketIds: string[]): Promise<Map<string, 'dead token' | DeliveryError>>;
 }

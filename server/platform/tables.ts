@@ -1,5 +1,16 @@
-import { index, integer, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, position } from './columns';
+import {
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { DeliveryChannel } from '@/types/notifications';
+import { instant, position, primaryId } from './columns';
 
 /** Facts about the database itself, such as whether it is a demo. */
 export const installation = pgTable('installation', {
@@ -43,3 +54,17 @@ export const rateLimitWindows = pgTable('rate_limit_windows', {
   count: integer().notNull(),
   endsAt: instant().notNull(),
 });
+
+/** Each way in which mail or push has failed since the operator last cleared it. */
+export const deliveryFaults = pgTable(
+  'delivery_faults',
+  {
+    id: primaryId(),
+    channel: text().$type<DeliveryChannel>().notNull(),
+    cause: text().notNull(),
+    count: integer().notNull(),
+    firstAt: instant().notNull(),
+    lastAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.channel, table.cause)],
+);

@@ -3,7 +3,7 @@ import escape from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import { addressOf } from '@/helpers/format/address';
 import { sharedAddressOf } from '@/helpers/format/jobLink';
-import { productName, subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
+import { subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
 import { advertisedWork } from '@/helpers/rules/openDays';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
@@ -13,32 +13,15 @@ import { byId } from '@/types/contract';
 import { facilities } from '../accounts/tables';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { noIndex, plainPage, sendPage } from '../platform/http/plainPage';
 import { jobPostingData } from './jobPostingData';
 import { hasEnded } from './postingLife';
 import { postingColumns, withItsFacility, withOpenDays, type PostingRow } from './readPosting';
 import { postings } from './tables';
 
-const style = `
-:root{color-scheme:light dark;--canvas:#F5F7FA;--surface:#FFF;--line:#DFE5EC;--text:#0E1B2A;--muted:#55657A;--accent:#0B6B6B;--on:#FFF;--tint:#E3F3F1}
-@media(prefers-color-scheme:dark){:root{--canvas:#0B1219;--surface:#141E29;--line:#263444;--text:#E8EEF5;--muted:#9AABBF;--accent:#4FD1C0;--on:#06211E;--tint:#12332F}}
-body{margin:0;background:var(--canvas);color:var(--text);font:15px/1.5 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
-main{max-width:640px;margin:auto;padding:32px 16px;display:grid;gap:12px}
-h1{margin:0;font-size:26px;line-height:1.25}p{margin:0}small,.muted{color:var(--muted)}small{font-size:13px}
-.brand{color:var(--accent);font-weight:600}
-.pay,ul{margin:0;padding:16px;border-radius:16px}.pay{background:var(--tint)}.pay strong{font-size:28px}
-ul{display:grid;gap:12px;list-style:none;background:var(--surface);border:1px solid var(--line)}
-a{color:var(--accent)}.button{padding:13px;border-radius:12px;background:var(--accent);color:var(--on);font-weight:600;text-align:center;text-decoration:none}`;
-
-function page(title: string, head: string, body: string): string {
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${escape(title)}</title>${head}<style>${style}</style></head>
-<body><main><p class="brand">${productName}</p>${body}</main></body></html>`;
-}
-
-const gonePage = page(
+const gonePage = plainPage(
   'This job is not open',
-  '<meta name="robots" content="noindex">',
+  noIndex,
   `<h1>This job is not open</h1><p class="muted">It may have been filled or closed.</p>
 <a class="button" href="${addressOf('Feed')}">See open jobs</a>`,
 );
@@ -75,7 +58,7 @@ function jobPage(ctx: Context, job: PostingRow): string {
   const link =
     job.attachmentUrl &&
     `<p><a rel="nofollow ugc noreferrer" href="${escape(job.attachmentUrl)}">Full job description</a></p>`;
-  return page(
+  return plainPage(
     title,
     `<link rel="canonical" href="${escape(url)}"><meta property="og:title" content="${escape(title)}">
 <meta name="description" property="og:description" content="${escape(byline)}">
@@ -98,10 +81,6 @@ export function mountPublicPage(app: FastifyInstance, ctx: Context): void {
   app.get(publicJobAddress, async (request, reply) => {
     const id = byId.safeParse(request.params).data?.id;
     const job = id && (await findPublicJob(ctx, id));
-    return reply
-      .code(job ? 200 : 404)
-      .header('cache-control', 'no-cache')
-      .type('text/html; charset=utf-8')
-      .send(job ? jobPage(ctx, job) : gonePage);
+    return job ? sendPage(reply, 200, jobPage(ctx, job)) : sendPage(reply, 404, gonePage);
   });
 }

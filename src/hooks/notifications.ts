@@ -9,6 +9,8 @@ import { defineWrite } from './store/defineWrite';
 
 export const usePreferences = defineRead(notificationRoutes.readPreferences, ['account']);
 export const useSetPreference = defineWrite(notificationRoutes.setPreference, ['account']);
+export const useDeliveryFaults = defineRead(notificationRoutes.listDeliveryFaults, ['queue']);
+export const useClearDeliveryFault = defineWrite(notificationRoutes.clearDeliveryFault, ['queue']);
 export const useDemoOutbox = defineList(demoRoutes.listOutbox, []);
 const useRegisterPushToken = defineWrite(notificationRoutes.registerPushToken, []);
 

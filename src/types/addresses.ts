@@ -38,6 +38,7 @@ export const pageAddresses = {
   Claims: '/cases/claims',
   Reports: '/cases/reports',
   Report: '/cases/reports/:id',
+  Deliveries: '/cases/deliveries',
   Moderation: '/cases/moderation',
   Profile: '/account/profile',
   PayoutDetails: '/account/bank-details',

@@ -55,8 +55,13 @@ export const invoice = z.object({
 });
 export type Invoice = z.infer<typeof invoice>;
 
+/** `bounced` means that the mail server refused the present billing contact for good. */
+export const invoiceMailing = z.enum(['unsent', 'sent', 'bounced']);
+export type InvoiceMailing = z.infer<typeof invoiceMailing>;
+
 const invoiceDetail = invoice.extend({
   billingEmail: z.string(),
+  mailing: invoiceMailing,
   /** For the operator, until one of its payouts has entered a bank file. */
   canTakeBackPayment: z.boolean(),
   /** While a placement is under review: how its agreement was cancelled. */
@@ -104,6 +109,14 @@ export const invoiceRoutes = {
     access: ['facility', 'operator'],
     params: byId,
     response: invoiceDetail,
+  }),
+  listBounced: route({
+    method: 'GET',
+    path: '/bounced-invoices',
+    summary: 'The open invoices whose billing contact the mail server refused',
+    access: ['operator'],
+    query: pageQuery,
+    response: pageOf(invoice),
   }),
   recordPayment: route({
     method: 'POST',

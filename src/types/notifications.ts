@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { done, route } from './contract';
+import { byId, done, route } from './contract';
+import { id, instant } from './fields';
 import { topics } from './topics';
 import { roles } from './vocabulary';
 
@@ -19,6 +20,17 @@ export type Channels = z.infer<typeof channels>;
 
 export const preferences = z.record(optionalTopic, channels);
 export type Preferences = z.infer<typeof preferences>;
+
+export const deliveryFault = z.object({
+  id,
+  channel: z.enum(['mail', 'push']),
+  cause: z.string(),
+  count: z.int(),
+  firstAt: instant,
+  lastAt: instant,
+});
+export type DeliveryFault = z.infer<typeof deliveryFault>;
+export type DeliveryChannel = DeliveryFault['channel'];
 
 export const notificationRoutes = {
   readPreferences: route({
@@ -46,6 +58,21 @@ export const notificationRoutes = {
         .string('Give an Expo push token.')
         .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'Give an Expo push token.'),
     }),
+    response: done,
+  }),
+  listDeliveryFaults: route({
+    method: 'GET',
+    path: '/delivery-faults',
+    summary: 'The ways in which the mail server or the push service has failed, latest first',
+    access: ['operator'],
+    response: z.object({ faults: z.array(deliveryFault) }),
+  }),
+  clearDeliveryFault: route({
+    method: 'DELETE',
+    path: '/delivery-faults/:id',
+    summary: 'Clears a fault, which returns if it happens again',
+    access: ['operator'],
+    params: byId,
     response: done,
   }),
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { InvoiceCard } from '@/components/billing/InvoiceCard';
 import { InvoiceLineCard } from '@/components/billing/InvoiceLineCard';
+import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
 import { Fact } from '@/components/primitives/Fact';
 import { ListRow } from '@/components/primitives/ListRow';
@@ -16,7 +17,7 @@ import { useAccount, useToday } from '@/hooks/account';
 import { useInvoice } from '@/hooks/billing';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useSheet } from '@/hooks/sheet';
-import type { Invoice, InvoiceDetail, InvoiceLine } from '@/types/invoices';
+import type { Invoice, InvoiceDetail, InvoiceLine, InvoiceMailing } from '@/types/invoices';
 import { PdfRow } from '../files/PdfRow';
 import { PaymentAction, PlacementDecisions } from './OperatorActions';
 import { PaymentSheet } from './PaymentSheet';
@@ -31,6 +32,33 @@ function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
     return `Credited after it was paid. A refund of ${formatMoney(invoice.refundCents)} is recorded.`;
   }
   return ['void', 'credited'].includes(invoice.status) ? 'Nothing is due on this invoice.' : null;
+}
+
+const contactLabels: Record<InvoiceMailing, string> = {
+  sent: 'Billing contact',
+  unsent: 'Billing contact. Not mailed yet',
+  bounced: 'Billing contact. The mail bounced',
+};
+
+function Bounce({
+  billingEmail,
+  isOperator,
+}: {
+  billingEmail: string;
+  isOperator: boolean;
+}): ReactNode {
+  const go = useGo();
+  const who = isOperator ? 'the facility changes its' : 'you change your';
+  return (
+    <Notice
+      tone="warning"
+      message={`Mail to ${billingEmail} bounced. This invoice is sent again once ${who} billing contact.`}
+    >
+      {!isOperator && (
+        <Button kind="secondary" label="Change billing contact" onPress={() => go.to('Profile')} />
+      )}
+    </Notice>
+  );
 }
 
 function Cancellation({
@@ -119,7 +147,7 @@ function Settlement({
             detail={`Reference ${invoice.paymentReference}`}
           />
         )}
-        <Fact icon="mail" text={invoice.billingEmail} detail="Billing contact" />
+        <Fact icon="mail" text={invoice.billingEmail} detail={contactLabels[invoice.mailing]} />
         <PdfRow title="Invoice PDF" pdfRef={pdfRef} refresh={refresh} />
       </Card>
     </>
@@ -156,6 +184,9 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
         tone={invoice.isUnderReview ? 'warning' : 'accent'}
         message={remarkOn(invoice, isOperator)}
       />
+      {invoice.status === 'open' && invoice.mailing === 'bounced' && (
+        <Bounce billingEmail={invoice.billingEmail} isOperator={isOperator} />
+      )}
       {invoice.cancellation && <Cancellation {...invoice.cancellation} />}
       <Section title="What it bills">
         {invoice.lines.map((line) => (

@@ -25,6 +25,12 @@ export const caseKinds = [
     detail: 'Invoices to void or credit',
   },
   {
+    name: 'Deliveries',
+    icon: 'mail',
+    title: 'Mail and push',
+    detail: 'Faults in sending, and invoices that bounced',
+  },
+  {
     name: 'Moderation',
     icon: 'slash',
     title: 'Postings and facilities',
