@@ -13,7 +13,10 @@ const shippedAsModules = [
 ];
 
 // These take no branch by platform, so one preset each will do until `npm run test:release`.
-const leftToTheOther = { ios: ['offline'], android: ['exactRate', 'posting', 'signing'] };
+const leftToTheOther = {
+  ios: ['offline'],
+  android: ['checker', 'everyScreen', 'exactRate', 'listRows', 'posting', 'signing'],
+};
 
 // Keeps Node's fetch for the tests' own calls, in place of Expo's. The phone app does not use either.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';

@@ -44,6 +44,26 @@ test('a long list pages, keeps its place and follows the keyboard', async ({ api
   await expect(job(page, 60)).toBeInViewport();
 });
 
+test('an open sheet and its reason stay with their row as the list changes', async ({
+  api,
+  open,
+}) => {
+  const facility = await api('facility@example.com');
+  await postJob(facility, { title: 'First in line' });
+  const page = await open('operator@example.com', '/cases/moderation');
+  await button(page, 'Take down: First in line').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox').fill('Not a real job.');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await postJob(facility, { title: 'Came later' });
+  await page.context().setOffline(false);
+  await expect(page.getByText('Came later')).toBeVisible();
+  await expect(sheet).toContainText('Take down First in line?');
+  await expect(sheet.getByRole('textbox')).toHaveValue('Not a real job.');
+});
+
 test('a link to a page marks its tab in the sidebar', async ({ open }) => {
   const page = await open('radiologist@example.com', '/payouts', desktop);
   await expect(page.getByRole('navigation').locator('[aria-current=page]')).toHaveText(/Work/);

@@ -25,6 +25,7 @@ export function runDemoServer() {
     for (const store of stores)
       store.dispatch(jest.requireActual('@/hooks/store/api').api.util.resetApiState());
   });
+  return () => demo;
 }
 
 /** Loaded only now, because the app reads the server's address as it loads. */

@@ -49,7 +49,7 @@ export function Welcome(): ReactNode {
         </Text>
       </Row>
       <Card isTinted>
-        <Row gap="lg">
+        <Row gap={isWide ? 'lg' : 'sm'}>
           <Side label="A facility posts" />
           <Icon name="arrow-right" size={20} color="accent" />
           <Side label="The radiologist gets" />

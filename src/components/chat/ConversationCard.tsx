@@ -8,6 +8,7 @@ import { Avatar } from '../primitives/Avatar';
 import { Card } from '../primitives/Card';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { useIsLargeText } from '../theme/textSize';
 import { radius, space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
 
@@ -29,21 +30,22 @@ export function ConversationCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { withName, jobTitle, latest, lastMessageAt, unreadCount } = conversation;
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   return (
     <Card testID="conversation" onPress={onPress}>
       <Row gap="md">
-        <Avatar name={withName} />
+        {!isLargeText && <Avatar name={withName} />}
         <Stack gap="none" grows>
           <Row spreads>
-            <Text weight={600} numberOfLines={1}>
+            <Text weight={600} numberOfLines={1} ellipsizeMode="tail">
               {withName}
             </Text>
             <Text variant="small" color={isUnread ? 'accent' : 'muted'} isTabular>
               {formatActivity(lastMessageAt, today)}
             </Text>
           </Row>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="tail">
             {jobTitle}
           </Text>
           <Row spreads style={styles.preview}>
@@ -51,6 +53,8 @@ export function ConversationCard({
               color={warning ? 'warning' : isUnread ? 'text' : 'muted'}
               weight={isUnread ? 500 : 400}
               numberOfLines={1}
+              ellipsizeMode="tail"
+              grows
             >
               {warning ?? (latest ? formatPreview(latest, readerId) : 'No messages yet')}
             </Text>

@@ -45,7 +45,11 @@ export function ApplicantSummary({
   return (
     <Stack gap="md">
       <ApplicantHeading {...props} />
-      {note !== '' && <Text numberOfLines={noteLines}>{note}</Text>}
+      {note !== '' && (
+        <Text numberOfLines={noteLines} ellipsizeMode="tail">
+          {note}
+        </Text>
+      )}
       <Row wraps>
         <SubspecialtyBadges all={radiologist.subspecialties} matching={job.subspecialties} />
         {!isExpiryShown && <LicenceBadge fit={radiologist.licenceFit} state={job.state} />}

@@ -59,7 +59,11 @@ function Weekdays({
               onPress={() => onChange(toggled(chosen, weekday).sort())}
               style={[styles.weekday, isChosen && styles.chosen]}
             >
-              <Text variant="label" color={isChosen ? 'onAccent' : 'text'}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.5}
+                color={isChosen ? 'onAccent' : 'text'}
+              >
                 {name.slice(0, 2)}
               </Text>
             </Touchable>

@@ -1,5 +1,6 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useIsLargeText } from '../theme/textSize';
 import { controlHeight, minTarget, radius, space, type ColorName } from '../theme/tokens';
 import { makeStyles, useColors } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +42,7 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isOnline = use(OnlineContext);
   const [isPending, setIsPending] = useState(false);
   // State alone would let a second tap through before the next render.
@@ -68,7 +70,11 @@ export function Button({
       disabled={props.isDisabled || (props.needsConnection && !isOnline)}
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
-      style={[styles.base, styles[kind], props.grows && styles.grows]}
+      style={[
+        styles.base,
+        styles[kind],
+        props.grows && (isLargeText ? styles.growsFromLabel : styles.grows),
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-label="Working" size={18} color={colors[inks[kind]]} />
@@ -121,6 +127,7 @@ const useStyles = makeStyles((colors) => ({
     alignSelf: 'flex-start',
   },
   grows: { flex: 1 },
+  growsFromLabel: { flexGrow: 1, maxWidth: '100%' },
   icon: {
     width: minTarget,
     height: minTarget,

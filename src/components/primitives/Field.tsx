@@ -1,5 +1,6 @@
 import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../theme/textSize';
 import { RevealContext } from './ScrollArea';
 import { gapOf } from './Stack';
 import { Text } from './Text';
@@ -24,7 +25,9 @@ export interface ControlProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
-/** A label above a control, and its error or hint beneath. */
+const wholeLine = { minWidth: '100%' } as const;
+
+/** A label above a control, and its error or hint beneath. A row of fields must wrap. */
 export function Field({
   label,
   hint,
@@ -35,6 +38,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode; onFocus?: () => void }): ReactNode {
   const view = useRef<View>(null);
+  const isLargeText = useIsLargeText();
   const reveal = use(RevealContext);
   useAnnouncement(error && `${label}: ${error}`);
   useImperativeHandle(ref, () => ({
@@ -45,7 +49,7 @@ export function Field({
   }));
 
   return (
-    <View ref={view} collapsable={false} style={[gapOf('xs'), style]}>
+    <View ref={view} collapsable={false} style={[gapOf('xs'), style, isLargeText && wholeLine]}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

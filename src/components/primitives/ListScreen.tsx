@@ -1,8 +1,10 @@
 import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/types/remote';
+import { Unpinned } from '../theme/textSize';
 import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
+import { useBottomInset } from './bottomInset';
 import { Button } from './Button';
 import { Cue } from './Cue';
 import { Notice } from './Notice';
@@ -58,14 +60,22 @@ export function ListScreen<Item extends { id: string }>({
   const renderRow = useCallback(
     ({ item: [first, second] }: { item: [Item, ...Item[]] }) => (
       <Row gap="md" align="stretch" style={[page, styles.item]}>
-        <PlainView style={styles.cell}>{renderItem(first)}</PlainView>
-        {isGrid && <PlainView style={styles.cell}>{second && renderItem(second)}</PlainView>}
+        {/* Lists reuse a cell for another record. The keys keep what was typed or opened from going too. */}
+        <PlainView key={first.id} style={styles.cell}>
+          {renderItem(first)}
+        </PlainView>
+        {isGrid && (
+          <PlainView key={second?.id} style={styles.cell}>
+            {second && renderItem(second)}
+          </PlainView>
+        )}
       </Row>
     ),
     [isGrid, page, renderItem],
   );
   const [returnsToTop, setReturnsToTop] = useState(0);
   const isOnline = use(OnlineContext);
+  const inset = useBottomInset();
   const pull = usePull(list.refresh);
   // While offline, the banner already says why the list may be stale.
   const staleBecause = isOnline && list.data && list.failure?.message;
@@ -88,33 +98,39 @@ export function ListScreen<Item extends { id: string }>({
             }}
           />
         )}
-        <VirtualList
-          key={returnsToTop}
-          {...pull}
-          data={rows}
-          keyExtractor={keyOfRow}
-          renderItem={renderRow}
-          onEndReached={list.loadMore}
-          onEndReachedThreshold={2}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          ListHeaderComponent={
-            <Stack gap="md" style={[page, styles.top, (!!lead || !!staleBecause) && styles.item]}>
-              <Notice tone="danger" message={staleBecause}>
-                <Button kind="link" label="Try again" onPress={async () => await list.refresh()} />
-              </Notice>
-              {lead}
-            </Stack>
-          }
-          ListEmptyComponent={
-            <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
-          }
-          ListFooterComponent={
-            <PlainView style={styles.end}>
-              {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
-            </PlainView>
-          }
-        />
+        <Unpinned>
+          <VirtualList
+            key={returnsToTop}
+            {...pull}
+            data={rows}
+            keyExtractor={keyOfRow}
+            renderItem={renderRow}
+            onEndReached={list.loadMore}
+            onEndReachedThreshold={2}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            ListHeaderComponent={
+              <Stack gap="md" style={[page, styles.top, (!!lead || !!staleBecause) && styles.item]}>
+                <Notice tone="danger" message={staleBecause}>
+                  <Button
+                    kind="link"
+                    label="Try again"
+                    onPress={async () => await list.refresh()}
+                  />
+                </Notice>
+                {lead}
+              </Stack>
+            }
+            ListEmptyComponent={
+              <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
+            }
+            ListFooterComponent={
+              <PlainView style={[styles.end, !frame.footer && { marginBottom: inset }]}>
+                {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
+              </PlainView>
+            }
+          />
+        </Unpinned>
       </View>
     </ScreenFrame>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { fontOf } from '../theme/fonts';
+import { useMaxTextScale } from '../theme/textSize';
 import { space } from '../theme/tokens';
 import { makeStyles, useColors, useIsWide } from '../theme/useTheme';
 import { useInputBox } from './inputBox';
@@ -35,7 +36,7 @@ export function MessageInput({ value, isInvalid, onChange, onSend }: Props): Rea
       aria-invalid={isInvalid}
       placeholder="Write a message"
       placeholderTextColor={colors.muted}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useMaxTextScale()}
       value={value}
       onChangeText={onChange}
       onKeyPress={isAtDesk ? sendOnEnter : undefined}

@@ -5,5 +5,9 @@ type Shared = 'children' | 'style' | 'testID' | 'role' | `aria-${string}`;
 export type PlainViewProps = Pick<ViewProps, (Shared & keyof ViewProps) | 'accessible'>;
 export type PlainTextProps = Pick<
   TextProps,
-  (Shared & keyof TextProps) | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier'
+  | (Shared & keyof TextProps)
+  | 'numberOfLines'
+  | 'ellipsizeMode'
+  | 'selectable'
+  | 'maxFontSizeMultiplier'
 >;

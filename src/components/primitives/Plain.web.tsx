@@ -13,6 +13,7 @@ export function PlainView({ accessible: _onlyOnPhones, ...props }: PlainViewProp
 export function PlainText({
   maxFontSizeMultiplier: _browsersZoomInstead,
   selectable: _alwaysOnTheWeb,
+  ellipsizeMode: _alwaysTheTail,
   numberOfLines,
   ...props
 }: PlainTextProps): ReactNode {

@@ -1,9 +1,9 @@
 import { useReducer, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Remote } from '@/types/remote';
 import { space } from '../theme/tokens';
 import { useIsWide } from '../theme/useTheme';
+import { useBottomInset } from './bottomInset';
 import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
 import { SheetWatcher } from './Sheet';
@@ -43,9 +43,10 @@ export function Screen({
   const isWide = useIsWide();
   const hasColumns = isWide && !!aside;
   const width = hasColumns ? 'double' : isNarrow ? 'narrow' : 'single';
-  const { bottom } = useSafeAreaInsets();
-  const content = [usePageStyle(width), { paddingTop: space.xs, paddingBottom: space.xl + bottom }];
   const { pinned, inline } = useFooterPlace(footer);
+  const inset = useBottomInset();
+  const paddingBottom = space.xl + (pinned ? 0 : inset);
+  const content = [usePageStyle(width), { paddingTop: space.xs, paddingBottom }];
 
   // One tree for both layouts, so that a resize keeps what was typed.
   return (

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styleFor } from '../theme/styleFor';
+import { Pinned } from '../theme/textSize';
 import { minTarget, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
+import { useBottomInset } from './bottomInset';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -53,7 +54,9 @@ export function ScreenFrame({
   const styles = useStyles();
   const isWide = useIsWide();
   const page = usePageStyle(width);
-  const { bottom } = useSafeAreaInsets();
+  const bottom = Math.max(useBottomInset(), space.md);
+  // The keyboard covers the home bar, so the footer's room for that slides beneath it.
+  const underKeyboard = footer ? bottom - space.md : 0;
   const frame = useRef<View>(null);
   // The status bar and banners above vary, and the keyboard's overlap is measured from the top.
   const [top, setTop] = useState(0);
@@ -65,26 +68,39 @@ export function ScreenFrame({
       style={styles.frame}
       onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.frame}>
-        <Row style={[page, styles.header, isWide && styles.headerWide]}>
-          {onBack && (
-            <View style={styles.back}>
-              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top - underKeyboard}
+        style={styles.frame}
+      >
+        <Pinned>
+          <Row style={[page, styles.header, isWide && styles.headerWide]}>
+            {onBack && (
+              <View style={styles.back}>
+                <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+              </View>
+            )}
+            <Text
+              variant={onBack && !isWide ? 'heading' : 'title'}
+              level={1}
+              numberOfLines={2}
+              ellipsizeMode="tail"
+              grows
+            >
+              {title}
+            </Text>
+            {actions}
+          </Row>
+
+          {children}
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: bottom }]}>
+              <Stack gap="sm" style={page}>
+                {footer}
+              </Stack>
             </View>
-          )}
-          <Text variant={onBack && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2} grows>
-            {title}
-          </Text>
-          {actions}
-        </Row>
-        {children}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
-            <Stack gap="sm" style={page}>
-              {footer}
-            </Stack>
-          </View>
-        ) : null}
+          ) : null}
+        </Pinned>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,6 +1,8 @@
 import { createContext, useCallback, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Unpinned } from '../theme/textSize';
 import { space } from '../theme/tokens';
+import { KeepInViewContext, useKeepInView } from './keepInView';
 
 /** Scrolls a view within the nearest scroll area into sight. */
 export const RevealContext = createContext<(view: View) => void>(() => {});
@@ -31,6 +33,7 @@ export function ScrollArea({ children, style, contentStyle, onRefresh }: Props):
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const pull = usePull(onRefresh);
+  const [keepInView, watchers] = useKeepInView(scroller, content);
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) =>
@@ -40,6 +43,7 @@ export function ScrollArea({ children, style, contentStyle, onRefresh }: Props):
 
   return (
     <ScrollView
+      {...watchers}
       ref={scroller}
       style={style}
       tabIndex={0}
@@ -47,7 +51,11 @@ export function ScrollArea({ children, style, contentStyle, onRefresh }: Props):
       refreshControl={onRefresh && <RefreshControl {...pull} />}
     >
       <View ref={content} collapsable={false} style={contentStyle}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={reveal}>
+          <KeepInViewContext value={keepInView}>
+            <Unpinned>{children}</Unpinned>
+          </KeepInViewContext>
+        </RevealContext>
       </View>
     </ScrollView>
   );

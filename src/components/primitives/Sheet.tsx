@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pinned } from '../theme/textSize';
 import { radius, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
 import { IconButton } from './Button';
@@ -52,6 +53,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, space.lg);
   const isCovered = useIsCovered();
   useCloseWithScreen(onClose);
   const tellWatcher = use(SheetWatcher);
@@ -60,45 +62,53 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
     return () => tellWatcher(-1);
   }, [tellWatcher]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      {...(Platform.OS === 'web' && { 'aria-hidden': isCovered })}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.scrimWide]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(event) => noteTap('scrim', event) ?? onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          style={[
-            styles.sheet,
-            isWide ? styles.dialog : { marginTop: insets.top + space.xl },
-            { paddingBottom: Math.max(insets.bottom, space.lg) },
-          ]}
+    <Pinned>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        {...(Platform.OS === 'web' && { 'aria-hidden': isCovered })}
+        onRequestClose={onClose}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the home bar, so the room for that slides beneath it.
+          keyboardVerticalOffset={space.lg - paddingBottom}
+          style={[styles.scrim, isWide && styles.scrimWide]}
         >
-          <Row style={styles.header}>
-            <Text variant="heading" level={2} numberOfLines={3} grows>
-              {title}
-            </Text>
-            <IconButton icon="x" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollArea style={styles.scroller} contentStyle={styles.content}>
-            {children}
-          </ScrollArea>
-          {footer && (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => noteTap('scrim', event) ?? onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            style={[
+              styles.sheet,
+              isWide ? styles.dialog : { marginTop: insets.top + space.xl },
+              { paddingBottom },
+            ]}
+          >
+            <Row style={styles.header}>
+              <Text variant="heading" level={2} numberOfLines={3} ellipsizeMode="tail" grows>
+                {title}
+              </Text>
+
+              <IconButton icon="x" label="Close" onPress={onClose} />
+            </Row>
+            <ScrollArea style={styles.scroller} contentStyle={styles.content}>
+              {children}
+            </ScrollArea>
+            {footer && (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Pinned>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { styleFor } from '../theme/styleFor';
+import { useIsLargeText } from '../theme/textSize';
 import { space, type Space } from '../theme/tokens';
 import { PlainView } from './Plain';
 import type { PlainViewProps } from './Plain.types';
@@ -25,7 +26,7 @@ export function Stack({ gap = 'lg', align, grows, style, ...rest }: Props): Reac
 
 interface RowProps extends Props {
   wraps?: boolean;
-  /** Pushes the first and last child to the two ends. */
+  /** Pushes the first and last child to the two ends. Under large text, they may take a line each. */
   spreads?: boolean;
 }
 
@@ -38,13 +39,14 @@ export function Row({
   style,
   ...rest
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <PlainView
       {...rest}
       style={[
         styles.row,
         layout(gap, align, grows),
-        wraps && styles.wraps,
+        (wraps || (spreads && isLargeText)) && styles.wraps,
         spreads && styles.spreads,
         style,
       ]}

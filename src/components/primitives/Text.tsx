@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { fontOf } from '../theme/fonts';
 import { styleFor } from '../theme/styleFor';
-import { typeScale, type ColorName, type Weight } from '../theme/tokens';
+import { useMaxTextScale } from '../theme/textSize';
+import { maxTextScale, typeScale, type ColorName, type Weight } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 import { PlainText } from './Plain';
 import type { PlainTextProps } from './Plain.types';
@@ -47,9 +48,11 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const colors = useColors();
+  const maxScale = useMaxTextScale();
+  const isTitle = variant === 'title' || variant === 'rate';
   return (
     <PlainText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isTitle ? Math.min(maxScale, maxTextScale.title) : maxScale}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[

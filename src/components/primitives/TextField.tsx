@@ -1,10 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontOf } from '../theme/fonts';
+import { useMaxTextScale } from '../theme/textSize';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 import { Field, type ControlProps } from './Field';
 import { useInputBox } from './inputBox';
+import { KeepInViewContext } from './keepInView';
 import { Row } from './Stack';
 
 export interface TextFieldProps
@@ -36,6 +38,7 @@ export function TextField({
   const colors = useColors();
   const outline = useInputBox();
   const field = useRef<TextInput>(null);
+  const keepInView = use(KeepInViewContext);
   return (
     <Field
       label={label}
@@ -51,10 +54,14 @@ export function TextField({
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint ?? undefined}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={useMaxTextScale()}
           placeholderTextColor={colors.muted}
           onChangeText={onChange}
           {...input}
+          onFocus={(event) => {
+            if (input.multiline) keepInView(field.current);
+            input.onFocus?.(event);
+          }}
           style={[
             outline.box,
             styles.input,
@@ -77,6 +84,7 @@ const roomForARate = 168;
 const styles = StyleSheet.create({
   // Mobile Safari zooms the page when an input's text is under 16 points.
   input: { flex: 1, minWidth: 0, fontSize: 16, ...fontOf(400) },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  // Past this height it scrolls its own text, which keeps the caret in view.
+  multiline: { minHeight: 96, maxHeight: 160, paddingVertical: space.md, textAlignVertical: 'top' },
   prominent: { flexBasis: roomForARate, fontSize: 22, ...fontOf(700) },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { Pinned } from '../theme/textSize';
 import { space, tones, type Tone } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 
@@ -21,12 +22,14 @@ function Banner({
   return (
     <Row role="status" style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
       <Icon name={icon} size={13} color={ink} />
-      <Text variant="tiny" color={ink} style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="tiny" weight={400} color={ink}>
-        {detail}
-      </Text>
+      <Pinned>
+        <Text variant="tiny" color={ink} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="tiny" weight={400} color={ink}>
+          {detail}
+        </Text>
+      </Pinned>
     </Row>
   );
 }

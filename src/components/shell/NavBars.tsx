@@ -67,7 +67,7 @@ export function TabBar({ items }: { items: NavItem[] }): ReactNode {
               weight={500}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
               style={styles.tabLabel}
             >
               {item.label}

@@ -63,6 +63,9 @@ export const typeScale = {
   tiny: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 600 },
 } as const;
 
+/** How far text follows the phone's setting. A long word in a title just fits a small phone at 1.5. */
+export const maxTextScale = { usual: 2, title: 1.5, pinned: 1.3 } as const;
+
 export const minTarget = 44;
 export const controlHeight = 48;
 /** From this width on there is a sidebar, and screens have two columns. */

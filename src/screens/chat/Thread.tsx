@@ -8,6 +8,7 @@ import { invertedKeys } from '@/components/primitives/invertedKeys';
 import { Notice } from '@/components/primitives/Notice';
 import { usePageStyle } from '@/components/primitives/ScreenFrame';
 import { Pending } from '@/components/primitives/States';
+import { Unpinned } from '@/components/theme/textSize';
 import { space } from '@/components/theme/tokens';
 import { formatUnseen } from '@/helpers/wording/thread';
 import { useHeldMessages, useOutbox, useReadMark } from '@/hooks/chat';
@@ -70,60 +71,62 @@ export function Thread({ conversation, thread, onStepPress }: Props): ReactNode 
   }
   return (
     <View style={styles.fill}>
-      <FlatList
-        ref={list}
-        inverted
-        {...invertedKeys}
-        role="log"
-        aria-label="Messages"
-        tabIndex={0}
-        data={rows}
-        keyExtractor={(row) => ('id' in row ? row.id : row.clientId)}
-        initialNumToRender={20}
-        onEndReached={thread.loadMore}
-        onScroll={({ nativeEvent }) =>
-          setLeftAt(nativeEvent.contentOffset.y > nearNewest ? seen : undefined)
-        }
-        scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={Platform.select({ native: holdStillUnlessAtNewest })}
-        style={styles.fill}
-        contentContainerStyle={[page, styles.content]}
-        renderItem={({ item, index }) =>
-          'id' in item ? (
-            <ThreadRow
-              entry={item}
-              older={entries?.[index - held.length + 1]}
-              newer={entries?.[index - held.length - 1]}
-              onStepPress={onStepPress}
-            />
-          ) : (
-            <View style={styles.held}>
-              <HeldBubble
-                message={item}
-                onRetry={() => outbox.retry(item)}
-                onDelete={() => deleteHeld(item)}
+      <Unpinned>
+        <FlatList
+          ref={list}
+          inverted
+          {...invertedKeys}
+          role="log"
+          aria-label="Messages"
+          tabIndex={0}
+          data={rows}
+          keyExtractor={(row) => ('id' in row ? row.id : row.clientId)}
+          initialNumToRender={20}
+          onEndReached={thread.loadMore}
+          onScroll={({ nativeEvent }) =>
+            setLeftAt(nativeEvent.contentOffset.y > nearNewest ? seen : undefined)
+          }
+          scrollEventThrottle={16}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={Platform.select({ native: holdStillUnlessAtNewest })}
+          style={styles.fill}
+          contentContainerStyle={[page, styles.content]}
+          renderItem={({ item, index }) =>
+            'id' in item ? (
+              <ThreadRow
+                entry={item}
+                older={entries?.[index - held.length + 1]}
+                newer={entries?.[index - held.length - 1]}
+                onStepPress={onStepPress}
               />
-            </View>
-          )
-        }
-        ListFooterComponent={
-          !isOnline ? (
-            <Notice message={thread.hasMore && 'Earlier messages show when you reconnect.'} />
-          ) : failure ? (
-            <Notice tone="warning" message={`Some messages may be missing. ${failure.message}`}>
-              <Button
-                kind="link"
-                label="Try again"
-                needsConnection
-                onPress={async () => await thread.refresh()}
-              />
-            </Notice>
-          ) : thread.hasMore ? (
-            <ActivityIndicator aria-label="Loading more" />
-          ) : null
-        }
-      />
+            ) : (
+              <View style={styles.held}>
+                <HeldBubble
+                  message={item}
+                  onRetry={() => outbox.retry(item)}
+                  onDelete={() => deleteHeld(item)}
+                />
+              </View>
+            )
+          }
+          ListFooterComponent={
+            !isOnline ? (
+              <Notice message={thread.hasMore && 'Earlier messages show when you reconnect.'} />
+            ) : failure ? (
+              <Notice tone="warning" message={`Some messages may be missing. ${failure.message}`}>
+                <Button
+                  kind="link"
+                  label="Try again"
+                  needsConnection
+                  onPress={async () => await thread.refresh()}
+                />
+              </Notice>
+            ) : thread.hasMore ? (
+              <ActivityIndicator aria-label="Loading more" />
+            ) : null
+          }
+        />
+      </Unpinned>
       <Cue
         edge="bottom"
         label={unseen.length > 0 && formatUnseen(unseen)}

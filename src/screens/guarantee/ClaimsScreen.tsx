@@ -42,7 +42,7 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
   return (
     <ClaimCard claim={claim} today={useToday()}>
       {(status === 'open' || (replacement?.status === 'unused' && placement.feeCents > 0)) && (
-        <Row>
+        <Row wraps>
           {status === 'open' && (
             <Button
               grows

@@ -36,7 +36,6 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
       <Row spreads wraps>
         <Rate rateCents={rateCents} rateUnit={rateUnit} />
         <ReasonedAction
-          key={id}
           record={posting}
           describe={advertChanges}
           verb="Take down"
@@ -48,7 +47,7 @@ export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNo
       </Row>
       <Text variant="heading">{title}</Text>
       <FactLine icon="briefcase" text={facilityName} />
-      {descriptionText ? <Description key={id} text={descriptionText} /> : null}
+      {descriptionText ? <Description text={descriptionText} /> : null}
       <JobAttachment job={posting} />
     </Card>
   );
@@ -75,7 +74,6 @@ export function FacilityCard({ facility }: { facility: ModeratedFacility }): Rea
           />
         ) : (
           <ReasonedAction
-            key={id}
             record={facility}
             describe={suspensionChanges}
             verb="Suspend"

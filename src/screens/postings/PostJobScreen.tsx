@@ -142,7 +142,7 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
         />
       }
       otherActions={
-        <Row align="stretch">
+        <Row wraps align="stretch">
           <Button grows kind="secondary" label="Save as draft" onPress={saveAndLeave} />
           {state.status !== 'untouched' && (
             <Button

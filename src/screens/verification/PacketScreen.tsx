@@ -30,15 +30,15 @@ export default function PacketScreen({ route }: ScreenProps<'Packet'>): ReactNod
   return (
     <Screen {...header} onRefresh={remote.refresh}>
       <Card testID="packet summary">
-        <Row spreads align="flex-start">
-          <Stack gap="none" grows>
+        <Stack gap="none">
+          <Row spreads align="flex-start">
             <Text variant="heading">{fullName}</Text>
-            <Text color="muted" selectable>
-              NPI {npi}
-            </Text>
-          </Stack>
-          <PacketBadge status={status} />
-        </Row>
+            <PacketBadge status={status} />
+          </Row>
+          <Text color="muted" selectable>
+            NPI {npi}
+          </Text>
+        </Stack>
         <Notice message="Verification is a screen, not credentialing. Your facility still runs its own credentialing from this packet." />
       </Card>
       <ChecklistCards

@@ -21,7 +21,7 @@ export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
       <Bound control={control} name="workMode">
         {(field) => <ChoiceField {...field} label="Where" options={workModeLabels} />}
       </Bound>
-      <Row align="flex-start" style={styles.place}>
+      <Row wraps align="flex-start" style={styles.place}>
         {workMode !== 'remote' && (
           <Bound control={control} name="city">
             {(field) => (
@@ -50,6 +50,7 @@ export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   rows: { rowGap: space.lg },
-  place: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  // Yoga ignores the basis of a row's only child that both grows and shrinks, and never wraps it.
+  place: { flexGrow: 1, flexBasis: 280, maxWidth: '100%' },
   half: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
+import { useIsLargeText } from '@/components/theme/textSize';
 import { useIsWide } from '@/components/theme/useTheme';
 import { formatRate } from '@/helpers/format/money';
 import { formatUsualBand, isUnusualRate } from '@/helpers/rules/rates';
@@ -41,6 +42,7 @@ interface Props {
 export function PostingEditor({ form, obstacle, otherActions, ...props }: Props): ReactNode {
   const go = useGo();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const { confirm } = useFeedback();
   const { isSubmitting } = useFormState({ control: form.control });
   const { isUploading } = useUploads();
@@ -74,7 +76,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
           obstacle || (
             <>
               <FormFailure control={form.control} />
-              {props.reminder}
+              {!isLargeText && props.reminder}
               {!isWide && <CostLine onOpen={() => setPreview('cost')} />}
               <Row align="stretch">
                 {!isWide && (
@@ -94,6 +96,8 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
         }
       >
         {props.notices}
+        {/* In the footer, it would leave no room to type above the keyboard. */}
+        {isLargeText && props.reminder}
         <MainFields isLocked={props.isLocked ?? false} otherPrice={props.otherPrice} />
         <MoreDetails />
         {!isWide && otherActions}

@@ -1,0 +1,97 @@
+import { ageSignIns, runSql } from '../../support/accounts';
+import { entriesIn, returnFile, skipMonths } from '../../support/billing';
+import { Client } from '../../support/client';
+import { applyTo, dayFromNow, hire, jobsByType, offerTo, postJob } from '../../support/hiring';
+import { logWork, signBoth, startWork } from '../../support/work';
+
+const emails = {
+  facility: 'facility@example.com',
+  radiologist: 'radiologist@example.com',
+  operator: 'operator@example.com',
+  unverified: 'unverified@example.com',
+  newcomer: 'someone.with.a.long.address@radiology.example.com',
+};
+export type Person = keyof typeof emails;
+
+const title = 'Overnight neuroradiology and musculoskeletal cover';
+
+/** Adds to the demo, so that each screen has a record to show and each sheet a way to open. */
+export async function setScene({ url, databaseUrl }) {
+  const people = {} as Record<Person, Client>;
+  for (const [person, email] of Object.entries(emails))
+    people[person] = await Client.signIn(url, email);
+  const { facility, radiologist, operator, unverified } = people;
+
+  // The demo's waiting payout comes back from the bank after its radiologist has gone.
+  const bankFile = await operator.post('/bank/files');
+  const { content } = await operator.post(`/bank/files/${bankFile.id}/download`);
+  await (await Client.signIn(url, 'radiologist2@example.com')).delete('/me');
+  const returns = entriesIn(content).map((entry) => ({ ...entry, code: 'R03' }));
+  await operator.post('/bank/returns', { content: returnFile(returns) });
+  // Its open timesheets fall overdue.
+  await skipMonths(operator, 3);
+
+  await unverified.post('/onboarding/radiologist', {
+    fullName: 'Robin Trialson, MD',
+    npi: '1234567893',
+    subspecialties: ['neuro'],
+    licenceStates: ['CA', 'MA'],
+  });
+
+  const apply = async (changes = {}) =>
+    applyTo(radiologist, await postJob(facility, { title, ...changes }));
+  const applied = await apply();
+  const [offered, appliedForGood] = [await apply(), await apply(jobsByType.permanent)];
+  await offerTo(facility, offered);
+  const unsigned = await hire(facility, radiologist, { title });
+  const working = await startWork(facility, radiologist, { title });
+  await logWork(radiologist, working);
+
+  const today = await dayFromNow(facility, 0);
+  async function place(changes = {}) {
+    const { agreement } = await hire(facility, radiologist, {
+      ...jobsByType.permanent,
+      ...changes,
+    });
+    return signBoth(facility, radiologist, agreement);
+  }
+  const [placed, claimed] = [await place({ startOn: today }), await place({ startOn: today })];
+  await facility.post(`/agreements/${claimed.id}/guarantee-claims`, {
+    reason: 'Moved away.',
+    leftOn: today,
+  });
+  const cancelled = await hire(facility, radiologist, jobsByType.permanent);
+  await facility.post(`/agreements/${cancelled.agreement.id}/cancel`, { reason: 'No budget.' });
+
+  const [review] = await operator.all('/verification-items');
+  const { items: documents } = await radiologist.get('/packet');
+  const talks = await radiologist.all('/conversations');
+  const talk = talks.find(({ withName }) => withName.includes('Teleradiology'));
+  await radiologist.post(`/conversations/${talk.id}/reports`, {
+    reason: 'Asks me to go around you.',
+  });
+  const records = {
+    openJob: (await postJob(facility, { title })).id,
+    posting: applied.job.id,
+    applied: applied.id,
+    appliedForGood: appliedForGood.id,
+    offered: offered.id,
+    conversation: offered.conversationId,
+    talk: talk.id,
+    report: (await operator.all('/reports'))[0].id,
+    unsigned: unsigned.agreement.id,
+    working: working.id,
+    placed: placed.id,
+    claimed: claimed.id,
+    invoice: (await facility.all('/invoices')).find(({ status }) => status === 'open').id,
+    review: review.id,
+    decided: (await operator.get('/verification-decisions')).items[0].id,
+    file: documents.find(({ kind, fileRef }) => kind === 'licence' && fileRef).fileRef,
+  };
+
+  await runSql(databaseUrl, ageSignIns);
+  return { people, records };
+}
+
+export type Scene = Awaited<ReturnType<typeof setScene>>;
+export type RecordName = keyof Scene['records'];

@@ -1,0 +1,108 @@
+import type { ScreenName } from '@/types/addresses';
+import type { Role } from '@/types/vocabulary';
+import type { Person, RecordName } from './scene';
+
+/** The name of what to tap, or a field's label and what to type. The layout is checked after each. */
+export type Step = string | RegExp | [label: string, text: string];
+
+export interface Visit {
+  /** Fills the address's `:id`. */
+  id?: RecordName;
+  as?: Person;
+  /** A sheet that lacks the next step's target is closed first. */
+  steps?: Step[];
+}
+
+/** The record that a screen shows unless its visit names one, by what precedes `:id`. */
+export const usualRecords: Record<string, RecordName> = {
+  '/jobs/': 'openJob',
+  '/postings/': 'posting',
+  '/applications/': 'applied',
+  '/messages/': 'conversation',
+  '/agreements/': 'working',
+  '/billing/': 'invoice',
+  '/queue/': 'review',
+  '/cases/reports/': 'report',
+  '/files/': 'file',
+};
+
+/** A screen that is not named here is opened once. Name it to reach its sheets and other states. */
+export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
+  facility: {
+    PostJob: [
+      {
+        steps: [
+          'Publish',
+          ['Rate', '300'],
+          /^Dates:/,
+          /^State:/,
+          'Details',
+          'Preview',
+          /^Description, file or link/,
+          'Permanent',
+          ['Rate', '500,000'],
+        ],
+      },
+    ],
+    Applicants: [{ steps: [/^Duplicate/, /^Share/, /^Close/] }],
+    Application: [{}, { id: 'offered' }],
+    SendOffer: [{}, { id: 'appliedForGood' }],
+    Agreement: [
+      { id: 'unsigned', steps: ['Sign agreement', 'Cancel agreement'] },
+      { id: 'placed' },
+    ],
+    Timesheets: [{ steps: [/^Dispute /] }],
+    Timesheet: [{ steps: [/^Dispute /] }],
+    Guarantee: [{ id: 'placed', steps: [/^Their last day/] }, { id: 'claimed' }],
+  },
+  radiologist: {
+    Feed: [{ steps: ['Type', 'State', 'Minimum rate', 'Dates'] }],
+    Job: [{ steps: ['Apply'] }],
+    Application: [{}, { id: 'offered', steps: ['Decline', 'Accept offer'] }],
+    Conversation: [{ id: 'talk', steps: [/^Report /, /^Block /, 'Block', /^Unblock /] }],
+    Timesheet: [{ steps: ['Log work'] }],
+    Verification: [
+      {},
+      { as: 'unverified', steps: [/^Upload.*licence/i, /: Selfie/i, 'Add a state'] },
+    ],
+    PayoutDetails: [
+      {
+        steps: [
+          'Change bank details',
+          ['Account holder', 'Dana Testwell'],
+          ['Routing number', '999999992'],
+          ['Account number', '000123456789'],
+          'Save',
+        ],
+      },
+    ],
+    Passkeys: [{ steps: ['Add a passkey'] }],
+  },
+  operator: {
+    Queue: [{ steps: ['Decided'] }],
+    Review: [{ steps: ['Reject'] }, { id: 'decided', steps: ['Reopen'] }],
+    Report: [{ steps: ['Dismiss', 'Uphold'] }],
+    Invoice: [{ steps: ['Record a payment'] }],
+    Bank: [{ steps: ['Import returns', /^Held/, 'Enter bank details'] }],
+    OverdueTimesheets: [{ steps: [/^Reject/] }],
+    Moderation: [{ steps: [/^Take down/, 'Facilities', /^Suspend/] }],
+  },
+};
+
+/** What shows before there is a role, and so has no address. */
+export const entrances: Record<string, Visit> = {
+  SignIn: { steps: ['Send code', ['E-mail', 'someone@example.com'], 'Send code'] },
+  FacilityOnboarding: { as: 'newcomer', steps: [/^Facility/, 'Continue'] },
+  RadiologistOnboarding: {
+    as: 'newcomer',
+    steps: [
+      /^Radiologist/,
+      ['Full name', 'Robin Trialson, MD'],
+      ['NPI', '1245319599'],
+      'Neuro',
+      /^Licence states/,
+      'California',
+      'Continue',
+    ],
+  },
+};
