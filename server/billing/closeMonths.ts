@@ -10,6 +10,7 @@ import { agreements } from '../agreements/tables';
 import { endOfDayIn, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { sweepEach } from '../platform/sweepEach';
 import { timesheetEntries } from '../timesheets/tables';
 import { issueInvoice, type NewLine } from './issueInvoice';
 import { billedEntries, monthCloses } from './tables';
@@ -116,7 +117,7 @@ async function catchUp(ctx: Context, facility: Facility, known: string | null): 
 export async function closeMonths(ctx: Context): Promise<void> {
   const { id, name, timeZone } = facilities;
   const behind = await ctx.db
-    .select({ facility: { id, name, timeZone }, closedThrough: monthCloses.closedThrough })
+    .select({ id, name, timeZone, closedThrough: monthCloses.closedThrough })
     .from(facilities)
     .leftJoin(monthCloses, eq(monthCloses.facilityId, id))
     .where(
@@ -128,14 +129,5 @@ export async function closeMonths(ctx: Context): Promise<void> {
       ),
     )
     .orderBy(facilities.createdAt, id);
-  let failures = 0;
-  for (const { facility, closedThrough } of behind) {
-    try {
-      await ctx.transaction(() => catchUp(ctx, facility, closedThrough));
-    } catch (error) {
-      failures++;
-      ctx.log.error({ err: error, facilityId: facility.id }, "A facility's month did not close");
-    }
-  }
-  if (failures > 0) throw new Error(`The month did not close for ${failures} of the facilities.`);
+  await sweepEach(ctx, behind, (facility) => catchUp(ctx, facility, facility.closedThrough));
 }

@@ -10,8 +10,13 @@ export function diskStorage(folder: string): Storage {
   return {
     async put(key, content) {
       await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 });
-      await pipeline(content, createWriteStream(partOf(key), { mode: 0o600, flush: true }));
-      await rename(partOf(key), pathOf(key));
+      try {
+        await pipeline(content, createWriteStream(partOf(key), { mode: 0o600, flush: true }));
+        await rename(partOf(key), pathOf(key));
+      } catch (error) {
+        await rm(partOf(key), { force: true });
+        throw error;
+      }
     },
     async get(key) {
       return (await open(pathOf(key))).createReadStream();

@@ -32,6 +32,10 @@ export function sqlStateOf(error: unknown): unknown {
   return source instanceof Error && 'code' in source ? source.code : undefined;
 }
 
+export function isLockTimeout(error: unknown): boolean {
+  return sqlStateOf(error) === '55P03';
+}
+
 interface Scope {
   /** Null once the transaction has ended. */
   handle: Queryable | null;

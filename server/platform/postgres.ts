@@ -2,13 +2,12 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { sqlStateOf, type Driver, type Queryable } from './database';
+import { isLockTimeout, sqlStateOf, type Driver, type Queryable } from './database';
 import { migrationsFolder } from './paths';
 import { PostgresListener } from './postgresListener';
 import { StartupError } from './problems';
 
 const migrationLock = 1;
-const lockTimedOut = '55P03';
 
 /** The server gives up first. The client's own limit is for a connection that has fallen silent. */
 const serverLimits = `set statement_timeout = '20s'; set lock_timeout = '5s';
@@ -96,7 +95,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     // Whatever meets a held lock starts again in a pool of its own, so it cannot fill the main one.
     transaction: (work) =>
       promptly(work).catch((error: unknown) => {
-        if (sqlStateOf(error) !== lockTimedOut) throw error;
+        if (!isLockTimeout(error)) throw error;
         return patiently(work);
       }),
     jobOptions: { connectionString, ...clientLimits, max: 3 },

@@ -3,6 +3,7 @@ import { plusDays } from '@/helpers/calendar/days';
 import { expiresSoon, isCurrent, reminderDays } from '@/helpers/rules/licences';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { sweepEach } from '../platform/sweepEach';
 import { approvedLicenceIn, settlePacket } from './settlePacket';
 import { verificationItems as items } from './tables';
 
@@ -21,6 +22,6 @@ export async function sweepLicences(ctx: Context): Promise<void> {
     const needsReminder = expiresSoon(licence, now) && item.remindedOf !== licence.expiresOn;
     return needsReminder || !isCurrent(licence, now);
   });
-  for (const userId of new Set(due.map((item) => item.userId)))
-    await ctx.transaction(() => settlePacket(ctx, userId));
+  const owners = [...new Set(due.map((item) => item.userId))].map((id) => ({ id }));
+  await sweepEach(ctx, owners, ({ id }) => settlePacket(ctx, id));
 }

@@ -7,6 +7,7 @@ import { endLiveOffers } from '../offers/offers';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { notify, type Notice } from '../platform/notify';
+import { sweepEach } from '../platform/sweepEach';
 import { hasEnded, markClosed } from '../postings/postingLife';
 import { lockPosting, withItsFacility, type PostingRow } from '../postings/readPosting';
 import { postings } from '../postings/tables';
@@ -75,10 +76,9 @@ export async function closeEndedPostings(ctx: Context): Promise<void> {
         lt(postings.lastOpenDay, plusDays(todayIn(ctx.clock, 'UTC'), 1)),
       ),
     );
-  for (const { id } of candidates.filter((candidate) => hasEnded(ctx, candidate))) {
-    await ctx.transaction(async () => {
-      const posting = await lockPosting(ctx, id);
-      if (posting.status === 'open' && hasEnded(ctx, posting)) await closePosting(ctx, posting);
-    });
-  }
+  const ended = candidates.filter((candidate) => hasEnded(ctx, candidate));
+  await sweepEach(ctx, ended, async ({ id }) => {
+    const posting = await lockPosting(ctx, id);
+    if (posting.status === 'open' && hasEnded(ctx, posting)) await closePosting(ctx, posting);
+  });
 }

@@ -7,6 +7,7 @@ import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { notify, refreshScreens, type Notice } from '../platform/notify';
 import { absent, found } from '../platform/problems';
+import { sweepEach } from '../platform/sweepEach';
 import { markTakenDown } from '../postings/postingLife';
 import { lockPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
@@ -54,12 +55,12 @@ export async function closeUnattendedPostings(ctx: Context, facilityId?: string)
       ),
     )
     .orderBy(postings.id);
-  for (const { id } of unattended) {
-    await ctx.transaction(async () => {
-      const posting = await lockPosting(ctx, id);
-      if (posting.status === 'open') await closePosting(ctx, posting);
-    });
-  }
+  const close = async ({ id }: { id: string }): Promise<void> => {
+    const posting = await lockPosting(ctx, id);
+    if (posting.status === 'open') await closePosting(ctx, posting);
+  };
+  if (!facilityId) return sweepEach(ctx, unattended, close);
+  for (const posting of unattended) await ctx.transaction(() => close(posting));
 }
 
 async function showNewStanding(ctx: Context, facilityId: string): Promise<void> {
