@@ -51,6 +51,7 @@ export const payouts = pgTable(
     returnCode: text(),
   },
   (table) => [
+    index().on(table.position),
     index().on(table.invoiceId),
     index().on(table.radiologistId, table.position),
     index('unsent_payouts')
@@ -80,4 +81,32 @@ export const deposits = pgTable(
       .on(table.payoutId)
       .where(sql`${table.status} = 'sent'`),
   ],
+);
+
+/** Each time that the database was found to be a restored one. */
+export const restores = pgTable('restores', {
+  id: primaryId(),
+  position: position(),
+  noticedAt: instant().notNull(),
+  invoiceSeries: text().notNull(),
+  /** These two are set when the operator has compared the payouts with the bank's records. */
+  checkedAt: instant(),
+  tracesResumeAfter: integer(),
+});
+
+/** A deposit whose file was lost in a restore, and which the operator says was sent. */
+export const markedDeposits = pgTable(
+  'marked_deposits',
+  {
+    id: primaryId(),
+    payoutId: uuid()
+      .notNull()
+      .references(() => payouts.id),
+    markedAt: instant().notNull(),
+    /** Why the payout had failed, if it had, so that undoing the mark holds it again. */
+    earlierReturnCode: text(),
+    /** Its trace is learned only if it comes back. */
+    returnedTrace: text().unique(),
+  },
+  (table) => [index().on(table.payoutId)],
 );

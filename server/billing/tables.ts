@@ -22,6 +22,8 @@ export const invoices = pgTable(
   {
     id: primaryId(),
     position: position(),
+    /** Ends the number of an invoice issued after a restore, when positions come round again. */
+    series: text(),
     facilityId: uuid()
       .notNull()
       .references(() => facilities.id),

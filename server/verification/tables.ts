@@ -47,6 +47,9 @@ export const packets = pgTable(
     index('excluded_packets')
       .on(table.userId)
       .where(sql`${table.isExcluded}`),
+    index('packets_to_screen')
+      .on(table.screenedVersion)
+      .where(sql`${table.registryRecord} is not null`),
   ],
 );
 
@@ -119,6 +122,10 @@ export const exclusionList = pgTable('exclusion_list', {
   version: integer().notNull().default(0),
   rowCount: integer().notNull().default(0),
   loadedAt: instant(),
+  /** When its file was last modified, which is what makes a list fresh or old. */
+  publishedAt: instant(),
+  /** Of the file's bytes. Null for a list that release 1.0.0 loaded. */
+  digest: text(),
   downloadDueAt: instant().notNull(),
 });
 
