@@ -5,7 +5,12 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 import { reportCrash, tieCrashReportsTo } from '@/helpers/device/crashReports';
-import { deviceName, makePasskey, signWithPasskey } from '@/helpers/device/passkeys';
+import {
+  deviceName,
+  makePasskey,
+  signWithPasskey,
+  supportsPasskeys,
+} from '@/helpers/device/passkeys';
 import { confirmPresence } from '@/helpers/device/presence';
 import { readToken, storeToken } from '@/helpers/device/sessionToken';
 
@@ -83,6 +88,17 @@ describe('sessionToken', () => {
 });
 
 describe('passkeys', () => {
+  test('are offered only if the server names this app, at the HTTPS address that it was built for', () => {
+    const site = { origin: 'https://jobs.example.com', phoneApps: [Platform.OS] };
+    expect(supportsPasskeys(site)).toBe(true);
+    expect(
+      supportsPasskeys({ ...site, phoneApps: [Platform.OS === 'ios' ? 'android' : 'ios'] }),
+    ).toBe(false);
+    expect(supportsPasskeys({ ...site, origin: 'https://other.example.com' })).toBe(false);
+    jest.mocked(Passkeys.isSupported).mockReturnValueOnce(false);
+    expect(supportsPasskeys(site)).toBe(false);
+  });
+
   test('the server’s options reach the phone as they are, and the passkey is named for it', async () => {
     const options: any = { challenge: 'made-up' };
     jest.mocked(Passkeys.create).mockImplementation(async (made): Promise<any> => ({ made }));

@@ -70,6 +70,9 @@ test('a new facility posts a job with a file, which then opens', async () => {
   launchApp();
   await askForCode('mistyped@example.com');
   await goBack();
+  // The demo vouches for no phone app.
+  await screen.findByText('Or try a demo account');
+  expect(screen.queryByText('Use a passkey')).toBeNull();
   await askForCode('lakeside@example.com');
   await type('Code', '000000');
   await tap(/^Facility/);

@@ -50,6 +50,7 @@ test('only these routes need no sign-in', () => {
       .sort(),
   ).toEqual([
     'GET /about',
+    'GET /auth/passkey/site',
     'GET /health',
     'GET /ready',
     'POST /auth/code',

@@ -107,6 +107,11 @@ test('the association files name the apps, for passkeys and links', async () => 
   const apple = await read('apple-app-site-association');
   expect(apple.webcredentials).toEqual({ apps: ['TEAM123456.com.example.app'] });
   expect(apple.applinks.details[0].components).toContainEqual({ '/': '/jobs/*' });
+  expect(apple.applinks.details[0].components).toContainEqual({ '/': '/public/jobs/*' });
+  expect(await server.nobody.get('/auth/passkey/site')).toEqual({
+    origin: server.url,
+    phoneApps: ['ios', 'android'],
+  });
   expect(await read('assetlinks.json')).toEqual([
     {
       relation: [

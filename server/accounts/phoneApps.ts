@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { addresses } from '@/types/addresses';
+import { claimedAddresses } from '@/types/claimedAddresses';
+import type { PasskeySite } from '@/types/passkeys';
 import type { Context } from '../platform/context';
 import { Problem } from '../platform/problems';
 import type { Settings } from '../platform/settings';
@@ -17,12 +18,23 @@ export function passkeyOrigins(settings: Settings): string[] {
   ];
 }
 
+export function passkeySite({ publicUrl, phoneApps }: Settings): PasskeySite {
+  const { appleAppId, androidPackage, androidFingerprints } = phoneApps;
+  return {
+    origin: new URL(publicUrl).origin,
+    phoneApps: [
+      ...(appleAppId ? ['ios'] : []),
+      ...(androidPackage && androidFingerprints.length > 0 ? ['android'] : []),
+    ],
+  };
+}
+
 /** The files by which iOS and Android let the apps use this domain's passkeys and open its links. */
 export function serveAssociationFiles(app: FastifyInstance, { settings }: Context): void {
   app.get('/.well-known/apple-app-site-association', async () => {
     const { appleAppId } = settings.phoneApps;
     if (!appleAppId) throw new Problem(404, 'No iOS app is set up for this server.');
-    const components = Object.values(addresses).map((path) => ({ '/': path.replace(':id', '*') }));
+    const components = claimedAddresses.map((path) => ({ '/': path.replace(':id', '*') }));
     return {
       webcredentials: { apps: [appleAppId] },
       applinks: { details: [{ appIDs: [appleAppId], components }] },

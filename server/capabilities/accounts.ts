@@ -14,7 +14,7 @@ import { forgetExpiredChallenges } from '../accounts/passkeyChallenges';
 import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from '../accounts/passkeys';
 import { renewWithPasskey, signInWithPasskey, startPasskeySignIn } from '../accounts/passkeySignIn';
 import { resealPayees } from '../accounts/payoutAccounts';
-import { serveAssociationFiles } from '../accounts/phoneApps';
+import { passkeySite, serveAssociationFiles } from '../accounts/phoneApps';
 import { clearSessionCookie, setSessionCookie } from '../accounts/sessionCookie';
 import { endOtherSessions, endSession, forgetExpiredSessions } from '../accounts/sessions';
 import {
@@ -73,6 +73,7 @@ const signIn = [
 ];
 
 const passkeys = [
+  handle(passkeyRoutes.readSite, async (ctx) => passkeySite(ctx.settings)),
   handle(passkeyRoutes.startSignIn, (ctx, { request }) =>
     startPasskeySignIn(ctx, networkOf(request)),
   ),

@@ -1,10 +1,17 @@
-import { deviceName, makePasskey, signWithPasskey } from '@/helpers/device/passkeys';
+import {
+  deviceName,
+  makePasskey,
+  signWithPasskey,
+  supportsPasskeys,
+} from '@/helpers/device/passkeys';
 import { passkeyRoutes, type Assertion, type Passkey } from '@/types/passkeys';
 import type { Failure, Outcome } from '@/types/remote';
 import { useStartSession } from './session';
 import { defineList } from './store/defineList';
+import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
 
+const useSite = defineRead(passkeyRoutes.readSite, []);
 const useStartSignIn = defineWrite(passkeyRoutes.startSignIn, []);
 const useSignIn = defineWrite(passkeyRoutes.signIn, []);
 const useRenew = defineWrite(passkeyRoutes.renew, []);
@@ -13,6 +20,12 @@ const useAdd = defineWrite(passkeyRoutes.add, ['account']);
 
 export const usePasskeys = defineList(passkeyRoutes.list, ['account']);
 export const useRemovePasskey = defineWrite(passkeyRoutes.remove, ['account']);
+
+/** Undefined until the server has said where its passkeys work. */
+export function useSupportsPasskeys(): boolean | undefined {
+  const site = useSite({}).data;
+  return site && supportsPasskeys(site);
+}
 
 /** Devices do not tell a closed prompt from a missing passkey, so the message covers both. */
 async function fromDevice<Answer>(

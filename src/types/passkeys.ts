@@ -61,7 +61,18 @@ export const passkey = z.object({
 });
 export type Passkey = z.infer<typeof passkey>;
 
+/** A passkey works only at this origin, and only in the phone apps that the server vouches for. */
+const passkeySite = z.object({ origin: z.string(), phoneApps: z.array(z.string()) });
+export type PasskeySite = z.infer<typeof passkeySite>;
+
 export const passkeyRoutes = {
+  readSite: route({
+    method: 'GET',
+    path: '/auth/passkey/site',
+    summary: 'Says at which origin, and in which phone apps, passkeys work',
+    access: 'public',
+    response: passkeySite,
+  }),
   startSignIn: route({
     method: 'POST',
     path: '/auth/passkey/options',

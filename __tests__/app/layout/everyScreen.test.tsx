@@ -17,6 +17,11 @@ jest.mock('@testing-library/react-native', () =>
   jest.requireActual('@testing-library/react-native/pure'),
 );
 jest.mock('@/helpers/device/presence', () => ({ confirmPresence: async () => true }));
+// The demo vouches for no phone app, which would hide the passkey buttons.
+jest.mock('@/helpers/device/passkeys', () => ({
+  ...jest.requireActual('@/helpers/device/passkeys'),
+  supportsPasskeys: () => true,
+}));
 jest.mock('@/helpers/device/pickFile', () => ({
   pickFile: async () => ({ uri: 'file:///returns.ach', name: 'returns.ach', sizeBytes: 1e9 }),
 }));

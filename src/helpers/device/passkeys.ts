@@ -1,9 +1,17 @@
 import { Platform } from 'react-native';
 import { create, get, isSupported } from 'react-native-passkeys';
-import type { Assertion, CreationOptions, NewCredential, RequestOptions } from '@/types/passkeys';
+import type {
+  Assertion,
+  CreationOptions,
+  NewCredential,
+  PasskeySite,
+  RequestOptions,
+} from '@/types/passkeys';
+import { serverUrl } from './serverUrl';
 
-export function supportsPasskeys(): boolean {
-  return isSupported();
+/** The library looks only at the system's version. */
+export function supportsPasskeys({ origin, phoneApps }: PasskeySite): boolean {
+  return isSupported() && phoneApps.includes(Platform.OS) && origin === new URL(serverUrl).origin;
 }
 
 export function deviceName(): string {

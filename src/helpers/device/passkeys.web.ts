@@ -3,12 +3,18 @@ import {
   startAuthentication,
   startRegistration,
 } from '@simplewebauthn/browser';
-import type { Assertion, CreationOptions, NewCredential, RequestOptions } from '@/types/passkeys';
+import type {
+  Assertion,
+  CreationOptions,
+  NewCredential,
+  PasskeySite,
+  RequestOptions,
+} from '@/types/passkeys';
 
 const systems = ['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux'];
 
-export function supportsPasskeys(): boolean {
-  return browserSupportsWebAuthn();
+export function supportsPasskeys({ origin }: PasskeySite): boolean {
+  return browserSupportsWebAuthn() && origin === window.location.origin;
 }
 
 export function deviceName(): string {

@@ -7,11 +7,15 @@ import { Notice } from '@/components/primitives/Notice';
 import { Screen } from '@/components/primitives/Screen';
 import { EmptyState, Pending } from '@/components/primitives/States';
 import { dayAt } from '@/helpers/calendar/days';
-import { supportsPasskeys } from '@/helpers/device/passkeys';
 import { formatDaysAgo } from '@/helpers/format/dates';
 import { useNow } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
-import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/hooks/passkeys';
+import {
+  useAddPasskey,
+  usePasskeys,
+  useRemovePasskey,
+  useSupportsPasskeys,
+} from '@/hooks/passkeys';
 import { needsFreshSignIn } from '@/hooks/settings';
 import { useSheet } from '@/hooks/sheet';
 import type { Instant } from '@/types/fields';
@@ -47,6 +51,7 @@ function PasskeyRow({ id, name, createdAt, lastUsedAt }: Passkey): ReactNode {
 export default function PasskeysScreen(): ReactNode {
   const go = useGo();
   const passkeys = usePasskeys({});
+  const isSupported = useSupportsPasskeys();
   const addPasskey = useAddPasskey();
   const { report } = useFeedback();
   const signingIn = useSheet<true>();
@@ -64,10 +69,12 @@ export default function PasskeysScreen(): ReactNode {
       onRefresh={passkeys.refresh}
       isNarrow
       footer={
-        supportsPasskeys() ? (
+        isSupported ? (
           <Button label="Add a passkey" needsConnection onPress={add} />
         ) : (
-          <Notice message="This device cannot make passkeys." />
+          isSupported === false && (
+            <Notice message="Passkeys cannot be made here. You can always sign in with a code." />
+          )
         )
       }
     >

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Notice } from '@/components/primitives/Notice';
-import { supportsPasskeys } from '@/helpers/device/passkeys';
+import { useSupportsPasskeys } from '@/hooks/passkeys';
 import type { Failure } from '@/types/remote';
 
 export function PasskeyButton({
@@ -10,7 +10,7 @@ export function PasskeyButton({
   onPress: () => Promise<Failure | undefined>;
 }): ReactNode {
   const [failure, setFailure] = useState<Failure>();
-  if (!supportsPasskeys()) return null;
+  if (!useSupportsPasskeys()) return null;
   return (
     <>
       <Button
