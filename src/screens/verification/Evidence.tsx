@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Card } from '@/components/primitives/Card';
 import { Notice } from '@/components/primitives/Notice';
 import { Row, Stack } from '@/components/primitives/Stack';
+import { useIsLargeText } from '@/components/theme/textSize';
 import { useIsWide } from '@/components/theme/useTheme';
 import { ExclusionCard, RecordCard, RegistryCard } from '@/components/verification/Records';
 import type { FileInfo } from '@/types/files';
@@ -11,6 +12,7 @@ import { FileRow } from '../files/FileRow';
 import { FileView } from '../files/FileView';
 
 function SideBySide({ children }: { children: ReactNode }): ReactNode {
+  if (useIsLargeText()) return children;
   return (
     <Row align="flex-start">
       {Children.map(children, (child) => (
