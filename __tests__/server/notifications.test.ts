@@ -1,5 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sendJobAlerts } from '../../server/notifications/jobAlerts';
 import { pushTokens } from '../../server/notifications/tables';
+import { runSql } from '../support/accounts';
+import { addReaders } from '../support/bulkReaders';
 import { startExpoPushStandIn } from '../support/expoPushStandIn';
 import { applyTo, hire, offerTo, postJob, skipDays } from '../support/hiring';
 import { useTestServer } from '../support/testServer';
@@ -147,6 +150,41 @@ test('a token that a ticket or a receipt calls dead is dropped', async () => {
   expect(names.filter((name) => kept.includes(tokenNamed(name)))).toEqual(['alive']);
 });
 
+test('receipts that blame the credentials reach the operator, and the phones keep their tokens', async () => {
+  const { operator } = server;
+  for (const { id } of (await operator.get('/delivery-faults')).faults)
+    await operator.delete(`/delivery-faults/${id}`);
+  const names = ['InvalidCredentials-1', 'InvalidCredentials-2', 'MismatchSenderId'];
+  for (const name of names) {
+    const facility = await server.newFacility();
+    await registerPhone(facility, `receipt-${name}`);
+    await applyTo(server.radiologist, await postJob(facility));
+  }
+  await server.ctx.jobs.drain();
+  await skipDays(server.facility, 0.02);
+  await skipDays(server.facility, 0.02);
+
+  const { faults } = await operator.get('/delivery-faults');
+  const remedy = 'Check the Apple and Firebase credentials of your Expo project.';
+  expect(Object.fromEntries(faults.map(({ cause, count }) => [cause, count]))).toEqual({
+    [`The push service refused (InvalidCredentials). ${remedy}`]: 2,
+    [`The push service refused (MismatchSenderId). ${remedy}`]: 1,
+  });
+  const kept = await server.ctx.db.select().from(pushTokens);
+  expect(kept.filter(({ token }) => token.includes('receipt-'))).toHaveLength(3);
+});
+
+test('push goes on after many calls that were never answered', async () => {
+  const push = (await import('../../server/notifications/expoPush')).expoPush(undefined, 2000);
+  const send = () => push.send({ token: tokenNamed('a'), title: 'A', body: 'B', address: '/' });
+  expo.isSilent = true;
+  await Promise.all(
+    Array.from({ length: 12 }, () => expect(send()).rejects.toThrow('does not answer')),
+  );
+  expo.isSilent = false;
+  expect(await send()).toEqual({ ticketId: expect.any(String) });
+});
+
 test('job alerts come once a day, with the exact rate of each new, open, matching job', async () => {
   await skipDays(server.facility, 3);
   const radiologist = await server.newRadiologist({
@@ -178,4 +216,47 @@ test('job alerts come once a day, with the exact rate of each new, open, matchin
     expect(text).toMatch(new RegExp(`Night cover · OR\\nhttp\\S+/jobs/${id}`));
   const listed = await radiologist.all(text.match(/\/new-jobs\S+/)![0]);
   expect(listed.map(({ id }) => id)).toEqual([two[1].id, two[0].id]);
+});
+
+test("a day's alerts that fail midway go on where they stopped, and hold up no other notice", async () => {
+  const { ctx, databaseUrl } = server;
+  const facility = await server.newFacility();
+  await registerPhone(facility, 'ahead');
+  await addReaders(databaseUrl, 250);
+  const posting = await postJob(facility);
+  await runSql(
+    databaseUrl,
+    `update postings set published_at = published_at - interval '2 minutes';
+    update job_alert_progress set next_at = now() - interval '1 day';
+    create function fail() returns trigger language plpgsql as
+      $$ begin raise 'A second turn fails, as this test intends.'; end $$;
+    create trigger second_turn before update on job_alert_progress for each row
+      when (old.round_reached_id is not null) execute function fail()`,
+  );
+
+  const { sendMail, push } = ctx;
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const holdAlert = async (title: string) => title.includes('new job') && held;
+  ctx.sendMail = (mail) => holdAlert(mail.subject).then(() => sendMail(mail));
+  ctx.push = { ...push, send: (one) => holdAlert(one.title).then(() => push.send(one)) };
+  try {
+    await expect(sendJobAlerts(ctx)).rejects.toThrow('job_alert_progress');
+    await runSql(databaseUrl, 'drop function fail cascade');
+    await Promise.all([sendJobAlerts(ctx), sendJobAlerts(ctx)]);
+    await applyTo(server.radiologist, posting);
+    const arrived = () => [
+      server.mailbox.some(({ to }) => to === facility.user.email),
+      expo.received.some(({ to }) => to === tokenNamed('ahead')),
+    ];
+    await expect.poll(arrived, { timeout: 20_000 }).toEqual([true, true]);
+  } finally {
+    Object.assign(ctx, { sendMail, push });
+    release();
+  }
+  await ctx.jobs.drain();
+  for (const sent of [server.mailbox, expo.received]) {
+    const alerted = sent.map(({ to }) => to).filter((to) => to.includes('reader'));
+    expect([alerted.length, new Set(alerted).size]).toEqual([250, 250]);
+  }
 });

@@ -119,11 +119,12 @@ test('a rate limit holds across servers, and each job runs once', async () => {
     statuses.push(
       (await new Client(servers[turn % 2]!.url).call('POST', '/auth/code', { email })).status,
     );
+    // A code that a newer one replaced before it went out would not be sent.
+    await expect
+      .poll(() => mail.received.filter(({ to }) => to === email), { timeout: 30_000 })
+      .toHaveLength(Math.min(turn + 1, 6));
   }
   expect(statuses).toEqual([200, 200, 200, 200, 200, 200, 429, 429]);
-  await expect
-    .poll(() => mail.received.filter(({ to }) => to === email), { timeout: 30_000 })
-    .toHaveLength(6);
 });
 
 test('mail to an address that does not exist is not tried again', async () => {

@@ -5,20 +5,18 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
-const notRegistered = {
-  status: 'error',
-  message: 'Not a registered recipient',
-  details: { error: 'DeviceNotRegistered' },
-};
+const failure = (error: string) => ({ status: 'error', message: 'Not sent', details: { error } });
+const notRegistered = failure('DeviceNotRegistered');
 
 /**
  * Answers as Expo's push service documents. A token with "gone" in it is refused in its ticket,
- * and one with "left" in its receipt.
+ * and one with "left" in its receipt. One with "receipt-CODE" gets that error in its receipt.
  */
 export async function startExpoPushStandIn() {
   const standIn = {
     received: [] as any[],
     isDown: false,
+    isSilent: false,
     url: '',
     stop: () => void server.close().closeAllConnections(),
   };
@@ -31,15 +29,18 @@ export async function startExpoPushStandIn() {
     standIn.received.push(message);
     return { status: 'ok', id };
   }
-  const receiptFor = (id) => [
-    id,
-    tokensByTicket.get(id)?.includes('left') ? notRegistered : { status: 'ok' },
-  ];
+  function receiptFor(id) {
+    const token = tokensByTicket.get(id) ?? '';
+    if (token.includes('left')) return [id, notRegistered];
+    const code = /receipt-(\w+)/.exec(token)?.[1];
+    return [id, code ? failure(code) : { status: 'ok' }];
+  }
 
   const server = createServer(async (request, response) => {
     const body: any = await json(
       request.headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request,
     );
+    if (standIn.isSilent) return;
     if (standIn.isDown) return void response.writeHead(503).end('Service unavailable');
     const data = request.url!.endsWith('/push/send')
       ? body.map(ticketFor)

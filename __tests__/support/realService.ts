@@ -6,26 +6,35 @@ import { promisify } from 'node:util';
 import { SMTPServer } from 'smtp-server';
 import { Client } from './client';
 
+/** What the server says of one recipient: a refusal such as "550 No such user", or a mishap. */
+type Answer = `${number} ${string}` | 'hangs' | 'takes it, then fails';
+
+function refusal(answer: string) {
+  return Object.assign(new Error(answer.slice(4)), { responseCode: parseInt(answer) });
+}
+
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailServer() {
   const received: { to: string; raw: string }[] = [];
+  const answers = new Map<string, Answer>([['nobody@example.com', '550 No such user']]);
+  const tried: string[] = [];
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo: ({ address }, _session, done) =>
-      done(
-        address.startsWith('nobody@')
-          ? Object.assign(new Error('No such user'), { responseCode: 550 })
-          : null,
-      ),
+    onRcptTo({ address }, _session, done) {
+      tried.push(address);
+      const answer = answers.get(address) ?? '';
+      if (answer !== 'hangs') done(parseInt(answer) ? refusal(answer) : null);
+    },
     async onData(stream, { envelope }, done) {
       // A sender that is killed leaves its message unfinished.
       const raw = await text(stream).catch(() => null);
       if (raw === null) return;
-      received.push({ to: envelope.rcptTo[0]!.address, raw });
-      done();
+      const to = envelope.rcptTo[0]!.address;
+      received.push({ to, raw });
+      done(answers.get(to) === 'takes it, then fails' ? refusal('451 4.3.0 Try again') : null);
     },
   });
   // A killed sender resets its connection.
@@ -47,6 +56,8 @@ export async function startMailServer() {
   return {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     received,
+    answers,
+    triesFor: (email: string) => tried.filter((address) => address === email).length,
     takeCode,
     async signIn(url: string, email: string) {
       await new Client(url).post('/auth/code', { email });

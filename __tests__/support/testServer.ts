@@ -18,6 +18,7 @@ export async function startTestServer() {
   const as = (email: string) => Client.signIn(url, email);
   return {
     ...demo,
+    databaseUrl: copy.databaseUrl,
     stop: () => demo.stop().then(() => dropDatabase(copy.databaseUrl)),
     as,
     nobody: new Client(url),

@@ -40,7 +40,7 @@ interface CodeRequest {
 
 const mailCodeJob: JobKind<CodeRequest> = {
   name: 'mail sign-in code',
-  waitsOn: 'mail',
+  waitsOn: 'codes',
   isUrgent: true,
 };
 
@@ -112,6 +112,8 @@ async function storeCode(
 /** Every try sends the same code, since one that seemed to fail may have arrived. */
 export const mailCode = onJob(mailCodeJob, async (ctx, request) => {
   const { email, asker = '', askedAt = ctx.clock.realNow(), seed = randomUUID() } = request;
+  // Whoever asked has given up by now, and would take a late code for someone else's attempt.
+  if (after(askedAt, { minutes: codeMinutes }) < ctx.clock.realNow()) return;
   const reviewCode = await storeReviewCodeOf(ctx, email);
   const code = reviewCode ?? codeFrom(ctx, seed);
   const codeHash = hashWith(ctx, email, code);

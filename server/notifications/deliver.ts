@@ -76,8 +76,11 @@ export async function queueDeliveries(ctx: Context, notices: QueuedNotice[]): Pr
   const pushes = deliveries.flatMap(({ phones, unpushed, notice }) =>
     unpushed.includes(notice.topic) ? [] : phones.map((sessionId) => ({ sessionId, notice })),
   );
-  await ctx.jobs.enqueue(mailJob, ...mails);
-  await ctx.jobs.enqueue(pushJob, ...pushes);
+  const isAlert = ({ notice }: { notice: QueuedNotice }): boolean => notice.topic === 'jobAlerts';
+  await ctx.jobs.enqueue(mailJob, ...mails.filter((mail) => !isAlert(mail)));
+  await ctx.jobs.enqueue(pushJob, ...pushes.filter((push) => !isAlert(push)));
+  await ctx.jobs.enqueue({ ...mailJob, waitsOn: 'alert-mail' }, ...mails.filter(isAlert));
+  await ctx.jobs.enqueue({ ...pushJob, waitsOn: 'alert-push' }, ...pushes.filter(isAlert));
 }
 
 export const mailNotice = onJob(mailJob, async (ctx, { userId, notice }) => {

@@ -8,7 +8,10 @@ import type { Database } from './database';
 
 export interface JobKind<Data> {
   name: string;
-  /** Each outside service has its own queue, so that one that hangs holds up no other work. */
+  /**
+   * Each outside service has its own queue, so that one that hangs holds up no other work. So do
+   * sign-in codes, which cannot wait, and the day's alerts, which come by the thousand.
+   */
   waitsOn?: Exclude<(typeof jobQueues)[number], typeof workQueue>;
   /** Jobs that someone is waiting for go ahead of the rest. */
   isUrgent?: boolean;
@@ -41,11 +44,25 @@ interface Envelope {
 const workQueue = 'work';
 const sweepQueue = 'sweep';
 /** A job adds jobs only to its own queue or a later one. */
-const jobQueues = ['registries', workQueue, 'mail', 'push'] as const;
+const jobQueues = [
+  'registries',
+  workQueue,
+  'codes',
+  'mail',
+  'push',
+  'alert-mail',
+  'alert-push',
+] as const;
+/** A recipient that hangs holds one worker until its call times out, and the others go on. */
+const workerCounts: Partial<Record<(typeof jobQueues)[number], number>> = {
+  codes: 8,
+  mail: 3,
+  push: 3,
+};
 
 export class JobQueue {
   private readonly boss: PgBoss;
-  private readonly workerIds = new Map<string, string>();
+  private readonly workerIds = new Map<string, string[]>();
 
   constructor(
     private readonly database: Database,
@@ -86,8 +103,8 @@ export class JobQueue {
       each.map((data) => ({ data: { name: kind.name, data }, priority: kind.isUrgent ? 1 : 0 })),
       { db: fromDrizzle(this.database.current, sql) },
     );
-    const workerId = this.workerIds.get(queue);
-    if (workerId && kind.isUrgent)
+    if (!kind.isUrgent) return;
+    for (const workerId of this.workerIds.get(queue) ?? [])
       this.database.afterCommit(() => this.boss.notifyWorker(workerId));
   }
 
@@ -107,12 +124,15 @@ export class JobQueue {
     };
     for (const queue of jobQueues) {
       const pollingIntervalSeconds = queue === workQueue ? 0.5 : 1;
-      const workerId = await this.boss.work(
-        queue,
-        { batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds, perJobResults: true },
-        (jobs: Job<Envelope>[]) => Promise.all(jobs.map(attempt)),
-      );
-      this.workerIds.set(queue, workerId);
+      const startWorker = (): Promise<string> =>
+        this.boss.work(
+          queue,
+          { batchSize: 4, burstWhenBatchFull: true, pollingIntervalSeconds, perJobResults: true },
+          (jobs: Job<Envelope>[]) => Promise.all(jobs.map(attempt)),
+        );
+      // The demo's outbox never hangs, and one worker keeps it in order.
+      const length = ctx.settings.demo ? 1 : (workerCounts[queue] ?? 1);
+      this.workerIds.set(queue, await Promise.all(Array.from({ length }, startWorker)));
     }
     await this.boss.work(sweepQueue, { pollingIntervalSeconds: 10 }, sweep);
     await this.boss.schedule(sweepQueue, '* * * * *');
