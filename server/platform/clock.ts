@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
-import { dayAt } from '@/helpers/calendar/days';
+import { dayAt, plusDays } from '@/helpers/calendar/days';
 import type { Day, Instant } from '@/types/fields';
 
 export interface Clock {
@@ -26,8 +26,17 @@ export function todayIn(clock: Clock, timeZone: string): Day {
   return dayAt(clock.now(), timeZone);
 }
 
+/** The moment at which a time zone's clocks show this HH:MM on this day. */
+export function momentIn(day: Day, time: string, timeZone: string): Instant {
+  const [year = 0, month = 1, date = 1, hour = 0, minute = 0] = `${day}-${time}`
+    .split(/[-:]/)
+    .map(Number);
+  return new Date(
+    new TZDate(year, month - 1, date, hour, minute, timeZone).getTime(),
+  ).toISOString();
+}
+
 /** The first moment that is no longer this day in the time zone. */
 export function endOfDayIn(day: Day, timeZone: string): Instant {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, date + 1, timeZone).getTime()).toISOString();
+  return momentIn(plusDays(day, 1), '00:00', timeZone);
 }

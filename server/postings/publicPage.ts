@@ -5,7 +5,7 @@ import { addressOf } from '@/helpers/format/address';
 import { sharedAddressOf } from '@/helpers/format/jobLink';
 import { subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
 import { formatRate } from '@/helpers/format/money';
-import { advertisedWork } from '@/helpers/rules/openDays';
+import { advertisedPay } from '@/helpers/rules/openDays';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import { jobFacts, payFacts } from '@/helpers/wording/jobFacts';
 import { publicJobAddress } from '@/types/addresses';
@@ -29,7 +29,7 @@ const gonePage = plainPage(
 /** The page and its structured data share this, so that each shows all that the other does. */
 function descriptionHtml(ctx: Context, job: PostingRow): string {
   const today = todayIn(ctx.clock, job.timeZone);
-  const pay = payFacts(advertisedWork(job, today) ?? job);
+  const pay = payFacts(advertisedPay(job, today));
   const facts = jobFacts(job, today).map(
     ({ text, detail }) =>
       `<li>${escape(text)}${detail && `<br><small>${escape(detail)}</small>`}</li>`,

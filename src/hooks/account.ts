@@ -32,3 +32,8 @@ export function useNow(): Instant {
 export function useToday(): Day {
   return dayAt(useNow(), useAccount().facility?.timeZone);
 }
+
+/** The day at a job's facility, which decides which of its days have passed. */
+export function useTodayOf({ timeZone }: { timeZone: string }): Day {
+  return dayAt(useNow(), timeZone);
+}

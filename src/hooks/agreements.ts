@@ -6,16 +6,13 @@ import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
 
 const changesTheHire = ['agreements', 'applications', 'conversations'] as const;
+const returnsDays = [...changesTheHire, 'postings', 'feed'] as const;
 
 export const useAgreements = defineList(agreementRoutes.list, ['agreements']);
 export const useAgreement = defineRead(agreementRoutes.read, ['agreements']);
 export const useSignAgreement = defineWrite(agreementRoutes.sign, changesTheHire);
-export const useEndAgreement = defineWrite(agreementRoutes.end, changesTheHire);
-export const useCancelAgreement = defineWrite(agreementRoutes.cancel, [
-  ...changesTheHire,
-  'postings',
-  'feed',
-]);
+export const useEndAgreement = defineWrite(agreementRoutes.end, returnsDays);
+export const useCancelAgreement = defineWrite(agreementRoutes.cancel, returnsDays);
 
 /** For screens that both sides of an agreement share. */
 export function useSide(): Side {

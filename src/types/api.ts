@@ -5,6 +5,7 @@ export * as agreements from './agreements';
 export * as applications from './applications';
 export * as bank from './bank';
 export * as bankDetails from './bankDetails';
+export * as bookings from './bookings';
 export * as chat from './chat';
 export * as cover from './cover';
 export * as demo from './demo';

@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { typeLabels, workModeLabels } from '@/helpers/format/labels';
 import { formatPattern, formatShortSpan } from '@/helpers/format/schedule';
+import { isOvernight } from '@/helpers/rules/dailyHours';
 import { estimateOf } from '@/helpers/rules/estimate';
+import { openSlotsOf, workOn } from '@/helpers/rules/openDays';
+import { formatDailyHours } from '@/helpers/wording/days';
 import {
   formatHourlyEquivalent,
   formatPlace,
   formatQuantity,
   joinFacts,
 } from '@/helpers/wording/job';
+import { formatOpenShare, formatPayOf } from '@/helpers/wording/openDays';
 import type { Day } from '@/types/fields';
 import type { JobSummary } from '@/types/postings';
 import { Badge } from '../primitives/Badge';
@@ -21,7 +25,7 @@ import { minTarget, space } from '../theme/tokens';
 import { Rate } from './Rate';
 
 interface Props {
-  job: Omit<JobSummary, 'id' | 'status'>;
+  job: Omit<JobSummary, 'id' | 'status'> & Partial<Pick<JobSummary, 'status'>>;
   today: Day;
   badges?: ReactNode;
   /** Takes the place of the job's type, so that the card keeps its height. */
@@ -42,14 +46,22 @@ export function JobCard({
   corner,
   isUndated,
 }: Props): ReactNode {
-  const hourly = formatHourlyEquivalent(job);
-  const estimate = estimateOf(job);
+  const open = openSlotsOf(job, today);
+  const work = workOn(job, open);
+  const estimate = work && estimateOf(work);
+  const pay = formatPayOf(work);
+  const finePrint = joinFacts(
+    formatHourlyEquivalent(job),
+    pay && (estimate?.isMonthly ? pay : `${pay} in all`),
+  );
+  const hours = formatDailyHours(job);
+  const share = formatOpenShare(job, open);
   const dates = isUndated
     ? 'Dates to be chosen'
     : joinFacts(
-        formatShortSpan(job, today),
-        formatPattern(job),
-        estimate && formatQuantity(estimate, job.rateUnit),
+        formatShortSpan(work ?? job, today),
+        share ?? formatPattern(job),
+        !share && estimate && formatQuantity(estimate, job.rateUnit),
       );
   const card = (
     <Card gap="sm" onPress={onPress} fills={!!corner} testID="job card">
@@ -58,9 +70,9 @@ export function JobCard({
           <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />
           {flag || <Badge label={typeLabels[job.type]} />}
         </Row>
-        {hourly && (
+        {finePrint !== '' && (
           <Text variant="small" color="muted">
-            {hourly}
+            {finePrint}
           </Text>
         )}
       </Stack>
@@ -68,8 +80,14 @@ export function JobCard({
       <Stack gap="xs">
         <FactLine
           icon="map-pin"
-          text={joinFacts(job.facilityName, formatPlace(job), workModeLabels[job.workMode])}
+          text={joinFacts(
+            job.facilityName,
+            job.siteName,
+            formatPlace(job),
+            workModeLabels[job.workMode],
+          )}
         />
+        {hours && <FactLine icon={isOvernight(job) ? 'moon' : 'clock'} text={hours} />}
         <FactLine icon="calendar" text={dates} />
       </Stack>
       {badges && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { dayAt } from '@/helpers/calendar/days';
 import { formatDaysAgo } from '@/helpers/format/dates';
 import { typeLabels } from '@/helpers/format/labels';
+import { advertisedPay } from '@/helpers/rules/openDays';
 import { joinFacts } from '@/helpers/wording/job';
 import { jobFacts, type DescribedJob } from '@/helpers/wording/jobFacts';
 import type { Day } from '@/types/fields';
@@ -48,7 +49,7 @@ export function JobDetail({
         <Badge label={typeLabels[job.type]} />
         {badges}
       </Row>
-      {!hidesPay && <PayCard work={job} />}
+      {!hidesPay && <PayCard work={advertisedPay(job, today)} />}
       <Card>
         {jobFacts(job, today, isUndated).map((fact) => (
           <Fact key={fact.icon} {...fact} />

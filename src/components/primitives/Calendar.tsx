@@ -22,6 +22,8 @@ export interface CalendarProps {
   openAt: Day;
   minDay?: Day;
   maxDay?: Day;
+  /** For when not every day between those two can be chosen. */
+  canPick?: (day: Day) => boolean;
   markOf: (day: Day) => DayMark;
   onPick: (day: Day) => void;
 }
@@ -34,6 +36,7 @@ export default function Calendar({
   openAt,
   minDay = '2000-01-01',
   maxDay = '2099-12-31',
+  canPick = () => true,
   markOf,
   onPick,
 }: CalendarProps): ReactNode {
@@ -73,13 +76,17 @@ export default function Calendar({
     const mark = markOf(day);
     const isCursor = day === cursor.day;
     const isDisabled = allowed(day) !== day;
+    // It stays in the arrow keys' path.
+    const isUnavailable = !isDisabled && !canPick(day);
     return (
       <Pressable
         key={day}
         ref={isCursor ? cursorCell : undefined}
         role="button"
         testID={day}
-        aria-label={format(parseISO(day), 'EEEE, MMMM d, yyyy')}
+        aria-label={
+          format(parseISO(day), 'EEEE, MMMM d, yyyy') + (isUnavailable ? ', not open' : '')
+        }
         // Phones and browsers each read one of these two.
         accessibilityState={{ selected: mark !== null }}
         aria-pressed={mark !== null}
@@ -87,12 +94,12 @@ export default function Calendar({
         tabIndex={isCursor ? 0 : -1}
         onPress={() => {
           setCursor({ day, takesFocus: false });
-          onPick(day);
+          if (!isUnavailable) onPick(day);
         }}
         style={({ pressed }) => [
           styles.day,
           mark && styles[mark],
-          (isDisabled || pressed) && styles.dimmed,
+          (isDisabled || isUnavailable || pressed) && styles.dimmed,
         ]}
       >
         <Text

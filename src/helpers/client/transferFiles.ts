@@ -1,3 +1,4 @@
+import { bookingRoutes } from '@/types/bookings';
 import {
   fileKinds,
   maxFileBytes,
@@ -53,4 +54,14 @@ export async function downloadFile({
     error:
       error.status === 404 ? { ...error, message: 'This file is no longer yours to see.' } : error,
   };
+}
+
+export async function downloadCalendar(): Promise<Outcome<LocalFile>> {
+  const { data, error } = await send<ArrayBuffer>({
+    url: bookingRoutes.calendar.path,
+    responseType: 'arraybuffer',
+  });
+  return error
+    ? { error }
+    : { data: makeLocalFile('Work.ics', new Uint8Array(data), 'text/calendar') };
 }

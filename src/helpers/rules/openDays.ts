@@ -77,3 +77,8 @@ export function workOn<Job extends Dated & PricedWork>(job: Job, slots: Slot[]):
 export function advertisedWork<Job extends Covered & PricedWork>(job: Job, today: Day): Job | null {
   return workOn(job, openSlotsOf(job, today));
 }
+
+/** For a view of the pay. With nothing open there are no days to add up, so only the rate is left. */
+export function advertisedPay(job: Covered & PricedWork, today: Day): PricedWork {
+  return advertisedWork(job, today) ?? { ...job, endOn: null, days: null, expectedQuantity: null };
+}

@@ -1,6 +1,6 @@
 import type { JobSummary } from '@/types/postings';
 import type { RateUnit } from '@/types/vocabulary';
-import { workModeLabels } from '../format/labels';
+import { formatList, workModeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import type { Estimate } from '../rules/estimate';
 
@@ -8,13 +8,19 @@ export function joinFacts(...facts: (string | null | undefined | false)[]): stri
   return facts.filter(Boolean).join(' · ');
 }
 
-export function formatPlace({ city, state }: Pick<JobSummary, 'city' | 'state'>): string {
-  return city ? `${city}, ${state}` : state;
+type Place = Pick<JobSummary, 'city' | 'state'> & Partial<Pick<JobSummary, 'otherStates'>>;
+
+/** "Fresno, CA", or "TX and NM". */
+export function formatPlace({ city, state, otherStates = [] }: Place): string {
+  const states = formatList([state, ...otherStates]);
+  return city ? `${city}, ${states}` : states;
 }
 
-/** "Remote in TX". A form may still hold the city that Remote hides. */
-export function formatWhere(job: Pick<JobSummary, 'workMode' | 'city' | 'state'>): string {
-  const place = formatPlace(job.workMode === 'remote' ? { ...job, city: null } : job);
+/** "Remote in TX". A form may still hold the city that Remote hides, or the states that only it has. */
+export function formatWhere(job: Place & Pick<JobSummary, 'workMode'>): string {
+  const place = formatPlace(
+    job.workMode === 'remote' ? { ...job, city: null } : { ...job, otherStates: [] },
+  );
   return `${workModeLabels[job.workMode]} in ${place}`;
 }
 

@@ -5,6 +5,7 @@ import { formatCount, formatRate } from '../format/money';
 import { offerStatusLabels } from '../format/offer';
 import { formatSchedule } from '../format/schedule';
 import { changesIn, type Changes } from './changes';
+import { formatDailyHours } from './days';
 import { formatPlace, joinFacts } from './job';
 
 export const jobChanges = changesIn<ShownJob & Partial<Pick<Posting, 'modalities'>>>({
@@ -14,7 +15,8 @@ export const jobChanges = changesIn<ShownJob & Partial<Pick<Posting, 'modalities
   Dates: formatSchedule,
   'Expected work': ({ expectedQuantity, rateUnit }) =>
     expectedQuantity ? formatCount(expectedQuantity, rateUnit) : 'not stated',
-  Place: (job) => joinFacts(formatPlace(job), workModeLabels[job.workMode]),
+  Hours: (job) => formatDailyHours(job) ?? 'not stated',
+  Place: (job) => joinFacts(job.siteName, formatPlace(job), workModeLabels[job.workMode]),
   Modalities: ({ modalities = [] }) =>
     modalities
       .map((modality) => modalityLabels[modality])

@@ -4,8 +4,13 @@ import type { PostingTerms } from '@/types/postings';
 import { modalityLabels, timeZoneLabels, workModeLabels } from '../format/labels';
 import { formatAmount, formatCount } from '../format/money';
 import { formatClockTime, formatSchedule } from '../format/schedule';
+import { countedBy } from '../rules/cover';
+import { timedHours } from '../rules/dailyHours';
 import { estimateOf, type PricedWork } from '../rules/estimate';
+import { openSlotsOf, type Covered } from '../rules/openDays';
+import { formatDailyHours, formatSlots } from './days';
 import { formatHourlyEquivalent, formatPlace, formatQuantity, joinFacts } from './job';
+import { formatOpenShare } from './openDays';
 
 export const callLabels: Record<CallDuty, string> = {
   none: 'No call',
@@ -31,7 +36,7 @@ export const travelLabels: Record<TravelCover, string> = {
   notCovered: 'Travel not covered',
 };
 
-export type DescribedJob = PostingTerms & { openingsTaken?: number };
+export type DescribedJob = PostingTerms & Covered & { openingsTaken?: number };
 
 export interface JobFact {
   icon: 'calendar' | 'clock' | 'map-pin' | 'monitor' | 'shield' | 'gift' | 'users';
@@ -47,7 +52,10 @@ function fact(icon: JobFact['icon'], ...phrases: Phrase[]): JobFact[] {
   return text ? [{ icon, text, detail: joinFacts(...others) }] : [];
 }
 
-function formatHours({ shiftHours, dailyStartTime, dailyStartZone }: PostingTerms): Phrase {
+function formatHours(job: PostingTerms): Phrase {
+  const { shiftHours, dailyStartTime, dailyStartZone } = job;
+  const length = timedHours(job);
+  if (length !== null) return `${formatDailyHours(job)}, ${formatCount(length, 'hour')}`;
   const start =
     dailyStartTime &&
     dailyStartZone &&
@@ -78,8 +86,18 @@ export function formatPostedTerms(job: PostingTerms): string {
     .join(' ');
 }
 
-function formatOpenings({ openings, openingsTaken = 0 }: DescribedJob): Phrase {
+function formatDays(job: DescribedJob, today: Day): Phrase[] {
+  const open = openSlotsOf(job, today);
+  const share = formatOpenShare(job, open);
+  if (!share) return [formatSchedule(job, today)];
+  const named = job.endOn === null ? share : `${share}: ${formatSlots(job, open, today)}`;
+  return [named, `Posted for ${formatSchedule(job, today)}`];
+}
+
+function formatOpenings(job: DescribedJob): Phrase {
+  const { openings, openingsTaken = 0 } = job;
   if (openings === 1) return null;
+  if (countedBy(job) !== 'whole') return `${openings} radiologists needed each day`;
   const all = formatCount(openings, 'opening');
   return openingsTaken > 0 ? `${openings - openingsTaken} of ${all} left` : all;
 }
@@ -104,7 +122,7 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
   const { studiesPerDay, credentialingWeeks } = job;
   const period = job.rateUnit === 'shift' ? 'shift' : 'day';
   return [
-    ...fact('calendar', isUndated ? 'Dates to be chosen' : formatSchedule(job, today)),
+    ...fact('calendar', ...(isUndated ? ['Dates to be chosen'] : formatDays(job, today))),
     ...fact(
       'clock',
       formatHours(job),
@@ -113,6 +131,7 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
     ),
     ...fact(
       'map-pin',
+      job.siteName,
       formatPlace(job),
       workModeLabels[job.workMode],
       job.travelCover && travelLabels[job.travelCover],
@@ -132,7 +151,11 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
       job.malpracticeCover && malpracticeLabels[job.malpracticeCover],
       credentialingWeeks !== null && formatCredentialing(credentialingWeeks),
     ),
-    ...fact('users', formatOpenings(job)),
+    ...fact(
+      'users',
+      formatOpenings(job),
+      job.allDaysRequired && countedBy(job) !== 'whole' && 'Applicants take all the days',
+    ),
   ];
 }
 

@@ -13,6 +13,7 @@ const offlineEndpoints = new Set([
   'GET /jobs/:id',
   'GET /saved-jobs',
   'GET /applications',
+  'GET /bookings',
   'GET /conversations',
   'GET /conversations/:id',
 ]);

@@ -13,6 +13,7 @@ import { useAgreements } from '@/hooks/agreements';
 import { useGo } from '@/hooks/navigation';
 import { useTabCounts } from '@/hooks/tabCounts';
 import { useOpenEntries } from '@/hooks/timesheets';
+import { Agenda } from './Agenda';
 import { AgreementCard } from './AgreementCard';
 
 export default function WorkScreen(): ReactNode {
@@ -28,29 +29,32 @@ export default function WorkScreen(): ReactNode {
       title="Work"
       list={{ ...agreements, refresh }}
       lead={
-        <Card>
-          {disputes.data?.map((entry) => (
+        <>
+          <Agenda />
+          <Card>
+            {disputes.data?.map((entry) => (
+              <ListRow
+                key={entry.id}
+                icon="clock"
+                title={`${formatDay(entry.workDate, today)}, ${formatWork(entry)}`}
+                detail={entry.title}
+                trailing={<Badge tone="warning" label="Disputed" />}
+                onPress={() =>
+                  go.to('Timesheet', { id: entry.agreementId, month: monthOf(entry.workDate) })
+                }
+              />
+            ))}
             <ListRow
-              key={entry.id}
-              icon="clock"
-              title={`${formatDay(entry.workDate, today)}, ${formatWork(entry)}`}
-              detail={entry.title}
-              trailing={<Badge tone="warning" label="Disputed" />}
-              onPress={() =>
-                go.to('Timesheet', { id: entry.agreementId, month: monthOf(entry.workDate) })
+              icon="dollar-sign"
+              title="Payouts"
+              detail="What you have earned, and when it arrives"
+              trailing={
+                failedPayouts > 0 && <Badge tone="danger" label={`${failedPayouts} failed`} />
               }
+              onPress={() => go.to('Payouts')}
             />
-          ))}
-          <ListRow
-            icon="dollar-sign"
-            title="Payouts"
-            detail="What you have earned, and when it arrives"
-            trailing={
-              failedPayouts > 0 && <Badge tone="danger" label={`${failedPayouts} failed`} />
-            }
-            onPress={() => go.to('Payouts')}
-          />
-        </Card>
+          </Card>
+        </>
       }
       renderItem={(agreement) => <AgreementCard agreement={agreement} />}
       empty={

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Badge } from '@/components/primitives/Badge';
-import { useToday } from '@/hooks/account';
+import { useTodayOf } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import type { FeedRow } from '@/hooks/steadyFeed';
 import { SaveButton } from './SaveButton';
@@ -13,7 +13,7 @@ export const FeedItem = memo(function FeedItem({ job }: { job: FeedRow }): React
   return (
     <JobCard
       job={job}
-      today={useToday()}
+      today={useTodayOf(job)}
       onPress={() => go.to('Job', { id: job.id })}
       flag={closedBadge(job) || (job.isGone && <Badge tone="warning" label="Not listed" />)}
       badges={

@@ -11,6 +11,7 @@ import { useFeedFilters } from '@/hooks/feedFilters';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useSteadyFeed, type FeedRow } from '@/hooks/steadyFeed';
 import { VerificationPrompt } from '../verification/VerificationPrompt';
+import { WithBookings } from './ClashBadge';
 import { FeedItem } from './FeedItem';
 import { FilterBar } from './filters/FilterBar';
 import type { FilterProps } from './filters/FilterSheet';
@@ -84,5 +85,11 @@ function Feed({ filters, onChange }: FilterProps): ReactNode {
 
 export default function FeedScreen({ route }: ScreenProps<'Feed'>): ReactNode {
   const [filters, setFilters] = useFeedFilters(route.params);
-  return filters && <Feed filters={filters} onChange={setFilters} />;
+  return (
+    filters && (
+      <WithBookings>
+        <Feed filters={filters} onChange={setFilters} />
+      </WithBookings>
+    )
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChangeNotice } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
+import { formatList } from '@/helpers/format/labels';
 import { stateNames } from '@/helpers/format/stateNames';
 import { changedTerms } from '@/helpers/rules/postings';
 import { jobChanges } from '@/helpers/wording/jobChanges';
@@ -26,7 +27,10 @@ export function JobChanges({ firstSeen, job }: { firstSeen: Job; job: Job }): Re
 
 export function LicenceWarning({ job }: { job: Job }): ReactNode {
   if (job.licenceFit === 'licensed' || job.status !== 'open') return null;
-  const state = stateNames[job.state];
+  const state = formatList(
+    job.unlicensedStates.map((one) => stateNames[one]),
+    'or',
+  );
   const lack =
     job.licenceFit === 'expired'
       ? `Your ${state} licence has expired.`

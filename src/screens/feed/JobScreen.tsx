@@ -6,7 +6,8 @@ import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
 import { useIsWide } from '@/components/theme/useTheme';
-import { useAccount, useToday } from '@/hooks/account';
+import { advertisedPay, slotsFreeFor } from '@/helpers/rules/openDays';
+import { useAccount, useTodayOf } from '@/hooks/account';
 import { useIsOnline } from '@/hooks/connection';
 import { useListedJob } from '@/hooks/feed';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -17,6 +18,7 @@ import { JobAttachment } from '../postings/JobAttachment';
 import { ShareButton } from '../postings/ShareButton';
 import { TakenDownScreen } from '../postings/TakenDownScreen';
 import { ApplySheet } from './ApplySheet';
+import { WithBookings } from './ClashBadge';
 import { closedMessage, JobChanges, LicenceWarning } from './JobNews';
 import { ListedJobPage } from './ListedJobPage';
 import { SaveButton } from './SaveButton';
@@ -26,13 +28,19 @@ function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNod
   const go = useGo();
   const { radiologist } = useAccount();
   const { applicationId } = job;
+  const hasMoreDays = slotsFreeFor(job, job.ownHires, useTodayOf(job)).length > 0;
   if (applicationId)
     return (
-      <Button
-        kind="secondary"
-        label="See your application"
-        onPress={() => go.to('Application', { id: applicationId })}
-      />
+      <>
+        {job.applicationStatus === 'accepted' && hasMoreDays && (
+          <Button label="Apply for more days" onPress={onApply} needsConnection />
+        )}
+        <Button
+          kind="secondary"
+          label="See your application"
+          onPress={() => go.to('Application', { id: applicationId })}
+        />
+      </>
     );
   if (job.status !== 'open') return <Notice tone="warning" message={closedMessage(job)} />;
   if (radiologist?.packetStatus !== 'verified')
@@ -49,7 +57,7 @@ function NextStep({ job, onApply }: { job: Job; onApply: () => void }): ReactNod
 
 function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }): ReactNode {
   const go = useGo();
-  const today = useToday();
+  const today = useTodayOf(job);
   const isWide = useIsWide();
   const [firstSeen] = useState(job);
   const [isApplying, setIsApplying] = useState(false);
@@ -73,7 +81,7 @@ function JobPage({ job, refresh }: { job: Job; refresh: () => Promise<unknown> }
       aside={
         (isWide || job.licenceFit !== 'licensed') && (
           <>
-            {isWide && <PayCard work={job} />}
+            {isWide && <PayCard work={advertisedPay(job, today)} />}
             <LicenceWarning job={job} />
           </>
         )
@@ -110,5 +118,9 @@ export default function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   if (remote.failure?.errors[0]?.field === takenDown.field) return <TakenDownScreen />;
   if (!job || remote.failure?.status === 404)
     return <PendingScreen title="Job" onBack={go.back} remote={remote} />;
-  return <JobPage job={job} refresh={remote.refresh} />;
+  return (
+    <WithBookings>
+      <JobPage job={job} refresh={remote.refresh} />
+    </WithBookings>
+  );
 }

@@ -5,6 +5,7 @@ import { postingStatusLabels } from '@/helpers/format/labels';
 import { applicationLabels } from '@/helpers/wording/standing';
 import { useAccount } from '@/hooks/account';
 import type { FeedCard } from '@/types/feed';
+import { ClashBadge } from './ClashBadge';
 
 export function closedBadge({ status }: Pick<FeedCard, 'status'>): ReactNode {
   return status !== 'open' && <Badge tone="warning" label={postingStatusLabels[status]} />;
@@ -26,6 +27,7 @@ export function StandingBadges({
       )}
       <SubspecialtyBadges all={job.subspecialties} matching={matching} othersShown={othersShown} />
       <LicenceBadge fit={job.licenceFit} state={job.state} />
+      <ClashBadge job={job} />
     </>
   );
 }

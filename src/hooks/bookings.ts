@@ -1,0 +1,22 @@
+import { createContext } from 'react';
+import { downloadCalendar } from '@/helpers/client/transferFiles';
+import { saveLocalFile } from '@/helpers/device/localFiles';
+import { bookingRoutes, type Booking } from '@/types/bookings';
+import type { Outcome } from '@/types/remote';
+import { defineRead } from './store/defineRead';
+
+const useBookingList = defineRead(bookingRoutes.list, ['agreements']);
+const none: Booking[] = [];
+
+export function useBookings(): Booking[] {
+  return useBookingList({}).data?.items ?? none;
+}
+
+/** For a list of jobs, whose cards would otherwise each ask the server. */
+export const BookingsContext = createContext(none);
+
+export async function saveCalendar(): Promise<Outcome<unknown>> {
+  const outcome = await downloadCalendar();
+  if (outcome.data) await saveLocalFile(outcome.data);
+  return outcome;
+}
