@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 import { plusDays } from '@/helpers/calendar/days';
-import { button, desktop, expect, field, inspect, pickDays, shown, test } from '../support/browser';
+import {
+  button,
+  countTaps,
+  desktop,
+  expect,
+  field,
+  inspect,
+  pickDays,
+  shown,
+  test,
+} from '../support/browser';
 import { applyTo, postJob } from '../support/hiring';
 import {
   chooseDates,
@@ -14,23 +24,6 @@ import {
 } from '../support/postingForm';
 
 const email = 'facility@example.com';
-
-/** Gives a function that tells how many times the page was touched since it last did. */
-async function countTaps(page: Page) {
-  await page.evaluate(() =>
-    window.addEventListener(
-      'pointerdown',
-      () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1),
-      true,
-    ),
-  );
-  return () =>
-    page.evaluate(() => {
-      const taps = Number(sessionStorage.taps);
-      sessionStorage.taps = 0;
-      return taps;
-    });
-}
 
 const sum = (page: Page, label: string) => page.getByTestId(`sum: ${label}`);
 

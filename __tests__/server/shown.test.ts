@@ -30,6 +30,7 @@ const needNoShown = {
     'PUT /posting-drafts/:id',
     'DELETE /posting-drafts/:id',
     'POST /postings/:id/applicants-seen',
+    'POST /postings/:id/invitations',
     'PUT /saved-jobs/:id',
     'DELETE /saved-jobs/:id',
     'POST /conversations/:id/read',

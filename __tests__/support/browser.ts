@@ -126,3 +126,20 @@ export async function inspect(page: Page, name: string) {
   }
   await page.setViewportSize(before);
 }
+
+/** Gives a function that tells how many times the page was touched since it last did. */
+export async function countTaps(page: Page) {
+  await page.evaluate(() =>
+    window.addEventListener(
+      'pointerdown',
+      () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1),
+      true,
+    ),
+  );
+  return () =>
+    page.evaluate(() => {
+      const taps = Number(sessionStorage.taps);
+      sessionStorage.taps = 0;
+      return taps;
+    });
+}

@@ -12,7 +12,7 @@ export function readHires(
 ): Promise<Hire[]> {
   const { id, applicationId, radiologistId, radiologistName, status, closedOn, isReleased } =
     agreements;
-  const { startOn, endOn, weekdays, days } = agreements;
+  const { offerId, startOn, endOn, weekdays, days } = agreements;
   const sameJob = ctx.db
     .select({ id: postings.id })
     .from(postings)
@@ -20,7 +20,7 @@ export function readHires(
   return ctx.db
     .select({
       ...{ id, applicationId, radiologistId, radiologistName, status, closedOn, isReleased },
-      ...{ startOn, endOn, weekdays, days },
+      ...{ offerId, startOn, endOn, weekdays, days },
     })
     .from(agreements)
     .where(

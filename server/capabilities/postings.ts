@@ -9,11 +9,11 @@ import { mayReadPosting } from '../postings/attachments';
 import {
   deleteDrafts,
   forgetDraftAuthor,
-  lastFacts,
   listDrafts,
   readDraft,
   saveDraft,
 } from '../postings/drafts';
+import { lastFacts, listSites } from '../postings/facilityFacts';
 import { mountPublicPage } from '../postings/publicPage';
 import { lockOwnPosting, readPosting } from '../postings/readPosting';
 import { createPosting, deletePosting, duplicatePosting } from '../postings/savePosting';
@@ -100,6 +100,7 @@ export const postings: Capability = {
     }),
     handle(draftRoutes.facilityFacts, async (ctx, { actor }) => ({
       facts: await lastFacts(ctx, actor.facilityId),
+      sites: await listSites(ctx, actor.facilityId),
     })),
   ],
   fileAccess: { posting: mayReadPosting },

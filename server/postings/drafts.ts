@@ -1,10 +1,5 @@
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
-import {
-  maxDrafts,
-  type DraftSave,
-  type FacilityFacts,
-  type PostingDraft,
-} from '@/types/postingDrafts';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { maxDrafts, type DraftSave, type PostingDraft } from '@/types/postingDrafts';
 import type { DeletedAccount } from '../accounts/events';
 import { users } from '../accounts/tables';
 import type { FacilityMember } from '../platform/actor';
@@ -121,14 +116,4 @@ export async function forgetDraftAuthor(
     .update(postingDrafts)
     .set({ savedBy: null })
     .where(eq(postingDrafts.savedBy, userId));
-}
-
-export async function lastFacts(ctx: Context, facilityId: string): Promise<FacilityFacts | null> {
-  const [last] = await ctx.db
-    .select()
-    .from(postings)
-    .where(and(eq(postings.facilityId, facilityId), isNotNull(postings.publishedAt)))
-    .orderBy(desc(postings.position))
-    .limit(1);
-  return last ?? null;
 }

@@ -68,6 +68,15 @@ export async function readPosting(ctx: Context, actor: Actor, id: string): Promi
   return withOpenDays(ctx, found(rows, 'posting'));
 }
 
+export async function readOwnPosting(
+  ctx: Context,
+  member: FacilityMember,
+  id: string,
+): Promise<PostingRow> {
+  const rows = await selectPosting(ctx, id, eq(postings.facilityId, member.facilityId));
+  return withOpenDays(ctx, found(rows, 'posting'));
+}
+
 /**
  * Every write to a posting, its applications or its offers takes this lock first,
  * so that they happen one after another.

@@ -18,8 +18,8 @@ import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
-import { absent, found } from '../platform/problems';
-import { readPosting, withItsFacility } from '../postings/readPosting';
+import { found } from '../platform/problems';
+import { readOwnPosting, withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 import { approvedLicencesOf } from '../verification/approvedLicences';
 import { currentPacketStatus } from '../verification/packetStatus';
@@ -135,7 +135,6 @@ export async function listApplicants(
   postingId: string,
   query: ApplicationsQuery,
 ): Promise<Page<Application>> {
-  const posting = await readPosting(ctx, member, postingId);
-  if (posting.facilityId !== member.facilityId) throw absent('posting');
+  await readOwnPosting(ctx, member, postingId);
   return listApplications(ctx, member, { ...query, postingId });
 }

@@ -5,21 +5,19 @@ import { readHires } from '../agreements/hires';
 import { offers } from '../offers/tables';
 import type { FacilityMember } from '../platform/actor';
 import type { Context } from '../platform/context';
-import { absent } from '../platform/problems';
-import { readPosting } from '../postings/readPosting';
+import { readOwnPosting } from '../postings/readPosting';
 
 export async function readPostingCover(
   ctx: Context,
   member: FacilityMember,
   id: string,
 ): Promise<PostingCover> {
-  const { facilityId, unneeded } = await readPosting(ctx, member, id);
-  if (facilityId !== member.facilityId) throw absent('posting');
+  const { openings, unneeded } = await readOwnPosting(ctx, member, id);
   const liveOffers = await ctx.db
     .select({ ...getTableColumns(offers), radiologistName: radiologists.fullName })
     .from(offers)
     .innerJoin(radiologists, eq(radiologists.userId, offers.radiologistId))
     .where(and(eq(offers.postingId, id), eq(offers.status, 'sent')))
     .orderBy(offers.position);
-  return { hires: await readHires(ctx, id), liveOffers, unneeded };
+  return { hires: await readHires(ctx, id), liveOffers, openings, unneeded };
 }

@@ -10,7 +10,7 @@ import type { Correction, PostingChanges } from '@/types/postings';
 import { readHires } from '../agreements/hires';
 import { settleCover } from '../agreements/settleCover';
 import { applicantsOf } from '../applications/applicantsOf';
-import { inviteToPosting, unansweredInvitees } from '../applications/jobInvitations';
+import { unansweredInvitees } from '../applications/jobInvitations';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { announce } from '../platform/events';
@@ -21,6 +21,7 @@ import { markReplaced, requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
 import { endPosting } from './closePosting';
+import { sendInvitations } from './inviteRadiologists';
 
 // Each of these takes a posting that the caller has locked.
 
@@ -84,21 +85,18 @@ export async function repostPosting(
         'Those who are hired already fill this. Add an opening or a day, or close the posting.',
     ),
   );
-  const invited = await inviteToPosting(ctx, reposted.id, [
+  const invitees = [
     ...waiting.map(({ id, radiologistId }) => ({ radiologistId, fromApplicationId: id })),
     ...(await unansweredInvitees(ctx, posting.id)),
-  ]);
+  ];
   const offered = new Set(waiting.filter((one) => one.hadOffer).map((one) => one.radiologistId));
   await announce(ctx, postingReposted, { fromId: posting.id, toId: reposted.id });
-  await notify(
-    ctx,
-    ...invited.map(({ radiologistId }): Notice => ({
-      to: { userId: radiologistId },
-      topic: 'offers',
-      title: `You are invited to apply again: ${reposted.title}`,
-      body: `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}. Your earlier application does not carry over${offered.has(radiologistId) ? ', and its offer is withdrawn' : ''}.`,
-      opens: ['Job', { id: reposted.id }],
-    })),
-  );
+  const news = `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}.`;
+  await sendInvitations(ctx, reposted, invitees, ({ radiologistId, fromApplicationId }) => ({
+    title: `You are invited to apply${fromApplicationId ? ' again' : ''}: ${reposted.title}`,
+    body: fromApplicationId
+      ? `${news} Your earlier application does not carry over${offered.has(radiologistId) ? ', and its offer is withdrawn' : ''}.`
+      : news,
+  }));
   return reposted;
 }

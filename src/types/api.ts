@@ -14,6 +14,7 @@ export * as files from './files';
 export * as guarantee from './guarantee';
 export * as invoices from './invoices';
 export * as jobDetails from './jobDetails';
+export * as jobInvitations from './jobInvitations';
 export * as me from './me';
 export * as moderation from './moderation';
 export * as notifications from './notifications';

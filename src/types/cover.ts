@@ -8,6 +8,7 @@ import { schedule } from './schedule';
 export const hire = schedule.extend(
   agreement.pick({
     id: true,
+    offerId: true,
     applicationId: true,
     radiologistId: true,
     radiologistName: true,
@@ -22,6 +23,7 @@ export const postingCover = z.object({
   /** Those on the postings that it replaced too. None is cancelled. */
   hires: z.array(hire),
   liveOffers: z.array(schedule.extend({ id, applicationId: id, radiologistName: z.string() })),
+  openings: z.int(),
   /** Days, weekdays as "0" to "6", or "whole", that are posted and never open. */
   unneeded: z.array(z.string()),
 });

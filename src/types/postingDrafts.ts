@@ -72,14 +72,22 @@ export type DraftSave = z.infer<typeof draftSave>;
 /** What seldom changes from one of a facility's postings to the next. */
 export const facilityFacts = postingTerms.pick({
   workMode: true,
+  siteName: true,
   city: true,
   state: true,
+  otherStates: true,
   malpracticeCover: true,
   travelCover: true,
   pacs: true,
   credentialingWeeks: true,
 });
 export type FacilityFacts = z.infer<typeof facilityFacts>;
+
+/** A named site, as its latest posting has it. */
+export const site = facilityFacts
+  .omit({ malpracticeCover: true, travelCover: true })
+  .extend({ siteName: z.string() });
+export type Site = z.infer<typeof site>;
 
 export const maxDrafts = 100;
 
@@ -120,8 +128,8 @@ export const draftRoutes = {
   facilityFacts: route({
     method: 'GET',
     path: '/posting-defaults',
-    summary: 'Facts about the facility, from its last published posting',
+    summary: 'Facts about the facility, from its last published posting, and its sites',
     access: ['facility'],
-    response: z.object({ facts: facilityFacts.nullable() }),
+    response: z.object({ facts: facilityFacts.nullable(), sites: z.array(site) }),
   }),
 };

@@ -219,6 +219,8 @@ export type ShownPosting = z.infer<typeof shownPosting>;
 export const postingDetail = posting.extend({
   /** For its own facility: the offers that await an answer, which closing it would withdraw. */
   liveOfferCount: z.int().default(0),
+  /** Its latest repost. */
+  replacedBy: id.nullable().default(null),
 });
 export type PostingDetail = z.infer<typeof postingDetail>;
 

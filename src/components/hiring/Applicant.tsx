@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatAppliedDays } from '@/helpers/wording/offerDays';
 import type { Application } from '@/types/applications';
+import type { Day } from '@/types/fields';
 import { LicenceBadge, SubspecialtyBadges } from '../jobs/JobBadges';
 import { Avatar } from '../primitives/Avatar';
 import { Badge } from '../primitives/Badge';
+import { Fact } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { PacketBadge } from './PacketBadge';
@@ -36,15 +39,18 @@ export function ApplicantHeading({ application: { radiologist }, caption }: Prop
 export function ApplicantSummary({
   noteLines,
   isNew,
+  today,
   ...props
-}: Props & { noteLines?: number; isNew?: boolean }): ReactNode {
+}: Props & { today: Day; noteLines?: number; isNew?: boolean }): ReactNode {
   const { application } = props;
   const { radiologist, job, note } = application;
   const isExpiryShown =
     radiologist.packetStatus === 'lapsed' && radiologist.licenceFit === 'expired';
+  const appliedDays = formatAppliedDays(application, today);
   return (
     <Stack gap="md">
       <ApplicantHeading {...props} />
+      {appliedDays && <Fact icon="calendar" text={appliedDays} />}
       {note !== '' && (
         <Text numberOfLines={noteLines} ellipsizeMode="tail">
           {note}
@@ -52,7 +58,7 @@ export function ApplicantSummary({
       )}
       <Row wraps>
         <SubspecialtyBadges all={radiologist.subspecialties} matching={job.subspecialties} />
-        {!isExpiryShown && <LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
+        {!isExpiryShown && <LicenceBadge standing={radiologist} job={job} />}
       </Row>
       <Row wraps>
         {isNew && <Badge tone="warning" icon="bell" label="New" />}

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { plusDays } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
 import { formatRate, unitNames } from '@/helpers/format/money';
 import { formatRateDifference, notBilledHere } from '@/helpers/format/offer';
-import { currentOffer } from '@/helpers/rules/applications';
-import { suggestedQuantity, type OfferForm } from '@/helpers/rules/offerForm';
+import { liveOffer } from '@/helpers/rules/applications';
+import { suggestedQuantity } from '@/helpers/rules/offerForm';
 import { daysToAnswer } from '@/helpers/rules/offers';
 import { readTypedRate } from '@/helpers/rules/typedRate';
 import type { ApplicationDetail } from '@/types/applications';
+import type { PostingCover } from '@/types/cover';
 import type { Day } from '@/types/fields';
-import type { NewOffer } from '@/types/offers';
 import type { JobSummary } from '@/types/postings';
 import type { Schedule } from '@/types/schedule';
 import { ScheduleField } from '../jobs/ScheduleField';
@@ -20,12 +20,13 @@ import { Button } from '../primitives/Button';
 import { FactLine } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { TextField } from '../primitives/TextField';
-
-export type OfferFormHandle = UseFormReturn<OfferForm, unknown, NewOffer>;
+import { DayChips, OfferOutlook } from './OfferDays';
+import type { OfferFormHandle } from './offerFormHandle';
 
 interface Props {
   form: OfferFormHandle;
   application: ApplicationDetail;
+  cover: PostingCover | undefined;
   today: Day;
 }
 
@@ -41,7 +42,7 @@ function DatesAndQuantity({ form, application, today }: Props): ReactNode {
   const { control, getValues, setValue } = form;
   const { job } = application;
   const dates = useWatch({ control, name: 'schedule' });
-  const work = currentOffer(application) ?? job;
+  const work = liveOffer(application) ?? job;
 
   /** The quantity follows the dates until the facility types its own. */
   function follow(next: Schedule | null): void {
@@ -50,40 +51,57 @@ function DatesAndQuantity({ form, application, today }: Props): ReactNode {
   }
 
   return (
-    <Row wraps align="flex-start">
-      <Bound control={control} name="schedule">
-        {(field) => (
-          <ScheduleField
-            {...field}
-            onChange={(next) => {
-              follow(next);
-              field.onChange(next);
-            }}
-            label={job.type === 'permanent' ? 'Start date' : 'Dates'}
-            hint={job.startOn < today ? 'The posted start date has passed.' : null}
-            type={job.type}
-            today={today}
-            style={styles.dates}
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="expectedQuantity">
-        {(field) =>
-          job.rateUnit !== 'salary' && (
-            <TextField
+    <>
+      <DayChips
+        application={application}
+        today={today}
+        value={dates}
+        onChange={(next) => {
+          follow(next);
+          setValue('schedule', next, {
+            shouldDirty: true,
+            shouldValidate: form.formState.isSubmitted,
+          });
+        }}
+      />
+      <Row wraps align="flex-start">
+        <Bound control={control} name="schedule">
+          {(field) => (
+            <ScheduleField
               {...field}
-              label={quantityLabels[job.rateUnit] + (dates?.endOn === null ? ' a month' : '')}
-              inputMode="decimal"
-              style={dates?.endOn === null ? styles.monthlyQuantity : styles.quantity}
+              onChange={(next) => {
+                follow(next);
+                field.onChange(next);
+              }}
+              label={job.type === 'permanent' ? 'Start date' : 'Dates'}
+              hint={job.startOn < today ? 'The posted start date has passed.' : null}
+              type={job.type}
+              today={today}
+              style={styles.dates}
             />
-          )
-        }
-      </Bound>
-    </Row>
+          )}
+        </Bound>
+        <Bound control={control} name="expectedQuantity">
+          {(field) =>
+            job.rateUnit !== 'salary' && (
+              <TextField
+                {...field}
+                label={quantityLabels[job.rateUnit] + (dates?.endOn === null ? ' a month' : '')}
+                inputMode="decimal"
+                style={dates?.endOn === null ? styles.monthlyQuantity : styles.quantity}
+              />
+            )
+          }
+        </Bound>
+      </Row>
+    </>
   );
 }
 
-export function OfferDeadline({ form: { control }, today }: Omit<Props, 'application'>): ReactNode {
+export function OfferDeadline({
+  form: { control },
+  today,
+}: Pick<Props, 'form' | 'today'>): ReactNode {
   const startOn = useWatch({ control, name: 'schedule' })?.startOn;
   const text =
     startOn && startOn < plusDays(today, daysToAnswer)
@@ -113,6 +131,7 @@ export function OfferFields(props: Props): ReactNode {
         )}
       </Bound>
       <DatesAndQuantity {...props} />
+      <OfferOutlook {...props} />
       <Bound control={control} name="terms">
         {(field) => (
           <Stack gap="none">

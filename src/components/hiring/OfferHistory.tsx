@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function OfferHistory({ application, exceptId, reader, today }: Props): ReactNode {
-  const { offers, job } = application;
+  const { offers, job, hires } = application;
   if (offers.every((offer) => offer.id === exceptId)) return null;
   return (
     <Section title="Earlier offers">
@@ -29,7 +29,7 @@ export function OfferHistory({ application, exceptId, reader, today }: Props): R
         if (offer.id === exceptId) return null;
         const outcome = offers[index - 1]?.isRevision
           ? 'Revised'
-          : offer.status === 'accepted'
+          : offer.status === 'accepted' && !hires.some(({ offerId }) => offerId === offer.id)
             ? 'Accepted, then cancelled'
             : offerStatusLabels[offer.status];
         const notes = [

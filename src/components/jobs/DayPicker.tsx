@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { plusDays, weekdayOf } from '@/helpers/calendar/days';
-import { formatDay } from '@/helpers/format/dates';
 import type { Dated, Slot } from '@/helpers/rules/cover';
 import type { DailyHours } from '@/helpers/rules/dailyHours';
 import type { PricedWork } from '@/helpers/rules/estimate';
 import { workOn } from '@/helpers/rules/openDays';
-import { formatDayRuns, formatSlots } from '@/helpers/wording/days';
+import { formatDayRuns, formatSlot } from '@/helpers/wording/days';
 import { dayNounOf, formatPayOf } from '@/helpers/wording/openDays';
 import type { Day } from '@/types/fields';
 import { Button } from '../primitives/Button';
@@ -65,11 +64,10 @@ export function DayPicker({
     const [first = ''] = group;
     const own = group.filter((slot) => ticked.has(slot));
     const clashCount = group.filter((slot) => clashing.includes(slot)).length;
-    const dayName = job.endOn === null ? formatSlots(job, group) : formatDay(first, today);
     return (
       <CheckRow
         key={first}
-        label={group.length > 1 ? formatDayRuns(group, today) : dayName}
+        label={group.length > 1 ? formatDayRuns(group, today) : formatSlot(job, first, today)}
         isChecked={own.length === group.length || (own.length > 0 && 'mixed')}
         onPress={() => toggle(group)}
         warning={

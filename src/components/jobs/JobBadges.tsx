@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { formatLicenceFit, subspecialtyLabels } from '@/helpers/format/labels';
-import type { LicenceFit } from '@/types/packets';
-import type { State } from '@/types/states';
+import { statesOf } from '@/helpers/rules/postings';
+import type { LicenceStanding } from '@/types/packets';
+import type { JobSummary } from '@/types/postings';
 import type { Subspecialty } from '@/types/vocabulary';
 import { Badge } from '../primitives/Badge';
 
@@ -35,8 +36,14 @@ export function SubspecialtyBadges({
   );
 }
 
-export function LicenceBadge({ fit, state }: { fit: LicenceFit; state: State }): ReactNode {
-  const label = formatLicenceFit({ licenceFit: fit, unlicensedStates: [state] }, [state]);
+interface LicenceProps {
+  standing: LicenceStanding;
+  job: Pick<JobSummary, 'state' | 'otherStates'>;
+}
+
+export function LicenceBadge({ standing, job }: LicenceProps): ReactNode {
+  const fit = standing.licenceFit;
+  const label = formatLicenceFit(standing, statesOf(job));
   return fit === 'licensed' ? (
     <Badge tone="accent" icon="check" label={label} />
   ) : (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { typeLabels, workModeLabels } from '@/helpers/format/labels';
 import { formatPattern, formatShortSpan } from '@/helpers/format/schedule';
+import { slotsOf } from '@/helpers/rules/cover';
 import { isOvernight } from '@/helpers/rules/dailyHours';
 import { estimateOf } from '@/helpers/rules/estimate';
 import { openSlotsOf, workOn } from '@/helpers/rules/openDays';
@@ -35,6 +36,8 @@ interface Props {
   corner?: ReactNode;
   /** For a preview whose dates are still to be chosen. */
   isUndated?: boolean;
+  /** The days are the reader's own, so all of them count, open or not. */
+  isOwn?: boolean;
 }
 
 export function JobCard({
@@ -45,8 +48,9 @@ export function JobCard({
   onPress,
   corner,
   isUndated,
+  isOwn,
 }: Props): ReactNode {
-  const open = openSlotsOf(job, today);
+  const open = isOwn ? slotsOf(job) : openSlotsOf(job, today);
   const work = workOn(job, open);
   const estimate = work && estimateOf(work);
   const pay = formatPayOf(work);

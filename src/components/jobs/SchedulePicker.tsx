@@ -1,7 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { rotationOf, type Rotation } from '@/helpers/calendar/rotation';
 import { formatCount } from '@/helpers/format/money';
 import { formatDates, weekdayNames } from '@/helpers/format/schedule';
-import { dateModeOf, dateModesOf, inMode, pickDay, type DateMode } from '@/helpers/rules/pickDates';
+import {
+  dateModeOf,
+  dateModesOf,
+  inMode,
+  inRotation,
+  pickDay,
+  type DateMode,
+} from '@/helpers/rules/pickDates';
 import { isWorkDay, workDays } from '@/helpers/rules/schedule';
 import { joinFacts } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
@@ -16,6 +24,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { minTarget, radius } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
+import { RotationFields } from './RotationFields';
 
 interface Props {
   value: Schedule | null;
@@ -29,11 +38,13 @@ interface Props {
 const modeLabels: Record<DateMode, string> = {
   range: 'Range',
   days: 'Single days',
+  rotation: 'Rotation',
   ongoing: 'Ongoing',
 };
 const prompts: Record<DateMode, string> = {
   range: 'Tap the first day, then the last.',
   days: 'Tap each day.',
+  rotation: 'Tap the first day on, then the last day of the job.',
   ongoing: 'Tap the first day.',
 };
 
@@ -76,7 +87,8 @@ function Weekdays({
 
 /** Says back the chosen dates, with how many days they come to. */
 export function ScheduleSummary({ value, today }: Pick<Props, 'value' | 'today'>): ReactNode {
-  const dayCount = value && !value.days ? workDays(value)?.length : undefined;
+  const dayCount =
+    value && (!value.days || rotationOf(value.days)) ? workDays(value)?.length : undefined;
   return (
     <Text role="status" aria-live="polite" isCentered weight={500} color={value ? 'text' : 'muted'}>
       {value
@@ -97,6 +109,20 @@ export function SchedulePicker({ value, onChange, type, today, follows }: Props)
     model && modes.includes(dateModeOf(model)) ? dateModeOf(model) : modes[0],
   );
   const [weekdays, setWeekdays] = useState(model?.weekdays ?? null);
+  const [rotation, setRotation] = useState<Rotation>({ on: 7, off: 7 });
+  // A rotation is kept as its single days, which no longer say where its range ends.
+  const [range, setRange] = useState<Schedule | null>(null);
+
+  function rotate(nextRange: Schedule | null, next: Rotation): void {
+    setRange(nextRange);
+    setRotation(next);
+    onChange(nextRange && inRotation(nextRange, next));
+  }
+
+  function pick(day: Day): void {
+    if (mode === 'rotation') rotate(pickDay(range, day, mode, null), rotation);
+    else onChange(pickDay(value, day, mode, weekdays));
+  }
 
   function changeWeekdays(chosen: number[]): void {
     const next = chosen.length > 0 ? chosen : null;
@@ -106,7 +132,10 @@ export function SchedulePicker({ value, onChange, type, today, follows }: Props)
 
   function changeMode(next: DateMode): void {
     setMode(next);
-    if (value && next !== mode) onChange(inMode(value, next, weekdays));
+    if (next === mode) return;
+    if (next === 'rotation')
+      rotate(value && { ...value, endOn: value.endOn ?? value.startOn }, rotation);
+    else if (value) onChange(inMode(value, next, weekdays));
   }
 
   function markOf(day: Day): DayMark {
@@ -127,6 +156,9 @@ export function SchedulePicker({ value, onChange, type, today, follows }: Props)
           onChange={(next) => changeMode(next as DateMode)}
         />
       )}
+      {mode === 'rotation' && (
+        <RotationFields value={rotation} onChange={(next) => rotate(range, next)} />
+      )}
       <Text variant="small" color="muted">
         {prompts[mode]}
       </Text>
@@ -134,9 +166,9 @@ export function SchedulePicker({ value, onChange, type, today, follows }: Props)
         openAt={value?.startOn ?? follows?.endOn ?? today}
         minDay={today}
         markOf={markOf}
-        onPick={(day) => onChange(pickDay(value, day, mode, weekdays))}
+        onPick={pick}
       />
-      {mode !== 'days' && type !== 'permanent' && (
+      {(mode === 'range' || mode === 'ongoing') && type !== 'permanent' && (
         <Weekdays chosen={weekdays ?? []} onChange={changeWeekdays} />
       )}
     </Stack>

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  detail?: string;
   /** `mixed` is for a row that stands for several things, of which some are ticked. */
   isChecked: boolean | 'mixed';
   onPress: () => void;
@@ -17,13 +18,13 @@ interface Props {
 }
 
 /** One of several things to tick, with what it is worth. */
-export function CheckRow({ label, isChecked, onPress, warning, amount }: Props): ReactNode {
+export function CheckRow({ label, detail, isChecked, onPress, warning, amount }: Props): ReactNode {
   const styles = useStyles();
   const icon = isChecked === 'mixed' ? 'minus-square' : isChecked ? 'check-square' : 'square';
   return (
     <Touchable
       role="checkbox"
-      aria-label={[label, warning, amount].filter(Boolean).join(', ')}
+      aria-label={[label, detail, warning, amount].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       onPress={onPress}
       style={[styles.row, isChecked !== false && styles.checked]}
@@ -32,6 +33,11 @@ export function CheckRow({ label, isChecked, onPress, warning, amount }: Props):
       <Row grows wraps spreads>
         <Row wraps style={styles.name}>
           <Text weight={600}>{label}</Text>
+          {detail && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
           {warning && <Badge tone="warning" label={warning} />}
         </Row>
         {amount && <Text weight={500}>{amount}</Text>}

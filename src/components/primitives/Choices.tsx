@@ -74,8 +74,8 @@ export function ChoiceField<Value extends string>({
 
 interface MultiProps<Value extends string> extends ControlProps<Value[]> {
   options: Options<Value>;
-  /** How many show before "More…". Chosen ones always do. */
-  shownAtFirst?: number;
+  /** Which, or how many, show before "More…". Chosen ones always do. */
+  shownAtFirst?: number | Value[];
   isDisabled?: boolean;
 }
 
@@ -89,8 +89,10 @@ export function MultiChoiceField<Value extends string>({
 }: MultiProps<Value>): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const all = entriesOf(options);
+  const isEarly = (option: Value, index: number): boolean =>
+    Array.isArray(shownAtFirst) ? shownAtFirst.includes(option) : index < shownAtFirst;
   const shown = all.filter(
-    ([option], index) => showsAll || index < shownAtFirst || value.includes(option),
+    ([option], index) => showsAll || isEarly(option, index) || value.includes(option),
   );
   return (
     <Field {...field}>

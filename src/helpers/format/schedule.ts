@@ -1,6 +1,7 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import { monthOf } from '../calendar/days';
+import { rotationOf } from '../calendar/rotation';
 import { formatDay, formatShortDay } from './dates';
 import { formatCount } from './money';
 
@@ -32,6 +33,8 @@ export function formatShortSpan({ startOn, endOn }: Schedule, today?: Day): stri
 
 /** Which days within the span are worked, or null when all are. */
 export function formatPattern({ weekdays, days }: Schedule): string | null {
+  const rotation = days && rotationOf(days);
+  if (rotation) return `${rotation.on} on, ${rotation.off} off`;
   if (days) return days.length > 1 ? formatCount(days.length, 'single day') : null;
   if (!weekdays || weekdays.length === 7) return null;
   if (weekdays.join('') === '12345') return 'Weekdays';
@@ -55,6 +58,7 @@ export function formatClockTime(time: string): string {
 
 /** The dates in full, naming each single day. */
 export function formatSchedule(schedule: Schedule, today?: Day): string {
-  if (schedule.days) return schedule.days.map((day) => formatDay(day, today)).join('; ');
+  if (schedule.days && !rotationOf(schedule.days))
+    return schedule.days.map((day) => formatDay(day, today)).join('; ');
   return formatDates(schedule, today);
 }

@@ -1,7 +1,10 @@
-import type { Application } from '@/types/applications';
+import type { Application, ApplicationDetail } from '@/types/applications';
+import type { Day } from '@/types/fields';
 import type { Offer } from '@/types/offers';
-import { countedBy } from './cover';
+import type { JobSummary } from '@/types/postings';
+import { countedBy, slotsOf } from './cover';
 import { applicationTransitions, type ApplicationAction } from './hiringStates';
+import { slotsChosen, slotsFreeFor, workOn } from './openDays';
 import { allows } from './transitions';
 
 /** Whether a screen offers the step. A filled job may still have an offer for days that it lacks. */
@@ -38,4 +41,24 @@ export function standingOffer({ status, offer }: Application): Offer | null {
     (offer?.status === 'sent' || offer?.status === 'accepted')
     ? offer
     : null;
+}
+
+/** Whether someone who is hired could take further days of the job. */
+export function hasMoreDays({ status, job, hires }: ApplicationDetail, today: Day): boolean {
+  return (
+    status === 'accepted' &&
+    countedBy(job) !== 'whole' &&
+    slotsFreeFor(job, hires, today).length > 0
+  );
+}
+
+/** The job cut down to the days applied for that it still has. */
+export function appliedWork({ job, ...applied }: Application): JobSummary {
+  const chosen = new Set(slotsChosen(applied));
+  return (
+    workOn(
+      job,
+      slotsOf(job).filter((slot) => chosen.has(slot)),
+    ) ?? job
+  );
 }

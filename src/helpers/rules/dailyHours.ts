@@ -9,7 +9,10 @@ export interface DailyHours {
 }
 
 /** The hours from the day's start to its end, when both are given. */
-export function timedHours({ dailyStartTime, dailyEndTime }: Partial<DailyHours>): number | null {
+export function timedHours({
+  dailyStartTime,
+  dailyEndTime,
+}: Partial<Omit<DailyHours, 'shiftHours'>>): number | null {
   return dailyStartTime && dailyEndTime ? hoursBetween(dailyStartTime, dailyEndTime) : null;
 }
 

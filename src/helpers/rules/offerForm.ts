@@ -6,11 +6,12 @@ import { schedule, type Schedule } from '@/types/schedule';
 import { formatAmount } from '../format/money';
 import { formatSchedule } from '../format/schedule';
 import { currentOffer } from './applications';
+import type { Dated, Slot } from './cover';
 import { estimateOf, type PricedWork } from './estimate';
 import { fieldErrorsOf, type Reading } from './formReading';
 import { offeredQuantity, offerErrors, offerFeeCents, scheduleFrom } from './offers';
 import { slotsWanted } from './openDays';
-import { scheduleOf } from './schedule';
+import { isWorkDay, scheduleOf, scheduleOn, workDays } from './schedule';
 import { offerProblem } from './slotProblems';
 import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
@@ -36,6 +37,21 @@ export function wantedSchedule(
   return wanted.length > 0
     ? scheduleFrom(job, wanted, job.startOn > today ? job.startOn : today)
     : null;
+}
+
+/** An offer's dates with other slots of the job ticked. Days that the job lacks stay. */
+export function withSlots(
+  job: Dated,
+  dates: Schedule | null,
+  slots: Slot[],
+  today: Day,
+): Schedule | null {
+  if (job.endOn !== null) {
+    const unposted = (dates && workDays(dates))?.filter((day) => !isWorkDay(job, day)) ?? [];
+    return scheduleOn([...slots, ...unposted].sort(), job);
+  }
+  const startOn = dates?.startOn ?? (job.startOn > today ? job.startOn : today);
+  return slots.length > 0 ? scheduleFrom(job, [...slots].sort(), startOn) : null;
 }
 
 /** The quantity to suggest on some dates, at the pace of the work that the form started from. */

@@ -1,14 +1,15 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
 import type { JobType } from '@/types/vocabulary';
+import { daysOfRotation, type Rotation } from '../calendar/rotation';
 import { workDays } from './schedule';
 
-export type DateMode = 'range' | 'days' | 'ongoing';
+export type DateMode = 'range' | 'days' | 'rotation' | 'ongoing';
 
 export const dateModesOf: Record<JobType, readonly [DateMode, ...DateMode[]]> = {
-  locum: ['range', 'days'],
-  partTime: ['ongoing', 'range', 'days'],
-  perRead: ['range', 'days', 'ongoing'],
+  locum: ['range', 'days', 'rotation'],
+  partTime: ['range', 'days', 'rotation', 'ongoing'],
+  perRead: ['range', 'days', 'rotation', 'ongoing'],
   permanent: ['ongoing'],
 };
 
@@ -25,7 +26,7 @@ export function pickDay(
   weekdays: number[] | null,
 ): Schedule | null {
   if (mode === 'ongoing') return { startOn: day, endOn: null, weekdays, days: null };
-  if (mode === 'range') {
+  if (mode !== 'days') {
     const other = current?.endOn === current?.startOn ? (current?.startOn ?? day) : day;
     return {
       startOn: day < other ? day : other,
@@ -43,6 +44,11 @@ export function pickDay(
 function onDays(days: Day[]): Schedule | null {
   const [startOn] = days;
   return startOn ? { startOn, endOn: days.at(-1) ?? startOn, weekdays: null, days } : null;
+}
+
+/** The days of a range that a rotation works, beginning with its first. */
+export function inRotation({ startOn, endOn }: Schedule, rotation: Rotation): Schedule | null {
+  return onDays(daysOfRotation(rotation, startOn, endOn ?? startOn));
 }
 
 const maxDaysCarried = 100;

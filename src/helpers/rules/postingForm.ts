@@ -105,7 +105,7 @@ function termsAsTyped(form: PostingForm): Partial<PostingTerms> {
     rateCents: readTypedRate(form.rate, form.rateUnit).cents,
     shiftHours: form.rateUnit === 'shift' ? readTypedNumber(form.shiftHours) : null,
     siteName: form.siteName.trim() || null,
-    otherStates: isRemote ? form.otherStates : [],
+    otherStates: isRemote ? form.otherStates.filter((state) => state !== form.state) : [],
     city: (!isRemote && form.city.trim()) || null,
     attachmentRef: form.attachment?.fileRef ?? null,
     attachmentUrl: form.attachmentUrl.trim() || null,

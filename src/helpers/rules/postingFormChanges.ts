@@ -1,10 +1,14 @@
+import type { Site } from '@/types/postingDrafts';
 import { postingForm, type PostingField, type PostingForm } from '@/types/postingDrafts';
 import type { Schedule } from '@/types/schedule';
 import type { JobType, RateUnit } from '@/types/vocabulary';
 import { formatAmount } from '../format/money';
+import { quantityOn } from './estimate';
 import { parseRate } from './parseRate';
 import { dateModeOf, dateModesOf } from './pickDates';
+import { withEndTime, withShiftLength } from './postingFormTimes';
 import { unitsOf } from './rates';
+import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
 
 /** The unit that the text names, if it names one. */
@@ -17,7 +21,7 @@ export function typedUnit(rate: string): RateUnit | undefined {
 function inUnit(form: PostingForm, rateUnit: RateUnit): PostingForm {
   if (rateUnit === form.rateUnit) return form;
   const shiftHours = form.shiftHours || (rateUnit === 'shift' ? '8 hours' : '');
-  return { ...form, rateUnit, shiftHours, expectedQuantity: '' };
+  return withEndTime({ ...form, rateUnit, shiftHours, expectedQuantity: '' }, form.dailyEndTime);
 }
 
 /** "$3,200/day" also picks the shift, where the type of job has that unit. */
@@ -59,6 +63,30 @@ export function withType(form: PostingForm, type: JobType, earlier?: PostingForm
   return { ...inUnit(retyped, rateUnit), rate, expectedQuantity };
 }
 
+/** An earlier site brings its place, PACS and credentialing time. */
+export function withSite(form: PostingForm, site: Site): PostingForm {
+  return {
+    ...form,
+    ...site,
+    city: site.city ?? '',
+    pacs: site.pacs ?? '',
+    credentialingWeeks: String(site.credentialingWeeks ?? ''),
+  };
+}
+
+/** The expected quantity, as typed, at the same pace on other dates. */
+export function quantityFollowing(typedFor: PostingForm, dates: Schedule | null): string {
+  const expectedQuantity = readTypedNumber(typedFor.expectedQuantity);
+  if (!expectedQuantity || !typedFor.schedule || !dates) return typedFor.expectedQuantity;
+  const work = {
+    ...typedFor.schedule,
+    rateCents: 0,
+    rateUnit: typedFor.rateUnit,
+    expectedQuantity,
+  };
+  return String(quantityOn(dates, work) ?? '');
+}
+
 /** The server trims text and reorders an object's keys, and neither is a change. */
 function comparable(value: PostingForm[PostingField]): string {
   if (typeof value === 'string') return JSON.stringify(value.trim());
@@ -85,17 +113,19 @@ export function mergeForms(base: PostingForm, mine: PostingForm, theirs: Posting
 
 /** Takes back the changes to whatever an application locks, and keeps the others. */
 export function withLockedTermsOf(posted: PostingForm, form: PostingForm): PostingForm {
-  const { type, rate, rateUnit, shiftHours, state } = posted;
+  const { type, rate, rateUnit, shiftHours, state, otherStates } = posted;
+  const { workMode } = otherStates.length > 0 ? posted : form;
   const { modalities } = type === 'perRead' ? posted : form;
   const { schedule } = type === form.type ? form : posted;
   const { expectedQuantity } = rateUnit === form.rateUnit ? form : posted;
   return {
-    ...form,
+    ...withShiftLength(form, shiftHours),
     type,
     rate,
     rateUnit,
-    shiftHours,
     state,
+    otherStates,
+    workMode,
     modalities,
     schedule,
     expectedQuantity,

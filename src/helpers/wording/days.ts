@@ -1,6 +1,7 @@
 import type { Day } from '@/types/fields';
 import type { TimeZone } from '@/types/vocabulary';
 import { plusDays } from '../calendar/days';
+import { formatDay } from '../format/dates';
 import { formatList, timeZoneLabels } from '../format/labels';
 import { formatCount } from '../format/money';
 import { formatClockTime, formatShortSpan, weekdayNames } from '../format/schedule';
@@ -39,4 +40,9 @@ export function formatSlots(job: Dated, slots: Slot[], today?: Day): string {
   return job.endOn === null
     ? formatList(slots.map((slot) => `${weekdayNames[Number(slot)]}s`))
     : formatDayRuns(slots, today);
+}
+
+/** One slot as a choice or a heading: "Mon Apr 5", or "Mondays". */
+export function formatSlot(job: Dated, slot: Slot, today?: Day): string {
+  return job.endOn === null ? formatSlots(job, [slot]) : formatDay(slot, today);
 }

@@ -1,5 +1,6 @@
 import type { Application } from '@/types/applications';
 import { states } from '@/types/states';
+import { formatList } from '../format/labels';
 import { formatRate } from '../format/money';
 import { isUnusualRate } from '../rules/rates';
 
@@ -16,7 +17,10 @@ export function questionsBeforeOffer(
 ): Question[] {
   const offered = formatRate(rateCents, job.rateUnit);
   const posted = formatRate(job.rateCents, job.rateUnit);
-  const state = states[job.state].name;
+  const state = formatList(
+    radiologist.unlicensedStates.map((code) => states[code].name),
+    'or',
+  );
   const questions = [
     radiologist.licenceFit !== 'licensed' && {
       title: `Offer without a current ${state} licence?`,

@@ -1,5 +1,6 @@
 import type { Day } from '@/types/fields';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
+import type { Posting } from '@/types/postings';
 import {
   formatList,
   modalityLabels,
@@ -10,9 +11,11 @@ import {
 import { formatCount, formatRate } from '../format/money';
 import { titleOf } from '../format/postingTitle';
 import { formatClockTime, formatSchedule } from '../format/schedule';
+import { countedBy } from '../rules/cover';
 import { changedFields } from '../rules/postingFormChanges';
 import { readTypedNumber } from '../rules/typedNumber';
 import { readTypedRate } from '../rules/typedRate';
+import { formatDailyHours } from './days';
 import { formatWhere, joinFacts } from './job';
 import {
   callLabels,
@@ -130,7 +133,7 @@ function facilityPhrases(form: PostingForm): (string | null | false)[] {
 
 /** The answers that a new form takes from the last posting, as they now stand. */
 export function summariseCarried(form: PostingForm): string {
-  return joinFacts(formatWhere(form), ...facilityPhrases(form));
+  return joinFacts(form.siteName.trim(), formatWhere(form), ...facilityPhrases(form));
 }
 
 export function summariseDetails(form: PostingForm): string {
@@ -147,9 +150,23 @@ export function summariseDetails(form: PostingForm): string {
     !isPermanent && !!quantity && formatCount(quantity, form.rateUnit),
     openings > 1 && formatCount(openings, 'opening'),
     form.studiesPerDay && `About ${form.studiesPerDay} studies`,
-    form.dailyStartTime && `From ${formatClockTime(form.dailyStartTime)}`,
+    form.allDaysRequired && 'One radiologist for all days',
+    form.dailyEndTime
+      ? formatDailyHours({ ...form, shiftHours: null })
+      : form.dailyStartTime && `From ${formatClockTime(form.dailyStartTime)}`,
     form.callDuty && callLabels[form.callDuty],
     form.readKind && readKindLabels[form.readKind],
+    form.siteName.trim(),
     ...facilityPhrases(form),
   );
+}
+
+/** For an edit or a repost, whose openings include the places that are taken. */
+export function formatHiresKept(posting: Posting, form: PostingForm): string | null {
+  const taken = posting.openingsTaken;
+  if (taken === 0) return null;
+  const openings = formatCount(readTypedNumber(form.openings) || 1, 'opening');
+  return countedBy(posting) === 'whole'
+    ? `${openings} in all, ${taken} taken. Those hired keep their places.`
+    : `${openings} a day in all, and ${formatCount(taken, 'hire')} so far. Those hired keep their days.`;
 }

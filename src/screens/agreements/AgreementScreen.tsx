@@ -17,6 +17,7 @@ import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import { PdfRow } from '../files/PdfRow';
 import { CloseAgreement } from './CloseAgreement';
+import { LeftPlace } from './LeftPlace';
 import { SignSheet } from './SignSheet';
 
 function closingNote(agreement: Agreement, today: Day): string | null {
@@ -99,6 +100,9 @@ export default function AgreementScreen({ route }: ScreenProps<'Agreement'>): Re
       }
     >
       <Notice tone="warning" message={closingNote(agreement, agreement.today)} />
+      {side === 'facility' && agreement.status === 'ended' && agreement.type !== 'permanent' && (
+        <LeftPlace agreement={agreement} />
+      )}
       <Card>
         <AgreementHeading agreement={agreement} reader={side} today={agreement.today} />
       </Card>

@@ -14,7 +14,7 @@ const wording = {
 };
 type Action = keyof typeof wording;
 
-function consequenceOf(action: Action, { type }: Agreement, side: Side): string {
+function consequenceOf(action: Action, { type, endOn }: Agreement, side: Side): string {
   if (type === 'permanent' && side === 'facility') {
     return action === 'cancel'
       ? 'The opening returns. The placement invoice stands until the operator, who sees your reason, has reviewed whether a hire took place.'
@@ -23,11 +23,11 @@ function consequenceOf(action: Action, { type }: Agreement, side: Side): string 
   if (action === 'cancel') {
     const readers =
       type === 'permanent' ? 'The facility and the operator see' : 'The other side sees';
-    return `It costs nothing, and the opening returns to the posting. ${readers} your reason.`;
+    return `It costs nothing, and ${endOn === null ? 'the opening returns' : 'its days return'} to the posting. ${readers} your reason.`;
   }
   return type === 'permanent'
     ? 'It costs nothing, and it ends today.'
-    : 'It costs nothing, and it ends today. Work up to today can still be logged, and is confirmed, billed and paid as usual.';
+    : `It costs nothing, and it ends today. Work up to today can still be logged, and is confirmed, billed and paid as usual.${endOn === null ? '' : ' Later days return to the posting.'}`;
 }
 
 /** Offers to cancel until both have signed, and to end afterwards. */

@@ -26,7 +26,7 @@ export function StandingBadges({
         <Badge icon="send" label={applicationLabels[job.applicationStatus ?? 'applied']} />
       )}
       <SubspecialtyBadges all={job.subspecialties} matching={matching} othersShown={othersShown} />
-      <LicenceBadge fit={job.licenceFit} state={job.state} />
+      <LicenceBadge standing={job} job={job} />
       <ClashBadge job={job} />
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ApplicantSummary } from '@/components/hiring/Applicant';
+import { OfferDifferences } from '@/components/hiring/OfferDifferences';
 import { OfferHistory } from '@/components/hiring/OfferHistory';
 import { OfferTerms } from '@/components/hiring/OfferTerms';
-import { RateDifference } from '@/components/hiring/RateDifference';
 import { CostPanel } from '@/components/jobs/CostPanel';
 import { Rate } from '@/components/jobs/Rate';
 import { Button } from '@/components/primitives/Button';
@@ -13,8 +13,15 @@ import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
 import { Row } from '@/components/primitives/Stack';
 import { formatMoney } from '@/helpers/format/money';
-import { can, liveOffer, standingOffer, whyNoOffer } from '@/helpers/rules/applications';
+import {
+  can,
+  hasMoreDays,
+  liveOffer,
+  standingOffer,
+  whyNoOffer,
+} from '@/helpers/rules/applications';
 import { offerFeeCents } from '@/helpers/rules/offers';
+import { slotsWanted, workOn } from '@/helpers/rules/openDays';
 import { useToday } from '@/hooks/account';
 import { useApplication, useRejectApplicant, useWithdrawOffer } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -32,7 +39,7 @@ function Decisions({ application }: { application: ApplicationDetail }): ReactNo
   async function reject(): Promise<void> {
     const question = {
       title: 'Decline this applicant?',
-      message: `We tell ${radiologist.fullName}. You can no longer see their packet or offer them this job.`,
+      message: `We tell ${radiologist.fullName}. ${application.isHired ? 'The days that you have already agreed stand.' : 'You can no longer see their packet or offer them this job.'}`,
       confirmLabel: 'Decline applicant',
       isDestructive: true,
     };
@@ -81,6 +88,7 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
   const { job, offers, hasFreeReplacement } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
   const isUndecided = can('reject', application);
+  const wanted = workOn(job, slotsWanted(job, application, application.hires, today));
   const unsignedId = agreementToSign(application, 'facility');
 
   return (
@@ -95,8 +103,8 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
           isUndecided && (
             <Section title="At the posted rate">
               <CostPanel
-                {...job}
-                schedule={job}
+                {...(wanted ?? job)}
+                schedule={wanted}
                 feeCents={offerFeeCents(job.rateCents, hasFreeReplacement)}
               />
             </Section>
@@ -106,13 +114,21 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
       footer={
         isUndecided ? (
           <Decisions application={application} />
+        ) : unsignedId ? (
+          <SignButton agreementId={unsignedId} />
         ) : (
-          unsignedId && <SignButton agreementId={unsignedId} />
+          hasMoreDays(application, today) && (
+            <Button
+              kind="secondary"
+              label="Offer more days"
+              onPress={() => go.to('SendOffer', { id: application.id })}
+            />
+          )
         )
       }
     >
       <Card testID="applicant">
-        <ApplicantSummary application={application} caption={job.title} />
+        <ApplicantSummary application={application} caption={job.title} today={today} />
       </Card>
       <Notice tone="warning" message={isUndecided && whyNoOffer(application)} />
       <Notice
@@ -128,7 +144,7 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
         <Section title="Your offer">
           <Card testID="offer">
             <Rate rateCents={offer.rateCents} rateUnit={offer.rateUnit} />
-            <RateDifference offer={offer} job={job} />
+            <OfferDifferences offer={offer} job={job} today={today} />
             <OfferTerms offer={offer} today={today} />
           </Card>
         </Section>

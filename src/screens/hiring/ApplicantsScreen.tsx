@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ApplicantSummary } from '@/components/hiring/Applicant';
+import { DayFilter } from '@/components/hiring/DayFilter';
 import { NothingWaits, TurnFilter, type Turn } from '@/components/hiring/TurnFilter';
 import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
@@ -15,8 +16,9 @@ import { can, whyNoOffer } from '@/helpers/rules/applications';
 import { useFacility, useToday } from '@/hooks/account';
 import { useApplicants } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import { useNewApplicants } from '@/hooks/postings';
+import { useNewApplicants, usePosting } from '@/hooks/postings';
 import type { Application } from '@/types/applications';
+import type { Day } from '@/types/fields';
 import { PostingHeader } from '../postings/PostingHeader';
 import { linksOf } from './applicationLinks';
 
@@ -29,11 +31,18 @@ function ApplicantRow({
 }): ReactNode {
   const go = useGo();
   const appliedOn = dayAt(application.createdAt, useFacility().timeZone);
-  const caption = `Applied ${formatDaysAgo(appliedOn, useToday())}`;
+  const today = useToday();
+  const caption = `Applied ${formatDaysAgo(appliedOn, today)}`;
   return (
     <Card testID="applicant">
       <Touchable onPress={() => go.to('Application', { id: application.id })}>
-        <ApplicantSummary application={application} caption={caption} noteLines={3} isNew={isNew} />
+        <ApplicantSummary
+          application={application}
+          caption={caption}
+          today={today}
+          noteLines={3}
+          isNew={isNew}
+        />
       </Touchable>
       <Stack gap="xs" style={styles.foot}>
         <Divider />
@@ -51,7 +60,7 @@ function ApplicantRow({
             <Button
               kind="link"
               icon="send"
-              label="Make offer"
+              label={application.status === 'accepted' ? 'Offer more days' : 'Make offer'}
               onPress={() => go.to('SendOffer', { id: application.id })}
             />
           )}
@@ -65,7 +74,10 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
   const go = useGo();
   const { id } = route.params;
   const [turn, setTurn] = useState<Turn>();
-  const list = useApplicants({ params: { id }, query: { turn } });
+  const [day, setDay] = useState<Day>();
+  const today = useToday();
+  const list = useApplicants({ params: { id }, query: { turn, day } });
+  const job = usePosting({ params: { id } }).data;
   const newIds = useNewApplicants(id, list.data);
   const isWorthFiltering = turn !== undefined || (list.data?.length ?? 0) > 3;
   return (
@@ -75,6 +87,9 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
       lead={
         <>
           <PostingHeader postingId={id} />
+          {job && (day || (list.data?.length ?? 0) > 1) && (
+            <DayFilter job={job} day={day} onChange={setDay} today={today} />
+          )}
           {isWorthFiltering && <TurnFilter turn={turn} onChange={setTurn} />}
         </>
       }
@@ -85,7 +100,7 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
         ) : (
           <EmptyState
             icon="users"
-            title="No applicants yet"
+            title={day ? 'No applicants for that day' : 'No applicants yet'}
             message="We will tell you as soon as a verified radiologist applies."
           />
         )

@@ -2,23 +2,37 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
+import { formatDates } from '@/helpers/format/schedule';
 import { isTurnOf, standingOf } from '@/helpers/wording/standing';
+import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
-import type { Application } from '@/types/applications';
+import type { Application, ApplicationDetail } from '@/types/applications';
 import type { Side } from '@/types/vocabulary';
+import type { ApplicationLink } from './applicationLinks';
 import { linksOf } from './applicationLinks';
 
 interface Props {
-  application: Application;
+  application: ApplicationDetail;
   reader: Side;
 }
 
 export function LinksCard({ application, reader }: Props): ReactNode {
   const go = useGo();
+  const today = useToday();
+  const { hires } = application;
+  const links = linksOf(application, reader).flatMap((link): ApplicationLink[] =>
+    link.to[0] === 'Agreement' && hires.length > 1
+      ? hires.map((hire) => ({
+          ...link,
+          label: `Agreement for ${formatDates(hire, today)}`,
+          to: ['Agreement', { id: hire.id }],
+        }))
+      : [link],
+  );
   return (
     <Card gap="xs">
-      {linksOf(application, reader).map(({ icon, label, to }) => (
-        <ListRow key={label} icon={icon} title={label} onPress={() => go.to(...to)} />
+      {links.map(({ icon, label, to }) => (
+        <ListRow key={JSON.stringify(to)} icon={icon} title={label} onPress={() => go.to(...to)} />
       ))}
     </Card>
   );

@@ -7,22 +7,24 @@ import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
 import { formatRate } from '@/helpers/format/money';
-import { standingOffer } from '@/helpers/rules/applications';
+import { appliedWork, standingOffer } from '@/helpers/rules/applications';
 import { scheduleOf } from '@/helpers/rules/schedule';
 import { useToday } from '@/hooks/account';
 import { useOwnApplications } from '@/hooks/hiring';
 import { useGo } from '@/hooks/navigation';
 import type { Application } from '@/types/applications';
+import { Invitations } from './Invitation';
 
-/** Once there is an offer, its rate and dates are the ones that count. */
+/** The card is of the days applied for, and once there is an offer, of its rate and days. */
 function ApplicationCard({ application }: { application: Application }): ReactNode {
   const go = useGo();
   const { id, job } = application;
-  const work = standingOffer(application) ?? job;
+  const work = standingOffer(application) ?? appliedWork(application);
   const { rateCents, expectedQuantity } = work;
   return (
     <JobCard
       job={{ ...job, ...scheduleOf(work), rateCents, expectedQuantity }}
+      isOwn
       today={useToday()}
       badges={
         <>
@@ -46,6 +48,7 @@ export default function ApplicationsScreen(): ReactNode {
     <ListScreen
       title="My applications"
       toolbar={!hasNone && <TurnFilter turn={turn} onChange={setTurn} />}
+      lead={<Invitations />}
       list={list}
       empty={
         turn ? (

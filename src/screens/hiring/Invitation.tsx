@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
 import { Section } from '@/components/primitives/Section';
+import { formatRate } from '@/helpers/format/money';
+import { formatShortSpan } from '@/helpers/format/schedule';
+import { joinFacts } from '@/helpers/wording/job';
 import { useToday } from '@/hooks/account';
+import { useInvitedJobs } from '@/hooks/cover';
 import { useGo } from '@/hooks/navigation';
 import type { JobSummary } from '@/types/postings';
 
@@ -19,4 +26,38 @@ export function InvitedJob({ job }: { job: JobSummary }): ReactNode {
 export function InvitationButton({ job }: { job: JobSummary }): ReactNode {
   const go = useGo();
   return <Button label="See the new posting" onPress={() => go.to('Job', { id: job.id })} />;
+}
+
+const invitationsAtFirst = 3;
+
+/** Above a radiologist's applications. Each goes once they apply, or when its job does. */
+export function Invitations(): ReactNode {
+  const go = useGo();
+  const today = useToday();
+  const [showsAll, setShowsAll] = useState(false);
+  const jobs = useInvitedJobs({}).data?.items ?? [];
+  if (jobs.length === 0) return null;
+  const listed = showsAll ? jobs : jobs.slice(0, invitationsAtFirst);
+  return (
+    <Section title="You are invited to apply">
+      <Card gap="sm" isTinted testID="invitations">
+        {listed.map((job) => (
+          <ListRow
+            key={job.id}
+            icon="mail"
+            title={job.title}
+            detail={joinFacts(
+              formatRate(job.rateCents, job.rateUnit),
+              job.facilityName,
+              formatShortSpan(job, today),
+            )}
+            onPress={() => go.to('Job', { id: job.id })}
+          />
+        ))}
+        {listed.length < jobs.length && (
+          <Button kind="link" label={`Show all ${jobs.length}`} onPress={() => setShowsAll(true)} />
+        )}
+      </Card>
+    </Section>
+  );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { OfferDifferences } from '@/components/hiring/OfferDifferences';
 import { OfferHistory } from '@/components/hiring/OfferHistory';
 import { OfferTerms } from '@/components/hiring/OfferTerms';
-import { RateDifference } from '@/components/hiring/RateDifference';
 import { StandingBadge } from '@/components/hiring/StandingBadge';
 import { LicenceBadge } from '@/components/jobs/JobBadges';
 import { JobCard } from '@/components/jobs/JobCard';
 import { PayCard } from '@/components/jobs/PayCard';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { Fact } from '@/components/primitives/Fact';
+import { Fact, FactLine } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
@@ -16,7 +16,8 @@ import { Section } from '@/components/primitives/Section';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatOverlap, formatPaymentOrder } from '@/helpers/format/offer';
-import { can, liveOffer, standingOffer } from '@/helpers/rules/applications';
+import { can, hasMoreDays, liveOffer, standingOffer } from '@/helpers/rules/applications';
+import { formatAppliedDays } from '@/helpers/wording/offerDays';
 import { formatWithoutOffer } from '@/helpers/wording/standing';
 import { useToday } from '@/hooks/account';
 import { useApplication, useWithdrawApplication } from '@/hooks/hiring';
@@ -47,7 +48,7 @@ function ReceivedOffer({ application, offer }: Props & { offer: SentOffer }): Re
         <StandingBadge application={application} reader="radiologist" />
       </Row>
       <PayCard work={offer} />
-      <RateDifference offer={offer} job={job} />
+      <OfferDifferences offer={offer} job={job} today={today} />
       <Notice
         tone="danger"
         message={isBlocked && 'Your packet is no longer verified. Finish verification to accept.'}
@@ -71,7 +72,7 @@ function WithdrawButton({ application }: Props): ReactNode {
   async function withdraw(): Promise<void> {
     const question = {
       title: 'Withdraw your application?',
-      message: `${liveOffer(application) ? 'This also declines the offer. ' : ''}The facility can no longer see your packet. You can apply again while the job is open.`,
+      message: `${liveOffer(application) ? 'This also declines the offer. ' : ''}${application.isHired ? 'The days that you have already agreed stand.' : 'The facility can no longer see your packet.'} You can apply again while the job is open.`,
       confirmLabel: 'Withdraw',
       isDestructive: true,
     };
@@ -102,12 +103,19 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   const { job, offers, note, radiologist, isJobTakenDown, invitedTo } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
   const unsignedId = agreementToSign(application, 'radiologist');
+  const appliedDays = formatAppliedDays(application, today);
   const openJob = (): void => go.to('Job', { id: job.id });
 
   function mainAction(current: ApplicationDetail): ReactNode {
     if (offer?.status === 'sent') return <OfferAnswers application={current} offer={offer} />;
     if (unsignedId) return <SignButton agreementId={unsignedId} />;
     if (invitedTo) return <InvitationButton job={invitedTo} />;
+    if (current.status === 'accepted')
+      return (
+        hasMoreDays(current, today) && (
+          <Button kind="secondary" label="Apply for more days" onPress={openJob} />
+        )
+      );
     return can('applyAgain', current) && <Button label="Apply again" onPress={openJob} />;
   }
 
@@ -115,7 +123,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
     <JobCard
       job={job}
       today={today}
-      badges={<LicenceBadge fit={radiologist.licenceFit} state={job.state} />}
+      badges={<LicenceBadge standing={radiologist} job={job} />}
       onPress={isJobTakenDown ? undefined : openJob}
     />
   );
@@ -151,6 +159,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
               <StandingBadge application={application} reader="radiologist" />
             </Row>
             <Text>{formatWithoutOffer(application)}</Text>
+            {appliedDays && <FactLine icon="calendar" text={appliedDays} />}
           </Card>
           {invitedTo && <InvitedJob job={invitedTo} />}
           {invitedTo ? (

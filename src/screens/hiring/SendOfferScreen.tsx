@@ -3,12 +3,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { ApplicantHeading } from '@/components/hiring/Applicant';
 import { OfferDeadline, OfferFields } from '@/components/hiring/OfferFields';
 import { TypedCost, TypedFeeLine } from '@/components/hiring/OfferPrice';
+import { LicenceBadge } from '@/components/jobs/JobBadges';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
+import { Row } from '@/components/primitives/Stack';
+import { Text } from '@/components/primitives/Text';
 import { liveOffer, whyNoOffer } from '@/helpers/rules/applications';
 import { workFieldNames } from '@/helpers/rules/formReading';
 import {
@@ -21,6 +25,7 @@ import {
 import { hiringChanges } from '@/helpers/wording/jobChanges';
 import { questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
 import { useToday } from '@/hooks/account';
+import { useCover } from '@/hooks/cover';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useApplication, useReviseOffer, useSendOffer } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -37,6 +42,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
   const { confirm, toast } = useFeedback();
   const sendOffer = useSendOffer();
   const reviseOffer = useReviseOffer();
+  const cover = useCover({ params: { id: job.id } }).data;
   const form = useForm({
     defaultValues: offerFormFor(application, today),
     resolver: readingResolver(
@@ -104,7 +110,15 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
         )
       }
     >
-      <ApplicantHeading application={application} caption={job.title} />
+      <Card gap="sm" isTinted>
+        <ApplicantHeading application={application} caption={job.title} />
+        {application.radiologist.licenceFit !== 'licensed' && (
+          <Row wraps>
+            <LicenceBadge standing={application.radiologist} job={job} />
+          </Row>
+        )}
+        {application.note !== '' && <Text>“{application.note}”</Text>}
+      </Card>
       <Notice
         tone="warning"
         message={
@@ -112,7 +126,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
           'The posting has moved since you began. This offer now starts from its new dates.'
         }
       />
-      <OfferFields form={form} application={application} today={today} />
+      <OfferFields form={form} application={application} cover={cover} today={today} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {
 import { changedFields, withLockedTermsOf } from '@/helpers/rules/postingFormChanges';
 import { lockReason } from '@/helpers/rules/postings';
 import { isEditable } from '@/helpers/rules/postingStates';
+import { formatHiresKept } from '@/helpers/wording/postingFields';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -76,10 +77,9 @@ function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
       confirmLabel: 'Close and repost',
     };
     if (!(await confirm(question))) return;
-    const openings = Math.max(1, terms.openings - posting.openingsTaken);
     const { error } = await repostPosting({
       params,
-      body: { ...terms, openings, revision },
+      body: { ...terms, revision },
       shown: posting,
     });
     if (error) return showFailure(form, error, postingFieldNames);
@@ -175,6 +175,7 @@ function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
           <Notice tone="warning" icon="lock" message={isLocked && !clashesWithLock && lockReason}>
             <Button kind="link" label="Close and repost" onPress={startRepost} />
           </Notice>
+          <Notice icon="users" message={formatHiresKept(posting, values)} />
           <Notice
             icon="unlock"
             message={isRepost && 'Change anything. This posting stays as it is until you repost.'}

@@ -1,45 +1,39 @@
 import { useState, type ReactNode } from 'react';
+import { CoverCard } from '@/components/jobs/CoverCard';
 import { JobCard } from '@/components/jobs/JobCard';
 import { ActionTiles, type Action } from '@/components/primitives/ActionTiles';
 import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
+import { Section } from '@/components/primitives/Section';
 import { Stack } from '@/components/primitives/Stack';
-import { formatOffersWithdrawn } from '@/helpers/format/offer';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
+import { useCover } from '@/hooks/cover';
 import { useGo } from '@/hooks/navigation';
 import { useStoredEdit } from '@/hooks/postingEdits';
-import { useClosePosting, useDeletePosting, usePosting } from '@/hooks/postings';
+import { useDeletePosting, usePosting } from '@/hooks/postings';
 import { useSheet } from '@/hooks/sheet';
 import type { PostingDetail } from '@/types/postings';
 import { deleteDraftQuestion } from './DraftList';
 import { DuplicateSheet } from './DuplicateSheet';
+import { InviteSheet } from './InviteSheet';
 import { ShareSheet } from './ShareSheet';
 import { StatusBadge } from './StatusBadge';
+import { useAskToClose } from './useAskToClose';
 
 function Actions({ posting }: { posting: PostingDetail }): ReactNode {
   const go = useGo();
   const { confirm, report } = useFeedback();
-  const closePosting = useClosePosting();
+  const close = useAskToClose(posting);
   const deletePosting = useDeletePosting();
   const duplicating = useSheet<true>();
   const [isSharing, setIsSharing] = useState(false);
+  const [isInviting, setIsInviting] = useState(false);
   const { id, status } = posting;
   const params = { id };
   const isOpen = status === 'open';
-
-  async function close(): Promise<void> {
-    const question = {
-      title: 'Close this posting?',
-      message: `It leaves the feed. ${formatOffersWithdrawn(posting.liveOfferCount)}`,
-      confirmLabel: 'Close posting',
-      isDestructive: true,
-    };
-    if (await confirm(question))
-      report(await closePosting({ params, shown: posting }), 'Posting closed');
-  }
 
   async function remove(): Promise<void> {
     if (
@@ -52,7 +46,7 @@ function Actions({ posting }: { posting: PostingDetail }): ReactNode {
   const actions: (Action | false)[] = [
     isEditable(status) && {
       icon: 'edit-2',
-      label: isOpen ? 'Edit' : 'Edit and publish',
+      label: status === 'draft' ? 'Edit and publish' : 'Edit',
       onPress: () => go.to('EditPosting', params),
     },
     status !== 'draft' && {
@@ -60,6 +54,7 @@ function Actions({ posting }: { posting: PostingDetail }): ReactNode {
       label: 'Duplicate',
       onPress: () => duplicating.open(true),
     },
+    isOpen && { icon: 'user-plus', label: 'Invite', onPress: () => setIsInviting(true) },
     isOpen && { icon: 'share', label: 'Share', onPress: () => setIsSharing(true) },
     isOpen &&
       posting.isLocked && {
@@ -68,7 +63,12 @@ function Actions({ posting }: { posting: PostingDetail }): ReactNode {
         spokenLabel: 'Close and repost',
         onPress: () => go.to('EditPosting', { id, repost: 'yes' }),
       },
-    isOpen && { icon: 'x-circle', label: 'Close', onPress: close, needsConnection: true },
+    (isOpen || status === 'filled') && {
+      icon: 'x-circle',
+      label: 'Close',
+      onPress: close,
+      needsConnection: true,
+    },
     posting.publishedAt === null && {
       icon: 'trash-2',
       label: 'Delete',
@@ -80,6 +80,7 @@ function Actions({ posting }: { posting: PostingDetail }): ReactNode {
     <>
       <ActionTiles actions={actions.filter((action) => action !== false)} />
       {duplicating.subject && <DuplicateSheet posting={posting} sheet={duplicating} />}
+      {isInviting && <InviteSheet postingId={id} onClose={() => setIsInviting(false)} />}
       {isSharing && <ShareSheet posting={posting} onClose={() => setIsSharing(false)} />}
     </>
   );
@@ -92,9 +93,10 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   const unsaved = useStoredEdit(postingId);
   const facility = useFacility();
   const posting = usePosting({ params: { id: postingId } }).data;
+  const cover = useCover({ params: { id: postingId } }).data;
   if (posting?.facilityId !== facility.id) return null;
 
-  const { status, openings, openingsTaken, isPublic, takenDownReason } = posting;
+  const { status, isPublic, takenDownReason } = posting;
   return (
     <Stack gap="sm">
       <JobCard
@@ -103,7 +105,6 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
         badges={
           <>
             <StatusBadge status={status} />
-            {openings > 1 && <Badge icon="users" label={`${openingsTaken} of ${openings} hired`} />}
             {isPublic && status === 'open' && <Badge icon="globe" label="Public page" />}
           </>
         }
@@ -131,6 +132,11 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
           tone="warning"
           message={`An operator took this posting down. The reason: ${takenDownReason}`}
         />
+      )}
+      {cover && cover.hires.length + cover.liveOffers.length > 0 && (
+        <Section title="Coverage">
+          <CoverCard job={posting} cover={cover} today={today} />
+        </Section>
       )}
     </Stack>
   );

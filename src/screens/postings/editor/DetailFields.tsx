@@ -8,14 +8,16 @@ import type { ControlProps } from '@/components/primitives/Field';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { TextField, type TextFieldProps } from '@/components/primitives/TextField';
+import { Toggle } from '@/components/primitives/Toggle';
 import { space } from '@/components/theme/tokens';
+import { countedBy } from '@/helpers/rules/cover';
 import { callLabels, travelLabels } from '@/helpers/wording/jobFacts';
 import { documentKinds } from '@/types/files';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
 import { FileField } from '../../files/FileField';
 import { usePostingForm } from './formAccess';
 import { largeAmountInput } from './RateField';
-import { StartTimeFields } from './StartTimeFields';
+import { TimeFields } from './TimeFields';
 
 type TypedField = {
   [Name in PostingField]: string extends PostingForm[Name] ? Name : never;
@@ -76,11 +78,12 @@ function Group({
 /** All that is optional. None of it alters the rate or the fee's base. */
 export function DetailFields(): ReactNode {
   const { control } = usePostingForm();
-  const [rateUnit, schedule, workMode] = useWatch({
+  const [type, rateUnit, schedule, workMode] = useWatch({
     control,
-    name: ['rateUnit', 'schedule', 'workMode'],
+    name: ['type', 'rateUnit', 'schedule', 'workMode'],
   });
   const isSalaried = rateUnit === 'salary';
+  const isByDay = schedule ? countedBy({ ...schedule, type }) !== 'whole' : !isSalaried;
   return (
     <Stack gap="md">
       <Group title="Job description">
@@ -125,7 +128,7 @@ export function DetailFields(): ReactNode {
           <Typed
             name="openings"
             label="Openings"
-            hint="Radiologists to hire."
+            hint={isByDay ? 'Radiologists needed each day.' : 'Radiologists to hire.'}
             inputMode="numeric"
             selectTextOnFocus
           />
@@ -135,7 +138,19 @@ export function DetailFields(): ReactNode {
             inputMode="numeric"
           />
         </Row>
-        <StartTimeFields />
+        {isByDay && (
+          <Bound control={control} name="allDaysRequired">
+            {({ value, onChange }) => (
+              <Toggle
+                label="One radiologist for all days"
+                hint="Otherwise each applies for the days that they can work."
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          </Bound>
+        )}
+        <TimeFields />
         <Bound control={control} name="callDuty">
           {(field) => <OptionalChoice {...field} label="Call" options={callLabels} />}
         </Bound>
@@ -150,6 +165,13 @@ export function DetailFields(): ReactNode {
         </Bound>
       </Group>
       <Group title="Your facility" note="Remembered for your next posting.">
+        <Typed
+          name="siteName"
+          label="Site"
+          placeholder="Main campus"
+          autoCapitalize="words"
+          style={undefined}
+        />
         <Bound control={control} name="malpracticeCover">
           {(field) => (
             <OptionalChoice

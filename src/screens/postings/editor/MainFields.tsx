@@ -1,22 +1,20 @@
 import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { ScheduleField } from '@/components/jobs/ScheduleField';
 import { TypePicker } from '@/components/jobs/TypePicker';
 import { Bound } from '@/components/primitives/Bound';
 import { MultiChoiceField } from '@/components/primitives/Choices';
-import { Row } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
 import { useIsWide } from '@/components/theme/useTheme';
 import { modalityLabels, subspecialtyLabels } from '@/helpers/format/labels';
 import { suggestedTitle } from '@/helpers/format/postingTitle';
 import { withType } from '@/helpers/rules/postingFormChanges';
-import { useToday } from '@/hooks/account';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { JobType } from '@/types/vocabulary';
+import { DateFields } from './DateFields';
 import { changeForm, usePostingForm } from './formAccess';
 import { PlaceFields } from './PlaceFields';
 import { lockedHint, RateField } from './RateField';
+import { FurtherStates, SiteChips } from './SiteFields';
 
 interface Props {
   isLocked: boolean;
@@ -28,11 +26,10 @@ interface Props {
 export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
   const form = usePostingForm();
   const { control } = form;
-  const today = useToday();
   const isWide = useIsWide();
-  const [type, rateUnit, schedule, subspecialties, modalities] = useWatch({
+  const [type, schedule, subspecialties, modalities] = useWatch({
     control,
-    name: ['type', 'rateUnit', 'schedule', 'subspecialties', 'modalities'],
+    name: ['type', 'schedule', 'subspecialties', 'modalities'],
   });
   const suggestion = suggestedTitle({ type, subspecialties, schedule });
   const sharesOnePrice = type === 'perRead' && modalities.length > 1;
@@ -48,34 +45,7 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
     <>
       <TypePicker value={type} onChange={changeType} isDisabled={isLocked} />
       <RateField isLocked={isLocked} onChangeType={changeType} />
-      <Row wraps align="flex-start">
-        <Bound control={control} name="schedule">
-          {(field) => (
-            <ScheduleField
-              {...field}
-              label={type === 'permanent' ? 'Start date' : 'Dates'}
-              type={type}
-              today={today}
-              style={styles.dates}
-            />
-          )}
-        </Bound>
-        {rateUnit === 'shift' && (
-          <Bound control={control} name="shiftHours">
-            {(field) => (
-              <TextField
-                {...field}
-                label="Shift length"
-                inputMode="decimal"
-                selectTextOnFocus
-                readOnly={isLocked}
-                hint={isLocked ? 'Locked too.' : null}
-                style={styles.shiftLength}
-              />
-            )}
-          </Bound>
-        )}
-      </Row>
+      <DateFields isLocked={isLocked} />
       <Bound control={control} name="subspecialties">
         {(field) => (
           <MultiChoiceField
@@ -105,7 +75,9 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
         )}
       </Bound>
       {sharesOnePrice && otherPrice}
+      <SiteChips isLocked={isLocked} />
       <PlaceFields isLocked={isLocked} />
+      <FurtherStates isLocked={isLocked} />
       <Bound control={control} name="title">
         {(field) => (
           <TextField
@@ -119,8 +91,3 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  dates: { flexGrow: 100, flexBasis: 180 },
-  shiftLength: { flexGrow: 1, flexBasis: 104 },
-});

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { formatCount, formatMoney, unitNames } from '@/helpers/format/money';
+import { timedHours } from '@/helpers/rules/dailyHours';
 import { assumedPerDay } from '@/helpers/rules/estimate';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
 import { previewOf } from '@/helpers/rules/postingForm';
@@ -70,15 +71,17 @@ function AsSeen({ inFull }: { inFull?: boolean }): ReactNode {
 function Cost(): ReactNode {
   const { form, job } = usePreview();
   if (!job) return <NoCostYet />;
-  const lacksQuantity = job.expectedQuantity === null && ['hour', 'read'].includes(job.rateUnit);
+  const lacksQuantity =
+    job.expectedQuantity === null &&
+    (job.rateUnit === 'read' ||
+      (job.rateUnit === 'hour' && (!timedHours(job) || form.schedule?.endOn === null)));
   const perDay = lacksQuantity ? assumedPerDay(job) : null;
   const dayCount = form.schedule && workDays(form.schedule)?.length;
   const assumed = perDay && dayCount ? { perDay, inAll: perDay * dayCount } : null;
   return (
     <>
       <CostPanel
-        rateCents={job.rateCents}
-        rateUnit={job.rateUnit}
+        {...job}
         expectedQuantity={assumed?.inAll ?? job.expectedQuantity}
         schedule={form.schedule}
         assumption={
@@ -90,7 +93,7 @@ function Cost(): ReactNode {
       />
       {job.openings > 1 && (
         <Text variant="small" color="muted">
-          That is for each of the {job.openings} radiologists.
+          That is for each of the {job.openings} openings.
         </Text>
       )}
     </>

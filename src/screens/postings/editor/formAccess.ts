@@ -1,5 +1,4 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { changedFields } from '@/helpers/rules/postingFormChanges';
 import type { PostingFormState } from '@/hooks/postingDrafts';
 import { postingForm, type PostingForm } from '@/types/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
@@ -20,10 +19,8 @@ export function changeForm(
 ): void {
   const before = { ...form.getValues() };
   const after = change(before);
-  const changed = changedFields(before, after);
-  // A space at the end is no change to a draft, but must reach the field while someone types.
-  if (after.rate !== before.rate) changed.push('rate');
-  for (const field of changed) form.setValue(field, after[field]);
+  for (const field of postingForm.keyof().options)
+    if (after[field] !== before[field]) form.setValue(field, after[field]);
   const inError = postingForm.keyof().options.filter((field) => form.getFieldState(field).invalid);
   if (inError.length > 0) void form.trigger(inError);
 }

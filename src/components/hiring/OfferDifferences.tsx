@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { formatRateDifference } from '@/helpers/format/offer';
+import { formatUnpostedDays } from '@/helpers/wording/offerDays';
+import type { Day } from '@/types/fields';
+import type { Offer } from '@/types/offers';
+import type { JobSummary } from '@/types/postings';
+import { Notice } from '../primitives/Notice';
+
+interface Props {
+  offer: Offer;
+  job: JobSummary;
+  today: Day;
+}
+
+/** Draws nothing for an offer at the posted rates, on posted days. */
+export function OfferDifferences({ offer, job, today }: Props): ReactNode {
+  const isLower = offer.rateCents < job.rateCents;
+  return (
+    <>
+      <Notice
+        tone={isLower ? 'warning' : 'accent'}
+        icon={isLower ? 'arrow-down' : 'arrow-up'}
+        message={formatRateDifference(offer, job)}
+      />
+      <Notice tone="warning" icon="calendar" message={formatUnpostedDays(job, offer, today)} />
+    </>
+  );
+}
