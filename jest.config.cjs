@@ -14,7 +14,7 @@ const shippedAsModules = [
 
 // These take no branch by platform, so one preset each will do until `npm run test:release`.
 const leftToTheOther = {
-  ios: ['offline'],
+  ios: ['cover', 'offline'],
   android: ['checker', 'everyScreen', 'exactRate', 'listRows', 'posting', 'signing'],
 };
 

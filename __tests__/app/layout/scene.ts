@@ -47,6 +47,17 @@ export async function setScene({ url, databaseUrl }) {
   const working = await startWork(facility, radiologist, { title });
   await logWork(radiologist, working);
 
+  const week = { title, endOn: await dayFromNow(facility, 16), expectedQuantity: 56 };
+  const appliedForSome = await apply(week);
+  const other = await Client.signIn(url, 'lucja@example.com');
+  const forOneDay = { days: [appliedForSome.job.startOn] };
+  await offerTo(
+    facility,
+    await applyTo(other, { ...appliedForSome.job, termsVersion: 1 }, forOneDay),
+  );
+  const invitedTo = await postJob(facility, week);
+  await facility.post(`/postings/${invitedTo.id}/invitations`);
+
   const today = await dayFromNow(facility, 0);
   async function place(changes = {}) {
     const { agreement } = await hire(facility, radiologist, {
@@ -74,6 +85,9 @@ export async function setScene({ url, databaseUrl }) {
     openJob: (await postJob(facility, { title })).id,
     posting: applied.job.id,
     applied: applied.id,
+    appliedForSome: appliedForSome.id,
+    shared: appliedForSome.job.id,
+    week: invitedTo.id,
     appliedForGood: appliedForGood.id,
     offered: offered.id,
     conversation: offered.conversationId,

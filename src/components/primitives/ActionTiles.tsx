@@ -42,7 +42,7 @@ export function ActionTiles({ actions }: { actions: Action[] }): ReactNode {
 const useStyles = makeStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '18%',
+    minWidth: '14%',
     minHeight: minTarget,
     alignItems: 'center',
     gap: space.xs,

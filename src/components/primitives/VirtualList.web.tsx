@@ -122,6 +122,9 @@ export function VirtualList<Item>({
     measureElement: heightOf,
     useFlushSync: false,
   });
+  // The header is made up for only once it is out of view, so one that fills late stays at the top.
+  list.shouldAdjustScrollPositionOnItemSizeChange = (row) =>
+    (row.index === header ? row.end : row.start) < (list.scrollOffset ?? 0);
   const rows = list.getVirtualItems();
 
   function noteFocus({ target }: FocusEvent): void {

@@ -1,5 +1,4 @@
-import type { Site } from '@/types/postingDrafts';
-import { postingForm, type PostingField, type PostingForm } from '@/types/postingDrafts';
+import { postingForm, type PostingField, type PostingForm, type Site } from '@/types/postingDrafts';
 import type { Schedule } from '@/types/schedule';
 import type { JobType, RateUnit } from '@/types/vocabulary';
 import { formatAmount } from '../format/money';

@@ -34,11 +34,12 @@ export function Agenda(): ReactNode {
         {days.slice(0, count).map(({ day, booking }) => (
           <ListRow
             key={booking.id + day}
-            title={joinFacts(
-              day === today ? 'Today' : formatDay(day, today),
+            title={day === today ? 'Today' : formatDay(day, today)}
+            detail={joinFacts(
               countedBy(booking) === 'whole' ? 'First day' : formatDailyHours(booking),
+              booking.title,
+              booking.siteName ?? booking.facilityName,
             )}
-            detail={joinFacts(booking.title, booking.siteName ?? booking.facilityName)}
             trailing={
               booking.status === 'awaitingSignatures' && <Badge tone="warning" label="Not signed" />
             }

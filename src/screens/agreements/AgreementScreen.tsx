@@ -87,6 +87,9 @@ export default function AgreementScreen({ route }: ScreenProps<'Agreement'>): Re
         <>
           {!leadsWithSignatures && signatures}
           <CloseAgreement agreement={agreement} />
+          {side === 'facility' &&
+            agreement.status === 'ended' &&
+            agreement.type !== 'permanent' && <LeftPlace agreement={agreement} />}
         </>
       }
       footer={
@@ -100,9 +103,6 @@ export default function AgreementScreen({ route }: ScreenProps<'Agreement'>): Re
       }
     >
       <Notice tone="warning" message={closingNote(agreement, agreement.today)} />
-      {side === 'facility' && agreement.status === 'ended' && agreement.type !== 'permanent' && (
-        <LeftPlace agreement={agreement} />
-      )}
       <Card>
         <AgreementHeading agreement={agreement} reader={side} today={agreement.today} />
       </Card>
