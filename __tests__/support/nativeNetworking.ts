@@ -58,6 +58,8 @@ function send(id: number, { method, url, headers: given, data, responseType, tim
     if (isSwitchedOff) throw new Error('The network is off.');
     const body = data.formData ? multipart(data.formData, boundary) : (data.string ?? '');
     const size = Buffer.byteLength(body);
+    // Phones state every body's length. Node does not for a DELETE.
+    if (size > 0) outgoing.setHeader('content-length', size);
     outgoing.end(body, () => tell('didSendNetworkData', size, size));
   } catch (error) {
     outgoing.destroy(error as Error);

@@ -93,7 +93,10 @@ function addressOf(name: string, { id }: Visit) {
   const [before, after] = addresses[name].split(':id');
   if (after === undefined) return before;
   const record = scene.records[id ?? usualRecords[before]];
-  if (!record) throw new Error(`${name} has no record to show. Give it one in visits.ts.`);
+  if (!record)
+    throw new Error(
+      `${name} has no record to show. Make one in scene.ts, and name it in visits.ts.`,
+    );
   return before + record + after;
 }
 
@@ -143,7 +146,7 @@ test('every address is a screen of some role', () => {
   expect(Object.keys(addresses).filter((name) => !names.includes(name))).toEqual([]);
 });
 
-test('the visits above opened every sheet', () => {
+test('the steps in visits.ts opened every sheet', () => {
   const wasShown = (sheet: string) =>
     sheetsShown.some((within) => sheet.split(' > ').every((name) => within.includes(name)));
   expect(sheetsInSource().filter((sheet) => !wasShown(sheet))).toEqual([]);

@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, ScrollView, TextInput, View } from 'react-native';
 import { Button } from '@/components/primitives/Button';
+import { FeedbackProvider, useFeedback } from '@/components/primitives/Feedback';
+import { ConfirmContext } from '@/components/primitives/Questions';
 import { Screen } from '@/components/primitives/Screen';
 import { Sheet } from '@/components/primitives/Sheet';
 import { TextField } from '@/components/primitives/TextField';
@@ -48,6 +50,31 @@ test.each([
   expect(find(await showOn(phone), 'Send').bottom).toBeCloseTo(phone.height - insets.bottom);
   const raised = await showWithKeyboard(phone);
   expect(find(raised, 'Send').bottom).toBeCloseTo(phone.height - keyboardHeight - margin);
+});
+
+function ToastingForm() {
+  const feedback = useFeedback();
+  return (
+    <Screen title="Form" footer={<Button label="Send" onPress={() => feedback.toast('Sent')} />}>
+      {fields}
+    </Screen>
+  );
+}
+
+test('a toast shows above the keyboard, and clear of the button on it', async () => {
+  render(
+    <FeedbackProvider>
+      <ConfirmContext value={jest.fn()}>
+        <ToastingForm />
+      </ConfirmContext>
+    </FeedbackProvider>,
+  );
+  await showOn(phone);
+  await act(async () => void fireEvent.press(screen.getByLabelText('Send')));
+  const raised = await showWithKeyboard(phone);
+  const toast = allOf(raised[0]).find(({ host }) => host.props.role === 'status')!;
+  expect(nameOf(toast.host)).toBe('Sent');
+  expect(toast.bottom).toBeLessThan(find(raised, 'Send').top);
 });
 
 test('above the tab bar, a footer leaves the home bar to it', async () => {

@@ -32,7 +32,8 @@ export async function setScene({ url, databaseUrl }) {
   await skipMonths(operator, 3);
 
   await unverified.post('/onboarding/radiologist', {
-    fullName: 'Robin Trialson, MD',
+    // On the exclusion list, which leaves the operator a match to judge.
+    fullName: 'Noor Namesake, MD',
     npi: '1234567893',
     subspecialties: ['neuro'],
     licenceStates: ['CA', 'MA'],
@@ -74,7 +75,8 @@ export async function setScene({ url, databaseUrl }) {
   const cancelled = await hire(facility, radiologist, jobsByType.permanent);
   await facility.post(`/agreements/${cancelled.agreement.id}/cancel`, { reason: 'No budget.' });
 
-  const [review] = await operator.all('/verification-items');
+  const waiting = await operator.all('/verification-items');
+  const decided = await operator.all('/verification-decisions');
   const { items: documents } = await radiologist.get('/packet');
   const talks = await radiologist.all('/conversations');
   const talk = talks.find(({ withName }) => withName.includes('Teleradiology'));
@@ -83,11 +85,14 @@ export async function setScene({ url, databaseUrl }) {
   });
   const records = {
     openJob: (await postJob(facility, { title })).id,
+    draft: (await postJob(facility, { title, status: 'draft' })).id,
     posting: applied.job.id,
     applied: applied.id,
     appliedForSome: appliedForSome.id,
     shared: appliedForSome.job.id,
     week: invitedTo.id,
+    appliedPartTime: (await apply(jobsByType.partTime)).id,
+    appliedPerRead: (await apply(jobsByType.perRead)).id,
     appliedForGood: appliedForGood.id,
     offered: offered.id,
     conversation: offered.conversationId,
@@ -98,8 +103,9 @@ export async function setScene({ url, databaseUrl }) {
     placed: placed.id,
     claimed: claimed.id,
     invoice: (await facility.all('/invoices')).find(({ status }) => status === 'open').id,
-    review: review.id,
-    decided: (await operator.get('/verification-decisions')).items[0].id,
+    review: waiting[0].id,
+    namesake: waiting.find(({ kind }) => kind === 'exclusion').id,
+    approvedId: decided.find(({ kind }) => kind === 'id').id,
     file: documents.find(({ kind, fileRef }) => kind === 'licence' && fileRef).fileRef,
   };
 

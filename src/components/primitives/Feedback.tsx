@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Outcome } from '@/types/remote';
+import { Pinned } from '../theme/textSize';
 import { radius, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
 import { Icon } from './Icon';
@@ -38,9 +39,23 @@ export function useFeedback(): Feedback {
   return { ...toasts, confirm };
 }
 
+/** A phone's keyboard lies over the window. In a browser this stays 0. */
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+}
+
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? footerHeight : footerAndTabsHeight);
+  const bars = useSafeAreaInsets().bottom + (useIsWide() ? footerHeight : footerAndTabsHeight);
+  const bottom = Math.max(bars, useKeyboardHeight() + footerHeight);
   const [toast, setToast] = useState<Toast>();
 
   const feedback = useMemo<Toasts>(
@@ -68,9 +83,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
         {toast && (
           <Row style={[styles.toast, toast.isFailure && styles.failure]}>
             <Icon name={toast.isFailure ? 'alert-circle' : 'check'} color="canvas" />
-            <Text weight={500} color="canvas">
-              {toast.message}
-            </Text>
+            <Pinned>
+              <Text weight={500} color="canvas">
+                {toast.message}
+              </Text>
+            </Pinned>
           </Row>
         )}
       </View>
