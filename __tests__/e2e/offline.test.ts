@@ -1,5 +1,5 @@
 import { button, expect, inspect, openTab, shown, test } from '../support/browser';
-import { applyTo, postJob } from '../support/hiring';
+import { applyTo, offerTo, postJob } from '../support/hiring';
 import { networkSwitch } from '../support/offline';
 import { say } from '../support/socket';
 
@@ -49,6 +49,24 @@ test('offline, a listed job or thread shows what its row did, opened before or n
   network.mend();
   await expect(shown(page, 'Two scanners.')).toBeVisible();
   await expect(button(page, 'Apply')).toBeEnabled();
+});
+
+test('offline, an application that was never opened shows its card', async ({ api, open }) => {
+  const facility = await api('facility@example.com');
+  const posting = await postJob(facility, { title: 'Only listed' });
+  await offerTo(facility, await applyTo(await api(radiologist), posting), { rateCents: 32_500 });
+  const page = await open(radiologist, '/api/v1/health');
+  const network = await networkSwitch(page);
+  await page.goto('/applications');
+  await expect(button(page, /Only listed/)).toBeVisible();
+  await network.cut();
+
+  await button(page, /Only listed/).click();
+  await expect(shown(page, 'The rest of this application shows when you reconnect.')).toBeVisible();
+  await expect(page.getByTestId('rate').filter({ visible: true })).toHaveText('$325/hour');
+  await inspect(page, 'application-listed');
+  network.mend();
+  await expect(button(page, 'Accept offer')).toBeEnabled();
 });
 
 test('a 502 or a hanging connection is Offline, and one failing route is not', async ({ open }) => {

@@ -1,8 +1,9 @@
-import { applicationRoutes } from '@/types/applications';
+import { applicationRoutes, type Application } from '@/types/applications';
 import { offerRoutes } from '@/types/offers';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
+import { useListed } from './store/useListed';
 
 const byFacility = ['applications', 'postings', 'conversations'] as const;
 const byRadiologist = ['applications', 'feed', 'conversations'] as const;
@@ -20,6 +21,10 @@ export const useApplication = defineRead(applicationRoutes.read, [
   'agreements',
   'packet',
 ]);
+
+export function useListedApplication(id: string | false): Application | undefined {
+  return useListed(applicationRoutes.listOwn, id);
+}
 
 export const useApply = defineWrite(applicationRoutes.create, byRadiologist);
 export const useWithdrawApplication = defineWrite(applicationRoutes.withdraw, byRadiologist);

@@ -11,7 +11,7 @@ import { Card } from '@/components/primitives/Card';
 import { Fact, FactLine } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
-import { PendingScreen, Screen } from '@/components/primitives/Screen';
+import { Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
@@ -27,6 +27,7 @@ import { takenDown } from '@/types/postings';
 import { agreementToSign, LinksCard, SignButton } from './ApplicationParts';
 import { InvitationButton, InvitedJob } from './Invitation';
 import { OfferAnswers } from './OfferAnswers';
+import { PendingApplication } from './PendingApplication';
 
 interface Props {
   application: ApplicationDetail;
@@ -99,7 +100,7 @@ export default function OwnApplicationScreen({ route }: ScreenProps<'Application
   const today = useToday();
   const remote = useApplication({ params: { id: route.params.id } });
   const application = remote.data;
-  if (!application) return <PendingScreen title="Application" onBack={go.back} remote={remote} />;
+  if (!application) return <PendingApplication id={route.params.id} remote={remote} />;
   const { job, offers, note, radiologist, isJobTakenDown, invitedTo } = application;
   const offer = offers.find(({ id }) => id === standingOffer(application)?.id);
   const unsignedId = agreementToSign(application, 'radiologist');
