@@ -128,6 +128,27 @@ test('a revision replaces the offer whole or not at all, and each is kept as it 
   expect(JSON.stringify(seen)).not.toContain(senderEmail);
 });
 
+test("a further offer keeps the last one's days until they are taken or the posting moves", async () => {
+  const { facility } = server;
+  const today = await dayFromNow(facility, 0);
+  const days = (first, last) => ({ startOn: plusDays(today, first), endOn: plusDays(today, last) });
+  const { radiologist, posting, application, path } = await applicant(days(10, 14));
+  const suggested = async () => offerFormFor(await facility.get(path), today).schedule;
+  const declined = await offerTo(facility, application, days(10, 12));
+  await radiologist.post(`/offers/${declined.id}/decline`, {});
+  expect(await suggested()).toMatchObject(days(10, 12));
+
+  const other = await server.newRadiologist();
+  const taken = await offerTo(facility, await applyTo(other, posting), days(10, 10));
+  const agreement = await other.post(`/offers/${taken.id}/accept`);
+  expect(await suggested()).toMatchObject(days(11, 14));
+
+  await other.post(`/agreements/${agreement.id}/cancel`, { reason: 'Unwell.' });
+  await facility.patch(`/postings/${posting.id}`, days(40, 44));
+  expect(await suggested()).toMatchObject(days(40, 44));
+  expect(await offerTo(facility, await facility.get(path))).toMatchObject(days(40, 44));
+});
+
 test("a first offer's terms start from what the posting promised", async () => {
   const { facility } = server;
   const termsOf = async (changes) => {

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
-import { newOffer, type NewOffer } from '@/types/offers';
+import { newOffer, type NewOffer, type Offer } from '@/types/offers';
 import { schedule, type Schedule } from '@/types/schedule';
 import { formatAmount } from '../format/money';
 import { formatSchedule } from '../format/schedule';
 import { currentOffer } from './applications';
-import type { Dated, Slot } from './cover';
+import { slotsFilledBy, type Dated, type Slot } from './cover';
 import { estimateOf, type PricedWork } from './estimate';
 import { fieldErrorsOf, type Reading } from './formReading';
 import { offeredQuantity, offerErrors, offerFeeCents, scheduleFrom } from './offers';
@@ -61,14 +61,20 @@ export function suggestedQuantity(dates: Schedule | null, work: PricedWork): str
   return String(estimateOf({ ...work, ...dates, expectedQuantity })?.quantity ?? '');
 }
 
+/** Since an offer ended, its days may have passed, been taken or left the posting. */
+function lendsDates(offer: Offer, { job, hires }: ApplicationDetail, today: Day): boolean {
+  if (offer.status === 'sent') return true;
+  const isStillPosted = slotsFilledBy(job, offer).length > 0;
+  return offer.startOn >= today && isStillPosted && !offerProblem(job, offer, hires, today);
+}
+
 /** A further offer starts from the one before it, and a first from the posting. */
 export function offerFormFor(application: ApplicationDetail, today: Day): OfferForm {
   const { job, postedTerms } = application;
   const earlier = currentOffer(application);
-  // Only a live offer lends its dates: since any other, days may have been taken or have passed.
-  const live = earlier?.status === 'sent' ? earlier : null;
-  const work = live ?? job;
-  const dates = live ? scheduleOf(live) : wantedSchedule(application, today);
+  const lender = earlier && lendsDates(earlier, application, today) ? earlier : null;
+  const work = lender ?? job;
+  const dates = lender ? scheduleOf(lender) : wantedSchedule(application, today);
   return {
     rate: formatAmount((earlier ?? job).rateCents),
     schedule: dates,

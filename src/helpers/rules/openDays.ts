@@ -4,6 +4,7 @@ import type { ChosenDays, Schedule } from '@/types/schedule';
 import {
   countedBy,
   slotsHeldBy,
+  slotsOf,
   wholeJob,
   type Dated,
   type Holding,
@@ -55,9 +56,9 @@ export function slotsWanted(
 ): Slot[] {
   const free = slotsFreeFor(job, ownHires, today);
   const chosen = new Set(slotsChosen(applied));
-  // An application to a job that was counted in another way is for all of it.
-  const countedThen = applied.days ? 'day' : applied.weekdays ? 'weekday' : 'whole';
-  return countedThen === countedBy(job) ? free.filter((slot) => chosen.has(slot)) : free;
+  // Once a job has moved off every slot applied for, the application is for all of it.
+  const isStillPosted = slotsOf(job).some((slot) => chosen.has(slot));
+  return isStillPosted ? free.filter((slot) => chosen.has(slot)) : free;
 }
 
 /** Some of a job's slots as dates of their own, or null for none. */
