@@ -12,14 +12,15 @@ import type { ApplicationLink } from './applicationLinks';
 import { linksOf } from './applicationLinks';
 
 interface Props {
-  application: ApplicationDetail;
+  /** A list's row has no `hires`. */
+  application: Application & Partial<Pick<ApplicationDetail, 'hires'>>;
   reader: Side;
 }
 
 export function LinksCard({ application, reader }: Props): ReactNode {
   const go = useGo();
   const today = useToday();
-  const { hires } = application;
+  const { hires = [] } = application;
   const links = linksOf(application, reader).flatMap((link): ApplicationLink[] =>
     link.to[0] === 'Agreement' && hires.length > 1
       ? hires.map((hire) => ({
