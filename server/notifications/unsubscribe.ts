@@ -35,7 +35,7 @@ function page(title: string, text: string, action: string): string {
 
 const toSettings = `<a class="button" href="${addressOf('Notifications')}">Choose what reaches you</a>`;
 const question = page(
-  'Stop job alerts by e-mail?',
+  'Unsubscribe from job alerts?',
   'Mail about your offers, messages and pay still reaches you.',
   '<form method="post"><button class="button">Unsubscribe</button></form>',
 );

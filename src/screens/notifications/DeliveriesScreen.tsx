@@ -22,16 +22,18 @@ function FaultCard({ id, channel, cause, count, firstAt, lastAt }: DeliveryFault
   const { report } = useFeedback();
   const clear = useClearDeliveryFault();
   return (
-    <Card gap="sm" testID="delivery-fault">
-      <Text variant="heading">{titles[channel]}</Text>
-      <Text selectable>{cause}</Text>
-      <FactLine icon="clock" text={`Last on ${formatMoment(lastAt)}`} />
-      {count > 1 && (
-        <FactLine
-          icon="repeat"
-          text={`${formatCount(count, 'time')} since ${formatMoment(firstAt)}`}
-        />
-      )}
+    <Card gap="md" testID="delivery-fault">
+      <Stack gap="sm">
+        <Text variant="heading">{titles[channel]}</Text>
+        <Text selectable>{cause}</Text>
+        <FactLine icon="clock" text={`Last on ${formatMoment(lastAt)}`} />
+        {count > 1 && (
+          <FactLine
+            icon="repeat"
+            text={`${formatCount(count, 'time')} since ${formatMoment(firstAt)}`}
+          />
+        )}
+      </Stack>
       <Button
         kind="secondary"
         label="Clear"
