@@ -56,6 +56,19 @@ module.exports = {
       { path: '^src/helpers/(client|device)|node_modules/(expo|react)' },
     ),
     forbid(
+      'files-are-read-on-the-device',
+      { path: '^src/helpers/tables' },
+      { path: '^src/helpers/(client|device)|node_modules/(expo|@?react|axios)' },
+    ),
+    forbid(
+      'table-readers-load-lazily',
+      { path: '^(src|App)', pathNot: '^src/helpers/tables' },
+      {
+        path: '^src/helpers/tables/(?!limits)',
+        dependencyTypesNot: ['dynamic-import', 'type-only'],
+      },
+    ),
+    forbid(
       'components-never-reach-the-store',
       { path: '^src/components' },
       { path: '^src/(hooks|screens|helpers/client)|redux' },

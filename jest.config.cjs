@@ -10,6 +10,7 @@ const shippedAsModules = [
   'react-redux',
   'immer',
   'uuid',
+  'saxen',
 ];
 
 // These take no branch by platform, so one preset each will do until `npm run test:release`.

@@ -1,19 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { transformSync } from '@babel/core';
-import { buildSync } from 'esbuild';
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { feeCases } from '../support/feeCases';
+import { hasHermes, onNodeAndHermes } from '../support/onHermes';
 import { typedRates } from '../support/typedRates';
-
-// The package has no build for other machines.
-const folder = { 'linux x64': 'linux64-bin', 'darwin x64': 'osx-bin', 'darwin arm64': 'osx-bin' }[
-  `${process.platform} ${process.arch}`
-];
-const hermes = `node_modules/hermes-engine-cli/${folder}/hermes`;
 
 const sample = <T>(arbitrary: fc.Arbitrary<T>) => fc.sample(arbitrary, 300);
 const typedCases = JSON.parse(readFileSync('__tests__/cases/typedRates.json', 'utf8')).cases;
@@ -43,38 +33,13 @@ const inputs = {
   ],
 };
 
-const scratch = mkdtempSync(join(tmpdir(), 'hermes-'));
-afterAll(() => rmSync(scratch, { recursive: true }));
+const run = onNodeAndHermes('__tests__/support/hermesRules.ts', inputs);
 
-beforeAll(() => {
-  const [bundle] = buildSync({
-    entryPoints: ['__tests__/support/hermesRules.ts'],
-    bundle: true,
-    write: false,
-  }).outputFiles;
-  // As the app is compiled, but for an engine without classes or block scope.
-  const compiled = transformSync(bundle!.text, {
-    filename: 'rules.js',
-    configFile: false,
-    presets: [
-      ['babel-preset-expo', { enableBabelRuntime: false, unstable_transformProfile: 'hermes-v0' }],
-    ],
-  })!.code;
-  const given = `var inputs = ${JSON.stringify(inputs)};\n`;
-  writeFileSync(join(scratch, 'hermes.js'), given + compiled);
-  writeFileSync(join(scratch, 'node.js'), `var print = console.log;\n${given}${bundle!.text}`);
-});
-
-test.skipIf(!folder).each(['America/Los_Angeles', 'Pacific/Guam'])(
+test.skipIf(!hasHermes).each(['America/Los_Angeles', 'Pacific/Guam'])(
   "the money, date and typed-rate rules give Node's results on Hermes, in %s",
   (TZ) => {
-    const resultsOf = (program: string, ...args: string[]) =>
-      execFileSync(program, args, { env: { TZ, LC_ALL: 'C.UTF-8' }, encoding: 'utf8' })
-        .trim()
-        .split('\n')
-        .map((line) => JSON.parse(line));
-    const onNode = resultsOf(process.execPath, join(scratch, 'node.js'));
+    const { onNode, onHermes } = run(TZ);
     expect(onNode).toHaveLength(Object.values(inputs).flat().length);
-    expect(resultsOf(hermes, '-w', join(scratch, 'hermes.js'))).toEqual(onNode);
+    expect(onHermes).toEqual(onNode);
   },
 );
