@@ -2,11 +2,17 @@ import { plusDays } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
 import { formatDayRuns } from '@/helpers/wording/days';
 import { button, expect, field, inspect, pickDays, shown, test } from '../support/browser';
-import { applyTo, dayFromNow, jobsByType, offerTo, postJob } from '../support/hiring';
+import {
+  applyTo,
+  dayFromNow,
+  jobsByType,
+  mondayNextMonth,
+  offerTo,
+  postJob,
+} from '../support/hiring';
 import {
   chooseDates,
   expectToast,
-  mondayNextMonth,
   publish,
   radio,
   tick,

@@ -11,9 +11,9 @@ import {
   shown,
   test,
 } from '../support/browser';
-import { applyTo, jobBody, offerTo, postJob } from '../support/hiring';
+import { applyTo, jobBody, mondayNextMonth, offerTo, postJob } from '../support/hiring';
 import { nextNpi } from '../support/packets';
-import { expectToast, mondayNextMonth, publish, tick, unfoldDetails } from '../support/postingForm';
+import { expectToast, publish, tick, unfoldDetails } from '../support/postingForm';
 
 const email = 'facility@example.com';
 

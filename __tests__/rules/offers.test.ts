@@ -100,7 +100,13 @@ test('a quantity on other dates keeps its pace, and never passes 24 hours a day'
       schedule,
       fc.integer({ min: 1, max: 2000 }),
       (posted, dates, expectedQuantity) => {
-        const work = { ...posted, rateCents: 30_000, rateUnit: 'hour' as const, expectedQuantity };
+        const work = {
+          ...posted,
+          rateCents: 30_000,
+          rateUnit: 'hour' as const,
+          otherRates: [],
+          expectedQuantity,
+        };
         const [before, after, hours] = [workDays(posted), workDays(dates), quantityOn(dates, work)];
         if (before && after)
           expect(

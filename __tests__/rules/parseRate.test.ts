@@ -10,10 +10,8 @@ import { typedRates } from '../support/typedRates';
 const wordsForCause: Record<string, RegExp> = {
   'a range: ask for one exact rate': /range.*one exact rate/,
   'no number': /number/,
-  'a wRVU is not a read; name the units that are offered':
-    /wRVU is not a read.*hour, shift, read or year/,
   'weeks are not a unit; name the units that are offered':
-    /Weeks are not a unit.*hour, shift, read or year/,
+    /Weeks are not a unit.*hour, shift, read, wRVU or year/,
   'could be $3.20 or $3,200': /\$3\.20 or \$3,200/,
   'must be above zero': /above zero/,
   'US dollars only': /US dollars only/,

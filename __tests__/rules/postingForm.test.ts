@@ -133,6 +133,7 @@ test('an edit to another unit sends its quantity, even when the number is the sa
   const hours = { ...locum, expectedQuantity: '4' };
   const shifts = { ...withUnit(hours, 'shift'), expectedQuantity: '4' };
   expect(termsChangedFrom(hours, readPostingForm(shifts, today).value!, today)).toEqual({
+    otherRates: [],
     rateUnit: 'shift',
     shiftHours: 8,
     expectedQuantity: 4,

@@ -62,7 +62,13 @@ test('any taps on the calendar give dates that the server accepts', () => {
 
 test('five shifts at $3,200 are $16,000.00 and a fee of $2,400.00', () => {
   expect(
-    estimateOf({ ...week, rateCents: 320_000, rateUnit: 'shift', expectedQuantity: null }),
+    estimateOf({
+      ...week,
+      rateCents: 320_000,
+      rateUnit: 'shift',
+      otherRates: [],
+      expectedQuantity: null,
+    }),
   ).toEqual({
     workCents: 1_600_000,
     feeCents: 240_000,
@@ -79,7 +85,13 @@ test("an estimate of shifts is the sum of each month's invoice line", () => {
         chargeFor(rateCents, all.filter((day) => day.startsWith(month)).length),
       );
       expect(
-        estimateOf({ ...range, rateCents, rateUnit: 'shift', expectedQuantity: null }),
+        estimateOf({
+          ...range,
+          rateCents,
+          rateUnit: 'shift',
+          otherRates: [],
+          expectedQuantity: null,
+        }),
       ).toMatchObject({
         workCents: rateCents * all.length,
         feeCents: lines.reduce((sum, line) => sum + line.feeCents, 0),
@@ -99,6 +111,7 @@ test('spreading reads over months loses none, and moves the fee by under a cent 
           ...range,
           rateCents,
           rateUnit: 'read',
+          otherRates: [],
           expectedQuantity: reads,
         })!;
         expect(workCents).toBe(rateCents * reads);
@@ -113,6 +126,7 @@ test('a duplicate keeps the pace of work', () => {
     ...weekends,
     rateCents: 30_000,
     rateUnit: 'hour',
+    otherRates: [],
     expectedQuantity: 50,
   } as const;
   expect(quantityOn(week, hourly)).toBe(31.25);

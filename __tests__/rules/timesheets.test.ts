@@ -2,13 +2,9 @@ import { getDaysInMonth } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { daysBetween, plusDays } from '@/helpers/calendar/days';
+import { billedQuantity, entryErrors } from '@/helpers/rules/entryErrors';
 import { blankEntryForm, readEntryForm } from '@/helpers/rules/entryForm';
-import {
-  billedQuantity,
-  chargeForEntries,
-  entryDeadlines,
-  entryErrors,
-} from '@/helpers/rules/timesheets';
+import { chargeForEntries, entryDeadlines } from '@/helpers/rules/timesheets';
 import { newEntry } from '@/types/timesheets';
 
 const today = '2027-03-10';
@@ -17,6 +13,7 @@ const hourly = {
   endOn: null,
   closedOn: null,
   rateUnit: 'hour',
+  otherRates: [],
   shiftHours: null,
 } as const;
 const offset = fc.integer({ min: -6, max: 6 });
@@ -102,9 +99,11 @@ test('an entry carries the count that its agreement bills, and no other', () => 
     fc.property(unit, count, count, (rateUnit, reads, shifts) => {
       const entry = { workDate: today, hours: 7.5, reads, shifts };
       const fits =
-        (reads !== null) === (rateUnit === 'read') && (shifts !== null) === (rateUnit === 'shift');
+        (reads !== null) === (rateUnit === 'read') &&
+        (shifts !== null) === (rateUnit === 'shift') &&
+        (shifts ?? 0) <= 8;
       expect(entryErrors(entry, { ...hourly, rateUnit }, today).length === 0).toBe(fits);
-      if (fits) expect(billedQuantity(entry, rateUnit)).toBe(reads ?? shifts ?? 7.5);
+      if (fits) expect(billedQuantity(entry, { ...hourly, rateUnit })).toBe(reads ?? shifts ?? 7.5);
     }),
   );
 });
@@ -113,12 +112,16 @@ test('entries confirmed together are rounded as their invoice lines are', () => 
   const entry = (changes = {}): any => ({
     agreementId: 'one',
     workDate: today,
-    hours: 7.5,
+    quantity: 7.5,
     rateCents: 33_333,
     rateUnit: 'hour',
     ...changes,
   });
   expect(chargeForEntries([entry(), entry()])).toEqual({ workCents: 499_995, feeCents: 74_999 });
-  for (const other of [entry({ workDate: '2027-04-01' }), entry({ agreementId: 'two' })])
+  for (const other of [
+    entry({ workDate: '2027-04-01' }),
+    entry({ agreementId: 'two' }),
+    entry({ rateKind: 'weekend' }),
+  ])
     expect(chargeForEntries([entry(), other])).toEqual({ workCents: 499_996, feeCents: 75_000 });
 });

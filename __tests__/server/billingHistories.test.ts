@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
 import { closingDay, plusMonths } from '@/helpers/calendar/months';
-import { timeZones } from '@/types/vocabulary';
+import { kindsBeside, totalsByRate, unitOf } from '@/helpers/rules/pay';
+import { modalities, rateKinds, timeZones } from '@/types/vocabulary';
 import { savePayoutAccount } from '../../server/accounts/payoutAccounts';
 import { voidBankFile } from '../../server/billing/bank/bankFiles';
 import { makeBankFile } from '../../server/billing/bank/makeBankFile';
@@ -20,6 +21,7 @@ import { timesheetEntries } from '../../server/timesheets/tables';
 import { deleteAccount } from '../../server/workflows/deleteAccount';
 import { bankAccount } from '../support/billing';
 import { copyAgreement } from '../support/bulkAgreements';
+import { withFees } from '../support/otherRates';
 import { useTestServer } from '../support/testServer';
 import { startWork } from '../support/work';
 
@@ -45,10 +47,39 @@ const anyStep = fc.record({
   daysAgo: fc.nat(20),
   quarters: fc.integer({ min: 1, max: 48 }),
 });
+const anyCents = fc.integer({ min: 301, max: 199_999 });
 const anyRate = fc.record({
-  rateCents: fc.integer({ min: 301, max: 199_999 }),
-  rateUnit: fc.constantFrom('hour', 'read', 'shift'),
+  rateCents: anyCents,
+  rateUnit: fc.constantFrom('hour', 'read', 'shift', 'shift', 'wrvu'),
+  /** For each kind that fits the unit: its rate, or null for a job without it. */
+  others: fc.array(fc.option(anyCents), {
+    minLength: rateKinds.length,
+    maxLength: rateKinds.length,
+  }),
 });
+
+function withOtherRates({ others, ...main }, holidays: string[]) {
+  const otherRates = kindsBeside[main.rateUnit].flatMap((kind, at) =>
+    others[at]
+      ? { kind, rateCents: others[at], ...(kind === 'holiday' && { days: holidays }) }
+      : [],
+  );
+  return { ...main, otherRates: withFees(otherRates), modalities };
+}
+
+function someWork(hire, pick: number, quarters: number) {
+  const kinds = hire.otherRates.map(({ kind }) =>
+    ['weekend', 'holiday'].includes(kind) ? null : kind,
+  );
+  const rateKind = [null, ...kinds][pick % (kinds.length + 1)];
+  const quantities = {
+    hour: { hours: quarters / 4 },
+    read: { reads: quarters * 3 },
+    shift: { shifts: rateKind ? 1 : 1 + (quarters % 2) },
+    wrvu: { wrvus: (quarters * 137) / 100 },
+  };
+  return { rateKind, ...quantities[unitOf(rateKind, hire.rateUnit)] };
+}
 
 // Months, days and hours from the start. On each 1st, some time zones have turned and some not.
 const moments = [
@@ -76,7 +107,15 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 test('200 random histories bill each confirmed entry once, and pay out what was paid', async () => {
   const template = await startWork(await server.newFacility(), await server.newRadiologist());
   const plans = fc.sample(anyHistory, { numRuns: 200, unbiased: true });
-  const made = await copyAgreement(server.ctx, template.id, plans);
+  const holidays = Array.from({ length: 40 }, (_, at) => plusDays(template.startOn, at * 5));
+  const made = await copyAgreement(
+    server.ctx,
+    template.id,
+    plans.map((plan) => ({
+      ...plan,
+      rates: plan.rates.map((rate) => withOtherRates(rate, holidays)),
+    })),
+  );
   const firstMonth = plusMonths(monthOf(template.startOn), 1);
   let now = server.ctx.clock.now();
   // The real use cases on a clock of their own, without the mail and PDFs of some 500 invoices.
@@ -112,9 +151,7 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
     const doctor: any = { role: 'radiologist', userId: hire.radiologistId, facilityId: null };
     const work = {
       workDate: plusDays(dayAt(now, history.timeZone), -daysAgo),
-      hours: quarters / 4,
-      ...(hire.rateUnit === 'read' && { reads: quarters * 3 }),
-      ...(hire.rateUnit === 'shift' && { shifts: 1 + (pick % 2) }),
+      ...someWork(hire, pick, quarters),
     };
     if (action === 'pay' || action === 'takeBack') {
       const own = await ctx.db.select().from(invoices).where(eq(invoices.facilityId, facilityId));
@@ -199,13 +236,23 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
         const billed = confirmed.filter(
           (entry) =>
             entry.agreementId === line.agreementId &&
+            entry.rateKind === line.rateKind &&
             monthOf(entry.workDate) === line.workMonth &&
             confirmedIn(entry) === invoice.periodMonth,
         );
         expect(confirmed.filter((entry) => lineOf.get(entry.id) === line.id)).toEqual(billed);
-        const { rateCents } = agreements.find(({ id }) => id === line.agreementId)!;
-        const quarters = sum(billed.map((entry) => entry.quantity * 4));
-        const workCents = Math.floor((rateCents * quarters + 2) / 4);
+        const hire = agreements.find(({ id }) => id === line.agreementId)!;
+        const { rateCents, feeCents } =
+          hire.otherRates.find(({ kind }) => kind === line.rateKind) ?? hire;
+        const hundredths = sum(billed.map((entry) => Math.round(entry.quantity * 100)));
+        const workCents = Math.floor((rateCents * hundredths + 50) / 100);
+        expect(line.offerFeeCents).toBe(feeCents);
+        expect(
+          totalsByRate(
+            hire,
+            billed.map((entry) => ({ ...entry, month: line.workMonth })),
+          ),
+        ).toMatchObject([{ workCents, feeCents: line.feeCents }]);
         expect(line.lineTotalCents).toBe(workCents);
         expect(line.feeCents).toBe(Math.floor((workCents * 15 + 50) / 100));
         if (line.workMonth !== invoice.periodMonth) lateCount++;
@@ -221,6 +268,7 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
     }
   }
   // The histories must really have reached each kind of event.
+  expect(new Set(allLines.map((line) => line.rateKind))).toEqual(new Set([null, ...rateKinds]));
   expect(lateCount).toBeGreaterThan(50);
   for (const action of ['confirm', 'dispute', 'correct', 'deleteEntry', 'pay', 'deleteAccount'])
     expect(done[action], action).toBeGreaterThan(5);

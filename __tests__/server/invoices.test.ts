@@ -62,7 +62,9 @@ test('every worked example is invoiced to the cent', async () => {
   for (const [index, [, unit, quantity]] of feeCases.entries()) {
     const agreement = agreements[index];
     const log = (entry) => confirmedWork(facility, agreement.radiologist, agreement, entry);
-    if (unit === 'read' || unit === 'shift') await log({ [`${unit}s`]: quantity });
+    if (unit === 'read') await log({ reads: quantity });
+    for (let day = 0; unit === 'shift' && day < quantity; day++)
+      await log({ shifts: 1, workDate: plusDays(agreement.startOn, day) });
     // In several entries where it can be, since a line rounds once, on their sum.
     for (let left: number = quantity, day = 0; unit === 'hour' && left > 0; day++) {
       const hours = Math.min(left, quantity > 24 ? 20 : 7.25);

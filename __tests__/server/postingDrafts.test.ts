@@ -138,7 +138,7 @@ test('a facility keeps a limited number of drafts, which go with its last member
 
 test("a facility's facts come from its last published posting", async () => {
   const facility = await server.newFacility();
-  expect(await facility.get('/posting-defaults')).toEqual({ facts: null });
+  expect(await facility.get('/posting-defaults')).toEqual({ facts: null, sites: [] });
   await postJob(facility, {
     city: 'Reno',
     state: 'NV',

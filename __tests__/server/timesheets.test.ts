@@ -148,7 +148,7 @@ test('confirming all takes only what was shown, as it was shown', async () => {
   expect(await confirmAll(server.facility2)).toEqual({ confirmed: 0, skipped: 4 });
   expect(await confirmAll(facility)).toEqual({ confirmed: 2, skipped: 2 });
   expect((await facility.get(`/agreements/${agreement.id}/timesheet-months`)).months).toEqual([
-    { month: monthOf(agreement.startOn), confirmedQuantity: 5, openQuantity: 17 },
+    { month: monthOf(agreement.startOn), rateKind: null, confirmedQuantity: 5, openQuantity: 17 },
   ]);
   expect((await facility.get('/tab-counts')).Timesheets).toBe(2);
   expect((await act(facility, shown[2], 'confirm')).body.status).toBe('confirmed');

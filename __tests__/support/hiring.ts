@@ -1,11 +1,18 @@
-import { dayAt, plusDays } from '@/helpers/calendar/days';
+import { dayAt, plusDays, weekdayOf } from '@/helpers/calendar/days';
 import { feeLineCents } from '@/helpers/rules/fees';
 import type { Client } from './client';
+import { withFees } from './otherRates';
 
 /** A day counted from today, by the demo's clock in the demo facility's time zone. */
 export async function dayFromNow(client: Client, days: number) {
   const { now } = await client.get('/demo/clock');
   return plusDays(dayAt(now, 'America/Los_Angeles'), days);
+}
+
+/** The first Monday of next month, which takes one turn of the calendar to reach. */
+export async function mondayNextMonth(client: Client) {
+  const first = `${plusDays(`${(await dayFromNow(client, 0)).slice(0, 7)}-01`, 32).slice(0, 7)}-01`;
+  return plusDays(first, (8 - weekdayOf(first)) % 7);
 }
 
 export async function skipDays(client: Client, days: number) {
@@ -57,6 +64,7 @@ export function offerBody({ job }, changes: Record<string, any> = {}) {
   return {
     rateCents,
     feeCents: feeLineCents(rateCents),
+    ...(job.otherRates?.length > 0 && { otherRates: withFees(job.otherRates) }),
     startOn: job.startOn,
     terms: 'Final reads.',
     ...changes,

@@ -1,14 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { plusDays, weekdayOf } from '@/helpers/calendar/days';
+import { plusDays } from '@/helpers/calendar/days';
 import { button, field, pickDays } from './browser';
 import type { Client } from './client';
-import { dayFromNow } from './hiring';
-
-/** The first Monday of next month, which takes one turn of the calendar to reach. */
-export async function mondayNextMonth(client: Client) {
-  const first = `${plusDays(`${(await dayFromNow(client, 0)).slice(0, 7)}-01`, 32).slice(0, 7)}-01`;
-  return plusDays(first, (8 - weekdayOf(first)) % 7);
-}
 
 export function radio(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true });

@@ -7,6 +7,7 @@ import {
   type AgreedTerms,
 } from '@/helpers/wording/agreementWording';
 import { agreedPlace } from '@/types/agreements';
+import { offeredPay } from '@/types/pay';
 import type { Side, TimeZone } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
 import { isShownToFacilities } from '../applications/visibility';
@@ -32,11 +33,8 @@ export function isNotOver(ctx: Context): SQL | undefined {
   return or(isNull(agreements.endOn), gte(agreements.endOn, earliestToday));
 }
 
-export function wordingOf(
-  terms: Omit<AgreedTerms, 'modalities'>,
-  { modalities }: PostingRow,
-): Pick<AgreementRow, 'clauses' | 'termsHash'> {
-  const clauses = agreementClauses({ ...terms, modalities });
+export function wordingOf(terms: AgreedTerms): Pick<AgreementRow, 'clauses' | 'termsHash'> {
+  const clauses = agreementClauses(terms);
   return { clauses, termsHash: sha256(clausesAsText(clauses)) };
 }
 
@@ -51,9 +49,8 @@ export async function createAgreement(
     radiologistName,
     title: posting.title,
     type: posting.type,
-    rateCents: offer.rateCents,
-    rateUnit: offer.rateUnit,
-    feeCents: offer.feeCents,
+    ...offeredPay.parse(offer),
+    modalities: posting.modalities,
     shiftHours: posting.shiftHours,
     ...scheduleOf(offer),
     ...agreedPlace.parse(posting),
@@ -71,7 +68,7 @@ export async function createAgreement(
         facilityId: posting.facilityId,
         radiologistId: offer.radiologistId,
         ...terms,
-        ...wordingOf(terms, posting),
+        ...wordingOf(terms),
         consent: consentWording,
         status: 'awaitingSignatures',
         remindAt: after(createdAt, { days: 1 }),

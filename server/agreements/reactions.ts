@@ -38,7 +38,7 @@ async function forgetRadiologist(
   const erased = { radiologistName: deletedName, terms: '', closeReason: null };
   const anonymous = await updateAgreement(ctx, agreement.id, {
     ...erased,
-    ...wordingOf({ ...agreement, ...erased }, posting),
+    ...wordingOf({ ...agreement, ...erased }),
     radiologistSignature: agreement.radiologistSignature && deletedName,
   });
   if (anonymous.status === 'awaitingSignatures') {

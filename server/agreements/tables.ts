@@ -1,21 +1,18 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import {
-  boolean,
-  check,
-  date,
-  index,
-  integer,
-  numeric,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { agreement, type AgreementStatus } from '@/types/agreements';
-import type { JobType, RateUnit, Side } from '@/types/vocabulary';
+import type { JobType, Modality, Side } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
 import { offers } from '../offers/tables';
-import { instant, placeColumns, position, primaryId, scheduleColumns } from '../platform/columns';
+import {
+  instant,
+  offeredPayColumns,
+  placeColumns,
+  position,
+  primaryId,
+  scheduleColumns,
+} from '../platform/columns';
 import { storedJson } from '../platform/storedJson';
 import { postings } from '../postings/tables';
 
@@ -56,9 +53,8 @@ export const agreements = pgTable(
     radiologistName: text().notNull(),
     title: text().notNull(),
     type: text().$type<JobType>().notNull(),
-    rateCents: integer().notNull(),
-    rateUnit: text().$type<RateUnit>().notNull(),
-    feeCents: integer().notNull(),
+    ...offeredPayColumns(),
+    modalities: text().array().$type<Modality[]>().notNull().default([]),
     shiftHours: numeric({ mode: 'number' }),
     ...scheduleColumns(),
     ...placeColumns(),

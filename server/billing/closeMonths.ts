@@ -3,7 +3,8 @@ import { and, eq, isNull, lt, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
 import { closingDay, plusMonths } from '@/helpers/calendar/months';
 import { chargeFor } from '@/helpers/rules/fees';
-import { timeZones } from '@/types/vocabulary';
+import { rateOf } from '@/helpers/rules/pay';
+import { rateKinds, timeZones } from '@/types/vocabulary';
 import type { FacilityRow } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
@@ -26,9 +27,10 @@ export function isUnbilled(ctx: Context): SQL | undefined {
   );
 }
 
-/** Sums of an agreement's entries in a work month, as a line of an invoice has them. */
+/** Sums of an agreement's entries at one rate in a work month, as a line of an invoice has them. */
 export const workMonth = sql<string>`to_char(${timesheetEntries.workDate}, 'YYYY-MM')`;
 export const totalQuantity = sql`sum(${timesheetEntries.quantity})`.mapWith(Number);
+export const rateOrder = sql`array_position(${sql.param(rateKinds)}::text[], ${timesheetEntries.rateKind}) nulls first`;
 
 function lastEndedMonth(ctx: Context, timeZone: string): string {
   return plusMonths(monthOf(todayIn(ctx.clock, timeZone)), -1);
@@ -38,11 +40,22 @@ function lastEndedMonth(ctx: Context, timeZone: string): string {
 async function closeMonth(ctx: Context, facility: Facility, month: string): Promise<void> {
   const issuedOn = closingDay(month);
   const monthEnd = endOfDayIn(plusDays(issuedOn, -1), facility.timeZone);
-  const { id, radiologistId, radiologistName, title, rateCents, rateUnit, feeCents } = agreements;
+  const { id, radiologistId, radiologistName, title, rateCents, rateUnit, feeCents, otherRates } =
+    agreements;
   const sums = await ctx.db
     .select({
-      agreement: { id, radiologistId, radiologistName, title, rateCents, rateUnit, feeCents },
+      agreement: {
+        id,
+        radiologistId,
+        radiologistName,
+        title,
+        rateCents,
+        rateUnit,
+        feeCents,
+        otherRates,
+      },
       workMonth,
+      rateKind: timesheetEntries.rateKind,
       quantity: totalQuantity,
       entryIds: sql<string[]>`array_agg(${timesheetEntries.id}::text)`,
     })
@@ -55,14 +68,14 @@ async function closeMonth(ctx: Context, facility: Facility, month: string): Prom
         lt(timesheetEntries.confirmedAt, monthEnd),
       ),
     )
-    .groupBy(agreements.id, workMonth)
-    .orderBy(agreements.position, workMonth);
+    .groupBy(agreements.id, workMonth, timesheetEntries.rateKind)
+    .orderBy(agreements.position, workMonth, rateOrder);
   if (sums.length === 0) return;
 
   const lines = sums.map((sum) => ({
     ...sum,
     id: randomUUID(),
-    charge: chargeFor(sum.agreement.rateCents, sum.quantity),
+    charge: chargeFor(rateOf(sum.agreement, sum.rateKind).rateCents, sum.quantity),
   })) satisfies NewLine[];
   await issueInvoice(ctx, { facility, periodMonth: month, issuedOn, lines });
   const entryIds = sql.param(lines.flatMap((line) => line.entryIds));

@@ -2,6 +2,7 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { monthOf } from '@/helpers/calendar/days';
 import { closingDay } from '@/helpers/calendar/months';
 import { chargeFor } from '@/helpers/rules/fees';
+import { rateOf } from '@/helpers/rules/pay';
 import type { Page, PageQuery } from '@/types/contract';
 import type { Earning, EarningsSummary, Payout } from '@/types/payouts';
 import { facilities, payoutAccounts } from '../accounts/tables';
@@ -12,7 +13,7 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { olderThan, toPage } from '../platform/paging';
 import { timesheetEntries } from '../timesheets/tables';
-import { isUnbilled, totalQuantity, workMonth } from './closeMonths';
+import { isUnbilled, rateOrder, totalQuantity, workMonth } from './closeMonths';
 import { payouts } from './payoutTables';
 import { invoiceLines, invoices } from './tables';
 
@@ -38,12 +39,13 @@ export async function listEarnings(
   { userId }: Radiologist,
   query: PageQuery,
 ): Promise<Page<Earning>> {
-  const { id, position, agreementId, title, quantity, rateCents, rateUnit } = invoiceLines;
+  const { id, position, agreementId, title, quantity, rateKind, rateCents, rateUnit } =
+    invoiceLines;
   const { effectiveOn, accountLast4, returnCode } = payouts;
   return toPage(
     await ctx.db
       .select({
-        ...{ id, position, agreementId, title, quantity, rateCents, rateUnit },
+        ...{ id, position, agreementId, title, quantity, rateKind, rateCents, rateUnit },
         ...{ effectiveOn, accountLast4, returnCode },
         periodMonth: sql<string>`${invoiceLines.workMonth}`,
         amountCents: invoiceLines.lineTotalCents,
@@ -68,25 +70,27 @@ export async function listEarnings(
 }
 
 async function unbilledEarnings(ctx: Context, userId: string): Promise<Earning[]> {
-  const { title, facilityName, rateCents, rateUnit } = agreements;
+  const { title, facilityName, rateCents, rateUnit, otherRates } = agreements;
   const sums = await ctx.db
     .select({
-      ...{ title, facilityName, rateCents, rateUnit },
+      ...{ title, facilityName, rateCents, rateUnit, otherRates },
       agreementId: agreements.id,
       timeZone: facilities.timeZone,
       periodMonth: workMonth,
+      rateKind: timesheetEntries.rateKind,
       quantity: totalQuantity,
     })
     .from(timesheetEntries)
     .innerJoin(agreements, eq(agreements.id, timesheetEntries.agreementId))
     .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
     .where(and(eq(timesheetEntries.radiologistId, userId), isUnbilled(ctx)))
-    .groupBy(agreements.id, facilities.id, workMonth)
-    .orderBy(desc(workMonth), desc(agreements.position));
+    .groupBy(agreements.id, facilities.id, workMonth, timesheetEntries.rateKind)
+    .orderBy(desc(workMonth), desc(agreements.position), rateOrder);
   return sums.map((sum) => ({
     ...sum,
-    id: `${sum.agreementId} ${sum.periodMonth}`,
-    amountCents: chargeFor(sum.rateCents, sum.quantity).workCents,
+    ...rateOf(sum, sum.rateKind),
+    id: [sum.agreementId, sum.periodMonth, sum.rateKind].filter(Boolean).join(' '),
+    amountCents: chargeFor(rateOf(sum, sum.rateKind).rateCents, sum.quantity).workCents,
     stage: 'awaitingClose',
     nextStepOn: closingDay(monthOf(todayIn(ctx.clock, sum.timeZone))),
     effectiveOn: null,

@@ -16,7 +16,7 @@ function describeLine(line: InvoiceLine, { periodMonth }: Invoice): string {
     `${line.radiologistName} · ${line.title}`,
     ...(line.workMonth ? [formatWorkMonth(line.workMonth, periodMonth)] : []),
     formatWork(line),
-    `As offered: ${formatFeeLine(line.offerFeeCents, line.rateUnit)}`,
+    `As offered: ${formatFeeLine(line.offerFeeCents, line.rateUnit, line.rateKind)}`,
   ].join('\n');
 }
 

@@ -3,7 +3,10 @@ import { formatDay } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import { addCharges, type Charge } from '@/helpers/rules/fees';
 import { daysToPay } from '@/helpers/rules/invoiceStates';
+import { offeredFeeOf, rateOf } from '@/helpers/rules/pay';
 import type { Day } from '@/types/fields';
+import type { OfferedPay } from '@/types/pay';
+import type { RateKind } from '@/types/vocabulary';
 import type { FacilityRow } from '../accounts/facilities';
 import type { AgreementRow } from '../agreements/agreements';
 import type { Context } from '../platform/context';
@@ -15,10 +18,8 @@ import { invoiceLines, invoices } from './tables';
 
 export interface NewLine {
   id: string;
-  agreement: Pick<
-    AgreementRow,
-    'id' | 'radiologistId' | 'radiologistName' | 'title' | 'rateCents' | 'rateUnit' | 'feeCents'
-  >;
+  agreement: OfferedPay & Pick<AgreementRow, 'id' | 'radiologistId' | 'radiologistName' | 'title'>;
+  rateKind: RateKind | null;
   workMonth: string | null;
   quantity: number;
   charge: Charge;
@@ -56,18 +57,17 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
       })
       .returning(),
   );
-  const rows = lines.map(({ id, agreement, workMonth, quantity, charge }) => ({
+  const rows = lines.map(({ id, agreement, rateKind, workMonth, quantity, charge }) => ({
     id,
     radiologistId: agreement.radiologistId,
     radiologistName: agreement.radiologistName,
     title: agreement.title,
-    rateCents: agreement.rateCents,
-    rateUnit: agreement.rateUnit,
+    ...rateOf(agreement, rateKind),
     invoiceId: invoice.id,
     agreementId: agreement.id,
     workMonth,
     quantity,
-    offerFeeCents: agreement.feeCents,
+    offerFeeCents: offeredFeeOf(agreement, rateKind),
     lineTotalCents: charge.workCents,
     feeCents: charge.feeCents,
   }));

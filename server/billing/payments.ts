@@ -2,6 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import type { Payment } from '@/types/invoices';
+import type { Payout } from '@/types/payouts';
 import { readFacility } from '../accounts/facilities';
 import { payoutAccounts } from '../accounts/tables';
 import type { Operator } from '../platform/actor';
@@ -16,6 +17,18 @@ import { deposits, payouts } from './payoutTables';
 import { numberOf, totalOf, type InvoiceRow } from './readInvoices';
 import { invoiceLines, invoices } from './tables';
 import { tellPayees } from './tellPayees';
+
+/** A month at several rates is several payouts, of which its radiologist hears once. */
+function summed<Due extends Pick<Payout, 'agreementId' | 'periodMonth' | 'amountCents'>>(
+  all: Due[],
+): Due[] {
+  const sums = new Map<string, Due>();
+  for (const due of all) {
+    const key = due.agreementId + due.periodMonth;
+    sums.set(key, { ...due, amountCents: due.amountCents + (sums.get(key)?.amountCents ?? 0) });
+  }
+  return [...sums.values()];
+}
 
 async function schedulePayouts(ctx: Context, invoice: InvoiceRow): Promise<void> {
   const rows = await ctx.db
@@ -38,7 +51,7 @@ async function schedulePayouts(ctx: Context, invoice: InvoiceRow): Promise<void>
   await ctx.db.insert(payouts).values(due);
   await tellPayees(
     ctx,
-    due.map(({ radiologistId, amountCents, periodMonth, hasAccount }) => ({
+    summed(due).map(({ radiologistId, amountCents, periodMonth, hasAccount }) => ({
       userId: radiologistId,
       title: hasAccount
         ? `Payout of ${formatMoney(amountCents)} scheduled`
@@ -106,7 +119,7 @@ export async function takeBackPayment(ctx: Context, operator: Operator, id: stri
   });
   await tellPayees(
     ctx,
-    dropped.map(({ radiologistId, amountCents }) => ({
+    summed(dropped).map(({ radiologistId, amountCents }) => ({
       userId: radiologistId,
       title: `Payout of ${formatMoney(amountCents)} is waiting again`,
       body: `The payment from ${invoice.facilityName} has not arrived after all. You are paid once it does.`,

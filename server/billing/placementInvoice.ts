@@ -22,7 +22,7 @@ export async function issuePlacementInvoice(
     facility: await readFacility(ctx, agreement.facilityId),
     periodMonth: null,
     issuedOn: todayIn(ctx.clock, timeZone),
-    lines: [{ id: randomUUID(), agreement, workMonth: null, quantity: 1, charge }],
+    lines: [{ id: randomUUID(), agreement, rateKind: null, workMonth: null, quantity: 1, charge }],
   });
 }
 

@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { InvoiceKind, InvoiceStatus } from '@/types/invoices';
-import type { RateUnit } from '@/types/vocabulary';
+import type { RateKind, RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { cents, instant, position, primaryId } from '../platform/columns';
@@ -80,6 +80,7 @@ export const invoiceLines = pgTable(
     title: text().notNull(),
     workMonth: text(),
     quantity: numeric({ mode: 'number' }).notNull(),
+    rateKind: text().$type<RateKind>(),
     rateCents: integer().notNull(),
     rateUnit: text().$type<RateUnit>().notNull(),
     offerFeeCents: integer().notNull(),

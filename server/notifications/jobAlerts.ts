@@ -1,10 +1,11 @@
 import { and, desc, eq, gt, inArray, isNull, lte, max, type SQL } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
-import { formatCount, formatRate } from '@/helpers/format/money';
+import { formatCount } from '@/helpers/format/money';
 import { licensingOf, type Licence } from '@/helpers/rules/licences';
 import { statesOf } from '@/helpers/rules/postings';
 import { subspecialtyMask } from '@/helpers/rules/subspecialties';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
+import { formatPay } from '@/helpers/wording/pay';
 import type { Instant } from '@/types/fields';
 import type { Subspecialty } from '@/types/vocabulary';
 import { radiologists, users } from '../accounts/tables';
@@ -27,6 +28,8 @@ type NewJob = Pick<
   | 'title'
   | 'rateCents'
   | 'rateUnit'
+  | 'otherRates'
+  | 'modalities'
   | 'city'
   | 'state'
   | 'otherStates'
@@ -43,7 +46,7 @@ function nextAlertTime(now: Instant): Instant {
 }
 
 function describe(job: NewJob): string {
-  return joinFacts(formatRate(job.rateCents, job.rateUnit), job.title, formatPlace(job));
+  return joinFacts(formatPay(job), job.title, formatPlace(job));
 }
 
 /** `jobs` are newest first. */
@@ -79,6 +82,8 @@ function selectNewJobs(ctx: Context, afterOrder: number, lastOrder: number): Pro
       title,
       rateCents,
       rateUnit,
+      otherRates: postings.otherRates,
+      modalities: postings.modalities,
       city,
       state,
       otherStates,

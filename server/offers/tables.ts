@@ -1,19 +1,15 @@
 import { sql } from 'drizzle-orm';
-import {
-  boolean,
-  index,
-  integer,
-  numeric,
-  pgTable,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, index, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { OfferStatus } from '@/types/offers';
-import type { RateUnit } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { applications } from '../applications/tables';
-import { instant, position, primaryId, scheduleColumns } from '../platform/columns';
+import {
+  instant,
+  offeredPayColumns,
+  position,
+  primaryId,
+  scheduleColumns,
+} from '../platform/columns';
 import { postings } from '../postings/tables';
 
 export const offers = pgTable(
@@ -36,9 +32,7 @@ export const offers = pgTable(
     sentBy: uuid()
       .notNull()
       .references(() => users.id),
-    rateCents: integer().notNull(),
-    rateUnit: text().$type<RateUnit>().notNull(),
-    feeCents: integer().notNull(),
+    ...offeredPayColumns(),
     ...scheduleColumns(),
     expectedQuantity: numeric({ mode: 'number' }),
     terms: text().notNull(),

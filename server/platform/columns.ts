@@ -1,7 +1,11 @@
-import { bigint, customType, date, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, customType, date, integer, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import type * as z from 'zod';
 import type { Instant } from '@/types/fields';
+import { offeredPay, type OtherRate } from '@/types/pay';
 import type { State } from '@/types/states';
-import type { TimeZone } from '@/types/vocabulary';
+import type { RateUnit, TimeZone } from '@/types/vocabulary';
+import { storedJson } from './storedJson';
 
 /* oxlint-disable typescript/explicit-function-return-type -- Drizzle derives row types from these. */
 
@@ -22,6 +26,19 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 });
 
 export const cents = () => bigint({ mode: 'number' });
+
+export const payColumns = <Other extends OtherRate>(otherRates: z.ZodType<Other[]>) => ({
+  rateCents: integer().notNull(),
+  rateUnit: text().$type<RateUnit>().notNull(),
+  otherRates: storedJson(otherRates)
+    .notNull()
+    .default(sql`'[]'::jsonb`),
+});
+
+export const offeredPayColumns = () => ({
+  ...payColumns(offeredPay.shape.otherRates),
+  feeCents: integer().notNull(),
+});
 
 export const scheduleColumns = () => ({
   startOn: date().notNull(),

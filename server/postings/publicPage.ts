@@ -4,10 +4,10 @@ import type { FastifyInstance } from 'fastify';
 import { addressOf } from '@/helpers/format/address';
 import { sharedAddressOf } from '@/helpers/format/jobLink';
 import { subspecialtyLabels, typeLabels } from '@/helpers/format/labels';
-import { formatRate } from '@/helpers/format/money';
 import { advertisedPay } from '@/helpers/rules/openDays';
 import { formatPlace, joinFacts } from '@/helpers/wording/job';
 import { jobFacts, payFacts } from '@/helpers/wording/jobFacts';
+import { formatExtras, formatMainRates, formatPay } from '@/helpers/wording/pay';
 import { publicJobAddress } from '@/types/addresses';
 import { byId } from '@/types/contract';
 import { facilities } from '../accounts/tables';
@@ -38,7 +38,11 @@ function descriptionHtml(ctx: Context, job: PostingRow): string {
     .split(/\n\s*\n/)
     .filter(Boolean)
     .map((paragraph) => `<p>${escape(paragraph).replaceAll('\n', '<br>')}</p>`);
-  return `<p class="pay"><strong>${formatRate(job.rateCents, job.rateUnit)}</strong><br>
+  const rates = [
+    ...formatMainRates(job).map((rate) => `<strong>${escape(rate)}</strong>`),
+    ...formatExtras(job).map((rate) => `<b>${escape(rate)}</b>`),
+  ];
+  return `<p class="pay">${rates.join('<br>')}<br>
 ${escape(pay.text)}<br><small>${escape(pay.detail)}</small></p>
 <ul>${facts.join('')}</ul>${paragraphs.join('')}`;
 }
@@ -46,7 +50,7 @@ ${escape(pay.text)}<br><small>${escape(pay.detail)}</small></p>
 function jobPage(ctx: Context, job: PostingRow): string {
   const url = ctx.settings.publicUrl + sharedAddressOf(job);
   const description = descriptionHtml(ctx, job);
-  const title = joinFacts(job.title, formatRate(job.rateCents, job.rateUnit));
+  const title = joinFacts(job.title, formatPay(job));
   const byline = joinFacts(
     job.facilityName,
     formatPlace(job),

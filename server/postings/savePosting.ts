@@ -1,10 +1,12 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { postingStatusLabels } from '@/helpers/format/labels';
 import { slotsOf, type Holding, type Slot } from '@/helpers/rules/cover';
+import { priceListErrors } from '@/helpers/rules/payErrors';
 import {
   changedLockableFields,
   lockReason,
   postingErrors,
+  publishingErrors,
   termsOn,
   withFollowingAmounts,
 } from '@/helpers/rules/postings';
@@ -49,7 +51,8 @@ export async function createPosting(
   const { timeZone } = await readFacility(ctx, facilityId);
   const given = { ...optionalTermDefaults, ...input };
   const terms = { ...given, ...withFollowingAmounts(given, input), unneeded };
-  requireValid(postingErrors(terms, todayIn(ctx.clock, timeZone)));
+  const errorsOf = input.status === 'open' ? publishingErrors : postingErrors;
+  requireValid(errorsOf(terms, todayIn(ctx.clock, timeZone)));
   if (draft) await retireDraft(ctx, facilityId, draft);
   const [created] = await ctx.db
     .insert(postings)
@@ -138,7 +141,8 @@ export async function editPosting(
     );
   }
   const today = todayIn(ctx.clock, posting.timeZone);
-  requireValid(postingErrors(edited, today));
+  requireValid((isPublishing ? publishingErrors : postingErrors)(edited, today));
+  if (edited.status !== 'draft') requireValid(priceListErrors(edited));
   requireValid(hiredDayErrors(posting, edited, hires, today));
   const slots = slotsOf(edited);
   await ctx.db

@@ -14,10 +14,18 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import type { CallDuty, MalpracticeCover, ReadKind, TravelCover } from '@/types/jobDetails';
+import { pay } from '@/types/pay';
 import type { PostingStatus } from '@/types/postings';
-import type { JobType, Modality, RateUnit, Subspecialty, WorkMode } from '@/types/vocabulary';
+import type { JobType, Modality, Subspecialty, WorkMode } from '@/types/vocabulary';
 import { facilities } from '../accounts/tables';
-import { instant, placeColumns, position, primaryId, scheduleColumns } from '../platform/columns';
+import {
+  instant,
+  payColumns,
+  placeColumns,
+  position,
+  primaryId,
+  scheduleColumns,
+} from '../platform/columns';
 import { feedColumns, feedIndexes } from './feedLayout';
 
 export const publishOrder = pgSequence('publish_order');
@@ -33,8 +41,7 @@ export const postings = pgTable(
     status: text().$type<PostingStatus>().notNull(),
     type: text().$type<JobType>().notNull(),
     title: text().notNull(),
-    rateCents: integer().notNull(),
-    rateUnit: text().$type<RateUnit>().notNull(),
+    ...payColumns(pay.shape.otherRates),
     shiftHours: numeric({ mode: 'number' }),
     ...scheduleColumns(),
     expectedQuantity: numeric({ mode: 'number' }),

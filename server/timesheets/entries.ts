@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { chargeFor } from '@/helpers/rules/fees';
+import { rateOf } from '@/helpers/rules/pay';
 import { entryTransitions, openStatuses, type EntryAction } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
@@ -17,10 +18,10 @@ export type EntryView = EntryRow & TimesheetEntry;
 
 export const isOpen = inArray(timesheetEntries.status, [...openStatuses]);
 
-const { title, facilityName, radiologistName, rateCents, rateUnit } = agreements;
+const { title, facilityName, radiologistName, rateCents, rateUnit, otherRates } = agreements;
 const viewColumns = {
   ...getTableColumns(timesheetEntries),
-  ...{ title, facilityName, radiologistName, rateCents, rateUnit, isExcluded },
+  ...{ title, facilityName, radiologistName, rateCents, rateUnit, otherRates, isExcluded },
 };
 const withItsAgreement = eq(agreements.id, timesheetEntries.agreementId);
 
@@ -41,8 +42,9 @@ export function toViews(
   const now = ctx.clock.now();
   return rows.map((row) => {
     const isStillOpen = allows(entryTransitions.confirm, row.status);
-    return Object.assign(row, {
-      valueCents: chargeFor(row.rateCents, row.quantity).workCents,
+    const rate = rateOf(row, row.rateKind);
+    return Object.assign(row, rate, {
+      valueCents: chargeFor(rate.rateCents, row.quantity).workCents,
       isFlagged: isStillOpen && row.flagsAt <= now,
       isWithOperator: isStillOpen && row.escalatesAt <= now,
     });
@@ -64,13 +66,11 @@ export async function lockEntry(
   ctx: Context,
   actor: Party | Operator,
   id: string,
-): Promise<EntryRow> {
+): Promise<EntryView> {
   const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
   const isIt = and(eq(timesheetEntries.id, id), isTheirs);
-  return found(
-    await ctx.db.select().from(timesheetEntries).where(isIt).for('no key update'),
-    'entry',
-  );
+  const rows = await selectEntries(ctx.db, isIt).for('no key update', { of: timesheetEntries });
+  return found(toViews(ctx, rows), 'entry');
 }
 
 /** Locks the caller's entry, if it allows the action and is still the version that they saw. */

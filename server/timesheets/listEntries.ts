@@ -11,7 +11,7 @@ import { toPage } from '../platform/paging';
 import { isOpen, selectEntries, toViews } from './entries';
 import { timesheetEntries } from './tables';
 
-const { agreementId, workDate, quantity, status } = timesheetEntries;
+const { agreementId, workDate, rateKind, quantity, status } = timesheetEntries;
 const workMonth = sql<string>`to_char(${workDate}, 'YYYY-MM')`;
 
 // One number to page by: the day of the work, then the order of entry.
@@ -58,12 +58,13 @@ export async function sumByMonth(ctx: Context, party: Party, id: string): Promis
   return ctx.db
     .select({
       month: workMonth,
+      rateKind,
       confirmedQuantity: quantityWhere(eq(status, 'confirmed')),
       openQuantity: quantityWhere(isOpen),
     })
     .from(timesheetEntries)
     .where(eq(agreementId, id))
-    .groupBy(workMonth)
+    .groupBy(workMonth, rateKind)
     .orderBy(desc(workMonth));
 }
 

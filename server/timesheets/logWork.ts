@@ -1,55 +1,19 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { formatDay } from '@/helpers/format/dates';
-import { formatCount } from '@/helpers/format/money';
+import { and, eq } from 'drizzle-orm';
 import { describeEntry } from '@/helpers/format/timesheets';
-import {
-  billedQuantity,
-  entryDeadlines,
-  entryErrors,
-  noTimesheetBecause,
-} from '@/helpers/rules/timesheets';
-import { errorIn } from '@/helpers/rules/workErrors';
-import { hoursInADay, type NewEntry } from '@/types/timesheets';
+import { billedQuantity, entryErrors, rateOfEntry } from '@/helpers/rules/entryErrors';
+import { entryDeadlines, noTimesheetBecause } from '@/helpers/rules/timesheets';
+import { type NewEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Radiologist } from '../platform/actor';
 import { endOfDayIn, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { lockName } from '../platform/lockName';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
 import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
+import { requireRoomInDay } from './roomInDay';
 import { timesheetEntries } from './tables';
-
-async function requireRoomInDay(
-  ctx: Context,
-  { userId }: Radiologist,
-  { workDate, hours }: NewEntry,
-  replacedId?: string,
-): Promise<void> {
-  // The sum spans rows that may not exist yet, so no row lock or constraint could hold it.
-  await lockName(ctx, `hours of ${userId} on ${workDate}`);
-  const sums = await ctx.db
-    .select({ logged: sql`coalesce(sum(${timesheetEntries.hours}), 0)`.mapWith(Number) })
-    .from(timesheetEntries)
-    .where(
-      and(
-        eq(timesheetEntries.radiologistId, userId),
-        eq(timesheetEntries.workDate, workDate),
-        ne(timesheetEntries.status, 'rejected'),
-        replacedId ? ne(timesheetEntries.id, replacedId) : undefined,
-      ),
-    );
-  const { logged } = only(sums);
-  requireValid(
-    errorIn(
-      'hours',
-      logged + hours > hoursInADay &&
-        `You have already logged ${formatCount(logged, 'hour')} on ${formatDay(workDate)}, across all your agreements. A day has ${hoursInADay}.`,
-    ),
-  );
-}
 
 /** The columns of a submitted entry, once it has passed every check. */
 async function checkedEntry(
@@ -64,24 +28,27 @@ async function checkedEntry(
   const refusal = noTimesheetBecause(agreement);
   if (refusal) throw refused(refusal);
   requireValid(entryErrors(input, agreement, todayIn(ctx.clock, timeZone)));
-  await requireRoomInDay(ctx, radiologist, input, replacedId);
 
   const { flagAfter, escalateAfter } = entryDeadlines(input.workDate);
-  return {
+  const entry = {
     agreementId,
     facilityId: agreement.facilityId,
     radiologistId: agreement.radiologistId,
     workDate: input.workDate,
-    hours: input.hours,
+    rateKind: rateOfEntry(input, agreement).rateKind,
+    hours: input.hours ?? null,
     reads: input.reads ?? null,
     shifts: input.shifts ?? null,
-    quantity: billedQuantity(input, agreement.rateUnit),
+    wrvus: input.wrvus ?? null,
+    quantity: billedQuantity(input, agreement),
     note: input.note ?? '',
-    status: 'submitted',
+    status: 'submitted' as const,
     submittedAt: ctx.clock.now(),
     flagsAt: endOfDayIn(flagAfter, timeZone),
     escalatesAt: endOfDayIn(escalateAfter, timeZone),
   };
+  await requireRoomInDay(ctx, { ...entry, shiftHours: agreement.shiftHours }, replacedId);
+  return entry;
 }
 
 export async function addEntry(

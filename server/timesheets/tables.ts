@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { EntryStatus } from '@/types/timesheets';
+import type { RateKind } from '@/types/vocabulary';
 import { facilities, users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { instant, position, primaryId } from '../platform/columns';
@@ -21,10 +22,13 @@ export const timesheetEntries = pgTable(
       .notNull()
       .references(() => users.id),
     workDate: date().notNull(),
-    hours: numeric({ mode: 'number' }).notNull(),
+    /** Null for the main rate. */
+    rateKind: text().$type<RateKind>(),
+    hours: numeric({ mode: 'number' }),
     reads: integer(),
     shifts: integer(),
-    /** The hours, reads or shifts, whichever the agreement bills. */
+    wrvus: numeric({ mode: 'number' }),
+    /** Whichever of those its rate bills. */
     quantity: numeric({ mode: 'number' }).notNull(),
     note: text().notNull().default(''),
     status: text().$type<EntryStatus>().notNull(),

@@ -36,6 +36,7 @@ export async function listOpenPostings(
       facilityName: facilities.name,
       rateCents: postings.rateCents,
       rateUnit: postings.rateUnit,
+      otherRates: postings.otherRates,
       descriptionText: postings.descriptionText,
       attachment: fileInfoOf(postings.attachmentRef),
       attachmentUrl: postings.attachmentUrl,

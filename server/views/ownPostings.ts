@@ -22,6 +22,7 @@ function matches({ text, codes, rateCents }: SearchTerm): SQL | undefined {
     sql`${codesHeld} && ${sql.param(codes)}::text[]`,
     // Whatever was typed may be far above what the column can hold.
     sql`${postings.rateCents} = ${rateCents}::bigint`,
+    sql`${postings.otherRates} @> ${JSON.stringify([{ rateCents }])}::jsonb`,
   );
 }
 

@@ -1,8 +1,8 @@
-import { formatRate } from '@/helpers/format/money';
 import { countedBy } from '@/helpers/rules/cover';
 import { openSlotsOf } from '@/helpers/rules/openDays';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { formatSlots } from '@/helpers/wording/days';
+import { formatPay } from '@/helpers/wording/pay';
 import { requireGoodStanding } from '../accounts/facilities';
 import { listPastRadiologists } from '../agreements/pastRadiologists';
 import { inviteToPosting, type Invitee } from '../applications/jobInvitations';
@@ -59,6 +59,6 @@ export async function invitePastRadiologists(
       : ` Open: ${formatSlots(posting, openSlotsOf(posting, today), today)}.`;
   return sendInvitations(ctx, posting, invitees, () => ({
     title: `You are invited to apply: ${posting.title}`,
-    body: `${posting.facilityName}, for whom you have worked, invites you to a job at ${formatRate(posting.rateCents, posting.rateUnit)}.${open}`,
+    body: `${posting.facilityName}, for whom you have worked, invites you to a job at ${formatPay(posting)}.${open}`,
   }));
 }

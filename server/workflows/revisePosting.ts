@@ -1,11 +1,11 @@
 import { workModeLabels } from '@/helpers/format/labels';
-import { formatRate } from '@/helpers/format/money';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { changedTerms } from '@/helpers/rules/postings';
 import { hiredDayErrors } from '@/helpers/rules/slotProblems';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { formatDailyHours } from '@/helpers/wording/days';
 import { formatPlace } from '@/helpers/wording/job';
+import { formatPay } from '@/helpers/wording/pay';
 import type { Correction, PostingChanges } from '@/types/postings';
 import { readHires } from '../agreements/hires';
 import { settleCover } from '../agreements/settleCover';
@@ -91,7 +91,7 @@ export async function repostPosting(
   ];
   const offered = new Set(waiting.filter((one) => one.hadOffer).map((one) => one.radiologistId));
   await announce(ctx, postingReposted, { fromId: posting.id, toId: reposted.id });
-  const news = `${posting.facilityName} reposted this job at ${formatRate(reposted.rateCents, reposted.rateUnit)}.`;
+  const news = `${posting.facilityName} reposted this job at ${formatPay(reposted)}.`;
   await sendInvitations(ctx, reposted, invitees, ({ radiologistId, fromApplicationId }) => ({
     title: `You are invited to apply${fromApplicationId ? ' again' : ''}: ${reposted.title}`,
     body: fromApplicationId

@@ -1,22 +1,31 @@
 import { eq } from 'drizzle-orm';
-import { formatRate } from '@/helpers/format/money';
-import { formatRateDifference } from '@/helpers/format/offer';
+import { formatList } from '@/helpers/format/labels';
+import { formatNamedRate } from '@/helpers/format/rateKinds';
 import {
   daysToAnswer,
+  offeredRateErrors,
   offeredWork,
   offerErrors,
   offerFeeCents,
+  ratesBelowPosted,
   startErrors,
 } from '@/helpers/rules/offers';
 import { slotsWanted } from '@/helpers/rules/openDays';
+import { offeredFeeOf, rateOf, ratesOf } from '@/helpers/rules/pay';
 import { offerProblem } from '@/helpers/rules/slotProblems';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { formatFeeLine } from '@/helpers/wording/feeLine';
+import { formatPay, formatRateDifference } from '@/helpers/wording/pay';
 import type { NewOffer } from '@/types/offers';
+import type { OfferedPay } from '@/types/pay';
 import { requireGoodStanding } from '../accounts/facilities';
 import { readHires } from '../agreements/hires';
-import type { ApplicationRow } from '../applications/applications';
-import { lockApplication, moveApplications, requireAllowed } from '../applications/applications';
+import {
+  lockApplication,
+  moveApplications,
+  requireAllowed,
+  type ApplicationRow,
+} from '../applications/applications';
 import { announceStep } from '../applications/steps';
 import { toRadiologist, withdrawalNotice } from '../offers/notices';
 import {
@@ -56,6 +65,16 @@ async function requireOfferable(ctx: Context, to: Addressee, posting: PostingRow
     throw refused(`One applicant can be sent at most ${maxOffersPerApplication} offers.`);
 }
 
+function requireShownFees(pay: OfferedPay, isFreeReplacement: boolean): void {
+  for (const { rateKind, rateCents, rateUnit } of ratesOf(pay)) {
+    const feeCents = offerFeeCents(rateCents, isFreeReplacement);
+    if (offeredFeeOf(pay, rateKind) === feeCents) continue;
+    throw changedMeanwhile(
+      `The fee is not the one shown. Check it and send again. ${formatFeeLine(feeCents, rateUnit, rateKind)}.`,
+    );
+  }
+}
+
 async function issueOffer(
   ctx: Context,
   to: Addressee,
@@ -68,20 +87,18 @@ async function issueOffer(
   const ownHires = await readHires(ctx, posting.id, to.radiologistId);
   const work = offeredWork(posting, slotsWanted(posting, application, ownHires, today), input);
   requireValid(offerErrors({ ...work, shiftHours: posting.shiftHours }, posting.type, today));
+  requireValid(offeredRateErrors(posting, work));
   requireFreeDays(offerProblem(posting, work, ownHires, today));
   const isFreeReplacement = await hasFreeReplacement(ctx, posting);
-  const feeCents = offerFeeCents(work.rateCents, isFreeReplacement);
-  if (input.feeCents !== feeCents) {
-    throw changedMeanwhile(
-      `The fee is not the one shown. Check it and send again. ${formatFeeLine(feeCents, work.rateUnit)}.`,
-    );
-  }
+  const { feeCents } = input;
+  requireShownFees({ ...work, feeCents }, isFreeReplacement);
+  const undercut = ratesBelowPosted(posting, work).map(({ rateKind }) => rateOf(posting, rateKind));
   requireValid(
     errorIn(
       'confirmLowerRate',
-      work.rateCents < posting.rateCents &&
+      undercut.length > 0 &&
         !input.confirmLowerRate &&
-        `This is below the posted ${formatRate(posting.rateCents, posting.rateUnit)}. Confirm that you mean it.`,
+        `This is below the posted ${formatList(undercut.map(formatNamedRate))}. Confirm that you mean it.`,
     ),
   );
 
@@ -106,7 +123,7 @@ async function issueOffer(
     to.sentBy,
   );
   const sentences = [
-    `${posting.title}, at ${formatRate(offer.rateCents, offer.rateUnit)}.`,
+    `${posting.title}, at ${formatPay({ ...offer, modalities: posting.modalities })}.`,
     formatRateDifference(offer, posting),
     'You keep all of it.',
   ];

@@ -73,11 +73,10 @@ export interface DraftStart {
   isAhead: boolean;
 }
 
-/** What the address may ask for: a draft to go on with, or a posting to copy without one answer. */
+/** What the address may ask for: a draft to go on with, or a posting to copy without its dates. */
 export interface StartRequest {
   draft?: string;
   from?: string;
-  ask?: string;
 }
 
 function draftOf(form: PostingForm, id = uuid(), knownVersions: string[] = []): StoredDraft {
@@ -110,11 +109,12 @@ async function loadStart(userId: string, request: StartRequest): Promise<Outcome
     params: { id: request.from ?? '' },
   });
   if (error) return { error };
-  const unanswered: Partial<PostingForm> =
-    request.ask === 'rate'
-      ? { rate: '', modalities: [] }
-      : { schedule: null, expectedQuantity: '' };
-  return startWith({ ...postingFormOf(data), ...unanswered });
+  return startWith({
+    ...postingFormOf(data),
+    schedule: null,
+    expectedQuantity: '',
+    holidays: null,
+  });
 }
 
 /** The form to open with. A blank one does not wait for a connection that is not there. */
@@ -171,7 +171,7 @@ export function useDraftKeeper(
     useCallback((values) => keeper.change(values), [keeper]),
   );
   useEffect(() => {
-    if (isTouched) navigation.setParams({ draft: draft.id, from: undefined, ask: undefined });
+    if (isTouched) navigation.setParams({ draft: draft.id, from: undefined });
   }, [isTouched, navigation, draft.id]);
   useEffect(() => {
     if (isOnline) void keeper.saveNow();

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { byId, pageOf, pageQuery, route } from './contract';
-import { cents, day, id, instant, line, text } from './fields';
-import { jobType, postingTerms, rateCents, rateUnit } from './postings';
+import { day, id, instant, line, modality, text } from './fields';
+import { offeredPay } from './pay';
+import { jobType, postingTerms } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 import { sides } from './vocabulary';
 
@@ -35,9 +36,8 @@ export const agreement = schedule.extend({
   radiologistName: z.string(),
   title: z.string(),
   type: jobType,
-  rateCents,
-  rateUnit,
-  feeCents: cents,
+  ...offeredPay.shape,
+  modalities: z.array(modality),
   shiftHours: z.number().nullable(),
   ...agreedPlace.shape,
   expectedQuantity,

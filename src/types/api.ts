@@ -22,6 +22,7 @@ export * as offers from './offers';
 export * as outsideRecords from './outsideRecords';
 export * as packets from './packets';
 export * as passkeys from './passkeys';
+export * as pay from './pay';
 export * as payouts from './payouts';
 export * as postingDrafts from './postingDrafts';
 export * as postings from './postings';

@@ -4,7 +4,8 @@ import { badCursor, byId, done, pageOf, pageQuery, route } from './contract';
 import { hire } from './cover';
 import { choices, day, id, state } from './fields';
 import { licenceStanding } from './packets';
-import { jobSummary, jobType, posting, rateUnit, type JobSummary } from './postings';
+import { rateUnit } from './pay';
+import { jobSummary, jobType, posting, type JobSummary } from './postings';
 
 /** How a job stands for the radiologist who is looking at it. */
 const standing = {
@@ -71,7 +72,7 @@ export const feedQuery = pageQuery
   })
   .refine(({ minRateCents, rateUnit }) => minRateCents === undefined || rateUnit !== undefined, {
     path: ['rateUnit'],
-    error: 'Say what the minimum is per: hour, read, shift or salary.',
+    error: 'Say what the minimum is per: hour, read, wrvu, shift or salary.',
   })
   .refine(({ from, until }) => !from || !until || from <= until, {
     path: ['until'],

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, line } from './fields';
-import { rateUnit } from './postings';
+import { rate } from './pay';
 
 export const invoiceKind = z.enum(['monthly', 'placement']);
 export type InvoiceKind = z.infer<typeof invoiceKind>;
@@ -20,8 +20,7 @@ export const invoiceLine = z.object({
   /** Null on a placement. Before the invoice's own month for work that was confirmed late. */
   workMonth: z.string().nullable(),
   quantity: z.number(),
-  rateCents: cents,
-  rateUnit,
+  ...rate.shape,
   /** The fee line that the offer showed. */
   offerFeeCents: cents,
   /** The work's value. Zero on a placement, whose salary never passes through the platform. */

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
-import { cents, id, instant, state, text } from './fields';
+import { id, instant, state, text } from './fields';
 import { fileInfo } from './files';
-import { rateUnits } from './vocabulary';
+import { pay } from './pay';
 
 const missingReason = 'Give a reason. The facility will read it.';
 export const moderationReason = z.object({
@@ -17,8 +17,7 @@ export const moderatedPosting = z.object({
   id,
   title: z.string(),
   facilityName: z.string(),
-  rateCents: cents,
-  rateUnit: z.enum(rateUnits),
+  ...pay.shape,
   descriptionText: z.string(),
   attachment: fileInfo.nullable(),
   attachmentUrl: z.string().nullable(),

@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, route } from './contract';
 import { cents, day, id, instant, text } from './fields';
-import { rateCents, rateUnit, shownJob } from './postings';
+import { offeredPay, offeredRate, pay, rateCents, ratesLike } from './pay';
+import { shownJob } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 export const offerStatus = z.enum(['sent', 'accepted', 'declined', 'expired', 'withdrawn']);
@@ -11,10 +12,7 @@ export type OfferStatus = z.infer<typeof offerStatus>;
 export const offer = schedule.extend({
   id,
   applicationId: id,
-  rateCents,
-  rateUnit,
-  /** The fee line as the facility saw it: 15% of one unit, or the placement fee. */
-  feeCents: cents,
+  ...offeredPay.shape,
   expectedQuantity,
   terms: z.string(),
   status: offerStatus,
@@ -30,7 +28,7 @@ export type Offer = z.infer<typeof offer>;
 
 /** Where an application stands: its latest offer, and the job as posted. */
 export const shownHiring = z.object({
-  offer: schedule.extend({ id, rateCents, rateUnit, status: offerStatus }).nullable(),
+  offer: schedule.extend({ id, ...pay.shape, status: offerStatus }).nullable(),
   job: shownJob,
 });
 export type ShownHiring = z.infer<typeof shownHiring>;
@@ -45,6 +43,8 @@ const maxDeclineReasonLength = 500;
 export const newOffer = schedule.partial().extend({
   rateCents,
   feeCents: cents,
+  /** One for each of the posting's other rates. */
+  otherRates: ratesLike(offeredRate.omit({ days: true, included: true })).optional(),
   startOn: day,
   terms: text(maxTermsLength, 'Give the terms as text; it may be empty.'),
   expectedQuantity: expectedQuantity.optional(),

@@ -25,9 +25,15 @@ export type Payout = z.infer<typeof payout>;
 export const earningStage = z.enum(['awaitingClose', 'awaitingPayment', ...payoutStatus.options]);
 export type EarningStage = z.infer<typeof earningStage>;
 
-/** One agreement's confirmed work in one month, on its way to the radiologist's bank. */
+/** One agreement's confirmed work at one rate in one month, on its way to the radiologist's bank. */
 export const earning = z.object({
-  ...invoiceLine.pick({ title: true, quantity: true, rateCents: true, rateUnit: true }).shape,
+  ...invoiceLine.pick({
+    title: true,
+    quantity: true,
+    rateKind: true,
+    rateCents: true,
+    rateUnit: true,
+  }).shape,
   ...payout.omit({ id: true, radiologistId: true, status: true }).shape,
   id: z.string(),
   facilityName: z.string(),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { byId, done, pageOf, route } from './contract';
-import { id, instant, modality, subspecialty, text } from './fields';
+import { day, id, instant, modality, subspecialty, text } from './fields';
 import { fileInfo } from './files';
+import { byRateField, maxHolidays } from './pay';
 import { knownVersions, postingTerms } from './postings';
 import { schedule } from './schedule';
 import { ofAnyRelease } from './stored';
@@ -27,6 +28,12 @@ export const postingForm = postingTerms
   })
   .extend({
     rate: typed,
+    /** Per-read work whose modalities each have a price, in place of `rate`. */
+    isByModality: z.boolean(),
+    ...byRateField(() => typed),
+    /** Null while the federal holidays among the dates stand. */
+    holidays: z.array(day).max(maxHolidays).nullable(),
+    includedWrvus: typed,
     shiftHours: typed,
     schedule: schedule.nullable(),
     subspecialties: z.array(subspecialty).max(20),

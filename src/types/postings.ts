@@ -14,12 +14,11 @@ import {
 } from './fields';
 import { fileInfo } from './files';
 import { jobDetails, noJobDetails, webLink } from './jobDetails';
+import { pay } from './pay';
 import { expectedQuantity, schedule } from './schedule';
-import { jobTypes, rateUnits, roles, workModes } from './vocabulary';
+import { jobTypes, roles, workModes } from './vocabulary';
 
 export const jobType = z.enum(jobTypes, `Use one of: ${jobTypes.join(', ')}.`);
-export const rateUnit = z.enum(rateUnits, `Use one of: ${rateUnits.join(', ')}.`);
-export const rateCents = z.int('Give one exact rate, in whole cents.');
 
 export const postingStatus = z.enum(['draft', 'open', 'filled', 'closed']);
 export type PostingStatus = z.infer<typeof postingStatus>;
@@ -40,8 +39,7 @@ const badOpenings = `Enter 1 to ${maxOpenings} openings.`;
 export const postingTerms = z.object({
   type: jobType,
   title: line(120, 'Enter a title.'),
-  rateCents,
-  rateUnit,
+  ...pay.shape,
   shiftHours: z
     .number(badShift)
     .min(1, badShift)
@@ -77,6 +75,7 @@ export const postingTerms = z.object({
 export type PostingTerms = z.infer<typeof postingTerms>;
 
 export const optionalTermDefaults = {
+  otherRates: [],
   shiftHours: null,
   endOn: null,
   weekdays: null,
@@ -140,6 +139,7 @@ export const posting = postingTerms.extend({
   facilityId: id,
   facilityName: z.string(),
   status: postingStatus,
+  modalities: z.array(modality),
   /** Describes the file at `attachmentRef`. */
   attachment: fileInfo.nullable(),
   /** Rises whenever a field changes that decides what the rate is worth. */
@@ -175,6 +175,8 @@ export const jobSummary = posting.pick({
   facilityName: true,
   rateCents: true,
   rateUnit: true,
+  otherRates: true,
+  modalities: true,
   shiftHours: true,
   startOn: true,
   endOn: true,

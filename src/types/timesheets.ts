@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import { groupDigits } from './digits';
 import { cents, day, id, instant, text } from './fields';
-import { rateCents, rateUnit } from './postings';
+import { rate, rateKind, wrvus } from './pay';
 
 /** `rejected` is the operator's decision that an entry is not to be paid. */
 export const entryStatus = z.enum(['submitted', 'confirmed', 'disputed', 'rejected']);
@@ -23,13 +23,18 @@ function wholeNumberOf(what: string, max: number): z.ZodOptional<z.ZodNullable<z
 
 export const newEntry = z.object({
   workDate: day,
+  /** Left out, the date picks the main, weekend or holiday rate. */
+  rateKind: rateKind.nullish(),
+  /** Optional where they are not what is billed. */
   hours: z
     .number(badHours)
     .positive('Enter at least 0.25 hours.')
     .max(hoursInADay, `A day has ${hoursInADay} hours. Put the rest on the next day.`)
-    .refine((hours) => Number.isInteger(hours * 4), badHours),
+    .refine((hours) => Number.isInteger(hours * 4), badHours)
+    .nullish(),
   reads: wholeNumberOf('reads', 5000),
   shifts: wholeNumberOf('shifts', 12),
+  wrvus: wrvus.positive('Enter more than 0 wRVUs.').nullish(),
   note: text(500).optional(),
 });
 export type NewEntry = z.infer<typeof newEntry>;
@@ -42,13 +47,13 @@ export const timesheetEntry = z.object({
   radiologistName: z.string(),
   /** The radiologist matches the federal exclusion list now. */
   isExcluded: z.boolean().default(false),
-  rateCents,
-  rateUnit,
+  ...rate.shape,
   workDate: day,
-  hours: z.number(),
+  hours: z.number().nullable(),
   reads: z.int().nullable(),
   shifts: z.int().nullable(),
-  /** The hours, reads or shifts, whichever the agreement bills. */
+  wrvus: z.number().nullable(),
+  /** Whichever of those its rate bills. */
   quantity: z.number(),
   valueCents: cents,
   note: z.string(),
@@ -69,9 +74,10 @@ export type TimesheetEntry = z.infer<typeof timesheetEntry>;
 
 export const shownEntry = timesheetEntry.pick({
   workDate: true,
+  rateKind: true,
+  rateUnit: true,
+  quantity: true,
   hours: true,
-  reads: true,
-  shifts: true,
   note: true,
   status: true,
   disputeReason: true,
@@ -99,6 +105,7 @@ export const workMonth = z
 
 const monthTotal = z.object({
   month: z.string(),
+  rateKind: rate.shape.rateKind,
   confirmedQuantity: z.number(),
   /** Submitted or disputed. */
   openQuantity: z.number(),
@@ -127,7 +134,7 @@ export const timesheetRoutes = {
   months: route({
     method: 'GET',
     path: '/agreements/:id/timesheet-months',
-    summary: "An agreement's confirmed and open work in each month, latest first",
+    summary: "An agreement's confirmed and open work at each rate in each month, latest first",
     access: ['radiologist', 'facility'],
     params: byId,
     response: z.object({ months: z.array(monthTotal) }),

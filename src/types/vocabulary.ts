@@ -4,7 +4,7 @@ export type Role = (typeof roles)[number];
 export const jobTypes = ['locum', 'partTime', 'perRead', 'permanent'] as const;
 export type JobType = (typeof jobTypes)[number];
 
-export const rateUnits = ['hour', 'read', 'shift', 'salary'] as const;
+export const rateUnits = ['hour', 'read', 'shift', 'salary', 'wrvu'] as const;
 export type RateUnit = (typeof rateUnits)[number];
 
 export const workModes = ['onSite', 'remote', 'hybrid'] as const;
@@ -40,6 +40,20 @@ export const modalities = [
   'angiography',
 ] as const;
 export type Modality = (typeof modalities)[number];
+
+/** The rates that hourly and shift work can add. */
+export const extraKinds = [
+  'weekend',
+  'holiday',
+  'extraHour',
+  'call',
+  'callBack',
+  'extraWrvu',
+] as const;
+
+/** What a job's other rates can be for, in the order in which they are shown. */
+export const rateKinds = [...modalities, 'stat', ...extraKinds] as const;
+export type RateKind = (typeof rateKinds)[number];
 
 export const timeZones = [
   'America/New_York',

@@ -56,6 +56,18 @@ export async function setScene({ url, databaseUrl }) {
     facility,
     await applyTo(other, { ...appliedForSome.job, termsVersion: 1 }, forOneDay),
   );
+  const otherRates = [
+    { kind: 'weekend', rateCents: 37_550 },
+    { kind: 'holiday', rateCents: 49_999, days: [week.endOn] },
+    { kind: 'call', rateCents: 100_000 },
+    { kind: 'callBack', rateCents: 30_000 },
+    { kind: 'extraWrvu', rateCents: 4250, included: 60 },
+  ];
+  const priceList = {
+    ...jobsByType.perRead,
+    modalities: ['xray', 'ct'],
+    otherRates: [{ kind: 'ct', rateCents: 4550 }],
+  };
   const invitedTo = await postJob(facility, week);
   await facility.post(`/postings/${invitedTo.id}/invitations`);
 
@@ -91,6 +103,9 @@ export async function setScene({ url, databaseUrl }) {
     appliedForSome: appliedForSome.id,
     shared: appliedForSome.job.id,
     week: invitedTo.id,
+    withRates: (await postJob(facility, { ...week, otherRates })).id,
+    appliedWithRates: (await apply({ ...week, otherRates })).id,
+    byModality: (await startWork(facility, radiologist, priceList)).id,
     appliedPartTime: (await apply(jobsByType.partTime)).id,
     appliedPerRead: (await apply(jobsByType.perRead)).id,
     appliedForGood: appliedForGood.id,

@@ -32,6 +32,18 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
     PostJob: [
       {
         steps: [
+          'Shift',
+          'Weekend, holiday and call rates',
+          ['Weekend shift', '12,500.50'],
+          ['Extra wRVU', '45'],
+          'Per-read',
+          'By modality',
+          ['CT', '45.50'],
+          'Add a modality',
+        ],
+      },
+      {
+        steps: [
           'Publish',
           ['Rate', '300'],
           /^Dates:/,
@@ -58,7 +70,9 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
       { id: 'draft' },
     ],
     Application: [{}, { id: 'offered' }],
+    EditPosting: [{ id: 'withRates', steps: ['Another holiday', 'Details'] }],
     SendOffer: [
+      { id: 'appliedWithRates' },
       {},
       { id: 'appliedForSome' },
       { id: 'appliedPartTime' },
@@ -75,7 +89,11 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
   },
   radiologist: {
     Feed: [{ steps: ['Type', 'State', 'Minimum rate', 'Dates'] }],
-    Job: [{ steps: ['Apply', 'Calendar'] }, { id: 'week', steps: ['Apply'] }],
+    Job: [
+      { steps: ['Apply', 'Calendar'] },
+      { id: 'week', steps: ['Apply'] },
+      { id: 'withRates', steps: ['Apply'] },
+    ],
     Application: [{}, { id: 'offered', steps: ['Decline', 'Accept offer'] }],
     Conversation: [
       {
@@ -83,7 +101,7 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
         steps: [/^Report /, /^Block /, 'Block', /^Unblock /, ['Message', 'Hello again']],
       },
     ],
-    Timesheet: [{ steps: ['Log work'] }],
+    Timesheet: [{ id: 'byModality', steps: ['Log work', 'CT'] }, { steps: ['Log work'] }],
     Verification: [
       {},
       { as: 'unverified', steps: [/^Upload.*licence/i, /: Selfie/i, 'Add a state'] },

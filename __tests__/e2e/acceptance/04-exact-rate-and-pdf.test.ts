@@ -1,5 +1,6 @@
 import { button, expect, field, inspect, shown, test } from '../../support/browser';
-import { fillLocum, mondayNextMonth, publish, unfoldDetails } from '../../support/postingForm';
+import { mondayNextMonth } from '../../support/hiring';
+import { fillLocum, publish, unfoldDetails } from '../../support/postingForm';
 import { samplePdf } from '../../support/sampleFiles';
 
 test('Acceptance check 4: a radiologist sees exactly $300/hour, and the PDF opens', async ({

@@ -9,7 +9,7 @@ import type { Side } from '@/types/vocabulary';
 import { Rate } from '../jobs/Rate';
 import { Badge } from '../primitives/Badge';
 import { FactLine } from '../primitives/Fact';
-import { Row, Stack } from '../primitives/Stack';
+import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { ExclusionNotice } from './ExclusionNotice';
 
@@ -37,10 +37,7 @@ export function AgreementHeading(props: Props): ReactNode {
       : formatShortSpan(agreement, today);
   return (
     <Stack gap="xs">
-      <Row spreads wraps>
-        <Rate rateCents={agreement.rateCents} rateUnit={agreement.rateUnit} />
-        <Badge {...standingOf(props)} />
-      </Row>
+      <Rate pay={agreement} today={today} badge={<Badge {...standingOf(props)} />} />
       <Text variant="heading">{agreement.title}</Text>
       <FactLine
         icon={reader === 'facility' ? 'user' : 'briefcase'}

@@ -38,7 +38,7 @@ export function InvoiceLineCard({ line, periodMonth, children }: Props): ReactNo
       />
       <FactLine
         icon="check-circle"
-        text={`The offer showed “${formatFeeLine(line.offerFeeCents, line.rateUnit)}”`}
+        text={`The offer showed “${formatFeeLine(line.offerFeeCents, line.rateUnit, line.rateKind)}”`}
       />
       {children && <Divider />}
       {children}

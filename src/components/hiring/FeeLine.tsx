@@ -1,40 +1,40 @@
 import type { ReactNode } from 'react';
 import { guaranteeDays } from '@/helpers/rules/guarantee';
-import { offerFeeCents } from '@/helpers/rules/offers';
-import { formatExactFee, formatFeeLine } from '@/helpers/wording/feeLine';
-import type { RateUnit } from '@/types/vocabulary';
+import { formatExactFee, formatFeeLine, formatOtherFees } from '@/helpers/wording/feeLine';
+import { joinFacts } from '@/helpers/wording/job';
+import type { OfferedPay } from '@/types/pay';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
 interface Props {
-  /** Undefined while the typed rate cannot be read. */
-  rateCents: number | undefined;
-  rateUnit: RateUnit;
+  /** Undefined while a typed rate cannot be read. */
+  pay: OfferedPay | undefined;
   isFreeReplacement: boolean;
 }
 
-function finePrint(rateCents: number, { rateUnit, isFreeReplacement }: Props): string[] {
+function finePrint(pay: OfferedPay, isFreeReplacement: boolean): string[] {
+  const { rateCents, rateUnit } = pay;
   if (isFreeReplacement) return ['Your free replacement under the guarantee.'];
   return [
     formatExactFee(rateCents, rateUnit),
+    joinFacts(...formatOtherFees(pay)) || null,
     rateUnit === 'salary' ? `Invoiced on acceptance, with a ${guaranteeDays}-day guarantee.` : null,
   ].filter((line) => line !== null);
 }
 
-export function FeeLine(props: Props): ReactNode {
-  const { rateCents, rateUnit, isFreeReplacement } = props;
+export function FeeLine({ pay, isFreeReplacement }: Props): ReactNode {
   return (
     <Stack gap="none" role="status">
-      {rateCents === undefined ? (
+      {!pay ? (
         <Text color="muted" isCentered>
           Enter a rate to see the fee.
         </Text>
       ) : (
         <>
           <Text weight={600} isCentered testID="fee line">
-            {formatFeeLine(offerFeeCents(rateCents, isFreeReplacement), rateUnit)}
+            {formatFeeLine(pay.feeCents, pay.rateUnit)}
           </Text>
-          {finePrint(rateCents, props).map((line) => (
+          {finePrint(pay, isFreeReplacement).map((line) => (
             <Text key={line} variant="small" color="muted" isCentered>
               {line}
             </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatRateDifference } from '@/helpers/format/offer';
+import { ratesBelowPosted } from '@/helpers/rules/offers';
 import { formatUnpostedDays } from '@/helpers/wording/offerDays';
+import { formatRateDifference } from '@/helpers/wording/pay';
 import type { Day } from '@/types/fields';
 import type { Offer } from '@/types/offers';
 import type { JobSummary } from '@/types/postings';
@@ -14,7 +15,7 @@ interface Props {
 
 /** Draws nothing for an offer at the posted rates, on posted days. */
 export function OfferDifferences({ offer, job, today }: Props): ReactNode {
-  const isLower = offer.rateCents < job.rateCents;
+  const isLower = ratesBelowPosted(job, offer).length > 0;
   return (
     <>
       <Notice

@@ -3,16 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { plusDays } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
-import { formatRate, unitNames } from '@/helpers/format/money';
-import { formatRateDifference, notBilledHere } from '@/helpers/format/offer';
 import { liveOffer } from '@/helpers/rules/applications';
 import { suggestedQuantity } from '@/helpers/rules/offerForm';
 import { daysToAnswer } from '@/helpers/rules/offers';
-import { readTypedRate } from '@/helpers/rules/typedRate';
+import { formatUnbilled } from '@/helpers/wording/pay';
 import type { ApplicationDetail } from '@/types/applications';
 import type { PostingCover } from '@/types/cover';
 import type { Day } from '@/types/fields';
-import type { JobSummary } from '@/types/postings';
 import type { Schedule } from '@/types/schedule';
 import { ScheduleField } from '../jobs/ScheduleField';
 import { Bound } from '../primitives/Bound';
@@ -22,6 +19,7 @@ import { Row, Stack } from '../primitives/Stack';
 import { TextField } from '../primitives/TextField';
 import { DayChips, OfferOutlook } from './OfferDays';
 import type { OfferFormHandle } from './offerFormHandle';
+import { OfferRates } from './OfferRates';
 
 interface Props {
   form: OfferFormHandle;
@@ -30,13 +28,7 @@ interface Props {
   today: Day;
 }
 
-const quantityLabels = { hour: 'Hours', read: 'Reads', shift: 'Shifts' };
-
-function rateHint(typed: string, job: JobSummary): string {
-  const { cents } = readTypedRate(typed, job.rateUnit);
-  if (!cents) return `You posted ${formatRate(job.rateCents, job.rateUnit)}.`;
-  return formatRateDifference({ ...job, rateCents: cents }, job) ?? 'The posted rate.';
-}
+const quantityLabels = { hour: 'Hours', read: 'Reads', shift: 'Shifts', wrvu: 'wRVUs' };
 
 function DatesAndQuantity({ form, application, today }: Props): ReactNode {
   const { control, getValues, setValue } = form;
@@ -119,17 +111,7 @@ export function OfferFields(props: Props): ReactNode {
   const isSalary = job.rateUnit === 'salary';
   return (
     <>
-      <Bound control={control} name="rate">
-        {(field) => (
-          <TextField
-            {...field}
-            label={isSalary ? 'First-year base salary' : `Rate per ${unitNames[job.rateUnit]}`}
-            isProminent
-            inputMode="decimal"
-            hint={rateHint(field.value, job)}
-          />
-        )}
-      </Bound>
+      <OfferRates form={props.form} job={job} />
       <DatesAndQuantity {...props} />
       <OfferOutlook {...props} />
       <Bound control={control} name="terms">
@@ -140,7 +122,7 @@ export function OfferFields(props: Props): ReactNode {
               label="Terms"
               placeholder="Hours, kind of reads, malpractice cover"
               multiline
-              hint={isSalary ? null : notBilledHere}
+              hint={isSalary ? null : `${formatUnbilled(job)} here.`}
             />
             {lastTerms && canUseLastTerms(field.value) && (
               <Button

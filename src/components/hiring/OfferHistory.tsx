@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatRate } from '@/helpers/format/money';
-import { formatRateDifference, offerStatusLabels } from '@/helpers/format/offer';
+import { offerStatusLabels } from '@/helpers/format/offer';
 import { formatFeeLine } from '@/helpers/wording/feeLine';
+import { formatPay, formatRateDifference } from '@/helpers/wording/pay';
 import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import type { Side } from '@/types/vocabulary';
@@ -40,7 +40,7 @@ export function OfferHistory({ application, exceptId, reader, today }: Props): R
           <Card key={offer.id} testID="earlier offer">
             <Stack gap="none">
               <Row spreads wraps>
-                <Text variant="heading">{formatRate(offer.rateCents, offer.rateUnit)}</Text>
+                <Text variant="heading">{formatPay({ ...job, ...offer }, today)}</Text>
                 <Badge label={outcome} />
               </Row>
               {notes.length > 0 && (

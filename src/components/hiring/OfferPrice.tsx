@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import type { OfferForm } from '@/helpers/rules/offerForm';
-import { offerFeeCents } from '@/helpers/rules/offers';
+import { readOfferedPay, type OfferForm } from '@/helpers/rules/offerForm';
 import { readTypedNumber } from '@/helpers/rules/typedNumber';
-import { readTypedRate } from '@/helpers/rules/typedRate';
 import type { ApplicationDetail } from '@/types/applications';
 import type { NewOffer } from '@/types/offers';
 import { CostPanel, NoCostYet } from '../jobs/CostPanel';
@@ -17,32 +15,20 @@ interface Props {
 }
 
 export function TypedCost({ control, application }: Props): ReactNode {
-  const { rateUnit } = application.job;
-  const [rate, schedule, quantity] = useWatch({
-    control,
-    name: ['rate', 'schedule', 'expectedQuantity'],
-  });
-  const { cents } = readTypedRate(rate, rateUnit);
-  if (cents === undefined) return <NoCostYet />;
+  const form = useWatch({ control }) as OfferForm;
+  const pay = readOfferedPay(form, application).value;
+  if (!pay) return <NoCostYet />;
   return (
     <CostPanel
-      rateCents={cents}
-      rateUnit={rateUnit}
-      feeCents={offerFeeCents(cents, application.hasFreeReplacement)}
-      schedule={schedule}
-      expectedQuantity={readTypedNumber(quantity)}
+      {...pay}
+      modalities={application.job.modalities}
+      schedule={form.schedule}
+      expectedQuantity={readTypedNumber(form.expectedQuantity)}
     />
   );
 }
 
 export function TypedFeeLine({ control, application }: Props): ReactNode {
-  const { rateUnit } = application.job;
-  const { cents } = readTypedRate(useWatch({ control, name: 'rate' }), rateUnit);
-  return (
-    <FeeLine
-      rateCents={cents}
-      rateUnit={rateUnit}
-      isFreeReplacement={application.hasFreeReplacement}
-    />
-  );
+  const pay = readOfferedPay(useWatch({ control }) as OfferForm, application).value;
+  return <FeeLine pay={pay} isFreeReplacement={application.hasFreeReplacement} />;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { formatMoment } from '@/helpers/format/dates';
-import { formatExpiry, notBilledHere } from '@/helpers/format/offer';
+import { formatExpiry } from '@/helpers/format/offer';
 import { formatSchedule } from '@/helpers/format/schedule';
 import { estimateOf } from '@/helpers/rules/estimate';
 import { formatQuantity, joinFacts } from '@/helpers/wording/job';
+import { formatUnbilled } from '@/helpers/wording/pay';
 import type { SentOffer } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import { Fact } from '../primitives/Fact';
@@ -23,7 +24,7 @@ export function OfferTerms({ offer, today }: { offer: SentOffer; today: Day }): 
       <Fact
         icon="file-text"
         text={terms || 'No further terms.'}
-        detail={rateUnit === 'salary' ? null : notBilledHere}
+        detail={rateUnit === 'salary' ? null : `${formatUnbilled(offer)} here.`}
       />
       {declineReason && (
         <Fact icon="message-square" text={declineReason} detail="Why it was declined" />

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
+import { formatWork } from '@/helpers/format/invoices';
 import { unitNames } from '@/helpers/format/money';
+import { nounsOf } from '@/helpers/format/rateKinds';
 import { estimateOf, type PricedWork } from '@/helpers/rules/estimate';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
+import { ratesOf } from '@/helpers/rules/pay';
 import { formatExactFee } from '@/helpers/wording/feeLine';
 import { formatQuantity } from '@/helpers/wording/job';
+import { formatLeftOut, mainPriceLabel, type NamedPay } from '@/helpers/wording/pay';
 import type { Schedule } from '@/types/schedule';
 import { Card, Divider } from '../primitives/Card';
 import { SumRow } from '../primitives/SumRow';
 import { Text } from '../primitives/Text';
 
-interface Props extends Omit<PricedWork, keyof Schedule> {
+interface Props extends Omit<PricedWork, keyof Schedule>, NamedPay {
   /** Null while the dates are still to be chosen. */
   schedule: Schedule | null;
   /** In place of 15% of the rate, for a placement that carries no fee. */
@@ -51,6 +55,7 @@ export function CostPanel({
   const feeCents = givenFee ?? feeLineCents(rateCents);
   const estimate = schedule && estimateOf({ ...price, ...schedule });
   const isPlacement = rateUnit === 'salary';
+  const mainLabel = mainPriceLabel(price);
   const isWaived = feeCents < feeLineCents(rateCents);
   return (
     <Card gap="sm" testID="cost panel">
@@ -62,17 +67,38 @@ export function CostPanel({
       <Note>{feeCents > 0 ? formatExactFee(rateCents, rateUnit) : null}</Note>
       <SumRow
         kind="total"
-        label={isPlacement ? 'You pay in the first year' : `You pay per ${unitNames[rateUnit]}`}
+        label={
+          isPlacement
+            ? 'You pay in the first year'
+            : `You pay per ${unitNames[rateUnit]}${mainLabel ? ` (${mainLabel})` : ''}`
+        }
         cents={rateCents + feeCents}
       />
+      {ratesOf(price)
+        .slice(1)
+        .map((rate) => (
+          <SumRow
+            key={rate.rateKind}
+            kind="minor"
+            label={`Per ${nounsOf(rate)[0]}, with its fee`}
+            cents={rate.rateCents + feeLineCents(rate.rateCents)}
+          />
+        ))}
       {estimate && (
         <>
           <Divider />
-          <SumRow
-            kind="minor"
-            label={`Work, ${formatQuantity(estimate, rateUnit)}`}
-            cents={estimate.workCents}
-          />
+          {estimate.byRate.map((total) => (
+            <SumRow
+              key={total.rateKind}
+              kind="minor"
+              label={
+                price.otherRates.length > 0
+                  ? formatWork(total)
+                  : `Work, ${formatQuantity(estimate, rateUnit)}`
+              }
+              cents={total.workCents}
+            />
+          ))}
           <SumRow kind="minor" label="Platform fee" cents={estimate.feeCents} />
           <SumRow
             kind="total"
@@ -81,11 +107,12 @@ export function CostPanel({
           />
         </>
       )}
+      <Note>{estimate && formatLeftOut(estimate)}</Note>
       <Note>{assumption}</Note>
       <Note>
         {isPlacement
           ? `${isWaived ? 'This is your free replacement under the guarantee.' : 'The fee is invoiced once, when your offer is accepted, with a 90-day replacement guarantee.'} You pay the salary directly.`
-          : `Billed monthly on the ${rateUnit}s that you confirm.`}
+          : `Billed monthly on the ${unitNames[rateUnit]}s that you confirm.`}
       </Note>
       <Note>The fee is due only on a hire. No exclusivity, no minimum and nothing to cancel.</Note>
     </Card>

@@ -14,6 +14,7 @@ import {
   joinFacts,
 } from '@/helpers/wording/job';
 import { formatOpenShare, formatPayOf } from '@/helpers/wording/openDays';
+import { priceListOf } from '@/helpers/wording/pay';
 import type { Day } from '@/types/fields';
 import type { JobSummary } from '@/types/postings';
 import { Badge } from '../primitives/Badge';
@@ -53,7 +54,8 @@ export function JobCard({
   const open = isOwn ? slotsOf(job) : openSlotsOf(job, today);
   const work = workOn(job, open);
   const estimate = work && estimateOf(work);
-  const pay = formatPayOf(work);
+  // A price list's total would depend on the mix of studies.
+  const pay = priceListOf(job).length === 0 && formatPayOf(work);
   const finePrint = joinFacts(
     formatHourlyEquivalent(job),
     pay && (estimate?.isMonthly ? pay : `${pay} in all`),
@@ -70,10 +72,7 @@ export function JobCard({
   const card = (
     <Card gap="sm" onPress={onPress} fills={!!corner} testID="job card">
       <Stack gap="none">
-        <Row spreads wraps>
-          <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />
-          {flag || <Badge label={typeLabels[job.type]} />}
-        </Row>
+        <Rate pay={job} today={today} badge={flag || <Badge label={typeLabels[job.type]} />} />
         {finePrint !== '' && (
           <Text variant="small" color="muted">
             {finePrint}

@@ -2,7 +2,7 @@ import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'reac
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsLargeText } from '../theme/textSize';
 import { RevealContext } from './ScrollArea';
-import { gapOf } from './Stack';
+import { gapOf, Row } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -17,6 +17,8 @@ export interface FieldProps {
   error?: string;
   ref?: Ref<Focusable>;
   style?: StyleProp<ViewStyle>;
+  /** Puts the label beside the control, as a table's row, unless text is large. */
+  isInline?: boolean;
 }
 
 /** The props of any control that holds a value. `Bound` supplies them from a form. */
@@ -25,6 +27,8 @@ export interface ControlProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+export const inlineControlWidth = 184;
+const inlineControl = { width: inlineControlWidth };
 const wholeLine = { minWidth: '100%' } as const;
 
 /** A label above a control, and its error or hint beneath. A row of fields must wrap. */
@@ -34,6 +38,7 @@ export function Field({
   error,
   ref,
   style,
+  isInline,
   onFocus,
   children,
 }: FieldProps & { children: ReactNode; onFocus?: () => void }): ReactNode {
@@ -50,8 +55,19 @@ export function Field({
 
   return (
     <View ref={view} collapsable={false} style={[gapOf('xs'), style, isLargeText && wholeLine]}>
-      <Text variant="label">{label}</Text>
-      {children}
+      {isInline && !isLargeText ? (
+        <Row>
+          <Text variant="label" grows>
+            {label}
+          </Text>
+          <View style={inlineControl}>{children}</View>
+        </Row>
+      ) : (
+        <>
+          <Text variant="label">{label}</Text>
+          {children}
+        </>
+      )}
       {error ? (
         <Text role="alert" variant="small" color="danger" weight={500}>
           {error}

@@ -32,6 +32,7 @@ export function TextField({
   style,
   onChange,
   isProminent,
+  isInline,
   accessory,
   ...input
 }: TextFieldProps): ReactNode {
@@ -46,6 +47,7 @@ export function TextField({
       error={error}
       ref={ref}
       style={style}
+      isInline={isInline}
       onFocus={() => field.current?.focus()}
     >
       <Row wraps={Boolean(accessory)}>

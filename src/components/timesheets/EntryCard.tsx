@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { formatDay } from '@/helpers/format/dates';
-import { formatMoney, formatRate } from '@/helpers/format/money';
+import { formatMoney } from '@/helpers/format/money';
+import { formatPrice } from '@/helpers/format/rateKinds';
 import { formatWork } from '@/helpers/format/timesheets';
 import type { Day } from '@/types/fields';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
@@ -40,7 +41,7 @@ export function EntryCard({ entry, today, context, children }: Props): ReactNode
           </Text>
         </Row>
         <Text color="muted">
-          {formatWork(entry)} at {formatRate(entry.rateCents, entry.rateUnit)}
+          {formatWork(entry)} at {formatPrice(entry)}
         </Text>
       </Stack>
       {context ? <FactLine icon="user" text={context} /> : null}

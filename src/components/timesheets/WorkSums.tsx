@@ -1,39 +1,49 @@
 import type { ReactNode } from 'react';
-import { formatCount } from '@/helpers/format/money';
-import { addCharges, chargeFor, feePercent, type Charge } from '@/helpers/rules/fees';
-import type { Agreement } from '@/types/agreements';
+import { formatQuantityOf } from '@/helpers/format/rateKinds';
+import { addCharges, feePercent } from '@/helpers/rules/fees';
+import { rateOf, totalsByRate, type RateTotal } from '@/helpers/rules/pay';
+import type { Pay } from '@/types/pay';
 import type { MonthTotal } from '@/types/timesheets';
 import type { Side } from '@/types/vocabulary';
 import { Stack } from '../primitives/Stack';
 import { SumRow } from '../primitives/SumRow';
 
 interface Props {
-  agreement: Pick<Agreement, 'rateCents' | 'rateUnit'>;
+  agreement: Pay;
   months: MonthTotal[];
   reader: Side;
 }
 
-/** Rounded month by month, as invoices are. */
+/** Rounded by month and rate, as invoices are. */
 export function WorkSums({ agreement, months, reader }: Props): ReactNode {
-  function sumOf(part: 'confirmedQuantity' | 'openQuantity'): Charge & { amount: string } {
-    const quantities = months.map((month) => month[part]);
-    const quantity = quantities.reduce((sum, each) => sum + each, 0);
-    return {
-      ...addCharges(quantities.map((each) => chargeFor(agreement.rateCents, each))),
-      amount: formatCount(quantity, agreement.rateUnit),
-    };
-  }
-  const confirmed = sumOf('confirmedQuantity');
-  const open = sumOf('openQuantity');
+  const totalsOf = (part: 'confirmedQuantity' | 'openQuantity'): RateTotal[] =>
+    totalsByRate(
+      agreement,
+      months.map((month) => ({ ...month, quantity: month[part] })),
+    );
+  const confirmed = totalsOf('confirmedQuantity');
+  const nothing = { ...rateOf(agreement, null), quantity: 0, workCents: 0 };
   return (
     <Stack gap="xs">
-      <SumRow kind="total" label={`Confirmed, ${confirmed.amount}`} cents={confirmed.workCents} />
+      {(confirmed.length > 0 ? confirmed : [nothing]).map((total) => (
+        <SumRow
+          key={total.rateKind}
+          kind="total"
+          label={`Confirmed, ${formatQuantityOf(total)}`}
+          cents={total.workCents}
+        />
+      ))}
       {reader === 'facility' && (
-        <SumRow label={`Platform fee ${feePercent}%`} cents={confirmed.feeCents} />
+        <SumRow label={`Platform fee ${feePercent}%`} cents={addCharges(confirmed).feeCents} />
       )}
-      {open.workCents > 0 && (
-        <SumRow kind="minor" label={`Not yet confirmed, ${open.amount}`} cents={open.workCents} />
-      )}
+      {totalsOf('openQuantity').map((total) => (
+        <SumRow
+          key={total.rateKind}
+          kind="minor"
+          label={`Not yet confirmed, ${formatQuantityOf(total)}`}
+          cents={total.workCents}
+        />
+      ))}
     </Stack>
   );
 }

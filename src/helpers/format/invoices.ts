@@ -1,17 +1,17 @@
-import type { Invoice, InvoiceLine } from '@/types/invoices';
+import type { Invoice } from '@/types/invoices';
+import type { Rate } from '@/types/pay';
 import { formatMonth } from './dates';
-import { formatCount, formatRate, unitNames } from './money';
+import { formatPrice, formatQuantityOf } from './rateKinds';
 
 export function formatInvoiceSubject({ periodMonth }: Pick<Invoice, 'periodMonth'>): string {
   return periodMonth === null ? 'Placement fee' : formatMonth(periodMonth);
 }
 
 /** "10 hours at $300/hour", or "Base salary of $500,000/year". */
-export function formatWork(work: Pick<InvoiceLine, 'quantity' | 'rateCents' | 'rateUnit'>): string {
-  const rate = formatRate(work.rateCents, work.rateUnit);
+export function formatWork(work: Rate & { quantity: number }): string {
   return work.rateUnit === 'salary'
-    ? `Base salary of ${rate}`
-    : `${formatCount(work.quantity, unitNames[work.rateUnit])} at ${rate}`;
+    ? `Base salary of ${formatPrice(work)}`
+    : `${formatQuantityOf(work)} at ${formatPrice(work)}`;
 }
 
 export function formatWorkMonth(workMonth: string, periodMonth: string | null): string {

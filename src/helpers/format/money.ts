@@ -6,6 +6,7 @@ export const unitNames: Record<RateUnit, string> = {
   read: 'read',
   shift: 'shift',
   salary: 'year',
+  wrvu: 'wRVU',
 };
 
 /** Fees and totals always show cents: $45.00. */

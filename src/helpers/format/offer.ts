@@ -2,9 +2,7 @@ import type { Overlap } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import type { Offer, OfferStatus } from '@/types/offers';
 import { formatDay, formatMoment } from './dates';
-import { formatAmount, formatCount, formatRate } from './money';
-
-type Rated = Pick<Offer, 'rateCents' | 'rateUnit'>;
+import { formatCount } from './money';
 
 export const offerStatusLabels: Record<OfferStatus, string> = {
   sent: 'Awaiting an answer',
@@ -13,16 +11,6 @@ export const offerStatusLabels: Record<OfferStatus, string> = {
   expired: 'Expired',
   withdrawn: 'Withdrawn',
 };
-
-export const notBilledHere = 'Overtime, call pay and travel are not billed here.';
-
-/** "$25 below the posted $300/hour.", or null at the posted rate. */
-export function formatRateDifference(offered: Rated, posted: Rated): string | null {
-  const gap = offered.rateCents - posted.rateCents;
-  if (gap === 0) return null;
-  const postedRate = formatRate(posted.rateCents, posted.rateUnit);
-  return `${formatAmount(Math.abs(gap))} ${gap > 0 ? 'above' : 'below'} the posted ${postedRate}.`;
-}
 
 export function formatOverlap(overlap: Overlap, today: Day): string {
   const { title, facilityName, firstDay, dayCount } = overlap;
@@ -37,7 +25,7 @@ export function formatOverlap(overlap: Overlap, today: Day): string {
 }
 
 /** How the money reaches a radiologist, told before they accept. */
-export function formatPaymentOrder({ rateUnit }: Rated): string {
+export function formatPaymentOrder({ rateUnit }: Pick<Offer, 'rateUnit'>): string {
   return rateUnit === 'salary'
     ? 'The facility pays your salary directly. Nothing is taken from it.'
     : 'You log your work and the facility confirms it. The facility is invoiced on the 1st and has 30 days to pay. Once it pays, you get the full amount by direct deposit.';

@@ -1,14 +1,15 @@
 import type { TimesheetEntry } from '@/types/timesheets';
 import { formatDay } from './dates';
 import { formatCount } from './money';
+import { formatQuantityOf } from './rateKinds';
 
-type Work = Pick<TimesheetEntry, 'workDate' | 'hours' | 'reads' | 'shifts'>;
+type Work = Pick<TimesheetEntry, 'workDate' | 'hours' | 'quantity' | 'rateKind' | 'rateUnit'>;
 
 /** "8 hours", or "40 reads (6 hours)". */
-export function formatWork({ hours, reads, shifts }: Work): string {
-  const time = formatCount(hours, 'hour');
-  if (reads !== null) return `${formatCount(reads, 'read')} (${time})`;
-  return shifts === null ? time : `${formatCount(shifts, 'shift')} (${time})`;
+export function formatWork(work: Work): string {
+  const { hours, rateUnit } = work;
+  const time = hours === null || rateUnit === 'hour' ? '' : ` (${formatCount(hours, 'hour')})`;
+  return formatQuantityOf(work) + time;
 }
 
 /** "8 hours on Mon Mar 8" */

@@ -1,16 +1,16 @@
 import type { Day } from '@/types/fields';
+import type { Pay, Rate } from '@/types/pay';
 import type { Schedule } from '@/types/schedule';
 import type { RateUnit } from '@/types/vocabulary';
 import { monthOf, plusDays } from '../calendar/days';
 import { closingDay } from '../calendar/months';
 import { formatCount } from '../format/money';
 import { timedHours, type DailyHours } from './dailyHours';
-import { addCharges, chargeFor, type Charge } from './fees';
+import { addCharges, type Charge } from './fees';
+import { rateOn, rateOnWeekday, ratesOf, totalsByRate, type Portion, type RateTotal } from './pay';
 import { workDays } from './schedule';
 
-export interface PricedWork extends Schedule, Partial<DailyHours> {
-  rateCents: number;
-  rateUnit: RateUnit;
+export interface PricedWork extends Schedule, Pay, Partial<DailyHours> {
   expectedQuantity: number | null;
 }
 
@@ -18,19 +18,26 @@ export interface Estimate extends Charge {
   quantity: number;
   /** True for ongoing work, whose figures are a month's. */
   isMonthly: boolean;
+  byRate: RateTotal[];
+  /** The rates of which it counts nothing, since no quantity is stated for them. */
+  leftOut: Rate[];
 }
 
-function stepOf(unit: RateUnit): number {
-  return unit === 'hour' ? 0.25 : 1;
+/** Into how many steps a unit divides. */
+function stepsIn(unit: RateUnit): number {
+  return unit === 'hour' ? 4 : unit === 'wrvu' ? 100 : 1;
 }
+
+type Paced = Omit<PricedWork, 'rateCents' | 'otherRates'>;
 
 /** The most that one radiologist could work on these dates, or in a month of ongoing work. */
-function mostOf(work: PricedWork): { quantity: number; dayCount: number } {
+function mostOf(work: Paced): { quantity: number; dayCount: number } {
   const dayCount = workDays(work)?.length ?? Math.min(31, (work.weekdays?.length ?? 7) * 5);
   const perDay = {
     hour: 24,
     shift: Math.floor(24 / (work.shiftHours ?? 1)),
     read: Infinity,
+    wrvu: Infinity,
     salary: 0,
   };
   return { quantity: dayCount * perDay[work.rateUnit], dayCount };
@@ -52,29 +59,38 @@ function quantityOf(work: PricedWork, days: Day[] | null): number | null {
 
 export function quantityProblem(quantity: number, unit: RateUnit): string | null {
   if (unit === 'salary') return 'A salaried role has no expected quantity.';
-  if (Number.isInteger(quantity / stepOf(unit))) return null;
+  if (Math.round(quantity * stepsIn(unit)) / stepsIn(unit) === quantity) return null;
+  if (unit === 'wrvu') return 'Use at most two decimals, such as 42.15.';
   return unit === 'hour' ? 'Use quarter hours, such as 7.25.' : `Use a whole number of ${unit}s.`;
 }
 
-/** Spreads a quantity evenly over the days, in whole steps, and adds it up by month. */
-function quantityByMonth(quantity: number, step: number, days: readonly Day[]): number[] {
-  const soFarByMonth = new Map<string, number>();
-  days.forEach((day, index) => {
-    soFarByMonth.set(monthOf(day), Math.round(((quantity / step) * (index + 1)) / days.length));
-  });
-  const soFar = [...soFarByMonth.values()];
-  return soFar.map((steps, index) => (steps - (soFar[index - 1] ?? 0)) * step);
+/** Spreads a quantity evenly over the days, or over an ongoing job's weekdays, in whole steps. */
+function portionsOf(work: PricedWork, quantity: number, days: Day[] | null): Portion[] {
+  const parts =
+    days?.map((day) => ({ rateKind: rateOn(work, day).rateKind, month: monthOf(day) })) ??
+    (work.weekdays ?? [1]).map((weekday) => ({
+      rateKind: rateOnWeekday(work, weekday).rateKind,
+      month: '',
+    }));
+  const steps = stepsIn(work.rateUnit);
+  const stepsBefore = (at: number): number => Math.round((quantity * steps * at) / parts.length);
+  return parts.map((part, at) => ({
+    ...part,
+    quantity: (stepsBefore(at + 1) - stepsBefore(at)) / steps,
+  }));
 }
 
-/** What the work would be invoiced at, month by month. Null when its quantity is unknown. */
+/** What the work would be invoiced at, by month and rate. Null when its quantity is unknown. */
 export function estimateOf(work: PricedWork): Estimate | null {
-  const { rateCents, rateUnit } = work;
   const days = workDays(work);
   const quantity = quantityOf(work, days);
-  if (!quantity || days?.length === 0 || quantityProblem(quantity, rateUnit)) return null;
-  const months = days ? quantityByMonth(quantity, stepOf(rateUnit), days) : [quantity];
-  const total = addCharges(months.map((inMonth) => chargeFor(rateCents, inMonth)));
-  return { ...total, quantity, isMonthly: days === null };
+  if (!quantity || days?.length === 0 || quantityProblem(quantity, work.rateUnit)) return null;
+  const byRate = totalsByRate(work, portionsOf(work, quantity, days));
+  const picksByDate = days ? ['weekend', 'holiday'] : work.weekdays ? ['weekend'] : [];
+  const leftOut = ratesOf(work).filter(
+    ({ rateKind }) => rateKind && !picksByDate.includes(rateKind),
+  );
+  return { ...addCharges(byRate), quantity, isMonthly: days === null, byRate, leftOut };
 }
 
 const usualHoursADay = 8;
@@ -84,7 +100,8 @@ export function assumedPerDay(job: {
   rateUnit: RateUnit;
   studiesPerDay: number | null;
 }): number | null {
-  return job.rateUnit === 'hour' ? usualHoursADay : job.studiesPerDay;
+  if (job.rateUnit === 'hour') return usualHoursADay;
+  return job.rateUnit === 'read' ? job.studiesPerDay : null;
 }
 
 /** How many months of an ongoing job some days come to, each day by its share of its own month. */
@@ -112,10 +129,10 @@ function shareOf(dates: Schedule, work: Schedule): number | null {
 }
 
 /** The same pace of work on other dates: 120 hours over 15 days are 40 over 5, and 64 a month are 384 over six. */
-export function quantityOn(dates: Schedule, work: PricedWork): number | null {
+export function quantityOn(dates: Schedule, work: Paced): number | null {
   const share = shareOf(dates, work);
   if (work.expectedQuantity === null || !share) return null;
-  const step = stepOf(work.rateUnit);
-  const steps = Math.max(1, Math.round((work.expectedQuantity * share) / step));
-  return Math.min(steps * step, mostOf({ ...work, ...dates }).quantity);
+  const perUnit = stepsIn(work.rateUnit);
+  const steps = Math.max(1, Math.round(work.expectedQuantity * share * perUnit));
+  return Math.min(steps / perUnit, mostOf({ ...work, ...dates }).quantity);
 }

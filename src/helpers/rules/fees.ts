@@ -5,20 +5,21 @@ export interface Charge {
   feeCents: number;
 }
 
-function divideHalfUp(dividend: number, divisor: number): number {
-  return Number((BigInt(dividend) * 2n + BigInt(divisor)) / (BigInt(divisor) * 2n));
+/** So many hundredths of an amount, rounded half up. */
+function share(cents: number, hundredths: number): number {
+  return Number((BigInt(cents) * BigInt(hundredths) + 50n) / 100n);
 }
 
 /**
  * The one fee function: invoices, estimates and the offer's fee line all come from here.
- * The work's value is rounded half up, then its fee is, once. `quantity` is in quarter steps.
+ * The work's value is rounded half up, then its fee is, once. `quantity` has at most two decimals.
  */
 export function chargeFor(rateCents: number, quantity: number): Charge {
-  const workCents = divideHalfUp(rateCents * (quantity * 4), 4);
-  return { workCents, feeCents: divideHalfUp(workCents * feePercent, 100) };
+  const workCents = share(rateCents, Math.round(quantity * 100));
+  return { workCents, feeCents: share(workCents, feePercent) };
 }
 
-/** The fee on one hour, read or shift, or on a year's base salary. */
+/** The fee on one unit of a rate, or on a year's base salary. */
 export function feeLineCents(rateCents: number): number {
   return chargeFor(rateCents, 1).feeCents;
 }
@@ -31,4 +32,9 @@ export function addCharges(charges: readonly Charge[]): Charge {
     }),
     { workCents: 0, feeCents: 0 },
   );
+}
+
+/** Adds in whole hundredths, which floats would not keep. */
+export function addQuantities(quantities: readonly number[]): number {
+  return quantities.reduce((sum, quantity) => sum + Math.round(quantity * 100), 0) / 100;
 }

@@ -1,5 +1,6 @@
 import type { ZodError } from 'zod';
 import type { FieldError } from '@/types/contract';
+import type { RateError } from './payErrors';
 
 /** What a typed form comes to: the request's value, or errors under the server's field names. */
 export type Reading<Value> =
@@ -22,3 +23,8 @@ export const workFieldNames = {
   weekdays: 'schedule',
   days: 'schedule',
 } as const;
+
+/** A form has a field for each kind of rate, where a request has one list. */
+export function besideItsRate(error: FieldError | RateError): FieldError {
+  return 'kind' in error ? { field: `${error.kind}Rate`, message: error.message } : error;
+}

@@ -2,24 +2,28 @@ import * as z from 'zod';
 import type { ApplicationDetail } from '@/types/applications';
 import type { Day } from '@/types/fields';
 import { newOffer, type NewOffer, type Offer } from '@/types/offers';
+import { byRateField, type OfferedPay, type RateField } from '@/types/pay';
 import { schedule, type Schedule } from '@/types/schedule';
 import { formatAmount } from '../format/money';
 import { formatSchedule } from '../format/schedule';
 import { currentOffer } from './applications';
 import { slotsFilledBy, type Dated, type Slot } from './cover';
 import { estimateOf, type PricedWork } from './estimate';
+import { feeLineCents } from './fees';
 import { fieldErrorsOf, type Reading } from './formReading';
 import { offeredQuantity, offerErrors, offerFeeCents, scheduleFrom } from './offers';
 import { slotsWanted } from './openDays';
+import { otherRateOf } from './pay';
 import { isWorkDay, scheduleOf, scheduleOn, workDays } from './schedule';
 import { offerProblem } from './slotProblems';
 import { readTypedNumber } from './typedNumber';
-import { readTypedRate } from './typedRate';
+import { readOtherRate, readTypedRate } from './typedRate';
 import { errorIn } from './workErrors';
 
 /** The form as typed, and as it is kept on the device. */
 export const offerForm = z.object({
   rate: z.string(),
+  ...byRateField(() => z.string()),
   schedule: schedule.nullable(),
   expectedQuantity: z.string(),
   terms: z.string(),
@@ -77,6 +81,10 @@ export function offerFormFor(application: ApplicationDetail, today: Day): OfferF
   const dates = lender ? scheduleOf(lender) : wantedSchedule(application, today);
   return {
     rate: formatAmount((earlier ?? job).rateCents),
+    ...byRateField((kind) => {
+      const other = otherRateOf(earlier ?? job, kind);
+      return other ? formatAmount(other.rateCents) : '';
+    }),
     schedule: dates,
     expectedQuantity: suggestedQuantity(dates, work),
     terms: earlier?.terms ?? postedTerms,
@@ -104,29 +112,50 @@ export function followPosting(
   };
 }
 
+/** Every rate as typed, each with the fee line that the screen shows for it. */
+export function readOfferedPay(
+  form: Pick<OfferForm, 'rate' | RateField>,
+  { job, hasFreeReplacement }: ApplicationDetail,
+): Reading<OfferedPay> {
+  const { rateUnit } = job;
+  const main = readTypedRate(form.rate, rateUnit);
+  const others = job.otherRates.map((posted) => ({
+    posted,
+    ...readOtherRate(form[`${posted.kind}Rate`], posted.kind, rateUnit),
+  }));
+  const errors = [
+    ...errorIn('rateCents', main.problem ?? null),
+    ...others.flatMap(({ posted, problem }) => errorIn(`${posted.kind}Rate`, problem ?? null)),
+  ];
+  if (!main.cents || errors.length > 0) return { errors };
+  const otherRates = others.map(({ posted, cents = 0 }) => ({
+    ...posted,
+    rateCents: cents,
+    feeCents: feeLineCents(cents),
+  }));
+  const feeCents = offerFeeCents(main.cents, hasFreeReplacement);
+  return { value: { rateCents: main.cents, rateUnit, feeCents, otherRates } };
+}
+
 export function readOfferForm(
   form: OfferForm,
-  { job, hires, hasFreeReplacement }: ApplicationDetail,
+  application: ApplicationDetail,
   today: Day,
 ): Reading<NewOffer> {
-  const { cents, problem } = readTypedRate(form.rate, job.rateUnit);
-  if (!cents || !form.schedule) {
+  const { job, hires } = application;
+  const pay = readOfferedPay(form, application);
+  if (pay.errors || !form.schedule) {
     return {
-      errors: [
-        ...errorIn('rateCents', problem ?? null),
-        ...errorIn('startOn', !form.schedule && 'Choose the dates.'),
-      ],
+      errors: [...(pay.errors ?? []), ...errorIn('startOn', !form.schedule && 'Choose the dates.')],
     };
   }
   const work = {
     ...form.schedule,
-    rateCents: cents,
-    rateUnit: job.rateUnit,
+    ...pay.value,
     shiftHours: job.shiftHours,
     expectedQuantity: readTypedNumber(form.expectedQuantity),
   };
-  const feeCents = offerFeeCents(cents, hasFreeReplacement);
-  const parsed = newOffer.safeParse({ ...work, feeCents, terms: form.terms });
+  const parsed = newOffer.safeParse({ ...work, terms: form.terms });
   const errors = parsed.success ? offerErrors(work, job.type, today) : fieldErrorsOf(parsed.error);
   const inDays = errors.length === 0 && offerProblem(job, work, hires, today);
   if (inDays) errors.push(inDays);

@@ -3,11 +3,12 @@ import type { RateUnit } from '@/types/vocabulary';
 
 export type ParsedRate = { cents: number; unit?: RateUnit } | { problem: string };
 
-const offeredUnits = 'Rates are per hour, shift, read or year.';
+const offeredUnits = 'Rates are per hour, shift, read, wRVU or year.';
 const unitWords: [RateUnit, RegExp][] = [
   ['hour', /^(h|hrs?|hours?|hourly)$/],
   ['shift', /^(shifts?|days?|daily|diem|nights?)$/],
   ['read', /^(reads?|study|studies|exams?|cases?)$/],
+  ['wrvu', /^(w|work )?-?rvus?$/],
   ['salary', /^(y|yrs?|years?|yearly|annum|annual|annually|salary|base|base salary)$/],
 ];
 const otherCurrency = /[€£¥₹₩₽¢]|\b(eur|euros?|gbp|cad|aud|nzd|inr|mxn|chf)\b|\b(c|ca|au|nz)\$/;
@@ -37,6 +38,23 @@ function centsOf(digits: string, scale: string | undefined): ParsedRate {
   return cents === 0 ? { problem: 'The rate must be above zero.' } : { cents };
 }
 
+const otherFields: [RegExp, string][] = [
+  [/stat\b/, '“STAT, on top”'],
+  [/weekend|holiday|call|overtime|extra|rvu/, '“Weekend, holiday and call rates”'],
+  [/\b(x-?rays?|xr|ct|mri?|ultrasound|mammo\w*)\b/, '“By modality”'],
+  [/bonus/, '“Bonus”, in the details'],
+];
+
+/** For two rates typed as one, such as "$45 + $2 stat". */
+function whereEachPartGoes(text: string): string | null {
+  const [first, second] = text.match(/\d+([,.]\d+)*k?/g) ?? [];
+  const field = otherFields.find(([words]) => words.test(text))?.[1];
+  const isRange = /\d ?(-|to) ?\$?\d/.test(text);
+  const isOneNumber = /^\D*\d{1,3}( \d{3})+([,.]\d+)?\D*$/.test(text);
+  if (!second || !field || isRange || isOneNumber) return null;
+  return `That is two rates. Enter $${first} here, and $${second} under ${field}.`;
+}
+
 /** Reads a rate as people type or paste it. Digits go straight to cents, never through a float. */
 export function parseRate(typed: string): ParsedRate {
   const text = withoutMarks(typed)
@@ -50,6 +68,8 @@ export function parseRate(typed: string): ParsedRate {
   if (text.length > 60) return { problem: 'That is too long for a rate. Enter just the amount.' };
   if (otherCurrency.test(text)) return { problem: 'Rates are in US dollars only.' };
   if (!/\d/.test(text)) return { problem: 'Enter a number: radiologists see one exact rate.' };
+  const parted = whereEachPartGoes(text);
+  if (parted) return { problem: parted };
   if (range.test(text)) return { problem: 'That is a range. Enter one exact rate.' };
 
   const bare = text.replace(/^(rate|pay|salary) ?:|us\$|usd|dollars?|\$/g, '').trim();
@@ -63,7 +83,6 @@ export function parseRate(typed: string): ParsedRate {
   if ('problem' in amount || word === '') return amount;
   const unit = unitWords.find(([, words]) => words.test(word))?.[0];
   if (unit) return { ...amount, unit };
-  if (word.includes('rvu')) return { problem: `A wRVU is not a read. ${offeredUnits}` };
   if (/^(wks?|weeks?|weekly)$/.test(word))
     return { problem: `Weeks are not a unit. ${offeredUnits}` };
   return { problem: `“${word}” is not a unit. ${offeredUnits}` };

@@ -10,12 +10,12 @@ import {
 } from '@/types/postings';
 import { formatAmount, formatCount } from '../format/money';
 import { suggestedTitle, titleOf } from '../format/postingTitle';
-import { fieldErrorsOf, workFieldNames, type Reading } from './formReading';
+import { besideItsRate, fieldErrorsOf, workFieldNames, type Reading } from './formReading';
 import { parseRate } from './parseRate';
-import { changedLockableFields, changedTerms, postingErrors } from './postings';
+import { hasPriceList, payFormOf, readPayForm } from './payForm';
+import { changedLockableFields, changedTerms, postingErrors, publishingErrors } from './postings';
 import { scheduleOf } from './schedule';
 import { readTypedNumber } from './typedNumber';
-import { readTypedRate } from './typedRate';
 import { errorIn } from './workErrors';
 
 /** The form's field for each of the server's, where the names differ. */
@@ -34,8 +34,7 @@ export function postingFormOf(job: Source): PostingForm {
   const schedule = scheduleOf(job);
   return {
     type: job.type,
-    rate: formatAmount(job.rateCents),
-    rateUnit: job.rateUnit,
+    ...payFormOf(job),
     shiftHours: job.shiftHours === null ? '' : formatCount(job.shiftHours, 'hour'),
     schedule,
     subspecialties: job.subspecialties,
@@ -98,11 +97,13 @@ function readBonus(form: PostingForm): { cents?: number; problem?: string } {
 function termsAsTyped(form: PostingForm): Partial<PostingTerms> {
   const isPermanent = form.type === 'permanent';
   const isRemote = form.workMode === 'remote';
+  const { pay, modalities } = readPayForm(form);
   return {
     ...form,
     ...form.schedule,
     title: titleOf(form),
-    rateCents: readTypedRate(form.rate, form.rateUnit).cents,
+    ...pay,
+    modalities,
     shiftHours: form.rateUnit === 'shift' ? readTypedNumber(form.shiftHours) : null,
     siteName: form.siteName.trim() || null,
     otherStates: isRemote ? form.otherStates.filter((state) => state !== form.state) : [],
@@ -140,32 +141,38 @@ export function previewOf(form: PostingForm, today: Day): PostingTerms | null {
   };
 }
 
-/** A shift job states its length, unless it was locked without one. */
+/** A shift job states its length, unless it was locked without one. `posted` is given for an edit of a published job. */
 export function readPostingForm(
   form: PostingForm,
   today: Day,
-  isLocked = false,
+  posted?: Pick<Posting, 'isLocked'>,
 ): Reading<PostingTerms> {
   const parsed = postingTerms.safeParse(termsAsTyped(form));
   const soFar = form.schedule && previewOf(form, today);
-  const lacksLength = form.rateUnit === 'shift' && form.shiftHours.trim() === '' && !isLocked;
+  const lacksLength =
+    form.rateUnit === 'shift' && form.shiftHours.trim() === '' && !posted?.isLocked;
+  const inPay = readPayForm(form).errors;
+  // Without a readable rate, the schema would only repeat that in fields which the form may not show.
+  const isEcho = ({ field }: FieldError): boolean =>
+    inPay.length > 0 &&
+    (['rateCents', 'otherRates'].includes(field) || (field === 'modalities' && hasPriceList(form)));
   const errors: FieldError[] = [
-    ...errorIn('rateCents', readTypedRate(form.rate, form.rateUnit).problem ?? null),
+    ...inPay,
     ...errorIn(
       'startOn',
       !form.schedule && `Choose the ${form.type === 'permanent' ? 'start date' : 'dates'}.`,
     ),
     ...errorIn('shiftHours', lacksLength && 'Enter the hours.'),
     ...errorIn('bonusCents', readBonus(form).problem ?? null),
-    ...(parsed.success ? [] : fieldErrorsOf(parsed.error)),
-    ...(soFar ? postingErrors(soFar, today) : []),
+    ...(parsed.success ? [] : fieldErrorsOf(parsed.error).filter((error) => !isEcho(error))),
+    ...(soFar ? (posted ? postingErrors : publishingErrors)(soFar, today).map(besideItsRate) : []),
   ];
   return parsed.success && errors.length === 0 ? { value: parsed.data } : { errors };
 }
 
 /**
  * Only what was edited, so that a save leaves every other field exactly as it is stored.
- * A new unit takes its quantity along, since the server would drop the old one.
+ * A new unit takes its quantity and other rates along, since the server would drop the old ones.
  */
 export function termsChangedFrom(
   base: PostingForm,
@@ -175,7 +182,7 @@ export function termsChangedFrom(
   const before = previewOf(base, today);
   if (!before) return terms;
   const changed = changedTerms(before, terms);
-  if (changed.includes('rateUnit')) changed.push('expectedQuantity');
+  if (changed.includes('rateUnit')) changed.push('expectedQuantity', 'otherRates');
   return Object.fromEntries(changed.map((field) => [field, terms[field]]));
 }
 

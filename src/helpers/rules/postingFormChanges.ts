@@ -4,6 +4,7 @@ import type { JobType, RateUnit } from '@/types/vocabulary';
 import { formatAmount } from '../format/money';
 import { quantityOn } from './estimate';
 import { parseRate } from './parseRate';
+import { hasPriceList, payFields, readPayForm } from './payForm';
 import { dateModeOf, dateModesOf } from './pickDates';
 import { withEndTime, withShiftLength } from './postingFormTimes';
 import { unitsOf } from './rates';
@@ -40,6 +41,20 @@ export function withUnit(form: PostingForm, rateUnit: RateUnit): PostingForm {
   const parsed = parseRate(form.rate);
   const rate = 'cents' in parsed ? formatAmount(parsed.cents) : form.rate;
   return { ...inUnit(form, rateUnit), rate };
+}
+
+export type Pricing = 'one' | 'byModality' | 'wrvu';
+
+/** A first price list starts from the one price and the modalities that were chosen. */
+export function withPricing(form: PostingForm, pricing: Pricing): PostingForm {
+  const priced = readPayForm({ ...form, rateUnit: 'read', isByModality: true }).modalities;
+  const isFirstList = pricing === 'byModality' && priced.length === 0 && form.rateUnit === 'read';
+  return {
+    ...withUnit(form, pricing === 'wrvu' ? 'wrvu' : 'read'),
+    ...(isFirstList && Object.fromEntries(form.modalities.map((one) => [`${one}Rate`, form.rate]))),
+    isByModality: pricing === 'byModality',
+    modalities: hasPriceList(form) && priced.length > 0 ? priced : form.modalities,
+  };
 }
 
 function datesFor(type: JobType, dates: Schedule | null): Schedule | null {
@@ -79,7 +94,6 @@ export function quantityFollowing(typedFor: PostingForm, dates: Schedule | null)
   if (!expectedQuantity || !typedFor.schedule || !dates) return typedFor.expectedQuantity;
   const work = {
     ...typedFor.schedule,
-    rateCents: 0,
     rateUnit: typedFor.rateUnit,
     expectedQuantity,
   };
@@ -99,12 +113,15 @@ export function changedFields(before: PostingForm, after: PostingForm): PostingF
 }
 
 /** A rate, its unit, its quantity and its dates only make sense with the type they were typed for. */
-const pricing: PostingField[] = ['type', 'rate', 'rateUnit', 'expectedQuantity', 'schedule'];
+const pricing: PostingField[] = ['type', ...payFields, 'expectedQuantity', 'schedule'];
 
 /** Their version, with the fields that I changed since `base` as I have them. */
 export function mergeForms(base: PostingForm, mine: PostingForm, theirs: PostingForm): PostingForm {
   const changed = changedFields(base, mine);
-  const pricesDifferently = mine.type !== theirs.type || mine.rateUnit !== theirs.rateUnit;
+  const pricesDifferently =
+    mine.type !== theirs.type ||
+    mine.rateUnit !== theirs.rateUnit ||
+    mine.isByModality !== theirs.isByModality;
   const keepsPricing = pricesDifferently && changed.some((field) => pricing.includes(field));
   const fromMine = keepsPricing ? [...changed, ...pricing] : changed;
   return { ...theirs, ...Object.fromEntries(fromMine.map((field) => [field, mine[field]])) };
@@ -112,7 +129,7 @@ export function mergeForms(base: PostingForm, mine: PostingForm, theirs: Posting
 
 /** Takes back the changes to whatever an application locks, and keeps the others. */
 export function withLockedTermsOf(posted: PostingForm, form: PostingForm): PostingForm {
-  const { type, rate, rateUnit, shiftHours, state, otherStates } = posted;
+  const { type, rateUnit, shiftHours, state, otherStates } = posted;
   const { workMode } = otherStates.length > 0 ? posted : form;
   const { modalities } = type === 'perRead' ? posted : form;
   const { schedule } = type === form.type ? form : posted;
@@ -120,8 +137,7 @@ export function withLockedTermsOf(posted: PostingForm, form: PostingForm): Posti
   return {
     ...withShiftLength(form, shiftHours),
     type,
-    rate,
-    rateUnit,
+    ...Object.fromEntries(payFields.map((field) => [field, posted[field]])),
     state,
     otherStates,
     workMode,

@@ -3,7 +3,8 @@ import { modalityLabels, subspecialtyLabels } from '../format/labels';
 import { titleOf } from '../format/postingTitle';
 import { stateNames } from '../format/stateNames';
 import { parseRate } from './parseRate';
-import { readTypedRate } from './typedRate';
+import { ratesOf } from './pay';
+import { readPayForm } from './payForm';
 
 /** One word of a search. A job must match each word, in any of these ways. */
 export interface SearchTerm {
@@ -49,9 +50,12 @@ export function matchesSearch(form: DraftSummary['form'], search: string): boole
   const stored = wordsOf([titleOf(form), form.type, form.workMode, city, ...held].join(' ')).join(
     ' ',
   );
-  const { cents } = readTypedRate(form.rate, form.rateUnit);
+  const { pay } = readPayForm(form);
+  const amounts = pay ? ratesOf(pay).map(({ rateCents }) => rateCents) : [];
   return searchTerms(search).every(
     ({ text, codes, rateCents }) =>
-      stored.includes(text) || codes.some((code) => held.includes(code)) || rateCents === cents,
+      stored.includes(text) ||
+      codes.some((code) => held.includes(code)) ||
+      amounts.includes(rateCents ?? 0),
   );
 }

@@ -1,6 +1,7 @@
 import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
 import { permanentOnlyDetails } from '@/types/jobDetails';
+import { otherRate, type Pay } from '@/types/pay';
 import { postingTerms, type PostingTerms } from '@/types/postings';
 import { schedule, type Schedule } from '@/types/schedule';
 import type { State } from '@/types/states';
@@ -9,6 +10,7 @@ import { unitNames } from '../format/money';
 import { suggestedTitle } from '../format/postingTitle';
 import { dailyHoursError, timedHours } from './dailyHours';
 import { quantityOn } from './estimate';
+import { otherRateErrors, payOn, priceListErrors, unusedRateErrors } from './payErrors';
 import { unitsOf } from './rates';
 import { errorIn, workErrors } from './workErrors';
 
@@ -23,6 +25,7 @@ export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
   const inHours = dailyHoursError(terms);
   return [
     ...workErrors(terms, type),
+    ...otherRateErrors(terms),
     ...(inHours ? [inHours] : []),
     ...errorIn(
       'otherStates',
@@ -52,10 +55,17 @@ export function postingErrors(terms: PostingTerms, today: Day): FieldError[] {
   ];
 }
 
+/** Those rules, and then the ones that hold only for a job that is being published. */
+export function publishingErrors(terms: PostingTerms, today: Day): FieldError[] {
+  const errors = postingErrors(terms, today);
+  return errors.length > 0 ? errors : [...priceListErrors(terms), ...unusedRateErrors(terms)];
+}
+
 export type LockableField =
   | 'type'
   | 'rateCents'
   | 'rateUnit'
+  | 'otherRates'
   | 'shiftHours'
   | 'state'
   | 'otherStates'
@@ -67,6 +77,7 @@ function lockableFields({ type }: Pick<PostingTerms, 'type'>): LockableField[] {
     'type',
     'rateCents',
     'rateUnit',
+    'otherRates',
     'shiftHours',
     'state',
     'otherStates',
@@ -81,7 +92,13 @@ type Term = keyof PostingTerms;
 
 /** Lists count as the same in any order. */
 export function changedTerms(before: PostingTerms, after: PostingTerms): Term[] {
-  const comparable = (value: PostingTerms[Term]): string => String([value].flat().sort());
+  const comparable = (value: PostingTerms[Term]): string =>
+    String(
+      [value]
+        .flat()
+        .map((item) => JSON.stringify(item, otherRate.keyof().options))
+        .sort(),
+    );
   return postingTerms
     .keyof()
     .options.filter((field) => comparable(before[field]) !== comparable(after[field]));
@@ -96,10 +113,11 @@ export function changedLockableFields(before: PostingTerms, after: PostingTerms)
 export function termsOn(
   dates: Schedule,
   job: Omit<PostingTerms, 'attachmentRef'>,
-): Schedule & Pick<PostingTerms, 'title' | 'expectedQuantity'> {
+): Schedule & Pay & Pick<PostingTerms, 'title' | 'expectedQuantity'> {
   const wasSuggested = job.title === suggestedTitle({ ...job, schedule: job });
   return {
     ...dates,
+    ...payOn(dates, job),
     title: wasSuggested ? suggestedTitle({ ...job, schedule: dates }) : job.title,
     expectedQuantity: quantityOn(dates, job),
   };
@@ -125,6 +143,7 @@ export function withFollowingAmounts<Changes extends Partial<PostingTerms>>(
   const hasMoved = changedTerms(job, changed).some((term) => term in schedule.shape);
   const hours = changed.rateUnit === 'shift' ? timedHours(changed) : null;
   return {
+    otherRates: keepsUnit ? job.otherRates : [],
     shiftHours: hours ?? (keepsUnit ? job.shiftHours : null),
     expectedQuantity: keepsUnit
       ? hasMoved

@@ -3,7 +3,7 @@ import { withoutMarks } from '@/types/visibleText';
 /** Reads "8", "7.5", "7,5", "1,000" or "8 hours". Null for an empty field, NaN for anything else. */
 export function readTypedNumber(typed: string): number | null {
   const text = withoutMarks(typed).replace(
-    /(?<=\d)\s*(h|hrs?|hours?|reads?|studies|shifts?|days?|weeks?|years?|openings?)$/i,
+    /(?<=\d)\s*(h|hrs?|hours?|reads?|w?rvus?|studies|shifts?|days?|weeks?|years?|openings?)$/i,
     '',
   );
   if (text === '') return null;

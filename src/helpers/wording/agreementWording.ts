@@ -1,13 +1,15 @@
 import type { agreedPlace, Agreement, Clause } from '@/types/agreements';
 import type { Schedule } from '@/types/schedule';
 import { states } from '@/types/states';
-import type { Modality } from '@/types/vocabulary';
 import { formatList, modalityLabels, productName, typeLabels } from '../format/labels';
 import { formatCount, formatRate } from '../format/money';
 import { formatSchedule } from '../format/schedule';
+import { ratesOf } from '../rules/pay';
 import { statesOf } from '../rules/postings';
+import { otherRateLines } from './agreedRates';
 import { formatDailyHours } from './days';
 import { formatExactFee, formatFeeLine } from './feeLine';
+import { formatUnbilled } from './pay';
 
 export type AgreedTerms = Schedule &
   Pick<
@@ -19,10 +21,12 @@ export type AgreedTerms = Schedule &
     | 'rateCents'
     | 'rateUnit'
     | 'feeCents'
+    | 'otherRates'
+    | 'modalities'
     | 'shiftHours'
     | 'terms'
     | keyof typeof agreedPlace.shape
-  > & { modalities: Modality[] };
+  >;
 
 export const consentWording =
   'I have read this agreement, have the authority to sign it, and agree to it. ' +
@@ -40,19 +44,24 @@ function feeSentences({ feeCents, rateCents, rateUnit }: AgreedTerms): string {
 
 function billedWorkClauses(terms: AgreedTerms): Clause[] {
   const { rateCents, rateUnit, shiftHours, modalities } = terms;
+  const paysWrvus = ratesOf(terms).some((rate) => rate.rateUnit === 'wrvu');
   const studies = modalities.map((modality) => modalityLabels[modality]).join(', ');
   return [
     {
       heading: 'Pay and fee',
-      text: sentences(
-        `The Radiologist is paid ${formatRate(rateCents, rateUnit)}.`,
-        rateUnit === 'read' && `A read is one study (${studies}).`,
-        rateUnit === 'shift' &&
-          shiftHours !== null &&
-          `A shift is ${formatCount(shiftHours, 'hour')}.`,
-        feeSentences(terms),
-        'Overtime, call pay and travel are not billed through the Platform.',
-      ),
+      text: [
+        sentences(
+          `The Radiologist is paid ${formatRate(rateCents, rateUnit)}${terms.otherRates.length > 0 ? ' as the main rate, with the other rates below' : ''}.`,
+          rateUnit === 'read' && `A read is one study (${studies}).`,
+          rateUnit === 'shift' &&
+            shiftHours !== null &&
+            `A shift is ${formatCount(shiftHours, 'hour')}.`,
+          feeSentences(terms),
+          paysWrvus && "The Facility's own wRVU figures govern.",
+          `${formatUnbilled(terms)} through the Platform.`,
+        ),
+        ...otherRateLines(terms),
+      ].join('\n'),
     },
     {
       heading: 'Timesheets and payment',

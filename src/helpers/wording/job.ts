@@ -1,7 +1,7 @@
 import type { JobSummary } from '@/types/postings';
 import type { RateUnit } from '@/types/vocabulary';
 import { formatList, workModeLabels } from '../format/labels';
-import { formatCount, formatRate } from '../format/money';
+import { formatCount, formatRate, unitNames } from '../format/money';
 import type { Estimate } from '../rules/estimate';
 
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
@@ -26,7 +26,7 @@ export function formatWhere(job: Place & Pick<JobSummary, 'workMode'>): string {
 
 /** "5 shifts", or "80 hours a month" for ongoing work. */
 export function formatQuantity({ quantity, isMonthly }: Estimate, unit: RateUnit): string {
-  return formatCount(quantity, unit) + (isMonthly ? ' a month' : '');
+  return formatCount(quantity, unitNames[unit]) + (isMonthly ? ' a month' : '');
 }
 
 /** "$400/hour over 8 hours". It is never billed, so it may be approximate, and then says so. */

@@ -1,23 +1,24 @@
 import type { ShownHiring } from '@/types/offers';
-import type { Posting, ShownClosing, ShownJob, ShownPosting } from '@/types/postings';
+import type { ShownClosing, ShownJob, ShownPosting } from '@/types/postings';
 import { modalityLabels, postingStatusLabels, typeLabels, workModeLabels } from '../format/labels';
-import { formatCount, formatRate } from '../format/money';
+import { formatCount, unitNames } from '../format/money';
 import { offerStatusLabels } from '../format/offer';
 import { formatSchedule } from '../format/schedule';
 import { changesIn, type Changes } from './changes';
 import { formatDailyHours } from './days';
 import { formatPlace, joinFacts } from './job';
+import { formatPay } from './pay';
 
-export const jobChanges = changesIn<ShownJob & Partial<Pick<Posting, 'modalities'>>>({
-  Rate: (job) => formatRate(job.rateCents, job.rateUnit),
+export const jobChanges = changesIn<ShownJob>({
+  Rate: formatPay,
   Type: (job) => typeLabels[job.type],
   'Shift length': (job) => (job.shiftHours ? formatCount(job.shiftHours, 'hour') : 'not stated'),
   Dates: formatSchedule,
   'Expected work': ({ expectedQuantity, rateUnit }) =>
-    expectedQuantity ? formatCount(expectedQuantity, rateUnit) : 'not stated',
+    expectedQuantity ? formatCount(expectedQuantity, unitNames[rateUnit]) : 'not stated',
   Hours: (job) => formatDailyHours(job) ?? 'not stated',
   Place: (job) => joinFacts(job.siteName, formatPlace(job), workModeLabels[job.workMode]),
-  Modalities: ({ modalities = [] }) =>
+  Modalities: ({ modalities }) =>
     modalities
       .map((modality) => modalityLabels[modality])
       .sort()
@@ -50,13 +51,13 @@ export const closingChanges: Changes<ShownClosing> = (was, now, today) => [
 type ShownOffer = NonNullable<ShownHiring['offer']>;
 
 const revisionChanges = changesIn<ShownOffer>({
-  Offer: (offer) => formatRate(offer.rateCents, offer.rateUnit),
+  Offer: formatPay,
   'Offered dates': formatSchedule,
 });
 
 const offerChanges: Changes<ShownOffer | null> = (was, now, today) => {
   if (!now || (was?.id === now.id && was.status === now.status)) return [];
-  const offer = `offer of ${formatRate(now.rateCents, now.rateUnit)}`;
+  const offer = `offer of ${formatPay(now, today)}`;
   const status = offerStatusLabels[now.status].toLowerCase();
   if (was?.id === now.id) return [`The ${offer} is now ${status}`];
   if (was?.status !== 'sent' || now.status !== 'sent') return [`A new ${offer} is ${status}`];

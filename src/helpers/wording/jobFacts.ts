@@ -11,6 +11,7 @@ import { openSlotsOf, type Covered } from '../rules/openDays';
 import { formatDailyHours, formatSlots } from './days';
 import { formatHourlyEquivalent, formatPlace, formatQuantity, joinFacts } from './job';
 import { formatOpenShare } from './openDays';
+import { formatLeftOut, priceListOf } from './pay';
 
 export const callLabels: Record<CallDuty, string> = {
   none: 'No call',
@@ -139,7 +140,10 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
     ...fact(
       'monitor',
       formatModalities(job.modalities),
-      job.rateUnit === 'read' && job.modalities.length > 1 && 'Each pays the same',
+      job.rateUnit === 'read' &&
+        job.modalities.length > 1 &&
+        priceListOf(job).length === 0 &&
+        'Each pays the same',
       studiesPerDay !== null &&
         `About ${formatCount(studiesPerDay, 'study', 'studies')} a ${period}`,
       job.readKind && readKindLabels[job.readKind],
@@ -163,13 +167,18 @@ export function jobFacts(job: DescribedJob, today: Day, isUndated = false): JobF
 export function payFacts(work: PricedWork): Omit<JobFact, 'icon'> {
   const estimate = estimateOf(work);
   const total = estimate
-    ? `${formatAmount(estimate.workCents)} for ${formatQuantity(estimate, work.rateUnit)}. `
+    ? `${formatAmount(estimate.workCents)} for ${formatQuantity(estimate, work.rateUnit)}${priceListOf(work).length > 0 ? ` at ${formatAmount(work.rateCents)}` : ''}. `
     : '';
   return {
     text: `${total}You keep all of it.`,
     detail:
       work.rateUnit === 'salary'
         ? 'First-year base salary, paid to you by the facility.'
-        : "Paid by direct deposit once the facility pays the month's invoice.",
+        : [
+            estimate && formatLeftOut(estimate),
+            "Paid by direct deposit once the facility pays the month's invoice.",
+          ]
+            .filter(Boolean)
+            .join(' '),
   };
 }

@@ -1,8 +1,11 @@
 import type { Application } from '@/types/applications';
+import type { Pay, Rate } from '@/types/pay';
 import { states } from '@/types/states';
 import { formatList } from '../format/labels';
-import { formatRate } from '../format/money';
-import { isUnusualRate } from '../rules/rates';
+import { formatNamedRate } from '../format/rateKinds';
+import { ratesBelowPosted } from '../rules/offers';
+import { rateOf } from '../rules/pay';
+import { unusualRates } from '../rules/rates';
 
 interface Question {
   title: string;
@@ -10,13 +13,11 @@ interface Question {
   confirmLabel: string;
 }
 
-/** What a facility is asked, in turn, before an offer at this rate goes out. */
-export function questionsBeforeOffer(
-  { job, radiologist }: Application,
-  rateCents: number,
-): Question[] {
-  const offered = formatRate(rateCents, job.rateUnit);
-  const posted = formatRate(job.rateCents, job.rateUnit);
+/** What a facility is asked, in turn, before an offer at these rates goes out. */
+export function questionsBeforeOffer({ job, radiologist }: Application, pay: Pay): Question[] {
+  const postedAs = ({ rateKind }: Rate): Rate => rateOf(job, rateKind);
+  const lower = ratesBelowPosted(job, pay);
+  const unusual = unusualRates(pay).filter((rate) => rate.rateCents > postedAs(rate).rateCents);
   const state = formatList(
     radiologist.unlicensedStates.map((code) => states[code].name),
     'or',
@@ -27,17 +28,16 @@ export function questionsBeforeOffer(
       message: `${radiologist.fullName} has ${radiologist.licenceFit === 'expired' ? 'an expired' : 'no verified'} licence for ${state}, where the patients are. Check that they will have one by the start date.`,
       confirmLabel: 'Send anyway',
     },
-    rateCents < job.rateCents && {
+    lower.length > 0 && {
       title: 'Offer less than you posted?',
-      message: `You posted ${posted} and are offering ${offered}. The radiologist will see both figures.`,
+      message: `You posted ${formatList(lower.map(postedAs).map(formatNamedRate))} and are offering ${formatList(lower.map(formatNamedRate))}. The radiologist will see both figures.`,
       confirmLabel: 'Send the lower offer',
     },
-    rateCents > job.rateCents &&
-      isUnusualRate(rateCents, job.rateUnit) && {
-        title: `Do you mean ${offered}?`,
-        message: `That is outside the usual range, and you posted ${posted}.`,
-        confirmLabel: 'Send at this rate',
-      },
+    ...unusual.map((rate) => ({
+      title: `Do you mean ${formatNamedRate(rate)}?`,
+      message: `That is outside the usual range, and you posted ${formatNamedRate(postedAs(rate))}.`,
+      confirmLabel: 'Send at this rate',
+    })),
   ];
   return questions.filter((question) => question !== false);
 }

@@ -1,6 +1,8 @@
 import type { Day } from '@/types/fields';
+import { byRateField } from '@/types/pay';
 import type { PostingField, PostingForm } from '@/types/postingDrafts';
 import type { Posting } from '@/types/postings';
+import { formatShortDay } from '../format/dates';
 import {
   formatList,
   modalityLabels,
@@ -8,10 +10,12 @@ import {
   timeZoneLabels,
   typeLabels,
 } from '../format/labels';
-import { formatCount, formatRate } from '../format/money';
+import { formatCount, formatRate, unitNames } from '../format/money';
 import { titleOf } from '../format/postingTitle';
+import { rateKindLabels } from '../format/rateKinds';
 import { formatClockTime, formatSchedule } from '../format/schedule';
 import { countedBy } from '../rules/cover';
+import { holidaysOf } from '../rules/payForm';
 import { changedFields } from '../rules/postingFormChanges';
 import { readTypedNumber } from '../rules/typedNumber';
 import { readTypedRate } from '../rules/typedRate';
@@ -30,6 +34,10 @@ const mainNames = {
   type: 'type',
   rate: 'rate',
   rateUnit: 'rate',
+  isByModality: 'kind of price',
+  ...byRateField((kind) => `rate for “${rateKindLabels[kind]}”`),
+  holidays: 'holidays',
+  includedWrvus: 'included wRVUs',
   shiftHours: 'shift length',
   schedule: 'dates',
   subspecialties: 'subspecialties',
@@ -88,6 +96,8 @@ function formatValue(form: PostingForm, field: PostingField, today: Day): string
     ...form,
     ...{ rate, rateUnit: rate, workMode: where, city: where, state: where },
     ...{ dailyStartTime: start, dailyStartZone: start },
+    isByModality: form.isByModality ? 'By modality' : 'One price',
+    holidays: formatList(holidaysOf(form).map((day) => formatShortDay(day, today))),
     type: typeLabels[form.type],
     schedule: form.schedule && formatSchedule(form.schedule, today),
     subspecialties: form.subspecialties.map((one) => subspecialtyLabels[one]).join(', '),
@@ -147,7 +157,7 @@ export function summariseDetails(form: PostingForm): string {
     isPermanent && form.bonus && `${form.bonus} bonus`,
     isPermanent && form.leaveWeeks && 'Leave',
     isPermanent && form.partnershipYears && 'Partnership',
-    !isPermanent && !!quantity && formatCount(quantity, form.rateUnit),
+    !isPermanent && !!quantity && formatCount(quantity, unitNames[form.rateUnit]),
     openings > 1 && formatCount(openings, 'opening'),
     form.studiesPerDay && `About ${form.studiesPerDay} studies`,
     form.allDaysRequired && 'One radiologist for all days',

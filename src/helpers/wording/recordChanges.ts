@@ -9,10 +9,11 @@ import type { ShownEntry } from '@/types/timesheets';
 import type { ShownItem } from '@/types/verification';
 import { formatShortDay } from '../format/dates';
 import { subspecialtyLabels, timeZoneLabels } from '../format/labels';
-import { formatMoney, formatRate } from '../format/money';
+import { formatMoney } from '../format/money';
 import { describeEntry } from '../format/timesheets';
 import { changesIn, type Changes } from './changes';
 import { formatPlace } from './job';
+import { formatPay } from './pay';
 
 const quoted = (text: string | null): string => (text ? `“${text}”` : 'none');
 
@@ -74,7 +75,7 @@ export const suspensionChanges = changesIn<ShownSuspension>({
 
 const headingChanges = changesIn<ShownAdvert>({
   Title: ({ title }) => title,
-  Rate: ({ rateCents, rateUnit }) => formatRate(rateCents, rateUnit),
+  Rate: formatPay,
   Link: ({ attachmentUrl }) => attachmentUrl ?? 'none',
 });
 

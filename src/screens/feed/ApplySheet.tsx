@@ -106,7 +106,7 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
       {canPick ? (
         <>
           <Stack gap="none">
-            <Rate rateCents={job.rateCents} rateUnit={job.rateUnit} />
+            <Rate pay={job} today={today} />
             {job.dailyStartTime && (
               <Text variant="small" color="muted">
                 {formatDailyHours(job)}

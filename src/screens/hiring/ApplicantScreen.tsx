@@ -98,7 +98,7 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
       onRefresh={remote.refresh}
       aside={
         offer ? (
-          <CostPanel {...offer} schedule={offer} />
+          <CostPanel {...offer} modalities={job.modalities} schedule={offer} />
         ) : (
           isUndecided && (
             <Section title="At the posted rate">
@@ -143,7 +143,7 @@ export default function ApplicantScreen({ route }: ScreenProps<'Application'>): 
       {offer && (
         <Section title="Your offer">
           <Card testID="offer">
-            <Rate rateCents={offer.rateCents} rateUnit={offer.rateUnit} />
+            <Rate pay={{ ...offer, modalities: job.modalities }} today={today} />
             <OfferDifferences offer={offer} job={job} today={today} />
             <OfferTerms offer={offer} today={today} />
           </Card>

@@ -2,9 +2,9 @@ import { type ReactNode } from 'react';
 import { StandingBadge } from '@/components/hiring/StandingBadge';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Badge } from '@/components/primitives/Badge';
-import { formatRate } from '@/helpers/format/money';
 import { appliedWork, standingOffer } from '@/helpers/rules/applications';
 import { scheduleOf } from '@/helpers/rules/schedule';
+import { formatPay, formatRateDifference } from '@/helpers/wording/pay';
 import { useToday } from '@/hooks/account';
 import type { Application } from '@/types/applications';
 
@@ -17,17 +17,19 @@ interface Props {
 export function ApplicationCard({ application, onPress }: Props): ReactNode {
   const { job } = application;
   const work = standingOffer(application) ?? appliedWork(application);
-  const { rateCents, expectedQuantity } = work;
+  const { rateCents, otherRates, expectedQuantity } = work;
   return (
     <JobCard
-      job={{ ...job, ...scheduleOf(work), rateCents, expectedQuantity }}
+      job={{ ...job, ...scheduleOf(work), rateCents, otherRates, expectedQuantity }}
       isOwn
       today={useToday()}
       badges={
         <>
           <StandingBadge application={application} reader="radiologist" />
-          {rateCents !== job.rateCents && (
-            <Badge label={`Posted at ${formatRate(job.rateCents, job.rateUnit)}`} />
+          {formatRateDifference(work, job) && (
+            <Badge
+              label={otherRates.length > 0 ? 'Not the posted rates' : `Posted at ${formatPay(job)}`}
+            />
           )}
         </>
       }

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Section } from '@/components/primitives/Section';
-import { formatRate } from '@/helpers/format/money';
 import { formatShortSpan } from '@/helpers/format/schedule';
 import { joinFacts } from '@/helpers/wording/job';
+import { formatPay } from '@/helpers/wording/pay';
 import { useToday } from '@/hooks/account';
 import { useInvitedJobs } from '@/hooks/cover';
 import { useGo } from '@/hooks/navigation';
@@ -46,11 +45,7 @@ export function Invitations(): ReactNode {
             key={job.id}
             icon="mail"
             title={job.title}
-            detail={joinFacts(
-              formatRate(job.rateCents, job.rateUnit),
-              job.facilityName,
-              formatShortSpan(job, today),
-            )}
+            detail={joinFacts(formatPay(job), job.facilityName, formatShortSpan(job, today))}
             onPress={() => go.to('Job', { id: job.id })}
           />
         ))}

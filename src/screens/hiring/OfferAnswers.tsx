@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { Row } from '@/components/primitives/Stack';
-import { formatCount, formatRate } from '@/helpers/format/money';
+import { formatCount } from '@/helpers/format/money';
 import { formatPaymentOrder } from '@/helpers/format/offer';
 import { hiringChanges } from '@/helpers/wording/jobChanges';
+import { formatPay } from '@/helpers/wording/pay';
 import { useAcceptOffer, useDeclineOffer } from '@/hooks/hiring';
 import { useGo } from '@/hooks/navigation';
 import { useSeen } from '@/hooks/seen';
@@ -31,7 +32,7 @@ function DeclineButton({ application, offer }: Props): ReactNode {
           sheet={sheet}
           seen={seen}
           title="Decline this offer?"
-          message={`You are offered ${formatRate(shown.offer.rateCents, shown.offer.rateUnit)}.`}
+          message={`You are offered ${formatPay({ ...shown.job, ...shown.offer })}.`}
           rule={offerRoutes.decline.body.shape.reason.unwrap()}
           hint="The facility sees it, and can send you another offer."
           confirmLabel="Decline offer"
@@ -53,7 +54,7 @@ export function OfferAnswers({ application, offer }: Props): ReactNode {
 
   async function accept(): Promise<void> {
     const message = [
-      `You will be paid ${formatRate(offer.rateCents, offer.rateUnit)}. Next, you both sign the agreement.`,
+      `You will be paid ${formatPay({ ...application.job, ...offer })}. Next, you both sign the agreement.`,
       overlaps.length > 0 &&
         `It overlaps ${formatCount(overlaps.length, 'job')} that you already accepted.`,
       formatPaymentOrder(offer),

@@ -48,7 +48,7 @@ function ReceivedOffer({ application, offer }: Props & { offer: SentOffer }): Re
       <Row wraps>
         <StandingBadge application={application} reader="radiologist" />
       </Row>
-      <PayCard work={offer} />
+      <PayCard work={{ ...offer, modalities: job.modalities }} />
       <OfferDifferences offer={offer} job={job} today={today} />
       <Notice
         tone="danger"

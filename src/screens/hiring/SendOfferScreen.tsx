@@ -22,6 +22,7 @@ import {
   readOfferForm,
   type OfferForm,
 } from '@/helpers/rules/offerForm';
+import { ratesBelowPosted } from '@/helpers/rules/offers';
 import { hiringChanges } from '@/helpers/wording/jobChanges';
 import { questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
 import { useToday } from '@/hooks/account';
@@ -68,10 +69,11 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
   const obstacle = whyNoOffer(application);
 
   const submit = form.handleSubmit(async (offer) => {
-    for (const question of questionsBeforeOffer(application, offer.rateCents)) {
+    const pay = { otherRates: [], ...offer, rateUnit: job.rateUnit };
+    for (const question of questionsBeforeOffer(application, pay)) {
       if (!(await confirm(question))) return;
     }
-    const body = { ...offer, confirmLowerRate: offer.rateCents < job.rateCents };
+    const body = { ...offer, confirmLowerRate: ratesBelowPosted(job, pay).length > 0 };
     const { error } = await (revised
       ? reviseOffer({ params: { id: revised.id }, body, shown })
       : sendOffer({ params: { id }, body, shown }));

@@ -30,11 +30,11 @@ function Description({ text }: { text: string }): ReactNode {
 
 export function PostingCard({ posting }: { posting: ModeratedPosting }): ReactNode {
   const takeDown = useTakeDown();
-  const { id, title, facilityName, rateCents, rateUnit, descriptionText } = posting;
+  const { id, title, facilityName, descriptionText } = posting;
   return (
     <Card gap="sm">
       <Row spreads wraps>
-        <Rate rateCents={rateCents} rateUnit={rateUnit} />
+        <Rate pay={posting} />
         <ReasonedAction
           record={posting}
           describe={advertChanges}

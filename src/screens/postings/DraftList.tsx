@@ -7,10 +7,10 @@ import { Section } from '@/components/primitives/Section';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { dayAt } from '@/helpers/calendar/days';
 import { formatDaysAgo } from '@/helpers/format/dates';
-import { formatRate } from '@/helpers/format/money';
 import { titleOf } from '@/helpers/format/postingTitle';
-import { readTypedRate } from '@/helpers/rules/typedRate';
+import { readPayForm } from '@/helpers/rules/payForm';
 import { joinFacts } from '@/helpers/wording/job';
+import { formatPay } from '@/helpers/wording/pay';
 import { useAccount, useFacility, useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import type { ListedDraft } from '@/hooks/postingDrafts';
@@ -37,10 +37,10 @@ export function DraftList({ drafts, onDelete }: Props): ReactNode {
   const { confirm, report } = useFeedback();
 
   function describe({ form, savedAt, savedBy, isOnDeviceOnly }: ListedDraft): string {
-    const { cents } = readTypedRate(form.rate, form.rateUnit);
+    const { pay, modalities } = readPayForm(form);
     const by = savedBy && savedBy !== user.email ? ` by ${savedBy}` : '';
     return joinFacts(
-      cents ? formatRate(cents, form.rateUnit) : 'No rate yet',
+      pay ? formatPay({ ...pay, modalities }, today) : 'No rate yet',
       isOnDeviceOnly
         ? 'Saved on this device'
         : `Saved ${formatDaysAgo(dayAt(savedAt, timeZone), today)}${by}`,

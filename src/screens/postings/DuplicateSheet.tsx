@@ -7,12 +7,13 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
-import { formatMoney, formatRate } from '@/helpers/format/money';
+import { formatMoney } from '@/helpers/format/money';
 import { estimateOf } from '@/helpers/rules/estimate';
 import { postingFormOf } from '@/helpers/rules/postingForm';
 import { termsOn } from '@/helpers/rules/postings';
 import { formatQuantity, joinFacts } from '@/helpers/wording/job';
 import { postingChanges } from '@/helpers/wording/jobChanges';
+import { formatPay } from '@/helpers/wording/pay';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useStartDraft } from '@/hooks/postingDrafts';
@@ -72,7 +73,7 @@ export function DuplicateSheet({
           <ScheduleSummary value={dates} today={today} />
           <Text variant="small" color="muted" isCentered>
             {joinFacts(
-              formatRate(posting.rateCents, posting.rateUnit),
+              formatPay(copy ?? posting, today),
               estimate &&
                 `${formatMoney(estimate.workCents + estimate.feeCents)} with the fee, for ${formatQuantity(estimate, posting.rateUnit)}`,
             )}

@@ -5,7 +5,6 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { postingStatusLabels } from '@/helpers/format/labels';
-import { formatRate } from '@/helpers/format/money';
 import { formatOffersWithdrawn } from '@/helpers/format/offer';
 import {
   postingFieldNames,
@@ -17,6 +16,7 @@ import {
 import { changedFields, withLockedTermsOf } from '@/helpers/rules/postingFormChanges';
 import { lockReason } from '@/helpers/rules/postings';
 import { isEditable } from '@/helpers/rules/postingStates';
+import { formatPay } from '@/helpers/wording/pay';
 import { formatHiresKept } from '@/helpers/wording/postingFields';
 import { useToday } from '@/hooks/account';
 import { readingResolver, showFailure } from '@/hooks/forms';
@@ -58,14 +58,19 @@ function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
   const form = useForm({
     defaultValues: stored?.form ?? posted,
     resolver: readingResolver(
-      (values: PostingForm) => readPostingForm(values, today, isLocked),
+      (values: PostingForm) =>
+        readPostingForm(
+          values,
+          today,
+          isRepost || posting.status === 'draft' ? undefined : posting,
+        ),
       postingFieldNames,
     ),
   });
   const { base, setBase, forget } = useEditKeeper(posting.id, form, posted, stored);
   const params = { id: posting.id };
   const { revision } = posting;
-  const postedRate = formatRate(posting.rateCents, posting.rateUnit);
+  const postedRate = posting.otherRates.length > 0 ? 'the posted rates' : formatPay(posting);
   const values = useWatch({ control: form.control }) as PostingForm;
   const hasChanges = changedFields(posted, values).length > 0;
   const clashesWithLock = isLocked && touchesLockedTerms(values, posting, today);
@@ -164,7 +169,7 @@ function Editor({ posting, startsAsRepost, ...props }: Props): ReactNode {
         isRepost ? 'Close and repost' : posting.status === 'draft' ? 'Publish' : 'Save changes'
       }
       onSubmit={isRepost ? repost : save}
-      postedRate={postedRate}
+      postedPay={posting}
       isLocked={isLocked}
       obstacle={obstacle()}
       notices={

@@ -5,7 +5,6 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
-import { Toggle } from '@/components/primitives/Toggle';
 import { postingFieldNames, readPostingForm } from '@/helpers/rules/postingForm';
 import { useAccount, useToday } from '@/hooks/account';
 import { useUploads } from '@/hooks/files';
@@ -40,17 +39,12 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
     ),
   });
   const { keeper, state, discard } = useDraftKeeper(form, start);
-  const [postsOtherPrice, setPostsOtherPrice] = useState(false);
 
   async function publish(terms: PostingTerms): Promise<void> {
-    const { data, error } = await keeper.finish(({ id, knownVersions }) =>
+    const { error } = await keeper.finish(({ id, knownVersions }) =>
       createPosting({ body: { ...terms, status: 'open', draft: { id, knownVersions } } }),
     );
     if (error) return showFailure(form, error, postingFieldNames);
-    if (postsOtherPrice && terms.type === 'perRead' && terms.modalities.length > 1) {
-      toast('Published. Now the other price.');
-      return go.instead('PostJob', { from: data.id, ask: 'rate' });
-    }
     toast('Published');
     go.instead('Postings');
   }
@@ -131,14 +125,6 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
             state.reason &&
             `Your colleagues cannot see this draft yet. ${state.reason}`
           }
-        />
-      }
-      otherPrice={
-        <Toggle
-          label="Some pay a different price"
-          hint="Keep only this price's modalities here. A second posting opens next, filled in."
-          value={postsOtherPrice}
-          onChange={setPostsOtherPrice}
         />
       }
       otherActions={

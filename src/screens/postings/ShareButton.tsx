@@ -4,13 +4,13 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { shareLink } from '@/helpers/device/links';
 import { serverUrl } from '@/helpers/device/serverUrl';
 import { sharedAddressOf } from '@/helpers/format/jobLink';
-import { formatRate } from '@/helpers/format/money';
+import { formatPay } from '@/helpers/wording/pay';
 import type { Posting } from '@/types/postings';
 
 export function useShareJob(job: Posting): () => Promise<void> {
   const { toast } = useFeedback();
   return async () => {
-    const title = `${job.title}, ${formatRate(job.rateCents, job.rateUnit)}`;
+    const title = `${job.title}, ${formatPay(job)}`;
     const news = await shareLink(title, serverUrl + sharedAddressOf(job));
     if (news) toast(news);
   };

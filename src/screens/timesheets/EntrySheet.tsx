@@ -8,8 +8,10 @@ import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { SumRow } from '@/components/primitives/SumRow';
 import { TextField } from '@/components/primitives/TextField';
-import { formatCount, formatRate } from '@/helpers/format/money';
+import { QuantityFields } from '@/components/timesheets/QuantityFields';
+import { formatWork as formatBilledWork } from '@/helpers/format/invoices';
 import { formatWork } from '@/helpers/format/timesheets';
+import { rateOfEntry } from '@/helpers/rules/entryErrors';
 import {
   blankEntryForm,
   entryFormOf,
@@ -55,17 +57,16 @@ export function EntrySheet({
     sheet.isOpen,
   );
   const entry = seen.record;
-  const { rateCents, rateUnit } = agreement;
   const add = useAddEntry();
   const correct = useCorrectEntry();
   const { toast } = useFeedback();
   const form = useSheetForm<EntryForm, NewEntry>(sheet, {
     resolver: readingResolver((values: EntryForm) => readEntryForm(values, agreement, today)),
-    defaultValues: entry ? entryFormOf(entry) : blankEntryForm(agreement, today),
+    defaultValues: entry ? entryFormOf(entry, agreement) : blankEntryForm(agreement, today),
   });
   const { control } = form;
   const typed = useWatch({ control }) as EntryForm;
-  const quantity = typedQuantity(typed, rateUnit);
+  const work = { ...rateOfEntry(typed, agreement), quantity: typedQuantity(typed, agreement) };
   const thatDay = logged.filter(
     ({ id, workDate, status }) =>
       workDate === typed.workDate && id !== entry?.id && status !== 'rejected',
@@ -90,8 +91,8 @@ export function EntrySheet({
         <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
           <SumRow
             kind="total"
-            label={`${formatCount(quantity, rateUnit)} at ${formatRate(rateCents, rateUnit)}`}
-            cents={chargeFor(rateCents, quantity).workCents}
+            label={formatBilledWork(work)}
+            cents={chargeFor(work.rateCents, work.quantity).workCents}
           />
           <SubmitButton control={control} label={entry ? 'Resubmit' : 'Submit'} onPress={submit} />
         </IfUnchanged>
@@ -119,27 +120,7 @@ export function EntrySheet({
           thatDay.length > 0 && `Already logged on this day: ${thatDay.map(formatWork).join(', ')}.`
         }
       />
-      {rateUnit !== 'hour' && (
-        <Bound control={control} name={rateUnit === 'read' ? 'reads' : 'shifts'}>
-          {(field) => (
-            <TextField
-              {...field}
-              label={rateUnit === 'read' ? 'Reads' : 'Shifts'}
-              inputMode="numeric"
-            />
-          )}
-        </Bound>
-      )}
-      <Bound control={control} name="hours">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Hours"
-            hint="In quarter hours, such as 8 or 7.25."
-            inputMode="decimal"
-          />
-        )}
-      </Bound>
+      <QuantityFields form={form} terms={agreement} />
       <Bound control={control} name="note">
         {(field) => <TextField {...field} label="Note (optional)" hint="No patient details." />}
       </Bound>

@@ -11,13 +11,15 @@ const units: Record<RateUnit, string> = {
   hour: 'Hour',
   shift: 'Shift',
   read: 'Read',
+  wrvu: 'wRVU',
   salary: 'Year',
 };
 
 const reach: Record<RateUnit, string> = {
   hour: 'Shows hourly jobs, and shifts of a stated length that pay as much by the hour.',
   shift: 'Shows only jobs paid by the shift.',
-  read: 'Shows only jobs paid by the read.',
+  read: 'Shows only jobs paid by the read. A price list counts at its lowest price.',
+  wrvu: 'Shows only jobs paid by the wRVU.',
   salary: 'Shows only permanent roles.',
 };
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/primitives/Text';
 import { TextField, type TextFieldProps } from '@/components/primitives/TextField';
 import { Toggle } from '@/components/primitives/Toggle';
 import { space } from '@/components/theme/tokens';
+import { unitNames } from '@/helpers/format/money';
 import { countedBy } from '@/helpers/rules/cover';
 import { callLabels, travelLabels } from '@/helpers/wording/jobFacts';
 import { documentKinds } from '@/types/files';
@@ -120,9 +121,9 @@ export function DetailFields(): ReactNode {
           {!isSalaried && (
             <Typed
               name="expectedQuantity"
-              label={`Expected ${rateUnit}s`}
+              label={`Expected ${unitNames[rateUnit]}s`}
               hint={`${schedule?.endOn === null ? 'A month' : 'In all'}, for one radiologist.`}
-              inputMode={rateUnit === 'hour' ? 'decimal' : 'numeric'}
+              inputMode={rateUnit === 'hour' || rateUnit === 'wrvu' ? 'decimal' : 'numeric'}
             />
           )}
           <Typed

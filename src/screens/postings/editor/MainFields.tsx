@@ -7,32 +7,28 @@ import { TextField } from '@/components/primitives/TextField';
 import { useIsWide } from '@/components/theme/useTheme';
 import { modalityLabels, subspecialtyLabels } from '@/helpers/format/labels';
 import { suggestedTitle } from '@/helpers/format/postingTitle';
+import { hasPriceList } from '@/helpers/rules/payForm';
 import { withType } from '@/helpers/rules/postingFormChanges';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { JobType } from '@/types/vocabulary';
 import { DateFields } from './DateFields';
 import { changeForm, usePostingForm } from './formAccess';
+import { PayFields } from './PayFields';
 import { PlaceFields } from './PlaceFields';
-import { lockedHint, RateField } from './RateField';
+import { lockedHint } from './RateField';
 import { FurtherStates, SiteChips } from './SiteFields';
 
-interface Props {
-  isLocked: boolean;
-  /** Shown under the modalities of a per-read job that has several. */
-  otherPrice?: ReactNode;
-}
-
 /** Type, rate, dates, subspecialties, modalities and place, then the title that they suggest. */
-export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
+export function MainFields({ isLocked }: { isLocked: boolean }): ReactNode {
   const form = usePostingForm();
   const { control } = form;
   const isWide = useIsWide();
-  const [type, schedule, subspecialties, modalities] = useWatch({
+  const [type, rateUnit, isByModality, schedule, subspecialties, modalities] = useWatch({
     control,
-    name: ['type', 'schedule', 'subspecialties', 'modalities'],
+    name: ['type', 'rateUnit', 'isByModality', 'schedule', 'subspecialties', 'modalities'],
   });
   const suggestion = suggestedTitle({ type, subspecialties, schedule });
-  const sharesOnePrice = type === 'perRead' && modalities.length > 1;
+  const sharesOnePrice = rateUnit === 'read' && modalities.length > 1;
   const locksModalities = isLocked && type === 'perRead';
   const earlier = useRef<Partial<Record<JobType, PostingForm>>>({});
 
@@ -44,7 +40,7 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
   return (
     <>
       <TypePicker value={type} onChange={changeType} isDisabled={isLocked} />
-      <RateField isLocked={isLocked} onChangeType={changeType} />
+      <PayFields isLocked={isLocked} onChangeType={changeType} />
       <DateFields isLocked={isLocked} />
       <Bound control={control} name="subspecialties">
         {(field) => (
@@ -56,25 +52,26 @@ export function MainFields({ isLocked, otherPrice }: Props): ReactNode {
           />
         )}
       </Bound>
-      <Bound control={control} name="modalities">
-        {(field) => (
-          <MultiChoiceField
-            {...field}
-            label="Modalities"
-            options={modalityLabels}
-            shownAtFirst={5}
-            isDisabled={locksModalities}
-            hint={
-              locksModalities
-                ? lockedHint
-                : sharesOnePrice
-                  ? 'Each of these pays the same per read.'
-                  : null
-            }
-          />
-        )}
-      </Bound>
-      {sharesOnePrice && otherPrice}
+      {!hasPriceList({ isByModality, rateUnit }) && (
+        <Bound control={control} name="modalities">
+          {(field) => (
+            <MultiChoiceField
+              {...field}
+              label="Modalities"
+              options={modalityLabels}
+              shownAtFirst={5}
+              isDisabled={locksModalities}
+              hint={
+                locksModalities
+                  ? lockedHint
+                  : sharesOnePrice
+                    ? 'Each of these pays the same per read.'
+                    : null
+              }
+            />
+          )}
+        </Bound>
+      )}
       <SiteChips isLocked={isLocked} />
       <PlaceFields isLocked={isLocked} />
       <FurtherStates isLocked={isLocked} />

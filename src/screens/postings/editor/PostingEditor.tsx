@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { FormFailure } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
@@ -7,11 +7,13 @@ import { Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
 import { useIsLargeText } from '@/components/theme/textSize';
 import { useIsWide } from '@/components/theme/useTheme';
-import { formatRate } from '@/helpers/format/money';
-import { formatUsualBand, isUnusualRate } from '@/helpers/rules/rates';
+import { formatNamedRate } from '@/helpers/format/rateKinds';
+import { ratesOf } from '@/helpers/rules/pay';
+import { formatUsualBand, unusualRates } from '@/helpers/rules/rates';
 import { useUploads } from '@/hooks/files';
 import { useGo } from '@/hooks/navigation';
 import type { PostingFormState } from '@/hooks/postingDrafts';
+import type { Pay } from '@/types/pay';
 import type { PostingTerms } from '@/types/postings';
 import { MainFields } from './MainFields';
 import { MoreDetails } from './MoreDetails';
@@ -22,8 +24,8 @@ interface Props {
   title: string;
   submitLabel: string;
   onSubmit: (terms: PostingTerms) => Promise<void>;
-  /** In words, a rate that needs no second look because it is already posted. */
-  postedRate?: string;
+  /** Rates that need no second look, because they are already posted. */
+  postedPay?: Pay;
   isLocked?: boolean;
   /** At the right end of the header. */
   status?: ReactNode;
@@ -33,7 +35,6 @@ interface Props {
   reminder?: ReactNode;
   /** Takes the place of the main button until it is settled. */
   obstacle?: ReactNode;
-  otherPrice?: ReactNode;
   /** Buttons that matter less than the main one. */
   otherActions?: ReactNode;
 }
@@ -47,19 +48,20 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
   const { isSubmitting } = useFormState({ control: form.control });
   const { isUploading } = useUploads();
   const [preview, setPreview] = useState<PreviewKind>();
-  const [meantRate, setMeantRate] = useState(props.postedRate);
+  const meantRates = useRef(props.postedPay ? ratesOf(props.postedPay).map(formatNamedRate) : []);
 
   async function submit(terms: PostingTerms): Promise<void> {
-    const rate = formatRate(terms.rateCents, terms.rateUnit);
-    if (rate !== meantRate && isUnusualRate(terms.rateCents, terms.rateUnit)) {
+    for (const unusual of unusualRates(terms)) {
+      const rate = formatNamedRate(unusual);
+      if (meantRates.current.includes(rate)) continue;
       const isMeant = await confirm({
         title: `Is ${rate} right?`,
         message: `Most jobs pay ${formatUsualBand(terms.rateUnit)}. The rate locks once someone applies.`,
         confirmLabel: `Yes, ${rate}`,
         cancelLabel: 'Change it',
       });
-      if (!isMeant) return form.setFocus('rate');
-      setMeantRate(rate);
+      if (!isMeant) return form.setFocus(unusual.rateKind ? `${unusual.rateKind}Rate` : 'rate');
+      meantRates.current.push(rate);
     }
     await props.onSubmit(terms);
   }
@@ -98,7 +100,7 @@ export function PostingEditor({ form, obstacle, otherActions, ...props }: Props)
         {props.notices}
         {/* In the footer, it would leave no room to type above the keyboard. */}
         {isLargeText && props.reminder}
-        <MainFields isLocked={props.isLocked ?? false} otherPrice={props.otherPrice} />
+        <MainFields isLocked={props.isLocked ?? false} />
         <MoreDetails />
         {!isWide && otherActions}
       </Screen>

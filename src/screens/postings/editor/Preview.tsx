@@ -15,6 +15,7 @@ import { assumedPerDay } from '@/helpers/rules/estimate';
 import { feeLineCents, feePercent } from '@/helpers/rules/fees';
 import { previewOf } from '@/helpers/rules/postingForm';
 import { workDays } from '@/helpers/rules/schedule';
+import { priceListOf } from '@/helpers/wording/pay';
 import { useFacility, useToday } from '@/hooks/account';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { PostingTerms } from '@/types/postings';
@@ -73,9 +74,9 @@ function Cost(): ReactNode {
   if (!job) return <NoCostYet />;
   const lacksQuantity =
     job.expectedQuantity === null &&
-    (job.rateUnit === 'read' ||
+    (job.type === 'perRead' ||
       (job.rateUnit === 'hour' && (!timedHours(job) || form.schedule?.endOn === null)));
-  const perDay = lacksQuantity ? assumedPerDay(job) : null;
+  const perDay = lacksQuantity && priceListOf(job).length === 0 ? assumedPerDay(job) : null;
   const dayCount = form.schedule && workDays(form.schedule)?.length;
   const assumed = perDay && dayCount ? { perDay, inAll: perDay * dayCount } : null;
   return (
@@ -87,8 +88,8 @@ function Cost(): ReactNode {
         assumption={
           lacksQuantity &&
           (assumed
-            ? `At ${formatCount(assumed.perDay, job.rateUnit)} a day. Set the expected ${job.rateUnit}s under more details, and radiologists see a total too.`
-            : `For an estimated total, give the expected ${job.rateUnit}s under more details.`)
+            ? `At ${formatCount(assumed.perDay, job.rateUnit)} a day. Set the expected ${unitNames[job.rateUnit]}s under more details, and radiologists see a total too.`
+            : `For an estimated total, give the expected ${unitNames[job.rateUnit]}s under more details.`)
         }
       />
       {job.openings > 1 && (
@@ -131,22 +132,27 @@ export function PreviewColumn({ onOpen }: { onOpen: () => void }): ReactNode {
   );
 }
 
+function costLines(job: PostingTerms | null): [string, string] {
+  if (!job) return ['Posting is free', `A flat ${feePercent}% fee, only when you hire`];
+  if (job.otherRates.length > 0)
+    return [`You pay each rate plus ${feePercent}%`, 'Radiologists see exactly these rates'];
+  const fee = feeLineCents(job.rateCents);
+  const period = job.rateUnit === 'salary' ? 'in year one' : `per ${unitNames[job.rateUnit]}`;
+  return [
+    `You pay ${formatMoney(job.rateCents + fee)} ${period}`,
+    `Includes the ${feePercent}% fee, ${formatMoney(fee)}`,
+  ];
+}
+
 /** The cost in two lines, above the main button on a phone. */
 export function CostLine({ onOpen }: { onOpen: () => void }): ReactNode {
-  const { job } = usePreview();
-  const fee = feeLineCents(job?.rateCents ?? 0);
-  const period =
-    job?.rateUnit === 'salary' ? 'in year one' : `per ${unitNames[job?.rateUnit ?? 'hour']}`;
+  const [cost, detail] = costLines(usePreview().job);
   return (
     <Row spreads>
       <Stack gap="none" grows testID="cost line">
-        <Text weight={600}>
-          {job ? `You pay ${formatMoney(job.rateCents + fee)} ${period}` : 'Posting is free'}
-        </Text>
+        <Text weight={600}>{cost} </Text>
         <Text variant="small" color="muted">
-          {job
-            ? `Includes the ${feePercent}% fee, ${formatMoney(fee)}`
-            : `A flat ${feePercent}% fee, only when you hire`}
+          {detail}{' '}
         </Text>
       </Stack>
       <Button kind="link" label="Details" onPress={onOpen} />

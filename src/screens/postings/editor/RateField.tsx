@@ -24,6 +24,7 @@ const prompts: Record<RateUnit, string> = {
   hour: 'One exact rate per hour. Radiologists keep all of it.',
   shift: 'One exact rate per shift. Radiologists keep all of it.',
   read: 'One exact rate per read. A read is one study.',
+  wrvu: 'One exact rate per wRVU. Your own wRVU figures govern.',
   salary: 'The first-year base salary, such as 450k. A bonus goes under more details.',
 };
 
@@ -69,7 +70,7 @@ export function RateField({ isLocked, onChangeType }: Props): ReactNode {
               changeForm(form, withTidyRate);
             }}
             accessory={
-              unitsOf[type].length > 1 && (
+              unitsOf[type].includes('shift') && (
                 <RadioChips
                   label="Paid per"
                   options={{ hour: 'Hour', shift: 'Shift' }}
