@@ -281,7 +281,7 @@ describe('the exclusion check', () => {
     expect(await replace(leieFile(demoExclusions), { allowsShorter: true })).toBe(3);
   });
 
-  test('is downloaded and re-run monthly, and an overdue list clears nobody', async () => {
+  test('is tried hourly while it cannot be loaded, and an overdue list clears nobody', async () => {
     const npi = nextNpi();
     const listed = await server.newRadiologist({ npi });
     server.standIns.exclusionList = { body: leieFile([]) };
@@ -296,5 +296,47 @@ describe('the exclusion check', () => {
     await skipDays(server.operator, 0.05);
     expect(await statusOf(waiting, 'exclusion')).toBe('verified');
     expect(await statusOf(listed, 'exclusion')).toBe('rejected');
+  });
+
+  async function publish(rows, ageDays: number | null) {
+    const now = Date.parse((await server.operator.get('/demo/clock')).now);
+    server.standIns.exclusionList = {
+      body: leieFile([...demoExclusions, ...rows]),
+      headers:
+        ageDays === null
+          ? {}
+          : { 'last-modified': new Date(now - ageDays * 86_400_000).toUTCString() },
+    };
+    await skipDays(server.operator, 1.01);
+  }
+  const isCurrent = async () => (await server.operator.get('/exclusion-list')).isCurrent;
+
+  test('finds an edition the day after it appears, and never goes back to an earlier one', async () => {
+    const npi = nextNpi();
+    const listed = await server.newRadiologist({ npi });
+    await publish([], 0);
+    await publish([{ LASTNAME: 'X', FIRSTNAME: 'Y', NPI: npi }], 0);
+    const { status, checkedAt } = await itemOf(listed, 'exclusion');
+    expect(status).toBe('rejected');
+    await skipDays(server.operator, 1.01);
+    await publish([], 20);
+    expect(await itemOf(listed, 'exclusion')).toMatchObject({ status, checkedAt });
+  });
+
+  test.each([
+    ['its own date', 0],
+    ['the day when it was first seen, if it has no date', null],
+  ])('ages a list by %s, however often it is downloaded', async (name, ageDays) => {
+    await publish([{ BUSNAME: name.slice(0, 7) }], ageDays);
+    await skipDays(server.operator, 40);
+    expect(await isCurrent()).toBe(true);
+    await skipDays(server.operator, 6);
+    expect(await isCurrent()).toBe(false);
+    const waiting = await newcomer();
+    expect(await statusOf(waiting, 'exclusion')).toBe('pending');
+    await publish([{ BUSNAME: 'ANOTHER OLD EDITION' }], 45);
+    expect(await statusOf(waiting, 'exclusion')).toBe('pending');
+    await publish([], 0);
+    expect(await statusOf(waiting, 'exclusion')).toBe('verified');
   });
 });

@@ -7,6 +7,7 @@ import { refused } from '../platform/problems';
 import { handleShown } from '../platform/shown';
 import { approveItem, rejectItem } from '../verification/decisions';
 import { downloadListLater, downloadListWhenDue } from '../verification/exclusions/download';
+import { readListState } from '../verification/exclusions/listAge';
 import { announceExclusion } from '../verification/exclusions/outcomes';
 import { screenDuePackets, screenPacketsLater } from '../verification/exclusions/screening';
 import { setIdentityShare } from '../verification/identityShares';
@@ -56,6 +57,7 @@ export const verification: Capability = {
     handle(packetRoutes.readApplicant, (ctx, { actor, params }) =>
       readApplicantPacket(ctx, actor, params.id),
     ),
+    handle(queueRoutes.readExclusionList, readListState),
     handle(queueRoutes.list, (ctx, { query }) => listQueue(ctx, query)),
     handle(queueRoutes.read, (ctx, { params }) => readReview(ctx, params.id)),
     handle(queueRoutes.approve, async (ctx, { params, body }) =>

@@ -18,6 +18,7 @@ export const useSetIdentityShare = defineWrite(packetRoutes.setShare, ['packet']
 export const useApplicantPacket = defineRead(packetRoutes.readApplicant, ['applications']);
 
 export const useQueue = defineList(queueRoutes.list, ['queue']);
+export const useExclusionList = defineRead(queueRoutes.readExclusionList, ['queue']);
 export const useReview = defineRead(queueRoutes.read, ['queue']);
 export const useApprove = defineWrite(queueRoutes.approve, ['queue']);
 export const useReject = defineWrite(queueRoutes.reject, ['queue']);

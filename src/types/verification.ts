@@ -145,7 +145,24 @@ export const packetRoutes = {
   }),
 };
 
+/** An older list has missed an edition, and clears nobody. */
+export const maxListAgeDays = 45;
+
+export const exclusionListState = z.object({
+  /** When its file was last modified. Null until a list is loaded. */
+  publishedAt: instant.nullable(),
+  isCurrent: z.boolean(),
+});
+export type ExclusionListState = z.infer<typeof exclusionListState>;
+
 export const queueRoutes = {
+  readExclusionList: route({
+    method: 'GET',
+    path: '/exclusion-list',
+    summary: "The exclusion list's date, and whether it is recent enough to clear anyone",
+    access: ['operator'],
+    response: exclusionListState,
+  }),
   list: route({
     method: 'GET',
     path: '/verification-items',

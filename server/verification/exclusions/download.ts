@@ -1,6 +1,6 @@
-import { lte } from 'drizzle-orm';
+import { and, gt, lte, or } from 'drizzle-orm';
 import type { Instant } from '@/types/fields';
-import { after } from '../../platform/clock';
+import { after, before } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { onJob, type JobKind } from '../../platform/jobs';
 import { exclusionList } from '../tables';
@@ -16,14 +16,7 @@ import { screeningJob } from './screening';
 const timeoutMilliseconds = 300_000;
 const downloadJob: JobKind<object> = { name: 'download exclusion list', waitsOn: 'registries' };
 
-/** The OIG publishes by the 10th of each month. Noon in UTC on the 11th is past that everywhere. */
-export function nextEditionAfter(now: Instant): Instant {
-  const edition = new Date(`${now.slice(0, 7)}-11T12:00:00Z`);
-  if (edition.toISOString() <= now) edition.setUTCMonth(edition.getUTCMonth() + 1);
-  return edition.toISOString();
-}
-
-async function fetchList(url: string): Promise<Buffer> {
+async function fetchList(url: string): Promise<{ content: Buffer; modifiedAt?: Instant }> {
   const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMilliseconds) });
   if (!response.ok || !response.body)
     throw new Error(`The list's server answered with HTTP ${response.status}.`);
@@ -33,14 +26,21 @@ async function fetchList(url: string): Promise<Buffer> {
     if ((size += chunk.length) > maxListBytes) throw new Error(tooLargeList);
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks);
+  const modified = Date.parse(response.headers.get('last-modified') ?? '');
+  return {
+    content: Buffer.concat(chunks),
+    modifiedAt: Number.isNaN(modified) ? undefined : new Date(modified).toISOString(),
+  };
 }
 
 export async function downloadList(ctx: Context): Promise<void> {
-  const content = await fetchList(ctx.settings.exclusionListUrl);
+  const { content, modifiedAt } = await fetchList(ctx.settings.exclusionListUrl);
   await ctx.transaction(async () => {
-    await replaceList(ctx, content, { minRows: ctx.settings.demo ? 1 : fewestPlausibleRows });
-    await ctx.db.update(exclusionList).set({ downloadDueAt: nextEditionAfter(ctx.clock.now()) });
+    await replaceList(ctx, content, {
+      modifiedAt,
+      minRows: ctx.settings.demo ? 1 : fewestPlausibleRows,
+    });
+    await ctx.db.update(exclusionList).set({ downloadDueAt: after(ctx.clock.now(), { days: 1 }) });
     await ctx.jobs.enqueue(screeningJob, {});
   });
 }
@@ -55,10 +55,15 @@ export function downloadListWhenDue(ctx: Context): Promise<void> {
   return ctx.transaction(async () => {
     await ensureListRow(ctx);
     const now = ctx.clock.now();
+    // Release 1.0.0 set its next look up to a month ahead.
+    const isSetTooLate = and(
+      gt(exclusionList.downloadDueAt, after(now, { days: 1 })),
+      lte(exclusionList.loadedAt, before(now, { days: 1 })),
+    );
     const due = await ctx.db
       .update(exclusionList)
       .set({ downloadDueAt: after(now, { hours: 1 }) })
-      .where(lte(exclusionList.downloadDueAt, now))
+      .where(or(lte(exclusionList.downloadDueAt, now), isSetTooLate))
       .returning();
     if (due.length > 0) await ctx.jobs.enqueue(downloadJob, {});
   });

@@ -1,8 +1,7 @@
-import { and, arrayOverlaps, eq, gt, inArray, isNotNull, lt, or } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, inArray, isNotNull, lt, or } from 'drizzle-orm';
 import { searchKeysOf, typedSearchKeysOf } from '@/helpers/rules/personNames';
 import type { ExclusionRow } from '@/types/outsideRecords';
 import { radiologists } from '../../accounts/tables';
-import { before } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { onJob, type JobKind } from '../../platform/jobs';
 import {
@@ -16,13 +15,13 @@ import {
 } from '../items';
 import { tellAboutPacket } from '../notices';
 import { settlePacket } from '../settlePacket';
-import { exclusionList, exclusionRows, packets, verificationItems as items } from '../tables';
+import { exclusionRows, packets, verificationItems as items } from '../tables';
 import { withKey, type ListEntry } from './leieRows';
+import { readListState } from './listAge';
 import { clear, exclude } from './outcomes';
 
-/** An older list has missed an edition, and clears nobody. */
-const maxListAgeDays = 45;
 const batchSize = 200;
+const hasRegistryRecord = isNotNull(packets.registryRecord);
 
 export const screeningJob: JobKind<object> = { name: 'screen packets', isUrgent: true };
 
@@ -98,24 +97,24 @@ async function judge(ctx: Context, subject: Subject, candidates: ListEntry[]): P
   await settlePacket(ctx, packet.userId);
 }
 
-/** Gives the number of packets that it checked. */
-async function screenBatch(ctx: Context): Promise<number> {
+async function screenBatch(ctx: Context, batch: string[]): Promise<void> {
   const now = ctx.clock.now();
-  const [list] = await ctx.db
-    .select()
-    .from(exclusionList)
-    .where(gt(exclusionList.loadedAt, before(now, { days: maxListAgeDays })));
-  if (!list) return 0;
-  const due = await ctx.db
-    .select({ userId: packets.userId })
+  const locked = await ctx.db
+    .select({
+      userId: packets.userId,
+      version: packets.screenedVersion,
+      isKnown: hasRegistryRecord,
+    })
     .from(packets)
-    .where(and(lt(packets.screenedVersion, list.version), isNotNull(packets.registryRecord)))
+    .where(inArray(packets.userId, batch))
     .orderBy(packets.userId)
-    .limit(batchSize)
     .for('no key update');
-  if (due.length === 0) return 0;
+  const list = await readListState(ctx);
+  const userIds = locked
+    .filter(({ version, isKnown }) => isKnown && version < list.version)
+    .map(({ userId }) => userId);
+  if (!list.isCurrent || userIds.length === 0) return;
 
-  const userIds = due.map(({ userId }) => userId);
   const subjects = await readSubjects(ctx, userIds);
   const candidates = await findCandidates(ctx, subjects);
   for (const subject of subjects) await judge(ctx, subject, candidates);
@@ -129,12 +128,21 @@ async function screenBatch(ctx: Context): Promise<number> {
     .update(packets)
     .set({ screenedVersion: list.version })
     .where(inArray(packets.userId, userIds));
-  return due.length;
 }
 
 /** Checks every packet that has not been held against the current list. */
 export async function screenDuePackets(ctx: Context): Promise<void> {
-  while ((await ctx.transaction(() => screenBatch(ctx))) > 0);
+  const list = await readListState(ctx);
+  if (!list.isCurrent) return;
+  // Found once, since looking for each batch anew would pass over all that are done.
+  const due = await ctx.db
+    .select({ userId: packets.userId })
+    .from(packets)
+    .where(and(lt(packets.screenedVersion, list.version), hasRegistryRecord));
+  for (let start = 0; start < due.length; start += batchSize) {
+    const batch = due.slice(start, start + batchSize).map(({ userId }) => userId);
+    await ctx.transaction(() => screenBatch(ctx, batch));
+  }
 }
 
 /** Rows are cleared by the birth date on an ID, so they are raised again when that ID goes. */

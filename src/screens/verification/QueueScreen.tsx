@@ -13,10 +13,11 @@ import { isApproved } from '@/helpers/rules/packets';
 import { formatItemName } from '@/helpers/wording/packets';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
-import { useDecidedItems, useQueue } from '@/hooks/verification';
+import { useDecidedItems, useExclusionList, useQueue } from '@/hooks/verification';
 import type { Instant } from '@/types/fields';
 import { maxSearchLength } from '@/types/moderation';
 import type { ItemName } from '@/types/verification';
+import { OldListNotice } from './OldListNotice';
 
 const views = { waiting: 'Waiting', decided: 'Decided' };
 
@@ -43,10 +44,12 @@ function ItemRow({ item, since, badge }: RowProps): ReactNode {
 }
 
 function Waiting({ chips }: { chips: ReactNode }): ReactNode {
+  const exclusionList = useExclusionList({}).data;
   return (
     <ListScreen
       title="Queue"
       toolbar={chips}
+      lead={exclusionList?.isCurrent === false && <OldListNotice list={exclusionList} />}
       list={useQueue({ query: {} })}
       empty={
         <EmptyState
