@@ -3,7 +3,7 @@ import { deletedName, type User } from '@/types/accounts';
 import type { Context } from '../platform/context';
 import { eraseReplies } from '../platform/idempotency';
 import { erasePayees, readKeptEmail } from './payoutAccounts';
-import { endAllSessions } from './sessions';
+import { endAllSessions, lockSessions } from './sessions';
 import {
   invitations,
   passkeyChallenges,
@@ -18,11 +18,19 @@ async function eraseStoredReplies(ctx: Context, { id, email }: User): Promise<vo
   await eraseReplies(ctx, id, profile ? [id, email, profile.fullName] : [id, email]);
 }
 
+/**
+ * After this, no write of the user's is under way or can begin. The caller has locked the user,
+ * which holds off sign-ins by code.
+ */
+export async function shutOutUser(ctx: Context, userId: string): Promise<void> {
+  // First, so that a passkey sign-in under way finishes, and its session is among those locked.
+  await ctx.db.delete(passkeys).where(eq(passkeys.userId, userId));
+  await lockSessions(ctx, userId);
+}
+
 /** The user's and the profile's rows stay, naming nobody, for the records that point to them. */
 export async function eraseUser(ctx: Context, user: User): Promise<void> {
   const { id, email } = user;
-  // First, so that a passkey sign-in under way finishes, and its session is among those ended.
-  await ctx.db.delete(passkeys).where(eq(passkeys.userId, id));
   await endAllSessions(ctx, id);
   await eraseStoredReplies(ctx, user);
   if (!(await readKeptEmail(ctx, id))) await erasePayees(ctx, [id]);

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { eraseUser } from '../accounts/eraseUser';
+import { eraseUser, shutOutUser } from '../accounts/eraseUser';
 import { accountDeleted } from '../accounts/events';
 import { markFacilityClosed, setBillingEmail } from '../accounts/facilities';
 import { lockSessions } from '../accounts/sessions';
@@ -24,6 +24,8 @@ export async function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
   await lockSessions(ctx, actor.userId);
   const team = actor.facilityId && (await lockTeam(ctx, actor.facilityId));
   const user = await lockUser(ctx, actor.userId);
+  // Another device may have signed in while the locks above were awaited.
+  await shutOutUser(ctx, user.id);
   const { id: userId, role, facilityId } = user;
   const wasLastMember =
     facilityId !== null && !(team && team.members.some(({ id }) => id !== userId));
