@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,6 +13,8 @@ export interface LocalPostgres {
   url: string;
   /** `immediate` is a crash: the next start recovers from the log. */
   restart(mode: 'fast' | 'immediate'): void;
+  /** Starts again as a standby and promotes it, as a failover or a recovery from a base backup does. */
+  promote(): void;
   stop(): void;
 }
 
@@ -48,6 +50,14 @@ export async function startPostgres({ isDurable = false } = {}): Promise<LocalPo
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restart: (mode) => call('pg_ctl', ...startArgs, '-m', mode, 'restart'),
+    promote() {
+      call('pg_ctl', '-m', 'fast', 'stop');
+      const signal = join(folder, 'data', 'standby.signal');
+      writeFileSync(signal, '');
+      if (nobody) chownSync(signal, nobody.uid, nobody.gid);
+      call('pg_ctl', ...startArgs, 'start');
+      call('pg_ctl', '-w', 'promote');
+    },
     stop() {
       call('pg_ctl', '-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true, force: true });

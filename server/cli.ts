@@ -4,6 +4,7 @@ import { program } from 'commander';
 import { demoCommand } from './commands/demo';
 import { exclusionsCommand } from './commands/exclusions';
 import { operatorCommand } from './commands/operator';
+import { restoredCommand } from './commands/restored';
 import { secretKeyCommand } from './commands/secretKey';
 import { serveCommand } from './commands/serve';
 import { StartupError } from './platform/problems';
@@ -16,6 +17,7 @@ program
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(operatorCommand)
+  .addCommand(restoredCommand)
   .addCommand(secretKeyCommand)
   .addCommand(exclusionsCommand);
 

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { createAuthenticator } from './accounts/authenticate';
 import { holdSession } from './accounts/sessions';
+import { noticeRestore } from './billing/restores';
 import { capabilities } from './capabilities';
 import type { Capability } from './platform/capability';
 import { createContext, type Context, type Services } from './platform/context';
@@ -57,6 +58,8 @@ export async function startService(
   address: { host: string; port: number },
   extras: Capability[] = [],
 ): Promise<RunningService> {
+  // Before any request, so that every backup names the database that it was taken from.
+  await noticeRestore(ctx);
   const all = [...capabilities, ...extras];
   const app = await buildApp(ctx, all, { authenticate: createAuthenticator(ctx), holdSession });
   await app.listen(address);

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { validate } from 'achkit';
+import pg from 'pg';
 import { bankAccount, entriesIn, invoicesFor, returnFile } from '../support/billing';
 import { expectToast, card } from '../support/billingScreens';
 import { button, expect, field, inspect, openTab, shown, test } from '../support/browser';
@@ -118,4 +119,51 @@ test('the operator takes a payment back, and voids a cancelled placement', async
   await skipDays(member, 31);
   await operator.reload();
   await expect(card(operator, 'invoice', '$6,128.35')).toContainText('Overdue');
+});
+
+test('after a restore the operator marks what was sent, and is warned of an old list', async ({
+  open,
+  api,
+  demo,
+}) => {
+  const client = await api('operator@example.com');
+  const database = new pg.Client(demo.databaseUrl);
+  await database.connect();
+  await database.query(`update installation set value = 'another' where key = 'database identity'`);
+  await skipDays(client, 0.01);
+  await database.query(
+    `update exclusion_list set published_at = published_at - interval '150 days'`,
+  );
+  await database.end();
+
+  const operator = await open('operator@example.com', '/bank');
+  await expect(shown(operator, /^The database was restored/)).toBeVisible();
+  await expect(button(operator, 'Make bank file')).toBeHidden();
+  await inspect(operator, 'bank-restored');
+  const check = operator.getByTestId('restore check');
+  await button(operator, /^Mark as sent: Omar/).click();
+  await expect(check).toContainText('1 payout marked$5,329.00');
+  await operator.getByRole('radio', { name: 'Marked (1)' }).click();
+  await button(operator, /^Undo: Omar/).waitFor();
+  await inspect(operator, 'bank-marked');
+  await button(operator, /^Undo: Omar/).click();
+  await operator.getByRole('radio', { name: 'Due (1)' }).click();
+  await button(operator, /^Mark as sent: Omar/).click();
+  await expect(check).toContainText('1 payout marked');
+
+  await button(operator, 'Finish the check').click();
+  await button(operator, 'Resume bank files').click();
+  await expect(shown(operator, /^Payouts went out since the backup/).first()).toBeVisible();
+  await inspect(operator, 'bank-restore-check');
+  await field(operator, 'Last trace number').fill('99999999 0000042');
+  await button(operator, 'Resume bank files').click();
+  await expectToast(operator, /^Check finished/);
+  await expect(check).toBeHidden();
+  await expect(shown(operator, 'No payouts are due')).toBeVisible();
+
+  await openTab(operator, 'Queue');
+  await expect(shown(operator, /^The exclusion list dates from/)).toBeVisible();
+  await inspect(operator, 'queue-old-list');
+  const radiologist = await open('radiologist2@example.com', '/payouts');
+  await expect(card(radiologist, 'earning', '$5,329.00')).toContainText('Sent to your bank');
 });

@@ -2,8 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { createDatabase, startPostgres } from '../../scripts/localPostgres';
 import { providePostgres } from '../../scripts/programs';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
+import { awaitsRestoreCheck, noticeRestore } from '../../server/billing/restores';
 import { backstage, facilityToken, verifiedRadiologistToken } from '../support/backstage';
 import { Client } from '../support/client';
 import { emptyDatabase, scratchFolder } from '../support/demoTemplate';
@@ -69,4 +71,21 @@ test('a backup taken as the manual says restores a working service', async () =>
   expect(await new Client(restoredUrl, facility!.token).all('/invoices')).toMatchObject([
     { totalCents: 7_500_000 },
   ]);
+});
+
+test('a recovery is noticed and a crash is not, by a role with no special rights', async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.stop);
+  const url = new URL(await createDatabase(postgres.url));
+  const handOver = `create role app login; alter database ${url.pathname.slice(1)} owner to app`;
+  execFileSync(join(providePostgres(), 'psql'), ['-c', handOver, postgres.url]);
+  url.username = 'app';
+  const isNoticed = () =>
+    backstage(url.href, (ctx) => noticeRestore(ctx).then(() => awaitsRestoreCheck(ctx)));
+
+  expect(await isNoticed()).toBe(false);
+  postgres.restart('immediate');
+  expect(await isNoticed()).toBe(false);
+  postgres.promote();
+  expect(await isNoticed()).toBe(true);
 });

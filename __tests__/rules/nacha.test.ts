@@ -127,7 +127,7 @@ describe('the reader', () => {
     }),
   )('reads a return %s', (_name, text) => {
     expect(readReturnFile(text)).toEqual([
-      { kind: 'return', trace, code: 'R03', amountCents: 300_000 },
+      { kind: 'return', trace, accountNumber: '123456789', code: 'R03', amountCents: 300_000 },
     ]);
   });
 
@@ -142,11 +142,45 @@ describe('the reader', () => {
       `999999992${'5550001'.padEnd(17)}22`,
       { routingNumber: '999999992', accountNumber: '5550001', accountType: 'checking' },
     ],
-    ['C09', 'OTHER ID', {}],
-  ])('reads the notice of change %s', (code, corrected, correction) => {
+    ['C06', '123456 22', { accountNumber: '123456', accountType: 'checking' }],
+    ['C01', '744-5678-99', { accountNumber: '744567899' }],
+    ['C09', 'OTHER ID', null],
+    ['C01', '123456 22', null],
+    ['C01', '1'.repeat(18), null],
+    ['C02', '9999999921', null],
+    ['C03', '999999992', null],
+    ['C03', '999999991 5550001', null],
+    ['C06', '12345622', null],
+    ['C06', `${'5550001'.padEnd(20)}27`, null],
+    ['C07', '999999992 0000 22', null],
+    ['C07', '999999992 5550001', null],
+  ])('reads the notice of change %s %j', (code, corrected, correction) => {
     expect(readReturnFile(returnFile([{ trace, code, corrected }]))).toEqual([
-      { kind: 'change', trace, code, correction },
+      { kind: 'change', trace, accountNumber: '123456789', code, correction },
     ]);
+  });
+
+  test('reads the same values from a notice whether they are padded or spaced', () => {
+    const anyAccount = fc.stringMatching(/^\d{3,16}[1-9]$/, { size: 'max' });
+    fc.assert(
+      fc.property(anyAccount, fc.constantFrom(' ', '  '), (accountNumber, gap) => {
+        const [routingNumber, accountType] = ['999999992', 'savings'];
+        const padded = accountNumber.padEnd(17);
+        for (const [code, fixed, values] of [
+          ['C03', `${routingNumber}   ${padded}`, { routingNumber, accountNumber }],
+          ['C06', `${padded}   32`, { accountNumber, accountType }],
+          ['C07', `${routingNumber}${padded}32`, { routingNumber, accountNumber, accountType }],
+        ] as const) {
+          const spaced = Object.values(values).join(gap).replace(accountType, '32');
+          const text = returnFile([fixed, spaced].map((corrected) => ({ trace, code, corrected })));
+          expect(readReturnFile(text)).toMatchObject([
+            { correction: values },
+            { correction: values },
+          ]);
+        }
+      }),
+      { examples: [['12345678901234567', ' ']] },
+    );
   });
 
   test.each([

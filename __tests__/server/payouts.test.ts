@@ -1,7 +1,7 @@
 import { validate } from 'achkit';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
-import { readBankDetails, readKeptEmail } from '../../server/accounts/payoutAccounts';
+import { erasePayees, readBankDetails, readKeptEmail } from '../../server/accounts/payoutAccounts';
 import { auditEntries } from '../../server/platform/tables';
 import { deleteAccount } from '../../server/workflows/deleteAccount';
 import {
@@ -55,6 +55,8 @@ async function importFile(content: string) {
   const { results } = await server.operator.post('/bank/returns', { content });
   return results.map(({ outcome }) => outcome);
 }
+
+const detailsOf = async ({ user }) => (await readBankDetails(server.ctx, [user.id])).get(user.id);
 
 const statuses = async (replies) => (await Promise.all<any>(replies)).map((r) => r.status).sort();
 
@@ -256,4 +258,43 @@ test('a deleted radiologist is paid, and forgotten once nothing can come back', 
   await skipDays(facility, 6);
   expect(await kept()).toEqual([]);
   expect(await readKeptEmail(ctx, id)).toBeUndefined();
+});
+
+test('a return or a notice about another account changes nothing', async () => {
+  const { radiologist, trace } = await sent();
+  const about = { trace, accountNumber: '555000111' };
+  const answers = [
+    { ...about, code: 'R03', amountCents: 300_000 },
+    { ...about, code: 'C01', corrected: '777000222' },
+  ];
+  expect(await importFile(returnFile(answers))).toEqual(['unmatched', 'unmatched']);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
+  expect(await detailsOf(radiologist)).toEqual(bankAccount);
+});
+
+test('a notice is applied whole or not at all, and a sound one can follow a damaged one', async () => {
+  const { radiologist, trace } = await sent();
+  const notice = (corrected) => importFile(returnFile([{ trace, code: 'C06', corrected }]));
+  expect(await notice(`${'123456'.padEnd(20)}99`)).toEqual(['notCorrected']);
+  expect(await detailsOf(radiologist)).toEqual(bankAccount);
+  expect(await notice('123456 22')).toEqual(['corrected']);
+  expect(await detailsOf(radiologist)).toEqual({ ...bankAccount, accountNumber: '123456' });
+});
+
+test('the operator enters a payee of whom nothing was kept, who is forgotten in turn', async () => {
+  const { operator, ctx } = server;
+  const { radiologist, invoice } = await invoiced();
+  await radiologist.delete('/me');
+  await erasePayees(ctx, [radiologist.user.id]);
+  await pay(operator, invoice);
+  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([
+    { hold: 'noBankDetails', isPayeeDeleted: true, contactEmail: null },
+  ]);
+  await operator.put(`/bank/payees/${radiologist.user.id}`, otherAccount);
+  expect((await sendFile()).entries).toMatchObject([
+    { accountNumber: '555000111', amountCents: 300_000 },
+  ]);
+  await skipDays(operator, 66);
+  expect(await detailsOf(radiologist)).toBeUndefined();
+  expect(server.mailbox.filter(({ to }) => !to.includes('@'))).toEqual([]);
 });

@@ -61,6 +61,8 @@ const needNoShown = {
     'POST /agreements/:id/timesheet-entries',
     'POST /agreements/:id/guarantee-claims',
     'POST /guarantee-claims/:id/ask-for-credit',
+    'POST /bank/payouts/:id/already-sent',
+    'DELETE /bank/payouts/:id/already-sent',
     'POST /invitations/:id/accept',
     'POST /invitations/:id/decline',
     'DELETE /team/invitations/:id',

@@ -59,6 +59,7 @@ interface Answer {
   trace: string;
   /** R.. for a return, C.. for a notice of change. */
   code: string;
+  accountNumber?: string;
   amountCents?: number;
   corrected?: string;
 }
@@ -68,10 +69,12 @@ export function returnFile(answers: Answer[]) {
   const digits = (value: number, width: number) => String(value).padStart(width, '0');
   const total = answers.reduce((sum, { amountCents = 0 }) => sum + amountCents, 0);
   const sums = digits((answers.length * 99999999) % 1e10, 10) + digits(0, 12) + digits(total, 12);
-  const entries = answers.flatMap(({ trace, code, amountCents = 0, corrected = '' }, index) => [
-    `621999999992${'123456789'.padEnd(17)}${digits(amountCents, 10)}${''.padEnd(15)}${'MADE-UP PAYEE'.padEnd(24)}199999999${digits(index + 1, 7)}`,
-    `79${code[0] === 'R' ? 9 : 8}${code}${trace}      99999999${corrected.padEnd(44)}99999999${digits(index + 1, 7)}`,
-  ]);
+  const entries = answers.flatMap(
+    ({ trace, code, accountNumber = '123456789', amountCents = 0, corrected = '' }, index) => [
+      `621999999992${accountNumber.padEnd(17)}${digits(amountCents, 10)}${''.padEnd(15)}${'MADE-UP PAYEE'.padEnd(24)}199999999${digits(index + 1, 7)}`,
+      `79${code[0] === 'R' ? 9 : 8}${code}${trace}      99999999${corrected.padEnd(44)}99999999${digits(index + 1, 7)}`,
+    ],
+  );
   const blocks = Math.ceil((entries.length + 4) / 10);
   const records = [
     `101 999999992 9999999922702030600A094101${'DEMO MARKETPLACE'.padEnd(23)}MADE-UP BANK`,

@@ -1,10 +1,20 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import pg from 'pg';
 import { buildServer } from '../../scripts/buildServer';
 import { createDatabase, startPostgres } from '../../scripts/localPostgres';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { Client } from './client';
+
+/** Or each copy would take itself for a restored backup, and make no bank file. */
+async function forgetIdentity(databaseUrl: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client
+    .query(`delete from installation where key = 'database identity'`)
+    .finally(() => client.end());
+}
 
 /** Seeds the demo on PostgreSQL once, for tests to copy. The suites of `npm test` share one. */
 export default async function setUp() {
@@ -30,6 +40,7 @@ export default async function setUp() {
     await operator.post('/demo/clock', await operator.get('/demo/clock'));
     await operator.post('/auth/sign-out');
     await demo.stop();
+    await forgetIdentity(databaseUrl);
     Object.assign(process.env, { TEST_TEMPLATE_URL: databaseUrl, TEST_SCRATCH: scratch });
   } catch (error) {
     tearDown();

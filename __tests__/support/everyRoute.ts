@@ -93,6 +93,7 @@ export async function setScene(server: TestServer) {
     'cancelled-placements': placement.agreement.id,
     'guarantee-claims': claim.claim?.id ?? claim.id,
     'bank/files': bankFile.id,
+    'bank/payouts': (await radiologist.all('/payouts'))[0]!.id,
     'bank/payees': radiologist.user.id,
     facilities: facility.user.facilityId,
     'team/members': colleague.user.id,

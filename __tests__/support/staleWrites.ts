@@ -1,4 +1,5 @@
 import { plusDays } from '@/helpers/calendar/days';
+import { recordRestore } from '../../server/billing/restores';
 import { addColleague, someBankDetails } from './accounts';
 import { confirmedWork, invoicesFor, pay, skipMonths } from './billing';
 import type { Client } from './client';
@@ -250,6 +251,19 @@ export const staleWrites: Record<string, Scene> = {
       change: () => pay(operator, invoice),
       body: ({ dueCents }) => ({ totalCents: dueCents }),
       says: /Due: now \$[\d,.]+, was \$/,
+    };
+  },
+  async 'POST /bank/restore-check'(parties) {
+    const { operator, radiologist, server } = parties;
+    await pay(operator, await billedWork(parties));
+    await server.ctx.transaction(() => recordRestore(server.ctx));
+    const [payout] = await radiologist.all('/payouts');
+    return {
+      caller: operator,
+      read: async () => (await operator.get('/bank/summary')).restore,
+      change: () => operator.post(`/bank/payouts/${payout!.id}/already-sent`),
+      body: () => ({ lastTrace: '999999990000001' }),
+      says: /Marked as sent: now \$[\d,.]+, was \$0/,
     };
   },
   async 'POST /bank/files/:id/void'(parties) {

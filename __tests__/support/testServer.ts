@@ -8,8 +8,8 @@ import { copyOfDemo } from './demoTemplate';
 
 let serial = 100;
 
-export async function startTestServer() {
-  const copy = await copyOfDemo();
+export async function startTestServer(stored?: { data: string; databaseUrl: string }) {
+  const copy = stored ?? (await copyOfDemo());
   const demo: RunningDemo = await startDemo(
     { ...copy, host: '127.0.0.1', port: 0 },
     createLog('error'),
@@ -18,7 +18,7 @@ export async function startTestServer() {
   const as = (email: string) => Client.signIn(url, email);
   return {
     ...demo,
-    databaseUrl: copy.databaseUrl,
+    ...copy,
     stop: () => demo.stop().then(() => dropDatabase(copy.databaseUrl)),
     as,
     nobody: new Client(url),

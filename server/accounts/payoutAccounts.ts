@@ -83,9 +83,13 @@ export async function correctBankDetails(
   return true;
 }
 
-/** Called in reaction to a deletion, it saves the bank details and the address from erasure. */
+/**
+ * Called in reaction to a deletion, it saves the bank details and the address from erasure.
+ * Called later, it has no address left to keep.
+ */
 export async function keepPayee(ctx: Context, userId: string): Promise<void> {
-  const { email } = only(await ctx.db.select().from(users).where(eq(users.id, userId)));
+  const user = only(await ctx.db.select().from(users).where(eq(users.id, userId)));
+  const email = user.deletedAt ? '' : user.email;
   await ctx.db
     .insert(keptPayees)
     .values({ userId, sealedEmail: seal(ctx, emailLabel(userId), email) })

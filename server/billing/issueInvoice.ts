@@ -14,6 +14,7 @@ import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { invoicePdfJob } from './deliverInvoice';
 import { numberOf, totalOf } from './readInvoices';
+import { latestRestore, noticeRestore } from './restores';
 import { invoiceLines, invoices } from './tables';
 
 export interface NewLine {
@@ -40,10 +41,13 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
   const { facility, periodMonth, issuedOn, lines } = draft;
   const { workCents, feeCents } = addCharges(lines.map((line) => line.charge));
   const isOwed = workCents + feeCents > 0;
+  await noticeRestore(ctx);
+  const restore = await latestRestore(ctx);
   const invoice = only(
     await ctx.db
       .insert(invoices)
       .values({
+        series: restore?.invoiceSeries,
         facilityId: facility.id,
         facilityName: facility.name,
         kind: periodMonth === null ? 'placement' : 'monthly',

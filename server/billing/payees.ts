@@ -1,10 +1,23 @@
-import { and, eq, exists, gt, gte, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  gte,
+  isNotNull,
+  isNull,
+  ne,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
 import type { BankDetails } from '@/types/bankDetails';
 import type { DeletedAccount } from '../accounts/events';
 import { erasePayees, keepPayee, savePayoutAccount } from '../accounts/payoutAccounts';
 import { keptPayees, users } from '../accounts/tables';
-import { todayIn } from '../platform/clock';
+import { before, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { refused } from '../platform/problems';
 import { isOpen } from '../timesheets/entries';
@@ -13,7 +26,7 @@ import { bankTimeZone, returnWindowDays } from './bank/bankFiles';
 import { lockPayouts, scheduleAgain } from './bank/lockPayouts';
 import { isHeld } from './bank/unsentPayouts';
 import { isUnbilled } from './closeMonths';
-import { payouts } from './payoutTables';
+import { markedDeposits, payouts } from './payoutTables';
 import { invoiceLines } from './tables';
 
 /** Work may yet be paid, or a deposit may yet come back. */
@@ -27,6 +40,7 @@ function mayBeOwed(ctx: Context, userId: Column): SQL {
     .select({ id: invoiceLines.id })
     .from(invoiceLines)
     .leftJoin(payouts, eq(payouts.lineId, invoiceLines.id))
+    .leftJoin(markedDeposits, eq(markedDeposits.payoutId, payouts.id))
     .where(
       and(
         eq(invoiceLines.radiologistId, userId),
@@ -35,6 +49,7 @@ function mayBeOwed(ctx: Context, userId: Column): SQL {
           isNull(payouts.id),
           ne(payouts.status, 'sent'),
           gte(payouts.effectiveOn, returnableFrom),
+          gte(markedDeposits.markedAt, before(ctx.clock.now(), { days: returnWindowDays })),
         ),
       ),
     );
@@ -71,11 +86,13 @@ export async function setPayeeDetails(
   const held = await ctx.db
     .select({ id: payouts.id })
     .from(payouts)
-    .innerJoin(keptPayees, eq(keptPayees.userId, payouts.radiologistId))
-    .where(and(eq(payouts.radiologistId, userId), isHeld))
+    .innerJoin(users, eq(users.id, payouts.radiologistId))
+    .where(and(eq(payouts.radiologistId, userId), isNotNull(users.deletedAt), isHeld))
     .limit(1);
   if (held.length === 0) {
     throw refused('This is only for a deleted radiologist whose payout is held.');
   }
+  // So that these details are erased in their turn, even if nothing was kept at the deletion.
+  await keepPayee(ctx, userId);
   await savePayoutAccount(ctx, userId, details);
 }

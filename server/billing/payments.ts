@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import type { Payment } from '@/types/invoices';
@@ -13,7 +13,7 @@ import { notify } from '../platform/notify';
 import { invalid, refused } from '../platform/problems';
 import { lockPayouts } from './bank/lockPayouts';
 import { lockInvoice, moveInvoice } from './moveInvoice';
-import { deposits, payouts } from './payoutTables';
+import { deposits, markedDeposits, payouts } from './payoutTables';
 import { numberOf, totalOf, type InvoiceRow } from './readInvoices';
 import { invoiceLines, invoices } from './tables';
 import { tellPayees } from './tellPayees';
@@ -87,10 +87,16 @@ export async function recordPayment(ctx: Context, id: string, payment: Payment):
 /** A void file counts too: nothing here can prove that the bank never took it. */
 export async function hasEnteredBankFile(ctx: Context, invoiceId: string): Promise<boolean> {
   const filed = await ctx.db
-    .select({ trace: deposits.trace })
-    .from(deposits)
-    .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
-    .where(eq(payouts.invoiceId, invoiceId))
+    .select({ id: payouts.id })
+    .from(payouts)
+    .leftJoin(deposits, eq(deposits.payoutId, payouts.id))
+    .leftJoin(markedDeposits, eq(markedDeposits.payoutId, payouts.id))
+    .where(
+      and(
+        eq(payouts.invoiceId, invoiceId),
+        or(isNotNull(deposits.serial), isNotNull(markedDeposits.id)),
+      ),
+    )
     .limit(1);
   return filed.length > 0;
 }

@@ -16,8 +16,8 @@ const isUnderReview = isNotNull(invoices.underReviewSince);
 /** Once an invoice is settled, it no longer matters that it did not arrive. */
 export const hasBounced = and(isNotNull(invoices.refusedEmail), eq(invoices.status, 'open'));
 
-export function numberOf({ position }: Pick<InvoiceRow, 'position'>): string {
-  return `INV-${String(position).padStart(6, '0')}`;
+export function numberOf({ position, series }: Pick<InvoiceRow, 'position' | 'series'>): string {
+  return `INV-${String(position).padStart(6, '0')}${series ? `-${series}` : ''}`;
 }
 
 export function totalOf(amounts: Pick<InvoiceRow, 'lineTotalCents' | 'feeCents'>): number {

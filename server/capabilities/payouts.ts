@@ -11,6 +11,8 @@ import {
 } from '../billing/bank/bankFiles';
 import { importReturns } from '../billing/bank/importReturns';
 import { makeBankFile } from '../billing/bank/makeBankFile';
+import { markAlreadySent, undoAlreadySent } from '../billing/bank/markedDeposits';
+import { finishRestoreCheck, readRestoreCheck } from '../billing/bank/restoreCheck';
 import { isDue, listUnsentPayouts, summariseBank } from '../billing/bank/unsentPayouts';
 import { listEarnings, listPayouts, summariseEarnings } from '../billing/earnings';
 import {
@@ -20,6 +22,7 @@ import {
   setPayeeDetails,
 } from '../billing/payees';
 import { bankFiles, payouts as payoutRows } from '../billing/payoutTables';
+import { awaitsRestoreCheck, noticeRestore } from '../billing/restores';
 import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
@@ -33,7 +36,22 @@ export const payouts: Capability = {
     handle(payoutRoutes.list, (ctx, { actor, query }) => listPayouts(ctx, actor, query)),
     handle(payoutRoutes.listEarnings, (ctx, { actor, query }) => listEarnings(ctx, actor, query)),
     handle(payoutRoutes.summary, (ctx, { actor }) => summariseEarnings(ctx, actor)),
-    handle(bankRoutes.summary, summariseBank),
+    handle(bankRoutes.summary, async (ctx) => ({
+      ...(await summariseBank(ctx)),
+      restore: await readRestoreCheck(ctx),
+    })),
+    handle(bankRoutes.markSent, async (ctx, { params }) => {
+      await markAlreadySent(ctx, params.id);
+      return {};
+    }),
+    handle(bankRoutes.unmarkSent, async (ctx, { params }) => {
+      await undoAlreadySent(ctx, params.id);
+      return {};
+    }),
+    handleShown(bankRoutes.finishRestoreCheck, shown.restoreCheck, async (ctx, { body }) => {
+      await finishRestoreCheck(ctx, body.lastTrace);
+      return {};
+    }),
     handle(bankRoutes.listUnsent, (ctx, { query }) => listUnsentPayouts(ctx, query)),
     handle(bankRoutes.listFiles, (ctx, { query }) => listBankFiles(ctx, query)),
     handle(bankRoutes.makeFile, async (ctx, { body }) =>
@@ -58,7 +76,7 @@ export const payouts: Capability = {
     }),
   ],
   jobs: [mailKeptPayee],
-  sweeps: [eraseSettledPayees],
+  sweeps: [noticeRestore, eraseSettledPayees],
   reactions: [
     onEvent(secretKeyRotated, resealBankFiles),
     onEvent(accountDeleted, keepIfOwed),
@@ -68,7 +86,8 @@ export const payouts: Capability = {
     if (actor.role === 'operator') {
       const isForgotten = and(isNull(bankFiles.downloadedAt), isNull(bankFiles.voidedAt));
       const dueCount = await ctx.db.$count(payoutRows, isDue);
-      return { Bank: dueCount + (await ctx.db.$count(bankFiles, isForgotten)) };
+      const checkCount = Number(await awaitsRestoreCheck(ctx));
+      return { Bank: dueCount + checkCount + (await ctx.db.$count(bankFiles, isForgotten)) };
     }
     if (actor.role !== 'radiologist') return {};
     const failed = and(eq(payoutRows.radiologistId, actor.userId), eq(payoutRows.status, 'failed'));

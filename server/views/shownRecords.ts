@@ -15,10 +15,11 @@ import {
   invoiceChanges,
   itemChanges,
   profileChanges,
+  restoreCheckChanges,
   suspensionChanges,
 } from '@/helpers/wording/recordChanges';
 import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
-import type { ShownBankFile } from '@/types/bank';
+import type { ShownBankFile, ShownRestoreCheck } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
 import type { DeletionEffects } from '@/types/me';
@@ -34,6 +35,7 @@ import { lockUser } from '../accounts/users';
 import { lockApplication } from '../applications/applications';
 import { readBankFile } from '../billing/bank/bankFiles';
 import { lockPayouts } from '../billing/bank/lockPayouts';
+import { lockOpenCheck } from '../billing/bank/restoreCheck';
 import { lockClaim } from '../billing/guarantee/settleClaim';
 import { lockInvoice } from '../billing/moveInvoice';
 import { invoices } from '../billing/tables';
@@ -119,6 +121,11 @@ export const bankFile: ById<Operator, ShownBankFile> = {
     return readBankFile(ctx, params.id);
   },
   describe: bankFileChanges,
+};
+
+export const restoreCheck: ShownRecord<{ actor: Operator }, ShownRestoreCheck> = {
+  lock: lockOpenCheck,
+  describe: restoreCheckChanges,
 };
 
 export const claim: ById<Operator, ShownClaim> = {

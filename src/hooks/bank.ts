@@ -11,3 +11,6 @@ export const useDownloadBankFile = defineWrite(bankRoutes.download, ['billing'])
 export const useVoidBankFile = defineWrite(bankRoutes.voidFile, ['billing']);
 export const useImportReturns = defineWrite(bankRoutes.importReturns, ['billing']);
 export const useSetPayeeDetails = defineWrite(bankRoutes.setPayeeDetails, ['billing']);
+export const useMarkSent = defineWrite(bankRoutes.markSent, ['billing']);
+export const useUnmarkSent = defineWrite(bankRoutes.unmarkSent, ['billing']);
+export const useFinishRestoreCheck = defineWrite(bankRoutes.finishRestoreCheck, ['billing']);

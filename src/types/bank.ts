@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { withoutSeparators } from './accounts';
 import { bankDetails } from './bankDetails';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, instant } from './fields';
@@ -31,10 +32,43 @@ export const unsentPayout = payout.extend({
   hold: hold.nullable(),
   /** Where to write to a deleted radiologist whose payout is held. */
   contactEmail: z.string().nullable(),
+  /** Only then may the operator enter bank details. */
+  isPayeeDeleted: z.boolean(),
 });
 export type UnsentPayout = z.infer<typeof unsentPayout>;
 
-export const bankSummary = z.object({ dueCount: z.int(), dueCents: cents, heldCount: z.int() });
+export const payoutView = z.enum(['due', 'held', 'marked'], 'Use due, held or marked.');
+export type PayoutView = z.infer<typeof payoutView>;
+
+/** After a restore, the operator marks the payouts that went out since the backup. */
+export const restoreCheck = z.object({
+  noticedAt: instant,
+  /** No bank file is made or downloaded while this is null. */
+  checkedAt: instant.nullable(),
+  markedCount: z.int(),
+  markedCents: cents,
+});
+export type RestoreCheck = z.infer<typeof restoreCheck>;
+
+export const shownRestoreCheck = restoreCheck.pick({ markedCents: true });
+export type ShownRestoreCheck = z.infer<typeof shownRestoreCheck>;
+
+export const restoreCheckResult = z.object({
+  /** Of the last deposit that the bank was sent. Needed if any went out since the backup. */
+  lastTrace: z
+    .string('Enter the trace number.')
+    .overwrite(withoutSeparators)
+    .regex(/^(\d{15})?$/, 'A trace number has 15 digits.')
+    .optional(),
+});
+
+export const bankSummary = z.object({
+  dueCount: z.int(),
+  dueCents: cents,
+  heldCount: z.int(),
+  /** From a restore until 60 days after its check. */
+  restore: restoreCheck.optional(),
+});
 export type BankSummary = z.infer<typeof bankSummary>;
 
 export const returnOutcome = z.enum([
@@ -70,10 +104,35 @@ export const bankRoutes = {
   listUnsent: route({
     method: 'GET',
     path: '/bank/payouts',
-    summary: 'The payouts that are due, or those that are held',
+    summary: 'The payouts that are due, held, or marked as sent before a restore',
     access: ['operator'],
-    query: pageQuery.extend({ show: z.enum(['due', 'held'], 'Use due or held.').default('due') }),
+    query: pageQuery.extend({ show: payoutView.default('due') }),
     response: pageOf(unsentPayout),
+  }),
+  markSent: route({
+    method: 'POST',
+    path: '/bank/payouts/:id/already-sent',
+    summary: 'After a restore, marks a payout that went out since the backup was taken',
+    access: ['operator'],
+    params: byId,
+    response: done,
+  }),
+  unmarkSent: route({
+    method: 'DELETE',
+    path: '/bank/payouts/:id/already-sent',
+    summary: 'Takes back the mark on a payout, which is then owed again',
+    access: ['operator'],
+    params: byId,
+    response: done,
+  }),
+  finishRestoreCheck: route({
+    method: 'POST',
+    path: '/bank/restore-check',
+    summary: 'Says that every payout sent since the backup is marked, so that bank files resume',
+    access: ['operator'],
+    body: restoreCheckResult,
+    shown: shownRestoreCheck,
+    response: done,
   }),
   listFiles: route({
     method: 'GET',

@@ -124,6 +124,10 @@ export async function setScene({ url, databaseUrl }) {
     file: documents.find(({ kind, fileRef }) => kind === 'licence' && fileRef).fileRef,
   };
 
+  await runSql(
+    databaseUrl,
+    `insert into restores (noticed_at, invoice_series) values (now(), 'A')`,
+  );
   await runSql(databaseUrl, ageSignIns);
   return { people, records };
 }

@@ -124,7 +124,10 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
     Review: [{ steps: ['Reject'] }, { id: 'namesake' }, { id: 'approvedId', steps: ['Reopen'] }],
     Report: [{ steps: ['Dismiss', 'Uphold', ['Reason', 'Seen.'], 'Uphold report'] }],
     Invoice: [{ steps: ['Record a payment'] }],
-    Bank: [{ steps: ['Import returns', /^Held/, 'Enter bank details'] }],
+    Bank: [
+      { steps: ['Finish the check', /^Marked/] },
+      { steps: ['Import returns', /^Held/, 'Enter bank details'] },
+    ],
     OverdueTimesheets: [{ steps: [/^Reject/] }],
     Moderation: [{ steps: [/^Take down/, 'Facilities', /^Suspend/] }],
   },

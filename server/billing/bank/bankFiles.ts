@@ -12,6 +12,7 @@ import { changedMeanwhile, found, refused } from '../../platform/problems';
 import type { Reseal } from '../../platform/rotateKey';
 import { unseal } from '../../platform/sealing';
 import { bankFiles, deposits, payouts } from '../payoutTables';
+import { requireRestoreChecked } from '../restores';
 import { tellPayees } from '../tellPayees';
 import { lockPayouts, scheduleAgain } from './lockPayouts';
 
@@ -94,6 +95,7 @@ export async function downloadBankFile(
 ): Promise<{ name: string; content: string }> {
   const { name, voidedAt } = await readBankFile(ctx, id);
   if (voidedAt) throw refused('This file is void. Sending it would pay its payouts twice.');
+  await requireRestoreChecked(ctx);
   await ctx.db
     .update(bankFiles)
     .set({ downloadedAt: ctx.clock.now() })

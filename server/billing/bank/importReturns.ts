@@ -3,23 +3,30 @@ import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
 import type { ReturnOutcome, ReturnResult } from '@/types/bank';
-import { bankDetails } from '@/types/bankDetails';
 import { correctBankDetails, readBankDetails } from '../../accounts/payoutAccounts';
 import { payoutAccounts } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
 import { invalid } from '../../platform/problems';
 import { readReturnFile, UnreadableFile, type BankReply } from '../nacha/readReturnFile';
+import { isSameAccount } from '../nacha/records';
 import { accountsPaidIn, type PaidAccount } from '../nacha/writeBankFile';
 import { deposits, payouts } from '../payoutTables';
 import { invoiceLines } from '../tables';
 import { tellPayees, type PayeeNotice } from '../tellPayees';
 import { readContent } from './bankFiles';
-import { lockPayouts, scheduleAgain } from './lockPayouts';
+import { failPayout, lockPayouts, scheduleAgain } from './lockPayouts';
+import { returnMarkedDeposit } from './markedDeposits';
 
 interface Match {
   deposit: typeof deposits.$inferSelect;
   payout: typeof payouts.$inferSelect;
   paidTo: PaidAccount;
+}
+
+interface Applied {
+  outcome: ReturnOutcome;
+  payout: Match['payout'];
+  name: string;
 }
 
 type Reply<Kind> = Extract<BankReply, { kind: Kind }>;
@@ -52,33 +59,29 @@ async function applyReturn(
     await scheduleAgain(ctx, eq(payouts.id, payout.id));
     return 'scheduledAgain';
   }
-  await ctx.db
-    .update(payouts)
-    .set({ status: 'failed', returnCode: code })
-    .where(eq(payouts.id, payout.id));
+  await failPayout(ctx, payout.id, code, paidTo.accountNumber);
   return 'failed';
 }
-
-const correctedDetails = bankDetails.omit({ holderName: true }).partial();
 
 async function applyChange(
   ctx: Context,
   { code, correction }: Reply<'change'>,
   { deposit, payout, paidTo }: Match,
 ): Promise<ReturnOutcome> {
-  if (deposit.changeCodes.includes(code)) return 'alreadyImported';
+  // One that cannot be read is noted apart, so that the bank's second try is still applied.
+  const noted = correction ? code : `${code} unread`;
+  if (deposit.changeCodes.includes(noted)) return 'alreadyImported';
   await ctx.db
     .update(deposits)
-    .set({ changeCodes: [...deposit.changeCodes, code] })
+    .set({ changeCodes: [...deposit.changeCodes, noted] })
     .where(eq(deposits.trace, deposit.trace));
-  const { data } = correctedDetails.safeParse(correction);
-  if (!data || Object.keys(data).length === 0) return 'notCorrected';
-  if (await holdsDetails(ctx, payout.radiologistId, data)) return 'alreadyImported';
-  const isApplied = await correctBankDetails(ctx, payout.radiologistId, paidTo, data);
+  if (!correction) return 'notCorrected';
+  if (await holdsDetails(ctx, payout.radiologistId, correction)) return 'alreadyImported';
+  const isApplied = await correctBankDetails(ctx, payout.radiologistId, paidTo, correction);
   return isApplied ? 'corrected' : 'notCorrected';
 }
 
-function noticeOf(outcome: ReturnOutcome, code: string, { payout }: Match): PayeeNotice | null {
+function noticeOf({ outcome, payout }: Applied, code: string): PayeeNotice | null {
   const userId = payout.radiologistId;
   const pay = `Your ${formatMoney(payout.amountCents)} for ${formatMonth(payout.periodMonth)}`;
   const cameBack = `${pay} came back. ${formatReturnReason(code)}`;
@@ -123,6 +126,31 @@ function readReplies(content: string): BankReply[] {
   throw invalid([{ field: 'content', message }]);
 }
 
+/** `paidByFile` keeps each file that was opened, by its id. */
+async function applyReply(
+  ctx: Context,
+  reply: BankReply,
+  paidByFile: Map<string, Map<string, PaidAccount>>,
+): Promise<Applied | undefined> {
+  const [row] = await ctx.db
+    .select({ deposit: deposits, payout: payouts, name: invoiceLines.radiologistName })
+    .from(deposits)
+    .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
+    .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
+    .where(and(eq(deposits.trace, reply.trace), ne(deposits.status, 'void')));
+  if (!row) return reply.kind === 'return' ? returnMarkedDeposit(ctx, reply) : undefined;
+  const { fileId } = row.deposit;
+  if (!paidByFile.has(fileId))
+    paidByFile.set(fileId, accountsPaidIn(await readContent(ctx, fileId)));
+  const paidTo = paidByFile.get(fileId)?.get(reply.trace);
+  if (!paidTo || !isSameAccount(paidTo.accountNumber, reply.accountNumber)) return undefined;
+  const match = { ...row, paidTo };
+  const outcome = await (reply.kind === 'return'
+    ? applyReturn(ctx, reply, match)
+    : applyChange(ctx, reply, match));
+  return { ...row, outcome };
+}
+
 export async function importReturns(ctx: Context, content: string): Promise<ReturnResult[]> {
   const replies = readReplies(content);
   await lockPayouts(ctx);
@@ -132,29 +160,16 @@ export async function importReturns(ctx: Context, content: string): Promise<Retu
   const notices = new Map<string, PayeeNotice>();
 
   for (const reply of replies) {
-    const { trace, code } = reply;
-    const [row] = await ctx.db
-      .select({ deposit: deposits, payout: payouts, name: invoiceLines.radiologistName })
-      .from(deposits)
-      .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
-      .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
-      .where(and(eq(deposits.trace, trace), ne(deposits.status, 'void')));
-    if (row && !paidByFile.has(row.deposit.fileId)) {
-      const { fileId } = row.deposit;
-      paidByFile.set(fileId, accountsPaidIn(await readContent(ctx, fileId)));
-    }
-    const paidTo = row && paidByFile.get(row.deposit.fileId)?.get(trace);
-    const amountCents = reply.kind === 'return' ? reply.amountCents : null;
-    if (!paidTo) {
-      results.push({ trace, code, amountCents, outcome: 'unmatched', radiologistName: null });
-      continue;
-    }
-    const match = { ...row, paidTo };
-    const outcome = await (reply.kind === 'return'
-      ? applyReturn(ctx, reply, match)
-      : applyChange(ctx, reply, match));
-    results.push({ trace, code, amountCents, outcome, radiologistName: row.name });
-    const notice = noticeOf(outcome, code, match);
+    const applied = await applyReply(ctx, reply, paidByFile);
+    const outcome = applied?.outcome ?? 'unmatched';
+    results.push({
+      trace: reply.trace,
+      code: reply.code,
+      amountCents: reply.kind === 'return' ? reply.amountCents : null,
+      outcome,
+      radiologistName: applied?.name ?? null,
+    });
+    const notice = applied && noticeOf(applied, reply.code);
     if (notice) notices.set(`${notice.userId} ${outcome}`, notice);
   }
   await tellPayees(ctx, [...notices.values()]);

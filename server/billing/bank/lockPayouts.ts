@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { lockName } from '../../platform/lockName';
 import { refreshScreens } from '../../platform/notify';
@@ -16,4 +16,16 @@ export async function scheduleAgain(ctx: Context, which: SQL | undefined): Promi
     .where(which)
     .returning({ userId: payouts.radiologistId });
   if (changed.length > 0) await refreshScreens(ctx, ['billing'], changed);
+}
+
+export async function failPayout(
+  ctx: Context,
+  id: string,
+  returnCode: string,
+  accountNumber: string | undefined,
+): Promise<void> {
+  await ctx.db
+    .update(payouts)
+    .set({ status: 'failed', returnCode, accountLast4: accountNumber?.slice(-4) })
+    .where(eq(payouts.id, id));
 }

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { eq, max, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { dayAt } from '@/helpers/calendar/days';
 import { formatDay, formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import { dueChanges } from '@/helpers/wording/recordChanges';
 import { readBankDetails } from '../../accounts/payoutAccounts';
 import type { Context } from '../../platform/context';
-import { only } from '../../platform/database';
 import { refused } from '../../platform/problems';
 import { seal } from '../../platform/sealing';
 import { notAsShown } from '../../platform/shown';
@@ -21,9 +20,11 @@ import {
   type Credit,
 } from '../nacha/writeBankFile';
 import { bankFiles, deposits, payouts } from '../payoutTables';
+import { requireRestoreChecked } from '../restores';
 import { tellPayees } from '../tellPayees';
 import { bankTimeZone, contentLabel } from './bankFiles';
 import { lockPayouts } from './lockPayouts';
+import { lastSerial } from './traces';
 import { isDue, summariseBank } from './unsentPayouts';
 
 /** The rest stay due, for another file. */
@@ -42,16 +43,14 @@ async function creditsDue(ctx: Context): Promise<DueCredit[]> {
     ctx,
     due.map((payout) => payout.radiologistId),
   );
-  const { lastSerial } = only(
-    await ctx.db.select({ lastSerial: max(deposits.serial) }).from(deposits),
-  );
+  const firstSerial = (await lastSerial(ctx)) + 1;
   const credits: DueCredit[] = [];
   let totalCents = 0;
   for (const payout of due) {
     const account = accounts.get(payout.radiologistId);
     if (!account || totalCents + payout.amountCents > maxFileCents) continue;
     totalCents += payout.amountCents;
-    const serial = (lastSerial ?? 0) + credits.length + 1;
+    const serial = firstSerial + credits.length;
     const trace = traceNumber(ctx.settings.originator.bankRouting, serial);
     credits.push({ ...payout, ...account, serial, trace, reference: `WORK ${payout.periodMonth}` });
   }
@@ -85,6 +84,7 @@ async function markSent(
 /** Gives the new file's id. */
 export async function makeBankFile(ctx: Context, shownCents?: number): Promise<string> {
   await lockPayouts(ctx);
+  await requireRestoreChecked(ctx);
   const credits = await creditsDue(ctx);
   // Summed after the credits are read, since recording a payment does not wait for the lock.
   const due = await summariseBank(ctx);

@@ -1,17 +1,18 @@
 import { and, count, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
-import type { BankSummary, Hold, UnsentPayout } from '@/types/bank';
+import type { BankSummary, Hold, PayoutView, UnsentPayout } from '@/types/bank';
 import type { Page, PageQuery } from '@/types/contract';
 import { readKeptEmails } from '../../accounts/payoutAccounts';
-import { payoutAccounts } from '../../accounts/tables';
+import { payoutAccounts, users } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { olderThan, toPage } from '../../platform/paging';
 import { maxEntryCents } from '../nacha/writeBankFile';
-import { payouts } from '../payoutTables';
+import { markedDeposits, payouts } from '../payoutTables';
 import { invoiceLines } from '../tables';
 
 /** One returned payout holds the radiologist's others, which would go to the same account. */
 const hold = sql<Hold | null>`case
+  when ${payouts.status} = 'sent' then null
   when ${payouts.radiologistId} in (select radiologist_id from ${payouts} where status = 'failed') then 'returned'
   when ${payouts.radiologistId} not in (select user_id from ${payoutAccounts}) then 'noBankDetails'
   when ${payouts.amountCents} > ${maxEntryCents} then 'tooLarge'
@@ -20,6 +21,8 @@ end`;
 const isUnsent = ne(payouts.status, 'sent');
 export const isDue = sql`${isUnsent} and ${hold} is null`;
 export const isHeld = sql`${isUnsent} and ${hold} is not null`;
+const isMarked = sql`${payouts.id} in (select payout_id from ${markedDeposits} where returned_trace is null)`;
+const views = { due: isDue, held: isHeld, marked: isMarked };
 
 export async function summariseBank(ctx: Context): Promise<BankSummary> {
   const dueCents = sql`coalesce(sum(${payouts.amountCents}), 0)`.mapWith(Number);
@@ -29,7 +32,7 @@ export async function summariseBank(ctx: Context): Promise<BankSummary> {
 
 export async function listUnsentPayouts(
   ctx: Context,
-  query: PageQuery & { show: 'due' | 'held' },
+  query: PageQuery & { show: PayoutView },
 ): Promise<Page<UnsentPayout>> {
   const { items, nextCursor } = toPage(
     await ctx.db
@@ -37,10 +40,12 @@ export async function listUnsentPayouts(
         ...getTableColumns(payouts),
         radiologistName: invoiceLines.radiologistName,
         hold,
+        isPayeeDeleted: sql<boolean>`${users.deletedAt} is not null`,
       })
       .from(payouts)
       .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
-      .where(and(query.show === 'due' ? isDue : isHeld, olderThan(payouts.position, query)))
+      .innerJoin(users, eq(users.id, payouts.radiologistId))
+      .where(and(views[query.show], olderThan(payouts.position, query)))
       .orderBy(desc(payouts.position))
       .limit(query.limit + 1),
     query,
@@ -49,6 +54,6 @@ export async function listUnsentPayouts(
   const emails = await readKeptEmails(ctx, heldFor);
   return {
     nextCursor,
-    items: items.map((one) => ({ ...one, contactEmail: emails.get(one.radiologistId) ?? null })),
+    items: items.map((one) => ({ ...one, contactEmail: emails.get(one.radiologistId) || null })),
   };
 }

@@ -1,16 +1,10 @@
-import { accountTypes, type AccountType } from '@/types/bankDetails';
-import { creditCodes, fieldAt, recordLength } from './records';
+import { readCorrection, type Correction } from './readCorrection';
+import { fieldAt, recordLength } from './records';
 
-export interface Correction {
-  routingNumber?: string;
-  accountNumber?: string;
-  accountType?: AccountType;
-}
-
-/** What the bank says of one entry, which `trace` names as it was sent. */
-export type BankReply = { trace: string; code: string } & (
+/** What the bank says of one entry, which `trace` and `accountNumber` name as it was sent. */
+export type BankReply = { trace: string; accountNumber: string; code: string } & (
   | { kind: 'return'; amountCents: number }
-  | { kind: 'change'; correction: Correction }
+  | { kind: 'change'; correction: Correction | null }
 );
 
 /** Its message names the cause, and never repeats what the file holds. */
@@ -19,28 +13,6 @@ export class UnreadableFile extends Error {}
 interface Line {
   number: number;
   record: string;
-}
-
-/** Where each change code puts its values in the addenda record. */
-const correctionLayouts: Record<string, { routing?: number; account?: number; code?: number }> = {
-  C01: { account: 36 },
-  C02: { routing: 36 },
-  C03: { routing: 36, account: 48 },
-  C05: { code: 36 },
-  C06: { account: 36, code: 56 },
-  C07: { routing: 36, account: 45, code: 62 },
-};
-
-function correctionIn(record: string, changeCode: string): Correction {
-  const { routing, account, code } = correctionLayouts[changeCode] ?? {};
-  const accountType = accountTypes.find(
-    (type) => code && creditCodes[type] === fieldAt(record, code, code + 1),
-  );
-  return {
-    ...(routing && { routingNumber: fieldAt(record, routing, routing + 8) }),
-    ...(account && { accountNumber: fieldAt(record, account, account + 16) }),
-    ...(accountType && { accountType }),
-  };
 }
 
 /** Banks cut trailing spaces, end lines in any way, or run the records together. */
@@ -63,9 +35,11 @@ function readAddenda({ number, record }: Line, entry: string | undefined): BankR
   if (!code || !trace || !/^\d{10}$/.test(amount)) {
     throw new UnreadableFile(`The record on line ${number} is damaged. Download the file again.`);
   }
+  const about = { trace, code, accountNumber: fieldAt(entry ?? '', 13, 29) };
+  // Values with spaces between them can run past position 64, into a field that is otherwise blank.
   return code.startsWith('R')
-    ? [{ kind: 'return', trace, code, amountCents: Number(amount) }]
-    : [{ kind: 'change', trace, code, correction: correctionIn(record, code) }];
+    ? [{ kind: 'return', ...about, amountCents: Number(amount) }]
+    : [{ kind: 'change', ...about, correction: readCorrection(code, fieldAt(record, 36, 79)) }];
 }
 
 export function readReturnFile(text: string): BankReply[] {

@@ -28,3 +28,9 @@ export function numeric(value: number | string, width: number): string {
 export function fieldAt(record: string, from: number, to: number): string {
   return record.slice(from - 1, to).trim();
 }
+
+/** A bank may repeat an account number with zeros before it, or with hyphens in it. */
+export function isSameAccount(one: string, other: string): boolean {
+  const bare = (accountNumber: string): string => accountNumber.replace(/^[0 -]+|[ -]/g, '');
+  return bare(one) === bare(other);
+}

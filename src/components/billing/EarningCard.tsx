@@ -30,7 +30,9 @@ function progressOf(earning: Earning, today: Day, isHeld: boolean): string {
         ? 'The facility has paid. Waiting for your bank details'
         : 'The facility has paid. It goes out with the next deposits';
     case 'sent':
-      return `Sent for ${formatDay(earning.effectiveOn ?? today, today)} to the account ending ${earning.accountLast4}`;
+      return earning.effectiveOn
+        ? `Sent for ${formatDay(earning.effectiveOn, today)} to the account ending ${earning.accountLast4}`
+        : 'Sent to your bank';
     case 'failed':
       return `Came back from the account ending ${earning.accountLast4}. ${formatReturnReason(earning.returnCode)}`;
   }

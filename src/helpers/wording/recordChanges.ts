@@ -1,5 +1,5 @@
 import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
-import type { BankSummary, ShownBankFile } from '@/types/bank';
+import type { BankSummary, ShownBankFile, ShownRestoreCheck } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
 import type { DeletionEffects } from '@/types/me';
@@ -62,6 +62,10 @@ export const dueChanges = changesIn<Pick<BankSummary, 'dueCents'>>({
 
 export const bankFileChanges = changesIn<ShownBankFile>({
   File: ({ downloadedAt }) => (downloadedAt ? 'downloaded' : 'not downloaded'),
+});
+
+export const restoreCheckChanges = changesIn<ShownRestoreCheck>({
+  'Marked as sent': ({ markedCents }) => formatMoney(markedCents),
 });
 
 export const claimChanges = changesIn<ShownClaim>({

@@ -14,6 +14,8 @@ import type { RemoteList } from '@/types/remote';
 import { BankFileCard } from './BankFileCard';
 import { ImportReturns } from './ImportReturns';
 import { PayeeSheet } from './PayeeSheet';
+import { RestoreCheckCard } from './RestoreCheckCard';
+import { RestoreCheckSheet } from './RestoreCheckSheet';
 import { UnsentPayoutCard } from './UnsentPayoutCard';
 
 const emptyStates = {
@@ -21,6 +23,10 @@ const emptyStates = {
   held: {
     title: 'No payouts are held',
     message: 'One waits here if it came back, or its radiologist has given no bank details.',
+  },
+  marked: {
+    title: 'No payouts are marked',
+    message: 'Under Due and Held, mark those that went out after the backup was taken.',
   },
   files: { title: 'No bank files yet', message: 'Make one when payouts are due.' },
 };
@@ -51,14 +57,18 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
 export default function BankScreen(): ReactNode {
   const [view, setView] = useState<keyof typeof emptyStates>('due');
   const entering = useSheet<UnsentPayout>();
+  const finishing = useSheet();
   const summary = useBankSummary({});
-  const unsent = useUnsentPayouts({ query: { show: view === 'held' ? 'held' : 'due' } });
+  const restore = summary.data?.restore;
+  const openCheck = restore?.checkedAt === null && restore;
+  const unsent = useUnsentPayouts({ query: { show: view === 'files' ? 'due' : view } });
   const files = useBankFiles({ query: {} });
   const list: RemoteList<BankFile | UnsentPayout> = view === 'files' ? files : unsent;
   const counted = (label: string, count = 0): string => (count ? `${label} (${count})` : label);
   const views = {
     due: counted('Due', summary.data?.dueCount),
     held: counted('Held', summary.data?.heldCount),
+    ...(restore && { marked: counted('Marked', restore.markedCount) }),
     files: 'Files',
   };
   return (
@@ -69,21 +79,30 @@ export default function BankScreen(): ReactNode {
         list={{ ...list, refresh: () => Promise.all([list.refresh(), summary.refresh()]) }}
         toolbar={<RadioChips label="Show" options={views} value={view} onChange={setView} />}
         lead={
-          view === 'due' &&
-          summary.data &&
-          summary.data.dueCount > 0 && (
-            <NextFile due={summary.data} onMade={() => setView('files')} />
+          openCheck ? (
+            <RestoreCheckCard check={openCheck} onFinish={() => finishing.open(true)} />
+          ) : (
+            view === 'due' &&
+            summary.data &&
+            summary.data.dueCount > 0 && (
+              <NextFile due={summary.data} onMade={() => setView('files')} />
+            )
           )
         }
         empty={<EmptyState icon="dollar-sign" {...emptyStates[view]} />}
         renderItem={(item) =>
           'hold' in item ? (
-            <UnsentPayoutCard payout={item} onEnterDetails={() => entering.open(item)} />
+            <UnsentPayoutCard
+              payout={item}
+              canBeMarked={Boolean(restore)}
+              onEnterDetails={() => entering.open(item)}
+            />
           ) : (
             <BankFileCard file={item} />
           )
         }
       />
+      {openCheck && <RestoreCheckSheet check={openCheck} sheet={finishing} />}
       {entering.subject && (
         <PayeeSheet
           key={entering.subject.radiologistId}

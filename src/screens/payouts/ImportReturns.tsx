@@ -17,8 +17,8 @@ function explain({ outcome, code, trace }: ReturnResult): string {
     scheduledAgain: `${formatReturnReason(code)} The radiologist has new details, so the payout is due again.`,
     corrected: 'The payout went through. The bank corrected the details for the next one.',
     notCorrected: `The payout went through. The bank's notice ${code} could not be applied: check it with the bank.`,
-    alreadyImported: 'Already applied. Nothing changed.',
-    unmatched: `No deposit that was sent has trace ${trace} and this amount. Check ${code} with the bank.`,
+    alreadyImported: 'Imported before. Nothing changed.',
+    unmatched: `No deposit that was sent has trace ${trace} with this account and amount. Check ${code} with the bank.`,
   }[outcome];
 }
 
