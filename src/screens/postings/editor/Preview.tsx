@@ -150,9 +150,9 @@ export function CostLine({ onOpen }: { onOpen: () => void }): ReactNode {
   return (
     <Row spreads>
       <Stack gap="none" grows testID="cost line">
-        <Text weight={600}>{cost} </Text>
+        <Text weight={600}>{cost}</Text>
         <Text variant="small" color="muted">
-          {detail}{' '}
+          {detail}
         </Text>
       </Stack>
       <Button kind="link" label="Details" onPress={onOpen} />
