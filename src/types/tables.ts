@@ -1,5 +1,6 @@
 // What the rota and worklist readers take and give. None of it is sent to the server.
 import type { Day } from './fields';
+import type { PickedFile } from './files';
 import type { Modality } from './vocabulary';
 
 /** `row` counts from 1, as a spreadsheet does, and is null for the whole file. No cell is quoted. */
@@ -154,3 +155,19 @@ export interface RotaSheet extends SheetReading<RotaRole> {
 }
 
 export type Rota = RotaSheet & SheetChoice;
+
+/** A file or pasted text that a screen is reading. */
+export interface TableFile<Role extends string, Result = SheetReading<Role> & SheetChoice> {
+  name: string | undefined;
+  result: Result | undefined;
+  /** A share from 0 to 1, while it is being read. */
+  progress: number | undefined;
+  /** Why it could not be opened at all. */
+  failure: string | undefined;
+  open(file: PickedFile): Promise<void>;
+  pick(): Promise<void>;
+  paste(text: string): void;
+  setRole(index: number, role: Role | null): void;
+  choose(options: Pick<TableOptions<Role>, 'sheet' | 'dateOrder'>): void;
+  clear(): void;
+}

@@ -3,13 +3,19 @@ import { View } from 'react-native';
 import { radius } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
 
-export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
+export function ProgressBar({
+  fraction,
+  label = 'Uploading',
+}: {
+  fraction: number;
+  label?: string;
+}): ReactNode {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
     <View
       role="progressbar"
-      aria-label="Uploading"
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

@@ -53,6 +53,16 @@ export function readPickedText({ uri }: PickedFile): Promise<string> {
   return new File(uri).text();
 }
 
+export function readPickedBytes({ uri }: PickedFile): Promise<ArrayBuffer> {
+  return new File(uri).arrayBuffer();
+}
+
+/** The picker hands over a copy in the app's cache, which for a worklist holds patients' details. */
+export function discardPickedFile({ uri }: PickedFile): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** React Native's FormData reads the file itself. The server decides the type by content. */
 export async function uploadForm({ uri, name }: PickedFile): Promise<FormData> {
   const form = new FormData();

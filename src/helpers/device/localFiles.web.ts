@@ -30,6 +30,12 @@ export async function readPickedText({ uri }: PickedFile): Promise<string> {
   return (await fetch(uri)).text();
 }
 
+export async function readPickedBytes({ uri }: PickedFile): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}
+
+export const discardPickedFile: (file: PickedFile) => void = discardLocalFile;
+
 export async function uploadForm({ uri, name }: PickedFile): Promise<FormData> {
   const form = new FormData();
   form.append('file', await (await fetch(uri)).blob(), name);
