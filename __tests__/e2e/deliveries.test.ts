@@ -1,5 +1,5 @@
-import { runSql } from '../support/accounts';
 import { button, desktop, expect, field, inspect, shown, test } from '../support/browser';
+import { failDeliveries } from '../support/failedDeliveries';
 import { postJob, skipDays } from '../support/hiring';
 
 test('the operator sees what was not delivered, and a team mends a billing contact that bounced', async ({
@@ -10,14 +10,7 @@ test('the operator sees what was not delivered, and a team mends a billing conta
   const facility = await api('facility@example.com');
   const [{ id, number }] = await facility.all('/invoices?status=open');
   await skipDays(facility, 0);
-  await runSql(
-    demo.databaseUrl,
-    `update invoices set mailed_at = null, refused_email = 'billing.facility@example.com'
-      where id = '${id}';
-    insert into delivery_faults (channel, cause, count, first_at, last_at) values ('mail',
-      'The mail server refused to send (550 5.7.1 at RCPT TO). Check SMTP_URL and MAIL_FROM.',
-      1204, now() - interval '3 hours', now())`,
-  );
+  await failDeliveries(demo.databaseUrl, id);
   const operator = await open('operator@example.com', '/cases', desktop);
   await button(operator, /^Mail and push.*2 waiting/).click();
   await expect(shown(operator, /^1,204 times since/)).toBeVisible();

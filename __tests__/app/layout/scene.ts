@@ -1,6 +1,7 @@
 import { ageSignIns, runSql } from '../../support/accounts';
 import { entriesIn, returnFile, skipMonths } from '../../support/billing';
 import { Client } from '../../support/client';
+import { failDeliveries } from '../../support/failedDeliveries';
 import { applyTo, dayFromNow, hire, jobsByType, offerTo, postJob } from '../../support/hiring';
 import { logWork, signBoth, startWork } from '../../support/work';
 
@@ -128,6 +129,7 @@ export async function setScene({ url, databaseUrl }) {
     databaseUrl,
     `insert into restores (noticed_at, invoice_series) values (now(), 'A')`,
   );
+  await failDeliveries(databaseUrl, records.invoice);
   await runSql(databaseUrl, ageSignIns);
   return { people, records };
 }
