@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
 import { closingDay, plusMonths } from '@/helpers/calendar/months';
+import { invoiceDayOf } from '@/helpers/rules/closes';
 import { kindsBeside, totalsByRate, unitOf } from '@/helpers/rules/pay';
 import { modalities, rateKinds, timeZones } from '@/types/vocabulary';
 import { savePayoutAccount } from '../../server/accounts/payoutAccounts';
@@ -81,13 +82,13 @@ function someWork(hire, pick: number, quarters: number) {
   return { rateKind, ...quantities[unitOf(rateKind, hire.rateUnit)] };
 }
 
-// Months, days and hours from the start. On each 1st, some time zones have turned and some not.
+// Months, days and hours from the start. On each 1st and 8th, some time zones have turned and some not.
 const moments = [
   [0, 12, 12],
   [0, 25, 12],
   [1, 1, 6],
   [1, 1, 9],
-  [1, 17, 12],
+  [1, 8, 6],
   [2, 1, 5],
   [2, 9, 12],
   [4, 1, 7],
@@ -223,9 +224,10 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
     const own = allInvoices.filter((invoice) => invoice.facilityId === facilityId);
     const confirmed = entries.filter((entry) => entry.status === 'confirmed');
     expect(entries.filter((entry) => lineOf.has(entry.id))).toEqual(confirmed);
-    const confirmedIn = (entry) => monthOf(dayAt(entry.confirmedAt, timeZone));
-    expect(own.map((invoice) => invoice.periodMonth).sort()).toEqual(
-      [...new Set(confirmed.map(confirmedIn))].sort(),
+    const invoicedOn = (entry) =>
+      invoiceDayOf(monthOf(entry.workDate), dayAt(entry.confirmedAt, timeZone));
+    expect(own.map((invoice) => invoice.issuedOn).sort()).toEqual(
+      [...new Set(confirmed.map(invoicedOn))].sort(),
     );
 
     for (const invoice of own) {
@@ -238,7 +240,7 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
             entry.agreementId === line.agreementId &&
             entry.rateKind === line.rateKind &&
             monthOf(entry.workDate) === line.workMonth &&
-            confirmedIn(entry) === invoice.periodMonth,
+            invoicedOn(entry) === invoice.issuedOn,
         );
         expect(confirmed.filter((entry) => lineOf.get(entry.id) === line.id)).toEqual(billed);
         const hire = agreements.find(({ id }) => id === line.agreementId)!;

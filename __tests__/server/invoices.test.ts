@@ -107,7 +107,7 @@ test("a month closes at the facility's own midnight", async () => {
   ]);
 });
 
-test('late work goes on the next invoice under its own month, even if the close is missed', async () => {
+test('late work is invoiced on the 8th without the new month’s, even if the closes are missed', async () => {
   const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
   const agreement = await startWork(facility, radiologist);
   const month = monthOf(agreement.startOn);
@@ -123,12 +123,15 @@ test('late work goes on the next invoice under its own month, even if the close 
   expect(await invoicesFor(facility, agreement)).toMatchObject([
     { ...first, totalCents: 345_000 },
     {
+      periodMonth: month,
+      issuedOn: plusDays(closingDay(month), 7),
+      dueOn: plusDays(closingDay(month), 37),
+      lines: [{ workMonth: month, lineTotalCents: 120_000, feeCents: 18_000 }],
+    },
+    {
       periodMonth: plusMonths(month, 1),
       issuedOn: closingDay(plusMonths(month, 1)),
-      lines: [
-        { workMonth: month, lineTotalCents: 120_000, feeCents: 18_000 },
-        { workMonth: plusMonths(month, 1), lineTotalCents: 30_000, feeCents: 4500 },
-      ],
+      lines: [{ workMonth: plusMonths(month, 1), lineTotalCents: 30_000, feeCents: 4500 }],
     },
   ]);
 });

@@ -1,6 +1,5 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { monthOf } from '@/helpers/calendar/days';
-import { closingDay } from '@/helpers/calendar/months';
+import { invoiceDayOf } from '@/helpers/rules/closes';
 import { chargeFor } from '@/helpers/rules/fees';
 import { rateOf } from '@/helpers/rules/pay';
 import type { Page, PageQuery } from '@/types/contract';
@@ -92,7 +91,7 @@ async function unbilledEarnings(ctx: Context, userId: string): Promise<Earning[]
     id: [sum.agreementId, sum.periodMonth, sum.rateKind].filter(Boolean).join(' '),
     amountCents: chargeFor(rateOf(sum, sum.rateKind).rateCents, sum.quantity).workCents,
     stage: 'awaitingClose',
-    nextStepOn: closingDay(monthOf(todayIn(ctx.clock, sum.timeZone))),
+    nextStepOn: invoiceDayOf(sum.periodMonth, todayIn(ctx.clock, sum.timeZone)),
     effectiveOn: null,
     accountLast4: null,
     returnCode: null,

@@ -49,7 +49,7 @@ export const invoices = pgTable(
   (table) => [
     index().on(table.facilityId, table.position),
     index().on(table.status, table.position),
-    uniqueIndex('one_invoice_per_month').on(table.facilityId, table.periodMonth),
+    uniqueIndex('one_invoice_per_close').on(table.facilityId, table.periodMonth, table.issuedOn),
     index('open_invoices')
       .on(table.facilityId)
       .where(sql`${table.status} = 'open'`),
@@ -111,5 +111,6 @@ export const monthCloses = pgTable('month_closes', {
   facilityId: uuid()
     .primaryKey()
     .references(() => facilities.id),
+  /** The day of its latest close. Release 1.0.0 stored the last closed month instead. */
   closedThrough: text().notNull(),
 });

@@ -30,6 +30,8 @@ export const timesheetEntries = pgTable(
     wrvus: numeric({ mode: 'number' }),
     /** Whichever of those its rate bills. */
     quantity: numeric({ mode: 'number' }).notNull(),
+    /** What was logged, where the operator confirmed less. */
+    claimedQuantity: numeric({ mode: 'number' }),
     note: text().notNull().default(''),
     status: text().$type<EntryStatus>().notNull(),
     version: integer().notNull().default(1),

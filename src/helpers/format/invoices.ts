@@ -3,8 +3,12 @@ import type { Rate } from '@/types/pay';
 import { formatMonth } from './dates';
 import { formatPrice, formatQuantityOf } from './rateKinds';
 
-export function formatInvoiceSubject({ periodMonth }: Pick<Invoice, 'periodMonth'>): string {
-  return periodMonth === null ? 'Placement fee' : formatMonth(periodMonth);
+/** By the work that it holds: "January 2027", or "December 2026 and January 2027". */
+export function formatInvoiceSubject({ lines }: Pick<Invoice, 'lines'>): string {
+  const months = [...new Set(lines.flatMap(({ workMonth }) => workMonth ?? []))].sort();
+  const [first, ...later] = months.map(formatMonth);
+  if (!first) return 'Placement fee';
+  return later.length === 0 ? first : `${first} ${later.length > 1 ? 'to' : 'and'} ${later.at(-1)}`;
 }
 
 /** "10 hours at $300/hour", or "Base salary of $500,000/year". */

@@ -28,7 +28,7 @@ export function formatOverlap(overlap: Overlap, today: Day): string {
 export function formatPaymentOrder({ rateUnit }: Pick<Offer, 'rateUnit'>): string {
   return rateUnit === 'salary'
     ? 'The facility pays your salary directly. Nothing is taken from it.'
-    : 'You log your work and the facility confirms it. The facility is invoiced on the 1st and has 30 days to pay. Once it pays, you get the full amount by direct deposit.';
+    : 'You log your work and the facility confirms it. The facility is invoiced on the 1st and 8th, and has 30 days to pay. Once it pays, you get the full amount by direct deposit.';
 }
 
 /** The last minute in which an offer can be accepted, since "12:00 AM" reads as a day too late. */

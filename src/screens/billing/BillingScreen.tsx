@@ -26,7 +26,7 @@ export default function BillingScreen(): ReactNode {
         <EmptyState
           icon="credit-card"
           title={filter === 'all' ? 'No invoices yet' : `No ${filter} invoices`}
-          message="Confirmed work is invoiced on the 1st of each month, and a permanent hire when the offer is accepted."
+          message="Confirmed work is invoiced on the 1st and 8th of each month, and a permanent hire when the offer is accepted."
         />
       }
       renderItem={(invoice) => (
