@@ -69,7 +69,7 @@ test('five shifts at $3,200 are $16,000.00 and a fee of $2,400.00', () => {
       otherRates: [],
       expectedQuantity: null,
     }),
-  ).toEqual({
+  ).toMatchObject({
     workCents: 1_600_000,
     feeCents: 240_000,
     quantity: 5,

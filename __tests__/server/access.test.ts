@@ -34,7 +34,7 @@ async function exceptions(caller: Client, routes: any[], expected: number, id?: 
   for (const route of routes) {
     const { status, body } = await caller.call(
       route.method,
-      scene.pathOf(route, id),
+      scene.pathOf(route, id) + scene.queryOf(route),
       scene.bodyOf(route),
     );
     if (status !== expected) found.push(`${nameOf(route)}: ${status} ${body.detail ?? ''}`);

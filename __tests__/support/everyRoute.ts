@@ -153,6 +153,9 @@ export async function setScene(server: TestServer) {
     });
   }
 
+  const queryOf = ({ query }) =>
+    query?.safeParse({}).error ? `?from=${today}&until=${today}` : '';
+
   function bodyOf(route) {
     if (!route.body) return undefined;
     const required = Object.entries<any>(route.body.shape).filter(
@@ -170,7 +173,7 @@ export async function setScene(server: TestServer) {
     return body;
   }
 
-  return { facility, radiologist, operator, colleague, ids, unpublished, pathOf, bodyOf };
+  return { facility, radiologist, operator, colleague, ids, unpublished, pathOf, queryOf, bodyOf };
 }
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;

@@ -194,6 +194,13 @@ const suspended: Scene = async ({ facility, operator }) => {
 export const staleWrites: Record<string, Scene> = {
   'PATCH /postings/:id': atRevision,
   'POST /postings/:id/repost': offerOnPosting,
+  'POST /schedule-imports': async ({ facility }) => ({
+    caller: facility,
+    read: () => facility.get('/posted-schedule'),
+    change: () => postJob(facility),
+    body: ({ version }) => ({ version }),
+    says: /Your postings have changed/,
+  }),
   'POST /postings/:id/close': offerOnPosting,
   'DELETE /postings/:id': rateRaised('draft'),
   'POST /postings/:id/duplicate': withBody(rateRaised(), ({ startOn, endOn }) => ({

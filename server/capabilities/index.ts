@@ -16,6 +16,7 @@ import { platform } from './platform';
 import { postings } from './postings';
 import { reopening } from './reopening';
 import { reports } from './reports';
+import { schedules } from './schedules';
 import { tabCounts } from './tabCounts';
 import { timesheets } from './timesheets';
 import { verification } from './verification';
@@ -35,6 +36,7 @@ const parts: Capability[] = [
   reports,
   agreements,
   cover,
+  schedules,
   timesheets,
   billing,
   payouts,

@@ -19,11 +19,15 @@ const countUse = prepared((db) => {
   const isOver = lt(rateLimitWindows.endsAt, sql.placeholder('now'));
   return db
     .insert(rateLimitWindows)
-    .values({ key: sql.placeholder('key'), count: 1, endsAt: sql.placeholder('endsAt') })
+    .values({
+      key: sql.placeholder('key'),
+      count: sql.placeholder('uses'),
+      endsAt: sql.placeholder('endsAt'),
+    })
     .onConflictDoUpdate({
       target: rateLimitWindows.key,
       set: {
-        count: sql`case when ${isOver} then 1 else ${rateLimitWindows.count} + 1 end`,
+        count: sql`case when ${isOver} then excluded.count else ${rateLimitWindows.count} + excluded.count end`,
         endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateLimitWindows.endsAt} end`,
       },
     })
@@ -31,14 +35,14 @@ const countUse = prepared((db) => {
 });
 
 /**
- * Counts one use in the database, so that the limit holds across server processes. Within a
+ * Counts uses in the database, so that the limit holds across server processes. Within a
  * transaction the count stays locked until the commit, so busy routes use their `limit` option.
  */
-export async function spend(ctx: Context, limit: RateLimit, by: string): Promise<void> {
+export async function spend(ctx: Context, limit: RateLimit, by: string, uses = 1): Promise<void> {
   const now = ctx.clock.realNow();
   const key = sha256(`${limit.what}\n${by}`);
   const endsAt = after(now, { minutes: limit.minutes });
-  const window = only(await countUse(ctx).execute({ key, now, endsAt }));
+  const window = only(await countUse(ctx).execute({ key, now, endsAt, uses }));
   if (window.count > limit.max * (ctx.settings.demo?.rateLimitFactor ?? 1)) {
     const minutes = Math.ceil((Date.parse(window.endsAt) - Date.parse(now)) / 60_000);
     throw new Problem(

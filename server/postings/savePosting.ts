@@ -41,11 +41,17 @@ function holderOf({ id }: { id: string }): { kind: 'posting'; id: string } {
   return { kind: 'posting', id };
 }
 
+/** What a repost or an import gives a posting besides its terms. */
+interface Lineage {
+  unneeded?: Slot[];
+  importKey?: string | null;
+}
+
 /** A posting takes the id of its draft, so that no draft is published twice. */
 export async function createPosting(
   ctx: Context,
   facilityId: string,
-  { draft, unneeded = [], ...input }: NewPosting & { unneeded?: Slot[] },
+  { draft, unneeded = [], ...input }: NewPosting & Lineage,
 ): Promise<PostingRow> {
   if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
   const { timeZone } = await readFacility(ctx, facilityId);
@@ -79,7 +85,7 @@ export async function createPosting(
 export function copyPosting(
   ctx: Context,
   posting: PostingRow,
-  changes: Partial<NewPosting> & { unneeded?: Slot[] },
+  changes: Partial<NewPosting> & Lineage,
 ): Promise<PostingRow> {
   requireNotTakenDown(posting);
   const terms = postingTerms.parse(posting);

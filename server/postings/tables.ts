@@ -54,6 +54,8 @@ export const postings = pgTable(
     allDaysRequired: boolean().notNull().default(false),
     /** Slots that never open: those that release 1.0.0 had filled without a hire, or posted again. */
     unneeded: text().array().notNull().default([]),
+    /** For one that was imported: its shift's name, site and times in the file, whatever was edited since. */
+    importKey: text(),
     /** The latest repost of the job, whose cover this one's hires count toward. */
     replacedBy: uuid().references((): AnyPgColumn => postings.id),
     // These and two of `feedColumns` are `storedCover`.

@@ -72,7 +72,11 @@ export async function repostPosting(
 ): Promise<PostingRow> {
   requireOpen(ctx, posting);
   requireRevision(posting, revision);
-  const copy = await copyPosting(ctx, posting, { unneeded: posting.unneeded, ...changes });
+  const copy = await copyPosting(ctx, posting, {
+    unneeded: posting.unneeded,
+    importKey: posting.importKey,
+    ...changes,
+  });
   const hires = await readHires(ctx, posting.id);
   requireValid(hiredDayErrors(posting, copy, hires, todayIn(ctx.clock, posting.timeZone)));
   const { waiting } = await endPosting(ctx, posting, actorId);

@@ -1,6 +1,5 @@
 import { createContext } from 'react';
-import { downloadCalendar } from '@/helpers/client/transferFiles';
-import { saveLocalFile } from '@/helpers/device/localFiles';
+import { saveExport } from '@/helpers/client/transferFiles';
 import { bookingRoutes, type Booking } from '@/types/bookings';
 import type { Outcome } from '@/types/remote';
 import { defineRead } from './store/defineRead';
@@ -15,8 +14,6 @@ export function useBookings(): Booking[] {
 /** For a list of jobs, whose cards would otherwise each ask the server. */
 export const BookingsContext = createContext(none);
 
-export async function saveCalendar(): Promise<Outcome<unknown>> {
-  const outcome = await downloadCalendar();
-  if (outcome.data) await saveLocalFile(outcome.data);
-  return outcome;
+export function saveCalendar(): Promise<Outcome<unknown>> {
+  return saveExport(bookingRoutes.calendar, 'Work.ics');
 }

@@ -18,6 +18,8 @@ export const pageAddresses = {
   Application: '/applications/:id',
   SendOffer: '/applications/:id/offer',
   PostJob: '/post',
+  ImportSchedule: '/import',
+  Coverage: '/coverage',
   Applicants: '/postings/:id',
   Posting: '/postings/:id/details',
   EditPosting: '/postings/:id/edit',

@@ -147,6 +147,8 @@ export type RotaOptions = TableOptions<RotaRole>;
 
 export interface RotaSheet extends SheetReading<RotaRole> {
   shifts: RotaShift[];
+  /** Those in which the file has a date, open or not. */
+  months: string[];
   leftOut: LeftOut<RotaReason>[];
   /** `blocks` has its dates across the page, and so no columns to correct. */
   layout: 'list' | 'grid' | 'blocks' | null;

@@ -26,6 +26,13 @@ export const usualRecords: Record<string, RecordName> = {
   '/files/': 'file',
 };
 
+const pastedSchedule = [
+  'Date,Shift,Site,Start,End,Rate per shift',
+  '2099-04-05,Day general and fluoroscopy,Main campus,8:00 AM,4:00 PM,3200',
+  '2099-04-06,Night,Remote,,,',
+  '2099-04-31,Night,Remote,,,',
+].join('\n');
+
 /** A screen that is not named here is opened once. Name it to reach its sheets and other states. */
 export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
   facility: {
@@ -70,6 +77,19 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
       { id: 'draft' },
     ],
     Application: [{}, { id: 'offered' }],
+    ImportSchedule: [
+      {
+        steps: [
+          'Paste rows',
+          ['Rows', pastedSchedule],
+          'Read the rows',
+          /^Publish/,
+          'Check the columns',
+          /^Change Night/,
+        ],
+      },
+    ],
+    Coverage: [{ steps: ['Quarter', 'Any dates'] }],
     EditPosting: [{ id: 'withRates', steps: ['Another holiday', 'Details'] }],
     SendOffer: [
       { id: 'appliedWithRates' },

@@ -67,7 +67,10 @@ export function JobCard({
     : joinFacts(
         formatShortSpan(work ?? job, today),
         share ?? formatPattern(job),
-        !share && estimate && formatQuantity(estimate, job.rateUnit),
+        !share &&
+          estimate &&
+          (job.rateUnit !== 'shift' || estimate.quantity !== job.days?.length) &&
+          formatQuantity(estimate, job.rateUnit),
       );
   const card = (
     <Card gap="sm" onPress={onPress} fills={!!corner} testID="job card">

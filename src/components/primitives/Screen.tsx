@@ -17,6 +17,8 @@ interface Props extends HeaderProps {
   /** The main action: pinned within thumb reach on a phone, under the last column on a desk. */
   footer?: ReactNode;
   isNarrow?: boolean;
+  /** As wide as a page with two columns. */
+  usesWidth?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -37,12 +39,13 @@ export function Screen({
   aside,
   footer,
   isNarrow,
+  usesWidth,
   onRefresh,
   ...header
 }: Props): ReactNode {
   const isWide = useIsWide();
   const hasColumns = isWide && !!aside;
-  const width = hasColumns ? 'double' : isNarrow ? 'narrow' : 'single';
+  const width = hasColumns || usesWidth ? 'double' : isNarrow ? 'narrow' : 'single';
   const { pinned, inline } = useFooterPlace(footer);
   const inset = useBottomInset();
   const paddingBottom = space.xl + (pinned ? 0 : inset);

@@ -1,4 +1,5 @@
 import type { Day } from '@/types/fields';
+import { monthOf, plusDays } from './days';
 
 /** Months are written YYYY-MM, and sort and compare as text. */
 export function plusMonths(month: string, count: number): string {
@@ -9,4 +10,15 @@ export function plusMonths(month: string, count: number): string {
 /** The day on which a month is closed and invoiced. */
 export function closingDay(month: string): Day {
   return `${plusMonths(month, 1)}-01`;
+}
+
+export function lastDayOf(month: string): Day {
+  return plusDays(closingDay(month), -1);
+}
+
+export function monthsBetween(from: Day, until: Day): string[] {
+  const months = [];
+  for (let month = monthOf(from); month <= monthOf(until); month = plusMonths(month, 1))
+    months.push(month);
+  return months;
 }

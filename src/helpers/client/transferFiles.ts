@@ -1,4 +1,3 @@
-import { bookingRoutes } from '@/types/bookings';
 import {
   fileKinds,
   maxFileBytes,
@@ -8,7 +7,7 @@ import {
   type PickedFile,
 } from '@/types/files';
 import type { Outcome } from '@/types/remote';
-import { makeLocalFile, uploadForm } from '../device/localFiles';
+import { makeLocalFile, saveLocalFile, uploadForm } from '../device/localFiles';
 import { send } from './callRoute';
 
 const timeout = 300_000;
@@ -56,12 +55,19 @@ export async function downloadFile({
   };
 }
 
-export async function downloadCalendar(): Promise<Outcome<LocalFile>> {
-  const { data, error } = await send<ArrayBuffer>({
-    url: bookingRoutes.calendar.path,
+/** Fetches a file that the server writes on request, and hands it to the user. */
+export async function saveExport(
+  { path, givesFile }: { path: string; givesFile: readonly [string] },
+  name: string,
+  params?: object,
+): Promise<Outcome<unknown>> {
+  const outcome = await send<ArrayBuffer>({
+    url: path,
+    params,
     responseType: 'arraybuffer',
+    timeout,
   });
-  return error
-    ? { error }
-    : { data: makeLocalFile('Work.ics', new Uint8Array(data), 'text/calendar') };
+  if (!outcome.error)
+    await saveLocalFile(makeLocalFile(name, new Uint8Array(outcome.data), givesFile[0]));
+  return outcome;
 }

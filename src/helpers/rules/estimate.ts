@@ -80,6 +80,12 @@ function portionsOf(work: PricedWork, quantity: number, days: Day[] | null): Por
   }));
 }
 
+/** The share of dated work that falls on each of its days, or null when its quantity is unknown. */
+export function portionsByDay(work: PricedWork, days: Day[]): Portion[] | null {
+  const quantity = quantityOf(work, days);
+  return quantity ? portionsOf(work, quantity, days) : null;
+}
+
 /** What the work would be invoiced at, by month and rate. Null when its quantity is unknown. */
 export function estimateOf(work: PricedWork): Estimate | null {
   const days = workDays(work);

@@ -16,6 +16,7 @@ import { spreadMerges } from './rota/spreadMerges';
 function blank(): RotaSheet {
   return {
     shifts: [],
+    months: [],
     problems: [],
     leftOut: [],
     columns: [],

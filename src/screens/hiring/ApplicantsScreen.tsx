@@ -18,7 +18,7 @@ import { useApplicants } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useNewApplicants, usePosting } from '@/hooks/postings';
 import type { Application } from '@/types/applications';
-import type { Day } from '@/types/fields';
+import { day as anyDay } from '@/types/fields';
 import { PostingHeader } from '../postings/PostingHeader';
 import { linksOf } from './applicationLinks';
 
@@ -74,7 +74,7 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
   const go = useGo();
   const { id } = route.params;
   const [turn, setTurn] = useState<Turn>();
-  const [day, setDay] = useState<Day>();
+  const [day, setDay] = useState(anyDay.safeParse(route.params.day).data);
   const today = useToday();
   const list = useApplicants({ params: { id }, query: { turn, day } });
   const job = usePosting({ params: { id } }).data;

@@ -16,6 +16,7 @@ import { useDrafts, useFacilityFacts } from '@/hooks/postingDrafts';
 import { useOwnPostings } from '@/hooks/postings';
 import type { OwnPosting, PostingStatus } from '@/types/postings';
 import { DraftList } from './DraftList';
+import { ScheduleLinks } from './ScheduleLinks';
 import { StatusBadge } from './StatusBadge';
 
 type Filter = PostingStatus | 'all';
@@ -86,6 +87,7 @@ export default function PostingsScreen(): ReactNode {
       title="My postings"
       actions={
         <>
+          {isWide && <ScheduleLinks />}
           {typed === null && (
             <IconButton icon="search" label="Search postings" onPress={() => setTyped('')} />
           )}
@@ -116,9 +118,10 @@ export default function PostingsScreen(): ReactNode {
         </>
       }
       lead={
-        drafts.length > 0 && (
+        (drafts.length > 0 || !isWide) && (
           <>
-            <DraftList drafts={shownDrafts} onDelete={remove} />
+            {!isWide && <ScheduleLinks />}
+            {drafts.length > 0 && <DraftList drafts={shownDrafts} onDelete={remove} />}
             {shownDrafts.length < drafts.length && (
               <Button
                 kind="link"

@@ -5,4 +5,11 @@ export const postingScreens = [
   screen('PostJob', 'Post a job', ['facility'], () => import('./PostJobScreen')),
   screen('Posting', 'Posting', ['facility'], () => import('./PostingScreen')),
   screen('EditPosting', 'Edit posting', ['facility'], () => import('./EditPostingScreen')),
+  screen(
+    'ImportSchedule',
+    'Import a schedule',
+    ['facility'],
+    () => import('./import/ImportScreen'),
+  ),
+  screen('Coverage', 'Coverage', ['facility'], () => import('./coverage/CoverageScreen')),
 ];

@@ -1,7 +1,7 @@
 import { groupDigits } from '@/types/digits';
 import type { Day } from '@/types/fields';
 import type { DateOrder, RotaReason, RotaSheet, RotaShift, TableProblem } from '@/types/tables';
-import { daysBetween } from '../../calendar/days';
+import { daysBetween, monthOf } from '../../calendar/days';
 import { parseRate } from '../../rules/parseRate';
 import { dateColumn, dateProblem, type DateColumn } from '../cells/dateColumn';
 import { wholeNumberIn } from '../cells/numbers';
@@ -99,12 +99,14 @@ export function openShifts(
     return [];
   }
 
+  const months = new Set<string>();
   function shiftsOf(slot: Slot): RotaShift[] {
     const { row, dayRow = row, standing } = slot;
     if (slot.problem) return report(row, slot.problem);
     const date = written.get(slot.day);
     const dated = date ? dates.dayOf(date) : { problem: dateProblem(slot.day) };
     if ('problem' in dated) return report(dayRow, dated.problem);
+    months.add(monthOf(dated.day));
     const count = wholeNumberIn(slot.count ?? '') ?? 1;
     const isNotOpen = standing === 'taken' || count === 0;
     if (isNotOpen || (standing === 'empty' && openBy !== 'emptyCells')) {
@@ -139,6 +141,7 @@ export function openShifts(
       const message = `This schedule has over ${groupDigits(maxShifts)} open shifts. Import fewer months at a time.`;
       return {
         shifts: [],
+        months: [],
         problems: [{ row: null, message }],
         leftOut: [],
         openBy,
@@ -148,6 +151,7 @@ export function openShifts(
   }
   return {
     shifts: [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []),
+    months: [...months].sort(),
     problems: [...problems.values()],
     leftOut: summarizeLeftOut(skipped, reasonNames),
     openBy,
