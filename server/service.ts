@@ -36,10 +36,16 @@ export async function closeContext(ctx: Context): Promise<void> {
 export async function sweep(ctx: Context): Promise<void> {
   const failures: unknown[] = [];
   for (const run of capabilities.flatMap((capability) => capability.sweeps ?? [])) {
-    await run(ctx).catch((error: unknown) => {
-      ctx.log.error({ err: error, sweep: run.name }, 'A sweep failed');
+    const labels = { sweep: run.name };
+    try {
+      await run(ctx);
+      ctx.metrics.sweepRuns.inc({ ...labels, outcome: 'completed' });
+      ctx.metrics.sweptAt.setToCurrentTime(labels);
+    } catch (error) {
+      ctx.metrics.sweepRuns.inc({ ...labels, outcome: 'failed' });
+      ctx.log.error({ err: error, ...labels }, 'A sweep failed');
       failures.push(error);
-    });
+    }
   }
   if (failures.length > 0) throw new Error(`${failures.length} of the sweeps failed.`);
 }

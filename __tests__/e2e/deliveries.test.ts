@@ -12,7 +12,7 @@ test('the operator sees what was not delivered, and a team mends a billing conta
   await skipDays(facility, 0);
   await failDeliveries(demo.databaseUrl, id);
   const operator = await open('operator@example.com', '/cases', desktop);
-  await button(operator, /^Mail and push.*2 waiting/).click();
+  await button(operator, /^Mail, push and files.*2 waiting/).click();
   await expect(shown(operator, /^1,204 times since/)).toBeVisible();
   await inspect(operator, 'deliveries');
   await button(operator, /^Clear: /).click();

@@ -183,8 +183,16 @@ test(`under write load, ${kills} killed servers and ${restarts} database restart
     );
     // Jobs that were under way in a killed server are taken up again.
     const withoutPdf = async () =>
-      (await facility.all('/agreements')).filter(({ pdfRef }) => !pdfRef).length;
+      [...(await facility.all('/agreements')), ...(await facility.all('/invoices'))].filter(
+        ({ pdfRef }) => !pdfRef,
+      ).length;
     await expect.poll(withoutPdf, { timeout: 300_000, interval: 2000 }).toBe(0);
+    const unmailed = () =>
+      invoices.filter(
+        ({ number }) =>
+          !mail.received.some(({ raw }) => raw.includes(`Subject: Invoice ${number} for`)),
+      ).length;
+    await expect.poll(unmailed, { timeout: 300_000, interval: 2000 }).toBe(0);
   }
   expect(PatientClient.retries).toBeGreaterThan(kills);
   console.log(

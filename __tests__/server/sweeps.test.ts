@@ -1,19 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import type { MovableClock } from '../../server/demo/clock';
 import { lockPosting } from '../../server/postings/readPosting';
 import { sweep } from '../../server/service';
 import { confirmedWork, invoicesFor } from '../support/billing';
 import { applyTo, offerTo, postJob } from '../support/hiring';
+import { passDays } from '../support/outages';
 import { useTestServer } from '../support/testServer';
 import { startWork } from '../support/work';
 
 const server = useTestServer();
-
-/** Unlike the demo's route, it runs no sweep. */
-function passDays(days: number) {
-  (server.ctx.clock as MovableClock).offsetMilliseconds += days * 86_400_000;
-}
 
 /** The API shows an overdue offer as expired before any sweep has run. */
 async function storedStatus({ id }) {
@@ -39,7 +34,7 @@ test('an offer that cannot expire is named in the log, and stops no other, even 
     ),
   );
   const errors = watchErrors();
-  passDays(9);
+  passDays(ctx, 9);
 
   await expect(sweep(ctx)).rejects.toThrow('1 of the sweeps failed');
   expect(await Promise.all(offers.map(storedStatus))).toEqual(['expired', 'sent', 'expired']);
@@ -51,6 +46,11 @@ test('an offer that cannot expire is named in the log, and stops no other, even 
   await ctx.db.execute(sql`alter table offers drop constraint fault`);
   await sweep(ctx);
   expect(await storedStatus(offers[1])).toBe('expired');
+  const metrics = await ctx.metrics.registry.metrics();
+  expect(metrics).toContain('sweep_runs_total{sweep="expireOffers",outcome="failed"}');
+  expect(metrics).toContain('sweep_last_success_timestamp_seconds{sweep="expireOffers"}');
+  expect(metrics).not.toContain('sweep=""');
+  expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
 });
 
 test('postings that stay locked cost a sweep one wait, and the month still closes', async () => {
@@ -73,7 +73,7 @@ test('postings that stay locked cost a sweep one wait, and the month still close
   });
   await held;
   watchErrors();
-  passDays(32);
+  passDays(ctx, 32);
 
   // A wait for each would outlast the holder, whose idle transaction is ended after 30 seconds.
   await expect(sweep(ctx)).rejects.toThrow('1 of the sweeps failed');

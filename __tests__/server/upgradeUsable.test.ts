@@ -37,6 +37,8 @@ describe.each(storedReleases)('work begun under $version', (release) => {
     expect((await waiting()).length).toBeGreaterThanOrEqual(13);
     await server.ctx.storage.get(ids.erasedFile).then((bytes) => bytes.destroy());
     await server.startJobs();
+    // The first round moves them to today's queues.
+    await server.ctx.jobs.drain();
     const sent = await operator.all('/demo/outbox?of=everyone');
 
     expect(await waiting()).toEqual([]);

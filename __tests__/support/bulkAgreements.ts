@@ -87,7 +87,8 @@ export async function copyAgreement(
   );
   await insert(
     agreements,
-    hires.map((hire) => ({ ...agreement, ...hire, endOn: null })),
+    // With no PDF, a sweep would draw one for each.
+    hires.map((hire) => ({ ...agreement, ...hire, pdfRef: randomUUID(), endOn: null })),
   );
   return made;
 }

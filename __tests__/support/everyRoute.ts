@@ -105,6 +105,7 @@ export async function setScene(server: TestServer) {
     'verification-items': licence.id,
     'packet/identity-shares': facility.user.facilityId,
     files: fileRef,
+    'failed-jobs': randomUUID(),
     'delivery-faults': fault.id,
     'posting-drafts': draftId,
   };

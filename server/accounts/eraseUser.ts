@@ -1,6 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 import { deletedName, type User } from '@/types/accounts';
 import type { Context } from '../platform/context';
+import { eraseFailedMessagesTo } from '../platform/failedJobs';
 import { eraseReplies } from '../platform/idempotency';
 import { erasePayees, readKeptEmail } from './payoutAccounts';
 import { endAllSessions, lockSessions } from './sessions';
@@ -33,6 +34,7 @@ export async function eraseUser(ctx: Context, user: User): Promise<void> {
   const { id, email } = user;
   await endAllSessions(ctx, id);
   await eraseStoredReplies(ctx, user);
+  await eraseFailedMessagesTo(ctx, id, email);
   if (!(await readKeptEmail(ctx, id))) await erasePayees(ctx, [id]);
   await ctx.db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
   await ctx.db.delete(signInCodes).where(eq(signInCodes.email, email));

@@ -11,11 +11,13 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { refreshScreens } from '../platform/notify';
 import { involves } from '../platform/ownership';
 import { audienceOf, updateAgreement, type AgreementRow } from './agreements';
-import { agreements } from './tables';
+import { agreements, lacksPdf } from './tables';
 
 export const agreementPdfJob: JobKind<{ agreementId: string }> = {
   name: 'agreement pdf',
+  waitsOn: 'storage',
   isUrgent: true,
+  subjectOf: ({ agreementId }) => agreementId,
 };
 
 const roleNames: Record<Side, string> = { facility: 'Facility', radiologist: 'Radiologist' };
@@ -51,23 +53,32 @@ function renderAgreement(agreement: AgreementRow): Promise<Buffer> {
   });
 }
 
-/** The row stays locked while the file is stored, so that repeated runs leave one PDF. */
-export const storeAgreementPdf = onJob(agreementPdfJob, (ctx, { agreementId: id }) =>
-  ctx.transaction(async () => {
-    const agreement = only(
-      await ctx.db.select().from(agreements).where(eq(agreements.id, id)).for('no key update'),
-    );
-    if (agreement.pdfRef !== null) return;
-    const { fileRef } = await storeFile(ctx, {
-      name: 'Signed agreement.pdf',
-      content: await renderAgreement(agreement),
-      holder: { kind: 'agreement', id },
-    });
-    await updateAgreement(ctx, id, { pdfRef: fileRef });
+export const storeAgreementPdf = onJob(agreementPdfJob, async (ctx, { agreementId: id }) => {
+  const isThis = eq(agreements.id, id);
+  const agreement = only(await ctx.db.select().from(agreements).where(isThis));
+  if (agreement.pdfRef !== null) return;
+  const file = {
+    name: 'Signed agreement.pdf',
+    content: await renderAgreement(agreement),
+    holder: { kind: 'agreement', id },
+  };
+  await storeFile(ctx, file, async (pdfRef) => {
+    const locked = only(await ctx.db.select().from(agreements).where(isThis).for('no key update'));
+    if (locked.pdfRef !== null) return false;
+    await updateAgreement(ctx, id, { pdfRef });
     const bothSides = sides.map((side) => audienceOf(agreement, side));
     await refreshScreens(ctx, ['agreements'], bothSides);
-  }),
-);
+    return true;
+  });
+});
+
+export async function redoAgreementPdfs(ctx: Context): Promise<void> {
+  const missing = await ctx.db
+    .select({ agreementId: agreements.id })
+    .from(agreements)
+    .where(lacksPdf(agreements));
+  await ctx.jobs.enqueue(agreementPdfJob, ...missing);
+}
 
 export async function isSideOf(ctx: Context, actor: Actor, agreementId: string): Promise<boolean> {
   if (actor.role !== 'facility' && actor.role !== 'radiologist') return false;

@@ -28,6 +28,10 @@ export function placeInList(
 }
 
 /** Holds its own copy of the names and terms, so that later edits cannot alter a contract. */
+export function lacksPdf(table: Record<'status' | 'pdfRef', Column>): SQL {
+  return sql`${table.pdfRef} is null and ${table.status} in ('signed', 'ended')`;
+}
+
 export const agreements = pgTable(
   'agreements',
   {
@@ -86,6 +90,7 @@ export const agreements = pgTable(
     index('agreements_to_sign')
       .on(table.facilityId)
       .where(sql`${table.status} = 'awaitingSignatures'`),
+    index('agreements_without_pdf').on(table.id).where(lacksPdf(table)),
     index('agreements_to_remind')
       .on(table.remindAt)
       .where(sql`${table.remindAt} is not null`),

@@ -16,7 +16,9 @@ import { invoices } from './tables';
 
 export const invoiceMailJob: JobKind<{ id: string; pdfRef: string }> = {
   name: 'invoice mail',
-  waitsOn: 'mail',
+  // It needs both storage and the mail server, so it may hold up the jobs of neither.
+  waitsOn: 'invoice-mail',
+  subjectOf: ({ id }) => id,
 };
 
 export async function readMailing(

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   date,
   index,
@@ -17,6 +17,13 @@ import { cents, instant, position, primaryId } from '../platform/columns';
 import { timesheetEntries } from '../timesheets/tables';
 
 /** Holds its own copy of all that it prints. Only its standing changes once it is issued. */
+/** Lacks its PDF, or is still to be paid and was neither mailed nor bounced. */
+export function isUndelivered(
+  table: Record<'pdfRef' | 'status' | 'mailedAt' | 'refusedEmail', Column>,
+): SQL {
+  return sql`(${table.pdfRef} is null or (${table.status} = 'open' and ${table.mailedAt} is null and ${table.refusedEmail} is null))`;
+}
+
 export const invoices = pgTable(
   'invoices',
   {
@@ -53,6 +60,7 @@ export const invoices = pgTable(
     index('open_invoices')
       .on(table.facilityId)
       .where(sql`${table.status} = 'open'`),
+    index('undelivered_invoices').on(table.position).where(isUndelivered(table)),
     index('bounced_invoices')
       .on(table.position)
       .where(sql`${table.refusedEmail} is not null`),

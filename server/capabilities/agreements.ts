@@ -1,6 +1,6 @@
 import { agreementRoutes } from '@/types/agreements';
 import { accountDeleted } from '../accounts/events';
-import { isSideOf, storeAgreementPdf } from '../agreements/agreementPdf';
+import { isSideOf, redoAgreementPdfs, storeAgreementPdf } from '../agreements/agreementPdf';
 import { lockOwnAgreement, readAgreement } from '../agreements/agreements';
 import { cancelAgreement, endAgreement } from '../agreements/closeAgreement';
 import { warnOfExclusion, withdrawWarning } from '../agreements/exclusionNotices';
@@ -31,7 +31,7 @@ export const agreements: Capability = {
     ),
   ],
   jobs: [storeAgreementPdf],
-  sweeps: [remindToSign],
+  sweeps: [remindToSign, redoAgreementPdfs],
   reactions: [
     onEvent(radiologistExcluded, warnOfExclusion),
     onEvent(exclusionLifted, withdrawWarning),

@@ -2,7 +2,11 @@ import { invoiceRoutes } from '@/types/invoices';
 import { agreementCancelled } from '../agreements/events';
 import { decideCancelledPlacement, reviewCancelledPlacement } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
-import { makeInvoicePdf, mayReadInvoicePdf } from '../billing/deliverInvoice';
+import {
+  makeInvoicePdf,
+  mayReadInvoicePdf,
+  redoInvoiceDeliveries,
+} from '../billing/deliverInvoice';
 import { readInvoiceDetail } from '../billing/invoiceDetail';
 import { mailBouncedInvoicesAgain, mailInvoice } from '../billing/mailInvoice';
 import { recordPayment, takeBackPayment } from '../billing/payments';
@@ -45,7 +49,7 @@ export const billing: Capability = {
     ),
   ],
   jobs: [makeInvoicePdf, mailInvoice],
-  sweeps: [closeMonths, mailBouncedInvoicesAgain],
+  sweeps: [closeMonths, mailBouncedInvoicesAgain, redoInvoiceDeliveries],
   reactions: [onEvent(agreementCancelled, reviewCancelledPlacement)],
   fileAccess: { invoice: mayReadInvoicePdf },
   countWaiting: countInvoicesWaiting,

@@ -1,9 +1,12 @@
+import { tmpdir } from 'node:os';
 import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
 import { fileKinds, fileRoutes } from '@/types/files';
 import { accountDeleted } from '../accounts/events';
+import { freeBytesAt } from '../files/diskStorage';
 import { deleteBytes, eraseUnusedUploads, eraseUploadsOf } from '../files/eraseFiles';
 import { multipartLimits, receiveUpload } from '../files/receiveUpload';
+import { removeAbandonedUploads } from '../files/spoolFolders';
 import { audit } from '../platform/audit';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
@@ -41,7 +44,21 @@ export function files(capabilities: Capability[]): Capability {
       }),
     ],
     jobs: [deleteBytes],
-    sweeps: [eraseUnusedUploads],
+    sweeps: [eraseUnusedUploads, removeAbandonedUploads],
+    readings: [
+      {
+        name: 'marketplace_disk_free_bytes',
+        help: 'Room left for stored files, and for uploads under way',
+        label: 'disk',
+        async read(ctx) {
+          const stored = await ctx.storage.freeBytes();
+          return {
+            temporary: await freeBytesAt(tmpdir()),
+            ...(stored !== null && { files: stored }),
+          };
+        },
+      },
+    ],
     reactions: [
       onEvent(accountDeleted, async (ctx, { userId, facilityId, wasLastMember }) => {
         await eraseUploadsOf(ctx, userId);

@@ -4,6 +4,7 @@ import { agreements } from './agreements';
 import { billing } from './billing';
 import { chat } from './chat';
 import { cover } from './cover';
+import { failedJobs } from './failedJobs';
 import { feed } from './feed';
 import { files } from './files';
 import { guarantee } from './guarantee';
@@ -24,6 +25,7 @@ import { verification } from './verification';
 /** Sweeps and reactions run in this order. */
 const parts: Capability[] = [
   platform,
+  failedJobs,
   accounts,
   me,
   verification,

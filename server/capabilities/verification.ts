@@ -7,7 +7,7 @@ import { refused } from '../platform/problems';
 import { handleShown } from '../platform/shown';
 import { approveItem, rejectItem } from '../verification/decisions';
 import { downloadListLater, downloadListWhenDue } from '../verification/exclusions/download';
-import { readListState } from '../verification/exclusions/listAge';
+import { listAge, readListState } from '../verification/exclusions/listAge';
 import { announceExclusion } from '../verification/exclusions/outcomes';
 import { screenDuePackets, screenPacketsLater } from '../verification/exclusions/screening';
 import { setIdentityShare } from '../verification/identityShares';
@@ -69,6 +69,7 @@ export const verification: Capability = {
   ],
   jobs: [checkNpiLater, downloadListLater, screenPacketsLater, announceExclusion],
   sweeps: [sweepLicences, retryRegistry, downloadListWhenDue, screenDuePackets],
+  readings: [listAge],
   reactions: [onEvent(accountDeleted, erasePacket)],
   fileAccess: {
     submittedDocument: async (_ctx, actor) => actor.role === 'operator',

@@ -101,6 +101,10 @@ export const serveEnvironment = databaseEnvironment
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error.')
       .default('info'),
+    METRICS_TOKEN: z
+      .string()
+      .regex(/^[!-~]{16,200}$/, 'must have 16 to 200 plain characters, with no spaces.')
+      .optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     NPI_REGISTRY_URL: url(/^https?$/, 'an http(s) URL').default(
       'https://npiregistry.cms.hhs.gov/api/',
@@ -165,6 +169,7 @@ export function settingsFrom(env: ServeEnvironment): Settings {
       bankName: env.ACH_BANK_NAME,
       bankRouting: env.ACH_BANK_ROUTING,
     },
+    metricsToken: env.METRICS_TOKEN,
     supportEmail: env.SUPPORT_EMAIL,
     storeReviewCodes: env.STORE_REVIEW_SIGN_INS,
     phoneApps: {

@@ -6,7 +6,7 @@ import { isUnused } from './files';
 import { files } from './tables';
 
 const daysUntilErased = 30;
-const deleteBytesJob: JobKind<{ fileRef: string }> = { name: 'delete file' };
+const deleteBytesJob: JobKind<{ fileRef: string }> = { name: 'delete file', waitsOn: 'storage' };
 
 export const deleteBytes = onJob(deleteBytesJob, (ctx, { fileRef }) => ctx.storage.delete(fileRef));
 

@@ -107,16 +107,25 @@ interface MadeFile {
   ownerId?: string;
 }
 
-/** Stores bytes that the server made: a PDF, unless `kind` says otherwise. */
+/**
+ * Stores bytes that the server made: a PDF, unless `kind` says otherwise. Storage can hang, so call
+ * it with no lock held. `claim` then runs in a transaction, to lock the holder and point it at the
+ * file. If it gives false, or never runs, the file goes as any unused upload does.
+ */
 export async function storeFile(
   ctx: Context,
   { name, content, holder, kind = 'pdf', ownerId }: MadeFile,
+  claim?: (fileRef: string) => Promise<boolean>,
 ): Promise<FileInfo> {
   const fileRef = randomUUID();
   const facts = { name, kind, sizeBytes: content.length };
+  await ctx.db
+    .insert(files)
+    .values({ ...facts, id: fileRef, ownerId, unusedSince: ctx.clock.now() });
   await ctx.storage.put(fileRef, Readable.from([content]));
   await ctx.transaction(async () => {
-    await ctx.db.insert(files).values({ ...facts, id: fileRef, ownerId });
+    if (claim && !(await claim(fileRef))) return;
+    await ctx.db.update(files).set({ unusedSince: null }).where(eq(files.id, fileRef));
     await recordUse(ctx, fileRef, holder);
   });
   return { ...facts, fileRef };

@@ -1,6 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
@@ -9,10 +8,13 @@ import type { Actor } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { DeliveryError, recordFault } from '../platform/deliveryFaults';
 import { Problem } from '../platform/problems';
 import { spend, type RateLimit } from '../platform/rateLimit';
+import { isDiskFull } from '../platform/storageFaults';
 import { badFile, examineUpload } from './examineUpload';
 import { fileInfoColumns, ownerIdOf } from './files';
+import { makeSpoolFolder } from './spoolFolders';
 import { storedName } from './storedName';
 import { files } from './tables';
 
@@ -40,15 +42,12 @@ async function spool(request: FastifyRequest, path: string): Promise<string> {
   return part.filename ?? '';
 }
 
-export async function receiveUpload(
+async function spoolAndStore(
   ctx: Context,
   actor: Actor,
   request: FastifyRequest,
 ): Promise<FileInfo> {
-  if (Number(request.headers['content-length']) > maxFileBytes + multipartOverhead)
-    throw tooLarge();
-  await spend(ctx, uploadsPerUser, actor.userId);
-  const folder = await mkdtemp(join(tmpdir(), 'upload-'));
+  const folder = await makeSpoolFolder();
   try {
     const givenName = await spool(request, join(folder, 'upload'));
     const { kind, path } = await examineUpload(join(folder, 'upload'));
@@ -68,5 +67,23 @@ export async function receiveUpload(
     return file;
   } finally {
     await rm(folder, { recursive: true, force: true });
+  }
+}
+
+export async function receiveUpload(
+  ctx: Context,
+  actor: Actor,
+  request: FastifyRequest,
+): Promise<FileInfo> {
+  if (Number(request.headers['content-length']) > maxFileBytes + multipartOverhead)
+    throw tooLarge();
+  await spend(ctx, uploadsPerUser, actor.userId);
+  try {
+    return await spoolAndStore(ctx, actor, request);
+  } catch (error) {
+    if (!isDiskFull(error)) throw error;
+    const fault = new DeliveryError('storage', "A server's disk for temporary files is full.");
+    await recordFault(ctx, fault);
+    throw fault;
   }
 }

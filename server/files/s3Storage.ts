@@ -43,5 +43,6 @@ export function s3Storage({ bucket, region, endpoint, ...credentials }: S3Settin
     async delete(key) {
       await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
     },
+    freeBytes: async () => null,
   };
 }

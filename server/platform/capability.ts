@@ -48,12 +48,22 @@ export function handle<C extends RouteContract>(
 /** Does all that is due by now, so that a missed, repeated or concurrent run does no harm. */
 export type Sweep = (ctx: Context) => Promise<void>;
 
+/** A Prometheus gauge that is read afresh for each scrape. */
+export interface Reading {
+  name: `marketplace_${string}`;
+  help: string;
+  /** With it, `read` gives a number for each value of this label. */
+  label?: string;
+  read(ctx: Context): Promise<number | Record<string, number>>;
+}
+
 export interface Capability {
   routes?: Route[];
   /** What its writes change. The writer's team and other devices fetch these again. */
   changes?: Tag[];
   jobs?: JobHandler[];
   sweeps?: Sweep[];
+  readings?: Reading[];
   reactions?: Reaction[];
   /** Who may read a file besides its uploader, by the kind of record that holds it. */
   fileAccess?: Record<string, (ctx: Context, actor: Actor, holderId: string) => Promise<boolean>>;

@@ -5,9 +5,11 @@ import { recordingFault } from './deliveryFaults';
 import type { Reaction } from './events';
 import type { JobQueue } from './jobs';
 import type { SendMail } from './mail';
+import { Metrics } from './metrics';
 import type { PushService } from './push';
 import type { Settings } from './settings';
 import type { Storage } from './storage';
+import { watchedStorage } from './storageFaults';
 
 /** Everything outside the process that a use case may touch. */
 export interface Services {
@@ -25,6 +27,7 @@ export interface Context extends Services {
   readonly db: Queryable;
   transaction<T>(work: () => Promise<T>): Promise<T>;
   jobs: JobQueue;
+  metrics: Metrics;
   reactions: Reaction[];
 }
 
@@ -34,11 +37,13 @@ export function createContext(services: Services, jobs: JobQueue, reactions: Rea
     ...services,
     sendMail: (mail) => recordingFault(ctx, services.sendMail(mail)),
     jobs,
+    metrics: new Metrics(),
     reactions,
     get db() {
       return database.current;
     },
     transaction: (work) => database.transaction(work),
   };
+  ctx.storage = watchedStorage(ctx, services.storage);
   return ctx;
 }

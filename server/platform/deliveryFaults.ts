@@ -35,7 +35,7 @@ export async function recordFault(
   if (count === times) await refreshScreens(ctx, ['queue']);
 }
 
-/** Passes on how a call to the mail server or the push service ends, and records its fault. */
+/** Passes on how a call to an outside service ends, and records its fault. */
 export async function recordingFault<Answer>(ctx: Context, call: Promise<Answer>): Promise<Answer> {
   try {
     return await call;

@@ -13,6 +13,8 @@ export interface Settings {
   originator: { companyName: string; companyId: string; bankName: string; bankRouting: string };
   /** Ties the phone apps to this domain, for passkeys and links. */
   phoneApps: { appleAppId?: string; androidPackage?: string; androidFingerprints: string[] };
+  /** Opens `/metrics`, which is off without it. */
+  metricsToken?: string;
   /** Shown in Account. */
   supportEmail?: string;
   /** By address: codes that never change, for an app store's reviewer, who cannot read mail. */

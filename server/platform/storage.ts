@@ -7,4 +7,6 @@ export interface Storage {
   get(key: string): Promise<Readable>;
   /** A key that is not there is no error. */
   delete(key: string): Promise<void>;
+  /** Null where there is no such limit. */
+  freeBytes(): Promise<number | null>;
 }

@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { DeliveryChannel } from '@/types/notifications';
 import { instant, position, primaryId } from './columns';
+import type { QueueName } from './jobs';
 
 /** Facts about the database itself, such as whether it is a demo. */
 export const installation = pgTable('installation', {
@@ -55,7 +56,7 @@ export const rateLimitWindows = pgTable('rate_limit_windows', {
   endsAt: instant().notNull(),
 });
 
-/** Each way in which mail or push has failed since the operator last cleared it. */
+/** Each way in which mail, push or storage has failed since the operator last cleared it. */
 export const deliveryFaults = pgTable(
   'delivery_faults',
   {
@@ -68,3 +69,15 @@ export const deliveryFaults = pgTable(
   },
   (table) => [unique().on(table.channel, table.cause)],
 );
+
+/** Jobs that ran out of tries. Each stays until it is done, retried or dismissed. */
+export const failedJobs = pgTable('failed_jobs', {
+  id: primaryId(),
+  position: position().unique(),
+  queue: text().$type<QueueName>().notNull(),
+  name: text().notNull(),
+  data: jsonb().notNull(),
+  key: text().unique(),
+  cause: text().notNull(),
+  failedAt: instant().notNull(),
+});

@@ -41,6 +41,7 @@ export const pageAddresses = {
   Reports: '/cases/reports',
   Report: '/cases/reports/:id',
   Deliveries: '/cases/deliveries',
+  FailedJobs: '/cases/tasks',
   Moderation: '/cases/moderation',
   Profile: '/account/profile',
   PayoutDetails: '/account/bank-details',

@@ -10,6 +10,7 @@ export * as chat from './chat';
 export * as cover from './cover';
 export * as coverage from './coverage';
 export * as demo from './demo';
+export * as failedJobs from './failedJobs';
 export * as feed from './feed';
 export * as files from './files';
 export * as guarantee from './guarantee';

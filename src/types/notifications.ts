@@ -23,7 +23,7 @@ export type Preferences = z.infer<typeof preferences>;
 
 export const deliveryFault = z.object({
   id,
-  channel: z.enum(['mail', 'push']),
+  channel: z.enum(['mail', 'push', 'storage']),
   cause: z.string(),
   count: z.int(),
   firstAt: instant,
@@ -63,7 +63,8 @@ export const notificationRoutes = {
   listDeliveryFaults: route({
     method: 'GET',
     path: '/delivery-faults',
-    summary: 'The ways in which the mail server or the push service has failed, latest first',
+    summary:
+      'The ways in which the mail server, the push service or file storage has failed, latest first',
     access: ['operator'],
     response: z.object({ faults: z.array(deliveryFault) }),
   }),

@@ -2,6 +2,7 @@ import { ageSignIns, runSql } from '../../support/accounts';
 import { entriesIn, returnFile, skipMonths } from '../../support/billing';
 import { Client } from '../../support/client';
 import { failDeliveries } from '../../support/failedDeliveries';
+import { addFailedJobs } from '../../support/failedJobs';
 import { applyTo, dayFromNow, hire, jobsByType, offerTo, postJob } from '../../support/hiring';
 import { logWork, signBoth, startWork } from '../../support/work';
 
@@ -31,6 +32,7 @@ export async function setScene({ url, databaseUrl }) {
   await operator.post('/bank/returns', { content: returnFile(returns) });
   // Its open timesheets fall overdue.
   await skipMonths(operator, 3);
+  await runSql(databaseUrl, addFailedJobs);
 
   await unverified.post('/onboarding/radiologist', {
     // On the exclusion list, which leaves the operator a match to judge.

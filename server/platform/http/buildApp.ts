@@ -11,7 +11,9 @@ import { compiled } from './compiled';
 import { replyWithProblem } from './errors';
 import { describeApi } from './openApi';
 import { registerRoute, type Gate } from './registerRoute';
+import { observeRequests, requestIdOf } from './requestLog';
 import { addSecurityHeaders } from './securityHeaders';
+import { serveMetrics } from './serveMetrics';
 import { serveWebApp } from './webApp';
 
 const maxBodyBytes = 256 * 1024;
@@ -37,6 +39,7 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: requestIdOf,
     bodyLimit: maxBodyBytes,
     requestTimeout: 300_000,
     trustProxy: (_address, hop) => hop < proxyHops,
@@ -52,6 +55,7 @@ export async function buildApp(
         JSON.stringify(compiled(schema).parse(reply)),
   );
   acceptEmptyJson(app);
+  observeRequests(app, ctx.metrics);
 
   // A client that has already hung up has no address, which every rate limit needs.
   app.addHook('onRequest', (request, _reply, done) =>
@@ -69,6 +73,11 @@ export async function buildApp(
   const routes = capabilities.flatMap((capability) => capability.routes ?? []);
   let openApi: object | undefined;
   app.get(`${apiPrefix}/openapi.json`, () => (openApi ??= describeApi(routes)));
+  serveMetrics(
+    app,
+    ctx,
+    capabilities.flatMap((capability) => capability.readings ?? []),
+  );
 
   for (const capability of capabilities) {
     await capability.mount?.(app, ctx);

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { ProblemBody } from '@/types/contract';
+import { DeliveryError } from '../deliveryFaults';
 import { absent, invalid, Problem } from '../problems';
 
 /** Lost connections, timeouts, a read-only database and exhausted resources, by PostgreSQL's and Node's codes. */
@@ -21,6 +22,9 @@ function isOutage(error: unknown): boolean {
 function toProblem(error: FastifyError): Problem {
   if (error instanceof Problem) return error;
   const { statusCode = 500, message, validationContext } = error;
+  // Storage is the only outside service that a request waits for.
+  if (error instanceof DeliveryError)
+    return new Problem(503, 'Files cannot be saved or opened right now. Try again later.');
   if (isOutage(error)) return new Problem(503, 'The service is briefly unavailable. Try again.');
   if (hasZodFastifySchemaValidationErrors(error)) {
     if (validationContext === 'params') return absent('item');

@@ -28,24 +28,30 @@ const retryMinutes = 5;
 const lookupLimit: RateLimit = { what: 'changes to your name or NPI', max: 10, minutes: 1440 };
 const registryJob: JobKind<{ userId: string }> = {
   name: 'check NPI',
-  waitsOn: 'registries',
+  waitsOn: 'npi',
   isUrgent: true,
+};
+/** One for each packet however long the registry hangs, and behind those who have just asked. */
+const repeatJob: typeof registryJob = {
+  ...registryJob,
+  isUrgent: false,
+  subjectOf: ({ userId }) => userId,
 };
 
 /** Queues a lookup for these packets. The sweep asks again if it brings no answer. */
-export function askRegistry(ctx: Context, which: SQL): Promise<void> {
+export function askRegistry(ctx: Context, which: SQL, job = registryJob): Promise<void> {
   return ctx.transaction(async () => {
     const asked = await ctx.db
       .update(packets)
       .set({ registryDueAt: after(ctx.clock.now(), { minutes: retryMinutes }) })
       .where(which)
       .returning({ userId: packets.userId });
-    await ctx.jobs.enqueue(registryJob, ...asked);
+    await ctx.jobs.enqueue(job, ...asked);
   });
 }
 
 export function retryRegistry(ctx: Context): Promise<void> {
-  return askRegistry(ctx, lte(packets.registryDueAt, ctx.clock.now()));
+  return askRegistry(ctx, lte(packets.registryDueAt, ctx.clock.now()), repeatJob);
 }
 
 export async function reopenNpiCheck(ctx: Context, userId: string): Promise<void> {

@@ -27,8 +27,14 @@ export const caseKinds = [
   {
     name: 'Deliveries',
     icon: 'mail',
-    title: 'Mail and push',
-    detail: 'Faults in sending, and invoices that bounced',
+    title: 'Mail, push and files',
+    detail: 'Faults in sending or storing, and invoices that bounced',
+  },
+  {
+    name: 'FailedJobs',
+    icon: 'refresh-cw',
+    title: 'Failed tasks',
+    detail: 'PDFs, mail and checks that ran out of tries',
   },
   {
     name: 'Moderation',

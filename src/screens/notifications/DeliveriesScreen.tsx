@@ -16,7 +16,11 @@ import { useGo } from '@/hooks/navigation';
 import { useClearDeliveryFault, useDeliveryFaults } from '@/hooks/notifications';
 import type { DeliveryFault } from '@/types/notifications';
 
-const titles = { mail: 'Mail was not sent', push: 'Push was not delivered' };
+const titles = {
+  mail: 'Mail was not sent',
+  push: 'Push was not delivered',
+  storage: 'A file was not saved or read',
+};
 
 function FaultCard({ id, channel, cause, count, firstAt, lastAt }: DeliveryFault): ReactNode {
   const { report } = useFeedback();
@@ -55,7 +59,7 @@ export default function DeliveriesScreen(): ReactNode {
   const bounced = useBouncedInvoices({ query: {} });
   return (
     <ListScreen
-      title="Mail and push"
+      title="Mail, push and files"
       onBack={go.back}
       list={bounced}
       lead={
@@ -80,7 +84,7 @@ export default function DeliveriesScreen(): ReactNode {
           <EmptyState
             icon="check-circle"
             title="Nothing has failed"
-            message="Faults of the mail server or the push service show here, and so do invoices that bounce."
+            message="Faults of the mail server, the push service or file storage show here, and so do invoices that bounce."
           />
         )
       }

@@ -4,5 +4,5 @@ import { screen } from '../screenEntry';
 export const notificationScreens = [
   screen('Notifications', 'Notifications', roles, () => import('./NotificationsScreen')),
   screen('DemoOutbox', 'Demo outbox', roles, () => import('./DemoOutboxScreen')),
-  screen('Deliveries', 'Mail and push', ['operator'], () => import('./DeliveriesScreen')),
+  screen('Deliveries', 'Mail, push and files', ['operator'], () => import('./DeliveriesScreen')),
 ];
