@@ -131,7 +131,7 @@ test("a facility's applicants follow their licences and the job, and a thread it
     open(facilityEmail, '/api/v1/health', desktop),
     `/postings/${posting.id}`,
   );
-  const dana = page.getByTestId('applicant').filter({ hasText: 'Dana Testwell' });
+  const dana = page.getByRole('row').filter({ hasText: 'Dana Testwell' });
   await expect(dana).toContainText('No VT licence');
   await reader.post('/packet/licences', { state: 'VT' });
   await sendAndApprove(operator, reader, 'VT');

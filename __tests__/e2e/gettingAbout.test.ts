@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { button, desktop, expect, field, inspect, openTab, shown, test } from '../support/browser';
+import {
+  button,
+  cardOrRow,
+  desktop,
+  expect,
+  field,
+  inspect,
+  openTab,
+  shown,
+  test,
+} from '../support/browser';
 import { applyTo, dayFromNow, postJob, skipDays } from '../support/hiring';
 import { radio } from '../support/postingForm';
 import { say } from '../support/socket';
@@ -22,12 +32,12 @@ test("the browser's Back and Forward retrace every step, through pages and tabs"
   const posting = [`/postings/${id}`, 'Applicants', 'Postings'] as const;
   const messages = ['/messages', 'Conversations', 'Messages'] as const;
   const steps = [
-    [() => button(page, /Zebra cover/).click(), posting],
+    [() => cardOrRow(page, /Zebra cover/).click(), posting],
     [() => openTab(page, 'Messages'), messages],
     [() => openTab(page, 'Postings'), list],
     [() => openTab(page, 'Messages'), messages],
     [() => openTab(page, 'Postings'), list],
-    [() => button(page, /Zebra cover/).click(), posting],
+    [() => cardOrRow(page, /Zebra cover/).click(), posting],
     [
       () => button(page, 'Read the whole posting').click(),
       [`/postings/${id}/details`, 'Posting', 'Postings'],

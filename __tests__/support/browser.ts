@@ -71,6 +71,11 @@ export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** What opens a list's item: a card on a phone, and its row's link at a desk. */
+export function cardOrRow(page: Page, name: RegExp) {
+  return button(page, name).or(page.getByRole('rowheader').getByRole('link', { name }));
+}
+
 export function field(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }

@@ -1,4 +1,4 @@
-import { button, expect, field, inspect, pickDays, shown } from './browser';
+import { button, cardOrRow, expect, field, inspect, pickDays, shown } from './browser';
 
 export async function post(page, { type, rate, title, days }) {
   await button(page, 'Post a job').click();
@@ -32,9 +32,9 @@ export async function apply(page, title, rate) {
 export async function offer(page, title, feeLine) {
   await page.goto('/postings');
   await inspect(page, 'my-postings');
-  await button(page, new RegExp(title)).click();
+  await cardOrRow(page, new RegExp(title)).click();
   await inspect(page, 'applicants');
-  await button(page, /Dana Testwell/).click();
+  await cardOrRow(page, /Dana Testwell/).click();
   await button(page, 'Make an offer').click();
   await expect(shown(page, feeLine)).toBeInViewport();
   await inspect(page, 'send-offer');

@@ -34,8 +34,7 @@ test('Acceptance check 6: both parties sign, and a PDF is stored for both', asyn
   await expect(shown(phone, 'Waiting for the facility')).toBeVisible();
 
   const desk = await open('facility@example.com', '/', desktop);
-  await openTab(desk, 'Timesheets');
-  await button(desk, /^Agreements.*1 to sign/).click();
+  await openTab(desk, 'Agreements, 1 waiting');
   await button(desk, 'Read and sign: Night cover').waitFor();
   await inspect(desk, 'agreements');
   await button(desk, 'Read and sign: Night cover').click();

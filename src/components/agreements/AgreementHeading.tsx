@@ -19,7 +19,11 @@ interface Props {
   today: Day;
 }
 
-function standingOf({ agreement, reader, today }: Props): ComponentProps<typeof Badge> {
+export function agreementStanding({
+  agreement,
+  reader,
+  today,
+}: Props): ComponentProps<typeof Badge> {
   const { status, endOn } = agreement;
   if (awaitsSignatureOf(agreement, reader)) return { label: 'Your turn to sign', tone: 'warning' };
   if (status === 'awaitingSignatures') return { label: `Waiting for the ${otherSide(reader)}` };
@@ -37,7 +41,7 @@ export function AgreementHeading(props: Props): ReactNode {
       : formatShortSpan(agreement, today);
   return (
     <Stack gap="xs">
-      <Rate pay={agreement} today={today} badge={<Badge {...standingOf(props)} />} />
+      <Rate pay={agreement} today={today} badge={<Badge {...agreementStanding(props)} />} />
       <Text variant="heading">{agreement.title}</Text>
       <FactLine
         icon={reader === 'facility' ? 'user' : 'briefcase'}

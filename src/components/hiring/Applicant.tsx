@@ -35,6 +35,20 @@ export function ApplicantHeading({ application: { radiologist }, caption }: Prop
   );
 }
 
+/** Their subspecialties and license, against the job's. */
+export function FitBadges({
+  application: { radiologist, job },
+}: Pick<Props, 'application'>): ReactNode {
+  const isExpiryShown =
+    radiologist.packetStatus === 'lapsed' && radiologist.licenceFit === 'expired';
+  return (
+    <>
+      <SubspecialtyBadges all={radiologist.subspecialties} matching={job.subspecialties} />
+      {!isExpiryShown && <LicenceBadge standing={radiologist} job={job} />}
+    </>
+  );
+}
+
 /** Who they are, how they fit the job and where they stand. Put it in a card. */
 export function ApplicantSummary({
   noteLines,
@@ -43,9 +57,7 @@ export function ApplicantSummary({
   ...props
 }: Props & { today: Day; noteLines?: number; isNew?: boolean }): ReactNode {
   const { application } = props;
-  const { radiologist, job, note } = application;
-  const isExpiryShown =
-    radiologist.packetStatus === 'lapsed' && radiologist.licenceFit === 'expired';
+  const { note } = application;
   const appliedDays = formatAppliedDays(application, today);
   return (
     <Stack gap="md">
@@ -57,8 +69,7 @@ export function ApplicantSummary({
         </Text>
       )}
       <Row wraps>
-        <SubspecialtyBadges all={radiologist.subspecialties} matching={job.subspecialties} />
-        {!isExpiryShown && <LicenceBadge standing={radiologist} job={job} />}
+        <FitBadges application={application} />
       </Row>
       <Row wraps>
         {isNew && <Badge tone="warning" icon="bell" label="New" />}

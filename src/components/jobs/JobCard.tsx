@@ -39,6 +39,8 @@ interface Props {
   isUndated?: boolean;
   /** The days are the reader's own, so all of them count, open or not. */
   isOwn?: boolean;
+  /** For the facility itself, which knows its name. */
+  omitsFacility?: boolean;
 }
 
 export function JobCard({
@@ -50,6 +52,7 @@ export function JobCard({
   corner,
   isUndated,
   isOwn,
+  omitsFacility,
 }: Props): ReactNode {
   const open = isOwn ? slotsOf(job) : openSlotsOf(job, today);
   const work = workOn(job, open);
@@ -87,7 +90,7 @@ export function JobCard({
         <FactLine
           icon="map-pin"
           text={joinFacts(
-            job.facilityName,
+            !omitsFacility && job.facilityName,
             job.siteName,
             formatPlace(job),
             workModeLabels[job.workMode],

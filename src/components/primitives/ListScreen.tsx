@@ -14,6 +14,8 @@ import { ScreenFrame, usePageStyle, type HeaderProps } from './ScreenFrame';
 import { usePull } from './ScrollArea';
 import { Row, Stack } from './Stack';
 import { Pending } from './States';
+import type { TableSpec } from './table/columns';
+import { usePagedTable } from './table/usePagedTable';
 import { VirtualList } from './VirtualList';
 
 interface Props<Item> extends HeaderProps {
@@ -29,6 +31,8 @@ interface Props<Item> extends HeaderProps {
   news?: { label: string | false; show(): void };
   /** Sets the items two abreast on a desk. */
   hasColumns?: boolean;
+  /** Sets the items as a table on a desk that has room for it. */
+  table?: TableSpec<Item>;
 }
 
 // The list's own columns would span the window, where these rows keep to the page's width.
@@ -51,12 +55,15 @@ export function ListScreen<Item extends { id: string }>({
   lead,
   hasColumns,
   news,
+  table: spec,
   ...frame
 }: Props<Item>): ReactNode {
   const isGrid = useIsWide() && hasColumns === true;
-  const width = isGrid ? 'double' : 'single';
+  const table = usePagedTable(frame.title, list, spec);
+  const cards = table ? undefined : list.data;
+  const width = table ? 'full' : isGrid ? 'double' : 'single';
   const page = usePageStyle(width);
-  const rows = useMemo(() => inRowsOf(isGrid ? 2 : 1, list.data ?? []), [isGrid, list.data]);
+  const rows = useMemo(() => inRowsOf(isGrid ? 2 : 1, cards ?? []), [isGrid, cards]);
   const renderRow = useCallback(
     ({ item: [first, second] }: { item: [Item, ...Item[]] }) => (
       <Row gap="md" align="stretch" style={[page, styles.item]}>
@@ -105,7 +112,7 @@ export function ListScreen<Item extends { id: string }>({
             data={rows}
             keyExtractor={keyOfRow}
             renderItem={renderRow}
-            onEndReached={list.loadMore}
+            onEndReached={table?.showMore ?? list.loadMore}
             onEndReachedThreshold={2}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
@@ -119,14 +126,19 @@ export function ListScreen<Item extends { id: string }>({
                   />
                 </Notice>
                 {lead}
+                {table?.view}
               </Stack>
             }
             ListEmptyComponent={
-              <PlainView style={page}>{list.data ? empty : <Pending remote={list} />}</PlainView>
+              <PlainView style={page}>
+                {list.data ? !table?.view && empty : <Pending remote={list} />}
+              </PlainView>
             }
             ListFooterComponent={
               <PlainView style={[styles.end, !frame.footer && { marginBottom: inset }]}>
-                {list.hasMore && !list.failure && <ActivityIndicator aria-label="Loading more" />}
+                {!table && list.hasMore && !list.failure && (
+                  <ActivityIndicator aria-label="Loading more" />
+                )}
               </PlainView>
             }
           />

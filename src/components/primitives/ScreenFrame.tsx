@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { styleFor } from '../theme/styleFor';
 import { Pinned } from '../theme/textSize';
-import { minTarget, space } from '../theme/tokens';
+import { minTarget, sidebarWidth, space } from '../theme/tokens';
 import { makeStyles, useIsWide } from '../theme/useTheme';
 import { useBottomInset } from './bottomInset';
 import { IconButton } from './Button';
@@ -17,7 +17,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-const maxWidths = { narrow: 480, single: 800, double: 1120 };
+const maxWidths = { narrow: 480, single: 800, double: 1120, full: 1600 };
 export type PageWidth = keyof typeof maxWidths;
 
 const pagesWithMargin = (margin: number): ((width: PageWidth) => ViewStyle) =>
@@ -33,6 +33,13 @@ const phonePageOf = pagesWithMargin(space.lg);
 /** Centres a page's content and gives it its side margins. */
 export function usePageStyle(width: PageWidth): ViewStyle {
   return useIsWide() ? deskPageOf(width) : phonePageOf(width);
+}
+
+/** How wide a `full` page's content is, in points of text at its usual size. Zero on a phone. */
+export function useDeskRoom(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const page = Math.min(width - sidebarWidth, maxWidths.full);
+  return useIsWide() ? (page - 2 * space.xxl) / fontScale : 0;
 }
 
 interface Props extends HeaderProps {

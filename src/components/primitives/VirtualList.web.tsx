@@ -172,6 +172,8 @@ const styles = {
     overflow: 'hidden auto',
     // The list makes up for rows that change height above the view, so the browser must not as well.
     overflowAnchor: 'none',
+    // Keeps what Tab reaches clear of a table's pinned headings and totals.
+    scrollPaddingBlock: 80,
     contain: 'strict',
     willChange: 'scroll-position',
   },

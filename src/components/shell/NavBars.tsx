@@ -5,7 +5,7 @@ import { PlainView } from '../primitives/Plain';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { minTarget, radius, space } from '../theme/tokens';
+import { minTarget, radius, sidebarWidth, space } from '../theme/tokens';
 import { makeStyles, useIsTight } from '../theme/useTheme';
 
 export interface NavItem {
@@ -131,7 +131,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   sidebar: {
-    width: 232,
+    width: sidebarWidth,
     padding: space.md,
     borderRightWidth: 1,
     borderRightColor: colors.line,

@@ -70,5 +70,6 @@ export const minTarget = 44;
 export const controlHeight = 48;
 /** From this width on there is a sidebar, and screens have two columns. */
 export const wideFrom = 900;
+export const sidebarWidth = 232;
 /** Under this width, the smallest phones', rows of four or five set their labels closer. */
 export const tightUnder = 360;

@@ -47,7 +47,7 @@ export function defineList<C extends RouteContract>(
       failure: error as Failure | undefined,
       fetchedAt: fulfilledTimeStamp,
       refresh: refetch,
-      hasMore: hasNextPage,
+      hasMore: currentData ? hasNextPage : !!last?.nextCursor,
       loadMore() {
         if (hasNextPage && !isFetching) void fetchNextPage();
       },

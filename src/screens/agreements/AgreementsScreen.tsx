@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
+import { useIsWide } from '@/components/theme/useTheme';
 import { useAgreements } from '@/hooks/agreements';
 import { useGo } from '@/hooks/navigation';
 import { AgreementCard } from './AgreementCard';
+import { useAgreementTable } from './useAgreementTable';
 
 export default function AgreementsScreen(): ReactNode {
   const go = useGo();
   return (
     <ListScreen
       title="Agreements"
-      onBack={go.back}
+      onBack={useIsWide() ? undefined : go.back}
       list={useAgreements({ query: {} })}
+      table={useAgreementTable()}
       renderItem={(agreement) => <AgreementCard agreement={agreement} />}
       empty={
         <EmptyState

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { ApplicantSummary } from '@/components/hiring/Applicant';
 import { DayFilter } from '@/components/hiring/DayFilter';
 import { NothingWaits, TurnFilter, type Turn } from '@/components/hiring/TurnFilter';
-import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Row, Stack } from '@/components/primitives/Stack';
@@ -12,7 +11,6 @@ import { Touchable } from '@/components/primitives/Touchable';
 import { space } from '@/components/theme/tokens';
 import { dayAt } from '@/helpers/calendar/days';
 import { formatDaysAgo } from '@/helpers/format/dates';
-import { can, whyNoOffer } from '@/helpers/rules/applications';
 import { useFacility, useToday } from '@/hooks/account';
 import { useApplicants } from '@/hooks/hiring';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
@@ -20,7 +18,8 @@ import { useNewApplicants, usePosting } from '@/hooks/postings';
 import type { Application } from '@/types/applications';
 import { day as anyDay } from '@/types/fields';
 import { PostingHeader } from '../postings/PostingHeader';
-import { linksOf } from './applicationLinks';
+import { ApplicantActions } from './ApplicantActions';
+import { useApplicantTable } from './useApplicantTable';
 
 function ApplicantRow({
   application,
@@ -46,25 +45,7 @@ function ApplicantRow({
       </Touchable>
       <Stack gap="xs" style={styles.foot}>
         <Divider />
-        <Row wraps gap="lg" role="group" aria-label={application.radiologist.fullName}>
-          {linksOf(application, 'facility').map(({ icon, shortLabel, to }) => (
-            <Button
-              key={shortLabel}
-              kind="link"
-              icon={icon}
-              label={shortLabel}
-              onPress={() => go.to(...to)}
-            />
-          ))}
-          {can('offer', application) && whyNoOffer(application) === null && (
-            <Button
-              kind="link"
-              icon="send"
-              label={application.status === 'accepted' ? 'Offer more days' : 'Make offer'}
-              onPress={() => go.to('SendOffer', { id: application.id })}
-            />
-          )}
-        </Row>
+        <ApplicantActions application={application} hasIcons />
       </Stack>
     </Card>
   );
@@ -87,13 +68,16 @@ export default function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): 
       lead={
         <>
           <PostingHeader postingId={id} />
-          {job && (day || (list.data?.length ?? 0) > 1) && (
-            <DayFilter job={job} day={day} onChange={setDay} today={today} />
-          )}
-          {isWorthFiltering && <TurnFilter turn={turn} onChange={setTurn} />}
+          <Row wraps gap="md" align="flex-end">
+            {job && (day || (list.data?.length ?? 0) > 1) && (
+              <DayFilter job={job} day={day} onChange={setDay} today={today} />
+            )}
+            {isWorthFiltering && <TurnFilter turn={turn} onChange={setTurn} />}
+          </Row>
         </>
       }
       list={list}
+      table={useApplicantTable(newIds)}
       empty={
         turn ? (
           <NothingWaits />

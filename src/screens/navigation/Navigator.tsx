@@ -18,14 +18,14 @@ import { takeFirstDestination } from '@/hooks/firstDestination';
 import { actionFor, tabsRouteName } from '@/hooks/navigation';
 import { usePushRegistration } from '@/hooks/notifications';
 import { useTabCounts } from '@/hooks/tabCounts';
-import { tabAddresses } from '@/types/addresses';
+import { tabAddresses, type Destination, type ScreenName } from '@/types/addresses';
 import type { Role } from '@/types/vocabulary';
 import { caseKinds } from '../cases/caseKinds';
 import { screensFor } from './allScreens';
 import { pagesRouter, tabsBackBehavior } from './browserHistory';
 import { linkingFor } from './linking';
 import { Pages, Tabs } from './navigators';
-import { tabAbove, tabsFor } from './tabs';
+import { sidebarFor, tabAbove, tabsFor } from './tabs';
 import { UploadGuard } from './UploadGuard';
 
 const preloadAfterMilliseconds = 1500;
@@ -50,9 +50,10 @@ export function Navigator({ role }: { role: Role }): ReactNode {
   const isDark = useScheme() === 'dark';
   const navigation = useNavigationContainerRef<ParamListBase>();
   const counts = useTabCounts();
-  const { tabs, pages, linking } = useMemo(
+  const { tabs, sidebar, pages, linking } = useMemo(
     () => ({
       tabs: tabsFor(role),
+      sidebar: sidebarFor(role),
       pages: screensFor(role).filter(({ name }) => !(name in tabAddresses)),
       linking: linkingFor(role),
     }),
@@ -86,21 +87,25 @@ export function Navigator({ role }: { role: Role }): ReactNode {
   const tabsOfPages = useRef(new Map<string, string>());
   function noteTab(): void {
     const { key, name } = navigation.getCurrentRoute() ?? { key: '', name: '' };
-    const tab =
-      name in tabAddresses
-        ? name
-        : (tabsOfPages.current.get(key) ?? currentTab ?? tabAbove(name, tabs) ?? '');
+    const tab = sidebar.some((entry) => entry.name === name)
+      ? name
+      : (tabsOfPages.current.get(key) ?? currentTab ?? tabAbove(name, sidebar) ?? '');
     tabsOfPages.current.set(key, tab);
     setCurrentTab(tab);
   }
 
-  const caseCount = caseKinds.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0);
-  const items = tabs.map(({ name, label, icon }): NavItem => ({
+  const shownCounts: Partial<Record<ScreenName, number>> = {
+    ...counts,
+    Cases: caseKinds.reduce((sum, { name }) => sum + (counts[name] ?? 0), 0),
+    // This tab counts the agreements to sign, except where they have an entry of their own.
+    Timesheets: (counts.Timesheets ?? 0) - (isWide ? (counts.Agreements ?? 0) : 0),
+  };
+  const items = (isWide ? sidebar : tabs).map(({ name, label, icon }): NavItem => ({
     label,
     icon,
-    count: name === 'Cases' ? caseCount : (counts[name] ?? 0),
+    count: shownCounts[name] ?? 0,
     isCurrent: name === currentTab,
-    onPress: () => navigation.dispatch(actionFor(name)),
+    onPress: () => navigation.dispatch(actionFor(...([name] as Destination))),
   }));
 
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CoverCard } from '@/components/jobs/CoverCard';
 import { JobCard } from '@/components/jobs/JobCard';
 import { ActionTiles, type Action } from '@/components/primitives/ActionTiles';
@@ -8,6 +9,7 @@ import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { Section } from '@/components/primitives/Section';
 import { Stack } from '@/components/primitives/Stack';
+import { useIsWide } from '@/components/theme/useTheme';
 import { isEditable } from '@/helpers/rules/postingStates';
 import { useFacility, useToday } from '@/hooks/account';
 import { useCover } from '@/hooks/cover';
@@ -90,6 +92,7 @@ function Actions({ posting }: { posting: PostingDetail }): ReactNode {
 export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   const go = useGo();
   const today = useToday();
+  const isWide = useIsWide();
   const unsaved = useStoredEdit(postingId);
   const facility = useFacility();
   const posting = usePosting({ params: { id: postingId } }).data;
@@ -97,10 +100,11 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
   if (posting?.facilityId !== facility.id) return null;
 
   const { status, isPublic, takenDownReason } = posting;
-  return (
-    <Stack gap="sm">
+  const job = (
+    <Stack gap="sm" grows={isWide}>
       <JobCard
         job={posting}
+        omitsFacility
         today={today}
         badges={
           <>
@@ -115,6 +119,10 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
         label="Read the whole posting"
         onPress={() => go.to('Posting', { id: postingId })}
       />
+    </Stack>
+  );
+  const management = (
+    <Stack gap="sm" grows={isWide}>
       <Notice
         icon="edit-3"
         message={unsaved && 'This device has changes to it that are not saved.'}
@@ -140,4 +148,12 @@ export function PostingHeader({ postingId }: { postingId: string }): ReactNode {
       )}
     </Stack>
   );
+  return (
+    <Stack gap={isWide ? 'xl' : 'sm'} style={isWide && styles.abreast}>
+      {job}
+      {management}
+    </Stack>
+  );
 }
+
+const styles = StyleSheet.create({ abreast: { flexDirection: 'row' } });

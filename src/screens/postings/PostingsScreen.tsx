@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Badge } from '@/components/primitives/Badge';
 import { Button, IconButton } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
 import { RadioChips } from '@/components/primitives/Choices';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
@@ -15,9 +16,11 @@ import { useGo } from '@/hooks/navigation';
 import { useDrafts, useFacilityFacts } from '@/hooks/postingDrafts';
 import { useOwnPostings } from '@/hooks/postings';
 import type { OwnPosting, PostingStatus } from '@/types/postings';
+import { AgreementsRow } from '../agreements/AgreementsRow';
 import { DraftList } from './DraftList';
 import { ScheduleLinks } from './ScheduleLinks';
 import { StatusBadge } from './StatusBadge';
+import { usePostingTable } from './usePostingTable';
 
 type Filter = PostingStatus | 'all';
 const filters: Record<Filter, string> = {
@@ -37,6 +40,7 @@ function PostingCard({ posting }: { posting: OwnPosting }): ReactNode {
   return (
     <JobCard
       job={posting}
+      omitsFacility
       today={useToday()}
       onPress={() => go.to('Applicants', { id })}
       badges={
@@ -75,6 +79,7 @@ export default function PostingsScreen(): ReactNode {
     ? allDrafts.filter(({ form }) => matchesSearch(form, search))
     : [];
   const shownDrafts = filter === 'all' ? drafts.slice(0, draftsShownAtFirst) : drafts;
+  const linksAgreements = !isWide && filter === 'all' && typed === null && !!postings.data?.length;
   const postButton = <Button icon="plus" label="Post a job" onPress={() => go.to('PostJob')} />;
 
   function showAll(): void {
@@ -121,6 +126,11 @@ export default function PostingsScreen(): ReactNode {
         (drafts.length > 0 || !isWide) && (
           <>
             {!isWide && <ScheduleLinks />}
+            {linksAgreements && (
+              <Card>
+                <AgreementsRow />
+              </Card>
+            )}
             {drafts.length > 0 && <DraftList drafts={shownDrafts} onDelete={remove} />}
             {shownDrafts.length < drafts.length && (
               <Button
@@ -133,6 +143,7 @@ export default function PostingsScreen(): ReactNode {
         )
       }
       list={postings}
+      table={usePostingTable()}
       empty={
         drafts.length === 0 &&
         (filter === 'all' && search === '' ? (
