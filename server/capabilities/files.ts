@@ -5,9 +5,9 @@ import { fileKinds, fileRoutes } from '@/types/files';
 import { accountDeleted } from '../accounts/events';
 import { freeBytesAt } from '../files/diskStorage';
 import { deleteBytes, eraseUnusedUploads, eraseUploadsOf } from '../files/eraseFiles';
+import { auditDownload } from '../files/files';
 import { multipartLimits, receiveUpload } from '../files/receiveUpload';
 import { removeAbandonedUploads } from '../files/spoolFolders';
-import { audit } from '../platform/audit';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { readableFile, type FileAccess } from '../views/readableFile';
@@ -28,11 +28,7 @@ export function files(capabilities: Capability[]): Capability {
       ),
       handle(fileRoutes.download, async (ctx, { actor, params, reply }) => {
         const file = await readableFile(ctx, actor, params.fileRef, access);
-        await audit(ctx, {
-          actorId: actor.userId,
-          action: 'file downloaded',
-          subjectId: file.fileRef,
-        });
+        await auditDownload(ctx, actor, file.fileRef);
         const content = await ctx.storage.get(file.fileRef);
         reply.headers({
           'content-type': fileKinds[file.kind].mimeType,

@@ -1,3 +1,4 @@
+import contentDisposition from 'content-disposition';
 import { packetRoutes, queueRoutes } from '@/types/verification';
 import { accountDeleted } from '../accounts/events';
 import { handle, type Capability } from '../platform/capability';
@@ -22,6 +23,7 @@ import {
   mayReadApprovedDocument,
   readApplicantPacket,
 } from '../views/packetAccess';
+import { packetZipLimit, zipApplicantPacket } from '../views/packetZip';
 import * as shown from '../views/shownRecords';
 
 export const verification: Capability = {
@@ -56,6 +58,15 @@ export const verification: Capability = {
     }),
     handle(packetRoutes.readApplicant, (ctx, { actor, params }) =>
       readApplicantPacket(ctx, actor, params.id),
+    ),
+    handle(
+      packetRoutes.downloadApplicant,
+      async (ctx, { actor, params, reply }) => {
+        const { name, content } = await zipApplicantPacket(ctx, actor, params.id);
+        reply.type('application/zip').header('content-disposition', contentDisposition(name));
+        return content;
+      },
+      { limit: packetZipLimit },
     ),
     handle(queueRoutes.readExclusionList, readListState),
     handle(queueRoutes.list, (ctx, { query }) => listQueue(ctx, query)),

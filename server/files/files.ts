@@ -5,6 +5,7 @@ import { and, eq, inArray, not, notExists, sql, type SQL, type SQLWrapper } from
 import { formatWrongKind } from '@/helpers/format/files';
 import type { FileInfo, FileKind } from '@/types/files';
 import type { Actor } from '../platform/actor';
+import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { invalid } from '../platform/problems';
 import { files, fileUses } from './tables';
@@ -36,6 +37,14 @@ export function fileInfoOf(fileRef: SQLWrapper | string): SQL<FileInfo | null> {
 
 export async function readFileBytes(ctx: Context, fileRef: string): Promise<Buffer> {
   return buffer(await ctx.storage.get(fileRef));
+}
+
+export function auditDownload(
+  ctx: Context,
+  { userId }: Pick<Actor, 'userId'>,
+  fileRef: string,
+): Promise<void> {
+  return audit(ctx, { actorId: userId, action: 'file downloaded', subjectId: fileRef });
 }
 
 async function recordUse(ctx: Context, fileRef: string, holder: Holder): Promise<void> {

@@ -1,3 +1,6 @@
+import { saveExport } from '@/helpers/client/transferFiles';
+import { packetZipName } from '@/helpers/wording/packets';
+import type { Outcome } from '@/types/remote';
 import { reopeningRoutes } from '@/types/reopening';
 import { packetRoutes, queueRoutes } from '@/types/verification';
 import { defineList } from './store/defineList';
@@ -24,3 +27,11 @@ export const useApprove = defineWrite(queueRoutes.approve, ['queue']);
 export const useReject = defineWrite(queueRoutes.reject, ['queue']);
 export const useDecidedItems = defineList(reopeningRoutes.listDecided, ['queue']);
 export const useReopen = defineWrite(reopeningRoutes.reopen, ['queue']);
+
+export function savePacket(applicationId: string, fullName: string): Promise<Outcome<unknown>> {
+  const { path, givesFile } = packetRoutes.downloadApplicant;
+  return saveExport(
+    { path: path.replace(':id', applicationId), givesFile },
+    packetZipName(fullName),
+  );
+}

@@ -143,6 +143,15 @@ export const packetRoutes = {
     params: byId,
     response: applicantPacket,
   }),
+  downloadApplicant: route({
+    method: 'GET',
+    path: '/applications/:id/packet/zip',
+    summary: "An applicant's documents as one ZIP, with a cover sheet of statuses and dates",
+    access: ['facility'],
+    params: byId,
+    response: z.unknown(),
+    givesFile: ['application/zip'],
+  }),
 };
 
 /** An older list has missed an edition, and clears nobody. */

@@ -2,11 +2,21 @@ import { isAxiosError } from 'axios';
 import { problem } from '@/types/contract';
 import type { Failure, Outcome } from '@/types/remote';
 
+/** A call for a file gets its refusal as bytes too. */
+function asJson(body: unknown): unknown {
+  if (!(body instanceof ArrayBuffer)) return body;
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return undefined;
+  }
+}
+
 export function toFailure(error: unknown): Failure {
   if (!isAxiosError(error)) throw error;
   const { response, code } = error;
   if (response) {
-    const { detail, errors = [] } = problem.safeParse(response.data).data ?? {};
+    const { detail, errors = [] } = problem.safeParse(asJson(response.data)).data ?? {};
     const message =
       errors[0]?.message ?? detail ?? 'The service is briefly unavailable. Try again.';
     return { status: response.status, message, errors };

@@ -72,10 +72,26 @@ export function formatItemReason(item: OwnItem): string | null {
   return `${isApproved(item) ? 'The new file was rejected' : 'Reopened'}: ${item.reason}`;
 }
 
+export function formatWithheld(item: PacketItem): string | null {
+  const isWithheld = identityKinds.includes(item.kind) && isApproved(item) && !item.file;
+  return isWithheld ? 'Photo kept private' : null;
+}
+
 /** The line under an item in the facility's view. */
 export function formatPacketItemDetail(item: PacketItem): string {
-  const isWithheld = identityKinds.includes(item.kind) && isApproved(item) && !item.file;
-  return [...formatApproval(item), ...(isWithheld ? ['Photo kept private'] : [])].join(' · ');
+  return [...formatApproval(item), formatWithheld(item)].filter(Boolean).join(' · ');
+}
+
+export const notCredentialing =
+  'Verification is a screen, not credentialing. Your facility still runs its own credentialing from this packet.';
+
+/** Only the name's words, cut to what any file system takes. */
+export function packetZipName(fullName: string): string {
+  const words = fullName.match(/[\p{L}\p{M}\p{N}-]+/gu) ?? [];
+  return `${Array.from(['Packet', ...words].join(' '))
+    .slice(0, 60)
+    .join('')
+    .trim()}.zip`;
 }
 
 export function formatSendAction(item: OwnItem): string {

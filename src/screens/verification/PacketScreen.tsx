@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { PacketBadge } from '@/components/hiring/PacketBadge';
+import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { useFeedback } from '@/components/primitives/Feedback';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Row, Stack } from '@/components/primitives/Stack';
@@ -8,13 +10,15 @@ import { EmptyState } from '@/components/primitives/States';
 import { Text } from '@/components/primitives/Text';
 import { ChecklistCards } from '@/components/verification/ChecklistCards';
 import { ItemLine } from '@/components/verification/ItemLine';
-import { formatPacketItemDetail } from '@/helpers/wording/packets';
+import { saveLabel } from '@/helpers/device/localFiles';
+import { formatPacketItemDetail, notCredentialing } from '@/helpers/wording/packets';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import { useApplicantPacket } from '@/hooks/verification';
+import { savePacket, useApplicantPacket } from '@/hooks/verification';
 import { FileRow } from '../files/FileRow';
 
 export default function PacketScreen({ route }: ScreenProps<'Packet'>): ReactNode {
   const go = useGo();
+  const { report } = useFeedback();
   const remote = useApplicantPacket({ params: { id: route.params.id } });
   const header = { title: 'Packet', onBack: go.back };
   if (remote.failure?.status === 403) {
@@ -28,7 +32,20 @@ export default function PacketScreen({ route }: ScreenProps<'Packet'>): ReactNod
     return <PendingScreen {...header} remote={remote} />;
   const { fullName, npi, status, items } = remote.data;
   return (
-    <Screen {...header} onRefresh={remote.refresh}>
+    <Screen
+      {...header}
+      onRefresh={remote.refresh}
+      footer={
+        <Button
+          icon="download"
+          label={`${saveLabel} all as a ZIP`}
+          needsConnection
+          onPress={async () =>
+            report(await savePacket(route.params.id, fullName), 'Packet downloaded')
+          }
+        />
+      }
+    >
       <Card testID="packet summary">
         <Stack gap="none">
           <Row spreads align="flex-start">
@@ -39,7 +56,7 @@ export default function PacketScreen({ route }: ScreenProps<'Packet'>): ReactNod
             NPI {npi}
           </Text>
         </Stack>
-        <Notice message="Verification is a screen, not credentialing. Your facility still runs its own credentialing from this packet." />
+        <Notice message={notCredentialing} />
       </Card>
       <ChecklistCards
         items={items}
