@@ -11,9 +11,10 @@ import { voidBankFile } from '../../server/billing/bank/bankFiles';
 import { makeBankFile } from '../../server/billing/bank/makeBankFile';
 import { closeMonths } from '../../server/billing/closeMonths';
 import { eraseSettledPayees } from '../../server/billing/payees';
-import { recordPayment, takeBackPayment } from '../../server/billing/payments';
+import { recordPayment } from '../../server/billing/payments';
 import { deposits, payouts } from '../../server/billing/payoutTables';
 import { billedEntries, invoiceLines, invoices } from '../../server/billing/tables';
+import { takeBackPayment } from '../../server/billing/takeBack';
 import { createContext } from '../../server/platform/context';
 import { Problem } from '../../server/platform/problems';
 import { addEntry, correctEntry, deleteEntry } from '../../server/timesheets/logWork';
@@ -178,7 +179,7 @@ test('200 random histories bill each confirmed entry once, and pay out what was 
   async function expectIssuedUnchanged() {
     const lines = await ctx.db.select().from(invoiceLines).orderBy(invoiceLines.position);
     const all = await ctx.db.select().from(invoices);
-    for (const { status, paidOn, paymentReference, pdfRef, mailedAt, ...invoice } of all) {
+    for (const { status, paidOn, pdfRef, mailedAt, ...invoice } of all) {
       const text = JSON.stringify([invoice, lines.filter((line) => line.invoiceId === invoice.id)]);
       expect(text).toBe(asIssued.get(invoice.id) ?? text);
       asIssued.set(invoice.id, text);

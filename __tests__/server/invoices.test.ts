@@ -151,6 +151,8 @@ test("an invoice's PDF is made once, mailed once, and open to its facility alone
     billingEmail: `billing.${facility.user.email}`,
     mailing: 'sent',
     canTakeBackPayment: false,
+    reversiblePaymentIds: [],
+    canTakeBackWriteOff: false,
     cancellation: null,
   });
   const pdf = await facility.get(`/files/${invoice.pdfRef}`);
@@ -186,9 +188,10 @@ test('a placement is credited once: nothing is due if unpaid, and a refund if pa
   expect(await credit(paid)).toEqual({ refundCents: 7_500_000 });
   await expect(credit(paid)).rejects.toThrow('has been credited');
   await expect(pay(server.operator, unpaid.invoice)).rejects.toThrow('409');
-  await expect(server.operator.delete(`/invoices/${paid.invoice.id}/payment`)).rejects.toThrow(
-    '409',
-  );
+  expect(await server.operator.delete(`/invoices/${paid.invoice.id}/payment`)).toMatchObject({
+    status: 'credited',
+    refunds: [],
+  });
 });
 
 test.each([

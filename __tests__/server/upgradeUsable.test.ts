@@ -115,6 +115,16 @@ describe.each(storedReleases)('work begun under $version', (release) => {
     await operator.post(`${item}/approve`, { revision: (await operator.get(item)).revision });
     expect((await operator.get(item)).status).toBe('verified');
 
+    const [refund] = await operator.all('/refunds');
+    expect(refund).toMatchObject({ cause: 'credited', mayHaveBeenSent: true, sentOn: null });
+    const credited = await operator.get(`/invoices/${refund.invoiceId}`);
+    expect(credited.payments).toMatchObject([
+      { amountCents: refund.amountCents, receivedOn: credited.paidOn },
+    ]);
+    await expect(operator.delete(`/invoices/${credited.id}/payment`)).rejects.toThrow(
+      'may have been',
+    );
+
     await operator.post(`/guarantee-claims/${ids.openClaim}/settle`, { status: 'refunded' });
     const claim = (await operator.all('/guarantee-claims')).find(({ id }) => id === ids.openClaim);
     expect(claim.status).toBe('refunded');

@@ -12,6 +12,8 @@ import { useUpgradedServer } from '../upgrade/upgradedServer';
  * data now is. The replies below still have to show that data.
  */
 const reshaped: Record<string, string> = {
+  'invoices.payment_reference': "It is the reference of the invoice's row in `payments`.",
+  'invoices.refund_cents': "It is the amount of the invoice's row in `refunds`.",
   'postings.last_day': 'It only repeated end_on, for the feed.',
   'offers.leftover_posting_id': "The days that were posted again are their posting's `unneeded`.",
 };

@@ -40,6 +40,16 @@ export function pay(operator: Client, invoice) {
   });
 }
 
+/** Records a sum whether or not it is the balance. */
+export function receive(operator: Client, invoice, amountCents: number, more = {}) {
+  return operator.post(`/invoices/${invoice.id}/payment`, {
+    amountCents,
+    reference: `WIRE ${amountCents}`,
+    confirmDifferentAmount: true,
+    ...more,
+  });
+}
+
 /** The entry records of a bank file, by the positions in the NACHA rules. */
 export function entriesIn(content: string) {
   return content

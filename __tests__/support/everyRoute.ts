@@ -4,7 +4,7 @@ import { capabilities } from '../../server/capabilities';
 import { DeliveryError, recordFault } from '../../server/platform/deliveryFaults';
 import { addColleague, someBankDetails } from './accounts';
 import { Authenticator } from './authenticator';
-import { confirmedWork, pay, returnFile, skipMonths } from './billing';
+import { confirmedWork, receive, returnFile, skipMonths } from './billing';
 import { applyTo, dayFromNow, hire, jobBody, jobsByType, offerTo, postJob } from './hiring';
 import { itemOf } from './packets';
 import { upload } from './sampleFiles';
@@ -33,7 +33,7 @@ export async function setScene(server: TestServer) {
   await skipMonths(operator);
   const today = await dayFromNow(facility, 0);
   const [invoice] = await facility.all('/invoices');
-  await pay(operator, invoice);
+  const { refunds } = await receive(operator, invoice, invoice.totalCents + 100);
   const bankFile = await operator.post('/bank/files');
   const entry = await logWork(radiologist, agreement, { workDate: today });
 
@@ -90,6 +90,7 @@ export async function setScene(server: TestServer) {
     agreements: agreement.id,
     'timesheet-entries': entry.id,
     invoices: invoice.id,
+    refunds: refunds[0]!.id,
     'cancelled-placements': placement.agreement.id,
     'guarantee-claims': claim.claim?.id ?? claim.id,
     'bank/files': bankFile.id,

@@ -1,7 +1,7 @@
 import { plusDays } from '@/helpers/calendar/days';
 import { recordRestore } from '../../server/billing/restores';
 import { addColleague, someBankDetails } from './accounts';
-import { confirmedWork, invoicesFor, pay, skipMonths } from './billing';
+import { confirmedWork, invoicesFor, pay, receive, skipMonths } from './billing';
 import type { Client } from './client';
 import { applyTo, hire, jobsByType, offerBody, offerTo, postJob } from './hiring';
 import { itemOf, reviewOf, send, sendAndApprove } from './packets';
@@ -153,6 +153,28 @@ const paymentReplaced: Scene = async (parties) => {
   };
 };
 
+const partArrived: Scene = async (parties) => {
+  const stale = await invoicePaid(parties);
+  return {
+    ...stale,
+    change: () => receive(parties.operator, stale, 2500),
+    says: /Received: now \$25.00, was \$0.00/,
+  };
+};
+
+const refundSent: Scene = async (parties) => {
+  const { operator } = parties;
+  const invoice = await invoicePaid(parties);
+  const { id } = (await receive(operator, invoice, 8_000_000)).refunds[0]!;
+  return {
+    caller: operator,
+    id,
+    read: async () => (await invoice.read()).refunds[0],
+    change: () => operator.post(`/refunds/${id}/sent`, { reference: 'ACH 4' }),
+    says: /Sent as: now “ACH 4”, was none/,
+  };
+};
+
 /** An unpaid invoice for $2,400 of work, whose payout is due once it is paid. */
 async function billedWork({ facility, radiologist, operator }: Parties) {
   await radiologist.put('/me/payout-details', someBankDetails);
@@ -249,6 +271,10 @@ export const staleWrites: Record<string, Scene> = {
   })),
   'POST /cancelled-placements/:id/decision': withBody(invoicePaid, () => ({ decision: 'keep' })),
   'DELETE /invoices/:id/payment': paymentReplaced,
+  'POST /invoices/:id/write-off': withBody(partArrived, reason),
+  'DELETE /invoices/:id/write-off': partArrived,
+  'POST /refunds/:id/sent': withBody(refundSent, () => ({ reference: 'ACH 5' })),
+  'DELETE /refunds/:id/sent': refundSent,
   async 'POST /bank/files'(parties) {
     const { operator } = parties;
     const invoice = await billedWork(parties);

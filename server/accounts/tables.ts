@@ -25,6 +25,8 @@ export const facilities = pgTable('facilities', {
   state: text().$type<State>().notNull(),
   timeZone: text().$type<TimeZone>().notNull(),
   billingEmail: text().notNull(),
+  billingAddress: text().notNull().default(''),
+  poNumber: text().notNull().default(''),
   suspendedAt: instant(),
   suspensionReason: text(),
   /** When its last member deleted their account. */

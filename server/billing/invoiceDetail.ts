@@ -1,12 +1,13 @@
 import { and, eq, gt, ne } from 'drizzle-orm';
+import { cannotGoBackBecause, withoutPayment, type Account } from '@/helpers/rules/ledger';
 import type { Invoice, InvoiceDetail } from '@/types/invoices';
 import { readFacility } from '../accounts/facilities';
 import { agreements } from '../agreements/tables';
 import type { FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
+import { hasEnteredBankFile } from './invoicePayouts';
 import { readMailing } from './mailInvoice';
-import { hasEnteredBankFile } from './payments';
 import { readInvoice } from './readInvoices';
 
 async function cancellationOf(
@@ -43,15 +44,18 @@ export async function readInvoiceDetail(
 ): Promise<InvoiceDetail> {
   const invoice = await readInvoice(ctx, id, actor);
   const { billingEmail } = await readFacility(ctx, invoice.facilityId);
+  const isOperator = actor.role === 'operator';
+  const hasFiledPayout = isOperator && (await hasEnteredBankFile(ctx, id));
+  const canGoBackTo = (rest: Account): boolean =>
+    isOperator && !cannotGoBackBecause(rest, hasFiledPayout);
+  const reversible = invoice.payments.filter((one) => canGoBackTo(withoutPayment(invoice, one.id)));
   return {
     ...invoice,
     billingEmail,
     mailing: await readMailing(ctx, id, billingEmail),
-    canTakeBackPayment:
-      actor.role === 'operator' &&
-      invoice.status === 'paid' &&
-      invoice.totalCents > 0 &&
-      !(await hasEnteredBankFile(ctx, id)),
+    canTakeBackPayment: reversible.some((one) => one === invoice.payments.at(-1)),
+    reversiblePaymentIds: reversible.map((one) => one.id),
+    canTakeBackWriteOff: invoice.writeOff !== null && canGoBackTo({ ...invoice, writeOff: null }),
     cancellation: await cancellationOf(ctx, invoice),
   };
 }

@@ -1,8 +1,8 @@
 import { and, eq, isNull, ne } from 'drizzle-orm';
-import { addressOf } from '@/helpers/format/address';
 import { formatDay } from '@/helpers/format/dates';
 import { formatHowToPay, formatInvoiceSubject } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
+import { isCancelled } from '@/helpers/rules/ledger';
 import type { Invoice, InvoiceMailing } from '@/types/invoices';
 import { readFacility } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';
@@ -13,6 +13,7 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { notify, refreshScreens } from '../platform/notify';
 import { hasBounced, readInvoice } from './readInvoices';
 import { invoices } from './tables';
+import { invoiceLink } from './tellFacility';
 
 export const invoiceMailJob: JobKind<{ id: string; pdfRef: string }> = {
   name: 'invoice mail',
@@ -50,7 +51,7 @@ async function recordBounce(ctx: Context, invoice: Invoice, refusedEmail: string
 export const mailInvoice = onJob(invoiceMailJob, async (ctx, { id, pdfRef }) => {
   const invoice = await readInvoice(ctx, id);
   const { billingEmail } = await readFacility(ctx, invoice.facilityId);
-  if ((await readMailing(ctx, id, billingEmail)) !== 'unsent') return;
+  if (isCancelled(invoice) || (await readMailing(ctx, id, billingEmail)) !== 'unsent') return;
   const total = formatMoney(invoice.totalCents);
   const outcome = await ctx.sendMail({
     to: billingEmail,
@@ -58,7 +59,7 @@ export const mailInvoice = onJob(invoiceMailJob, async (ctx, { id, pdfRef }) => 
     text: [
       `${invoice.facilityName}\n${formatInvoiceSubject(invoice)}: ${total}, due ${formatDay(invoice.dueOn)}`,
       formatHowToPay(invoice),
-      `The invoice is attached. Your team can also see it here:\n${ctx.settings.publicUrl}${addressOf('Invoice', { id })}`,
+      `The invoice is attached. Your team can also see it here:\n${invoiceLink(ctx, id)}`,
     ].join('\n\n'),
     attachments: [{ filename: `${invoice.number}.pdf`, content: await readFileBytes(ctx, pdfRef) }],
   });

@@ -1,135 +1,88 @@
-import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
-import { formatMonth } from '@/helpers/format/dates';
+import { eq } from 'drizzle-orm';
 import { formatMoney } from '@/helpers/format/money';
-import type { Payment } from '@/types/invoices';
-import type { Payout } from '@/types/payouts';
-import { readFacility } from '../accounts/facilities';
-import { payoutAccounts } from '../accounts/tables';
-import type { Operator } from '../platform/actor';
-import { audit } from '../platform/audit';
-import { todayIn } from '../platform/clock';
+import { canWriteOff } from '@/helpers/rules/ledger';
+import { describeDifference } from '@/helpers/wording/ledger';
+import type { Day } from '@/types/fields';
+import type { Payment } from '@/types/ledger';
 import type { Context } from '../platform/context';
-import { notify } from '../platform/notify';
-import { invalid, refused } from '../platform/problems';
-import { lockPayouts } from './bank/lockPayouts';
-import { lockInvoice, moveInvoice } from './moveInvoice';
-import { deposits, markedDeposits, payouts } from './payoutTables';
-import { numberOf, totalOf, type InvoiceRow } from './readInvoices';
-import { invoiceLines, invoices } from './tables';
-import { tellPayees } from './tellPayees';
+import { changedMeanwhile, invalid, refused } from '../platform/problems';
+import { bookingDay } from './bookingDay';
+import { schedulePayouts } from './invoicePayouts';
+import { payments, writeOffs } from './ledgerTables';
+import { lockInvoice, moveInvoice, standingOf } from './moveInvoice';
+import type { InvoiceAccount } from './readInvoices';
+import { alignRefunds } from './refunds';
+import { invoices } from './tables';
+import { tellTeam } from './tellFacility';
 
-/** A month at several rates is several payouts, of which its radiologist hears once. */
-function summed<Due extends Pick<Payout, 'agreementId' | 'periodMonth' | 'amountCents'>>(
-  all: Due[],
-): Due[] {
-  const sums = new Map<string, Due>();
-  for (const due of all) {
-    const key = due.agreementId + due.periodMonth;
-    sums.set(key, { ...due, amountCents: due.amountCents + (sums.get(key)?.amountCents ?? 0) });
-  }
-  return [...sums.values()];
-}
-
-async function schedulePayouts(ctx: Context, invoice: InvoiceRow): Promise<void> {
-  const rows = await ctx.db
-    .select({ line: invoiceLines, accountLast4: payoutAccounts.accountLast4 })
-    .from(invoiceLines)
-    .leftJoin(payoutAccounts, eq(payoutAccounts.userId, invoiceLines.radiologistId))
-    .where(and(eq(invoiceLines.invoiceId, invoice.id), gt(invoiceLines.lineTotalCents, 0)))
-    .orderBy(invoiceLines.position);
-  if (rows.length === 0) return;
-  const due = rows.map(({ line, accountLast4 }) => ({
-    hasAccount: accountLast4 !== null,
-    lineId: line.id,
-    invoiceId: invoice.id,
-    radiologistId: line.radiologistId,
-    agreementId: line.agreementId,
-    periodMonth: line.workMonth ?? '',
-    amountCents: line.lineTotalCents,
-    status: 'scheduled' as const,
-  }));
-  await ctx.db.insert(payouts).values(due);
-  await tellPayees(
-    ctx,
-    summed(due).map(({ radiologistId, amountCents, periodMonth, hasAccount }) => ({
-      userId: radiologistId,
-      title: hasAccount
-        ? `Payout of ${formatMoney(amountCents)} scheduled`
-        : `Your bank details are needed for ${formatMoney(amountCents)}`,
-      body: `${invoice.facilityName} has paid for your work in ${formatMonth(periodMonth)}.`,
-      opens: hasAccount ? ['Payouts'] : ['PayoutDetails'],
-    })),
+async function settle(ctx: Context, invoice: InvoiceAccount, day: Day): Promise<void> {
+  // Parts can be recorded in any order, and the invoice was not paid before the last arrived.
+  const paidOn = invoice.payments.reduce(
+    (last, { receivedOn }) => (receivedOn > last ? receivedOn : last),
+    day,
   );
-}
-
-export async function recordPayment(ctx: Context, id: string, payment: Payment): Promise<void> {
-  const invoice = await lockInvoice(ctx, eq(invoices.id, id));
-  const total = formatMoney(totalOf(invoice));
-  if (payment.amountCents !== totalOf(invoice)) {
-    const message = `The invoice's total is ${total}. Only a payment in full can be recorded.`;
-    throw invalid([{ field: 'amountCents', message }]);
-  }
-  const { timeZone } = await readFacility(ctx, invoice.facilityId);
-  await moveInvoice(ctx, invoice, 'pay', {
-    paidOn: todayIn(ctx.clock, timeZone),
-    paymentReference: payment.reference,
-  });
+  await moveInvoice(ctx, invoice, 'pay', { paidOn });
   await schedulePayouts(ctx, invoice);
-  await notify(ctx, {
-    to: { facilityId: invoice.facilityId },
-    topic: 'account',
-    title: `Invoice ${numberOf(invoice)} is paid`,
-    body: `We received your payment of ${total}. Thank you.`,
-    opens: ['Invoice', { id }],
-  });
 }
 
-/** A void file counts too: nothing here can prove that the bank never took it. */
-export async function hasEnteredBankFile(ctx: Context, invoiceId: string): Promise<boolean> {
-  const filed = await ctx.db
-    .select({ id: payouts.id })
-    .from(payouts)
-    .leftJoin(deposits, eq(deposits.payoutId, payouts.id))
-    .leftJoin(markedDeposits, eq(markedDeposits.payoutId, payouts.id))
-    .where(
-      and(
-        eq(payouts.invoiceId, invoiceId),
-        or(isNotNull(deposits.serial), isNotNull(markedDeposits.id)),
-      ),
-    )
-    .limit(1);
-  return filed.length > 0;
-}
-
-export async function takeBackPayment(ctx: Context, operator: Operator, id: string): Promise<void> {
-  await lockPayouts(ctx);
+/** Money for a void invoice belongs on its reissue, if it has one. */
+async function lockLatestIssue(ctx: Context, id: string): Promise<InvoiceAccount> {
   const invoice = await lockInvoice(ctx, eq(invoices.id, id));
-  if (totalOf(invoice) === 0) throw refused('There was nothing to pay on this invoice.');
-  await moveInvoice(ctx, invoice, 'takeBack', { paidOn: null, paymentReference: null });
-  if (await hasEnteredBankFile(ctx, id)) {
-    throw refused('A payout from this invoice has entered a bank file, so its payment must stand.');
+  if (invoice.status !== 'void') return invoice;
+  const [reissue] = await ctx.db.select().from(invoices).where(eq(invoices.replacesId, id));
+  return reissue ? lockLatestIssue(ctx, reissue.id) : invoice;
+}
+
+/** Gives the id of the invoice on which the sum was recorded. */
+export async function recordPayment(ctx: Context, id: string, payment: Payment): Promise<string> {
+  const { amountCents, reference } = payment;
+  const invoice = await lockLatestIssue(ctx, id);
+  const { number, balanceCents } = invoice;
+  if (amountCents !== balanceCents && !payment.confirmDifferentAmount) {
+    const message = `${describeDifference(balanceCents, amountCents)} Confirm the amount to record it.`;
+    throw invoice.status === 'open'
+      ? invalid([{ field: 'amountCents', message }])
+      : changedMeanwhile(`${standingOf(invoice)} ${message}`);
   }
-  const dropped = await ctx.db.delete(payouts).where(eq(payouts.invoiceId, id)).returning();
-  await audit(ctx, {
-    actorId: operator.userId,
-    action: 'payment taken back',
-    subjectId: id,
-    details: { amountCents: totalOf(invoice), reference: invoice.paymentReference },
+  const receivedOn = await bookingDay(ctx, invoice.facilityId, {
+    field: 'receivedOn',
+    day: payment.receivedOn,
   });
-  await notify(ctx, {
-    to: { facilityId: invoice.facilityId },
-    topic: 'account',
-    title: `Invoice ${numberOf(invoice)} is open again`,
-    body: `The payment recorded on it was taken back. ${formatMoney(totalOf(invoice))} is due.`,
-    opens: ['Invoice', { id }],
-  });
-  await tellPayees(
+  await ctx.db
+    .insert(payments)
+    .values({ invoiceId: invoice.id, amountCents, receivedOn, reference });
+  const settles = invoice.status === 'open' && amountCents >= balanceCents;
+  if (settles) await settle(ctx, invoice, receivedOn);
+  const refundCents = await alignRefunds(ctx, invoice.id);
+
+  const sentences = [`We received your payment of ${formatMoney(amountCents)}. Thank you.`];
+  if (amountCents < balanceCents)
+    sentences.push(`${formatMoney(balanceCents - amountCents)} is still due.`);
+  if (refundCents > 0)
+    sentences.push(`${formatMoney(refundCents)} was not owed, and will be refunded.`);
+  const title = settles ? `Invoice ${number} is paid` : `Payment received for invoice ${number}`;
+  await tellTeam(ctx, invoice, title, sentences.join(' '));
+  return invoice.id;
+}
+
+export async function writeOffBalance(ctx: Context, id: string, reason: string): Promise<void> {
+  const invoice = await lockInvoice(ctx, eq(invoices.id, id));
+  const balance = formatMoney(invoice.balanceCents);
+  if (invoice.status !== 'open') throw changedMeanwhile(standingOf(invoice));
+  if (!canWriteOff(invoice)) {
+    throw refused(
+      `The balance of ${balance} is more than the fee of ${formatMoney(invoice.feeCents)}. A radiologist's pay cannot be written off.`,
+    );
+  }
+  const writtenOffOn = await bookingDay(ctx, invoice.facilityId);
+  await ctx.db
+    .insert(writeOffs)
+    .values({ invoiceId: id, amountCents: invoice.balanceCents, writtenOffOn, reason });
+  await settle(ctx, invoice, writtenOffOn);
+  await tellTeam(
     ctx,
-    summed(dropped).map(({ radiologistId, amountCents }) => ({
-      userId: radiologistId,
-      title: `Payout of ${formatMoney(amountCents)} is waiting again`,
-      body: `The payment from ${invoice.facilityName} has not arrived after all. You are paid once it does.`,
-      opens: ['Payouts'],
-    })),
+    invoice,
+    `Invoice ${invoice.number} is settled`,
+    `We wrote off the balance of ${balance}. Nothing more is due.`,
   );
 }

@@ -5,11 +5,13 @@ import { readFacility } from '../accounts/facilities';
 import type { AgreementRow } from '../agreements/agreements';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { notify } from '../platform/notify';
 import { issueInvoice } from './issueInvoice';
+import { writeOffs } from './ledgerTables';
 import { lockInvoice, moveInvoice } from './moveInvoice';
-import { numberOf, totalOf, type InvoiceRow } from './readInvoices';
+import { numberOf, totalOf, type InvoiceAccount, type InvoiceRow } from './readInvoices';
+import { alignRefunds } from './refunds';
 import { invoiceLines, invoices } from './tables';
+import { tellTeamAndContact } from './tellFacility';
 
 /** Bills the very fee that the offer showed. The salary never passes through the platform. */
 export async function issuePlacementInvoice(
@@ -26,7 +28,7 @@ export async function issuePlacementInvoice(
   });
 }
 
-export function lockPlacementInvoice(ctx: Context, agreementId: string): Promise<InvoiceRow> {
+export function lockPlacementInvoice(ctx: Context, agreementId: string): Promise<InvoiceAccount> {
   const holder = ctx.db
     .select({ id: invoiceLines.invoiceId })
     .from(invoiceLines)
@@ -34,24 +36,24 @@ export function lockPlacementInvoice(ctx: Context, agreementId: string): Promise
   return lockInvoice(ctx, inArray(invoices.id, holder));
 }
 
-/** Drops a locked invoice's claim: nothing is due if it is unpaid, and a refund if it is paid. */
+/** Drops a locked invoice's claim: nothing more is due, and what it has received becomes a refund. */
 export async function forgiveInvoice(
   ctx: Context,
   invoice: InvoiceRow,
   step: 'void' | 'credit',
 ): Promise<{ refundCents: number }> {
-  const refundCents = invoice.status === 'paid' ? totalOf(invoice) : 0;
-  await moveInvoice(ctx, invoice, step, { refundCents, underReviewSince: null });
-  await notify(ctx, {
-    to: { facilityId: invoice.facilityId },
-    topic: 'account',
-    title: `Invoice ${numberOf(invoice)} was ${step === 'void' ? 'voided' : 'credited'}`,
-    body:
-      refundCents > 0
-        ? `The ${formatMoney(refundCents)} that you paid will be refunded.`
-        : 'Nothing is due on it.',
-    opens: ['Invoice', { id: invoice.id }],
-  });
+  await moveInvoice(ctx, invoice, step, { underReviewSince: null });
+  // The whole fee is given up now, and the part that was written off must not count twice.
+  await ctx.db.delete(writeOffs).where(eq(writeOffs.invoiceId, invoice.id));
+  const refundCents = await alignRefunds(ctx, invoice.id);
+  await tellTeamAndContact(
+    ctx,
+    invoice,
+    `Invoice ${numberOf(invoice)} was ${step === 'void' ? 'voided' : 'credited'}`,
+    refundCents > 0
+      ? `The ${formatMoney(refundCents)} that you paid will be refunded. Nothing is due on it.`
+      : `Nothing is due on it. Do not pay its ${formatMoney(totalOf(invoice))}.`,
+  );
   return { refundCents };
 }
 

@@ -1,14 +1,25 @@
 import { and, desc, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { addAmounts, balanceOf } from '@/helpers/rules/ledger';
 import type { Page } from '@/types/contract';
 import type { Invoice, InvoiceQuery } from '@/types/invoices';
+import type { Ledger } from '@/types/ledger';
 import type { TabCounts } from '@/types/tabCounts';
 import type { Actor, FacilityMember, Operator } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
+import { readLedgers } from './readLedgers';
 import { invoiceLines, invoices } from './tables';
 
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+/** An invoice with its money, and the sums that follow from it. */
+export type InvoiceAccount = InvoiceRow &
+  Ledger &
+  Pick<
+    Invoice,
+    'number' | 'totalCents' | 'receivedCents' | 'balanceCents' | 'refundCents' | 'paymentReference'
+  >;
 
 type Reader = Pick<FacilityMember, 'role' | 'facilityId'> | Pick<Operator, 'role'>;
 
@@ -22,6 +33,17 @@ export function numberOf({ position, series }: Pick<InvoiceRow, 'position' | 'se
 
 export function totalOf(amounts: Pick<InvoiceRow, 'lineTotalCents' | 'feeCents'>): number {
   return amounts.lineTotalCents + amounts.feeCents;
+}
+
+export function accountOf(invoice: InvoiceRow, ledger: Ledger): InvoiceAccount {
+  const account = { ...invoice, ...ledger, totalCents: totalOf(invoice) };
+  return Object.assign(account, {
+    number: numberOf(invoice),
+    receivedCents: addAmounts(ledger.payments),
+    balanceCents: balanceOf(account),
+    refundCents: addAmounts(ledger.refunds),
+    paymentReference: ledger.payments.at(-1)?.reference ?? null,
+  });
 }
 
 function visibleTo(actor: Reader): SQL | undefined {
@@ -55,12 +77,11 @@ export async function listInvoices(ctx: Context, selection: Selection): Promise<
     .where(inArray(invoiceLines.invoiceId, [...lines.keys()]))
     .orderBy(invoiceLines.position);
   for (const line of allLines) lines.get(line.invoiceId)?.push(line);
+  const ledgerOf = await readLedgers(ctx, [...lines.keys()]);
   return {
     nextCursor,
     items: items.map((invoice) =>
-      Object.assign(invoice, {
-        number: numberOf(invoice),
-        totalCents: totalOf(invoice),
+      Object.assign(accountOf(invoice, ledgerOf(invoice.id)), {
         isUnderReview: invoice.underReviewSince !== null,
         lines: lines.get(invoice.id) ?? [],
       }),

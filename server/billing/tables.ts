@@ -8,6 +8,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import type { InvoiceKind, InvoiceStatus } from '@/types/invoices';
 import type { RateKind, RateUnit } from '@/types/vocabulary';
@@ -35,6 +36,13 @@ export const invoices = pgTable(
       .notNull()
       .references(() => facilities.id),
     facilityName: text().notNull(),
+    /** These three are null on what release 1.0.0 issued. */
+    facilityAddress: text(),
+    issuerName: text(),
+    issuerAddress: text(),
+    poNumber: text(),
+    /** The void invoice that this one reissues. */
+    replacesId: uuid().references((): AnyPgColumn => invoices.id),
     kind: text().$type<InvoiceKind>().notNull(),
     periodMonth: text(),
     lineTotalCents: cents().notNull(),
@@ -48,15 +56,18 @@ export const invoices = pgTable(
     refusedEmail: text(),
     status: text().$type<InvoiceStatus>().notNull(),
     paidOn: date(),
-    paymentReference: text(),
-    refundCents: cents().notNull().default(0),
+    voidReason: text(),
+    remindedOn: date(),
     /** Set while a cancelled placement waits for the operator. */
     underReviewSince: instant(),
   },
   (table) => [
     index().on(table.facilityId, table.position),
     index().on(table.status, table.position),
-    uniqueIndex('one_invoice_per_close').on(table.facilityId, table.periodMonth, table.issuedOn),
+    uniqueIndex('one_invoice_per_close')
+      .on(table.facilityId, table.periodMonth, table.issuedOn)
+      .where(sql`${table.replacesId} is null`),
+    uniqueIndex('one_reissue').on(table.replacesId),
     index('open_invoices')
       .on(table.facilityId)
       .where(sql`${table.status} = 'open'`),
@@ -86,7 +97,9 @@ export const invoiceLines = pgTable(
       .references(() => users.id),
     radiologistName: text().notNull(),
     title: text().notNull(),
+    site: text(),
     workMonth: text(),
+    workDays: date().array().notNull().default([]),
     quantity: numeric({ mode: 'number' }).notNull(),
     rateKind: text().$type<RateKind>(),
     rateCents: integer().notNull(),

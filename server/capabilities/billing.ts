@@ -1,4 +1,5 @@
 import { invoiceRoutes } from '@/types/invoices';
+import { refundRoutes } from '@/types/ledger';
 import { agreementCancelled } from '../agreements/events';
 import { decideCancelledPlacement, reviewCancelledPlacement } from '../billing/cancelledPlacements';
 import { closeMonths } from '../billing/closeMonths';
@@ -9,8 +10,11 @@ import {
 } from '../billing/deliverInvoice';
 import { readInvoiceDetail } from '../billing/invoiceDetail';
 import { mailBouncedInvoicesAgain, mailInvoice } from '../billing/mailInvoice';
-import { recordPayment, takeBackPayment } from '../billing/payments';
+import { recordPayment, writeOffBalance } from '../billing/payments';
 import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
+import { listRefunds, markRefundSent, unmarkRefundSent } from '../billing/refunds';
+import { takeBackPayment, takeBackWriteOff } from '../billing/takeBack';
+import { mailBillingContact } from '../billing/tellFacility';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { handleShown } from '../platform/shown';
@@ -28,14 +32,32 @@ export const billing: Capability = {
     handle(invoiceRoutes.listBounced, (ctx, { actor, query }) =>
       listInvoices(ctx, { ...actor, ...query, onlyBounced: true }),
     ),
-    handleShown(invoiceRoutes.recordPayment, shown.invoice, async (ctx, { params, body }) => {
-      await recordPayment(ctx, params.id, body);
+    handleShown(invoiceRoutes.recordPayment, shown.invoice, async (ctx, { params, body }) =>
+      readInvoice(ctx, await recordPayment(ctx, params.id, body)),
+    ),
+    handleShown(
+      invoiceRoutes.takeBackPayment,
+      shown.invoice,
+      async (ctx, { actor, params, query }) => {
+        await takeBackPayment(ctx, actor, params.id, query.paymentId);
+        return readInvoice(ctx, params.id);
+      },
+    ),
+    handleShown(invoiceRoutes.writeOff, shown.invoice, async (ctx, { params, body }) => {
+      await writeOffBalance(ctx, params.id, body.reason);
       return readInvoice(ctx, params.id);
     }),
-    handleShown(invoiceRoutes.takeBackPayment, shown.invoice, async (ctx, { actor, params }) => {
-      await takeBackPayment(ctx, actor, params.id);
+    handleShown(invoiceRoutes.takeBackWriteOff, shown.invoice, async (ctx, { actor, params }) => {
+      await takeBackWriteOff(ctx, actor, params.id);
       return readInvoice(ctx, params.id);
     }),
+    handle(refundRoutes.list, (ctx, { query }) => listRefunds(ctx, query)),
+    handleShown(refundRoutes.markSent, shown.refund, (ctx, { params, body }) =>
+      markRefundSent(ctx, params.id, body),
+    ),
+    handleShown(refundRoutes.unmarkSent, shown.refund, (ctx, { actor, params }) =>
+      unmarkRefundSent(ctx, actor, params.id),
+    ),
     handle(invoiceRoutes.listCancelledPlacements, (ctx, { actor, query }) =>
       listInvoices(ctx, { ...actor, ...query, onlyUnderReview: true }),
     ),
@@ -48,7 +70,7 @@ export const billing: Capability = {
       },
     ),
   ],
-  jobs: [makeInvoicePdf, mailInvoice],
+  jobs: [makeInvoicePdf, mailInvoice, mailBillingContact],
   sweeps: [closeMonths, mailBouncedInvoicesAgain, redoInvoiceDeliveries],
   reactions: [onEvent(agreementCancelled, reviewCancelledPlacement)],
   fileAccess: { invoice: mayReadInvoicePdf },

@@ -15,6 +15,7 @@ import {
   invoiceChanges,
   itemChanges,
   profileChanges,
+  refundChanges,
   restoreCheckChanges,
   suspensionChanges,
 } from '@/helpers/wording/recordChanges';
@@ -22,6 +23,7 @@ import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
 import type { ShownBankFile, ShownRestoreCheck } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
+import type { ShownRefund } from '@/types/ledger';
 import type { DeletionEffects } from '@/types/me';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
 import type { ShownHiring } from '@/types/offers';
@@ -38,6 +40,7 @@ import { lockPayouts } from '../billing/bank/lockPayouts';
 import { lockOpenCheck } from '../billing/bank/restoreCheck';
 import { lockClaim } from '../billing/guarantee/settleClaim';
 import { lockInvoice } from '../billing/moveInvoice';
+import { lockRefund } from '../billing/refunds';
 import { invoices } from '../billing/tables';
 import { lockOffer } from '../offers/offers';
 import type { Actor, FacilityMember, Operator, Party, Radiologist } from '../platform/actor';
@@ -113,6 +116,11 @@ export const invoice: ById<Operator, ShownInvoice> = {
     return lockInvoice(ctx, eq(invoices.id, params.id));
   },
   describe: invoiceChanges,
+};
+
+export const refund: ById<Operator, ShownRefund> = {
+  lock: (ctx, { params }) => lockRefund(ctx, params.id),
+  describe: refundChanges,
 };
 
 export const bankFile: ById<Operator, ShownBankFile> = {

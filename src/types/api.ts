@@ -17,6 +17,7 @@ export * as guarantee from './guarantee';
 export * as invoices from './invoices';
 export * as jobDetails from './jobDetails';
 export * as jobInvitations from './jobInvitations';
+export * as ledger from './ledger';
 export * as me from './me';
 export * as moderation from './moderation';
 export * as notifications from './notifications';

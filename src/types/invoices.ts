@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, line } from './fields';
+import { ledger, payment } from './ledger';
 import { rate } from './pay';
 
 export const invoiceKind = z.enum(['monthly', 'placement']);
@@ -46,9 +47,14 @@ export const invoice = z.object({
   pdfRef: id.nullable(),
   status: invoiceStatus,
   paidOn: day.nullable(),
+  /** That of the latest payment. */
   paymentReference: z.string().nullable(),
-  /** What goes back to the facility, when an invoice that it had paid was credited. */
+  receivedCents: cents,
+  /** What is still to pay. Zero unless the invoice is open. */
+  balanceCents: cents,
+  /** What goes back to the facility, whether or not it has been sent. */
   refundCents: cents,
+  ...ledger.shape,
   isUnderReview: z.boolean(),
   lines: z.array(invoiceLine),
 });
@@ -61,8 +67,10 @@ export type InvoiceMailing = z.infer<typeof invoiceMailing>;
 const invoiceDetail = invoice.extend({
   billingEmail: z.string(),
   mailing: invoiceMailing,
-  /** For the operator, until one of its payouts has entered a bank file. */
+  /** For the operator: whether the latest payment can be taken back, and which others can. */
   canTakeBackPayment: z.boolean(),
+  reversiblePaymentIds: z.array(id),
+  canTakeBackWriteOff: z.boolean(),
   /** While a placement is under review: how its agreement was cancelled. */
   cancellation: z
     .object({
@@ -77,14 +85,14 @@ const invoiceDetail = invoice.extend({
 export type InvoiceDetail = z.infer<typeof invoiceDetail>;
 
 /** An issued invoice's amounts never change. */
-export const shownInvoice = invoice.pick({ status: true, paymentReference: true });
+export const shownInvoice = invoice.pick({
+  status: true,
+  paymentReference: true,
+  receivedCents: true,
+});
 export type ShownInvoice = z.infer<typeof shownInvoice>;
 
-export const payment = z.object({
-  amountCents: cents,
-  reference: line(140, "Enter the bank's reference or the check number."),
-});
-export type Payment = z.infer<typeof payment>;
+export const writeOffRequest = z.object({ reason: line(200, 'Say why it is written off.') });
 
 export const placementDecision = z.enum(['void', 'credit', 'keep'], 'Use void, credit or keep.');
 export type PlacementDecision = z.infer<typeof placementDecision>;
@@ -120,7 +128,7 @@ export const invoiceRoutes = {
   recordPayment: route({
     method: 'POST',
     path: '/invoices/:id/payment',
-    summary: "Records the payment of an invoice's total, which schedules its payouts",
+    summary: 'Records a sum received. Payouts are scheduled once the balance is zero',
     access: ['operator'],
     params: byId,
     body: payment,
@@ -130,7 +138,27 @@ export const invoiceRoutes = {
   takeBackPayment: route({
     method: 'DELETE',
     path: '/invoices/:id/payment',
-    summary: 'Takes a payment back, until one of its payouts is in a bank file',
+    summary: 'Takes back the latest payment or the one named, with all that rested on it',
+    access: ['operator'],
+    params: byId,
+    query: z.object({ paymentId: id.optional() }),
+    shown: shownInvoice,
+    response: invoice,
+  }),
+  writeOff: route({
+    method: 'POST',
+    path: '/invoices/:id/write-off',
+    summary: 'Writes the balance off against the fee, which settles the invoice',
+    access: ['operator'],
+    params: byId,
+    body: writeOffRequest,
+    shown: shownInvoice,
+    response: invoice,
+  }),
+  takeBackWriteOff: route({
+    method: 'DELETE',
+    path: '/invoices/:id/write-off',
+    summary: 'Takes a write-off back, with all that rested on it',
     access: ['operator'],
     params: byId,
     shown: shownInvoice,

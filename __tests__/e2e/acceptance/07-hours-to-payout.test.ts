@@ -57,7 +57,8 @@ test('Acceptance check 7: 10 confirmed hours are invoiced at $3,000 and $450, an
   const [invoice] = await invoicesFor(member, agreement);
   const operator = await open('operator@example.com', `/billing/${invoice.id}`);
   await recordPayment(operator, '3,000');
-  await expect(shown(operator, /total is \$3,450\.00/)).toBeVisible();
+  await expect(shown(operator, /\$450\.00 stays due/)).toBeVisible();
+  await button(operator, 'Cancel').click();
   await inspect(operator, 'payment');
   await button(operator, 'Close').click();
   await button(operator, 'Record a payment').click();

@@ -25,5 +25,5 @@ export function formatWorkMonth(workMonth: string, periodMonth: string | null): 
 export function formatHowToPay({ totalCents, paymentInstructions, number }: Invoice): string {
   return totalCents === 0
     ? 'There is nothing to pay.'
-    : `${paymentInstructions}\nQuote ${number}, and pay the total in one payment.`;
+    : `${paymentInstructions}\nQuote ${number} with your payment.`;
 }

@@ -2,6 +2,7 @@ import type { FacilityDetails, RadiologistProfile } from '@/types/accounts';
 import type { BankSummary, ShownBankFile, ShownRestoreCheck } from '@/types/bank';
 import type { ShownClaim } from '@/types/guarantee';
 import type { ShownInvoice } from '@/types/invoices';
+import type { ShownRefund } from '@/types/ledger';
 import type { DeletionEffects } from '@/types/me';
 import type { ShownAdvert, ShownSuspension } from '@/types/moderation';
 import type { ShownReport } from '@/types/reports';
@@ -54,6 +55,12 @@ export const entryChanges = changesIn<ShownEntry>({
 export const invoiceChanges = changesIn<ShownInvoice>({
   Status: ({ status }) => status,
   Payment: ({ paymentReference }) => quoted(paymentReference),
+  Received: ({ receivedCents }) => formatMoney(receivedCents),
+});
+
+export const refundChanges = changesIn<ShownRefund>({
+  Refund: ({ amountCents }) => formatMoney(amountCents),
+  'Sent as': ({ reference }) => quoted(reference),
 });
 
 export const dueChanges = changesIn<Pick<BankSummary, 'dueCents'>>({

@@ -26,7 +26,7 @@ export function PaymentAction({
     });
     if (isSure)
       report(
-        await takeBackPayment({ params: { id: invoice.id }, shown: invoice }),
+        await takeBackPayment({ params: { id: invoice.id }, query: {}, shown: invoice }),
         'Payment taken back',
       );
   }
