@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, desktop, expect, inspect, openTab, shown, test } from '../support/browser';
+import { button, desktop, expect, inspect, shown, test } from '../support/browser';
 import { applyTo, hire, offerTo, postJob } from '../support/hiring';
 
 const email = 'facility@example.com';
@@ -93,17 +93,21 @@ test('applicants and agreements are tables whose rows lead on', async ({ api, op
   const posting = await postJob(facility, { title: 'Offered nights' });
   const application = await applyTo(radiologist, posting, { days: [posting.startOn] });
   await offerTo(facility, application);
+  const note =
+    'I read nights at two stroke centers, and can start as soon as you have credentialed me.';
+  await applyTo(await api('radiologist2@example.com'), posting, { note });
   const page = await open(email, '/postings', desktop);
   await expect(page.getByRole('table')).not.toContainText(posting.facilityName);
   await inspect(page, 'table-postings');
 
   await row(page, 1).getByText('$300/hour').click();
-  await expect(totals(page)).toHaveText('1 applicant');
+  await expect(totals(page)).toHaveText('2 applicants1 waiting for you');
   await inspect(page, 'table-applicants');
-  await button(page, 'Message').click();
+  await button(page, /^Radiologist/).press('Enter');
+  await row(page, 1).getByRole('button', { name: 'Message' }).click();
   await expect(page).toHaveURL(`/messages/${application.conversationId}`);
 
-  await openTab(page, 'Agreements');
+  await page.getByRole('navigation').getByRole('link', { name: 'Agreements' }).press('Enter');
   await expect(totals(page)).toContainText(/agreements?\d+ to sign/);
   await inspect(page, 'table-agreements');
   await button(page, 'Read and sign: Hired nights').click();

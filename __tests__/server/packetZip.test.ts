@@ -6,17 +6,25 @@ import { formatShortDay } from '@/helpers/format/dates';
 import { packetZipName } from '@/helpers/wording/packets';
 import { auditEntries } from '../../server/platform/tables';
 import { applyTo, dayFromNow, offerTo, postJob, skipDays } from '../support/hiring';
-import { decide, itemOf, send, sendAndApprove } from '../support/packets';
+import { decide, itemOf, onboard, send, sendAndApprove } from '../support/packets';
 import { pdfText } from '../support/pdf';
 import { samplePdf, upload } from '../support/sampleFiles';
 import { useTestServer } from '../support/testServer';
 
 const server = useTestServer();
+const documents = ['id', 'selfieMatch', 'CA', 'TX', 'board', 'cv', 'malpractice'];
+let serial = 0;
 const cover = '00 Cover sheet.pdf';
 afterEach(() => void vi.restoreAllMocks());
 
 async function applicant() {
-  const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
+  const [facility, radiologist] = [
+    await server.newFacility(),
+    await server.as(`zipped${++serial}@example.com`),
+  ];
+  await onboard(radiologist, { licenceStates: ['CA', 'TX'] });
+  await server.ctx.jobs.drain();
+  for (const name of documents) await sendAndApprove(server.operator, radiologist, name);
   const application = await applyTo(radiologist, await postJob(facility));
   const path = `/applications/${application.id}/packet/zip` as const;
   return {
@@ -126,7 +134,7 @@ test('streams, and closes the open file when the reader hangs up', async () => {
   const reply = await fetch(`${server.url}/api/v1${path}`, {
     headers: { authorization: `Bearer ${facility.token}` },
   });
-  expect(reply.headers.get('content-disposition')).toMatch(/"Packet Test Reader \d+\.zip"/);
+  expect(reply.headers.get('content-disposition')).toMatch(/"Packet Robin Trialson MD\.zip"/);
   await expect.poll(() => get.mock.calls.length).toBe(1);
   await reply.body?.cancel();
   await expect.poll(() => unfinished.destroyed, { timeout: 10_000 }).toBe(true);

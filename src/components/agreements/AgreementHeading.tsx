@@ -32,13 +32,16 @@ export function agreementStanding({
   return { label: 'Signed', tone: 'accent', icon: 'check' };
 }
 
+export function formatAgreedDates(agreement: AgreementSummary, today: Day): string {
+  return agreement.endOn === null
+    ? `From ${formatShortDay(agreement.startOn, today)}`
+    : formatShortSpan(agreement, today);
+}
+
 /** The rate, the standing, the other side and the dates. Put it in a card. */
 export function AgreementHeading(props: Props): ReactNode {
   const { agreement, reader, today } = props;
-  const dates =
-    agreement.endOn === null
-      ? `From ${formatShortDay(agreement.startOn, today)}`
-      : formatShortSpan(agreement, today);
+  const dates = formatAgreedDates(agreement, today);
   return (
     <Stack gap="xs">
       <Rate pay={agreement} today={today} badge={<Badge {...agreementStanding(props)} />} />

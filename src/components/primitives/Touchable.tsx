@@ -25,9 +25,10 @@ export function Touchable({ style, onPress, actsOnce, ...rest }: Props): ReactNo
     if (firstTap === null || (firstTap === 'sameControl' && !actsOnce)) onPress();
   }
 
-  // On the web, Pressable answers the space bar only as a button.
+  // On the web, Pressable answers the space bar only as a button, and Enter on a link not at all.
+  const missedKey = rest.role === 'link' ? 'Enter' : rest['aria-checked'] !== undefined && ' ';
   function onKeyDown(event: Pick<KeyboardEvent, 'key' | 'repeat' | 'preventDefault'>): void {
-    if (event.key !== ' ' || rest.disabled) return;
+    if (event.key !== missedKey || rest.disabled) return;
     event.preventDefault();
     if (!event.repeat) onPress();
   }
@@ -35,7 +36,7 @@ export function Touchable({ style, onPress, actsOnce, ...rest }: Props): ReactNo
   return (
     <Pressable
       role="button"
-      {...(rest['aria-checked'] !== undefined && { onKeyDown })}
+      {...(missedKey && { onKeyDown })}
       {...rest}
       onPress={press}
       style={(state) => [

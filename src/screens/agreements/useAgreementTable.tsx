@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { agreementStanding } from '@/components/agreements/AgreementHeading';
+import { agreementStanding, formatAgreedDates } from '@/components/agreements/AgreementHeading';
 import { RateCell } from '@/components/jobs/RateCell';
 import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
@@ -7,7 +7,7 @@ import { Cell } from '@/components/primitives/table/Cell';
 import type { Column, TableSpec } from '@/components/primitives/table/columns';
 import { typeLabels } from '@/helpers/format/labels';
 import { formatCount } from '@/helpers/format/money';
-import { formatPattern, formatShortSpan } from '@/helpers/format/schedule';
+import { formatPattern } from '@/helpers/format/schedule';
 import { awaitsSignatureOf, hasTimesheet } from '@/helpers/rules/agreements';
 import { rateSortKey } from '@/helpers/rules/sortRows';
 import { joinFacts } from '@/helpers/wording/job';
@@ -46,7 +46,7 @@ function columnsOn(today: Day): Column<AgreementSummary>[] {
     },
     {
       heading: 'Type',
-      width: 90,
+      width: 95,
       isOptional: true,
       cell: ({ type }) => typeLabels[type],
       sortBy: ({ type }) => typeLabels[type],
@@ -61,7 +61,7 @@ function columnsOn(today: Day): Column<AgreementSummary>[] {
       heading: 'Dates',
       width: 160,
       cell: (agreement) => (
-        <Cell text={formatShortSpan(agreement, today)} detail={formatPattern(agreement)} />
+        <Cell text={formatAgreedDates(agreement, today)} detail={formatPattern(agreement)} />
       ),
       sortBy: ({ startOn }) => startOn,
     },

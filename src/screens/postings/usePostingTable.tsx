@@ -33,7 +33,7 @@ function columnsOn(today: Day): Column<OwnPosting>[] {
   return [
     {
       heading: 'Job',
-      width: 220,
+      width: 210,
       cell: (job) => (
         <Cell
           text={job.title}
@@ -45,13 +45,13 @@ function columnsOn(today: Day): Column<OwnPosting>[] {
     },
     {
       heading: 'Rate',
-      width: 150,
+      width: 140,
       cell: (job) => <RateCell pay={job} today={today} />,
       sortBy: rateSortKey,
     },
     {
       heading: 'Dates',
-      width: 150,
+      width: 170,
       cell: (job) => (
         <Cell
           text={formatShortSpan(job, today)}

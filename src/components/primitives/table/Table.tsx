@@ -192,6 +192,7 @@ const useStyles = makeStyles((colors) => ({
   link: {
     minHeight: minTarget,
     marginVertical: -space.xs,
+    paddingVertical: space.xs,
     alignSelf: 'stretch',
     justifyContent: 'center',
   },
