@@ -137,7 +137,9 @@ test('of a correction and a confirmation at once, one wins', async () => {
 
 test('confirming all takes only what was shown, as it was shown', async () => {
   const { facility, radiologist, agreement } = await newWork();
-  for (const hours of [1, 2, 3, 4]) await logWork(radiologist, agreement, { hours });
+  await skipDays(facility, 4);
+  for (const hours of [1, 2, 3, 4])
+    await logWork(radiologist, agreement, { hours, workDate: plusDays(agreement.startOn, hours) });
   const shown = await facility.all('/timesheet-entries?status=submitted&limit=3');
   await correct(radiologist, shown[1], 9);
   await act(facility, shown[2], 'dispute', { reason: 'Not on the rota.' });
@@ -181,8 +183,8 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
       await mailCount(radiologist, 'Sent to the operator'),
     ];
   }
-  const decide = (entry, outcome: string) =>
-    act(operator, entry, 'decision', { outcome, reason: 'Checked the PACS log.' });
+  const decide = (entry, outcome: string, quantity?: number) =>
+    act(operator, entry, 'decision', { outcome, quantity, reason: 'Checked the PACS log.' });
 
   expect(await standingAt(7, -10)).toEqual(['submitted', false, 0, 0, 0]);
   expect(await standingAt(7, 1)).toEqual(['submitted', true, 1, 0, 0]);
@@ -190,7 +192,16 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
   expect((await decide(ignored, 'confirm')).status).toBe(403);
   expect(await standingAt(30, 1)).toEqual(['submitted', true, 1, 2, 1]);
   expect((await operator.get('/tab-counts')).OverdueTimesheets).toBeGreaterThanOrEqual(2);
-  expect((await decide(ignored, 'confirm')).body.status).toBe('confirmed');
+  for (const quantity of [0, 5.1, 8.25])
+    expect((await decide(ignored, 'confirm', quantity)).status).toBe(400);
+  expect((await decide(ignored, 'confirm', 5.5)).body).toMatchObject({
+    status: 'confirmed',
+    hours: 5.5,
+    quantity: 5.5,
+    claimedQuantity: 8,
+    valueCents: 165_000,
+  });
+  expect((await act(facility, ignored, 'unconfirm')).status).toBe(403);
   expect((await decide(disputed, 'reject')).body.status).toBe('rejected');
   expect((await act(facility, disputed, 'confirm')).status).toBe(409);
 
@@ -202,4 +213,16 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
     );
   expect(await idsOf('limit=1')).toEqual([later.id, ignored.id, refiled.id, disputed.id]);
   expect(await idsOf(`month=${monthOf(later.workDate)}`)).toEqual([later.id]);
+
+  expect(refiled).toMatchObject({
+    warnings: ['repeat'],
+    earlierRejection: 'Checked the PACS log.',
+    isWithOperator: false,
+  });
+  await skipDays(facility, 6);
+  expect((await decide(refiled, 'reject')).status).toBe(403);
+  await skipDays(facility, 2);
+  expect((await decide(refiled, 'reject')).status).toBe(200);
+  const [invoice] = await facility.all('/invoices');
+  expect(invoice.lines).toMatchObject([{ quantity: 5.5, lineTotalCents: 165_000 }]);
 });

@@ -139,6 +139,7 @@ export async function setScene(server: TestServer) {
     workDate: today,
     hours: 1,
     entries: [entry],
+    cells: [{ workDate: today, quantity: 9 }],
     outcome: 'confirm',
     decision: 'void',
     amountCents: invoice.totalCents,

@@ -254,6 +254,22 @@ export const staleWrites: Record<string, Scene> = {
   'POST /offers/:id/decline': offerMet('radiologist', 'revising'),
   'POST /offers/:id/withdraw': offerMet('facility', 'declining'),
   'POST /timesheet-entries/:id/confirm': entryMet('facility', 'disputing'),
+  'POST /timesheet-entries/:id/unconfirm': entryMet('facility', 'correcting'),
+  async 'POST /agreements/:id/timesheet-cells'({ facility, radiologist }) {
+    const agreement = await startWork(facility, radiologist);
+    return {
+      caller: radiologist,
+      id: agreement.id,
+      read: () => radiologist.get(`/agreements/${agreement.id}/timesheet-cells`),
+      change: () => logWork(radiologist, agreement),
+      body: ({ cells }) => ({
+        cells: [
+          { workDate: agreement.startOn, quantity: 6, shownQuantity: cells[0]?.quantity ?? 0 },
+        ],
+      }),
+      says: /hours: now 8, was 0/,
+    };
+  },
   'POST /timesheet-entries/:id/dispute': withBody(entryMet('facility', 'correcting'), reason),
   'POST /timesheet-entries/:id/decision': withBody(entryMet('operator', 'correcting'), () => ({
     outcome: 'confirm',

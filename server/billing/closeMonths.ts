@@ -14,6 +14,7 @@ import { endOfDayIn, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { sweepEach } from '../platform/sweepEach';
+import { workMonth } from '../timesheets/ledgers';
 import { timesheetEntries } from '../timesheets/tables';
 import { issueInvoice, type NewLine } from './issueInvoice';
 import { billedEntries, monthCloses } from './tables';
@@ -30,7 +31,6 @@ export function isUnbilled(ctx: Context): SQL | undefined {
 }
 
 /** Sums of an agreement's entries at one rate in a work month, as a line of an invoice has them. */
-export const workMonth = sql<string>`to_char(${timesheetEntries.workDate}, 'YYYY-MM')`;
 export const totalQuantity = sql`sum(${timesheetEntries.quantity})`.mapWith(Number);
 export const rateOrder = sql`array_position(${sql.param(rateKinds)}::text[], ${timesheetEntries.rateKind}) nulls first`;
 

@@ -11,8 +11,10 @@ import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { olderThan, toPage } from '../platform/paging';
+import { workMonth } from '../timesheets/ledgers';
 import { timesheetEntries } from '../timesheets/tables';
-import { isUnbilled, rateOrder, totalQuantity, workMonth } from './closeMonths';
+import { isUnbilled, rateOrder, totalQuantity } from './closeMonths';
+import { expectedOn } from './expectedOn';
 import { payouts } from './payoutTables';
 import { invoiceLines, invoices } from './tables';
 
@@ -33,6 +35,10 @@ export async function listPayouts(
   );
 }
 
+function dated(ctx: Context, sum: Omit<Earning, 'expectedOn'> & { timeZone: string }): Earning {
+  return { ...sum, expectedOn: expectedOn(sum, todayIn(ctx.clock, sum.timeZone)) };
+}
+
 export async function listEarnings(
   ctx: Context,
   { userId }: Radiologist,
@@ -41,7 +47,7 @@ export async function listEarnings(
   const { id, position, agreementId, title, quantity, rateKind, rateCents, rateUnit } =
     invoiceLines;
   const { effectiveOn, accountLast4, returnCode } = payouts;
-  return toPage(
+  const { items, nextCursor } = toPage(
     await ctx.db
       .select({
         ...{ id, position, agreementId, title, quantity, rateKind, rateCents, rateUnit },
@@ -49,11 +55,13 @@ export async function listEarnings(
         periodMonth: sql<string>`${invoiceLines.workMonth}`,
         amountCents: invoiceLines.lineTotalCents,
         facilityName: invoices.facilityName,
+        timeZone: facilities.timeZone,
         nextStepOn: invoices.dueOn,
         stage: sql<Earning['stage']>`coalesce(${payouts.status}, 'awaitingPayment')`,
       })
       .from(invoiceLines)
       .innerJoin(invoices, eq(invoices.id, invoiceLines.invoiceId))
+      .innerJoin(facilities, eq(facilities.id, invoices.facilityId))
       .leftJoin(payouts, eq(payouts.lineId, id))
       .where(
         and(
@@ -66,6 +74,7 @@ export async function listEarnings(
       .limit(query.limit + 1),
     query,
   );
+  return { items: items.map((item) => dated(ctx, item)), nextCursor };
 }
 
 async function unbilledEarnings(ctx: Context, userId: string): Promise<Earning[]> {
@@ -85,17 +94,19 @@ async function unbilledEarnings(ctx: Context, userId: string): Promise<Earning[]
     .where(and(eq(timesheetEntries.radiologistId, userId), isUnbilled(ctx)))
     .groupBy(agreements.id, facilities.id, workMonth, timesheetEntries.rateKind)
     .orderBy(desc(workMonth), desc(agreements.position), rateOrder);
-  return sums.map((sum) => ({
-    ...sum,
-    ...rateOf(sum, sum.rateKind),
-    id: [sum.agreementId, sum.periodMonth, sum.rateKind].filter(Boolean).join(' '),
-    amountCents: chargeFor(rateOf(sum, sum.rateKind).rateCents, sum.quantity).workCents,
-    stage: 'awaitingClose',
-    nextStepOn: invoiceDayOf(sum.periodMonth, todayIn(ctx.clock, sum.timeZone)),
-    effectiveOn: null,
-    accountLast4: null,
-    returnCode: null,
-  }));
+  return sums.map((sum) =>
+    dated(ctx, {
+      ...sum,
+      ...rateOf(sum, sum.rateKind),
+      id: [sum.agreementId, sum.periodMonth, sum.rateKind].filter(Boolean).join(' '),
+      amountCents: chargeFor(rateOf(sum, sum.rateKind).rateCents, sum.quantity).workCents,
+      stage: 'awaitingClose',
+      nextStepOn: invoiceDayOf(sum.periodMonth, todayIn(ctx.clock, sum.timeZone)),
+      effectiveOn: null,
+      accountLast4: null,
+      returnCode: null,
+    }),
+  );
 }
 
 export async function summariseEarnings(

@@ -1,8 +1,11 @@
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { monthOf } from '@/helpers/calendar/days';
+import type { Marks } from '@/helpers/rules/entryWarnings';
 import { chargeFor } from '@/helpers/rules/fees';
 import { rateOf } from '@/helpers/rules/pay';
 import { entryTransitions, openStatuses, type EntryAction } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
+import type { Rate } from '@/types/pay';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
 import { isExcluded } from '../agreements/agreements';
 import { agreements } from '../agreements/tables';
@@ -11,6 +14,7 @@ import type { Context } from '../platform/context';
 import { only, type Queryable } from '../platform/database';
 import { involves } from '../platform/ownership';
 import { changedMeanwhile, found } from '../platform/problems';
+import { readLedgers } from './ledgers';
 import { timesheetEntries } from './tables';
 
 export type EntryRow = typeof timesheetEntries.$inferSelect;
@@ -35,29 +39,40 @@ export function selectEntries(db: Queryable, where: SQL | undefined) {
     .where(where);
 }
 
-export function toViews(
-  ctx: Context,
-  rows: Awaited<ReturnType<typeof selectEntries>>,
-): EntryView[] {
+type Selected = Awaited<ReturnType<typeof selectEntries>>;
+
+/** Billing comes later, so `invoice` is left for `views/timesheetEntries` to fill in. */
+export async function toViews(ctx: Context, rows: Selected): Promise<EntryView[]> {
   const now = ctx.clock.now();
+  const ledgers = await readLedgers(
+    ctx,
+    rows.map(({ agreementId, workDate }) => ({ agreementId, month: monthOf(workDate) })),
+  );
+  const marks = new Map<string, Marks>(
+    ledgers.flatMap(({ entries }) => entries.map((entry) => [entry.id, entry] as const)),
+  );
   return rows.map((row) => {
     const isStillOpen = allows(entryTransitions.confirm, row.status);
     const rate = rateOf(row, row.rateKind);
+    const { warnings = [], earlierRejection = null } = marks.get(row.id) ?? {};
     return Object.assign(row, rate, {
       valueCents: chargeFor(rate.rateCents, row.quantity).workCents,
       isFlagged: isStillOpen && row.flagsAt <= now,
       isWithOperator: isStillOpen && row.escalatesAt <= now,
+      warnings,
+      earlierRejection,
+      invoice: null,
     });
   });
 }
 
 export async function readEntry(ctx: Context, id: string): Promise<EntryView> {
-  return only(toViews(ctx, await selectEntries(ctx.db, eq(timesheetEntries.id, id))));
+  return only(await toViews(ctx, await selectEntries(ctx.db, eq(timesheetEntries.id, id))));
 }
 
 const standings: Record<EntryStatus, string> = {
   submitted: 'This entry is waiting for the facility.',
-  confirmed: 'This entry has been confirmed, and can no longer change.',
+  confirmed: 'This entry has been confirmed. It cannot change unless the facility takes that back.',
   disputed: 'This entry is already disputed.',
   rejected: 'The operator has decided that this entry is not paid.',
 };
@@ -66,11 +81,12 @@ export async function lockEntry(
   ctx: Context,
   actor: Party | Operator,
   id: string,
-): Promise<EntryView> {
+): Promise<EntryRow & Rate> {
   const isTheirs = actor.role === 'operator' ? undefined : involves(timesheetEntries, actor);
   const isIt = and(eq(timesheetEntries.id, id), isTheirs);
   const rows = await selectEntries(ctx.db, isIt).for('no key update', { of: timesheetEntries });
-  return found(toViews(ctx, rows), 'entry');
+  const row = found(rows, 'entry');
+  return { ...row, ...rateOf(row, row.rateKind) };
 }
 
 /** Locks the caller's entry, if it allows the action and is still the version that they saw. */
@@ -80,7 +96,7 @@ export async function lockEntryFor(
   id: string,
   action: EntryAction,
   shownVersion?: number,
-): Promise<EntryRow> {
+): Promise<EntryRow & Rate> {
   const entry = await lockEntry(ctx, actor, id);
   if (!allows(entryTransitions[action], entry.status)) {
     throw changedMeanwhile(standings[entry.status]);

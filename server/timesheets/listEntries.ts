@@ -9,10 +9,10 @@ import type { Context } from '../platform/context';
 import { involves } from '../platform/ownership';
 import { toPage } from '../platform/paging';
 import { isOpen, selectEntries, toViews } from './entries';
+import { workMonth } from './ledgers';
 import { timesheetEntries } from './tables';
 
 const { agreementId, workDate, rateKind, quantity, status } = timesheetEntries;
-const workMonth = sql<string>`to_char(${workDate}, 'YYYY-MM')`;
 
 // One number to page by: the day of the work, then the order of entry.
 const firstDay = '2000-01-01';
@@ -31,7 +31,7 @@ async function listByWorkDate(
     .orderBy(order(workDate), order(timesheetEntries.position))
     .limit(query.limit + 1);
   return toPage(
-    toViews(ctx, rows).map((entry) =>
+    (await toViews(ctx, rows)).map((entry) =>
       Object.assign(entry, {
         position: daysBetween(firstDay, entry.workDate) * perDay + entry.position,
       }),
@@ -45,10 +45,11 @@ export async function listEntries(
   party: Party,
   id: string,
   query: PageQuery & { month?: string },
+  isWanted?: SQL,
 ): Promise<Page<TimesheetEntry>> {
   await readAgreement(ctx, party, id);
   const isInMonth = query.month ? eq(workMonth, query.month) : undefined;
-  return listByWorkDate(ctx, and(eq(agreementId, id), isInMonth), 'latest', query);
+  return listByWorkDate(ctx, and(eq(agreementId, id), isInMonth, isWanted), 'latest', query);
 }
 
 export async function sumByMonth(ctx: Context, party: Party, id: string): Promise<MonthTotal[]> {

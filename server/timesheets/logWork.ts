@@ -1,37 +1,49 @@
 import { and, eq } from 'drizzle-orm';
 import { describeEntry } from '@/helpers/format/timesheets';
 import { billedQuantity, entryErrors, rateOfEntry } from '@/helpers/rules/entryErrors';
-import { entryDeadlines, noTimesheetBecause } from '@/helpers/rules/timesheets';
+import { daysToAnswer, entryDeadlines, noTimesheetBecause } from '@/helpers/rules/timesheets';
 import { type NewEntry } from '@/types/timesheets';
 import { readAgreement } from '../agreements/agreements';
 import type { Radiologist } from '../platform/actor';
-import { endOfDayIn, todayIn } from '../platform/clock';
+import { after, endOfDayIn, todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
-import { lockEntryFor, moveEntry, readEntry, type EntryView } from './entries';
+import { lockEntryFor, moveEntry, readEntry, type EntryRow, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
 import { requireRoomInDay } from './roomInDay';
 import { timesheetEntries } from './tables';
 
-/** The columns of a submitted entry, once it has passed every check. */
-async function checkedEntry(
+export type LoggableAgreement = Awaited<ReturnType<typeof readAgreement>>;
+
+export async function readLoggableAgreement(
   ctx: Context,
   radiologist: Radiologist,
-  agreementId: string,
-  input: NewEntry,
-  replacedId?: string,
-): Promise<typeof timesheetEntries.$inferInsert> {
-  const agreement = await readAgreement(ctx, radiologist, agreementId);
-  const { timeZone } = agreement;
+  id: string,
+): Promise<LoggableAgreement> {
+  const agreement = await readAgreement(ctx, radiologist, id);
   const refusal = noTimesheetBecause(agreement);
   if (refusal) throw refused(refusal);
+  return agreement;
+}
+
+/** The columns of a submitted entry, new or corrected, once it has passed every check. */
+export async function checkedEntry(
+  ctx: Context,
+  agreement: LoggableAgreement,
+  input: NewEntry,
+  replaced?: EntryRow,
+): Promise<typeof timesheetEntries.$inferInsert> {
+  const { timeZone } = agreement;
   requireValid(entryErrors(input, agreement, todayIn(ctx.clock, timeZone)));
 
   const { flagAfter, escalateAfter } = entryDeadlines(input.workDate);
+  const submittedAt = ctx.clock.now();
+  const byMonth = endOfDayIn(escalateAfter, timeZone);
+  const bySubmission = after(submittedAt, { days: daysToAnswer });
   const entry = {
-    agreementId,
+    agreementId: agreement.id,
     facilityId: agreement.facilityId,
     radiologistId: agreement.radiologistId,
     workDate: input.workDate,
@@ -43,12 +55,20 @@ async function checkedEntry(
     quantity: billedQuantity(input, agreement),
     note: input.note ?? '',
     status: 'submitted' as const,
-    submittedAt: ctx.clock.now(),
+    submittedAt,
     flagsAt: endOfDayIn(flagAfter, timeZone),
-    escalatesAt: endOfDayIn(escalateAfter, timeZone),
+    escalatesAt: byMonth > bySubmission ? byMonth : bySubmission,
   };
-  await requireRoomInDay(ctx, { ...entry, shiftHours: agreement.shiftHours }, replacedId);
-  return entry;
+  await requireRoomInDay(ctx, { ...entry, shiftHours: agreement.shiftHours }, replaced?.id);
+  if (!replaced) return entry;
+  return {
+    ...entry,
+    version: replaced.version + 1,
+    claimedQuantity: null,
+    decisionReason: null,
+    // It is back with the facility, so the operator is told again if it returns to them.
+    noticeSent: replaced.noticeSent && entry.flagsAt === replaced.flagsAt ? 'flag' : null,
+  };
 }
 
 export async function addEntry(
@@ -57,7 +77,8 @@ export async function addEntry(
   agreementId: string,
   input: NewEntry,
 ): Promise<EntryView> {
-  const values = await checkedEntry(ctx, radiologist, agreementId, input);
+  const agreement = await readLoggableAgreement(ctx, radiologist, agreementId);
+  const values = await checkedEntry(ctx, agreement, input);
   const { id } = only(await ctx.db.insert(timesheetEntries).values(values).returning());
   const entry = await readEntry(ctx, id);
   const waiting = await ctx.db.$count(
@@ -80,12 +101,9 @@ export async function correctEntry(
   input: NewEntry,
 ): Promise<EntryView> {
   const before = await lockEntryFor(ctx, radiologist, id, 'correct');
-  const values = await checkedEntry(ctx, radiologist, before.agreementId, input, id);
-  const entry = await moveEntry(ctx, before, 'correct', {
-    ...values,
-    version: before.version + 1,
-    noticeSent: values.flagsAt === before.flagsAt ? before.noticeSent : null,
-  });
+  const agreement = await readLoggableAgreement(ctx, radiologist, before.agreementId);
+  const values = await checkedEntry(ctx, agreement, input, before);
+  const entry = await moveEntry(ctx, before, 'correct', values);
   if (before.status === 'disputed') {
     const body = `${entry.radiologistName} resubmitted a disputed entry as ${describeEntry(entry)}.`;
     await notify(ctx, noticeAbout(entry, 'facility', 'Corrected entry to confirm', body));

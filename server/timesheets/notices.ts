@@ -2,9 +2,16 @@ import { sides, type Side } from '@/types/vocabulary';
 import { audienceOf } from '../agreements/agreements';
 import type { Context } from '../platform/context';
 import { refreshScreens, type Notice } from '../platform/notify';
-import type { EntryRow, EntryView } from './entries';
+import type { EntryView } from './entries';
 
-export function noticeAbout(entry: EntryView, to: Side, title: string, body: string): Notice {
+type Sides = Pick<EntryView, 'facilityId' | 'radiologistId'>;
+
+export function noticeAbout(
+  entry: Sides & Pick<EntryView, 'agreementId' | 'title'>,
+  to: Side,
+  title: string,
+  body: string,
+): Notice {
   return {
     to: audienceOf(entry, to),
     topic: 'timesheets',
@@ -14,7 +21,7 @@ export function noticeAbout(entry: EntryView, to: Side, title: string, body: str
   };
 }
 
-export function refreshBothSides(ctx: Context, entry: EntryRow): Promise<void> {
+export function refreshBothSides(ctx: Context, entry: Sides): Promise<void> {
   return refreshScreens(
     ctx,
     ['timesheets'],

@@ -4,6 +4,7 @@ import { formatCount } from '@/helpers/format/money';
 import { hoursOfShifts, isTimeless } from '@/helpers/rules/entryErrors';
 import { addQuantities } from '@/helpers/rules/fees';
 import { errorIn } from '@/helpers/rules/workErrors';
+import type { Day } from '@/types/fields';
 import { hoursInADay } from '@/types/timesheets';
 import { agreements } from '../agreements/tables';
 import type { Context } from '../platform/context';
@@ -22,6 +23,11 @@ function lengthOfShifts(work: Work): number {
 
 const hoursOf = (work: Work): number => work.hours ?? lengthOfShifts(work);
 
+/** A day's sums span rows that may not exist yet, so no row lock or constraint could hold them. */
+export function lockDay(ctx: Context, radiologistId: string, day: Day): Promise<void> {
+  return lockName(ctx, `hours of ${radiologistId} on ${day}`);
+}
+
 /** Refuses work that cannot fit beside what the radiologist has logged for its day. */
 export async function requireRoomInDay(
   ctx: Context,
@@ -30,8 +36,7 @@ export async function requireRoomInDay(
 ): Promise<void> {
   const { id, agreementId, radiologistId, workDate, rateKind, hours, shifts, status } =
     timesheetEntries;
-  // The sums span rows that may not exist yet, so no row lock or constraint could hold them.
-  await lockName(ctx, `hours of ${work.radiologistId} on ${work.workDate}`);
+  await lockDay(ctx, work.radiologistId, work.workDate);
   const others = await ctx.db
     .select({ agreementId, rateKind, hours, shifts, shiftHours: agreements.shiftHours })
     .from(timesheetEntries)

@@ -6,7 +6,7 @@ import { facilities, users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
 import { instant, position, primaryId } from '../platform/columns';
 
-/** A confirmed entry never changes again, and is never deleted. */
+/** An entry is neither changed nor deleted while it is confirmed. */
 export const timesheetEntries = pgTable(
   'timesheet_entries',
   {

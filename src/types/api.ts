@@ -37,5 +37,6 @@ export * as service from './service';
 export * as signIn from './signIn';
 export * as tabCounts from './tabCounts';
 export * as team from './team';
+export * as timesheetMonths from './timesheetMonths';
 export * as timesheets from './timesheets';
 export * as verification from './verification';

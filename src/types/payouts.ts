@@ -40,6 +40,8 @@ export const earning = z.object({
   stage: earningStage,
   /** When it will be invoiced, or once it has been, when that invoice is due. */
   nextStepOn: day,
+  /** When it should reach the bank. Null while its invoice is overdue, or once it has come back. */
+  expectedOn: day.nullable(),
 });
 export type Earning = z.infer<typeof earning>;
 

@@ -8,6 +8,10 @@ import { rate, rateKind, wrvus } from './pay';
 export const entryStatus = z.enum(['submitted', 'confirmed', 'disputed', 'rejected']);
 export type EntryStatus = z.infer<typeof entryStatus>;
 
+/** Why an entry is doubtful. It is allowed, but confirming all leaves it out. */
+export const entryWarning = z.enum(['repeat', 'unscheduled', 'overExpected']);
+export type EntryWarning = z.infer<typeof entryWarning>;
+
 export const hoursInADay = 24;
 export const maxConfirmedAtOnce = 500;
 
@@ -55,6 +59,8 @@ export const timesheetEntry = z.object({
   wrvus: z.number().nullable(),
   /** Whichever of those its rate bills. */
   quantity: z.number(),
+  /** What was logged, where the operator confirmed less. */
+  claimedQuantity: z.number().nullable(),
   valueCents: cents,
   note: z.string(),
   status: entryStatus,
@@ -63,9 +69,13 @@ export const timesheetEntry = z.object({
   disputeReason: z.string().nullable(),
   /** Why the operator confirmed or rejected it. */
   decisionReason: z.string().nullable(),
+  warnings: z.array(entryWarning),
+  /** The operator's reason for rejecting an earlier entry of this day and rate, or part of it. */
+  earlierRejection: z.string().nullable(),
+  invoice: z.object({ id, number: z.string() }).nullable(),
   /** Still open seven days after its month ended. */
   isFlagged: z.boolean(),
-  /** Still open thirty days after its month ended. */
+  /** Still open thirty days after its month ended, and seven after it was submitted. */
   isWithOperator: z.boolean(),
   submittedAt: instant,
   confirmedAt: instant.nullable(),
@@ -96,6 +106,8 @@ export type WithReason = z.infer<typeof withReason>;
 
 const decision = withReason.extend({
   outcome: z.enum(['confirm', 'reject'], 'Use confirm or reject.'),
+  /** Confirms only this much of it. */
+  quantity: z.number('Enter a number.').positive('To pay none of it, reject the entry.').optional(),
 });
 export type Decision = z.infer<typeof decision>;
 
@@ -129,7 +141,11 @@ export const timesheetRoutes = {
     summary: "An agreement's entries, latest work first",
     access: ['radiologist', 'facility'],
     params: byId,
-    query: pageQuery.extend({ month: workMonth.optional() }),
+    query: pageQuery.extend({
+      month: workMonth.optional(),
+      /** Only those on this line of an invoice. */
+      lineId: id.optional(),
+    }),
   }),
   months: route({
     method: 'GET',
@@ -173,21 +189,31 @@ export const timesheetRoutes = {
   confirm: route({
     ...entryWrite,
     path: '/timesheet-entries/:id/confirm',
-    summary: 'Confirms a submitted or disputed entry, for good',
+    summary: 'Confirms a submitted or disputed entry',
     access: ['facility'],
     body: asShown,
+    shown: shownEntry,
+  }),
+  unconfirm: route({
+    ...entryWrite,
+    path: '/timesheet-entries/:id/unconfirm',
+    summary: "Takes the facility's confirmation back, until the entry is invoiced",
+    access: ['facility'],
     shown: shownEntry,
   }),
   confirmAll: route({
     method: 'POST',
     path: '/timesheet-entries/confirm',
-    summary: 'Confirms those of the named entries that are still submitted at the named version',
+    summary:
+      'Confirms those of the named entries that are still submitted at the named version and have no warning',
     access: ['facility'],
     body: z.object({
       entries: z
         .array(z.object({ id, version }), 'List the entries.')
         .min(1, 'List the entries.')
         .max(maxConfirmedAtOnce, `Confirm at most ${maxConfirmedAtOnce} entries at once.`),
+      /** Also takes those whose only warning is `overExpected`. */
+      acceptOverExpected: z.boolean('Use true or false.').optional(),
     }),
     response: z.object({ confirmed: z.int(), skipped: z.int() }),
   }),
@@ -202,7 +228,7 @@ export const timesheetRoutes = {
   decide: route({
     ...entryWrite,
     path: '/timesheet-entries/:id/decision',
-    summary: 'Confirms or rejects an entry that is still open thirty days after its month ended',
+    summary: 'Confirms all or part of an entry that has gone to the operator, or rejects it',
     access: ['operator'],
     body: decision,
     shown: shownEntry,

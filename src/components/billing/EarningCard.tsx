@@ -38,6 +38,13 @@ function progressOf(earning: Earning, today: Day, isHeld: boolean): string {
   }
 }
 
+function expectationOf({ stage, expectedOn }: Earning, today: Day, isHeld: boolean): string | null {
+  if (!expectedOn || stage === 'sent') return null;
+  const day = formatShortDay(expectedOn, today);
+  if (stage === 'scheduled') return isHeld ? null : `Expected from ${day}`;
+  return `Expected around ${day}, if the facility pays on time`;
+}
+
 interface Props {
   earning: Earning;
   today: Day;
@@ -47,6 +54,7 @@ interface Props {
 }
 
 export function EarningCard({ earning, today, isHeld, onPress }: Props): ReactNode {
+  const expectation = expectationOf(earning, today, isHeld);
   return (
     <Card gap="xs" testID="earning" onPress={onPress}>
       <AmountHeading cents={earning.amountCents} standing={standings[earning.stage]} />
@@ -54,6 +62,7 @@ export function EarningCard({ earning, today, isHeld, onPress }: Props): ReactNo
       <FactLine icon="home" text={earning.facilityName} />
       <FactLine icon="clock" text={formatWork(earning)} />
       <FactLine icon="send" text={progressOf(earning, today, isHeld)} />
+      {expectation && <FactLine icon="calendar" text={expectation} />}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { Agreement } from '@/types/agreements';
 import type { FieldError } from '@/types/contract';
 import type { Day } from '@/types/fields';
 import type { Pay, Rate } from '@/types/pay';
-import { hoursInADay, type NewEntry } from '@/types/timesheets';
+import { hoursInADay, newEntry, type NewEntry } from '@/types/timesheets';
 import type { RateKind, RateUnit } from '@/types/vocabulary';
 import { formatDay } from '../format/dates';
 import { formatCount } from '../format/money';
@@ -24,6 +24,11 @@ export function isTimeless(kind: RateKind | null): boolean {
   return kind === 'call' || kind === 'stat' || kind === 'extraWrvu';
 }
 
+/** The kind as a radiologist names it. The date picks a weekend or holiday rate. */
+export function chosenKind(kind: RateKind | null): RateKind | null {
+  return kind === 'weekend' || kind === 'holiday' ? null : kind;
+}
+
 export function rateOfEntry(
   { rateKind, workDate }: Pick<NewEntry, 'rateKind' | 'workDate'>,
   pay: Pay,
@@ -33,6 +38,13 @@ export function rateOfEntry(
 
 export function billedQuantity(entry: NewEntry, pay: Pay): number {
   return entry[quantityFieldOf(rateOfEntry(entry, pay).rateUnit)] ?? 0;
+}
+
+/** Why one entry cannot hold this much, such as half a read. */
+export function entryQuantityProblem(quantity: number, unit: RateUnit): string | null {
+  return (
+    newEntry.shape[quantityFieldOf(unit)].safeParse(quantity).error?.issues[0]?.message ?? null
+  );
 }
 
 /** A shift of no stated length counts as an hour. */
@@ -54,10 +66,9 @@ function workDateProblem(workDate: Day, period: WorkPeriod, today: Day): string 
     : `This is in the future. For the facility, today is ${formatDay(today, today)}.`;
 }
 
-function kindProblem(kind: RateKind, terms: EntryTerms): string | null {
+export function kindProblem(kind: RateKind, terms: EntryTerms): string | null {
   const label = rateKindLabels[kind];
-  if (kind === 'weekend' || kind === 'holiday')
-    return 'The date picks a weekend or holiday rate. Leave the kind out.';
+  if (!chosenKind(kind)) return 'The date picks a weekend or holiday rate. Leave the kind out.';
   if (isModality(kind) && (terms.rateUnit === 'read' || terms.rateUnit === 'wrvu'))
     return terms.modalities.includes(kind)
       ? null

@@ -4,6 +4,7 @@ import { newEntry, type NewEntry, type TimesheetEntry } from '@/types/timesheets
 import type { RateKind } from '@/types/vocabulary';
 import { formatCount } from '../format/money';
 import {
+  chosenKind,
   entryErrors,
   isTimeless,
   quantityFieldOf,
@@ -23,13 +24,13 @@ export type EntryForm = Record<Exclude<keyof NewEntry, 'rateKind'>, string> & {
   rateKind: RateKind | null;
 };
 
-function includedIn(terms: Pay, kind: RateKind | null): number {
+export function includedIn(terms: Pay, kind: RateKind | null): number {
   return otherRateOf(terms, kind)?.included ?? 0;
 }
 
 /** The kinds that a radiologist chooses among. The date picks the others. */
 export function loggableRates(terms: Pay): Rate[] {
-  return ratesOf(terms).filter(({ rateKind }) => rateKind !== 'weekend' && rateKind !== 'holiday');
+  return ratesOf(terms).filter(({ rateKind }) => rateKind === chosenKind(rateKind));
 }
 
 export function blankEntryForm(terms: EntryTerms, today: Day): EntryForm {
@@ -48,7 +49,7 @@ export function entryFormOf(entry: TimesheetEntry, terms: Pay): EntryForm {
   const { workDate, rateKind, hours, reads, shifts, wrvus, note } = entry;
   return {
     workDate,
-    rateKind: loggableRates(terms).some((rate) => rate.rateKind === rateKind) ? rateKind : null,
+    rateKind: chosenKind(rateKind),
     hours: String(hours ?? ''),
     reads: String(reads ?? ''),
     shifts: String(shifts ?? ''),
@@ -65,7 +66,7 @@ export function fieldsOf(form: EntryForm, terms: Pay): QuantityField[] {
 }
 
 /** Also reads hours and minutes, as in "7:30" or "7h 30m". */
-function readTypedHours(typed: string): number | null {
+export function readTypedHours(typed: string): number | null {
   const [, hours, minutes] = /^(\d{1,2}) ?[:h] ?([0-5]\d) ?(?:m|min)?$/i.exec(typed.trim()) ?? [];
   return minutes ? Number(hours) + Number(minutes) / 60 : readTypedNumber(typed);
 }

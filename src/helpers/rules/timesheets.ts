@@ -12,6 +12,7 @@ export const openStatuses = ['submitted', 'disputed'] as const;
 export const entryTransitions = {
   correct: { from: openStatuses, to: 'submitted' },
   confirm: { from: openStatuses, to: 'confirmed' },
+  unconfirm: { from: ['confirmed'], to: 'submitted' },
   dispute: { from: ['submitted'], to: 'disputed' },
   reject: { from: openStatuses, to: 'rejected' },
 } as const satisfies Transitions<EntryStatus>;
@@ -54,3 +55,6 @@ export function entryDeadlines(workDate: Day): { flagAfter: Day; escalateAfter: 
   const monthEnd = lastDayOfMonth(workDate);
   return { flagAfter: plusDays(monthEnd, 7), escalateAfter: plusDays(monthEnd, 30) };
 }
+
+/** However late an entry is submitted, the facility has this long before the operator. */
+export const daysToAnswer = 7;
