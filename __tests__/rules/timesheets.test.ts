@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { daysBetween, plusDays } from '@/helpers/calendar/days';
 import { billedQuantity, entryErrors } from '@/helpers/rules/entryErrors';
 import { blankEntryForm, readEntryForm } from '@/helpers/rules/entryForm';
-import { chargeForEntries, entryDeadlines } from '@/helpers/rules/timesheets';
+import { entryDeadlines } from '@/helpers/rules/timesheets';
+import { chargeForMonths } from '@/helpers/rules/waitingMonths';
 import { newEntry } from '@/types/timesheets';
 
 const today = '2027-03-10';
@@ -109,19 +110,13 @@ test('an entry carries the count that its agreement bills, and no other', () => 
 });
 
 test('entries confirmed together are rounded as their invoice lines are', () => {
-  const entry = (changes = {}): any => ({
-    agreementId: 'one',
-    workDate: today,
-    quantity: 7.5,
+  const month = (...kinds: (string | null)[]): any => ({
     rateCents: 33_333,
     rateUnit: 'hour',
-    ...changes,
+    otherRates: [{ kind: 'weekend', rateCents: 33_333 }],
+    entries: kinds.map((rateKind) => ({ rateKind, quantity: 7.5 })),
   });
-  expect(chargeForEntries([entry(), entry()])).toEqual({ workCents: 499_995, feeCents: 74_999 });
-  for (const other of [
-    entry({ workDate: '2027-04-01' }),
-    entry({ agreementId: 'two' }),
-    entry({ rateKind: 'weekend' }),
-  ])
-    expect(chargeForEntries([entry(), other])).toEqual({ workCents: 499_996, feeCents: 75_000 });
+  expect(chargeForMonths([month(null, null)])).toEqual({ workCents: 499_995, feeCents: 74_999 });
+  for (const months of [[month(null), month(null)], [month(null, 'weekend')]])
+    expect(chargeForMonths(months)).toEqual({ workCents: 499_996, feeCents: 75_000 });
 });

@@ -1,7 +1,7 @@
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import { formatQuantityOf } from '@/helpers/format/rateKinds';
 import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
-import { entryQuantityProblem, quantityFieldOf } from '@/helpers/rules/entryErrors';
+import { partProblem, quantityFieldOf } from '@/helpers/rules/entryErrors';
 import { goesWithAll } from '@/helpers/rules/entryWarnings';
 import { entryTransitions } from '@/helpers/rules/timesheets';
 import { errorIn } from '@/helpers/rules/workErrors';
@@ -114,10 +114,9 @@ export async function disputeEntry(
 function partOf(entry: EntryRow & Rate, { outcome, quantity }: Decision): Partial<EntryRow> {
   if (quantity === undefined || quantity === entry.quantity) return {};
   const problem =
-    (outcome === 'reject' &&
-      'A rejection is of the whole entry. To pay part of it, confirm that part.') ||
-    (quantity > entry.quantity && `Confirm no more than the ${formatQuantityOf(entry)} logged.`) ||
-    entryQuantityProblem(quantity, entry.rateUnit);
+    outcome === 'reject'
+      ? 'A rejection is of the whole entry. To pay part of it, confirm that part.'
+      : partProblem(entry, quantity);
   requireValid(errorIn('quantity', problem));
   return {
     quantity,

@@ -1,9 +1,10 @@
+import { timesheetMonthRoutes } from '@/types/timesheetMonths';
 import { timesheetRoutes } from '@/types/timesheets';
 import { defineList } from './store/defineList';
 import { defineRead } from './store/defineRead';
 import { defineWrite } from './store/defineWrite';
 
-export const useEntries = defineList(timesheetRoutes.list, ['timesheets']);
+export const useEntries = defineList(timesheetRoutes.list, ['timesheets', 'billing']);
 export const useOpenEntries = defineList(timesheetRoutes.listOpen, ['timesheets']);
 export const useMonthTotals = defineRead(timesheetRoutes.months, ['timesheets']);
 export const useAddEntry = defineWrite(timesheetRoutes.add, ['timesheets']);
@@ -13,3 +14,7 @@ export const useDisputeEntry = defineWrite(timesheetRoutes.dispute, ['timesheets
 export const useConfirmEntry = defineWrite(timesheetRoutes.confirm, ['timesheets', 'billing']);
 export const useConfirmEntries = defineWrite(timesheetRoutes.confirmAll, ['timesheets', 'billing']);
 export const useDecideEntry = defineWrite(timesheetRoutes.decide, ['timesheets', 'billing']);
+export const useUnconfirmEntry = defineWrite(timesheetRoutes.unconfirm, ['timesheets', 'billing']);
+export const useCells = defineRead(timesheetMonthRoutes.readCells, ['timesheets']);
+export const useSetCells = defineWrite(timesheetMonthRoutes.setCells, ['timesheets']);
+export const useWaitingMonths = defineList(timesheetMonthRoutes.listWaiting, ['timesheets']);

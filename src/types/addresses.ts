@@ -32,6 +32,7 @@ export const pageAddresses = {
   Agreement: '/agreements/:id',
   Agreements: '/agreements',
   Timesheet: '/agreements/:id/timesheet',
+  LogMonth: '/agreements/:id/timesheet/month',
   OverdueTimesheets: '/cases/timesheets',
   Invoice: '/billing/:id',
   CancelledPlacements: '/cases/placements',

@@ -103,7 +103,7 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
       { id: 'unsigned', steps: ['Sign agreement', 'Cancel agreement'] },
       { id: 'placed' },
     ],
-    Timesheets: [{ steps: [/^Dispute /] }],
+    Timesheets: [{ steps: ['Disputed'] }],
     Timesheet: [{ steps: [/^Dispute /] }],
     Guarantee: [{ id: 'placed', steps: [/^Their last day/] }, { id: 'claimed' }],
   },
@@ -122,6 +122,18 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
       },
     ],
     Timesheet: [{ id: 'byModality', steps: ['Log work', 'CT'] }, { steps: ['Log work'] }],
+    LogMonth: [
+      {},
+      {
+        id: 'byModality',
+        steps: [
+          'Paste rows',
+          ['Rows', 'Date,Modality,Radiologist\n4/5,CT,Dana Testwell\n4/5,CT,Omar Sampleton'],
+          'Read the rows',
+          'Check the columns',
+        ],
+      },
+    ],
     Verification: [
       {},
       { as: 'unverified', steps: [/^Upload.*licence/i, /: Selfie/i, 'Add a state'] },
@@ -148,7 +160,7 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
       { steps: ['Finish the check', /^Marked/] },
       { steps: ['Import returns', /^Held/, 'Enter bank details'] },
     ],
-    OverdueTimesheets: [{ steps: [/^Reject/] }],
+    OverdueTimesheets: [{ steps: [/^Reject/] }, { steps: [/^Confirm /] }],
     Moderation: [{ steps: [/^Take down/, 'Facilities', /^Suspend/] }],
   },
 };

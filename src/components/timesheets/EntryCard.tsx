@@ -1,8 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { formatDay } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
-import { formatPrice } from '@/helpers/format/rateKinds';
+import { formatQuantityOf, formatPrice } from '@/helpers/format/rateKinds';
 import { formatWork } from '@/helpers/format/timesheets';
+import { entryTransitions } from '@/helpers/rules/timesheets';
+import { allows } from '@/helpers/rules/transitions';
+import { warningLabels } from '@/helpers/wording/timesheets';
 import type { Day } from '@/types/fields';
 import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
 import { ExclusionNotice } from '../agreements/ExclusionNotice';
@@ -30,7 +33,16 @@ interface Props {
 }
 
 export function EntryCard({ entry, today, context, children }: Props): ReactNode {
-  const { status, note, disputeReason, decisionReason } = entry;
+  const {
+    status,
+    note,
+    disputeReason,
+    decisionReason,
+    claimedQuantity,
+    earlierRejection,
+    invoice,
+  } = entry;
+  const isOpen = allows(entryTransitions.confirm, status);
   return (
     <Card gap="sm" testID="entry">
       <Stack gap="none">
@@ -53,6 +65,32 @@ export function EntryCard({ entry, today, context, children }: Props): ReactNode
         disputeReason && <FactLine icon="corner-up-left" text={`Was disputed: ${disputeReason}`} />
       )}
       {decisionReason && <FactLine icon="flag" text={`Operator's decision: ${decisionReason}`} />}
+      {claimedQuantity !== null && (
+        <FactLine
+          icon="scissors"
+          text={`Logged as ${formatQuantityOf({ ...entry, quantity: claimedQuantity })}, and confirmed in part`}
+        />
+      )}
+      <Notice
+        tone="warning"
+        message={
+          earlierRejection &&
+          `Logged again after the operator rejected work on this day: ${earlierRejection}`
+        }
+      />
+      {invoice && <FactLine icon="file-text" text={`On invoice ${invoice.number}`} />}
+      {entry.warnings.length > 0 && (
+        <Row gap="xs" wraps>
+          {entry.warnings.map((warning) => (
+            <Badge
+              key={warning}
+              tone={isOpen ? 'warning' : 'neutral'}
+              icon="alert-triangle"
+              label={warningLabels[warning]}
+            />
+          ))}
+        </Row>
+      )}
       <Row spreads wraps>
         <Row gap="xs" wraps>
           <Badge {...badges[status]} />

@@ -7,18 +7,12 @@ import { fieldsOf, loggableRates, type EntryForm } from '@/helpers/rules/entryFo
 import { otherRateOf } from '@/helpers/rules/pay';
 import { readTypedNumber } from '@/helpers/rules/typedNumber';
 import { mainPriceLabel } from '@/helpers/wording/pay';
+import { quantityLabels } from '@/helpers/wording/timesheets';
 import type { NewEntry } from '@/types/timesheets';
 import type { RateKind } from '@/types/vocabulary';
 import { Bound } from '../primitives/Bound';
 import { ChoiceField } from '../primitives/Choices';
 import { TextField } from '../primitives/TextField';
-
-const labels: Record<QuantityField, string> = {
-  hours: 'Hours',
-  reads: 'Reads',
-  shifts: 'Shifts',
-  wrvus: 'wRVUs',
-};
 
 interface Props {
   form: UseFormReturn<EntryForm, unknown, NewEntry>;
@@ -57,7 +51,7 @@ export function QuantityFields({ form, terms }: Props): ReactNode {
         <ChoiceField<RateKind | 'main'>
           label="Kind of work"
           options={{
-            main: mainPriceLabel(terms) || labels[quantityFieldOf(terms.rateUnit)],
+            main: mainPriceLabel(terms) || quantityLabels[quantityFieldOf(terms.rateUnit)],
             ...Object.fromEntries(kinds.map((kind) => [kind, rateKindLabels[kind]])),
           }}
           value={typed.rateKind ?? 'main'}
@@ -70,7 +64,7 @@ export function QuantityFields({ form, terms }: Props): ReactNode {
           {(field) => (
             <TextField
               {...field}
-              label={labels[name]}
+              label={quantityLabels[name]}
               hint={hints[name] || null}
               inputMode={name === 'hours' || name === 'wrvus' ? 'decimal' : 'numeric'}
               onChange={(text) => {

@@ -12,6 +12,11 @@ export function formatDay(day: Day, today?: Day): string {
   return `${shortWeekdays[weekdayOf(day)]} ${formatShortDay(day, today)}`;
 }
 
+/** "Mon 8", where the month is known. */
+export function formatWeekdayAndDate(day: Day): string {
+  return `${shortWeekdays[weekdayOf(day)]} ${Number(day.slice(8))}`;
+}
+
 /** "Mar 8". The year is left out only when the reader's `today` is known and makes it plain. */
 export function formatShortDay(day: Day, today?: Day): string {
   const [year, month, date] = day.split('-');

@@ -6,7 +6,7 @@ import { hoursInADay, newEntry, type NewEntry } from '@/types/timesheets';
 import type { RateKind, RateUnit } from '@/types/vocabulary';
 import { formatDay } from '../format/dates';
 import { formatCount } from '../format/money';
-import { isModality, nounsOf, rateKindLabels } from '../format/rateKinds';
+import { formatQuantityOf, isModality, nounsOf, rateKindLabels } from '../format/rateKinds';
 import { otherRateOf, rateOf, rateOn } from './pay';
 import { lastLoggableDay, type WorkPeriod } from './timesheets';
 import { errorIn } from './workErrors';
@@ -45,6 +45,13 @@ export function entryQuantityProblem(quantity: number, unit: RateUnit): string |
   return (
     newEntry.shape[quantityFieldOf(unit)].safeParse(quantity).error?.issues[0]?.message ?? null
   );
+}
+
+/** Why the operator cannot confirm this much of an entry. */
+export function partProblem(entry: Rate & { quantity: number }, quantity: number): string | null {
+  return quantity > entry.quantity
+    ? `Confirm no more than the ${formatQuantityOf(entry)} logged.`
+    : entryQuantityProblem(quantity, entry.rateUnit);
 }
 
 /** A shift of no stated length counts as an hour. */

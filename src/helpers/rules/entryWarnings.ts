@@ -1,5 +1,5 @@
 import type { RunningTotal } from '@/types/timesheetMonths';
-import type { EntryWarning, TimesheetEntry } from '@/types/timesheets';
+import type { EntryWarning, MonthTotal, TimesheetEntry } from '@/types/timesheets';
 import type { RateKind } from '@/types/vocabulary';
 import { monthOf } from '../calendar/days';
 import { isModality } from '../format/rateKinds';
@@ -21,6 +21,13 @@ function isExpected(kind: RateKind | null): boolean {
   return chosenKind(kind) === null || isModality(kind);
 }
 
+export function isUnscheduled(
+  { workDate, rateKind }: Pick<Logged, 'workDate' | 'rateKind'>,
+  agreement: PricedWork,
+): boolean {
+  return rateKind !== 'call' && !isWorkDay(agreement, workDate);
+}
+
 /** Takes an agreement's entries in the order submitted, and judges each by those before it. */
 export function withMarks<Entry extends Logged>(
   agreement: PricedWork,
@@ -37,7 +44,7 @@ export function withMarks<Entry extends Logged>(
     const wasRefused = status === 'rejected' || entry.claimedQuantity !== null;
     rejections.set(slot, wasRefused ? entry.decisionReason : marks.earlierRejection);
 
-    if (rateKind !== 'call' && !isWorkDay(agreement, workDate)) marks.warnings.push('unscheduled');
+    if (isUnscheduled(entry, agreement)) marks.warnings.push('unscheduled');
     if (estimate && status !== 'rejected' && isExpected(rateKind)) {
       const period = estimate.isMonthly ? monthOf(workDate) : '';
       const total = addQuantities([totals.get(period) ?? 0, entry.quantity]);
@@ -51,6 +58,13 @@ export function withMarks<Entry extends Logged>(
 /** Whether an entry can be confirmed along with others. A busy month's excess can, when asked for. */
 export function goesWithAll(warnings: EntryWarning[], acceptOverExpected = false): boolean {
   return warnings.every((warning) => acceptOverExpected && warning === 'overExpected');
+}
+
+export function loggedPortions(totals: readonly MonthTotal[]): Portion[] {
+  return totals.map((total) => ({
+    ...total,
+    quantity: addQuantities([total.confirmedQuantity, total.openQuantity]),
+  }));
 }
 
 /** Over the whole agreement, or over `month` where the offer estimated a month. */

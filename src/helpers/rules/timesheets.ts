@@ -1,9 +1,10 @@
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
-import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
+import type { EntryStatus } from '@/types/timesheets';
 import { monthOf, plusDays } from '../calendar/days';
+import { plusMonths } from '../calendar/months';
+import { formatDay } from '../format/dates';
 import { wasSigned } from './agreements';
-import { addCharges, addQuantities, chargeFor, type Charge } from './fees';
 import type { Transitions } from './transitions';
 
 /** Neither confirmed nor rejected, so it can still change. */
@@ -29,20 +30,33 @@ export function noTimesheetBecause(agreement: Pick<Agreement, 'type' | 'status'>
     : 'Work can only be logged on an agreement that both sides have signed.';
 }
 
-/** What some entries add to an invoice, which rounds once for each agreement, work month and rate. */
-export function chargeForEntries(entries: readonly TimesheetEntry[]): Charge {
-  const lines = new Map<string, { rateCents: number; quantity: number }>();
-  for (const entry of entries) {
-    const key = `${entry.agreementId} ${monthOf(entry.workDate)} ${entry.rateKind}`;
-    const quantity = addQuantities([lines.get(key)?.quantity ?? 0, entry.quantity]);
-    lines.set(key, { rateCents: entry.rateCents, quantity });
-  }
-  return addCharges([...lines.values()].map((line) => chargeFor(line.rateCents, line.quantity)));
-}
-
 /** The latest day on which work can be logged. It is before the start until the work begins. */
 export function lastLoggableDay({ endOn, closedOn }: WorkPeriod, today: Day): Day {
   return [endOn, closedOn].reduce<Day>((last, day) => (day && day < last ? day : last), today);
+}
+
+export function whyNothingCanBeLogged(agreement: Agreement, today: Day): string | null {
+  const { startOn } = agreement;
+  const notStarted = agreement.closedOn
+    ? 'This agreement ended before its first day.'
+    : `Work can be logged from ${formatDay(startOn, today)}.`;
+  return (
+    noTimesheetBecause(agreement) ??
+    (lastLoggableDay(agreement, today) < startOn ? notStarted : null)
+  );
+}
+
+/** Latest first. */
+export function loggableMonths(period: WorkPeriod, today: Day): string[] {
+  const months: string[] = [];
+  const first = monthOf(period.startOn);
+  for (
+    let month = monthOf(lastLoggableDay(period, today));
+    month >= first;
+    month = plusMonths(month, -1)
+  )
+    months.push(month);
+  return months;
 }
 
 export function lastDayOfMonth(day: Day): Day {

@@ -1,13 +1,22 @@
 import { groupDigits } from '@/types/digits';
 import type { Pay } from '@/types/pay';
-import type { TimesheetCell } from '@/types/timesheetMonths';
+import type { TimesheetCell, WaitingMonth } from '@/types/timesheetMonths';
 import type { EntryWarning } from '@/types/timesheets';
+import { formatMonth } from '../format/dates';
+import type { QuantityField } from '../rules/entryErrors';
 import { cellKey, nameOfCell } from '../rules/timesheetCells';
 
 export const warningLabels: Record<EntryWarning, string> = {
   repeat: 'Repeats a day',
   unscheduled: 'Not a scheduled day',
   overExpected: 'Over the estimate',
+};
+
+export const quantityLabels: Record<QuantityField, string> = {
+  hours: 'Hours',
+  reads: 'Reads',
+  shifts: 'Shifts',
+  wrvus: 'wRVUs',
 };
 
 const changesNamed = 3;
@@ -25,4 +34,8 @@ export function cellChanges(was: TimesheetCell[], now: TimesheetCell[], pay: Pay
   });
   const more = changes.length - changesNamed;
   return more > 0 ? [...changes.slice(0, changesNamed), `And ${more} more`] : changes;
+}
+
+export function nameOfMonth({ radiologistName, month, title }: WaitingMonth): string {
+  return `${radiologistName}, ${formatMonth(month)}, ${title}`;
 }

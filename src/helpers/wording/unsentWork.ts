@@ -9,6 +9,7 @@ const nouns: Partial<Record<string, string>> = {
   'application note': 'application note',
   document: 'document',
   offer: 'offer',
+  timesheet: 'timesheet',
 };
 
 /**

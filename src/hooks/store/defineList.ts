@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import type { RouteInput } from '@/helpers/client/callRoute';
 import type { InputOf, Page, RouteContract } from '@/types/contract';
@@ -6,11 +7,11 @@ import type { Tag } from '@/types/tags';
 import { api, endpointName, startCall } from './api';
 import { useLastReply } from './useLastReply';
 
-/** Makes the hook that reads a paged route, page after page. */
+/** Makes the hook that reads a paged route, page after page. Passing it null fetches nothing. */
 export function defineList<C extends RouteContract>(
   contract: C,
   shows: Tag[],
-): (input: InputOf<C>) => RemoteList<ItemOf<C>> & { fetchedAt?: number } {
+): (input: InputOf<C> | null) => RemoteList<ItemOf<C>> & { fetchedAt?: number } {
   const name = endpointName(contract) as 'list';
   const { useInfiniteQuery } = api.injectEndpoints({
     endpoints: (build) => ({
@@ -35,7 +36,7 @@ export function defineList<C extends RouteContract>(
       hasNextPage,
       fetchNextPage,
       fulfilledTimeStamp,
-    } = useInfiniteQuery(input as RouteInput);
+    } = useInfiniteQuery((input as RouteInput | null) ?? skipToken);
     const last = useLastReply(contract, input, currentData === undefined) as
       | Page<ItemOf<C>>
       | undefined;

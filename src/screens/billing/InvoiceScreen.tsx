@@ -85,7 +85,11 @@ function Cancellation({
   );
 }
 
-function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine }): ReactNode {
+function LineLinks({
+  line: { id: line, agreementId: id, workMonth },
+}: {
+  line: InvoiceLine;
+}): ReactNode {
   const go = useGo();
   return (
     <>
@@ -93,7 +97,7 @@ function LineLinks({ line: { agreementId: id, workMonth } }: { line: InvoiceLine
         <ListRow
           icon="clock"
           title="Timesheet entries"
-          onPress={() => go.to('Timesheet', { id, month: workMonth })}
+          onPress={() => go.to('Timesheet', { id, month: workMonth, line })}
         />
       ) : (
         <ListRow

@@ -79,7 +79,11 @@ export default function PayoutsScreen(): ReactNode {
           today={today}
           isHeld={Boolean(summary?.needs)}
           onPress={() =>
-            go.to('Timesheet', { id: earning.agreementId, month: earning.periodMonth })
+            go.to('Timesheet', {
+              id: earning.agreementId,
+              month: earning.periodMonth,
+              ...(earning.stage !== 'awaitingClose' && { line: earning.id }),
+            })
           }
         />
       )}

@@ -29,6 +29,8 @@ interface Props<Reply> {
   isDestructive?: boolean;
   send: (reason: string) => Promise<Outcome<Reply>>;
   onSent?: (reply: Reply) => void;
+  /** Further fields, above the reason. */
+  children?: ReactNode;
 }
 
 /** Asks before a step that someone else is told about, and for its reason. */
@@ -65,6 +67,7 @@ export function ReasonSheet<Reply>({ sheet, rule, ...props }: Props<Reply>): Rea
       }
     >
       {props.message ? <Text>{props.message}</Text> : null}
+      {props.children}
       <Bound control={form.control} name="reason">
         {(field) => (
           <TextField

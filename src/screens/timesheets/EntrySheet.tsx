@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Bound, SubmitButton } from '@/components/primitives/Bound';
 import { DateField } from '@/components/primitives/DateField';
@@ -19,6 +19,7 @@ import {
   typedQuantity,
   type EntryForm,
 } from '@/helpers/rules/entryForm';
+import { isUnscheduled } from '@/helpers/rules/entryWarnings';
 import { chargeFor } from '@/helpers/rules/fees';
 import { lastLoggableDay } from '@/helpers/rules/timesheets';
 import { entryChanges } from '@/helpers/wording/recordChanges';
@@ -64,7 +65,14 @@ export function EntrySheet({
     resolver: readingResolver((values: EntryForm) => readEntryForm(values, agreement, today)),
     defaultValues: entry ? entryFormOf(entry, agreement) : blankEntryForm(agreement, today),
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
+  // A closed sheet keeps its form. A date that nobody chose moves on with the days.
+  const usualDate = props.entry?.workDate ?? lastLoggableDay(agreement, today);
+  const offered = useRef(usualDate);
+  useEffect(() => {
+    if (getValues('workDate') === offered.current) setValue('workDate', usualDate);
+    offered.current = usualDate;
+  }, [usualDate, getValues, setValue]);
   const typed = useWatch({ control }) as EntryForm;
   const work = { ...rateOfEntry(typed, agreement), quantity: typedQuantity(typed, agreement) };
   const thatDay = logged.filter(
@@ -118,6 +126,13 @@ export function EntrySheet({
         tone="warning"
         message={
           thatDay.length > 0 && `Already logged on this day: ${thatDay.map(formatWork).join(', ')}.`
+        }
+      />
+      <Notice
+        tone="warning"
+        message={
+          isUnscheduled(typed, agreement) &&
+          'This is not a scheduled day, so the entry is marked for the facility.'
         }
       />
       <QuantityFields form={form} terms={agreement} />

@@ -1,12 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
 import { Text } from '@/components/primitives/Text';
+import { TextField } from '@/components/primitives/TextField';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { formatMoney } from '@/helpers/format/money';
 import { describeEntry } from '@/helpers/format/timesheets';
+import { partProblem, quantityFieldOf } from '@/helpers/rules/entryErrors';
+import { chargeFor } from '@/helpers/rules/fees';
+import { readTypedNumber } from '@/helpers/rules/typedNumber';
 import { entryChanges } from '@/helpers/wording/recordChanges';
+import { quantityLabels } from '@/helpers/wording/timesheets';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useSeen } from '@/hooks/seen';
@@ -34,19 +39,36 @@ function DecisionSheet({
   const entry = seen.record;
   const decide = useDecideEntry();
   const { verb, success, result } = outcomes[outcome];
-  const { id } = entry;
+  const { id, rateUnit } = entry;
+  const [typed, setTyped] = useState<string>();
+  const quantity = typed === undefined ? entry.quantity : (readTypedNumber(typed) ?? 0);
+  const problem = partProblem(entry, quantity);
+  const valueCents = problem ? 0 : chargeFor(entry.rateCents, quantity).workCents;
   return (
     <ReasonSheet
       sheet={sheet}
       seen={seen}
       rule={withReason.shape.reason}
       title={`${verb} ${describeEntry(entry)}?`}
-      message={`${formatMoney(entry.valueCents)} of work ${result}. Both sides see your reason. This cannot be undone.`}
+      message={`${formatMoney(valueCents)} of work ${result}. Both sides see your reason. This cannot be undone.`}
       confirmLabel={`${verb} entry`}
       success={success}
       isDestructive={outcome === 'reject'}
-      send={(reason) => decide({ params: { id }, body: { outcome, reason }, shown: entry })}
-    />
+      send={(reason) =>
+        decide({ params: { id }, body: { outcome, reason, quantity }, shown: entry })
+      }
+    >
+      {outcome === 'confirm' && (
+        <TextField
+          label={`${quantityLabels[quantityFieldOf(rateUnit)]} to confirm`}
+          hint="Enter fewer to confirm part of it. The rest is not paid."
+          inputMode="decimal"
+          value={typed ?? String(entry.quantity)}
+          onChange={setTyped}
+          error={problem ?? undefined}
+        />
+      )}
+    </ReasonSheet>
   );
 }
 
@@ -64,7 +86,8 @@ export default function OverdueScreen(): ReactNode {
         list={list}
         lead={
           <Text color="muted">
-            Work that is still unconfirmed or disputed 30 days after its month ended.
+            Work that is still unconfirmed or disputed 30 days after its month ended, and 7 days
+            after it was submitted.
           </Text>
         }
         renderItem={(entry) => (

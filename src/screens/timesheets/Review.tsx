@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { useFeedback } from '@/components/primitives/Feedback';
-import { formatMoney } from '@/helpers/format/money';
+import { formatCount, formatMoney } from '@/helpers/format/money';
 import { describeEntry, formatEntryCount } from '@/helpers/format/timesheets';
-import { feePercent } from '@/helpers/rules/fees';
-import { chargeForEntries, entryTransitions } from '@/helpers/rules/timesheets';
+import { chargeFor, feePercent, type Charge } from '@/helpers/rules/fees';
+import { entryTransitions } from '@/helpers/rules/timesheets';
 import { allows } from '@/helpers/rules/transitions';
+import { chargeForMonths, type Batch } from '@/helpers/rules/waitingMonths';
 import { formatExclusion } from '@/helpers/wording/exclusion';
+import { warningLabels } from '@/helpers/wording/timesheets';
+import { useGo } from '@/hooks/navigation';
 import type { SubjectSheet } from '@/hooks/sheet';
-import { useConfirmEntries, useConfirmEntry, useDisputeEntry } from '@/hooks/timesheets';
+import {
+  useConfirmEntries,
+  useConfirmEntry,
+  useDisputeEntry,
+  useUnconfirmEntry,
+} from '@/hooks/timesheets';
 import { withReason, maxConfirmedAtOnce, type TimesheetEntry } from '@/types/timesheets';
 import { ReasonSheet } from '../reasons/ReasonSheet';
 
-function consequenceOf(entries: TimesheetEntry[]): string {
-  const { workCents, feeCents } = chargeForEntries(entries);
-  return `${formatExclusion(entries)} ${formatMoney(workCents)} of work goes on your invoice, plus the ${feePercent}% fee of ${formatMoney(feeCents)}. This cannot be undone.`.trim();
+function consequenceOf({ workCents, feeCents }: Charge, ...cautions: (string | false)[]): string {
+  const cost = `${formatMoney(workCents)} of work goes on your invoice, plus the ${feePercent}% fee of ${formatMoney(feeCents)}. You can take this back until it is invoiced.`;
+  return [...cautions, cost].filter(Boolean).join(' ');
 }
 
 export function ReviewButtons({
@@ -22,18 +30,24 @@ export function ReviewButtons({
   onDispute,
 }: {
   entry: TimesheetEntry;
-  onDispute: () => void;
+  onDispute?: () => void;
 }): ReactNode {
+  const go = useGo();
   const confirmEntry = useConfirmEntry();
+  const unconfirm = useUnconfirmEntry();
   const { confirm, report } = useFeedback();
-  const { id, status } = entry;
+  const { id, status, invoice } = entry;
   const what = describeEntry(entry);
   const confirmLabel = status === 'disputed' ? 'Confirm after all' : 'Confirm';
 
   async function accept(): Promise<void> {
     const question = {
       title: `Confirm ${what}?`,
-      message: consequenceOf([entry]),
+      message: consequenceOf(
+        chargeFor(entry.rateCents, entry.quantity),
+        formatExclusion([entry]),
+        ...entry.warnings.map((warning) => `${warningLabels[warning]}.`),
+      ),
       confirmLabel: 'Confirm entry',
     };
     if (await confirm(question))
@@ -42,7 +56,7 @@ export function ReviewButtons({
 
   return (
     <>
-      {allows(entryTransitions.dispute, status) && (
+      {onDispute && allows(entryTransitions.dispute, status) && (
         <Button kind="danger" label="Dispute" spokenLabel={`Dispute ${what}`} onPress={onDispute} />
       )}
       {allows(entryTransitions.confirm, status) && (
@@ -52,6 +66,25 @@ export function ReviewButtons({
           spokenLabel={`${confirmLabel} ${what}`}
           onPress={accept}
           needsConnection
+        />
+      )}
+      {allows(entryTransitions.unconfirm, status) && !invoice && !entry.decisionReason && (
+        <Button
+          kind="secondary"
+          label="Take back"
+          spokenLabel={`Take back the confirmation of ${what}`}
+          onPress={async () =>
+            report(await unconfirm({ params: { id }, shown: entry }), 'Confirmation taken back')
+          }
+          needsConnection
+        />
+      )}
+      {invoice && (
+        <Button
+          kind="link"
+          label="Open invoice"
+          spokenLabel={`Open invoice ${invoice.number}`}
+          onPress={() => go.to('Invoice', { id: invoice.id })}
         />
       )}
     </>
@@ -77,30 +110,60 @@ export function DisputeSheet({ sheet }: { sheet: SubjectSheet<TimesheetEntry> })
   );
 }
 
-export function confirmableAmong(entries: TimesheetEntry[] = []): TimesheetEntry[] {
-  return entries.filter(({ status }) => status === 'submitted').slice(0, maxConfirmedAtOnce);
+interface BatchProps {
+  batch: Batch;
+  /** Whose work it is, for one of several such buttons. */
+  subject?: string;
+  kind?: 'primary' | 'secondary' | 'link';
 }
 
-/** Names each entry and its version, so that nothing is confirmed that was not on screen. */
-export function ConfirmAllButton({ entries }: { entries: TimesheetEntry[] }): ReactNode {
+/** Names each entry and its version, so that nothing is confirmed that the totals on screen lack. */
+export function ConfirmAllButton({ batch, subject, kind = 'primary' }: BatchProps): ReactNode {
   const confirmEntries = useConfirmEntries();
   const { confirm, report } = useFeedback();
+  const { months, entries, markedLeftOut, acceptOverExpected } = batch;
   const count = formatEntryCount(entries.length);
+  const label = acceptOverExpected
+    ? `Confirm ${entries.length} over the estimate`
+    : `Confirm ${subject ? '' : 'all '}${entries.length}`;
 
   async function acceptAll(): Promise<void> {
     const question = {
       title: `Confirm ${count}?`,
-      message: consequenceOf(entries),
+      message: consequenceOf(
+        chargeForMonths(months),
+        formatExclusion(months),
+        acceptOverExpected && 'This takes the work past what the offer estimated.',
+        markedLeftOut > 0 &&
+          `This leaves out ${formatCount(markedLeftOut, 'marked entry', 'marked entries')}, for you to review.`,
+      ),
       confirmLabel: `Confirm ${count}`,
     };
     if (!(await confirm(question))) return;
-    const outcome = await confirmEntries({
-      body: { entries: entries.map(({ id, version }) => ({ id, version })) },
-    });
-    const { confirmed = 0, skipped = 0 } = outcome.data ?? {};
-    const leftOut = skipped > 0 ? `. Left out ${skipped} that changed meanwhile` : '';
-    report(outcome, `Confirmed ${formatEntryCount(confirmed)}${leftOut}`);
+    let confirmed = 0;
+    for (let start = 0; start < entries.length; start += maxConfirmedAtOnce) {
+      const part = entries.slice(start, start + maxConfirmedAtOnce);
+      const outcome = await confirmEntries({
+        body: { entries: part.map(({ id, version }) => ({ id, version })), acceptOverExpected },
+      });
+      confirmed += outcome.data?.confirmed ?? 0;
+      if (outcome.data && start + part.length < entries.length) continue;
+      const skipped = entries.length - confirmed;
+      const leftOut = skipped > 0 ? `. Left out ${skipped} that changed meanwhile` : '';
+      report(outcome, `Confirmed ${formatEntryCount(confirmed)}${leftOut}`);
+      return;
+    }
   }
 
-  return <Button label={`Confirm all ${entries.length}`} onPress={acceptAll} needsConnection />;
+  if (entries.length === 0) return null;
+  return (
+    <Button
+      kind={kind}
+      grows={kind === 'secondary'}
+      label={label}
+      spokenLabel={subject && `${label}: ${subject}`}
+      onPress={acceptAll}
+      needsConnection
+    />
+  );
 }

@@ -3,45 +3,47 @@ import { AgreementHeading } from '@/components/agreements/AgreementHeading';
 import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
 import { ListScreen } from '@/components/primitives/ListScreen';
+import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen } from '@/components/primitives/Screen';
 import { SelectField } from '@/components/primitives/Select';
+import { Row } from '@/components/primitives/Stack';
 import { EmptyState } from '@/components/primitives/States';
+import { AgainstEstimate } from '@/components/timesheets/AgainstEstimate';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { WorkSums } from '@/components/timesheets/WorkSums';
 import { monthOf } from '@/helpers/calendar/days';
-import { formatDay, formatMonth } from '@/helpers/format/dates';
+import { formatMonth } from '@/helpers/format/dates';
 import { hasTimesheet } from '@/helpers/rules/agreements';
-import { lastLoggableDay, noTimesheetBecause } from '@/helpers/rules/timesheets';
+import { loggedPortions, runningTotalOf } from '@/helpers/rules/entryWarnings';
+import { whyNothingCanBeLogged } from '@/helpers/rules/timesheets';
+import { batchOf } from '@/helpers/rules/waitingMonths';
 import { useAgreement, useSide } from '@/hooks/agreements';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useSheet } from '@/hooks/sheet';
-import { useEntries, useMonthTotals } from '@/hooks/timesheets';
-import type { Agreement } from '@/types/agreements';
-import type { Day } from '@/types/fields';
+import { useEntries, useMonthTotals, useWaitingMonths } from '@/hooks/timesheets';
 import { workMonth, type TimesheetEntry } from '@/types/timesheets';
 import { DemoClock } from '../billing/DemoClock';
 import { EntrySheet } from './EntrySheet';
 import { OwnEntryButtons } from './OwnEntryButtons';
-import { confirmableAmong, ConfirmAllButton, DisputeSheet, ReviewButtons } from './Review';
+import { ConfirmAllButton, DisputeSheet, ReviewButtons } from './Review';
 
-function whyNothingCanBeLogged(agreement: Agreement, today: Day): string | null {
-  const { startOn } = agreement;
-  const notStarted = agreement.closedOn
-    ? 'This agreement ended before its first day.'
-    : `Work can be logged from ${formatDay(startOn, today)}.`;
-  return (
-    noTimesheetBecause(agreement) ??
-    (lastLoggableDay(agreement, today) < startOn ? notStarted : null)
-  );
+interface Props {
+  id: string;
+  firstMonth?: string;
+  /** Shows only the entries on this line of an invoice. */
+  lineId?: string;
 }
 
-function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): ReactNode {
+function Timesheet({ id, firstMonth, lineId }: Props): ReactNode {
   const go = useGo();
   const side = useSide();
   const [month, setMonth] = useState(firstMonth);
   const remote = useAgreement({ params: { id } });
   const totals = useMonthTotals({ params: { id } });
-  const entries = useEntries({ params: { id }, query: { month } });
+  const entries = useEntries({ params: { id }, query: { month, lineId } });
+  const waiting = useWaitingMonths(
+    side === 'facility' ? { query: { agreementId: id, limit: 100 } } : null,
+  );
   const editing = useSheet<{ entry?: TimesheetEntry }>();
   const disputing = useSheet<TimesheetEntry>();
   const agreement = remote.data;
@@ -57,13 +59,34 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
   const blocker = whyNothingCanBeLogged(agreement, today);
   const isStillToStart =
     hasTimesheet(agreement) && agreement.closedOn === null && today < agreement.startOn;
-  const confirmable = confirmableAmong(entries.data);
+  const batch = batchOf(waiting.data?.filter((one) => !month || one.month === month) ?? []);
+  const runningTotal = runningTotalOf(
+    agreement,
+    loggedPortions(months),
+    month ?? months[0]?.month ?? '',
+  );
+  const isOneMonth = month !== undefined || new Set(monthNames).size === 1;
   const refresh = (): Promise<unknown> =>
     Promise.all([remote, totals, entries].map((each) => each.refresh()));
+  function logOne(): void {
+    // The page may have been open since an earlier day.
+    void remote.refresh();
+    editing.open({});
+  }
   const mainButton =
     side === 'facility'
-      ? confirmable.length > 1 && <ConfirmAllButton entries={confirmable} />
-      : !blocker && <Button icon="plus" label="Log work" onPress={() => editing.open({})} />;
+      ? batch.entries.length > 1 && <ConfirmAllButton batch={batch} />
+      : !blocker && (
+          <Row>
+            <Button
+              grows
+              kind="secondary"
+              label="Log a month"
+              onPress={() => go.to('LogMonth', { id, ...(month && { month }) })}
+            />
+            <Button grows icon="plus" label="Log work" onPress={logOne} />
+          </Row>
+        );
 
   return (
     <>
@@ -77,21 +100,40 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
         lead={
           <Card>
             <AgreementHeading agreement={agreement} reader={side} today={today} />
-            {months.length > 0 && <Divider />}
-            {(months.length > 1 || month !== undefined) && (
-              <SelectField
-                label="Month"
-                options={monthOptions}
-                value={month ?? 'all'}
-                onChange={(picked) => setMonth(picked === 'all' ? undefined : picked)}
-              />
-            )}
-            {months.length > 0 && (
-              <WorkSums
-                agreement={agreement}
-                months={months.filter((total) => !month || total.month === month)}
-                reader={side}
-              />
+            {lineId ? (
+              <Notice message="These are the entries on one line of an invoice.">
+                <Button
+                  kind="link"
+                  label="Show the whole timesheet"
+                  onPress={() => go.instead('Timesheet', { id })}
+                />
+              </Notice>
+            ) : (
+              monthNames.length > 0 && (
+                <>
+                  <Divider />
+                  {(month !== undefined || !isOneMonth) && (
+                    <SelectField
+                      label="Month"
+                      options={monthOptions}
+                      value={month ?? 'all'}
+                      onChange={(picked) => setMonth(picked === 'all' ? undefined : picked)}
+                    />
+                  )}
+                  <WorkSums
+                    agreement={agreement}
+                    months={months.filter((total) => !month || total.month === month)}
+                    reader={side}
+                  />
+                  {(isOneMonth || !runningTotal?.isMonthly) && (
+                    <AgainstEstimate
+                      total={runningTotal}
+                      rateUnit={agreement.rateUnit}
+                      reader={side}
+                    />
+                  )}
+                </>
+              )
             )}
           </Card>
         }
@@ -114,7 +156,7 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
             action={isStillToStart && <DemoClock startOn={agreement.startOn} />}
           />
         }
-        footer={mainButton}
+        footer={!lineId && mainButton}
       />
       <DisputeSheet sheet={disputing} />
       {editing.subject && (
@@ -133,7 +175,7 @@ function Timesheet({ id, firstMonth }: { id: string; firstMonth?: string }): Rea
 }
 
 export default function TimesheetScreen({ route }: ScreenProps<'Timesheet'>): ReactNode {
-  const { id } = route.params;
+  const { id, line } = route.params;
   const month = workMonth.safeParse(route.params.month).data;
-  return <Timesheet key={`${id} ${month}`} id={id} firstMonth={month} />;
+  return <Timesheet key={`${id} ${month} ${line}`} id={id} firstMonth={month} lineId={line} />;
 }
