@@ -44,7 +44,8 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
   const desk = await open('facility2@example.com', '/timesheets', desktop);
 
   await test.step('the facility disputes one entry, and confirms only what it was shown', async () => {
-    await button(desk, /^Review: .*Night cover/).click();
+    await expect(desk.getByTestId('totals')).toContainText(/\$14,912\.63.*3 entries/);
+    await desk.getByRole('link', { name: /Night cover/ }).click();
     await button(desk, /^Dispute 1,000 reads/).click();
     await field(desk, 'Reason').fill('Our PACS shows 100.');
     await inspect(desk, 'timesheets-dispute');

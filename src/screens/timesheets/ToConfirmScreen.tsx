@@ -1,32 +1,32 @@
 import { useState, type ReactNode } from 'react';
-import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { RadioChips } from '@/components/primitives/Choices';
-import { ListRow } from '@/components/primitives/ListRow';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Notice } from '@/components/primitives/Notice';
 import { EmptyState } from '@/components/primitives/States';
+import { useIsWide } from '@/components/theme/useTheme';
 import { EntryCard } from '@/components/timesheets/EntryCard';
 import { WaitingMonthCard } from '@/components/timesheets/WaitingMonthCard';
 import { batchOf } from '@/helpers/rules/waitingMonths';
 import { nameOfMonth } from '@/helpers/wording/timesheets';
 import { useToday } from '@/hooks/account';
-import { useGo } from '@/hooks/navigation';
-import { useTabCounts } from '@/hooks/tabCounts';
 import { useOpenEntries, useWaitingMonths } from '@/hooks/timesheets';
+import { AgreementsRow } from '../agreements/AgreementsRow';
 import { ConfirmAllButton, ReviewButtons } from './Review';
+import { useWaitingTable } from './useWaitingTable';
 
 const lists = { submitted: 'To confirm', disputed: 'Disputed' };
 
 function WaitingList({ lead }: { lead: ReactNode }): ReactNode {
-  const go = useGo();
+  const table = useWaitingTable();
   const list = useWaitingMonths({ query: {} });
   const batch = batchOf(list.data ?? []);
   return (
     <ListScreen
       title="Timesheets"
       list={list}
+      table={table}
       lead={
         <>
           {lead}
@@ -46,7 +46,7 @@ function WaitingList({ lead }: { lead: ReactNode }): ReactNode {
             kind="secondary"
             label="Review"
             spokenLabel={`Review: ${nameOfMonth(month)}`}
-            onPress={() => go.to('Timesheet', { id: month.agreementId, month: month.month })}
+            onPress={() => table.onOpen(month)}
           />
           <ConfirmAllButton
             kind="secondary"
@@ -100,23 +100,18 @@ function DisputedList({ lead }: { lead: ReactNode }): ReactNode {
 }
 
 export default function ToConfirmScreen(): ReactNode {
-  const go = useGo();
-  const toSign = useTabCounts().Agreements ?? 0;
+  const isWide = useIsWide();
   const [status, setStatus] = useState<keyof typeof lists>('submitted');
   const List = status === 'submitted' ? WaitingList : DisputedList;
   return (
     <List
       lead={
         <>
-          <Card>
-            <ListRow
-              icon="edit-3"
-              title="Agreements"
-              detail="With each one's full timesheet"
-              trailing={toSign > 0 && <Badge tone="warning" label={`${toSign} to sign`} />}
-              onPress={() => go.to('Agreements')}
-            />
-          </Card>
+          {!isWide && (
+            <Card>
+              <AgreementsRow />
+            </Card>
+          )}
           <RadioChips label="Entries" options={lists} value={status} onChange={setStatus} />
         </>
       }
