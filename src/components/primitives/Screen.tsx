@@ -17,7 +17,7 @@ interface Props extends HeaderProps {
   /** The main action: pinned within thumb reach on a phone, under the last column on a desk. */
   footer?: ReactNode;
   isNarrow?: boolean;
-  /** As wide as a page with two columns. */
+  /** As wide as a table at a desk. */
   usesWidth?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
@@ -45,7 +45,7 @@ export function Screen({
 }: Props): ReactNode {
   const isWide = useIsWide();
   const hasColumns = isWide && !!aside;
-  const width = hasColumns || usesWidth ? 'double' : isNarrow ? 'narrow' : 'single';
+  const width = usesWidth ? 'full' : hasColumns ? 'double' : isNarrow ? 'narrow' : 'single';
   const { pinned, inline } = useFooterPlace(footer);
   const inset = useBottomInset();
   const paddingBottom = space.xl + (pinned ? 0 : inset);

@@ -37,6 +37,7 @@ export interface NavEntry {
 
 /** Pages that the sidebar lists after a tab. A phone's tab bar has no room for them. */
 const sidebarPages: (NavEntry & { after: TabName })[] = [
+  { name: 'Coverage', label: 'Coverage', icon: 'calendar', after: 'Postings' },
   { name: 'Agreements', label: 'Agreements', icon: 'edit-3', after: 'Conversations' },
 ];
 

@@ -96,7 +96,8 @@ function Agenda({ shifts, byDay, range }: ViewProps): ReactNode {
 export default function CoverageScreen({ route }: ScreenProps<'Coverage'>): ReactNode {
   const go = useGo();
   const today = useToday();
-  const Days = useIsWide() ? Calendar : Agenda;
+  const isWide = useIsWide();
+  const Days = isWide ? Calendar : Agenda;
   const { report } = useFeedback();
   const [range, setRange] = useState(
     periodAround(anyDay.safeParse(route.params?.day).data ?? today, 'month'),
@@ -128,7 +129,7 @@ export default function CoverageScreen({ route }: ScreenProps<'Coverage'>): Reac
     <Screen
       title="Coverage"
       usesWidth
-      onBack={go.back}
+      onBack={isWide ? undefined : go.back}
       onRefresh={remote.refresh}
       actions={
         <Button
