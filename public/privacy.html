@@ -73,6 +73,11 @@
         </dd>
         <dt>Bank details</dt>
         <dd>The account that you are paid into, encrypted.</dd>
+        <dt>Tax details</dt>
+        <dd>
+          Your company's name and your W-9, if you give them. Only you and our operators can read
+          the W-9.
+        </dd>
         <dt>Your work here</dt>
         <dd>
           Postings, drafts, saved jobs, applications, messages and their attachments, offers,
@@ -105,9 +110,10 @@
       <p>
         Choose Account, then Delete account. Your profile and documents are erased, and your name is
         removed from conversations, whose text stays for the other side. Signed agreements,
-        invoices, payouts and the audit log are kept as records. If you are still owed money, your
-        bank details and e-mail address stay until the last payout can no longer be returned. A
-        facility that has hired keeps its billing contact, for its invoices.
+        invoices, payouts and the audit log are kept as records, and so is your W-9 if you have
+        earned pay here. If you are still owed money, your bank details and e-mail address stay
+        until the last payout can no longer be returned. A facility that has hired keeps its billing
+        contact, for its invoices.
       </p>
       <p><a href="/">Back to the app</a></p>
     </main>

@@ -1,10 +1,21 @@
 import { readFileSync } from 'node:fs';
 import { validate } from 'achkit';
 import pg from 'pg';
-import { bankAccount, entriesIn, invoicesFor, returnFile } from '../support/billing';
+import {
+  bankAccount,
+  confirmedWork,
+  entriesIn,
+  invoicesFor,
+  pay,
+  returnFile,
+  skipMonths,
+} from '../support/billing';
 import { expectToast, card } from '../support/billingScreens';
 import { button, expect, field, inspect, openTab, shown, test } from '../support/browser';
 import { hire, jobsByType, skipDays } from '../support/hiring';
+import { pdfText } from '../support/pdf';
+import { samplePdf } from '../support/sampleFiles';
+import { startWork } from '../support/work';
 
 async function makeAndDownload(page) {
   await page.getByRole('radio', { name: /^Due/ }).click();
@@ -166,4 +177,84 @@ test('after a restore the operator marks what was sent, and is warned of an old 
   await inspect(operator, 'queue-old-list');
   const radiologist = await open('radiologist2@example.com', '/payouts');
   await expect(card(radiologist, 'earning', '$5,329.00')).toContainText('Sent to your bank');
+});
+
+async function download(page, name: string | RegExp) {
+  const saved = page.waitForEvent('download');
+  await button(page, name).click();
+  return readFileSync(await (await saved).path());
+}
+
+test('a company is paid by a file that was voided in error, and its year adds up', async ({
+  open,
+  api,
+}) => {
+  const radiologist = await open('radiologist@example.com', '/account');
+  await button(radiologist, /^Paid as/).click();
+  await field(radiologist, "Company's legal name (optional)").fill('Night Reads, PLLC');
+  await button(radiologist, 'Save').click();
+  await expect(shown(radiologist, 'W-9 of Night Reads, PLLC')).toBeVisible();
+  const chooser = radiologist.waitForEvent('filechooser');
+  await button(radiologist, 'Choose a file').first().click();
+  await (await chooser).setFiles({ name: 'W-9.pdf', mimeType: '', buffer: await samplePdf() });
+  await expectToast(radiologist, 'W-9 saved');
+  await button(radiologist, 'Back').click();
+  await button(radiologist, /^Bank details/).click();
+  async function enterDetails(page, { routingNumber, accountNumber }) {
+    await button(page, 'Change bank details').click();
+    await field(page, 'Account holder').fill('Night Reads');
+    await field(page, 'Routing number').fill(routingNumber);
+    await field(page, 'Account number').fill(accountNumber);
+  }
+  await enterDetails(radiologist, bankAccount);
+  await radiologist.getByRole('switch', { name: 'Business account' }).click();
+  await inspect(radiologist, 'business-account');
+  await button(radiologist, 'Save').click();
+  await expect(shown(radiologist, 'Business checking ending in 6789')).toBeVisible();
+
+  const [member, reader, client] = await Promise.all(
+    ['facility', 'radiologist', 'operator'].map((name) => api(`${name}@example.com`)),
+  );
+  const agreement = await startWork(member, reader);
+  await confirmedWork(member, reader, agreement, { hours: 10 });
+  await skipMonths(client);
+  await pay(client, (await invoicesFor(member, agreement))[0]);
+  const file = await client.post('/bank/files');
+  await skipDays(client, 6);
+  const operator = await open('operator@example.com', '/bank');
+  await operator.getByRole('radio', { name: 'Files' }).click();
+  await button(operator, `Download ${file.name}`).click();
+  const entry = entriesIn(String(await download(operator, 'Download anyway')))[0]!;
+  await client.post(`/bank/files/${file.id}/void`);
+  await importFile(operator, 'RETURN.ACH', returnFile([{ ...entry, code: 'R02' }]));
+  await button(operator, 'Open that file').waitFor();
+  await inspect(operator, 'void-file-import');
+  await button(operator, 'Open that file').click();
+  await expect(card(operator, 'deposit', '$3,000.00')).toContainText(/In doubt.*Business account/);
+  await inspect(operator, 'void-file-taken');
+  await button(operator, /^It was paid: \$3,000\.00/).click();
+  await button(operator, 'Count as paid').click();
+  await expect(card(operator, 'deposit', '$3,000.00')).toContainText('Sent');
+
+  await button(operator, 'Back').click();
+  await button(operator, /^Yearly totals/).click();
+  await expect(card(operator, 'yearly total', 'Night Reads')).toContainText('$3,000.00W-9 on file');
+  await inspect(operator, 'yearly-totals');
+  expect(String(await download(operator, 'Download CSV'))).toMatch(
+    /"Night Reads, PLLC".*3000\.00,On file/,
+  );
+  await radiologist.goto(new URL('/account/paid-as', radiologist.url()).href);
+  const statement = new RegExp(`^Statement for ${file.effectiveOn.slice(0, 4)}`);
+  expect(await pdfText(await download(radiologist, statement))).toMatch(
+    /Paid to Night Reads, PLLC.*\$3,000\.00/,
+  );
+  await inspect(radiologist, 'paid-as');
+
+  const returned = await open('radiologist2@example.com', '/account/bank-details');
+  await enterDetails(returned, entry);
+  await button(returned, 'Save').click();
+  await button(returned, 'It works again').waitFor();
+  await inspect(returned, 'same-account');
+  await button(returned, 'It works again').click();
+  await expectToast(returned, 'Bank details saved');
 });

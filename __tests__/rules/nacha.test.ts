@@ -5,7 +5,7 @@ import { isRoutingNumber } from '@/types/bankDetails';
 import { nextBankingDay } from '../../server/billing/nacha/bankingDays';
 import { readReturnFile, UnreadableFile } from '../../server/billing/nacha/readReturnFile';
 import {
-  accountsPaidIn,
+  entriesWrittenIn,
   maxEntryCents,
   traceNumber,
   writeBankFile,
@@ -40,24 +40,37 @@ describe('the writer', () => {
       ),
     accountNumber: fc.stringMatching(/^\d{4,17}$/),
     accountType: fc.constantFrom('checking', 'savings'),
+    isBusiness: fc.boolean(),
     amountCents: fc.integer({ min: 1, max: 2_000_000_000 }),
   });
 
   test('makes files that an independent validator accepts and reads back', () => {
     fc.assert(
       fc.property(fc.array(anyCredit, { minLength: 1, maxLength: 30, size: 'max' }), (credits) => {
+        credits.sort((one, other) => Number(one.isBusiness) - Number(other.isBusiness));
         const text = write(credits);
         expect(validate(text).errors).toEqual([]);
         expect(text).toMatch(/^([ -~]{94}\r\n)+$/);
-        expect(parse(text).batches[0]!.entries).toMatchObject(
+        expect(
+          parse(text).batches.flatMap(({ sec, entries }) =>
+            entries.map((entry) => ({ ...entry, sec })),
+          ),
+        ).toMatchObject(
           credits.map((credit) => ({
+            sec: credit.isBusiness ? 'CCD' : 'PPD',
             txnCode: credit.accountType === 'savings' ? 32 : 22,
             routing: credit.routingNumber,
             account: credit.accountNumber,
             amountCents: credit.amountCents,
           })),
         );
-        expect(credits).toMatchObject([...accountsPaidIn(text).values()]);
+        expect(credits).toMatchObject(
+          [...entriesWrittenIn(text).values()].map(({ paidTo, amountCents, isBusiness }) => ({
+            ...paidTo,
+            amountCents,
+            isBusiness,
+          })),
+        );
       }),
       { numRuns: 100 },
     );

@@ -1,4 +1,4 @@
-import { validate } from 'achkit';
+import { parse, validate } from 'achkit';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { erasePayees, readBankDetails, readKeptEmail } from '../../server/accounts/payoutAccounts';
@@ -150,7 +150,7 @@ test('voiding a file schedules its payouts again, under new traces, and the paym
   expect(second.file.name).not.toBe(file.name);
   expect((await operator.call('POST', `/bank/files/${file.id}/void`)).status).toBe(409);
   const stale = returnFile([{ trace, code: 'R03', amountCents: 300_000 }]);
-  expect(await importFile(stale)).toEqual(['unmatched']);
+  expect(await importFile(stale)).toEqual(['paidByAnother']);
   await skipMonths(operator, 3);
   expect((await operator.call('POST', `/bank/files/${second.file.id}/void`)).status).toBe(403);
   expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
@@ -297,4 +297,120 @@ test('the operator enters a payee of whom nothing was kept, who is forgotten in 
   await skipDays(operator, 66);
   expect(await detailsOf(radiologist)).toBeUndefined();
   expect(server.mailbox.filter(({ to }) => !to.includes('@'))).toEqual([]);
+});
+
+/** A payout of $3,000 to each account, all due. */
+async function dueTo(...accounts: object[]) {
+  const scenes: Awaited<ReturnType<typeof worked>>[] = [];
+  for (const account of accounts) scenes.push(await worked(account));
+  await skipMonths(server.operator);
+  for (const { facility, agreement } of scenes)
+    await pay(server.operator, (await invoicesFor(facility, agreement))[0]);
+  return scenes.map(({ radiologist }) => radiologist);
+}
+
+test('a return from a void file holds its other payouts, and stops the file that repeats them', async () => {
+  const { operator } = server;
+  const [, paid, refused] = await dueTo(bankAccount, otherAccount, otherAccount);
+  const { file, entries } = await sendFile();
+  await operator.post(`/bank/files/${file.id}/void`);
+  const next = await operator.post('/bank/files');
+
+  const content = returnFile([{ ...entries[0]!, code: 'R02' }]);
+  expect(await operator.post('/bank/returns', { content })).toMatchObject({
+    takenFiles: [{ id: file.id, doubtfulCount: 2 }],
+  });
+  const find = (body) => operator.post(`/bank/files/${file.id}/finding`, body);
+  await expect(operator.post(`/bank/files/${next.id}/download`)).rejects.toThrow(
+    /403.*repeats 2 payouts/,
+  );
+  await expect(find({ finding: 'paid' })).rejects.toThrow(/403.*Void that file first/);
+  await operator.post(`/bank/files/${next.id}/void`);
+  const held = { hold: 'voidFileTaken', takenFileId: file.id };
+  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([held, held]);
+
+  await find({ finding: 'notPaid', payoutId: (await refused.all('/payouts'))[0].id });
+  await find({ finding: 'paid' });
+  await expect(find({ finding: 'notPaid' })).rejects.toThrow('409');
+  expect(await operator.post('/bank/returns', { content })).toMatchObject({
+    results: [{ outcome: 'alreadyImported' }],
+    takenFiles: [],
+  });
+  expect(await paid.all('/payouts')).toMatchObject([
+    { status: 'sent', effectiveOn: file.effectiveOn, accountLast4: '0111' },
+  ]);
+  expect((await server.mailTo(paid.user.email)).map(({ subject }) => subject)).toContain(
+    '$3,000.00 was sent after all',
+  );
+  expect((await sendFile()).entries).toHaveLength(2);
+});
+
+test('two returns make one mail that names both, and the closed account does not release them', async () => {
+  const { operator } = server;
+  const { facility, radiologist, agreement } = await worked();
+  await confirmedWork(facility, radiologist, await startWork(facility, radiologist), { hours: 1 });
+  await skipMonths(facility);
+  await pay(operator, (await invoicesFor(facility, agreement))[0]);
+  await importFile(returnFile((await sendFile()).entries.map((one) => ({ ...one, code: 'R02' }))));
+  const mail = await server.mailTo(radiologist.user.email);
+  expect(mail.filter(({ subject }) => subject.includes('failed'))).toMatchObject([
+    {
+      subject: expect.stringMatching(/^2 payouts/),
+      text: expect.stringMatching(/\$3,000\.00.*\$300\.00/s),
+    },
+  ]);
+
+  const save = (changes = {}) =>
+    radiologist.put('/me/payout-details', { ...bankAccount, ...changes });
+  for (const changes of [
+    {},
+    { holderName: 'Rae R' },
+    { accountType: 'savings' },
+    { accountNumber: '123456789' },
+  ])
+    await expect(save(changes)).rejects.toThrow(/400.*The account is closed/);
+  expect(await operator.get('/bank/summary')).toMatchObject({ dueCount: 0, heldCount: 2 });
+  await save(otherAccount);
+  await expect(save()).rejects.toThrow(/400.*came back from this account/);
+  await save({ confirmSameAccount: true });
+  expect(await detailsOf(radiologist)).toEqual(bankAccount);
+  expect((await sendFile()).entries).toHaveLength(2);
+});
+
+test('a file pays businesses in their own batch, lists who is in it, and warns once it is late', async () => {
+  const { operator } = server;
+  const business = { ...otherAccount, holderName: 'Night Reads LLC', isBusiness: true };
+  const [company, person] = await dueTo(business, otherAccount);
+  await skipDays(operator, 8);
+  const { updatedAt } = await person.put('/me/payout-details', bankAccount);
+  await skipDays(operator, 6);
+  expect(await operator.all('/bank/payouts')).toMatchObject([
+    { detailsChangedAt: updatedAt },
+    { detailsChangedAt: null },
+  ]);
+  const { file, content, entries } = await sendFile();
+  expect(parse(content).batches).toMatchObject([
+    { sec: 'PPD', description: 'PAYROLL', entries: [{ account: bankAccount.accountNumber }] },
+    { sec: 'CCD', entries: [{ account: business.accountNumber }] },
+  ]);
+  expect(entries[0]!.trace < entries[1]!.trace).toBe(true);
+  expect(await operator.all(`/bank/files/${file.id}/deposits?limit=1`)).toMatchObject([
+    {
+      holderName: 'NIGHT READS LLC',
+      isBusiness: true,
+      amountCents: 300_000,
+      detailsChangedAt: null,
+    },
+    { accountLast4: '6789', isBusiness: false, detailsChangedAt: updatedAt },
+  ]);
+
+  await importFile(
+    returnFile([{ ...entries[1]!, amountCents: 0, code: 'C01', corrected: '777000222' }]),
+  );
+  expect(await detailsOf(company)).toEqual({ ...business, accountNumber: '777000222' });
+  await skipDays(operator, 6);
+  expect(await operator.post(`/bank/files/${file.id}/download`)).toMatchObject({
+    content,
+    warning: expect.stringContaining('which has passed'),
+  });
 });

@@ -14,6 +14,17 @@ describe.each(storedReleases.filter(({ version }) => version === '1.0.0'))(
   (release) => {
     const server = useUpgradedServer(release);
 
+    test('a repost belongs to the job of the posting that it replaced', async () => {
+      const rows = await server.ctx.db.select().from(postings).orderBy(postings.position);
+      const reposts = rows.filter(({ originId }) => originId);
+      expect(reposts).toHaveLength(4);
+      for (const { title, originId } of reposts)
+        expect(rows.find((one) => one.title === title)).toMatchObject({
+          id: originId,
+          status: 'closed',
+        });
+    });
+
     test('each posting holds what the cover function gives, and a filled one has nothing open', async () => {
       const { ctx } = server;
       const rows = await ctx.db.select().from(postings);

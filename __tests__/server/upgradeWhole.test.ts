@@ -83,6 +83,8 @@ describe.each(storedReleases)('what $version stored', (release) => {
       delete before.body?.now;
       // It went with its route, as the changelog says.
       delete before.body?.leftover;
+      // The guarantee now covers more placements, as the changelog says. None may lose its cover.
+      if (before.body?.whyNotCovered) delete before.body.whyNotCovered;
       const at = `${who}: GET ${path}`;
       lost.push(...(status === 200 ? losses(before, { body, sha256 }, at) : [`${at}: ${status}`]));
     }

@@ -126,6 +126,7 @@ export async function setScene(server: TestServer) {
     timeZone: 'America/Los_Angeles',
     billingEmail: 'billing@example.com',
     fullName: 'Test Reader',
+    companyName: 'Test Reads, PLLC',
     npi: '1234567893',
     licenceStates: ['CA'],
     fileRef,

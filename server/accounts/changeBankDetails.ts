@@ -1,4 +1,4 @@
-import type { BankDetails, PayoutAccount } from '@/types/bankDetails';
+import type { NewBankDetails, PayoutAccount } from '@/types/bankDetails';
 import type { Radiologist } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { notify } from '../platform/notify';
@@ -12,7 +12,7 @@ const changesPerUser: RateLimit = { what: 'changes of bank details', max: 10, mi
 export async function changeBankDetails(
   ctx: Context,
   actor: Radiologist,
-  details: BankDetails,
+  details: NewBankDetails,
 ): Promise<PayoutAccount> {
   const { userId } = actor;
   requireFreshSignIn(ctx, actor);

@@ -1,4 +1,5 @@
 import type { FacilityDetails, RadiologistDetails } from '@/types/accounts';
+import type { BankDetails, NewBankDetails } from '@/types/bankDetails';
 import type { Role } from '@/types/vocabulary';
 import type { EventKind } from '../platform/events';
 
@@ -31,6 +32,12 @@ export const facilityChanged: EventKind<{
   after: FacilityDetails;
 }> = { name: 'facility changed' };
 
-export const payoutDetailsChanged: EventKind<{ userId: string }> = {
+export interface PayoutDetailsChange {
+  userId: string;
+  before: BankDetails | undefined;
+  after: NewBankDetails;
+}
+
+export const payoutDetailsChanged: EventKind<PayoutDetailsChange> = {
   name: 'payout details changed',
 };

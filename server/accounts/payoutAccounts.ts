@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { BankDetails, PayoutAccount } from '@/types/bankDetails';
+import type { BankDetails, NewBankDetails, PayoutAccount } from '@/types/bankDetails';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
@@ -20,6 +20,7 @@ function toRow(ctx: Context, userId: string, details: BankDetails): Row {
     sealedDetails: seal(ctx, detailsLabel(userId), JSON.stringify(details)),
     accountLast4: details.accountNumber.slice(-4),
     accountType: details.accountType,
+    isBusiness: details.isBusiness ?? false,
     updatedAt: ctx.clock.now(),
   };
 }
@@ -31,14 +32,16 @@ function toDetails(ctx: Context, { userId, sealedDetails }: Row): BankDetails {
 export async function savePayoutAccount(
   ctx: Context,
   userId: string,
-  details: BankDetails,
+  after: NewBankDetails,
 ): Promise<PayoutAccount> {
+  const { confirmSameAccount, ...details } = after;
+  const before = (await readBankDetails(ctx, [userId])).get(userId);
   const row = toRow(ctx, userId, details);
   await ctx.db
     .insert(payoutAccounts)
     .values(row)
     .onConflictDoUpdate({ target: payoutAccounts.userId, set: row });
-  await announce(ctx, payoutDetailsChanged, { userId });
+  await announce(ctx, payoutDetailsChanged, { userId, before, after });
   return row;
 }
 
@@ -70,7 +73,7 @@ export async function correctBankDetails(
   if (current?.routingNumber !== paidTo.routingNumber) return false;
   if (current.accountNumber !== paidTo.accountNumber) return false;
   const corrected: BankDetails = {
-    holderName: current.holderName,
+    ...current,
     routingNumber: correction.routingNumber ?? current.routingNumber,
     accountNumber: correction.accountNumber ?? current.accountNumber,
     accountType: correction.accountType ?? current.accountType,

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -103,6 +104,7 @@ export const payoutAccounts = pgTable('payout_accounts', {
   sealedDetails: text().notNull(),
   accountLast4: text().notNull(),
   accountType: text().$type<AccountType>().notNull(),
+  isBusiness: boolean().notNull().default(false),
   updatedAt: instant().notNull(),
 });
 

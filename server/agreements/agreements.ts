@@ -43,10 +43,13 @@ export async function createAgreement(
   offer: OfferRow,
   posting: PostingRow,
   radiologistName: string,
+  companyName: string,
 ): Promise<AgreementRow> {
   const terms = {
     facilityName: posting.facilityName,
     radiologistName,
+    // A salary is paid to the person, by the facility.
+    companyName: posting.type === 'permanent' ? '' : companyName,
     title: posting.title,
     type: posting.type,
     ...offeredPay.parse(offer),

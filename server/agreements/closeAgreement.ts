@@ -60,6 +60,19 @@ function askToReopen({ endOn, type }: AgreementRow, { status }: PostingRow): str
     : '';
 }
 
+/** Gives the posting that now advertises the job. */
+export async function returnCancelledPlace(
+  ctx: Context,
+  locked: LockedAgreement,
+): Promise<PostingRow> {
+  const { applicationId, postingId, radiologistId } = locked.agreement;
+  const posting = await settleCoverOfJob(ctx, locked.posting);
+  const standing = await readHires(ctx, postingId, radiologistId);
+  if (!standing.some((hire) => hire.applicationId === applicationId))
+    await releaseApplication(ctx, applicationId);
+  return posting;
+}
+
 export async function cancelAgreement(
   ctx: Context,
   locked: LockedAgreement,
@@ -67,11 +80,7 @@ export async function cancelAgreement(
   reason?: string,
 ): Promise<AgreementRow> {
   const cancelled = await close(ctx, locked, 'cancel', by, reason);
-  const { applicationId, postingId, radiologistId } = cancelled;
-  const posting = await settleCoverOfJob(ctx, locked.posting);
-  const standing = await readHires(ctx, postingId, radiologistId);
-  if (!standing.some((hire) => hire.applicationId === applicationId))
-    await releaseApplication(ctx, applicationId);
+  const posting = await returnCancelledPlace(ctx, { ...locked, agreement: cancelled });
   await announce(ctx, agreementCancelled, cancelled);
   const body = `${cancelled[`${by.role}Name`]} cancelled the agreement before both sides had signed.${by.role === 'radiologist' ? describeReturn(ctx, locked.agreement, posting) : ''}`;
   await notify(ctx, noticeAbout(cancelled, otherSide(by.role), 'Agreement cancelled', body));

@@ -35,7 +35,7 @@ async function forgetRadiologist(
   if (wasSigned(agreement)) return;
 
   // Free text may name them too.
-  const erased = { radiologistName: deletedName, terms: '', closeReason: null };
+  const erased = { radiologistName: deletedName, companyName: '', terms: '', closeReason: null };
   const anonymous = await updateAgreement(ctx, agreement.id, {
     ...erased,
     ...wordingOf({ ...agreement, ...erased }),

@@ -55,6 +55,8 @@ export const agreements = pgTable(
       .references(() => users.id),
     facilityName: text().notNull(),
     radiologistName: text().notNull(),
+    /** The company through which the radiologist is paid. Empty if there is none. */
+    companyName: text().notNull().default(''),
     title: text().notNull(),
     type: text().$type<JobType>().notNull(),
     ...offeredPayColumns(),

@@ -13,7 +13,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { plusDays } from '@/helpers/calendar/days';
-import type { BankDetails } from '@/types/bankDetails';
+import type { NewBankDetails } from '@/types/bankDetails';
 import type { DeletedAccount } from '../accounts/events';
 import { erasePayees, keepPayee, savePayoutAccount } from '../accounts/payoutAccounts';
 import { keptPayees, users } from '../accounts/tables';
@@ -23,7 +23,7 @@ import { refused } from '../platform/problems';
 import { isOpen } from '../timesheets/entries';
 import { timesheetEntries } from '../timesheets/tables';
 import { bankTimeZone, returnWindowDays } from './bank/bankFiles';
-import { lockPayouts, scheduleAgain } from './bank/lockPayouts';
+import { lockPayouts } from './bank/lockPayouts';
 import { isHeld } from './bank/unsentPayouts';
 import { isUnbilled } from './closeMonths';
 import { markedDeposits, payouts } from './payoutTables';
@@ -72,15 +72,11 @@ export async function eraseSettledPayees(ctx: Context): Promise<void> {
   await ctx.transaction(() => erasePayees(ctx, userIds));
 }
 
-export function retryFailedPayouts(ctx: Context, { userId }: { userId: string }): Promise<void> {
-  return scheduleAgain(ctx, and(eq(payouts.radiologistId, userId), eq(payouts.status, 'failed')));
-}
-
 /** Anyone who can still sign in changes their own details, so an operator never may. */
 export async function setPayeeDetails(
   ctx: Context,
   userId: string,
-  details: BankDetails,
+  details: NewBankDetails,
 ): Promise<void> {
   await lockPayouts(ctx);
   const held = await ctx.db

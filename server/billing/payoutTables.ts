@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { DepositStatus } from '@/types/bank';
 import type { PayoutStatus } from '@/types/payouts';
 import { users } from '../accounts/tables';
 import { agreements } from '../agreements/tables';
@@ -20,6 +21,8 @@ export const bankFiles = pgTable(
     sealedContent: text().notNull(),
     downloadedAt: instant(),
     voidedAt: instant(),
+    /** When the bank's answer showed that it had taken this file, though it was voided. */
+    foundTakenAt: instant(),
   },
   (table) => [uniqueIndex('one_file_per_modifier').on(table.createdOn, table.modifier)],
 );
@@ -71,12 +74,17 @@ export const deposits = pgTable(
       .notNull()
       .references(() => bankFiles.id),
     payoutId: uuid().references(() => payouts.id),
-    status: text().$type<'sent' | 'returned' | 'void'>().notNull(),
+    status: text().$type<DepositStatus>().notNull(),
+    /** The radiologist's company when the file was made. Empty for their own name. */
+    companyName: text().notNull().default(''),
     changeCodes: text().array().notNull().default([]),
   },
   (table) => [
     index().on(table.fileId),
     index().on(table.payoutId),
+    index('doubtful_deposits')
+      .on(table.payoutId)
+      .where(sql`${table.status} = 'doubtful'`),
     uniqueIndex('one_live_deposit')
       .on(table.payoutId)
       .where(sql`${table.status} = 'sent'`),

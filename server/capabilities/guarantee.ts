@@ -7,8 +7,7 @@ import { alignOfferFees } from '../offers/freeOffers';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
 import { handleShown } from '../platform/shown';
-import { postingReposted } from '../postings/events';
-import { moveReplacements, restoreReplacement } from '../postings/replacements';
+import { restoreReplacement } from '../postings/replacements';
 import * as shown from '../views/shownRecords';
 
 export const guarantee: Capability = {
@@ -23,11 +22,10 @@ export const guarantee: Capability = {
     ),
     handle(guaranteeRoutes.listClaims, (ctx, { query }) => listClaims(ctx, query)),
     handleShown(guaranteeRoutes.settle, shown.claim, (ctx, { params, body }) =>
-      settleClaim(ctx, params.id, body.status),
+      settleClaim(ctx, params.id, body),
     ),
   ],
   reactions: [
-    onEvent(postingReposted, (ctx, { fromId, toId }) => moveReplacements(ctx, fromId, toId)),
     onEvent(agreementCancelled, async (ctx, agreement) => {
       const holder = await restoreReplacement(ctx, agreement);
       if (holder) await alignOfferFees(ctx, holder);

@@ -19,6 +19,7 @@ import { reopening } from './reopening';
 import { reports } from './reports';
 import { schedules } from './schedules';
 import { tabCounts } from './tabCounts';
+import { taxDetails } from './taxDetails';
 import { timesheets } from './timesheets';
 import { verification } from './verification';
 
@@ -42,6 +43,7 @@ const parts: Capability[] = [
   timesheets,
   billing,
   payouts,
+  taxDetails,
   guarantee,
   notifications,
 ];

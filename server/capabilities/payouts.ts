@@ -6,23 +6,22 @@ import {
   downloadBankFile,
   listBankFiles,
   readBankFile,
-  resealBankFiles,
   voidBankFile,
 } from '../billing/bank/bankFiles';
+import { recordFinding } from '../billing/bank/doubtfulDeposits';
+import { resealBankFiles } from '../billing/bank/fileContent';
 import { importReturns } from '../billing/bank/importReturns';
+import { listDeposits } from '../billing/bank/listDeposits';
 import { makeBankFile } from '../billing/bank/makeBankFile';
 import { markAlreadySent, undoAlreadySent } from '../billing/bank/markedDeposits';
 import { finishRestoreCheck, readRestoreCheck } from '../billing/bank/restoreCheck';
+import { retryFailedPayouts } from '../billing/bank/retryFailedPayouts';
 import { isDue, listUnsentPayouts, summariseBank } from '../billing/bank/unsentPayouts';
 import { listEarnings, listPayouts, summariseEarnings } from '../billing/earnings';
-import {
-  eraseSettledPayees,
-  keepIfOwed,
-  retryFailedPayouts,
-  setPayeeDetails,
-} from '../billing/payees';
-import { bankFiles, payouts as payoutRows } from '../billing/payoutTables';
+import { eraseSettledPayees, keepIfOwed, setPayeeDetails } from '../billing/payees';
+import { bankFiles, deposits, payouts as payoutRows } from '../billing/payoutTables';
 import { awaitsRestoreCheck, noticeRestore } from '../billing/restores';
+import { forgetTaxDetails } from '../billing/tax/taxDetails';
 import { mailKeptPayee } from '../billing/tellPayees';
 import { handle, type Capability } from '../platform/capability';
 import { onEvent } from '../platform/events';
@@ -67,9 +66,16 @@ export const payouts: Capability = {
       await voidBankFile(ctx, params.id);
       return readBankFile(ctx, params.id);
     }),
-    handle(bankRoutes.importReturns, async (ctx, { body }) => ({
-      results: await importReturns(ctx, body.content),
-    })),
+    handle(bankRoutes.readFile, (ctx, { params }) => readBankFile(ctx, params.id)),
+    handle(bankRoutes.listDeposits, (ctx, { params, query }) =>
+      listDeposits(ctx, params.id, query),
+    ),
+    handle(bankRoutes.recordFinding, async (ctx, { params, body }) => {
+      const { id } = await readBankFile(ctx, params.id);
+      await recordFinding(ctx, id, body);
+      return readBankFile(ctx, id);
+    }),
+    handle(bankRoutes.importReturns, (ctx, { body }) => importReturns(ctx, body.content)),
     handle(bankRoutes.setPayeeDetails, async (ctx, { params, body }) => {
       await setPayeeDetails(ctx, params.id, body);
       return {};
@@ -80,6 +86,7 @@ export const payouts: Capability = {
   reactions: [
     onEvent(secretKeyRotated, resealBankFiles),
     onEvent(accountDeleted, keepIfOwed),
+    onEvent(accountDeleted, forgetTaxDetails),
     onEvent(payoutDetailsChanged, retryFailedPayouts),
   ],
   async countWaiting(ctx, actor) {
@@ -87,7 +94,9 @@ export const payouts: Capability = {
       const isForgotten = and(isNull(bankFiles.downloadedAt), isNull(bankFiles.voidedAt));
       const dueCount = await ctx.db.$count(payoutRows, isDue);
       const checkCount = Number(await awaitsRestoreCheck(ctx));
-      return { Bank: dueCount + checkCount + (await ctx.db.$count(bankFiles, isForgotten)) };
+      const doubtCount = await ctx.db.$count(deposits, eq(deposits.status, 'doubtful'));
+      const fileCount = await ctx.db.$count(bankFiles, isForgotten);
+      return { Bank: dueCount + checkCount + doubtCount + fileCount };
     }
     if (actor.role !== 'radiologist') return {};
     const failed = and(eq(payoutRows.radiologistId, actor.userId), eq(payoutRows.status, 'failed'));

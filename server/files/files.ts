@@ -80,6 +80,21 @@ export async function attachFile(
   return file;
 }
 
+/** As `attachFile`, but the upload becomes this record's alone, and outlives its uploader's account. */
+export async function handOverFile(
+  ctx: Context,
+  actor: Pick<Actor, 'userId' | 'facilityId'>,
+  fileRef: string,
+  use: Use,
+): Promise<void> {
+  await attachFile(ctx, actor, fileRef, use);
+  if ((await ctx.db.$count(fileUses, eq(fileUses.fileRef, fileRef))) > 1)
+    throw invalid([
+      { field: use.field, message: 'That file is in use elsewhere. Upload it again.' },
+    ]);
+  await ctx.db.update(files).set({ ownerId: null }).where(eq(files.id, fileRef));
+}
+
 export function isUnused(ctx: Context): SQL {
   return notExists(ctx.db.select().from(fileUses).where(eq(fileUses.fileRef, files.id)));
 }

@@ -4,9 +4,10 @@ import { formatFeeLine } from '@/helpers/wording/feeLine';
 import { lockPacket } from '../applications/hiringLock';
 import { announceStep } from '../applications/steps';
 import type { Context } from '../platform/context';
-import { notify } from '../platform/notify';
+import { notify, refreshScreens } from '../platform/notify';
 import type { PostingRow } from '../postings/readPosting';
 import { hasFreeReplacement } from '../postings/replacements';
+import { lockJob } from '../postings/sameJob';
 import { toFacility, toRadiologist, withdrawalNotice } from './notices';
 import { addOffer, endLiveOffers, supersedeOffers } from './offers';
 import { offers } from './tables';
@@ -58,11 +59,7 @@ async function reviseFees(
   }
 }
 
-/**
- * Call it with the posting locked, whenever it gains or loses a free replacement. Any live offer
- * may become the next placement, and none may be billed at a fee that it did not show.
- */
-export async function alignOfferFees(ctx: Context, posting: PostingRow): Promise<void> {
+async function alignFeesOn(ctx: Context, posting: PostingRow): Promise<void> {
   if (await hasFreeReplacement(ctx, posting))
     return reviseFees(ctx, posting, eq(offers.isFreeReplacement, false), true);
   await reviseFees(ctx, posting, eq(offers.wasSentWithFee, true), false);
@@ -79,4 +76,16 @@ export async function alignOfferFees(ctx: Context, posting: PostingRow): Promise
       ),
     ]),
   );
+}
+
+/**
+ * Call it whenever a posting's job gains or loses a free replacement. Any live offer may become the
+ * next placement, and none may be billed at a fee that it did not show.
+ */
+export async function alignOfferFees(
+  ctx: Context,
+  { id, facilityId }: Pick<PostingRow, 'id' | 'facilityId'>,
+): Promise<void> {
+  for (const posting of await lockJob(ctx, id)) await alignFeesOn(ctx, posting);
+  await refreshScreens(ctx, ['applications', 'billing'], [{ facilityId }]);
 }

@@ -2,11 +2,6 @@ import type { Context } from '../platform/context';
 import { announce, type EventKind } from '../platform/events';
 import { refreshScreens } from '../platform/notify';
 
-/** A posting was closed and published again with corrections. Both are locked. */
-export const postingReposted: EventKind<{ fromId: string; toId: string }> = {
-  name: 'posting reposted',
-};
-
 /** A posting was published, or what radiologists see of it changed. */
 export const jobChanged: EventKind<{ id: string; isNew: boolean }> = { name: 'job changed' };
 

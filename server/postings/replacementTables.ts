@@ -4,7 +4,7 @@ import type { ReplacementStatus } from '@/types/guarantee';
 import { position, primaryId } from '../platform/columns';
 import { postings } from './tables';
 
-/** One placement free of its fee, owed under the guarantee. Its posting's lock guards it. */
+/** One placement free of its fee, owed under the guarantee on any posting of its posting's job. */
 export const freeReplacements = pgTable(
   'free_replacements',
   {

@@ -2,14 +2,18 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { maxOpenings } from '@/types/postings';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
-import { reopenWith, requireNotTakenDown } from './postingLife';
+import { reopenWith } from './postingLife';
 import { lockLatestOf, lockPosting, type PostingRow } from './readPosting';
 import { freeReplacements } from './replacementTables';
+import { isOfSameJob, lockJob } from './sameJob';
 
-// Each write here needs the replacement's posting locked.
+// Each write here holds all of the job's postings, so the lock of any one serves a reader.
 
 function unusedOn(postingId: string): SQL | undefined {
-  return and(eq(freeReplacements.postingId, postingId), eq(freeReplacements.status, 'unused'));
+  return and(
+    isOfSameJob(freeReplacements.postingId, postingId),
+    eq(freeReplacements.status, 'unused'),
+  );
 }
 
 export async function hasFreeReplacement(
@@ -20,20 +24,19 @@ export async function hasFreeReplacement(
   return (await ctx.db.$count(freeReplacements, unusedOn(posting.id))) > 0;
 }
 
-/** For a posting whose leaver's place is released. Other openings that the facility closed stay closed. */
 export async function grantReplacement(ctx: Context, posting: PostingRow): Promise<string> {
-  requireNotTakenDown(posting);
-  if (posting.status === 'closed') await reopenWith(ctx, posting, posting.openingsTaken + 1);
+  await lockJob(ctx, posting.id);
   const granted = { postingId: posting.id, status: 'unused' } as const;
   return only(await ctx.db.insert(freeReplacements).values(granted).returning()).id;
 }
 
-/** Uses the posting's oldest one. A free offer is only ever live while there is one. */
+/** Uses the job's oldest one. A free offer is only ever live while there is one. */
 export async function spendReplacement(
   ctx: Context,
   postingId: string,
   offerId: string,
 ): Promise<void> {
+  await lockJob(ctx, postingId);
   const { id } = only(
     await ctx.db
       .select()
@@ -44,18 +47,8 @@ export async function spendReplacement(
   );
   await ctx.db
     .update(freeReplacements)
-    .set({ status: 'used', usedByOfferId: offerId })
+    .set({ status: 'used', usedByOfferId: offerId, postingId })
     .where(eq(freeReplacements.id, id));
-}
-
-/** Locks the posting that holds a replacement, which a repost may change while this waits. */
-async function lockHolder(ctx: Context, which: SQL): Promise<PostingRow | null> {
-  let locked: PostingRow | null = null;
-  for (;;) {
-    const [replacement] = await ctx.db.select().from(freeReplacements).where(which);
-    if (!replacement || replacement.postingId === locked?.id) return locked;
-    locked = await lockPosting(ctx, replacement.postingId);
-  }
 }
 
 /**
@@ -67,8 +60,10 @@ export async function restoreReplacement(
   { offerId, postingId }: { offerId: string; postingId: string },
 ): Promise<PostingRow | null> {
   const wasUsed = eq(freeReplacements.usedByOfferId, offerId);
-  const holder = await lockHolder(ctx, wasUsed);
-  if (!holder) return null;
+  const [used] = await ctx.db.select().from(freeReplacements).where(wasUsed);
+  if (!used) return null;
+  await lockJob(ctx, used.postingId);
+  const holder = await lockLatestOf(ctx, await lockPosting(ctx, used.postingId));
   await ctx.db
     .update(freeReplacements)
     .set({ status: 'unused', usedByOfferId: null })
@@ -82,20 +77,13 @@ export async function restoreReplacement(
   return holder;
 }
 
-/** Used ones move too, since cancelling their agreement makes them unused again. */
-export async function moveReplacements(ctx: Context, fromId: string, toId: string): Promise<void> {
-  await ctx.db
-    .update(freeReplacements)
-    .set({ postingId: toId })
-    .where(eq(freeReplacements.postingId, fromId));
-}
-
-/** Gives one up for a credit. False if it was used, or has moved to another posting. */
+/** Gives one up for a credit. False if it was used. */
 export async function giveUpReplacement(
   ctx: Context,
   postingId: string,
   id: string,
 ): Promise<boolean> {
+  await lockJob(ctx, postingId);
   const givenUp = await ctx.db
     .update(freeReplacements)
     .set({ status: 'credited' })

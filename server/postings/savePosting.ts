@@ -30,6 +30,7 @@ import { retireDraft } from './drafts';
 import { announceJob } from './events';
 import { requireNotTakenDown } from './postingLife';
 import { lockPosting, type PostingRow } from './readPosting';
+import { originFor } from './sameJob';
 import { storedCover } from './storedCover';
 import { postings } from './tables';
 
@@ -51,7 +52,7 @@ interface Lineage {
 export async function createPosting(
   ctx: Context,
   facilityId: string,
-  { draft, unneeded = [], ...input }: NewPosting & Lineage,
+  { draft, duplicateOf, unneeded = [], ...input }: NewPosting & Lineage,
 ): Promise<PostingRow> {
   if (input.status === 'open') await requireGoodStanding(ctx, facilityId);
   const { timeZone } = await readFacility(ctx, facilityId);
@@ -59,6 +60,7 @@ export async function createPosting(
   const terms = { ...given, ...withFollowingAmounts(given, input), unneeded };
   const errorsOf = input.status === 'open' ? publishingErrors : postingErrors;
   requireValid(errorsOf(terms, todayIn(ctx.clock, timeZone)));
+  const originId = duplicateOf && (await originFor(ctx, facilityId, duplicateOf));
   if (draft) await retireDraft(ctx, facilityId, draft);
   const [created] = await ctx.db
     .insert(postings)
@@ -66,6 +68,7 @@ export async function createPosting(
       ...terms,
       ...storedCover(terms, []),
       id: draft?.id,
+      originId,
       facilityId,
       subspecialtyMask: subspecialtyMask(terms.subspecialties),
       ...(input.status === 'open' && publishing(ctx)),
@@ -95,6 +98,7 @@ export function copyPosting(
     attachmentRef,
     ...withFollowingAmounts(posting, changes),
     status: 'open',
+    duplicateOf: posting.id,
   });
 }
 

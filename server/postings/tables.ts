@@ -58,6 +58,8 @@ export const postings = pgTable(
     importKey: text(),
     /** The latest repost of the job, whose cover this one's hires count toward. */
     replacedBy: uuid().references((): AnyPgColumn => postings.id),
+    /** The posting from which this one descends by reposts and duplicates. They share a guarantee. */
+    originId: uuid().references((): AnyPgColumn => postings.id),
     // These and two of `feedColumns` are `storedCover`.
     openingsTaken: integer().notNull().default(0),
     takenDays: date().array().notNull().default([]),
@@ -99,6 +101,9 @@ export const postings = pgTable(
     index('postings_to_close')
       .on(table.lastOpenDay)
       .where(sql`${table.status} = 'open'`),
+    index()
+      .on(table.originId)
+      .where(sql`${table.originId} is not null`),
     index()
       .on(table.replacedBy)
       .where(sql`${table.replacedBy} is not null`),

@@ -6,6 +6,7 @@ import type { Offer } from '@/types/offers';
 import { users } from '../accounts/tables';
 import { readHires } from '../agreements/hires';
 import { agreements } from '../agreements/tables';
+import { listEarlierInvoices } from '../billing/guarantee/placementFees';
 import { offers } from '../offers/tables';
 import type { FacilityMember, Party } from '../platform/actor';
 import type { Context } from '../platform/context';
@@ -35,8 +36,10 @@ async function listOverlaps(ctx: Context, userId: string, offer: Offer): Promise
 async function readForFacility(
   ctx: Context,
   member: FacilityMember,
-  { job }: Application,
-): Promise<Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement'>> {
+  { job, radiologistId }: Application,
+): Promise<
+  Pick<ApplicationDetail, 'postedTerms' | 'lastTerms' | 'hasFreeReplacement' | 'earlierInvoices'>
+> {
   const [last] = await ctx.db
     .select({ terms: offers.terms })
     .from(offers)
@@ -48,6 +51,10 @@ async function readForFacility(
     postedTerms: formatPostedTerms(posting),
     lastTerms: last?.terms ?? null,
     hasFreeReplacement: await hasFreeReplacement(ctx, job),
+    earlierInvoices:
+      job.type === 'permanent'
+        ? await listEarlierInvoices(ctx, { facilityId: member.facilityId, radiologistId })
+        : [],
   };
 }
 
@@ -78,5 +85,6 @@ export async function readApplicationDetail(
     postedTerms: '',
     lastTerms: null,
     hasFreeReplacement: false,
+    earlierInvoices: [],
   };
 }

@@ -1,4 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
 import { and, eq, getTableColumns, gte, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { daysBetween } from '@/helpers/calendar/days';
 import { nounsOf } from '@/helpers/format/rateKinds';
@@ -23,6 +22,7 @@ import { readFacilityHires } from '../agreements/facilityHires';
 import { offers } from '../offers/tables';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { dollars, writeCsv } from '../platform/csv';
 import { requireValid } from '../platform/problems';
 import { postings } from '../postings/tables';
 
@@ -119,7 +119,6 @@ export async function writeCoverageCsv(
     ({ posting }) => !query.site || siteNameOf(posting) === query.site,
   );
   const charges = chargesOf(shifts);
-  const dollars = (cents: number): string => (cents / 100).toFixed(2);
   const rows = shifts.map(({ day, status, posting, holder, portion, isScheduled }, at) => {
     const rate = rateOn(holder ?? posting, day);
     const charge = charges[at];
@@ -133,12 +132,5 @@ export async function writeCoverageCsv(
       !charge ? 'No stated quantity' : isScheduled ? '' : "A day's share of ongoing work",
     ];
   });
-  return stringify(rows, {
-    header: true,
-    columns,
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-  });
+  return writeCsv(columns, rows);
 }

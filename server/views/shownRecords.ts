@@ -137,7 +137,7 @@ export const restoreCheck: ShownRecord<{ actor: Operator }, ShownRestoreCheck> =
 };
 
 export const claim: ById<Operator, ShownClaim> = {
-  lock: async (ctx, { params }) => (await lockClaim(ctx, params.id)).claim,
+  lock: (ctx, { params }) => lockClaim(ctx, params.id),
   describe: claimChanges,
 };
 

@@ -6,7 +6,9 @@ import { readRadiologist } from '../accounts/radiologists';
 import { createAgreement, type AgreementRow } from '../agreements/agreements';
 import { readHires } from '../agreements/hires';
 import { settleCover } from '../agreements/settleCover';
+import { reviewEarlierInvoices } from '../billing/guarantee/placementFees';
 import { issuePlacementInvoice } from '../billing/placementInvoice';
+import { readCompanyName } from '../billing/tax/companies';
 import { alignOfferFees } from '../offers/freeOffers';
 import { toFacility } from '../offers/notices';
 import { answerOffer, lockOffer, type OfferRow } from '../offers/offers';
@@ -58,13 +60,17 @@ export async function acceptOffer(
   const { fullName } = await readRadiologist(ctx, radiologist.userId);
   const accepted = await answerOffer(ctx, offer, 'accept');
 
-  const agreement = await createAgreement(ctx, accepted, posting, fullName);
+  const companyName = await readCompanyName(ctx, radiologist.userId);
+  const agreement = await createAgreement(ctx, accepted, posting, fullName, companyName);
   const settled = await settleCover(ctx, posting);
   if (offer.isFreeReplacement) {
     await spendReplacement(ctx, posting.id, offer.id);
     await alignOfferFees(ctx, posting);
   }
-  if (agreement.type === 'permanent') await issuePlacementInvoice(ctx, agreement, posting.timeZone);
+  if (agreement.type === 'permanent') {
+    await issuePlacementInvoice(ctx, agreement, posting.timeZone);
+    await reviewEarlierInvoices(ctx, agreement);
+  }
   const open = countedBy(settled) === 'whole' ? [] : openSlotsOf(settled, today);
   const nextStep = `Sign the agreement next.${open.length > 0 ? ` Still open: ${formatSlots(settled, open, today)}.` : ''}`;
   await tellFacility(ctx, accepted, posting, fullName, nextStep);

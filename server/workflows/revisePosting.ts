@@ -13,10 +13,8 @@ import { applicantsOf } from '../applications/applicantsOf';
 import { unansweredInvitees } from '../applications/jobInvitations';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { announce } from '../platform/events';
 import { notify, type Notice } from '../platform/notify';
 import { requireValid } from '../platform/problems';
-import { postingReposted } from '../postings/events';
 import { markReplaced, requireOpen } from '../postings/postingLife';
 import type { PostingRow } from '../postings/readPosting';
 import { copyPosting, editPosting, requireRevision } from '../postings/savePosting';
@@ -94,7 +92,6 @@ export async function repostPosting(
     ...(await unansweredInvitees(ctx, posting.id)),
   ];
   const offered = new Set(waiting.filter((one) => one.hadOffer).map((one) => one.radiologistId));
-  await announce(ctx, postingReposted, { fromId: posting.id, toId: reposted.id });
   const news = `${posting.facilityName} reposted this job at ${formatPay(reposted)}.`;
   await sendInvitations(ctx, reposted, invitees, ({ radiologistId, fromApplicationId }) => ({
     title: `You are invited to apply${fromApplicationId ? ' again' : ''}: ${reposted.title}`,

@@ -111,6 +111,7 @@ async function loadStart(userId: string, request: StartRequest): Promise<Outcome
   if (error) return { error };
   return startWith({
     ...postingFormOf(data),
+    duplicateOf: data.id,
     schedule: null,
     expectedQuantity: '',
     holidays: null,

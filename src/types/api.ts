@@ -36,6 +36,7 @@ export * as scheduleImports from './scheduleImports';
 export * as service from './service';
 export * as signIn from './signIn';
 export * as tabCounts from './tabCounts';
+export * as taxDetails from './taxDetails';
 export * as team from './team';
 export * as timesheetMonths from './timesheetMonths';
 export * as timesheets from './timesheets';

@@ -66,6 +66,9 @@ const overlap = z.object({
 });
 export type Overlap = z.infer<typeof overlap>;
 
+export const earlierInvoice = z.object({ id, number: z.string(), feeCents: z.int() });
+export type EarlierInvoice = z.infer<typeof earlierInvoice>;
+
 export const applicationDetail = application.extend({
   /** Every offer made, newest first. */
   offers: z.array(sentOffer),
@@ -79,6 +82,8 @@ export const applicationDetail = application.extend({
   lastTerms: z.string().nullable(),
   /** For the facility: whether the next offer on this posting carries no fee. */
   hasFreeReplacement: z.boolean(),
+  /** For the facility, on a permanent job: invoices that stand from cancelled hires of this person. */
+  earlierInvoices: z.array(earlierInvoice),
   /** The radiologist's agreements for this job that are not cancelled, oldest first. */
   hires: z.array(hire),
 });

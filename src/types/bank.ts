@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { withoutSeparators } from './accounts';
-import { bankDetails } from './bankDetails';
+import { newBankDetails } from './bankDetails';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, instant } from './fields';
 import { payout } from './payouts';
@@ -16,13 +16,49 @@ export const bankFile = z.object({
   downloadedAt: instant.nullable(),
   voidedAt: instant.nullable(),
   canBeVoided: z.boolean(),
+  /** When a return or a notice showed that the bank took this file, though it was voided. */
+  foundTakenAt: instant.nullable(),
+  /** Its deposits of which the operator has yet to say whether they were paid. */
+  doubtfulCount: z.int().default(0),
+  /** Its payouts that such a void file may have paid already. It cannot be downloaded meanwhile. */
+  repeatedCount: z.int().default(0),
 });
 export type BankFile = z.infer<typeof bankFile>;
 
 export const shownBankFile = bankFile.pick({ downloadedAt: true });
 export type ShownBankFile = z.infer<typeof shownBankFile>;
 
-export const hold = z.enum(['returned', 'noBankDetails', 'tooLarge']);
+/** `doubtful` is in a void file that the bank took. `duplicate` was paid, and so was another. */
+export const depositStatus = z.enum(['sent', 'returned', 'void', 'doubtful', 'duplicate']);
+export type DepositStatus = z.infer<typeof depositStatus>;
+
+export const deposit = z.object({
+  /** Its trace number. */
+  id: z.string(),
+  payoutId: id.nullable(),
+  radiologistName: z.string(),
+  /** As the file spells it. */
+  holderName: z.string(),
+  periodMonth: z.string().nullable(),
+  amountCents: cents,
+  accountLast4: z.string(),
+  isBusiness: z.boolean(),
+  status: depositStatus,
+  /** Another deposit has been sent for the same payout. */
+  isSentAgain: z.boolean(),
+  /** Set if the bank details changed in the week before the file was made, or since. */
+  detailsChangedAt: instant.nullable(),
+});
+export type Deposit = z.infer<typeof deposit>;
+
+export const depositFinding = z.object({
+  finding: z.enum(['paid', 'notPaid'], 'Use paid or notPaid.'),
+  /** Without it, the finding is for each of the file's deposits that is still in doubt. */
+  payoutId: id.optional(),
+});
+export type DepositFinding = z.infer<typeof depositFinding>;
+
+export const hold = z.enum(['voidFileTaken', 'returned', 'noBankDetails', 'tooLarge']);
 export type Hold = z.infer<typeof hold>;
 
 export const unsentPayout = payout.extend({
@@ -34,6 +70,10 @@ export const unsentPayout = payout.extend({
   contactEmail: z.string().nullable(),
   /** Only then may the operator enter bank details. */
   isPayeeDeleted: z.boolean(),
+  /** The void file that may have paid it. */
+  takenFileId: id.nullable(),
+  /** Set if the bank details changed in the last week. */
+  detailsChangedAt: instant.nullable(),
 });
 export type UnsentPayout = z.infer<typeof unsentPayout>;
 
@@ -74,6 +114,7 @@ export type BankSummary = z.infer<typeof bankSummary>;
 export const returnOutcome = z.enum([
   'failed',
   'scheduledAgain',
+  'paidByAnother',
   'corrected',
   'notCorrected',
   'alreadyImported',
@@ -89,6 +130,13 @@ export const returnResult = z.object({
   amountCents: cents.nullable(),
 });
 export type ReturnResult = z.infer<typeof returnResult>;
+
+export const returnReport = z.object({
+  results: z.array(returnResult),
+  /** The void files that this import showed the bank to have taken. */
+  takenFiles: z.array(bankFile),
+});
+export type ReturnReport = z.infer<typeof returnReport>;
 
 export const maxReturnFileLength = 1_000_000;
 export const returnFileTooLarge = 'A return file holds at most 1 MB, and this one is larger.';
@@ -153,13 +201,45 @@ export const bankRoutes = {
     }),
     response: bankFile,
   }),
+  readFile: route({
+    method: 'GET',
+    path: '/bank/files/:id',
+    summary: 'One bank file',
+    access: ['operator'],
+    params: byId,
+    response: bankFile,
+  }),
+  listDeposits: route({
+    method: 'GET',
+    path: '/bank/files/:id/deposits',
+    summary: 'Who is in a bank file, last entry first',
+    access: ['operator'],
+    params: byId,
+    query: pageQuery,
+    response: pageOf(deposit),
+  }),
+  recordFinding: route({
+    method: 'POST',
+    path: '/bank/files/:id/finding',
+    summary:
+      'Says whether the bank paid the deposits of a void file that it turned out to have taken',
+    access: ['operator'],
+    params: byId,
+    body: depositFinding,
+    response: bankFile,
+  }),
   download: route({
     method: 'POST',
     path: '/bank/files/:id/download',
     summary: "A file's text, the same each time. Each download is logged",
     access: ['operator'],
     params: byId,
-    response: z.object({ name: z.string(), content: z.string() }),
+    response: z.object({
+      name: z.string(),
+      content: z.string(),
+      /** Given once the file's date has passed. */
+      warning: z.string().optional(),
+    }),
   }),
   voidFile: route({
     method: 'POST',
@@ -179,7 +259,7 @@ export const bankRoutes = {
     body: z.object({
       content: z.string("Send the file's text.").max(maxReturnFileLength, returnFileTooLarge),
     }),
-    response: z.object({ results: z.array(returnResult) }),
+    response: returnReport,
   }),
   setPayeeDetails: route({
     method: 'PUT',
@@ -187,7 +267,7 @@ export const bankRoutes = {
     summary: 'Sets the bank details of a deleted radiologist whose payout is held',
     access: ['operator'],
     params: byId,
-    body: bankDetails,
+    body: newBankDetails,
     response: done,
   }),
 };

@@ -35,13 +35,22 @@ export const bankDetails = z.object({
     .overwrite(withoutSeparators)
     .regex(/^(?!0+$)\d{4,17}$/, 'An account number has 4 to 17 digits, and not only zeros.'),
   accountType: z.enum(accountTypes, 'Choose checking or savings.'),
+  /** A business's account is paid in a CCD batch, and a person's in a PPD batch. */
+  isBusiness: z.boolean('Use true or false.').optional(),
 });
 export type BankDetails = z.infer<typeof bankDetails>;
+
+export const newBankDetails = bankDetails.extend({
+  /** Needed for an account from which a payout that is still owed came back. */
+  confirmSameAccount: z.boolean('Use true or false.').optional(),
+});
+export type NewBankDetails = z.infer<typeof newBankDetails>;
 
 /** All that ever leaves the server about a bank account, other than in a bank file. */
 export const payoutAccount = z.object({
   accountLast4: z.string(),
   accountType: z.enum(accountTypes),
+  isBusiness: z.boolean(),
   updatedAt: instant,
 });
 export type PayoutAccount = z.infer<typeof payoutAccount>;
@@ -52,7 +61,7 @@ export const bankDetailsRoutes = {
     path: '/me/payout-details',
     summary: `Sets the bank account for payouts, within ${freshSignInMinutes} minutes of a sign-in`,
     access: ['radiologist'],
-    body: bankDetails,
+    body: newBankDetails,
     response: payoutAccount,
   }),
 };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id, instant, text } from './fields';
 
-export const claimStatus = z.enum(['open', 'replaced', 'refunded']);
+export const claimStatus = z.enum(['open', 'replaced', 'refunded', 'refused']);
 export type ClaimStatus = z.infer<typeof claimStatus>;
 
 export const replacementStatus = z.enum(['unused', 'used', 'credited']);
@@ -14,6 +14,8 @@ const placement = z.object({
   radiologistName: z.string(),
   startOn: day,
   feeCents: cents,
+  /** For a free placement: the fee that was first charged, which a credit returns. */
+  firstFeeCents: cents.nullable(),
 });
 export type Placement = z.infer<typeof placement>;
 
@@ -27,10 +29,15 @@ export const claim = z.object({
   status: claimStatus,
   /** What is paid back of a credited fee: nothing if it was never paid. */
   refundCents: cents,
+  refusalReason: z.string().nullable(),
   openedAt: instant,
+  /** Its last member has left, so nobody could hire a replacement. */
+  isFacilityClosed: z.boolean(),
   placement,
-  /** The free replacement, on the posting that now holds it. */
+  /** The free replacement, with the posting that used it, or the job's open or latest one. */
   replacement: z.object({ postingId: id, status: replacementStatus }).nullable(),
+  /** The replacement is unused, and the job has no open posting to use it on. */
+  needsPosting: z.boolean(),
 });
 export type Claim = z.infer<typeof claim>;
 
@@ -55,10 +62,20 @@ export const newClaim = z.object({
 });
 export type NewClaim = z.infer<typeof newClaim>;
 
-const settlement = z.object({
-  status: claimStatus.exclude(['open'], 'Use replaced or refunded.'),
-});
-export type Settlement = z.infer<typeof settlement>['status'];
+const noRefusalReason = 'Say why the claim is refused.';
+const refusalReason = text(1000, noRefusalReason).min(1, noRefusalReason);
+
+const settlement = z
+  .object({
+    status: claimStatus.exclude(['open'], 'Use replaced, refunded or refused.'),
+    /** Needed for a refusal. The facility reads it. */
+    reason: refusalReason.optional(),
+  })
+  .refine(({ status, reason }) => status !== 'refused' || reason !== undefined, {
+    path: ['reason'],
+    error: noRefusalReason,
+  });
+export type Settlement = z.infer<typeof settlement>;
 
 const claimsQuery = pageQuery.extend({
   show: z.enum(['all', 'waiting'], 'Use all or waiting.').default('all'),
@@ -102,7 +119,7 @@ export const guaranteeRoutes = {
   settle: route({
     method: 'POST',
     path: '/guarantee-claims/:id/settle',
-    summary: 'Settles a claim with a free replacement or a credit of the whole fee',
+    summary: 'Settles a claim with a free replacement or a credit of the whole fee, or refuses it',
     access: ['operator'],
     params: byId,
     body: settlement,

@@ -53,6 +53,8 @@ export const postingForm = postingTerms
     bonus: typed,
     leaveWeeks: typed,
     partnershipYears: typed,
+    /** The posting that a duplicate began from. */
+    duplicateOf: id.optional(),
   });
 export type PostingForm = z.infer<typeof postingForm>;
 export type PostingField = keyof PostingForm;

@@ -119,6 +119,8 @@ export const newPosting = postingChanges.omit({ revision: true }).extend({
     startOn: true,
   }).shape,
   status: draftOrOpen,
+  /** The posting that this one began as a copy of, whose free replacement it shares. */
+  duplicateOf: id.optional(),
   /** The unfinished draft that this posting replaces. */
   draft: z.object({ id, knownVersions }).optional(),
 });

@@ -120,6 +120,7 @@ export async function setScene({ url, databaseUrl }) {
     working: working.id,
     placed: placed.id,
     claimed: claimed.id,
+    bankFile: bankFile.id,
     invoice: (await facility.all('/invoices')).find(({ status }) => status === 'open').id,
     review: waiting[0].id,
     namesake: waiting.find(({ kind }) => kind === 'exclusion').id,

@@ -24,6 +24,7 @@ export const usualRecords: Record<string, RecordName> = {
   '/queue/': 'review',
   '/cases/reports/': 'report',
   '/files/': 'file',
+  '/bank/files/': 'bankFile',
 };
 
 const pastedSchedule = [
@@ -149,6 +150,7 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
         ],
       },
     ],
+    PaidAs: [{ steps: [["Company's legal name (optional)", 'Testwell Night Reads, PLLC']] }],
     Passkeys: [{ steps: ['Add a passkey'] }],
   },
   operator: {
@@ -157,9 +159,10 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
     Report: [{ steps: ['Dismiss', 'Uphold', ['Reason', 'Seen.'], 'Uphold report'] }],
     Invoice: [{ steps: ['Record a payment'] }],
     Bank: [
-      { steps: ['Finish the check', /^Marked/] },
+      { steps: ['Finish the check', /^Marked/, 'Files'] },
       { steps: ['Import returns', /^Held/, 'Enter bank details'] },
     ],
+    Claims: [{ steps: [/^Refuse/] }],
     OverdueTimesheets: [{ steps: [/^Reject/] }, { steps: [/^Confirm /] }],
     Moderation: [{ steps: [/^Take down/, 'Facilities', /^Suspend/] }],
   },

@@ -1,6 +1,18 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { daysBetween } from '@/helpers/calendar/days';
 import { formatDay } from '@/helpers/format/dates';
+import { lateFileWarning, repeatWarning } from '@/helpers/wording/bankFiles';
 import type { BankFile } from '@/types/bank';
 import type { Page, PageQuery } from '@/types/contract';
 import type { Operator } from '../../platform/actor';
@@ -9,19 +21,17 @@ import { todayIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { olderThan, toPage } from '../../platform/paging';
 import { changedMeanwhile, found, refused } from '../../platform/problems';
-import type { Reseal } from '../../platform/rotateKey';
-import { unseal } from '../../platform/sealing';
 import { bankFiles, deposits, payouts } from '../payoutTables';
 import { requireRestoreChecked } from '../restores';
 import { tellPayees } from '../tellPayees';
+import { fallBackOnDuplicates, isInDoubt } from './doubtfulDeposits';
+import { readContent } from './fileContent';
 import { lockPayouts, scheduleAgain } from './lockPayouts';
 
 /** The Federal Reserve's, in which files are dated. */
 export const bankTimeZone = 'America/New_York';
 /** How long after its effective date a deposit is taken to be able to come back. */
 export const returnWindowDays = 60;
-
-export const contentLabel = (fileId: string): string => `bank file ${fileId}`;
 
 const { sealedContent, ...listedColumns } = getTableColumns(bankFiles);
 
@@ -33,12 +43,15 @@ async function pageOfFiles(
   const inFile = eq(deposits.fileId, sql`${bankFiles}.id`);
   const wasReturned = eq(deposits.status, 'returned');
   const wasAnswered = or(wasReturned, sql`cardinality(${deposits.changeCodes}) > 0`);
+  const mayRepeat = and(eq(deposits.status, 'sent'), isInDoubt(deposits.payoutId));
   const { items, nextCursor } = toPage(
     await ctx.db
       .select({
         ...listedColumns,
         returnedCount: ctx.db.$count(deposits, and(inFile, wasReturned)),
         answeredCount: ctx.db.$count(deposits, and(inFile, wasAnswered)),
+        doubtfulCount: ctx.db.$count(deposits, and(inFile, eq(deposits.status, 'doubtful'))),
+        repeatedCount: ctx.db.$count(deposits, and(inFile, mayRepeat)),
       })
       .from(bankFiles)
       .where(which)
@@ -69,39 +82,24 @@ export async function readBankFile(ctx: Context, id: string): Promise<BankFile> 
   return found((await pageOfFiles(ctx, eq(bankFiles.id, id), { limit: 1 })).items, 'bank file');
 }
 
-export async function readContent(ctx: Context, id: string): Promise<string> {
-  const rows = await ctx.db.select({ sealedContent }).from(bankFiles).where(eq(bankFiles.id, id));
-  return unseal(ctx, contentLabel(id), found(rows, 'bank file').sealedContent);
-}
-
-export async function resealBankFiles(ctx: Context, reseal: Reseal): Promise<void> {
-  for (const { id } of await ctx.db.select({ id: bankFiles.id }).from(bankFiles)) {
-    const isIt = eq(bankFiles.id, id);
-    const file = found(
-      await ctx.db.select({ sealedContent }).from(bankFiles).where(isIt),
-      'bank file',
-    );
-    await ctx.db
-      .update(bankFiles)
-      .set({ sealedContent: reseal(contentLabel(id), file.sealedContent) })
-      .where(isIt);
-  }
-}
-
 export async function downloadBankFile(
   ctx: Context,
   operator: Operator,
   id: string,
-): Promise<{ name: string; content: string }> {
-  const { name, voidedAt } = await readBankFile(ctx, id);
-  if (voidedAt) throw refused('This file is void. Sending it would pay its payouts twice.');
+): Promise<{ name: string; content: string; warning?: string }> {
+  await lockPayouts(ctx);
+  const file = await readBankFile(ctx, id);
+  const repeats = repeatWarning(file);
+  if (repeats) throw refused(repeats);
+  if (file.voidedAt) throw refused('This file is void. Sending it would pay its payouts twice.');
   await requireRestoreChecked(ctx);
   await ctx.db
     .update(bankFiles)
     .set({ downloadedAt: ctx.clock.now() })
     .where(and(eq(bankFiles.id, id), isNull(bankFiles.downloadedAt)));
   await audit(ctx, { actorId: operator.userId, action: 'bank file downloaded', subjectId: id });
-  return { name, content: await readContent(ctx, id) };
+  const warning = lateFileWarning(file, todayIn(ctx.clock, bankTimeZone));
+  return { name: file.name, content: await readContent(ctx, id), warning };
 }
 
 export async function voidBankFile(ctx: Context, id: string): Promise<void> {
@@ -119,11 +117,12 @@ export async function voidBankFile(ctx: Context, id: string): Promise<void> {
     payouts.id,
     ctx.db.select({ id: deposits.payoutId }).from(deposits).where(eq(deposits.fileId, id)),
   );
+  await scheduleAgain(ctx, inFile);
+  await fallBackOnDuplicates(ctx, inFile);
   const payees = await ctx.db
     .selectDistinct({ userId: payouts.radiologistId })
     .from(payouts)
-    .where(inFile);
-  await scheduleAgain(ctx, inFile);
+    .where(and(inFile, eq(payouts.status, 'scheduled'), not(isInDoubt(payouts.id))));
   await tellPayees(
     ctx,
     payees.map(({ userId }) => ({

@@ -1,19 +1,21 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
-import type { ReturnOutcome, ReturnResult } from '@/types/bank';
+import type { BankFile, ReturnOutcome, ReturnReport, ReturnResult } from '@/types/bank';
 import { correctBankDetails, readBankDetails } from '../../accounts/payoutAccounts';
 import { payoutAccounts } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
 import { invalid } from '../../platform/problems';
 import { readReturnFile, UnreadableFile, type BankReply } from '../nacha/readReturnFile';
 import { isSameAccount } from '../nacha/records';
-import { accountsPaidIn, type PaidAccount } from '../nacha/writeBankFile';
+import type { PaidAccount } from '../nacha/writeBankFile';
 import { deposits, payouts } from '../payoutTables';
 import { invoiceLines } from '../tables';
 import { tellPayees, type PayeeNotice } from '../tellPayees';
-import { readContent } from './bankFiles';
+import { readBankFile } from './bankFiles';
+import { doubtIfVoid, fallBackOnDuplicates, markDeposits } from './doubtfulDeposits';
+import { entryReader, type EntryReader } from './fileContent';
 import { failPayout, lockPayouts, scheduleAgain } from './lockPayouts';
 import { returnMarkedDeposit } from './markedDeposits';
 
@@ -46,16 +48,19 @@ async function holdsDetails(
 
 async function applyReturn(
   ctx: Context,
-  { code, amountCents }: Reply<'return'>,
+  { code }: Reply<'return'>,
   { deposit, payout, paidTo }: Match,
 ): Promise<ReturnOutcome> {
-  if (amountCents !== payout.amountCents) return 'unmatched';
   if (deposit.status === 'returned') return 'alreadyImported';
-  await ctx.db
-    .update(deposits)
-    .set({ status: 'returned' })
-    .where(eq(deposits.trace, deposit.trace));
+  await markDeposits(ctx, eq(deposits.trace, deposit.trace), 'returned');
+  const isStillPaid =
+    deposit.status === 'sent'
+      ? await fallBackOnDuplicates(ctx, eq(payouts.id, payout.id))
+      : payout.status === 'sent';
+  if (isStillPaid) return 'paidByAnother';
   if (!(await holdsDetails(ctx, payout.radiologistId, paidTo))) {
+    // A later deposit has come back from the present account too.
+    if (payout.status === 'failed') return 'failed';
     await scheduleAgain(ctx, eq(payouts.id, payout.id));
     return 'scheduledAgain';
   }
@@ -81,30 +86,44 @@ async function applyChange(
   return isApplied ? 'corrected' : 'notCorrected';
 }
 
-function noticeOf({ outcome, payout }: Applied, code: string): PayeeNotice | null {
-  const userId = payout.radiologistId;
-  const pay = `Your ${formatMoney(payout.amountCents)} for ${formatMonth(payout.periodMonth)}`;
-  const cameBack = `${pay} came back. ${formatReturnReason(code)}`;
+type Told = Applied & { code: string };
+
+/** One notice for all of a person's deposits that had the same outcome. */
+function noticeOf(all: [Told, ...Told[]]): PayeeNotice | null {
+  const [
+    {
+      outcome,
+      payout: { radiologistId: userId },
+    },
+  ] = all;
+  const payOf = ({ payout }: Told): string =>
+    `Your ${formatMoney(payout.amountCents)} for ${formatMonth(payout.periodMonth)}`;
+  const cameBack = [
+    ...all.map((one) => `${payOf(one)} came back.`),
+    ...new Set(all.map(({ code }) => formatReturnReason(code))),
+  ].join(' ');
+  const wentThrough = [...new Set(all.map((one) => `${payOf(one)} went through.`))].join(' ');
+  const isOne = all.length === 1;
   switch (outcome) {
     case 'failed':
       return {
         userId,
-        title: 'A payout failed: check your bank details',
-        body: `${cameBack} It is sent again once your bank details are corrected.`,
+        title: `${isOne ? 'A payout' : `${all.length} payouts`} failed: check your bank details`,
+        body: `${cameBack} ${isOne ? 'It is' : 'They are'} sent again once your bank details are corrected.`,
         opens: ['PayoutDetails'],
       };
     case 'scheduledAgain':
       return {
         userId,
-        title: 'Your payout will be sent again',
-        body: `${cameBack} It will go to the bank details that we hold now.`,
+        title: `Your ${isOne ? 'payout' : 'payouts'} will be sent again`,
+        body: `${cameBack} ${isOne ? 'It' : 'They'} will go to the bank details that we hold now.`,
         opens: ['Payouts'],
       };
     case 'corrected':
       return {
         userId,
         title: 'Your bank corrected your account details',
-        body: `${pay} went through. Later payouts use the details that your bank sent us.`,
+        body: `${wentThrough} Later payouts use the details that your bank sent us.`,
         opens: ['PayoutDetails'],
       };
     default:
@@ -126,24 +145,25 @@ function readReplies(content: string): BankReply[] {
   throw invalid([{ field: 'content', message }]);
 }
 
-/** `paidByFile` keeps each file that was opened, by its id. */
+/** Adds to `takenIds` a void file that the reply shows the bank to have taken. */
 async function applyReply(
   ctx: Context,
   reply: BankReply,
-  paidByFile: Map<string, Map<string, PaidAccount>>,
+  entryOf: EntryReader,
+  takenIds: string[],
 ): Promise<Applied | undefined> {
   const [row] = await ctx.db
     .select({ deposit: deposits, payout: payouts, name: invoiceLines.radiologistName })
     .from(deposits)
     .innerJoin(payouts, eq(payouts.id, deposits.payoutId))
     .innerJoin(invoiceLines, eq(invoiceLines.id, payouts.lineId))
-    .where(and(eq(deposits.trace, reply.trace), ne(deposits.status, 'void')));
+    .where(eq(deposits.trace, reply.trace));
   if (!row) return reply.kind === 'return' ? returnMarkedDeposit(ctx, reply) : undefined;
-  const { fileId } = row.deposit;
-  if (!paidByFile.has(fileId))
-    paidByFile.set(fileId, accountsPaidIn(await readContent(ctx, fileId)));
-  const paidTo = paidByFile.get(fileId)?.get(reply.trace);
-  if (!paidTo || !isSameAccount(paidTo.accountNumber, reply.accountNumber)) return undefined;
+  const { paidTo, amountCents } = await entryOf(row.deposit);
+  if (!isSameAccount(paidTo.accountNumber, reply.accountNumber)) return undefined;
+  if (reply.kind === 'return' && reply.amountCents !== amountCents)
+    return { ...row, outcome: 'unmatched' };
+  if (await doubtIfVoid(ctx, row.deposit.fileId)) takenIds.push(row.deposit.fileId);
   const match = { ...row, paidTo };
   const outcome = await (reply.kind === 'return'
     ? applyReturn(ctx, reply, match)
@@ -151,16 +171,17 @@ async function applyReply(
   return { ...row, outcome };
 }
 
-export async function importReturns(ctx: Context, content: string): Promise<ReturnResult[]> {
+export async function importReturns(ctx: Context, content: string): Promise<ReturnReport> {
   const replies = readReplies(content);
   await lockPayouts(ctx);
-  const paidByFile = new Map<string, Map<string, PaidAccount>>();
+  const entryOf = entryReader(ctx);
+  const takenIds: string[] = [];
   const results: ReturnResult[] = [];
   // By person and outcome, so that several returns in one file make one prompt.
-  const notices = new Map<string, PayeeNotice>();
+  const toTell = new Map<string, [Told, ...Told[]]>();
 
   for (const reply of replies) {
-    const applied = await applyReply(ctx, reply, paidByFile);
+    const applied = await applyReply(ctx, reply, entryOf, takenIds);
     const outcome = applied?.outcome ?? 'unmatched';
     results.push({
       trace: reply.trace,
@@ -169,9 +190,17 @@ export async function importReturns(ctx: Context, content: string): Promise<Retu
       outcome,
       radiologistName: applied?.name ?? null,
     });
-    const notice = applied && noticeOf(applied, reply.code);
-    if (notice) notices.set(`${notice.userId} ${outcome}`, notice);
+    if (!applied) continue;
+    const key = `${applied.payout.radiologistId} ${outcome}`;
+    const told = { ...applied, code: reply.code };
+    const earlier = toTell.get(key);
+    toTell.set(key, earlier ? [...earlier, told] : [told]);
   }
-  await tellPayees(ctx, [...notices.values()]);
-  return results;
+  await tellPayees(
+    ctx,
+    [...toTell.values()].flatMap((all) => noticeOf(all) ?? []),
+  );
+  const takenFiles: BankFile[] = [];
+  for (const id of takenIds) takenFiles.push(await readBankFile(ctx, id));
+  return { results, takenFiles };
 }

@@ -21,8 +21,10 @@ import {
 } from '../nacha/writeBankFile';
 import { bankFiles, deposits, payouts } from '../payoutTables';
 import { requireRestoreChecked } from '../restores';
+import { readCompanyNames } from '../tax/companies';
 import { tellPayees } from '../tellPayees';
-import { bankTimeZone, contentLabel } from './bankFiles';
+import { bankTimeZone } from './bankFiles';
+import { contentLabel } from './fileContent';
 import { lockPayouts } from './lockPayouts';
 import { lastSerial } from './traces';
 import { isDue, summariseBank } from './unsentPayouts';
@@ -43,6 +45,10 @@ async function creditsDue(ctx: Context): Promise<DueCredit[]> {
     ctx,
     due.map((payout) => payout.radiologistId),
   );
+  // Traces rise through the file, whose batch for businesses comes last.
+  const batchOf = ({ radiologistId }: { radiologistId: string }): number =>
+    accounts.get(radiologistId)?.isBusiness ? 1 : 0;
+  due.sort((one, other) => batchOf(one) - batchOf(other));
   const firstSerial = (await lastSerial(ctx)) + 1;
   const credits: DueCredit[] = [];
   let totalCents = 0;
@@ -63,12 +69,17 @@ async function markSent(
   effectiveOn: string,
   credits: DueCredit[],
 ): Promise<void> {
+  const companies = await readCompanyNames(
+    ctx,
+    credits.map(({ radiologistId }) => radiologistId),
+  );
   await ctx.db.insert(deposits).values(
-    credits.map(({ id, serial, trace }) => ({
+    credits.map(({ id, serial, trace, radiologistId }) => ({
       serial,
       trace,
       fileId,
       payoutId: id,
+      companyName: companies.get(radiologistId),
       status: 'sent' as const,
     })),
   );

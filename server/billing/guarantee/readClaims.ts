@@ -1,15 +1,20 @@
-import { and, desc, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { dayAt } from '@/helpers/calendar/days';
 import { whyNotCovered } from '@/helpers/rules/guarantee';
 import type { Page } from '@/types/contract';
-import type { Claim, ClaimsQuery, Guarantee } from '@/types/guarantee';
+import type { Claim, ClaimsQuery, Guarantee, Placement } from '@/types/guarantee';
 import { readFacility } from '../../accounts/facilities';
+import { facilities } from '../../accounts/tables';
+import type { AgreementRow } from '../../agreements/agreements';
 import { agreements } from '../../agreements/tables';
 import type { FacilityMember } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { olderThan, toPage } from '../../platform/paging';
 import { found } from '../../platform/problems';
 import { freeReplacements } from '../../postings/replacementTables';
+import { isOfSameJob } from '../../postings/sameJob';
+import { postings } from '../../postings/tables';
+import { firstCharged, readFeeStanding } from './placementFees';
 import { guaranteeClaims as claims } from './tables';
 
 export type ClaimRow = typeof claims.$inferSelect &
@@ -21,22 +26,50 @@ const waitsForOperator = or(
   and(eq(claims.wantsCredit, true), eq(freeReplacements.status, 'unused')),
 );
 
-function selectClaims(ctx: Context, which: SQL | undefined, limit = 1): Promise<ClaimRow[]> {
-  const { title, facilityName, radiologistName, startOn, feeCents } = agreements;
-  return ctx.db
+async function placementOf(
+  ctx: Context,
+  placed: Omit<Placement, 'firstFeeCents'> & Pick<AgreementRow, 'id' | 'offerId'>,
+): Promise<Placement> {
+  const first = await firstCharged(ctx, placed);
+  return { ...placed, firstFeeCents: first.id === placed.id ? null : first.feeCents };
+}
+
+/** Where a replacement was used, or else where it is best used. */
+const replacementPostingId = sql`case when ${freeReplacements.status} = 'unused' then (
+  select best.id from ${postings} best where ${isOfSameJob(sql`best.id`, freeReplacements.postingId)}
+  order by best.type = 'permanent' desc, best.status = 'open' desc, best.position desc limit 1
+) else ${freeReplacements.postingId} end`;
+
+async function selectClaims(ctx: Context, which: SQL | undefined, limit = 1): Promise<ClaimRow[]> {
+  const { id, offerId, title, facilityName, radiologistName, startOn, feeCents } = agreements;
+  const rows = await ctx.db
     .select({
       ...getTableColumns(claims),
       facilityId: agreements.facilityId,
       postingId: agreements.postingId,
-      placement: { title, facilityName, radiologistName, startOn, feeCents },
-      replacement: { postingId: freeReplacements.postingId, status: freeReplacements.status },
+      isFacilityClosed: sql<boolean>`${facilities.closedAt} is not null`,
+      placed: { id, offerId, title, facilityName, radiologistName, startOn, feeCents },
+      replacementStatus: freeReplacements.status,
+      holder: { id: postings.id, status: postings.status },
     })
     .from(claims)
     .innerJoin(agreements, eq(agreements.id, claims.agreementId))
+    .innerJoin(facilities, eq(facilities.id, agreements.facilityId))
     .leftJoin(freeReplacements, withItsReplacement)
+    .leftJoin(postings, eq(postings.id, replacementPostingId))
     .where(which)
     .orderBy(desc(claims.position))
     .limit(limit);
+  const read: ClaimRow[] = [];
+  for (const { placed, replacementStatus: status, holder, ...claim } of rows) {
+    read.push({
+      ...claim,
+      placement: await placementOf(ctx, placed),
+      replacement: status && holder && { postingId: holder.id, status },
+      needsPosting: status === 'unused' && holder?.status !== 'open',
+    });
+  }
+  return read;
 }
 
 /** Any claim, or with a member only their facility's. */
@@ -81,9 +114,9 @@ export async function readGuarantee(
   const { timeZone } = await readFacility(ctx, facilityId);
   const [claim = null] = await selectClaims(ctx, eq(claims.agreementId, agreementId));
   return {
-    placement: agreement,
+    placement: await placementOf(ctx, agreement),
     acceptedOn: dayAt(agreement.createdAt, timeZone),
-    whyNotCovered: whyNotCovered(agreement),
+    whyNotCovered: claim ? null : whyNotCovered(agreement, await readFeeStanding(ctx, agreementId)),
     claim,
     timeZone,
   };

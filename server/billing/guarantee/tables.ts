@@ -17,5 +17,6 @@ export const guaranteeClaims = pgTable('guarantee_claims', {
   status: text().$type<ClaimStatus>().notNull(),
   replacementId: uuid().references(() => freeReplacements.id),
   refundCents: cents().notNull().default(0),
+  refusalReason: text(),
   openedAt: instant().notNull(),
 });

@@ -6,6 +6,7 @@ import { Bound } from '../primitives/Bound';
 import { ChoiceField } from '../primitives/Choices';
 import { FactLine } from '../primitives/Fact';
 import { TextField } from '../primitives/TextField';
+import { Toggle } from '../primitives/Toggle';
 import { CheckedNumberField } from './CheckedNumberField';
 
 export const blankBankDetails: BankDetails = {
@@ -13,6 +14,7 @@ export const blankBankDetails: BankDetails = {
   routingNumber: '',
   accountNumber: '',
   accountType: 'checking',
+  isBusiness: false,
 };
 
 export function BankFields({ control }: { control: Control<BankDetails> }): ReactNode {
@@ -52,6 +54,16 @@ export function BankFields({ control }: { control: Control<BankDetails> }): Reac
       </Bound>
       <Bound control={control} name="accountType">
         {(field) => <ChoiceField {...field} label="Account type" options={accountTypeLabels} />}
+      </Bound>
+      <Bound control={control} name="isBusiness">
+        {({ value, onChange }) => (
+          <Toggle
+            label="Business account"
+            hint="It is in a company's name, such as an LLC's."
+            value={value ?? false}
+            onChange={onChange}
+          />
+        )}
       </Bound>
       <FactLine
         icon="lock"

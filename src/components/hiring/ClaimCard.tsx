@@ -12,13 +12,21 @@ import { Fact } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
-const statusLabels: Record<ClaimStatus, string> = {
-  open: 'Open',
-  replaced: 'Replacement',
-  refunded: 'Credited',
-};
+const badges = {
+  open: { label: 'Open', tone: 'warning' },
+  replaced: { label: 'Replacement', tone: 'accent' },
+  refunded: { label: 'Credited', tone: 'accent' },
+  refused: { label: 'Refused', tone: 'danger' },
+} as const satisfies Record<ClaimStatus, object>;
 
-function outcomeOf({ status, wantsCredit, replacement, refundCents }: Claim): string {
+function outcomeOf({
+  status,
+  wantsCredit,
+  replacement,
+  refundCents,
+  refusalReason,
+}: Claim): string {
+  if (status === 'refused') return `Refused: ${refusalReason}`;
   if (status === 'open') return `Asks for ${wantsCredit ? 'a credit' : 'a free replacement'}`;
   if (status === 'refunded') {
     return refundCents > 0
@@ -65,7 +73,7 @@ export function ClaimCard({ claim, today, children }: Props): ReactNode {
   return (
     <Card testID="claim">
       <PlacementHeading placement={placement}>
-        <Badge tone={status === 'open' ? 'warning' : 'accent'} label={statusLabels[status]} />
+        <Badge {...badges[status]} />
       </PlacementHeading>
       <Fact
         icon="calendar"
@@ -78,7 +86,11 @@ export function ClaimCard({ claim, today, children }: Props): ReactNode {
       <Fact
         icon="shield"
         text={outcomeOf(claim)}
-        detail={`The fee for this hire was ${formatMoney(placement.feeCents)}.`}
+        detail={
+          placement.firstFeeCents
+            ? `This hire was free. The fee first charged was ${formatMoney(placement.firstFeeCents)}.`
+            : `The fee for this hire was ${formatMoney(placement.feeCents)}.`
+        }
       />
       {children}
     </Card>

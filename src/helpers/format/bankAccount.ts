@@ -5,7 +5,12 @@ export const accountTypeLabels: Record<AccountType, string> = {
   savings: 'Savings',
 };
 
-/** "Checking ending in 4321" */
-export function formatPayoutAccount({ accountType, accountLast4 }: PayoutAccount): string {
-  return `${accountTypeLabels[accountType]} ending in ${accountLast4}`;
+/** "Checking ending in 4321", or "Business checking ending in 4321" */
+export function formatPayoutAccount({
+  accountType,
+  accountLast4,
+  isBusiness,
+}: PayoutAccount): string {
+  const kind = isBusiness ? `Business ${accountType}` : accountTypeLabels[accountType];
+  return `${kind} ending in ${accountLast4}`;
 }

@@ -1,6 +1,6 @@
 import type { AgreementStatus } from '@/types/agreements';
 import type { Day } from '@/types/fields';
-import type { ClaimStatus } from '@/types/guarantee';
+import type { ClaimStatus, Placement } from '@/types/guarantee';
 import type { JobType } from '@/types/vocabulary';
 import { plusDays } from '../calendar/days';
 import { formatDay } from '../format/dates';
@@ -12,6 +12,7 @@ export const claimTransitions = {
   replaced: { from: ['open'], to: 'replaced' },
   // From `replaced` only while the free replacement is unused.
   refunded: { from: ['open', 'replaced'], to: 'refunded' },
+  refused: { from: ['open'], to: 'refused' },
 } as const satisfies Transitions<ClaimStatus>;
 
 /** The start date is day 0, and leaving on day 90 counts. */
@@ -19,16 +20,25 @@ export function lastCoveredDay(startOn: Day): Day {
   return plusDays(startOn, guaranteeDays);
 }
 
+/** What a credit returns. */
+export function creditCentsOf({ feeCents, firstFeeCents }: Placement): number {
+  return firstFeeCents ?? feeCents;
+}
+
+export type FeeStanding = 'stands' | 'underReview' | 'forgiven';
+
 /** Why an agreement has no guarantee to claim on, or null when it has. */
-export function whyNotCovered(agreement: {
-  type: JobType;
-  status: AgreementStatus;
-}): string | null {
+export function whyNotCovered(
+  agreement: { type: JobType; status: AgreementStatus; feeCents: number },
+  fee: FeeStanding,
+): string | null {
   if (agreement.type !== 'permanent') return 'Only a permanent placement carries the guarantee.';
-  if (agreement.status === 'cancelled')
-    return 'This agreement was cancelled, so its invoice goes to the operator without a claim.';
-  return agreement.status === 'awaitingSignatures'
-    ? 'The guarantee begins once both sides have signed. Until then you can cancel the agreement.'
+  if (agreement.status === 'cancelled' && agreement.feeCents === 0)
+    return 'This free placement was cancelled, which gave its replacement back.';
+  if (fee === 'underReview')
+    return 'This agreement was cancelled, and its invoice is under review. The guarantee applies if the fee is kept.';
+  return fee === 'forgiven'
+    ? 'The fee was voided or credited, so there is nothing to guarantee.'
     : null;
 }
 

@@ -26,7 +26,7 @@ export type AgreedTerms = Schedule &
     | 'shiftHours'
     | 'terms'
     | keyof typeof agreedPlace.shape
-  >;
+  > & { companyName?: string };
 
 export const consentWording =
   'I have read this agreement, have the authority to sign it, and agree to it. ' +
@@ -99,7 +99,11 @@ export function agreementClauses(terms: AgreedTerms): Clause[] {
   return [
     {
       heading: 'Parties',
-      text: `This agreement is between ${terms.facilityName} (the Facility) and ${terms.radiologistName} (the Radiologist), who met through ${productName} (the Platform).`,
+      text: sentences(
+        `This agreement is between ${terms.facilityName} (the Facility) and ${terms.radiologistName} (the Radiologist), who met through ${productName} (the Platform).`,
+        !!terms.companyName &&
+          `The Radiologist works through ${terms.companyName} (the Company), signs for it too, and is paid through it.`,
+      ),
     },
     {
       heading: 'The work',

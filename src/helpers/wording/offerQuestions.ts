@@ -1,7 +1,8 @@
-import type { Application } from '@/types/applications';
+import type { Application, EarlierInvoice } from '@/types/applications';
 import type { Pay, Rate } from '@/types/pay';
 import { states } from '@/types/states';
 import { formatList } from '../format/labels';
+import { formatMoney } from '../format/money';
 import { formatNamedRate } from '../format/rateKinds';
 import { ratesBelowPosted } from '../rules/offers';
 import { rateOf } from '../rules/pay';
@@ -11,6 +12,10 @@ interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+}
+
+export function earlierInvoiceWarning({ number, feeCents }: EarlierInvoice): string {
+  return `Invoice ${number} for ${formatMoney(feeCents)} still stands from your cancelled agreement with this radiologist. Accepting this offer makes a second invoice. We then review the first, so that one hire costs one fee.`;
 }
 
 /** What a facility is asked, in turn, before an offer at these rates goes out. */

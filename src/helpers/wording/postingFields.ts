@@ -47,6 +47,7 @@ const mainNames = {
   state: 'place',
   otherStates: 'further states',
   title: 'title',
+  duplicateOf: 'original posting',
 };
 
 const detailNames: Record<Exclude<PostingField, keyof typeof mainNames>, string> = {
@@ -94,6 +95,7 @@ function formatValue(form: PostingForm, field: PostingField, today: Day): string
   );
   const inWords: Record<PostingField, string | null | undefined> = {
     ...form,
+    duplicateOf: form.duplicateOf && 'An earlier posting',
     ...{ rate, rateUnit: rate, workMode: where, city: where, state: where },
     ...{ dailyStartTime: start, dailyStartZone: start },
     isByModality: form.isByModality ? 'By modality' : 'One price',

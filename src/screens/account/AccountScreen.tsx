@@ -92,6 +92,12 @@ export default function AccountScreen(): ReactNode {
             detail={payoutAccount ? formatPayoutAccount(payoutAccount) : 'Add them to be paid'}
           />
           <LinkRow
+            to={['PaidAs']}
+            icon="briefcase"
+            title="Paid as"
+            detail="Company, W-9 and yearly statements"
+          />
+          <LinkRow
             to={['Payouts']}
             icon="dollar-sign"
             title="Payouts"

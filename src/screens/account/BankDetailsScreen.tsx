@@ -21,12 +21,14 @@ import { useSheet } from '@/hooks/sheet';
 import { bankDetails, type BankDetails } from '@/types/bankDetails';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { FreshSignInSheet } from './FreshSignInSheet';
+import { useAskIfSameAccount } from './useAskIfSameAccount';
 
 export default function BankDetailsScreen(): ReactNode {
   const go = useGo();
   const { payoutAccount } = useAccount();
   const { toast } = useFeedback();
   const saveBankDetails = useSaveBankDetails();
+  const saveOrAsk = useAskIfSameAccount((body) => saveBankDetails({ body }));
   const [isChanging, setIsChanging] = useState(false);
   const signingIn = useSheet<true>();
   const form = useForm<BankDetails>({
@@ -36,7 +38,7 @@ export default function BankDetailsScreen(): ReactNode {
   useLeaveGuard(form.formState.isDirty);
 
   async function save(body: BankDetails): Promise<void> {
-    const { error } = await saveBankDetails({ body });
+    const error = await saveOrAsk(body);
     if (needsFreshSignIn(error)) return signingIn.open(true);
     if (error) return showFailure(form, error);
     form.reset();

@@ -76,7 +76,7 @@ export default function DeleteAccountScreen(): ReactNode {
             <Fact
               icon="dollar-sign"
               text="Pay that you have earned"
-              detail="It is still paid. For that, your bank details and an address to write to stay until the last deposit can no longer be returned."
+              detail="It is still paid. For that, your bank details and an address to write to stay until the last deposit can no longer be returned. Your W-9 stays with the records of that pay."
             />
           )}
           <Fact icon="list" text="A log of actions" detail="It holds no name or address." />

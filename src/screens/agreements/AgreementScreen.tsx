@@ -41,7 +41,7 @@ function Links({
   return (
     <Card>
       {wasSigned(agreement) && <PdfRow title="Signed PDF" pdfRef={pdfRef} refresh={refresh} />}
-      {wasSigned(agreement) && type === 'permanent' && side === 'facility' && (
+      {type === 'permanent' && side === 'facility' && (
         <ListRow
           icon="shield"
           title="Replacement guarantee"

@@ -4,13 +4,17 @@ import { Button } from '@/components/primitives/Button';
 import { RadioChips } from '@/components/primitives/Choices';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { ListScreen } from '@/components/primitives/ListScreen';
+import { Notice } from '@/components/primitives/Notice';
 import { Row } from '@/components/primitives/Stack';
 import { EmptyState } from '@/components/primitives/States';
 import { formatMoney } from '@/helpers/format/money';
+import { creditCentsOf } from '@/helpers/rules/guarantee';
+import { claimChanges } from '@/helpers/wording/recordChanges';
 import { useToday } from '@/hooks/account';
 import { useClaims, useSettleClaim } from '@/hooks/guarantee';
 import { useGo } from '@/hooks/navigation';
-import type { Claim, ClaimsQuery, Settlement } from '@/types/guarantee';
+import type { Claim, ClaimsQuery } from '@/types/guarantee';
+import { ReasonedAction } from '../moderation/ReasonedAction';
 
 const filters = { waiting: 'Waiting', all: 'All' };
 
@@ -21,17 +25,17 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
   const questions = {
     replaced: {
       title: 'Grant a free replacement?',
-      message: `${placement.title} opens again, and its next placement carries a fee of ${formatMoney(0)} at any salary.`,
+      message: `The agreement ends on the last day. ${placement.title} opens again unless it has an open posting, and its next placement carries a fee of ${formatMoney(0)} at any salary.`,
       confirmLabel: 'Grant replacement',
     },
     refunded: {
-      title: `Credit ${formatMoney(placement.feeCents)}?`,
-      message: `Nothing is due if the invoice is unpaid. If it is paid, a refund is recorded for you to send.${replacement ? ' The free replacement ends.' : ''}`,
+      title: `Credit ${formatMoney(creditCentsOf(placement))}?`,
+      message: `Nothing is due if the invoice is unpaid. If it is paid, a refund is recorded for you to send.${replacement ? ' The free replacement ends.' : ' The agreement ends on the last day.'}`,
       confirmLabel: 'Credit the fee',
     },
   };
 
-  async function settle(as: Settlement): Promise<void> {
+  async function settle(as: keyof typeof questions): Promise<void> {
     if (await confirm(questions[as]))
       report(
         await settleClaim({ params: { id }, body: { status: as }, shown: claim }),
@@ -41,9 +45,17 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
 
   return (
     <ClaimCard claim={claim} today={useToday()}>
-      {(status === 'open' || (replacement?.status === 'unused' && placement.feeCents > 0)) && (
+      <Notice
+        tone="warning"
+        message={
+          status === 'open' &&
+          claim.isFacilityClosed &&
+          'This facility has deleted its account, so it cannot hire a replacement.'
+        }
+      />
+      {(status === 'open' || replacement?.status === 'unused') && (
         <Row wraps>
-          {status === 'open' && (
+          {status === 'open' && !claim.isFacilityClosed && (
             <Button
               grows
               kind="secondary"
@@ -59,6 +71,19 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
             onPress={() => settle('refunded')}
             needsConnection
           />
+          {status === 'open' && (
+            <ReasonedAction
+              record={claim}
+              describe={claimChanges}
+              verb="Refuse"
+              subject={`the claim on ${placement.radiologistName}`}
+              consequence="The fee stands, and this placement cannot be claimed on again."
+              success="Claim refused"
+              act={({ body, shown }) =>
+                settleClaim({ params: { id }, body: { ...body, status: 'refused' }, shown })
+              }
+            />
+          )}
         </Row>
       )}
     </ClaimCard>

@@ -15,7 +15,7 @@ import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { TextField } from '@/components/primitives/TextField';
 import { formatDay } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
-import { guaranteeDays, lastCoveredDay } from '@/helpers/rules/guarantee';
+import { creditCentsOf, guaranteeDays, lastCoveredDay } from '@/helpers/rules/guarantee';
 import { useToday } from '@/hooks/account';
 import { showFailure } from '@/hooks/forms';
 import { useAskForCredit, useGuarantee, useOpenClaim } from '@/hooks/guarantee';
@@ -41,11 +41,7 @@ function Cover({ guarantee: { placement } }: { guarantee: Guarantee }): ReactNod
       <Fact
         icon="shield"
         text="If they leave by then, your next placement for this job is free"
-        detail={
-          placement.feeCents > 0
-            ? `Or the whole fee of ${formatMoney(placement.feeCents)} is credited.`
-            : 'This placement was free, so it has no fee to credit.'
-        }
+        detail={`Or the ${placement.firstFeeCents ? 'first' : 'whole'} fee of ${formatMoney(creditCentsOf(placement))} is credited.`}
       />
     </Card>
   );
@@ -97,18 +93,16 @@ function ClaimForm({ id, guarantee }: { id: string; guarantee: Guarantee }): Rea
       <Bound control={control} name="reason">
         {(field) => <TextField {...field} label="Why they left" multiline />}
       </Bound>
-      {guarantee.placement.feeCents > 0 && (
-        <Bound control={control} name="wantsCredit">
-          {(field) => (
-            <ChoiceField
-              label="You would prefer"
-              options={remedies}
-              value={field.value ? 'credit' : 'replacement'}
-              onChange={(remedy) => field.onChange(remedy === 'credit')}
-            />
-          )}
-        </Bound>
-      )}
+      <Bound control={control} name="wantsCredit">
+        {(field) => (
+          <ChoiceField
+            label="You would prefer"
+            options={remedies}
+            value={field.value ? 'credit' : 'replacement'}
+            onChange={(remedy) => field.onChange(remedy === 'credit')}
+          />
+        )}
+      </Bound>
     </Screen>
   );
 }
@@ -133,13 +127,18 @@ function OwnClaim({ claim }: { claim: Claim }): ReactNode {
   return (
     <ClaimCard claim={claim} today={useToday()}>
       <Notice message={claim.status === 'open' && 'We will tell you as soon as it is settled.'} />
+      <Notice
+        message={
+          claim.needsPosting && 'The job has no open posting. Duplicate it to use your replacement.'
+        }
+      />
       {unused && (
         <Button
-          label="See applicants"
+          label={claim.needsPosting ? 'See the posting' : 'See applicants'}
           onPress={() => go.to('Applicants', { id: unused.postingId })}
         />
       )}
-      {unused && !claim.wantsCredit && claim.placement.feeCents > 0 && (
+      {unused && !claim.wantsCredit && (
         <Button kind="secondary" label="Ask for a credit instead" onPress={ask} needsConnection />
       )}
     </ClaimCard>

@@ -24,7 +24,7 @@ import {
 } from '@/helpers/rules/offerForm';
 import { ratesBelowPosted } from '@/helpers/rules/offers';
 import { hiringChanges } from '@/helpers/wording/jobChanges';
-import { questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
+import { earlierInvoiceWarning, questionsBeforeOffer } from '@/helpers/wording/offerQuestions';
 import { useToday } from '@/hooks/account';
 import { useCover } from '@/hooks/cover';
 import { readingResolver, showFailure } from '@/hooks/forms';
@@ -128,6 +128,15 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
           'The posting has moved since you began. This offer now starts from its new dates.'
         }
       />
+      {application.earlierInvoices.map((invoice) => (
+        <Notice key={invoice.id} tone="warning" message={earlierInvoiceWarning(invoice)}>
+          <Button
+            kind="link"
+            label={`See ${invoice.number}`}
+            onPress={() => go.to('Invoice', { id: invoice.id })}
+          />
+        </Notice>
+      ))}
       <OfferFields form={form} application={application} cover={cover} today={today} />
     </Screen>
   );

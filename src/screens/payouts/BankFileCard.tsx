@@ -4,16 +4,19 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { FactLine } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { Notice } from '@/components/primitives/Notice';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { makeLocalFile, saveLocalFile } from '@/helpers/device/localFiles';
 import { formatDay, formatMoment } from '@/helpers/format/dates';
 import { formatCount } from '@/helpers/format/money';
+import { lateFileWarning, repeatWarning, takenWarning } from '@/helpers/wording/bankFiles';
 import { useToday } from '@/hooks/account';
 import { useDownloadBankFile, useVoidBankFile } from '@/hooks/bank';
 import type { BankFile } from '@/types/bank';
 
-function standingOf({ voidedAt, downloadedAt, returnedCount }: BankFile): Standing {
+function standingOf({ voidedAt, foundTakenAt, downloadedAt, returnedCount }: BankFile): Standing {
+  if (foundTakenAt) return { label: 'Void, but taken', tone: 'warning' };
   if (voidedAt) return { label: 'Void' };
   if (returnedCount > 0) return { label: `${returnedCount} returned`, tone: 'danger' };
   return downloadedAt
@@ -21,7 +24,13 @@ function standingOf({ voidedAt, downloadedAt, returnedCount }: BankFile): Standi
     : { label: 'Not downloaded', tone: 'warning' };
 }
 
-export function BankFileCard({ file }: { file: BankFile }): ReactNode {
+interface Props {
+  file: BankFile;
+  /** Leads to who is in it. */
+  onOpen?: () => void;
+}
+
+export function BankFileCard({ file, onOpen }: Props): ReactNode {
   const today = useToday();
   const { confirm, report } = useFeedback();
   const downloadFile = useDownloadBankFile();
@@ -29,6 +38,9 @@ export function BankFileCard({ file }: { file: BankFile }): ReactNode {
   const params = { id: file.id };
 
   async function download(): Promise<void> {
+    const message = lateFileWarning(file, today);
+    const question = { title: 'Its date has passed', confirmLabel: 'Download anyway' };
+    if (message && !(await confirm({ ...question, message }))) return;
     const outcome = await downloadFile({ params });
     report(outcome, 'Send this file to the bank once only');
     const { data } = outcome;
@@ -57,7 +69,21 @@ export function BankFileCard({ file }: { file: BankFile }): ReactNode {
         </Text>
         <FactLine icon="file" text={file.name} />
         <FactLine icon="calendar" text={`Made ${formatMoment(file.createdAt)}`} />
+        {onOpen && (
+          <Row>
+            <Button
+              kind="link"
+              label="See who is in it"
+              spokenLabel={`See who is in it: ${file.name}`}
+              onPress={onOpen}
+            />
+          </Row>
+        )}
       </Stack>
+      <Notice
+        tone="warning"
+        message={file.doubtfulCount > 0 ? takenWarning(file) : repeatWarning(file)}
+      />
       {!file.voidedAt && (
         <Row>
           {file.canBeVoided && (
@@ -69,15 +95,17 @@ export function BankFileCard({ file }: { file: BankFile }): ReactNode {
               needsConnection
             />
           )}
-          <Button
-            grows
-            kind={file.downloadedAt ? 'secondary' : 'primary'}
-            icon="download"
-            label="Download"
-            spokenLabel={`Download ${file.name}`}
-            onPress={download}
-            needsConnection
-          />
+          {file.repeatedCount === 0 && (
+            <Button
+              grows
+              kind={file.downloadedAt ? 'secondary' : 'primary'}
+              icon="download"
+              label="Download"
+              spokenLabel={`Download ${file.name}`}
+              onPress={download}
+              needsConnection
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -3,11 +3,13 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { RadioChips } from '@/components/primitives/Choices';
 import { useFeedback } from '@/components/primitives/Feedback';
+import { ListRow } from '@/components/primitives/ListRow';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { EmptyState } from '@/components/primitives/States';
 import { SumRow } from '@/components/primitives/SumRow';
 import { formatCount, formatMoney } from '@/helpers/format/money';
 import { useBankFiles, useBankSummary, useMakeBankFile, useUnsentPayouts } from '@/hooks/bank';
+import { useGo } from '@/hooks/navigation';
 import { useSheet } from '@/hooks/sheet';
 import type { BankFile, BankSummary, UnsentPayout } from '@/types/bank';
 import type { RemoteList } from '@/types/remote';
@@ -55,6 +57,7 @@ function NextFile({ due, onMade }: { due: BankSummary; onMade: () => void }): Re
 }
 
 export default function BankScreen(): ReactNode {
+  const go = useGo();
   const [view, setView] = useState<keyof typeof emptyStates>('due');
   const entering = useSheet<UnsentPayout>();
   const finishing = useSheet();
@@ -81,6 +84,15 @@ export default function BankScreen(): ReactNode {
         lead={
           openCheck ? (
             <RestoreCheckCard check={openCheck} onFinish={() => finishing.open(true)} />
+          ) : view === 'files' ? (
+            <Card>
+              <ListRow
+                icon="calendar"
+                title="Yearly totals"
+                detail="By payee, with their W-9s"
+                onPress={() => go.to('YearlyTotals')}
+              />
+            </Card>
           ) : (
             view === 'due' &&
             summary.data &&
@@ -98,7 +110,7 @@ export default function BankScreen(): ReactNode {
               onEnterDetails={() => entering.open(item)}
             />
           ) : (
-            <BankFileCard file={item} />
+            <BankFileCard file={item} onOpen={() => go.to('BankFile', { id: item.id })} />
           )
         }
       />

@@ -7,14 +7,22 @@ import { readPickedText } from '@/helpers/device/localFiles';
 import { pickFile } from '@/helpers/device/pickFile';
 import { formatMoney } from '@/helpers/format/money';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
+import { takenWarning } from '@/helpers/wording/bankFiles';
 import { joinFacts } from '@/helpers/wording/job';
 import { useImportReturns } from '@/hooks/bank';
-import { maxReturnFileLength, returnFileTooLarge, type ReturnResult } from '@/types/bank';
+import { useGo } from '@/hooks/navigation';
+import {
+  maxReturnFileLength,
+  returnFileTooLarge,
+  type ReturnReport,
+  type ReturnResult,
+} from '@/types/bank';
 
 function explain({ outcome, code, trace }: ReturnResult): string {
   return {
     failed: `${formatReturnReason(code)} The payout failed, and the radiologist is asked for new details.`,
     scheduledAgain: `${formatReturnReason(code)} The radiologist has new details, so the payout is due again.`,
+    paidByAnother: `${formatReturnReason(code)} This payout was in two files, and its other deposit stands.`,
     corrected: 'The payout went through. The bank corrected the details for the next one.',
     notCorrected: `The payout went through. The bank's notice ${code} could not be applied: check it with the bank.`,
     alreadyImported: 'Imported before. Nothing changed.',
@@ -22,13 +30,13 @@ function explain({ outcome, code, trace }: ReturnResult): string {
   }[outcome];
 }
 
-interface Report {
+interface Report extends Partial<ReturnReport> {
   fileName: string;
-  results?: ReturnResult[];
   problem?: string;
 }
 
 export function ImportReturns(): ReactNode {
+  const go = useGo();
   const importReturns = useImportReturns();
   const [report, setReport] = useState<Report>();
   const close = (): void => setReport(undefined);
@@ -42,7 +50,7 @@ export function ImportReturns(): ReactNode {
     }
     const { data, error } = await importReturns({ body: { content: await readPickedText(file) } });
     const problem = error?.errors[0]?.message ?? error?.message;
-    setReport({ fileName, results: data?.results, problem });
+    setReport({ fileName, ...data, problem });
   }
 
   return (
@@ -61,6 +69,18 @@ export function ImportReturns(): ReactNode {
           footer={<Button label="Done" onPress={close} />}
         >
           <Notice tone="danger" message={report.problem} />
+          {report.takenFiles?.map((file) => (
+            <Notice key={file.id} tone="warning" message={takenWarning(file)}>
+              <Button
+                kind="link"
+                label="Open that file"
+                onPress={() => {
+                  close();
+                  go.to('BankFile', { id: file.id });
+                }}
+              />
+            </Notice>
+          ))}
           {report.results?.map((result, index) => (
             <Fact
               key={index}

@@ -11,6 +11,7 @@ import type { SheetControl } from '@/hooks/sheet';
 import { useSheetForm } from '@/hooks/sheetForm';
 import type { UnsentPayout } from '@/types/bank';
 import { bankDetails } from '@/types/bankDetails';
+import { useAskIfSameAccount } from '../account/useAskIfSameAccount';
 
 export function PayeeSheet({
   payout,
@@ -20,13 +21,15 @@ export function PayeeSheet({
   sheet: SheetControl;
 }): ReactNode {
   const setDetails = useSetPayeeDetails();
+  const params = { id: payout.radiologistId };
+  const saveOrAsk = useAskIfSameAccount((body) => setDetails({ params, body }));
   const { toast } = useFeedback();
   const form = useSheetForm(sheet, {
     resolver: zodResolver(bankDetails),
     defaultValues: blankBankDetails,
   });
   const submit = form.handleSubmit(async (body) => {
-    const { error } = await setDetails({ params: { id: payout.radiologistId }, body });
+    const error = await saveOrAsk(body);
     if (error) return showFailure(form, error);
     toast('Bank details saved, payout due again');
     sheet.finish();

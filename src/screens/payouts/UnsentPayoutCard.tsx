@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AmountHeading, type Standing } from '@/components/billing/AmountHeading';
+import { ChangedDetails } from '@/components/billing/ChangedDetails';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { FactLine } from '@/components/primitives/Fact';
@@ -15,6 +16,7 @@ import { useGo } from '@/hooks/navigation';
 import type { Hold, UnsentPayout } from '@/types/bank';
 
 const holdReasons: Record<Hold, string> = {
+  voidFileTaken: 'It was in a void file that the bank took, so it may have been paid.',
   returned: 'Another payout to this account came back.',
   noBankDetails: 'The radiologist has given no bank details.',
   tooLarge: 'This is more than one direct deposit can carry.',
@@ -61,7 +63,8 @@ interface Props {
 
 export function UnsentPayoutCard({ payout, canBeMarked, onEnterDetails }: Props): ReactNode {
   const go = useGo();
-  const { hold, returnCode, isPayeeDeleted } = payout;
+  const { hold, returnCode, isPayeeDeleted, takenFileId } = payout;
+  const needsDetails = hold === 'returned' || hold === 'noBankDetails';
   return (
     <Card gap="xs" testID="payout">
       <AmountHeading cents={payout.amountCents} standing={standingOf(payout)} />
@@ -69,17 +72,25 @@ export function UnsentPayoutCard({ payout, canBeMarked, onEnterDetails }: Props)
       {hold && (
         <FactLine
           icon="alert-circle"
-          text={returnCode ? formatReturnReason(returnCode) : holdReasons[hold]}
+          text={returnCode && !takenFileId ? formatReturnReason(returnCode) : holdReasons[hold]}
         />
       )}
-      {hold && hold !== 'tooLarge' && <FactLine icon="mail" text={nextStepOf(payout)} />}
+      {needsDetails && <FactLine icon="mail" text={nextStepOf(payout)} />}
+      <ChangedDetails at={payout.detailsChangedAt} />
       <Row gap="xl" wraps>
+        {takenFileId && (
+          <Button
+            kind="link"
+            label="See the void file"
+            onPress={() => go.to('BankFile', { id: takenFileId })}
+          />
+        )}
         <Button
           kind="link"
           label="See invoice"
           onPress={() => go.to('Invoice', { id: payout.invoiceId })}
         />
-        {hold && isPayeeDeleted && (
+        {needsDetails && isPayeeDeleted && (
           <Button kind="link" label="Enter bank details" onPress={onEnterDetails} />
         )}
         {canBeMarked && <MarkButton payout={payout} />}

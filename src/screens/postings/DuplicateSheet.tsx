@@ -56,7 +56,7 @@ export function DuplicateSheet({
   }
 
   async function openInFull(): Promise<void> {
-    const draft = copy && (await startDraft(postingFormOf(copy)));
+    const draft = copy && (await startDraft({ ...postingFormOf(copy), duplicateOf: posting.id }));
     if (draft?.error) return setProblem(draft.error.message);
     sheet.finish();
     go.to('PostJob', draft ? { draft: draft.data } : { from: posting.id });

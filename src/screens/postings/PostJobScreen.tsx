@@ -42,7 +42,14 @@ function DraftEditor({ start }: { start: DraftStart }): ReactNode {
 
   async function publish(terms: PostingTerms): Promise<void> {
     const { error } = await keeper.finish(({ id, knownVersions }) =>
-      createPosting({ body: { ...terms, status: 'open', draft: { id, knownVersions } } }),
+      createPosting({
+        body: {
+          ...terms,
+          status: 'open',
+          duplicateOf: start.draft.form.duplicateOf,
+          draft: { id, knownVersions },
+        },
+      }),
     );
     if (error) return showFailure(form, error, postingFieldNames);
     toast('Published');
