@@ -4,7 +4,8 @@ import { unstable_createElement as createElement } from 'react-native-web';
 import type { PlainTextProps, PlainViewProps } from './Plain.types';
 
 // react-native-web's View and Text each run a dozen hooks for layout events and gestures. These
-// make the same elements without them.
+// make the same elements without them. With the library's, scrolling the feed takes about 18% more
+// processor time (`npm run bench -- twins`).
 
 export function PlainView({ accessible: _onlyOnPhones, ...props }: PlainViewProps): ReactNode {
   return createElement('div', { ...props, style: [defaults.view$raw, props.style] });

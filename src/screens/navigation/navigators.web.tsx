@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { PlainView } from '@/components/primitives/Plain';
 
 // The phone's navigators bring headers, animations and measuring, none of which the web app shows.
+// They add 22 KB to the script before the first screen (`npm run bench -- twins`).
 
 interface SceneProps {
   isCurrent: boolean;
