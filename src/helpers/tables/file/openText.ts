@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { TableProblem } from '@/types/tables';
 import { megabyte } from '../limits';
+import { decoderFor } from './decoders';
 import type { Pace } from './pace';
 import { askForTable, Refusal } from './Refusal';
 import type { Sheet } from './rows';
@@ -8,21 +9,6 @@ import type { Sheet } from './rows';
 const pieceLength = 64 * 1024;
 const strayQuote =
   'A quotation mark is out of place, so this row and any that it runs into were not read. Remove it, or save the file as XLSX.';
-
-/** UTF-8, or the UTF-16 of Excel's "Unicode Text", which the phone's TextDecoder does not know. */
-function decoderFor([first, second]: Uint8Array): (piece: Uint8Array, hasMore: boolean) => string {
-  const isLittleEndian = first === 0xff && second === 0xfe;
-  if (isLittleEndian || (first === 0xfe && second === 0xff)) {
-    return ({ buffer, byteOffset, length }) => {
-      const view = new DataView(buffer, byteOffset, length);
-      return Array.from({ length: length >> 1 }, (_, at) =>
-        String.fromCharCode(view.getUint16(2 * at, isLittleEndian)),
-      ).join('');
-    };
-  }
-  const decoder = new TextDecoder();
-  return (piece, stream) => decoder.decode(piece, { stream });
-}
 
 function otherKindOf(start: string): string | null {
   if (/^\s*%PDF-/.test(start)) return 'This is a PDF.';
@@ -50,7 +36,7 @@ function recordsOf(text: string, delimiter: string): Papa.ParseStepResult<string
 
 /** CSV, TSV or pasted cells. */
 export function openText(bytes: Uint8Array, pace: Pace): Sheet {
-  const start = decoderFor(bytes)(bytes.subarray(0, pieceLength), true);
+  const start = decoderFor(bytes)(bytes.subarray(0, pieceLength));
   const otherKind = otherKindOf(start);
   if (otherKind) throw new Refusal(`${otherKind} ${askForTable}`);
   const delimiter = delimiterOf(start);
@@ -66,7 +52,7 @@ export function openText(bytes: Uint8Array, pace: Pace): Sheet {
       let endedInReturn = false;
       for (let at = 0; at < bytes.length; at += pieceLength) {
         const hasMore = at + pieceLength < bytes.length;
-        const piece = decode(bytes.subarray(at, at + pieceLength), hasMore);
+        const piece = decode(bytes.subarray(at, at + pieceLength));
         const fresh = endedInReturn && piece.startsWith('\n') ? piece.slice(1) : piece;
         endedInReturn = piece.endsWith('\r');
         // Exports joined end to end have a byte-order mark each, and may differ in line ends.

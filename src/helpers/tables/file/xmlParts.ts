@@ -1,6 +1,7 @@
 import { Inflate } from 'fflate';
 import { Parser } from 'saxen';
 import { askForLess, megabyte, type TableLimits } from '../limits';
+import { utf8Decoder } from './decoders';
 import type { Pace } from './pace';
 import { askForTable, damaged, Refusal } from './Refusal';
 import type { ZipEntry } from './zipEntries';
@@ -30,7 +31,7 @@ function xmlSink(
   listener: XmlListener,
   size: number,
 ): (piece: Uint8Array, isLast: boolean) => void {
-  const decoder = new TextDecoder();
+  const decodeUtf8 = utf8Decoder();
   const parser = new Parser();
   let taken = 0;
   let lastTagAt = 0;
@@ -47,7 +48,7 @@ function xmlSink(
   return (piece, isLast) => {
     taken += piece.length;
     if (taken > size || (isLast && taken < size)) throw damaged();
-    parser.write(decoder.decode(piece, { stream: !isLast }));
+    parser.write(decodeUtf8(piece));
     // A cell holds 32,767 characters at most, and the parser keeps all since the last tag.
     if (taken - lastTagAt > megabyte) throw damaged();
     if (isLast) parser.end();
