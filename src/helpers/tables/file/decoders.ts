@@ -13,6 +13,8 @@ export function decoderFor([first, second]: Uint8Array): Decoder {
   if (!isLittleEndian && !(first === 0xfe && second === 0xff)) return utf8Decoder();
   return ({ buffer, byteOffset, length }) => {
     const view = new DataView(buffer, byteOffset, length);
-    return Array.from({ length: length >> 1 }, (_, at) => String.fromCharCode(view.getUint16(2 * at, isLittleEndian))).join('');
+    return Array.from({ length: length >> 1 }, (_, at) =>
+      String.fromCharCode(view.getUint16(2 * at, isLittleEndian)),
+    ).join('');
   };
 }
