@@ -113,7 +113,7 @@ test('1,415 reads go from a file to submitted in 6 taps, are confirmed in 3, and
   const desk = await open(member);
   const deskTaps = await countTaps(desk);
   await openTab(desk, 'Timesheets');
-  await expect(sumRow(desk, '283 CT reads at $45')).toContainText('$12,735.00');
+  await expect(sumRow(desk, '566 X-ray reads at $12')).toContainText('$6,792.00');
   await expect(sumRow(desk, 'Total')).toContainText('$51,141.65');
   await inspect(desk, 'month-waiting');
   await button(desk, /^Confirm 85: /).click();
@@ -190,6 +190,9 @@ test('a wrong file is refused, and correcting a pasted list replaces what it had
   expect(JSON.stringify(await phone.context().storageState({ indexedDB: true }))).not.toContain(
     'Testwell, Dana',
   );
+  await button(phone, 'Discard').click();
+  await button(phone, 'Discard changes').click();
+  await expect(sumRow(phone, '0 days')).toBeVisible();
 });
 
 test('scheduled shifts fill the grid, slips are marked, and a confirmation is taken back', async ({

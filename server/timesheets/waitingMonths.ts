@@ -21,10 +21,18 @@ export async function listWaitingMonths(
   member: FacilityMember,
   query: PageQuery & { agreementId?: string },
 ): Promise<Page<WaitingMonth>> {
-  const { id, title, radiologistName } = agreements;
+  const { id, title, radiologistName, modalities } = agreements;
   const { items, nextCursor } = toPage(
     await ctx.db
-      .select({ agreementId: id, title, radiologistName, isExcluded, month: workMonth, position })
+      .select({
+        agreementId: id,
+        title,
+        radiologistName,
+        modalities,
+        isExcluded,
+        month: workMonth,
+        position,
+      })
       .from(timesheetEntries)
       .innerJoin(agreements, eq(id, timesheetEntries.agreementId))
       .where(

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { agreement } from './agreements';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { cents, day, id } from './fields';
 import { pay, rate, rateKind } from './pay';
@@ -59,6 +60,7 @@ export const waitingMonth = z.object({
   }).shape,
   month: z.string(),
   ...pay.shape,
+  modalities: agreement.shape.modalities,
   /** Every submitted entry. */
   entries: z.array(
     timesheetEntry.pick({

@@ -42,7 +42,7 @@ function expectationOf({ stage, expectedOn }: Earning, today: Day, isHeld: boole
   if (!expectedOn || stage === 'sent') return null;
   const day = formatShortDay(expectedOn, today);
   if (stage === 'scheduled') return isHeld ? null : `Expected from ${day}`;
-  return `Expected around ${day}, if the facility pays on time`;
+  return `Expected around ${day}, if paid on time`;
 }
 
 interface Props {

@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatWeekdayAndDate } from '@/helpers/format/dates';
-import { formatAmount } from '@/helpers/format/money';
+import { formatAmount, formatMoney } from '@/helpers/format/money';
 import { rateKindLabels } from '@/helpers/format/rateKinds';
 import { quantityFieldOf } from '@/helpers/rules/entryErrors';
 import { loggableRates } from '@/helpers/rules/entryForm';
-import { addQuantities } from '@/helpers/rules/fees';
-import type { GridCell, GridRow, GridTerms } from '@/helpers/rules/monthDraft';
-import { otherRateOf } from '@/helpers/rules/pay';
+import { addCharges, addQuantities } from '@/helpers/rules/fees';
+import {
+  portionsIn,
+  type GridCell,
+  type GridRow,
+  type GridTerms,
+} from '@/helpers/rules/monthDraft';
+import { totalsByRate } from '@/helpers/rules/pay';
 import { isWorkDay } from '@/helpers/rules/schedule';
 import { nameOfCell } from '@/helpers/rules/timesheetCells';
 import { mainPriceLabel } from '@/helpers/wording/pay';
-import { quantityLabels } from '@/helpers/wording/timesheets';
+import { quantityLabels, shownKind } from '@/helpers/wording/timesheets';
 import { groupDigits } from '@/types/digits';
 import type { Rate } from '@/types/pay';
 import type { RateKind } from '@/types/vocabulary';
@@ -20,7 +25,7 @@ import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useMaxTextScale } from '../theme/textSize';
 import { minTarget, radius, space, typeScale } from '../theme/tokens';
-import { makeStyles } from '../theme/useTheme';
+import { makeStyles, useIsWide } from '../theme/useTheme';
 
 const shortLabels: Partial<Record<RateKind, string>> = {
   ...{
@@ -38,13 +43,15 @@ const shortLabels: Partial<Record<RateKind, string>> = {
   },
 };
 
-function headingOf({ rateKind, rateUnit }: Rate, terms: GridTerms): string {
-  const unpriced = mainPriceLabel(terms)
-    ? terms.modalities.filter((one) => !otherRateOf(terms, one))
-    : [];
-  const kind = rateKind ?? (unpriced.length === 1 && unpriced[0]);
+function headingOf(rate: Rate, terms: GridTerms): string {
+  const kind = shownKind(rate, terms);
   if (kind) return shortLabels[kind] ?? rateKindLabels[kind];
-  return unpriced.length > 1 ? 'Others' : quantityLabels[quantityFieldOf(rateUnit)];
+  return mainPriceLabel(terms) ? 'Others' : quantityLabels[quantityFieldOf(rate.rateUnit)];
+}
+
+function payFor({ cells }: GridRow, terms: GridTerms): string {
+  const { workCents } = addCharges(totalsByRate(terms, portionsIn(cells, terms)));
+  return workCents > 0 ? formatMoney(workCents) : '';
 }
 
 function noteOn({ isChanged, loggedText, logged }: GridCell): string | null {
@@ -67,7 +74,8 @@ export function MonthGrid({ terms, rows, refusedKeys, isLocked, onType }: Props)
   const maxScale = useMaxTextScale();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), maxScale);
   const rates = loggableRates(terms);
-  // The two halves are laid out apart, so each row has a set height in both.
+  const hasRoomForPay = useIsWide() || (rates.length <= 2 && scale === 1);
+  // The days, rates and pay are laid out apart, so each row has a set height.
   const line = { height: minTarget * scale };
   const heightOf = ({ cells }: GridRow): { height: number } => ({
     height: line.height + space.xs + (cells.some(noteOn) ? typeScale.tiny.lineHeight * scale : 0),
@@ -155,6 +163,19 @@ export function MonthGrid({ terms, rows, refusedKeys, isLocked, onType }: Props)
           </Row>
         </View>
       </ScrollView>
+      {hasRoomForPay && (
+        <View style={[styles.pay, { paddingTop: headings.height }]}>
+          {rows.map((row) => (
+            <View key={row.day} style={heightOf(row)}>
+              <Row style={line}>
+                <Text variant="small" color="muted" isTabular>
+                  {payFor(row, terms)}
+                </Text>
+              </Row>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -171,6 +192,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   rates: { flex: 1 },
+  pay: { minWidth: 80, alignItems: 'flex-end' },
   grows: { flexGrow: 1 },
   headings: { paddingBottom: space.sm },
   row: { flexDirection: 'row', gap: space.xs },

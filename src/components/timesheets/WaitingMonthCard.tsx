@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatEntryCount } from '@/helpers/format/timesheets';
+import { addCharges, feePercent } from '@/helpers/rules/fees';
 import { waitingTotals } from '@/helpers/rules/waitingMonths';
 import { warningLabels } from '@/helpers/wording/timesheets';
 import type { WaitingMonth } from '@/types/timesheetMonths';
@@ -9,6 +10,7 @@ import { ExclusionNotice } from '../agreements/ExclusionNotice';
 import { Badge } from '../primitives/Badge';
 import { Card } from '../primitives/Card';
 import { Row, Stack } from '../primitives/Stack';
+import { SumRow } from '../primitives/SumRow';
 import { Text } from '../primitives/Text';
 import { AgainstEstimate } from './AgainstEstimate';
 import { RateSums } from './RateSums';
@@ -42,6 +44,8 @@ export function WaitingMonthCard({
   month: WaitingMonth;
   children: ReactNode;
 }): ReactNode {
+  const totals = waitingTotals(month);
+  const { workCents, feeCents } = addCharges(totals);
   return (
     <Card testID="waiting month">
       <Stack gap="none">
@@ -52,7 +56,10 @@ export function WaitingMonthCard({
       </Stack>
       <ExclusionNotice about={month} />
       <WaitingBadges month={month} />
-      <RateSums totals={waitingTotals(month)} reader="facility" />
+      <RateSums pay={month} totals={totals}>
+        <SumRow label={`Platform fee ${feePercent}%`} cents={feeCents} />
+        <SumRow kind="total" label="Total" cents={workCents + feeCents} />
+      </RateSums>
       <AgainstEstimate total={month.runningTotal} rateUnit={month.rateUnit} reader="facility" />
       <Row wraps>{children}</Row>
     </Card>

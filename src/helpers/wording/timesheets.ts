@@ -1,10 +1,14 @@
 import { groupDigits } from '@/types/digits';
-import type { Pay } from '@/types/pay';
+import type { Pay, Rate } from '@/types/pay';
 import type { TimesheetCell, WaitingMonth } from '@/types/timesheetMonths';
 import type { EntryWarning } from '@/types/timesheets';
+import type { RateKind } from '@/types/vocabulary';
 import { formatMonth } from '../format/dates';
+import { formatWork } from '../format/invoices';
 import type { QuantityField } from '../rules/entryErrors';
+import { otherRateOf, type RateTotal } from '../rules/pay';
 import { cellKey, nameOfCell } from '../rules/timesheetCells';
+import { mainPriceLabel, type NamedPay } from './pay';
 
 export const warningLabels: Record<EntryWarning, string> = {
   repeat: 'Repeats a day',
@@ -38,4 +42,16 @@ export function cellChanges(was: TimesheetCell[], now: TimesheetCell[], pay: Pay
 
 export function nameOfMonth({ radiologistName, month, title }: WaitingMonth): string {
   return `${radiologistName}, ${formatMonth(month)}, ${title}`;
+}
+
+/** A price list's main rate goes by its modality, where it has only one. */
+export function shownKind({ rateKind }: Rate, pay: Required<NamedPay>): RateKind | null {
+  if (rateKind || !mainPriceLabel(pay)) return rateKind;
+  const [first = null, second] = pay.modalities.filter((one) => !otherRateOf(pay, one));
+  return second ? null : first;
+}
+
+/** "566 X-ray reads at $12" */
+export function formatRateTotal(total: RateTotal, pay: Required<NamedPay>): string {
+  return formatWork({ ...total, rateKind: shownKind(total, pay) });
 }

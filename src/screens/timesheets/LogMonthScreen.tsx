@@ -56,6 +56,7 @@ function LogMonth({ agreement, totals, askedMonth, draft, keep }: Props): ReactN
       draft={draft}
       keep={keep}
       fromFile={worklist.filled?.draft}
+      onDiscarded={worklist.file.clear}
       onSubmitted={() => (next ? setMonth(next) : go.back())}
     >
       {months.length > 1 && (

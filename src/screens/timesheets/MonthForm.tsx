@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { FactLine } from '@/components/primitives/Fact';
 import { useFeedback } from '@/components/primitives/Feedback';
 import { IfUnchanged } from '@/components/primitives/IfUnchanged';
 import { Notice } from '@/components/primitives/Notice';
@@ -10,6 +11,7 @@ import { SumRow } from '@/components/primitives/SumRow';
 import { AgainstEstimate } from '@/components/timesheets/AgainstEstimate';
 import { MonthGrid } from '@/components/timesheets/MonthGrid';
 import { RateSums } from '@/components/timesheets/RateSums';
+import { monthOf } from '@/helpers/calendar/days';
 import { formatMonth, formatShortDay } from '@/helpers/format/dates';
 import { formatList } from '@/helpers/format/labels';
 import { formatCount } from '@/helpers/format/money';
@@ -43,6 +45,7 @@ interface Props {
   /** The cells that an open worklist filled. */
   fromFile?: GridDraft;
   onSubmitted: () => void;
+  onDiscarded: () => void;
   /** Above the grid. */
   children: ReactNode;
 }
@@ -58,7 +61,7 @@ export function MonthForm({
 }: Props): ReactNode {
   const go = useGo();
   const { id, today, rateUnit } = agreement;
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const setCells = useSetCells();
   const remote = useCells({ params: { id }, query: { month } });
   const [showsAll, setShowsAll] = useState(false);
@@ -111,6 +114,24 @@ export function MonthForm({
     runningTotal.logged.quantity > runningTotal.estimated.quantity;
   const dayCount = rows.filter((row) => row.cells.some(({ quantity }) => quantity > 0)).length;
 
+  const restOfDraft = (): GridDraft =>
+    without(
+      draft,
+      Object.keys(draft).filter((key) => monthOf(key) === month),
+    );
+
+  async function discard(): Promise<void> {
+    const question = {
+      title: `Discard the changes to ${formatMonth(month)}?`,
+      message: 'Work that you have already submitted stays.',
+      confirmLabel: 'Discard changes',
+      isDestructive: true,
+    };
+    if (!(await confirm(question))) return;
+    keep(restOfDraft());
+    props.onDiscarded();
+  }
+
   async function submit(): Promise<void> {
     const changes = changed.map(
       ({ logged: { workDate, rateKind, quantity: shownQuantity }, quantity }) => ({
@@ -129,12 +150,7 @@ export function MonthForm({
       );
       return setRefusal({ of: draft, message: error.message, keys });
     }
-    keep(
-      without(
-        draft,
-        cells.map(({ key }) => key),
-      ),
-    );
+    keep(restOfDraft());
     toast(`Sent to ${agreement.facilityName} to confirm`);
     props.onSubmitted();
   }
@@ -143,11 +159,18 @@ export function MonthForm({
     <Screen
       title={`Log ${formatMonth(month)}`}
       onBack={go.back}
+      actions={
+        monthsIn(draft).includes(month) && <Button kind="link" label="Discard" onPress={discard} />
+      }
       aside={
         remote.data && (
           <>
             <Card>
-              <RateSums totals={byRate} reader="radiologist" />
+              <RateSums pay={agreement} totals={byRate}>
+                {(changed.length > 0 || dayCount === 0) && (
+                  <FactLine icon="save" text="Kept on this device until you submit it." />
+                )}
+              </RateSums>
               <AgainstEstimate total={runningTotal} rateUnit={rateUnit} reader="radiologist" />
             </Card>
             <Notice

@@ -18,15 +18,54 @@ import { useWaitingTable } from './useWaitingTable';
 
 const lists = { submitted: 'To confirm', disputed: 'Disputed' };
 
-function WaitingList({ lead }: { lead: ReactNode }): ReactNode {
+export default function ToConfirmScreen(): ReactNode {
+  const today = useToday();
+  const [status, setStatus] = useState<keyof typeof lists>('submitted');
+  const disputed = useOpenEntries(status === 'disputed' ? { query: { status } } : null);
   const table = useWaitingTable();
   const list = useWaitingMonths({ query: {} });
   const batch = batchOf(list.data ?? []);
+  const toolbar = (
+    <RadioChips label="Entries" options={lists} value={status} onChange={setStatus} />
+  );
+  const lead = !useIsWide() && (
+    <Card>
+      <AgreementsRow />
+    </Card>
+  );
+
+  if (status === 'disputed') {
+    return (
+      <ListScreen
+        title="Timesheets"
+        list={disputed}
+        toolbar={toolbar}
+        lead={lead}
+        renderItem={(entry) => (
+          <EntryCard
+            entry={entry}
+            today={today}
+            context={`${entry.radiologistName} · ${entry.title}`}
+          >
+            <ReviewButtons entry={entry} />
+          </EntryCard>
+        )}
+        empty={
+          <EmptyState
+            icon="check-circle"
+            title="No disputes"
+            message="An entry that you dispute stays here until it is corrected or settled."
+          />
+        }
+      />
+    );
+  }
   return (
     <ListScreen
       title="Timesheets"
       list={list}
       table={table}
+      toolbar={toolbar}
       lead={
         <>
           {lead}
@@ -67,53 +106,6 @@ function WaitingList({ lead }: { lead: ReactNode }): ReactNode {
         !list.hasMore &&
         !batch.acceptOverExpected &&
         batch.months.length > 1 && <ConfirmAllButton batch={batch} />
-      }
-    />
-  );
-}
-
-function DisputedList({ lead }: { lead: ReactNode }): ReactNode {
-  const today = useToday();
-  return (
-    <ListScreen
-      title="Timesheets"
-      list={useOpenEntries({ query: { status: 'disputed' } })}
-      lead={lead}
-      renderItem={(entry) => (
-        <EntryCard
-          entry={entry}
-          today={today}
-          context={`${entry.radiologistName} · ${entry.title}`}
-        >
-          <ReviewButtons entry={entry} />
-        </EntryCard>
-      )}
-      empty={
-        <EmptyState
-          icon="check-circle"
-          title="No disputes"
-          message="An entry that you dispute stays here until it is corrected or settled."
-        />
-      }
-    />
-  );
-}
-
-export default function ToConfirmScreen(): ReactNode {
-  const isWide = useIsWide();
-  const [status, setStatus] = useState<keyof typeof lists>('submitted');
-  const List = status === 'submitted' ? WaitingList : DisputedList;
-  return (
-    <List
-      lead={
-        <>
-          {!isWide && (
-            <Card>
-              <AgreementsRow />
-            </Card>
-          )}
-          <RadioChips label="Entries" options={lists} value={status} onChange={setStatus} />
-        </>
       }
     />
   );

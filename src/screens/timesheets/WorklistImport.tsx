@@ -35,7 +35,11 @@ export function WorklistImport({ file, filled, pay }: WorklistFile & { pay: Pay 
       <TableHeading
         file={file}
         roleLabels={worklistRoleLabels}
-        summary={`${filled.counted} counted on this device. No patient detail is sent or kept.`}
+        summary={
+          result.counts.length === 0
+            ? 'Nothing is counted yet.'
+            : `${filled.counted} counted on this device. No patient detail is sent or kept.`
+        }
       />
       {(result.needsRadiologist || result.radiologists.length > 1) && (
         <OwnName

@@ -4,14 +4,13 @@ import { Cell } from '@/components/primitives/table/Cell';
 import type { Column, TableSpec } from '@/components/primitives/table/columns';
 import { WaitingBadges } from '@/components/timesheets/WaitingMonthCard';
 import { formatMonth } from '@/helpers/format/dates';
-import { formatWork } from '@/helpers/format/invoices';
 import { formatAmount, formatCount, formatMoney } from '@/helpers/format/money';
 import { formatQuantityOf } from '@/helpers/format/rateKinds';
 import { formatEntryCount } from '@/helpers/format/timesheets';
 import type { Charge } from '@/helpers/rules/fees';
 import { sumOf } from '@/helpers/rules/sortRows';
 import { batchOf, chargeForMonths, waitingTotals } from '@/helpers/rules/waitingMonths';
-import { nameOfMonth } from '@/helpers/wording/timesheets';
+import { formatRateTotal, nameOfMonth } from '@/helpers/wording/timesheets';
 import { useGo } from '@/hooks/navigation';
 import { groupDigits } from '@/types/digits';
 import type { WaitingMonth } from '@/types/timesheetMonths';
@@ -41,21 +40,27 @@ function Logged({ month: { runningTotal, rateUnit } }: { month: WaitingMonth }):
 const columns: Column<WaitingMonth>[] = [
   {
     heading: 'Radiologist',
-    width: 145,
+    width: 135,
     cell: ({ radiologistName, title }) => <Cell text={radiologistName} detail={title} />,
     sortBy: ({ radiologistName }) => radiologistName,
     total: (all) => formatCount(all.length, 'timesheet'),
   },
   {
     heading: 'Month',
-    width: 100,
+    width: 95,
     cell: ({ month }) => formatMonth(month),
     sortBy: ({ month }) => month,
   },
   {
     heading: 'Work',
-    width: 180,
-    cell: (month) => <Cell text={waitingTotals(month).map(formatWork).join('\n')} />,
+    width: 200,
+    cell: (month) => (
+      <Cell
+        text={waitingTotals(month)
+          .map((total) => formatRateTotal(total, month))
+          .join('\n')}
+      />
+    ),
   },
   {
     heading: 'Against estimate',
@@ -75,7 +80,7 @@ const columns: Column<WaitingMonth>[] = [
   },
   {
     heading: 'Waiting',
-    width: 165,
+    width: 160,
     cell: (month) => (
       <>
         <WaitingBadges month={month} />
