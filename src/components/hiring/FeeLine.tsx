@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { feePercent } from '@/helpers/rules/fees';
 import { guaranteeDays } from '@/helpers/rules/guarantee';
 import { formatExactFee, formatFeeLine, formatOtherFees } from '@/helpers/wording/feeLine';
 import { joinFacts } from '@/helpers/wording/job';
@@ -10,19 +11,22 @@ interface Props {
   /** Undefined while a typed rate cannot be read. */
   pay: OfferedPay | undefined;
   isFreeReplacement: boolean;
+  /** Leaves the other rates' fees to `OtherFees`. */
+  isBrief: boolean;
 }
 
-function finePrint(pay: OfferedPay, isFreeReplacement: boolean): string[] {
+function finePrint(pay: OfferedPay, isFreeReplacement: boolean, isBrief: boolean): string[] {
   const { rateCents, rateUnit } = pay;
   if (isFreeReplacement) return ['Your free replacement under the guarantee.'];
+  const others = joinFacts(...formatOtherFees(pay)) || null;
   return [
     formatExactFee(rateCents, rateUnit),
-    joinFacts(...formatOtherFees(pay)) || null,
+    others && isBrief ? `And ${feePercent}% of each other rate.` : others,
     rateUnit === 'salary' ? `Invoiced on acceptance, with a ${guaranteeDays}-day guarantee.` : null,
   ].filter((line) => line !== null);
 }
 
-export function FeeLine({ pay, isFreeReplacement }: Props): ReactNode {
+export function FeeLine({ pay, isFreeReplacement, isBrief }: Props): ReactNode {
   return (
     <Stack gap="none" role="status">
       {!pay ? (
@@ -34,7 +38,7 @@ export function FeeLine({ pay, isFreeReplacement }: Props): ReactNode {
           <Text weight={600} isCentered testID="fee line">
             {formatFeeLine(pay.feeCents, pay.rateUnit)}
           </Text>
-          {finePrint(pay, isFreeReplacement).map((line) => (
+          {finePrint(pay, isFreeReplacement, isBrief).map((line) => (
             <Text key={line} variant="small" color="muted" isCentered>
               {line}
             </Text>
@@ -42,5 +46,14 @@ export function FeeLine({ pay, isFreeReplacement }: Props): ReactNode {
         </>
       )}
     </Stack>
+  );
+}
+
+export function OtherFees({ pay }: Pick<Props, 'pay'>): ReactNode {
+  if (!pay?.otherRates.length) return null;
+  return (
+    <Text variant="small" color="muted">
+      {`Fees on the other rates: ${joinFacts(...formatOtherFees(pay))}`}
+    </Text>
   );
 }

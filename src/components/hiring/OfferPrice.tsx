@@ -5,7 +5,7 @@ import { readTypedNumber } from '@/helpers/rules/typedNumber';
 import type { ApplicationDetail } from '@/types/applications';
 import type { NewOffer } from '@/types/offers';
 import { CostPanel, NoCostYet } from '../jobs/CostPanel';
-import { FeeLine } from './FeeLine';
+import { FeeLine, OtherFees } from './FeeLine';
 
 // Each watches the form by itself, so that a keystroke redraws the figures and not the screen.
 
@@ -28,7 +28,15 @@ export function TypedCost({ control, application }: Props): ReactNode {
   );
 }
 
-export function TypedFeeLine({ control, application }: Props): ReactNode {
+export function TypedFeeLine({
+  control,
+  application,
+  isBrief,
+}: Props & { isBrief: boolean }): ReactNode {
   const pay = readOfferedPay(useWatch({ control }) as OfferForm, application).value;
-  return <FeeLine pay={pay} isFreeReplacement={application.hasFreeReplacement} />;
+  return <FeeLine pay={pay} isFreeReplacement={application.hasFreeReplacement} isBrief={isBrief} />;
+}
+
+export function TypedOtherFees({ control, application }: Props): ReactNode {
+  return <OtherFees pay={readOfferedPay(useWatch({ control }) as OfferForm, application).value} />;
 }

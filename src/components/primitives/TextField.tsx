@@ -1,7 +1,7 @@
 import { use, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontOf } from '../theme/fonts';
-import { useMaxTextScale } from '../theme/textSize';
+import { useIsLargeText, useMaxTextScale } from '../theme/textSize';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 import { Field, type ControlProps } from './Field';
@@ -37,6 +37,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const outline = useInputBox();
   const field = useRef<TextInput>(null);
   const keepInView = use(KeepInViewContext);
@@ -70,6 +71,7 @@ export function TextField({
             { color: colors.text },
             input.multiline && styles.multiline,
             isProminent && styles.prominent,
+            isProminent && isLargeText && styles.wholeLine,
             input.readOnly && outline.locked,
             error !== undefined && outline.invalid,
           ]}
@@ -80,7 +82,7 @@ export function TextField({
   );
 }
 
-/** With less room than this, as under large text, an accessory moves below the input. */
+/** With less room than this, or under large text, an accessory moves below the input. */
 const roomForARate = 168;
 
 const styles = StyleSheet.create({
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
   // Past this height it scrolls its own text, which keeps the caret in view.
   multiline: { minHeight: 96, maxHeight: 160, paddingVertical: space.md, textAlignVertical: 'top' },
   prominent: { flexBasis: roomForARate, fontSize: 22, ...fontOf(700) },
+  wholeLine: { minWidth: '100%' },
 });

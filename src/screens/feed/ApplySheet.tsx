@@ -9,6 +9,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Stack } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
+import { useIsLargeText } from '@/components/theme/textSize';
 import { formatCount } from '@/helpers/format/money';
 import { clashingSlots } from '@/helpers/rules/bookedDays';
 import { countedBy } from '@/helpers/rules/cover';
@@ -34,6 +35,7 @@ interface Props {
 
 export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
   const apply = useApply();
+  const isLargeText = useIsLargeText();
   const { toast } = useFeedback();
   const [note = '', setNote] = useRememberedText(`application note/${job.id}`);
   const [refusal, setRefusal] = useState<{ job: Job; message: string }>();
@@ -72,6 +74,12 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
     onClose();
   }
 
+  // Under large text, a footer with this in it would leave no room to type above the keyboard.
+  const sum = pay && (
+    <Text variant="small" color="muted">
+      {pay.detail}
+    </Text>
+  );
   const footer = closed ? (
     <Notice tone="warning" message={closed} />
   ) : seen.changes.length > 0 ? (
@@ -83,11 +91,7 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
       {canPick && (
         <Stack gap="none" role="status" aria-live="polite">
           <Text weight={600}>{pay?.text ?? `Tick at least one ${dayNounOf(job)}.`}</Text>
-          {pay && (
-            <Text variant="small" color="muted">
-              {pay.detail}
-            </Text>
-          )}
+          {!isLargeText && sum}
         </Stack>
       )}
       <Button
@@ -124,6 +128,7 @@ export function ApplySheet({ job, firstSeen, onClose }: Props): ReactNode {
             clashing={clashing}
             today={today}
           />
+          {isLargeText && sum}
         </>
       ) : (
         <>

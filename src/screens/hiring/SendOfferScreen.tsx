@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ApplicantHeading } from '@/components/hiring/Applicant';
 import { OfferDeadline, OfferFields } from '@/components/hiring/OfferFields';
-import { TypedCost, TypedFeeLine } from '@/components/hiring/OfferPrice';
+import { TypedCost, TypedFeeLine, TypedOtherFees } from '@/components/hiring/OfferPrice';
 import { LicenceBadge } from '@/components/jobs/JobBadges';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Button } from '@/components/primitives/Button';
@@ -13,6 +13,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Row } from '@/components/primitives/Stack';
 import { Text } from '@/components/primitives/Text';
+import { useIsLargeText } from '@/components/theme/textSize';
 import { liveOffer, whyNoOffer } from '@/helpers/rules/applications';
 import { workFieldNames } from '@/helpers/rules/formReading';
 import {
@@ -38,6 +39,7 @@ import type { ApplicationDetail } from '@/types/applications';
 function OfferEditor({ application }: { application: ApplicationDetail }): ReactNode {
   const { id, job } = application;
   const go = useGo();
+  const isLargeText = useIsLargeText();
   const showApplicant = useReturnTo('Application', { id });
   const today = useToday();
   const { confirm, toast } = useFeedback();
@@ -102,7 +104,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
           </>
         ) : (
           <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
-            <TypedFeeLine control={control} application={application} />
+            <TypedFeeLine control={control} application={application} isBrief={isLargeText} />
             <SubmitButton
               control={control}
               label={revised ? 'Send revised offer' : 'Send offer'}
@@ -138,6 +140,8 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
         </Notice>
       ))}
       <OfferFields form={form} application={application} cover={cover} today={today} />
+      {/* In the footer, they would leave no room to type above the keyboard. */}
+      {isLargeText && <TypedOtherFees control={control} application={application} />}
     </Screen>
   );
 }
