@@ -123,7 +123,7 @@ test('the operator takes a payment back, and voids a cancelled placement', async
   await openTab(operator, 'Billing');
   await operator.getByRole('radio', { name: 'Paid' }).click();
   await button(operator, /^\$6,128\.35/).click();
-  await button(operator, 'Take payment back').click();
+  await button(operator, 'Take back the payment of $6,128.35').click();
   await button(operator, 'Take back').click();
   await expect(button(operator, 'Record a payment')).toBeVisible();
 

@@ -288,6 +288,7 @@ export const staleWrites: Record<string, Scene> = {
   'POST /cancelled-placements/:id/decision': withBody(invoicePaid, () => ({ decision: 'keep' })),
   'DELETE /invoices/:id/payment': paymentReplaced,
   'POST /invoices/:id/write-off': withBody(partArrived, reason),
+  'POST /invoices/:id/void': withBody(partArrived, reason),
   'DELETE /invoices/:id/write-off': partArrived,
   'POST /refunds/:id/sent': withBody(refundSent, () => ({ reference: 'ACH 5' })),
   'DELETE /refunds/:id/sent': refundSent,

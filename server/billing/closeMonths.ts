@@ -16,7 +16,7 @@ import { only } from '../platform/database';
 import { sweepEach } from '../platform/sweepEach';
 import { workMonth } from '../timesheets/ledgers';
 import { timesheetEntries } from '../timesheets/tables';
-import { issueInvoice, type NewLine } from './issueInvoice';
+import { issueInvoice, type NewInvoice, type NewLine } from './issueInvoice';
 import { billedEntries, monthCloses } from './tables';
 
 type Facility = Pick<FacilityRow, 'id' | 'name' | 'timeZone'>;
@@ -34,54 +34,64 @@ export function isUnbilled(ctx: Context): SQL | undefined {
 export const totalQuantity = sql`sum(${timesheetEntries.quantity})`.mapWith(Number);
 export const rateOrder = sql`array_position(${sql.param(rateKinds)}::text[], ${timesheetEntries.rateKind}) nulls first`;
 
-/** Invoices the work of ended months that was confirmed before that day and is on no earlier invoice. */
-async function close(ctx: Context, facility: Facility, issuedOn: Day): Promise<void> {
-  const month = plusMonths(monthOf(issuedOn), -1);
-  const cutOff = endOfDayIn(plusDays(issuedOn, -1), facility.timeZone);
+export type WorkLine = NewLine & { workMonth: string; entryIds: string[] };
+
+/** Some of the confirmed work that is on no invoice, as the lines that would bill it. */
+export async function unbilledLines(ctx: Context, which?: SQL): Promise<WorkLine[]> {
   const { id, radiologistId, radiologistName, title, rateCents, rateUnit, feeCents, otherRates } =
     agreements;
+  const { siteName, city, state, otherStates } = agreements;
   const sums = await ctx.db
     .select({
       agreement: {
-        id,
-        radiologistId,
-        radiologistName,
-        title,
-        rateCents,
-        rateUnit,
-        feeCents,
-        otherRates,
+        ...{ id, radiologistId, radiologistName, title, rateCents, rateUnit, feeCents, otherRates },
+        ...{ siteName, city, state, otherStates },
       },
       workMonth,
       rateKind: timesheetEntries.rateKind,
       quantity: totalQuantity,
+      workDays: sql<Day[]>`array_agg(${timesheetEntries.workDate}::text)`,
       entryIds: sql<string[]>`array_agg(${timesheetEntries.id}::text)`,
     })
     .from(timesheetEntries)
     .innerJoin(agreements, eq(agreements.id, timesheetEntries.agreementId))
-    .where(
-      and(
-        eq(agreements.facilityId, facility.id),
-        isUnbilled(ctx),
-        lt(timesheetEntries.confirmedAt, cutOff),
-        lt(timesheetEntries.workDate, closingDay(month)),
-      ),
-    )
+    .where(and(isUnbilled(ctx), which))
     .groupBy(agreements.id, workMonth, timesheetEntries.rateKind)
     .orderBy(agreements.position, workMonth, rateOrder);
-  if (sums.length === 0) return;
-
-  const lines = sums.map((sum) => ({
+  return sums.map((sum) => ({
     ...sum,
     id: randomUUID(),
+    workDays: [...new Set(sum.workDays)].sort(),
     charge: chargeFor(rateOf(sum.agreement, sum.rateKind).rateCents, sum.quantity),
-  })) satisfies NewLine[];
-  await issueInvoice(ctx, { facility, periodMonth: month, issuedOn, lines });
+  }));
+}
+
+export async function billWork(
+  ctx: Context,
+  invoice: Omit<NewInvoice, 'lines'>,
+  lines: WorkLine[],
+): Promise<void> {
+  if (lines.length === 0) return;
+  await issueInvoice(ctx, { ...invoice, lines });
   const entryIds = sql.param(lines.flatMap((line) => line.entryIds));
   const lineIds = sql.param(lines.flatMap((line) => line.entryIds.map(() => line.id)));
   await ctx.db
     .insert(billedEntries)
     .select(sql`select * from unnest(${entryIds}::uuid[], ${lineIds}::uuid[])`);
+}
+
+/** Invoices the work of ended months that was confirmed before that day and is on no earlier invoice. */
+async function close(ctx: Context, facility: Facility, issuedOn: Day): Promise<void> {
+  const periodMonth = plusMonths(monthOf(issuedOn), -1);
+  const lines = await unbilledLines(
+    ctx,
+    and(
+      eq(agreements.facilityId, facility.id),
+      lt(timesheetEntries.confirmedAt, endOfDayIn(plusDays(issuedOn, -1), facility.timeZone)),
+      lt(timesheetEntries.workDate, closingDay(periodMonth)),
+    ),
+  );
+  await billWork(ctx, { facilityId: facility.id, periodMonth, issuedOn }, lines);
 }
 
 /** The last close before a facility's first confirmation, or before now if it has made none. */

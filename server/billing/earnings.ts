@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { invoiceDayOf } from '@/helpers/rules/closes';
 import { chargeFor } from '@/helpers/rules/fees';
 import { rateOf } from '@/helpers/rules/pay';
@@ -14,6 +14,7 @@ import { olderThan, toPage } from '../platform/paging';
 import { workMonth } from '../timesheets/ledgers';
 import { timesheetEntries } from '../timesheets/tables';
 import { isUnbilled, rateOrder, totalQuantity } from './closeMonths';
+import { earnsPay } from './earnedLines';
 import { expectedOn } from './expectedOn';
 import { payouts } from './payoutTables';
 import { invoiceLines, invoices } from './tables';
@@ -63,13 +64,7 @@ export async function listEarnings(
       .innerJoin(invoices, eq(invoices.id, invoiceLines.invoiceId))
       .innerJoin(facilities, eq(facilities.id, invoices.facilityId))
       .leftJoin(payouts, eq(payouts.lineId, id))
-      .where(
-        and(
-          eq(invoiceLines.radiologistId, userId),
-          gt(invoiceLines.lineTotalCents, 0),
-          olderThan(position, query),
-        ),
-      )
+      .where(and(eq(invoiceLines.radiologistId, userId), earnsPay, olderThan(position, query)))
       .orderBy(desc(position))
       .limit(query.limit + 1),
     query,
@@ -127,7 +122,7 @@ export async function summariseEarnings(
       })
       .from(invoiceLines)
       .leftJoin(payouts, eq(payouts.lineId, invoiceLines.id))
-      .where(eq(invoiceLines.radiologistId, userId)),
+      .where(and(eq(invoiceLines.radiologistId, userId), earnsPay)),
   );
   const hasAccount = (await ctx.db.$count(payoutAccounts, eq(payoutAccounts.userId, userId))) > 0;
   return {

@@ -7,6 +7,7 @@ import {
 } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
 import { feePercent } from '@/helpers/rules/fees';
+import { formatDaysWorked } from '@/helpers/wording/days';
 import { formatFeeLine } from '@/helpers/wording/feeLine';
 import type { Invoice, InvoiceLine } from '@/types/invoices';
 import type { PdfContent } from '../files/pdf/blocks';
@@ -14,10 +15,27 @@ import type { PdfContent } from '../files/pdf/blocks';
 function describeLine(line: InvoiceLine, { periodMonth }: Invoice): string {
   return [
     `${line.radiologistName} · ${line.title}`,
-    ...(line.workMonth ? [formatWorkMonth(line.workMonth, periodMonth)] : []),
+    line.site,
+    line.workMonth && formatWorkMonth(line.workMonth, periodMonth),
+    line.workDays.length > 0 && formatDaysWorked(line.workDays),
     formatWork(line),
     `As offered: ${formatFeeLine(line.offerFeeCents, line.rateUnit, line.rateKind)}`,
-  ].join('\n');
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function factsOf(invoice: Invoice): [string, string][] {
+  const facts = {
+    From: [invoice.issuerName, invoice.issuerAddress].filter(Boolean).join('\n'),
+    'Billed to': [invoice.facilityName, invoice.facilityAddress].filter(Boolean).join('\n'),
+    'PO number': invoice.poNumber ?? '',
+    Replaces: invoice.replaces ? `${invoice.replaces.number}, which is void` : '',
+    Issued: formatDay(invoice.issuedOn),
+    Due: formatDay(invoice.dueOn),
+    Total: formatMoney(invoice.totalCents),
+  };
+  return Object.entries(facts).filter(([, value]) => value !== '');
 }
 
 /** Leaves out where the invoice stands, so that the document stays true. */
@@ -30,14 +48,7 @@ export function invoiceContent(invoice: Invoice): PdfContent {
     subtitle: formatInvoiceSubject(invoice),
     createdAt: `${invoice.issuedOn}T12:00:00Z`,
     blocks: [
-      {
-        facts: [
-          ['Billed to', invoice.facilityName],
-          ['Issued', formatDay(invoice.issuedOn)],
-          ['Due', formatDay(invoice.dueOn)],
-          ['Total', formatMoney(invoice.totalCents)],
-        ],
-      },
+      { facts: factsOf(invoice) },
       {
         table: {
           columns: [

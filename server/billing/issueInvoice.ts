@@ -4,33 +4,48 @@ import { formatMoney } from '@/helpers/format/money';
 import { addCharges, type Charge } from '@/helpers/rules/fees';
 import { daysToPay } from '@/helpers/rules/invoiceStates';
 import { offeredFeeOf, rateOf } from '@/helpers/rules/pay';
+import { formatPlace } from '@/helpers/wording/job';
 import type { Day } from '@/types/fields';
 import type { OfferedPay } from '@/types/pay';
 import type { RateKind } from '@/types/vocabulary';
-import type { FacilityRow } from '../accounts/facilities';
+import { readFacility } from '../accounts/facilities';
 import type { AgreementRow } from '../agreements/agreements';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { notify } from '../platform/notify';
 import { invoicePdfJob } from './deliverInvoice';
-import { numberOf, totalOf } from './readInvoices';
+import { numberOf, totalOf, type InvoiceRow } from './readInvoices';
 import { latestRestore, noticeRestore } from './restores';
 import { invoiceLines, invoices } from './tables';
 
 export interface NewLine {
   id: string;
-  agreement: OfferedPay & Pick<AgreementRow, 'id' | 'radiologistId' | 'radiologistName' | 'title'>;
+  agreement: OfferedPay &
+    Pick<
+      AgreementRow,
+      | 'id'
+      | 'radiologistId'
+      | 'radiologistName'
+      | 'title'
+      | 'siteName'
+      | 'city'
+      | 'state'
+      | 'otherStates'
+    >;
   rateKind: RateKind | null;
   workMonth: string | null;
+  workDays: Day[];
   quantity: number;
   charge: Charge;
 }
 
-interface NewInvoice {
-  facility: Pick<FacilityRow, 'id' | 'name'>;
+export interface NewInvoice {
+  facilityId: string;
   /** Null for a placement. */
   periodMonth: string | null;
   issuedOn: Day;
+  /** The void invoice that it reissues, whose due date it keeps. */
+  replaces?: InvoiceRow;
   lines: NewLine[];
 }
 
@@ -38,7 +53,8 @@ interface NewInvoice {
 const linesPerStatement = 1000;
 
 export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<void> {
-  const { facility, periodMonth, issuedOn, lines } = draft;
+  const { periodMonth, issuedOn, replaces, lines } = draft;
+  const facility = await readFacility(ctx, draft.facilityId);
   const { workCents, feeCents } = addCharges(lines.map((line) => line.charge));
   const isOwed = workCents + feeCents > 0;
   await noticeRestore(ctx);
@@ -50,18 +66,23 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
         series: restore?.invoiceSeries,
         facilityId: facility.id,
         facilityName: facility.name,
+        facilityAddress: facility.billingAddress || formatPlace(facility),
+        poNumber: facility.poNumber || null,
+        issuerName: ctx.settings.issuer.name,
+        issuerAddress: ctx.settings.issuer.address,
+        replacesId: replaces?.id,
         kind: periodMonth === null ? 'placement' : 'monthly',
         periodMonth,
         lineTotalCents: workCents,
         feeCents,
         issuedOn,
-        dueOn: plusDays(issuedOn, daysToPay),
+        dueOn: replaces?.dueOn ?? plusDays(issuedOn, daysToPay),
         paymentInstructions: ctx.settings.paymentInstructions,
         status: isOwed ? 'open' : 'paid',
       })
       .returning(),
   );
-  const rows = lines.map(({ id, agreement, rateKind, workMonth, quantity, charge }) => ({
+  const rows = lines.map(({ id, agreement, rateKind, workMonth, workDays, quantity, charge }) => ({
     id,
     radiologistId: agreement.radiologistId,
     radiologistName: agreement.radiologistName,
@@ -69,7 +90,9 @@ export async function issueInvoice(ctx: Context, draft: NewInvoice): Promise<voi
     ...rateOf(agreement, rateKind),
     invoiceId: invoice.id,
     agreementId: agreement.id,
+    site: [agreement.siteName, formatPlace(agreement)].filter(Boolean).join(', '),
     workMonth,
+    workDays,
     quantity,
     offerFeeCents: offeredFeeOf(agreement, rateKind),
     lineTotalCents: charge.workCents,

@@ -3,7 +3,7 @@ import { formatDay } from '@/helpers/format/dates';
 import { formatHowToPay, formatInvoiceSubject } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
 import { isCancelled } from '@/helpers/rules/ledger';
-import type { Invoice, InvoiceMailing } from '@/types/invoices';
+import type { InvoiceMailing } from '@/types/invoices';
 import { readFacility } from '../accounts/facilities';
 import { facilities } from '../accounts/tables';
 import { readFileBytes } from '../files/files';
@@ -11,7 +11,7 @@ import type { Context } from '../platform/context';
 import { only } from '../platform/database';
 import { onJob, type JobKind } from '../platform/jobs';
 import { notify, refreshScreens } from '../platform/notify';
-import { hasBounced, readInvoice } from './readInvoices';
+import { hasBounced, readInvoice, type InvoiceView } from './readInvoices';
 import { invoices } from './tables';
 import { invoiceLink } from './tellFacility';
 
@@ -32,12 +32,17 @@ export async function readMailing(
   return row.refusedEmail === billingEmail ? 'bounced' : 'unsent';
 }
 
-async function recordBounce(ctx: Context, invoice: Invoice, refusedEmail: string): Promise<void> {
-  const { id, facilityId, number } = invoice;
+async function recordBounce(
+  ctx: Context,
+  invoice: InvoiceView,
+  refusedEmail: string,
+): Promise<void> {
+  const { id, facilityId, number, mailedAt } = invoice;
+  const notMailedSince = mailedAt ? eq(invoices.mailedAt, mailedAt) : isNull(invoices.mailedAt);
   await ctx.db
     .update(invoices)
-    .set({ refusedEmail })
-    .where(and(eq(invoices.id, id), isNull(invoices.mailedAt)));
+    .set({ refusedEmail, mailedAt: null })
+    .where(and(eq(invoices.id, id), notMailedSince));
   const remedy = invoice.status === 'open' ? ', and the invoice is sent again' : '';
   await notify(ctx, {
     to: { facilityId },
@@ -48,23 +53,45 @@ async function recordBounce(ctx: Context, invoice: Invoice, refusedEmail: string
   });
 }
 
+/** Mails an invoice with how to pay it. Gives false if that bounced, which the facility is told. */
+export async function sendInvoice(
+  ctx: Context,
+  invoice: InvoiceView,
+  { to, subject, summary }: { to: string; subject: string; summary: string },
+): Promise<boolean> {
+  const { id, number, pdfRef, poNumber, replaces } = invoice;
+  const outcome = await ctx.sendMail({
+    to,
+    subject,
+    text: [
+      `${invoice.facilityName}\n${formatInvoiceSubject(invoice)}: ${summary}`,
+      poNumber && `PO number: ${poNumber}`,
+      replaces && `It replaces invoice ${replaces.number}, which is void.`,
+      formatHowToPay(invoice),
+      `The invoice is attached. Your team can also see it here:\n${invoiceLink(ctx, id)}`,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    attachments: pdfRef
+      ? [{ filename: `${number}.pdf`, content: await readFileBytes(ctx, pdfRef) }]
+      : [],
+  });
+  if (outcome !== 'no such recipient') return true;
+  await ctx.transaction(() => recordBounce(ctx, invoice, to));
+  return false;
+}
+
 export const mailInvoice = onJob(invoiceMailJob, async (ctx, { id, pdfRef }) => {
   const invoice = await readInvoice(ctx, id);
   const { billingEmail } = await readFacility(ctx, invoice.facilityId);
   if (isCancelled(invoice) || (await readMailing(ctx, id, billingEmail)) !== 'unsent') return;
   const total = formatMoney(invoice.totalCents);
-  const outcome = await ctx.sendMail({
+  const mail = {
     to: billingEmail,
     subject: `Invoice ${invoice.number} for ${total}`,
-    text: [
-      `${invoice.facilityName}\n${formatInvoiceSubject(invoice)}: ${total}, due ${formatDay(invoice.dueOn)}`,
-      formatHowToPay(invoice),
-      `The invoice is attached. Your team can also see it here:\n${invoiceLink(ctx, id)}`,
-    ].join('\n\n'),
-    attachments: [{ filename: `${invoice.number}.pdf`, content: await readFileBytes(ctx, pdfRef) }],
-  });
-  if (outcome === 'no such recipient')
-    return ctx.transaction(() => recordBounce(ctx, invoice, billingEmail));
+    summary: `${total}, due ${formatDay(invoice.dueOn)}`,
+  };
+  if (!(await sendInvoice(ctx, { ...invoice, pdfRef }, mail))) return;
   await ctx.db
     .update(invoices)
     .set({ mailedAt: ctx.clock.now(), refusedEmail: null })

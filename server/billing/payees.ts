@@ -2,7 +2,6 @@ import {
   and,
   eq,
   exists,
-  gt,
   gte,
   isNotNull,
   isNull,
@@ -26,6 +25,7 @@ import { bankTimeZone, returnWindowDays } from './bank/bankFiles';
 import { lockPayouts } from './bank/lockPayouts';
 import { isHeld } from './bank/unsentPayouts';
 import { isUnbilled } from './closeMonths';
+import { earnsPay } from './earnedLines';
 import { markedDeposits, payouts } from './payoutTables';
 import { invoiceLines } from './tables';
 
@@ -44,7 +44,7 @@ function mayBeOwed(ctx: Context, userId: Column): SQL {
     .where(
       and(
         eq(invoiceLines.radiologistId, userId),
-        gt(invoiceLines.lineTotalCents, 0),
+        earnsPay,
         or(
           isNull(payouts.id),
           ne(payouts.status, 'sent'),

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { formatMoney } from '@/helpers/format/money';
-import { readFacility } from '../accounts/facilities';
 import type { AgreementRow } from '../agreements/agreements';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -21,10 +20,20 @@ export async function issuePlacementInvoice(
 ): Promise<void> {
   const charge = { workCents: 0, feeCents: agreement.feeCents };
   await issueInvoice(ctx, {
-    facility: await readFacility(ctx, agreement.facilityId),
+    facilityId: agreement.facilityId,
     periodMonth: null,
     issuedOn: todayIn(ctx.clock, timeZone),
-    lines: [{ id: randomUUID(), agreement, rateKind: null, workMonth: null, quantity: 1, charge }],
+    lines: [
+      {
+        id: randomUUID(),
+        agreement,
+        rateKind: null,
+        workMonth: null,
+        workDays: [],
+        quantity: 1,
+        charge,
+      },
+    ],
   });
 }
 

@@ -1,13 +1,17 @@
-import { and, desc, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { addAmounts, balanceOf } from '@/helpers/rules/ledger';
-import type { Page } from '@/types/contract';
-import type { Invoice, InvoiceQuery } from '@/types/invoices';
+import type { Page, PageQuery } from '@/types/contract';
+import type { Invoice } from '@/types/invoices';
 import type { Ledger } from '@/types/ledger';
 import type { TabCounts } from '@/types/tabCounts';
-import type { Actor, FacilityMember, Operator } from '../platform/actor';
+import { facilities } from '../accounts/tables';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
 import { found } from '../platform/problems';
+import { isOpenInvoice, matching, withItsFacility, type Reader } from './invoiceFilters';
+import { refunds } from './ledgerTables';
 import { readLedgers } from './readLedgers';
 import { invoiceLines, invoices } from './tables';
 
@@ -21,11 +25,11 @@ export type InvoiceAccount = InvoiceRow &
     'number' | 'totalCents' | 'receivedCents' | 'balanceCents' | 'refundCents' | 'paymentReference'
   >;
 
-type Reader = Pick<FacilityMember, 'role' | 'facilityId'> | Pick<Operator, 'role'>;
+export type InvoiceView = Invoice & InvoiceRow;
 
-const isUnderReview = isNotNull(invoices.underReviewSince);
+export const isUnderReview = isNotNull(invoices.underReviewSince);
 /** Once an invoice is settled, it no longer matters that it did not arrive. */
-export const hasBounced = and(isNotNull(invoices.refusedEmail), eq(invoices.status, 'open'));
+export const hasBounced = and(isNotNull(invoices.refusedEmail), isOpenInvoice);
 
 export function numberOf({ position, series }: Pick<InvoiceRow, 'position' | 'series'>): string {
   return `INV-${String(position).padStart(6, '0')}${series ? `-${series}` : ''}`;
@@ -46,30 +50,31 @@ export function accountOf(invoice: InvoiceRow, ledger: Ledger): InvoiceAccount {
   });
 }
 
-function visibleTo(actor: Reader): SQL | undefined {
-  return actor.role === 'facility' ? eq(invoices.facilityId, actor.facilityId) : undefined;
+const [earlier, later] = [alias(invoices, 'earlier'), alias(invoices, 'later')];
+
+function named(other: Pick<InvoiceRow, 'id' | 'position' | 'series'> | null): Invoice['replaces'] {
+  return other && { id: other.id, number: numberOf(other) };
 }
 
-type Selection = Reader &
-  InvoiceQuery & { id?: string; onlyUnderReview?: boolean; onlyBounced?: boolean };
-
-export async function listInvoices(ctx: Context, selection: Selection): Promise<Page<Invoice>> {
+export async function listInvoices(
+  ctx: Context,
+  which: SQL | undefined,
+  page: PageQuery,
+): Promise<Page<InvoiceView>> {
   const rows = await ctx.db
-    .select()
+    .select({
+      ...getTableColumns(invoices),
+      voided: { id: earlier.id, position: earlier.position, series: earlier.series },
+      reissue: { id: later.id, position: later.position, series: later.series },
+    })
     .from(invoices)
-    .where(
-      and(
-        visibleTo(selection),
-        selection.id ? eq(invoices.id, selection.id) : undefined,
-        selection.status ? eq(invoices.status, selection.status) : undefined,
-        selection.onlyUnderReview ? isUnderReview : undefined,
-        selection.onlyBounced ? hasBounced : undefined,
-        olderThan(invoices.position, selection),
-      ),
-    )
+    .innerJoin(facilities, withItsFacility)
+    .leftJoin(earlier, eq(earlier.id, invoices.replacesId))
+    .leftJoin(later, eq(later.replacesId, invoices.id))
+    .where(and(which, olderThan(invoices.position, page)))
     .orderBy(desc(invoices.position))
-    .limit(selection.limit + 1);
-  const { items, nextCursor } = toPage(rows, selection);
+    .limit(page.limit + 1);
+  const { items, nextCursor } = toPage(rows, page);
   const lines = new Map(items.map(({ id }): [string, Invoice['lines']] => [id, []]));
   const allLines = await ctx.db
     .select()
@@ -82,6 +87,8 @@ export async function listInvoices(ctx: Context, selection: Selection): Promise<
     nextCursor,
     items: items.map((invoice) =>
       Object.assign(accountOf(invoice, ledgerOf(invoice.id)), {
+        replaces: named(invoice.voided),
+        replacedBy: named(invoice.reissue),
         isUnderReview: invoice.underReviewSince !== null,
         lines: lines.get(invoice.id) ?? [],
       }),
@@ -93,18 +100,20 @@ export async function readInvoice(
   ctx: Context,
   id: string,
   reader: Reader = { role: 'operator' },
-): Promise<Invoice> {
-  return found((await listInvoices(ctx, { ...reader, id, limit: 1 })).items, 'invoice');
+): Promise<InvoiceView> {
+  const isIt = and(eq(invoices.id, id), matching(ctx, reader, {}));
+  return found((await listInvoices(ctx, isIt, { limit: 1 })).items, 'invoice');
 }
 
 export async function countInvoicesWaiting(ctx: Context, actor: Actor): Promise<TabCounts> {
   if (actor.role === 'operator')
     return {
       CancelledPlacements: await ctx.db.$count(invoices, isUnderReview),
+      Refunds: await ctx.db.$count(refunds, isNull(refunds.sentOn)),
       Deliveries: await ctx.db.$count(invoices, hasBounced),
     };
   if (actor.role !== 'facility') return {};
   return {
-    Billing: await ctx.db.$count(invoices, and(visibleTo(actor), eq(invoices.status, 'open'))),
+    Billing: await ctx.db.$count(invoices, matching(ctx, actor, { status: 'open' })),
   };
 }

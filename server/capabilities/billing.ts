@@ -9,10 +9,19 @@ import {
   redoInvoiceDeliveries,
 } from '../billing/deliverInvoice';
 import { readInvoiceDetail } from '../billing/invoiceDetail';
+import { matching } from '../billing/invoiceFilters';
 import { mailBouncedInvoicesAgain, mailInvoice } from '../billing/mailInvoice';
 import { recordPayment, writeOffBalance } from '../billing/payments';
-import { countInvoicesWaiting, listInvoices, readInvoice } from '../billing/readInvoices';
+import {
+  countInvoicesWaiting,
+  hasBounced,
+  isUnderReview,
+  listInvoices,
+  readInvoice,
+} from '../billing/readInvoices';
 import { listRefunds, markRefundSent, unmarkRefundSent } from '../billing/refunds';
+import { listInvoiceEntries, voidAndReissue } from '../billing/reissueInvoice';
+import { mailReminder, remindToPay } from '../billing/reminders';
 import { takeBackPayment, takeBackWriteOff } from '../billing/takeBack';
 import { mailBillingContact } from '../billing/tellFacility';
 import { handle, type Capability } from '../platform/capability';
@@ -24,14 +33,12 @@ export const billing: Capability = {
   changes: ['billing'],
   routes: [
     handle(invoiceRoutes.list, (ctx, { actor, query }) =>
-      listInvoices(ctx, { ...actor, ...query }),
+      listInvoices(ctx, matching(ctx, actor, query), query),
     ),
     handle(invoiceRoutes.read, (ctx, { actor, params }) =>
       readInvoiceDetail(ctx, actor, params.id),
     ),
-    handle(invoiceRoutes.listBounced, (ctx, { actor, query }) =>
-      listInvoices(ctx, { ...actor, ...query, onlyBounced: true }),
-    ),
+    handle(invoiceRoutes.listBounced, (ctx, { query }) => listInvoices(ctx, hasBounced, query)),
     handleShown(invoiceRoutes.recordPayment, shown.invoice, async (ctx, { params, body }) =>
       readInvoice(ctx, await recordPayment(ctx, params.id, body)),
     ),
@@ -51,6 +58,12 @@ export const billing: Capability = {
       await takeBackWriteOff(ctx, actor, params.id);
       return readInvoice(ctx, params.id);
     }),
+    handle(invoiceRoutes.listEntries, (ctx, { params, query }) =>
+      listInvoiceEntries(ctx, params.id, query),
+    ),
+    handleShown(invoiceRoutes.voidAndReissue, shown.invoice, (ctx, { params, body }) =>
+      voidAndReissue(ctx, params.id, body),
+    ),
     handle(refundRoutes.list, (ctx, { query }) => listRefunds(ctx, query)),
     handleShown(refundRoutes.markSent, shown.refund, (ctx, { params, body }) =>
       markRefundSent(ctx, params.id, body),
@@ -58,8 +71,8 @@ export const billing: Capability = {
     handleShown(refundRoutes.unmarkSent, shown.refund, (ctx, { actor, params }) =>
       unmarkRefundSent(ctx, actor, params.id),
     ),
-    handle(invoiceRoutes.listCancelledPlacements, (ctx, { actor, query }) =>
-      listInvoices(ctx, { ...actor, ...query, onlyUnderReview: true }),
+    handle(invoiceRoutes.listCancelledPlacements, (ctx, { query }) =>
+      listInvoices(ctx, isUnderReview, query),
     ),
     handleShown(
       invoiceRoutes.decideCancelledPlacement,
@@ -70,8 +83,8 @@ export const billing: Capability = {
       },
     ),
   ],
-  jobs: [makeInvoicePdf, mailInvoice, mailBillingContact],
-  sweeps: [closeMonths, mailBouncedInvoicesAgain, redoInvoiceDeliveries],
+  jobs: [makeInvoicePdf, mailInvoice, mailBillingContact, mailReminder],
+  sweeps: [closeMonths, mailBouncedInvoicesAgain, redoInvoiceDeliveries, remindToPay],
   reactions: [onEvent(agreementCancelled, reviewCancelledPlacement)],
   fileAccess: { invoice: mayReadInvoicePdf },
   countWaiting: countInvoicesWaiting,

@@ -2,6 +2,7 @@ import type { Capability } from '../platform/capability';
 import { accounts } from './accounts';
 import { agreements } from './agreements';
 import { billing } from './billing';
+import { books } from './books';
 import { chat } from './chat';
 import { cover } from './cover';
 import { failedJobs } from './failedJobs';
@@ -42,6 +43,7 @@ const parts: Capability[] = [
   schedules,
   timesheets,
   billing,
+  books,
   payouts,
   taxDetails,
   guarantee,

@@ -73,6 +73,8 @@ export const serveEnvironment = databaseEnvironment
       1000,
       'may have at most 1,000 characters.',
     ),
+    INVOICE_FROM_NAME: z.string().trim().max(120, 'may have at most 120 characters.').default(''),
+    INVOICE_FROM_ADDRESS: z.string().trim().max(300, 'may have at most 300 characters.').optional(),
     ACH_COMPANY_NAME: required('your name as the bank knows it').regex(
       /^[ -~]{1,16}$/,
       'must have 1 to 16 plain letters or digits.',
@@ -163,6 +165,10 @@ export function settingsFrom(env: ServeEnvironment): Settings {
     npiRegistryUrl: env.NPI_REGISTRY_URL,
     exclusionListUrl: env.EXCLUSION_LIST_URL,
     paymentInstructions: env.PAYMENT_INSTRUCTIONS,
+    issuer: {
+      name: env.INVOICE_FROM_NAME || env.ACH_COMPANY_NAME,
+      address: env.INVOICE_FROM_ADDRESS,
+    },
     originator: {
       companyName: env.ACH_COMPANY_NAME,
       companyId: env.ACH_COMPANY_ID,

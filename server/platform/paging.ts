@@ -17,3 +17,15 @@ export function toPage<Row extends { position: number | string }>(
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.position) : null };
 }
+
+/** For lists in an order that no one column gives: the cursor counts the rows already given. */
+export function offsetOf({ cursor }: Pick<PageQuery, 'cursor'>): number {
+  return Number(cursor ?? 0);
+}
+
+export function toOffsetPage<Row extends object>(rows: Row[], query: PageQuery): Page<Row> {
+  return toPage(
+    rows.map((row, at) => ({ ...row, position: offsetOf(query) + at + 1 })),
+    query,
+  );
+}

@@ -9,6 +9,8 @@ export interface Settings {
   exclusionListUrl: string;
   /** Printed on every invoice: how a facility pays. */
   paymentInstructions: string;
+  /** Whom invoices are from. */
+  issuer: { name: string; address?: string };
   /** Who originates direct deposits, as agreed with the bank. */
   originator: { companyName: string; companyId: string; bankName: string; bankRouting: string };
   /** Ties the phone apps to this domain, for passkeys and links. */

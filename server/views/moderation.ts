@@ -1,28 +1,15 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  isNull,
-  or,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
-import type { Page } from '@/types/contract';
-import type { ModeratedFacility, ModeratedPosting, SearchQuery } from '@/types/moderation';
+import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import type { Page, SearchQuery } from '@/types/contract';
+import type { ModeratedFacility, ModeratedPosting } from '@/types/moderation';
 import { facilities } from '../accounts/tables';
 import { fileInfoOf } from '../files/files';
 import type { Context } from '../platform/context';
 import { olderThan, toPage } from '../platform/paging';
+import { mentions } from '../platform/search';
 import { withItsFacility } from '../postings/readPosting';
 import { postings } from '../postings/tables';
 
 const isOpen = eq(postings.status, 'open');
-
-function mentions({ search }: SearchQuery, ...columns: Column[]): SQL | undefined {
-  return or(...columns.map((column) => sql`strpos(lower(${column}), lower(${search})) > 0`));
-}
 
 export async function listOpenPostings(
   ctx: Context,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { choices, email, id, instant, line, state, subspecialty, timeZone } from './fields';
+import { choices, email, id, instant, line, state, subspecialty, text, timeZone } from './fields';
 import { withoutMarks } from './visibleText';
 import { roles } from './vocabulary';
 
@@ -31,6 +31,9 @@ export const facilityDetails = z.object({
   state,
   timeZone,
   billingEmail: email,
+  /** These two are printed on new invoices. Left out, they stay as they are. */
+  billingAddress: text(300).optional(),
+  poNumber: text(60).optional(),
 });
 export type FacilityDetails = z.infer<typeof facilityDetails>;
 

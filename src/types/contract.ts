@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id } from './fields';
+import { id, text } from './fields';
 import type { Role } from './vocabulary';
 
 export const apiPrefix = '/api/v1';
@@ -60,6 +60,10 @@ export const pageQuery = z.object({
     .default(50),
 });
 export type PageQuery = z.output<typeof pageQuery>;
+
+export const maxSearchLength = 120;
+export const searchQuery = pageQuery.extend({ search: text(maxSearchLength).default('') });
+export type SearchQuery = z.output<typeof searchQuery>;
 
 export interface Page<Item> {
   items: Item[];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, pageOf, pageQuery, route } from './contract';
+import { byId, pageOf, pageQuery, route, searchQuery } from './contract';
 import { cents, day, id, line } from './fields';
 import { ledger, payment } from './ledger';
 import { rate } from './pay';
@@ -20,6 +20,9 @@ export const invoiceLine = z.object({
   title: z.string(),
   /** Null on a placement. Before the invoice's own month for work that was confirmed late. */
   workMonth: z.string().nullable(),
+  /** Null, with no days, on what release 1.0.0 issued. */
+  site: z.string().nullable(),
+  workDays: z.array(day),
   quantity: z.number(),
   ...rate.shape,
   /** The fee line that the offer showed. */
@@ -30,11 +33,17 @@ export const invoiceLine = z.object({
 });
 export type InvoiceLine = z.infer<typeof invoiceLine>;
 
+const otherInvoice = z.object({ id, number: z.string() }).nullable();
+
 export const invoice = z.object({
   id,
   number: z.string(),
   facilityId: id,
   facilityName: z.string(),
+  facilityAddress: z.string().nullable(),
+  issuerName: z.string().nullable(),
+  issuerAddress: z.string().nullable(),
+  poNumber: z.string().nullable(),
   kind: invoiceKind,
   periodMonth: z.string().nullable(),
   lineTotalCents: cents,
@@ -55,6 +64,10 @@ export const invoice = z.object({
   /** What goes back to the facility, whether or not it has been sent. */
   refundCents: cents,
   ...ledger.shape,
+  voidReason: z.string().nullable(),
+  /** These two tie a void invoice to its reissue. */
+  replaces: otherInvoice,
+  replacedBy: otherInvoice,
   isUnderReview: z.boolean(),
   lines: z.array(invoiceLine),
 });
@@ -67,6 +80,8 @@ export type InvoiceMailing = z.infer<typeof invoiceMailing>;
 const invoiceDetail = invoice.extend({
   billingEmail: z.string(),
   mailing: invoiceMailing,
+  /** When its billing contact was last reminded. */
+  remindedOn: day.nullable(),
   /** For the operator: whether the latest payment can be taken back, and which others can. */
   canTakeBackPayment: z.boolean(),
   reversiblePaymentIds: z.array(id),
@@ -97,7 +112,36 @@ export const writeOffRequest = z.object({ reason: line(200, 'Say why it is writt
 export const placementDecision = z.enum(['void', 'credit', 'keep'], 'Use void, credit or keep.');
 export type PlacementDecision = z.infer<typeof placementDecision>;
 
-const invoiceQuery = pageQuery.extend({ status: invoiceStatus.optional() });
+export const invoiceEntry = z.object({
+  id,
+  lineId: id,
+  radiologistName: z.string(),
+  title: z.string(),
+  workDate: day,
+  quantity: z.number(),
+  ...rate.shape,
+});
+export type InvoiceEntry = z.infer<typeof invoiceEntry>;
+
+export const voidRequest = z.object({
+  reason: line(300, 'Say what was wrong.'),
+  /** These go back to disputed. The rest are billed again at once. */
+  entryIds: z.array(id, 'List the entries.').max(2000, 'Name at most 2,000 entries.').optional(),
+});
+export type VoidRequest = z.infer<typeof voidRequest>;
+
+export const invoiceFilter = z.object({
+  status: invoiceStatus.optional(),
+  overdue: z.literal('true', 'Use true, or leave it out.').optional(),
+  /** A number, an exact total, or part of a name, title, site, PO number or payment's reference. */
+  search: searchQuery.shape.search.unwrap().optional(),
+  facilityId: id.optional(),
+  radiologistId: id.optional(),
+  agreementId: id.optional(),
+});
+export type InvoiceFilter = z.infer<typeof invoiceFilter>;
+
+const invoiceQuery = pageQuery.extend(invoiceFilter.shape);
 export type InvoiceQuery = z.output<typeof invoiceQuery>;
 
 export const invoiceRoutes = {
@@ -161,6 +205,26 @@ export const invoiceRoutes = {
     summary: 'Takes a write-off back, with all that rested on it',
     access: ['operator'],
     params: byId,
+    shown: shownInvoice,
+    response: invoice,
+  }),
+  listEntries: route({
+    method: 'GET',
+    path: '/invoices/:id/entries',
+    summary: 'The timesheet entries that an invoice bills, by line and day',
+    access: ['operator'],
+    params: byId,
+    query: pageQuery,
+    response: pageOf(invoiceEntry),
+  }),
+  voidAndReissue: route({
+    method: 'POST',
+    path: '/invoices/:id/void',
+    summary:
+      'Voids a monthly invoice with no payment, disputes the named entries and bills the rest anew',
+    access: ['operator'],
+    params: byId,
+    body: voidRequest,
     shown: shownInvoice,
     response: invoice,
   }),

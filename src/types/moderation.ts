@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, done, pageOf, pageQuery, route } from './contract';
+import { byId, done, pageOf, route, searchQuery } from './contract';
 import { id, instant, state, text } from './fields';
 import { fileInfo } from './files';
 import { pay } from './pay';
@@ -8,10 +8,6 @@ const missingReason = 'Give a reason. The facility will read it.';
 export const moderationReason = z.object({
   reason: text(1000, missingReason).min(1, missingReason),
 });
-
-export const maxSearchLength = 120;
-const searchQuery = pageQuery.extend({ search: text(maxSearchLength).default('') });
-export type SearchQuery = z.output<typeof searchQuery>;
 
 export const moderatedPosting = z.object({
   id,

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { radiologistProfile } from './accounts';
-import { byId, done, pageOf, route } from './contract';
+import { byId, done, maxSearchLength, pageOf, route } from './contract';
 import { instant, line, text } from './fields';
-import { maxSearchLength } from './moderation';
 import { itemStatuses } from './packets';
 import { approval, itemName, queueQuery } from './verification';
 

@@ -1,5 +1,5 @@
 import { ageSignIns, runSql } from '../../support/accounts';
-import { entriesIn, returnFile, skipMonths } from '../../support/billing';
+import { confirmedWork, entriesIn, receive, returnFile, skipMonths } from '../../support/billing';
 import { Client } from '../../support/client';
 import { failDeliveries } from '../../support/failedDeliveries';
 import { addFailedJobs } from '../../support/failedJobs';
@@ -50,6 +50,7 @@ export async function setScene({ url, databaseUrl }) {
   const unsigned = await hire(facility, radiologist, { title });
   const working = await startWork(facility, radiologist, { title });
   await logWork(radiologist, working);
+  await confirmedWork(facility, radiologist, working, { hours: 2 });
 
   const week = { title, endOn: await dayFromNow(facility, 16), expectedQuantity: 56 };
   const appliedForSome = await apply(week);
@@ -90,6 +91,10 @@ export async function setScene({ url, databaseUrl }) {
   const cancelled = await hire(facility, radiologist, jobsByType.permanent);
   await facility.post(`/agreements/${cancelled.agreement.id}/cancel`, { reason: 'No budget.' });
 
+  const [, overpaid, paidShort] = await facility.all('/invoices');
+  await receive(operator, overpaid, overpaid.totalCents + 2500);
+  await receive(operator, paidShort, paidShort.totalCents - 2500);
+
   const waiting = await operator.all('/verification-items');
   const decided = await operator.all('/verification-decisions');
   const { items: documents } = await radiologist.get('/packet');
@@ -122,6 +127,11 @@ export async function setScene({ url, databaseUrl }) {
     claimed: claimed.id,
     bankFile: bankFile.id,
     invoice: (await facility.all('/invoices')).find(({ status }) => status === 'open').id,
+    monthly: (await facility.all('/invoices')).find(
+      (one) => one.periodMonth && one.status === 'open',
+    ).id,
+    overpaid: overpaid.id,
+    paidShort: paidShort.id,
     review: waiting[0].id,
     namesake: waiting.find(({ kind }) => kind === 'exclusion').id,
     approvedId: decided.find(({ kind }) => kind === 'id').id,

@@ -157,7 +157,15 @@ export const visits: Record<Role, Partial<Record<ScreenName, Visit[]>>> = {
     Queue: [{ steps: ['Decided'] }],
     Review: [{ steps: ['Reject'] }, { id: 'namesake' }, { id: 'approvedId', steps: ['Reopen'] }],
     Report: [{ steps: ['Dismiss', 'Uphold', ['Reason', 'Seen.'], 'Uphold report'] }],
-    Invoice: [{ steps: ['Record a payment'] }],
+    Invoice: [
+      { steps: ['Record a payment'] },
+      { id: 'monthly' },
+      { id: 'overpaid' },
+      { id: 'paidShort', steps: [/^Write off/] },
+    ],
+    ReissueInvoice: [{ id: 'monthly', steps: ['Continue'] }],
+    Refunds: [{ steps: ['Mark as sent'] }],
+    LookUp: [{ steps: ['Facilities', 'Agreements'] }],
     Bank: [
       { steps: ['Finish the check', /^Marked/, 'Files'] },
       { steps: ['Import returns', /^Held/, 'Enter bank details'] },

@@ -1,10 +1,10 @@
 import { invoicesFor } from '../../support/billing';
 import {
+  card,
   expectToast,
   recordPayment,
   skipToNextMonth,
   sumRow,
-  card,
 } from '../../support/billingScreens';
 import { button, expect, field, inspect, openTab, shown, test } from '../../support/browser';
 import { startWork } from '../../support/work';
@@ -58,7 +58,7 @@ test('Acceptance check 7: 10 confirmed hours are invoiced at $3,000 and $450, an
   const operator = await open('operator@example.com', `/billing/${invoice.id}`);
   await recordPayment(operator, '3,000');
   await expect(shown(operator, /\$450\.00 stays due/)).toBeVisible();
-  await button(operator, 'Cancel').click();
+  await button(operator, 'Go back').click();
   await inspect(operator, 'payment');
   await button(operator, 'Close').click();
   await button(operator, 'Record a payment').click();

@@ -69,3 +69,34 @@ export function FacilityFields(): ReactNode {
     </>
   );
 }
+
+/** Left out of signing up, which needs neither. */
+export function InvoiceFields(): ReactNode {
+  const { control } = useFormContext<FacilityDetails>();
+  return (
+    <>
+      <Bound control={control} name="billingAddress">
+        {(field) => (
+          <TextField
+            {...field}
+            value={field.value ?? ''}
+            label="Billing address (optional)"
+            hint="Printed on new invoices. Without it, they show your city and state."
+            multiline
+          />
+        )}
+      </Bound>
+      <Bound control={control} name="poNumber">
+        {(field) => (
+          <TextField
+            {...field}
+            value={field.value ?? ''}
+            label="PO number (optional)"
+            hint="Printed on new invoices."
+            autoCorrect={false}
+          />
+        )}
+      </Bound>
+    </>
+  );
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatWork, formatWorkMonth } from '@/helpers/format/invoices';
 import { feePercent } from '@/helpers/rules/fees';
+import { formatDaysWorked } from '@/helpers/wording/days';
 import { formatFeeLine } from '@/helpers/wording/feeLine';
 import { joinFacts } from '@/helpers/wording/job';
 import type { InvoiceLine } from '@/types/invoices';
@@ -27,6 +28,10 @@ export function InvoiceLineCard({ line, periodMonth, children }: Props): ReactNo
           {joinFacts(line.title, workMonth && formatWorkMonth(workMonth, periodMonth))}
         </Text>
       </Stack>
+      {line.site && <FactLine icon="map-pin" text={line.site} />}
+      {line.workDays.length > 0 && (
+        <FactLine icon="calendar" text={formatDaysWorked(line.workDays)} />
+      )}
       {workMonth ? (
         <SumRow label={formatWork(line)} cents={line.lineTotalCents} />
       ) : (

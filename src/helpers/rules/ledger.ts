@@ -1,5 +1,6 @@
-import type { Invoice } from '@/types/invoices';
+import type { Invoice, InvoiceEntry } from '@/types/invoices';
 import type { Ledger, Refund } from '@/types/ledger';
+import { addCharges, addQuantities, chargeFor } from './fees';
 
 /** An invoice, as far as its money goes. */
 export type Account = Ledger & Pick<Invoice, 'status' | 'totalCents' | 'feeCents'>;
@@ -55,4 +56,19 @@ export function cannotGoBackBecause(account: Account, hasFiledPayout: boolean): 
   if (addAmounts(account.refunds.filter(mayHaveLeft)) > excessOf(account))
     return 'A refund of this money has been sent, or may have been, so it must stand.';
   return null;
+}
+
+export function canReissue({ kind, status, payments }: Invoice): boolean {
+  return kind === 'monthly' && status === 'open' && payments.length === 0;
+}
+
+/** What a reissue without these entries comes to. Each line is rounded anew, once. */
+export function totalWithout({ lines }: Pick<Invoice, 'lines'>, entries: InvoiceEntry[]): number {
+  const { workCents, feeCents } = addCharges(
+    lines.map(({ id, rateCents, quantity }) => {
+      const removed = entries.filter(({ lineId }) => lineId === id).map((entry) => -entry.quantity);
+      return chargeFor(rateCents, addQuantities([quantity, ...removed]));
+    }),
+  );
+  return workCents + feeCents;
 }

@@ -15,6 +15,7 @@ export const entryTransitions = {
   confirm: { from: openStatuses, to: 'confirmed' },
   unconfirm: { from: ['confirmed'], to: 'submitted' },
   dispute: { from: ['submitted'], to: 'disputed' },
+  unbill: { from: ['confirmed'], to: 'disputed' },
   reject: { from: openStatuses, to: 'rejected' },
 } as const satisfies Transitions<EntryStatus>;
 export type EntryAction = keyof typeof entryTransitions;

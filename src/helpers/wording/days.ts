@@ -19,14 +19,27 @@ export function formatDailyHours(
 
 const maxRunsNamed = 4;
 
-/** "Apr 5 – 7 and Apr 10". Days that make too many runs to name are counted. */
-export function formatDayRuns(days: Day[], today?: Day): string {
+function runsOf(days: Day[]): { startOn: Day; endOn: Day }[] {
   const runs: { startOn: Day; endOn: Day }[] = [];
   for (const day of days) {
     const last = runs.at(-1);
     if (last && plusDays(last.endOn, 1) === day) last.endOn = day;
     else runs.push({ startOn: day, endOn: day });
   }
+  return runs;
+}
+
+/** "Worked Apr 5 – 7 and Apr 10": every day, however many, of a month that is named beside it. */
+export function formatDaysWorked(days: Day[]): string {
+  const names = runsOf(days).map((run) =>
+    formatShortSpan({ ...run, weekdays: null, days: null }, run.startOn),
+  );
+  return `Worked ${formatList(names)}`;
+}
+
+/** "Apr 5 – 7 and Apr 10". Days that make too many runs to name are counted. */
+export function formatDayRuns(days: Day[], today?: Day): string {
+  const runs = runsOf(days);
   const name = (startOn = '', endOn = ''): string =>
     formatShortSpan({ startOn, endOn, weekdays: null, days: null }, today);
   return runs.length > maxRunsNamed

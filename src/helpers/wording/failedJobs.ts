@@ -5,6 +5,8 @@ const titles: Record<string, string> = {
   'announce exclusion': 'An exclusion was not acted on',
   'check NPI': 'An NPI was not checked',
   'delete file': 'An erased file is still in storage',
+  'payment reminder': 'A payment reminder was not mailed',
+  'mail to a billing contact': 'A void, credit or refund was not mailed',
   'invoice mail': 'An invoice was not mailed',
   'invoice PDF': "An invoice's PDF was not made",
   'mail invitation': 'An invitation was not mailed',

@@ -24,6 +24,8 @@ export const facilityChanges = changesIn<FacilityDetails>({
   Place: formatPlace,
   'Time zone': ({ timeZone }) => timeZoneLabels[timeZone],
   'Billing contact': ({ billingEmail }) => billingEmail,
+  'Billing address': ({ billingAddress = '' }) => quoted(billingAddress),
+  'PO number': ({ poNumber = '' }) => quoted(poNumber),
 });
 
 export const profileChanges = changesIn<RadiologistProfile>({

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { FacilityFields } from '@/components/account/FacilityFields';
+import { FacilityFields, InvoiceFields } from '@/components/account/FacilityFields';
 import { RadiologistFields } from '@/components/account/RadiologistFields';
 import { SubmitButton } from '@/components/primitives/Bound';
 import { Card } from '@/components/primitives/Card';
@@ -141,6 +141,7 @@ function FacilityProfile(): ReactNode {
       save={(body, shown) => saveFacility({ body, shown })}
     >
       <FacilityFields />
+      <InvoiceFields />
     </ProfileForm>
   );
 }

@@ -1,42 +1,45 @@
-import { useState, type ReactNode } from 'react';
-import { InvoiceCard } from '@/components/billing/InvoiceCard';
-import { RadioChips } from '@/components/primitives/Choices';
-import { ListScreen } from '@/components/primitives/ListScreen';
-import { EmptyState } from '@/components/primitives/States';
-import { useAccount, useToday } from '@/hooks/account';
-import { useInvoices } from '@/hooks/billing';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Row } from '@/components/primitives/Stack';
+import { formatMoney } from '@/helpers/format/money';
+import { useAccount } from '@/hooks/account';
+import { useUninvoicedWork } from '@/hooks/books';
 import { useGo } from '@/hooks/navigation';
-import { useIsDemo } from '@/hooks/session';
 import { DemoClock } from './DemoClock';
+import { InvoiceList } from './InvoiceList';
 
-const filters = { all: 'All', open: 'Open', paid: 'Paid' };
+function UninvoicedRow(): ReactNode {
+  const go = useGo();
+  const work = useUninvoicedWork({}).data;
+  if (!work || work.count === 0) return null;
+  return (
+    <Card>
+      <ListRow
+        icon="clock"
+        title={`${formatMoney(work.workCents + work.feeCents)} not yet invoiced`}
+        detail="Confirmed work, with its fee"
+        onPress={() => go.to('Uninvoiced')}
+      />
+    </Card>
+  );
+}
 
 export default function BillingScreen(): ReactNode {
   const go = useGo();
-  const today = useToday();
-  const isOperator = !useAccount().facility;
-  const [filter, setFilter] = useState<keyof typeof filters>('all');
+  const { facility } = useAccount();
   return (
-    <ListScreen
-      title="Billing"
-      list={useInvoices({ query: filter === 'all' ? {} : { status: filter } })}
-      toolbar={<RadioChips label="Show" options={filters} value={filter} onChange={setFilter} />}
-      lead={useIsDemo() && <DemoClock />}
-      empty={
-        <EmptyState
-          icon="credit-card"
-          title={filter === 'all' ? 'No invoices yet' : `No ${filter} invoices`}
-          message="Confirmed work is invoiced on the 1st and 8th of each month, and a permanent hire when the offer is accepted."
-        />
-      }
-      renderItem={(invoice) => (
-        <InvoiceCard
-          invoice={invoice}
-          today={today}
-          namesFacility={isOperator}
-          onPress={() => go.to('Invoice', { id: invoice.id })}
-        />
+    <InvoiceList title="Billing">
+      <DemoClock />
+      {facility ? (
+        <UninvoicedRow />
+      ) : (
+        <Row wraps>
+          <Button kind="secondary" icon="book-open" label="Books" onPress={() => go.to('Books')} />
+          <Button kind="secondary" icon="users" label="Look up" onPress={() => go.to('LookUp')} />
+        </Row>
       )}
-    />
+    </InvoiceList>
   );
 }

@@ -8,19 +8,23 @@ import { ListRow } from '@/components/primitives/ListRow';
 import { Notice } from '@/components/primitives/Notice';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Section } from '@/components/primitives/Section';
+import { Row } from '@/components/primitives/Stack';
 import { SumRow } from '@/components/primitives/SumRow';
 import { Text } from '@/components/primitives/Text';
 import { formatDay } from '@/helpers/format/dates';
 import { formatHowToPay } from '@/helpers/format/invoices';
 import { formatMoney } from '@/helpers/format/money';
+import { canReissue, canWriteOff, isCancelled } from '@/helpers/rules/ledger';
 import { useAccount, useToday } from '@/hooks/account';
 import { useInvoice } from '@/hooks/billing';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useSheet } from '@/hooks/sheet';
 import type { Invoice, InvoiceDetail, InvoiceLine, InvoiceMailing } from '@/types/invoices';
 import { PdfRow } from '../files/PdfRow';
-import { PaymentAction, PlacementDecisions } from './OperatorActions';
+import { InvoiceLedger } from './InvoiceLedger';
 import { PaymentSheet } from './PaymentSheet';
+import { PlacementDecisions } from './PlacementDecisions';
+import { WriteOffSheet } from './WriteOffSheet';
 
 function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
   if (invoice.isUnderReview) {
@@ -28,10 +32,9 @@ function remarkOn(invoice: Invoice, isOperator: boolean): string | null {
       ? 'The agreement was cancelled after the offer was accepted. Find out whether the hire took place, then decide.'
       : 'The agreement was cancelled. We will void or credit this invoice if no hire took place.';
   }
-  if (invoice.refundCents > 0) {
-    return `Credited after it was paid. A refund of ${formatMoney(invoice.refundCents)} is recorded.`;
-  }
-  return ['void', 'credited'].includes(invoice.status) ? 'Nothing is due on this invoice.' : null;
+  if (invoice.voidReason)
+    return `Nothing is due on this invoice. It was voided: ${invoice.voidReason}`;
+  return isCancelled(invoice) ? 'Nothing is due on this invoice.' : null;
 }
 
 const contactLabels: Record<InvoiceMailing, string> = {
@@ -121,7 +124,7 @@ function Settlement({
   refresh: () => Promise<unknown>;
 }): ReactNode {
   const today = useToday();
-  const { pdfRef, paidOn } = invoice;
+  const { pdfRef, issuerName, poNumber, remindedOn } = invoice;
   return (
     <>
       {invoice.kind === 'monthly' && (
@@ -144,17 +147,40 @@ function Settlement({
           text={`Issued ${formatDay(invoice.issuedOn, today)}`}
           detail={invoice.totalCents > 0 ? `Due ${formatDay(invoice.dueOn, today)}` : null}
         />
-        {paidOn && (
-          <Fact
-            icon="check"
-            text={`Paid ${formatDay(paidOn, today)}`}
-            detail={`Reference ${invoice.paymentReference}`}
-          />
+        {issuerName && (
+          <Fact icon="send" text={`From ${issuerName}`} detail={invoice.issuerAddress} />
         )}
+        <Fact icon="home" text={`To ${invoice.facilityName}`} detail={invoice.facilityAddress} />
+        {poNumber && <Fact icon="hash" text={poNumber} detail="PO number" />}
         <Fact icon="mail" text={invoice.billingEmail} detail={contactLabels[invoice.mailing]} />
+        {remindedOn && <Fact icon="bell" text={`Last reminded ${formatDay(remindedOn, today)}`} />}
         <PdfRow title="Invoice PDF" pdfRef={pdfRef} refresh={refresh} />
       </Card>
     </>
+  );
+}
+
+function OtherIssues({ invoice: { replaces, replacedBy } }: { invoice: Invoice }): ReactNode {
+  const go = useGo();
+  if (!replaces && !replacedBy) return null;
+  return (
+    <Card>
+      {replacedBy && (
+        <ListRow
+          icon="repeat"
+          title={`Reissued as ${replacedBy.number}`}
+          detail="Payments go on the new invoice."
+          onPress={() => go.to('Invoice', { id: replacedBy.id })}
+        />
+      )}
+      {replaces && (
+        <ListRow
+          icon="repeat"
+          title={`Replaces ${replaces.number}`}
+          onPress={() => go.to('Invoice', { id: replaces.id })}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -163,10 +189,12 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
   const today = useToday();
   const isOperator = !useAccount().facility;
   const remote = useInvoice({ params: { id: route.params.id } });
-  const recording = useSheet<true>();
+  const recording = useSheet<string>();
+  const writingOff = useSheet<string>();
   const invoice = remote.data;
   if (!invoice) return <PendingScreen title="Invoice" onBack={go.back} remote={remote} />;
-  const hasPaymentStep = invoice.status === 'open' || invoice.canTakeBackPayment;
+  const { id, isUnderReview } = invoice;
+  const isOpen = invoice.status === 'open';
   return (
     <Screen
       title={`Invoice ${invoice.number}`}
@@ -175,10 +203,17 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
       aside={<Settlement invoice={invoice} isPayer={!isOperator} refresh={remote.refresh} />}
       footer={
         isOperator &&
-        hasPaymentStep && (
+        (isOpen || isUnderReview) && (
           <>
-            {invoice.isUnderReview && <PlacementDecisions invoice={invoice} />}
-            <PaymentAction invoice={invoice} onRecord={() => recording.open(true)} />
+            {isUnderReview && <PlacementDecisions invoice={invoice} />}
+            {isOpen && (
+              <Button
+                kind={isUnderReview ? 'secondary' : 'primary'}
+                label="Record a payment"
+                onPress={() => recording.open(id)}
+                needsConnection
+              />
+            )}
           </>
         )
       }
@@ -192,14 +227,44 @@ export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactN
         <Bounce billingEmail={invoice.billingEmail} isOperator={isOperator} />
       )}
       {invoice.cancellation && <Cancellation {...invoice.cancellation} />}
+      <OtherIssues invoice={invoice} />
+      <InvoiceLedger invoice={invoice} isOperator={isOperator} />
+      {isOperator && !invoice.replacedBy && (
+        <Row wraps>
+          {canWriteOff(invoice) && (
+            <Button
+              kind="secondary"
+              label={`Write off ${formatMoney(invoice.balanceCents)}`}
+              onPress={() => writingOff.open(id)}
+              needsConnection
+            />
+          )}
+          {canReissue(invoice) && (
+            <Button
+              kind="secondary"
+              label="Void and reissue"
+              onPress={() => go.to('ReissueInvoice', { id })}
+            />
+          )}
+          {!isOpen && (
+            <Button
+              kind="secondary"
+              label="Record an extra payment"
+              onPress={() => recording.open(id)}
+              needsConnection
+            />
+          )}
+        </Row>
+      )}
       <Section title="What it bills">
         {invoice.lines.map((line) => (
           <InvoiceLineCard key={line.id} line={line} periodMonth={invoice.periodMonth}>
-            {!isOperator && <LineLinks line={line} />}
+            {!isOperator && !invoice.voidReason && <LineLinks line={line} />}
           </InvoiceLineCard>
         ))}
       </Section>
-      {recording.subject && <PaymentSheet invoice={invoice} sheet={recording} />}
+      {recording.subject === id && <PaymentSheet invoice={invoice} sheet={recording} />}
+      {writingOff.subject === id && <WriteOffSheet invoice={invoice} sheet={writingOff} />}
     </Screen>
   );
 }

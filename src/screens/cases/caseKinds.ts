@@ -25,6 +25,12 @@ export const caseKinds = [
     detail: 'Invoices to void or credit',
   },
   {
+    name: 'Refunds',
+    icon: 'corner-up-left',
+    title: 'Refunds',
+    detail: 'Money to send back to facilities',
+  },
+  {
     name: 'Deliveries',
     icon: 'mail',
     title: 'Mail, push and files',

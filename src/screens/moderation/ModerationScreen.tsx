@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/primitives/States';
 import { TextField } from '@/components/primitives/TextField';
 import { useModeratedFacilities, useModeratedPostings } from '@/hooks/moderation';
 import { useGo } from '@/hooks/navigation';
-import { maxSearchLength } from '@/types/moderation';
+import { maxSearchLength } from '@/types/contract';
 import { FacilityCard, PostingCard } from './ModerationCards';
 
 const views = { postings: 'Open postings', facilities: 'Facilities' };

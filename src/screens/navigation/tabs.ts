@@ -63,6 +63,7 @@ const otherPrefixes: Partial<Record<ScreenName, string[]>> = {
   Feed: [addresses.SavedJobs, addresses.NewJobs],
   Postings: [addresses.PostJob, addresses.Applications],
   Work: [addresses.Agreements, addresses.Payouts],
+  Billing: [addresses.Uninvoiced, addresses.Books, addresses.LookUp],
   Account: [addresses.Verification],
 };
 

@@ -14,8 +14,8 @@ import { formatItemName } from '@/helpers/wording/packets';
 import { useToday } from '@/hooks/account';
 import { useGo } from '@/hooks/navigation';
 import { useDecidedItems, useExclusionList, useQueue } from '@/hooks/verification';
+import { maxSearchLength } from '@/types/contract';
 import type { Instant } from '@/types/fields';
-import { maxSearchLength } from '@/types/moderation';
 import type { ItemName } from '@/types/verification';
 import { OldListNotice } from './OldListNotice';
 
