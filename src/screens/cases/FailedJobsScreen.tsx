@@ -40,9 +40,18 @@ function FailedJobCard({ job }: { job: FailedJob }): ReactNode {
       {subject !== null && <Text selectable>{subject}</Text>}
       <FactLine icon="alert-triangle" text={job.cause} />
       <FactLine icon="clock" text={`Gave up on ${formatMoment(job.failedAt)}`} />
-      <Row wraps>
+      {invoiceId !== null && (
+        <Button
+          kind="link"
+          label="Open invoice"
+          spokenLabel={`Open invoice ${subject}`}
+          onPress={() => go.to('Invoice', { id: invoiceId })}
+        />
+      )}
+      <Row>
         <Button
           kind="secondary"
+          grows
           label="Retry"
           spokenLabel={`Retry: ${which}`}
           onPress={async () =>
@@ -51,20 +60,13 @@ function FailedJobCard({ job }: { job: FailedJob }): ReactNode {
           needsConnection
         />
         <Button
-          kind="link"
+          kind="danger"
+          grows
           label="Dismiss"
           spokenLabel={`Dismiss: ${which}`}
           onPress={dismiss}
           needsConnection
         />
-        {invoiceId !== null && (
-          <Button
-            kind="link"
-            label="Open invoice"
-            spokenLabel={`Open invoice ${subject}`}
-            onPress={() => go.to('Invoice', { id: invoiceId })}
-          />
-        )}
       </Row>
     </Card>
   );
