@@ -232,7 +232,9 @@ test('a company is paid by a file that was voided in error, and its year adds up
   await button(operator, 'Open that file').click();
   await expect(card(operator, 'deposit', '$3,000.00')).toContainText(/In doubt.*Business account/);
   await inspect(operator, 'void-file-taken');
-  await button(operator, /^It was paid: \$3,000\.00/).click();
+  await button(operator, /^It was not paid:/).click();
+  await button(operator, 'Count as not paid').click();
+  await button(operator, /^It was paid after all: \$3,000\.00/).click();
   await button(operator, 'Count as paid').click();
   await expect(card(operator, 'deposit', '$3,000.00')).toContainText('Sent');
 

@@ -1,6 +1,6 @@
 import { card, expectToast } from '../support/billingScreens';
-import { button, expect, field, inspect, shown, test } from '../support/browser';
-import { hire, jobsByType } from '../support/hiring';
+import { button, expect, field, inspect, pickDays, shown, test } from '../support/browser';
+import { applyTo, dayFromNow, hire, jobsByType } from '../support/hiring';
 
 test("Send offer names a cancelled hire's invoice, and a claim on the kept fee is refused", async ({
   open,
@@ -35,4 +35,38 @@ test("Send offer names a cancelled hire's invoice, and a claim on the kept fee i
   await button(facility, /^Replacement guarantee/).click();
   await expect(shown(facility, 'Refused: They still work there.')).toBeVisible();
   await inspect(facility, 'claim-refused');
+});
+
+test('a duplicate that is changed before publishing has the free replacement', async ({
+  open,
+  api,
+}) => {
+  const member = await api('facility@example.com');
+  const { agreement, posting } = await hire(
+    member,
+    await api('radiologist@example.com'),
+    jobsByType.permanent,
+  );
+  await member.post(`/agreements/${agreement.id}/guarantee-claims`, { reason: 'Moved away.' });
+  const operator = await open('operator@example.com', '/cases/claims');
+  await button(operator, 'Replace').click();
+  await button(operator, 'Grant replacement').click();
+  await expectToast(operator, 'Claim settled');
+  await member.post(`/postings/${posting.id}/close`);
+
+  const facility = await open('facility@example.com', `/agreements/${agreement.id}/guarantee`);
+  await expect(shown(facility, /^The job has no open posting/)).toBeVisible();
+  await button(facility, 'See the posting').click();
+  await button(facility, /^Duplicate/).click();
+  await pickDays(facility, await dayFromNow(member, 0));
+  await button(facility, 'Change more').click();
+  await facility.getByRole('textbox', { name: /^Rate|salary/i }).fill('550,000');
+  await button(facility, 'Publish').click();
+  await expectToast(facility, 'Published');
+  const copy = (await member.all('/postings')).find(({ rateCents }) => rateCents === 55_000_000);
+  const { id } = await applyTo(
+    await api('radiologist2@example.com'),
+    await member.get(`/postings/${copy.id}`),
+  );
+  expect((await member.get(`/applications/${id}`)).hasFreeReplacement).toBe(true);
 });

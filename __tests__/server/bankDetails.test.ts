@@ -41,6 +41,7 @@ test('details given at onboarding are encrypted, and come back as the last four 
   expect(body.payoutAccount).toEqual({
     accountLast4: '4321',
     accountType: 'savings',
+    isBusiness: false,
     updatedAt: expect.any(String),
   });
   expect(await stored(client)).toEqual(someBankDetails);

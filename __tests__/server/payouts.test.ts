@@ -414,3 +414,26 @@ test('a file pays businesses in their own batch, lists who is in it, and warns o
     warning: expect.stringContaining('which has passed'),
   });
 });
+
+test('a notice of change also shows that a void file was taken, and a wrong finding is corrected', async () => {
+  const { operator } = server;
+  const { radiologist, file, trace } = await sent();
+  const [{ id: payoutId }] = await radiologist.all('/payouts');
+  const find = (finding, isCorrection = true) =>
+    operator.post(`/bank/files/${file.id}/finding`, { finding, payoutId, isCorrection });
+  const due = async () => (await operator.get('/bank/summary')).dueCents;
+  await expect(find('notPaid')).rejects.toThrow('409');
+  await operator.post(`/bank/files/${file.id}/void`);
+  await expect(find('paid')).rejects.toThrow('409');
+  await importFile(returnFile([{ trace, code: 'C01', corrected: '777000222' }]));
+  expect(await due()).toBe(0);
+
+  await find('paid', false);
+  await expect(find('notPaid', false)).rejects.toThrow('409');
+  await find('notPaid');
+  await expect(find('notPaid')).rejects.toThrow('409');
+  expect(await due()).toBe(300_000);
+  await find('paid');
+  expect(await due()).toBe(0);
+  expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
+});

@@ -51,11 +51,18 @@ export const deposit = z.object({
 });
 export type Deposit = z.infer<typeof deposit>;
 
-export const depositFinding = z.object({
-  finding: z.enum(['paid', 'notPaid'], 'Use paid or notPaid.'),
-  /** Without it, the finding is for each of the file's deposits that is still in doubt. */
-  payoutId: id.optional(),
-});
+export const depositFinding = z
+  .object({
+    finding: z.enum(['paid', 'notPaid'], 'Use paid or notPaid.'),
+    /** Without it, the finding is for each of the file's deposits that is still in doubt. */
+    payoutId: id.optional(),
+    /** Replaces the opposite finding on that payout's deposit. */
+    isCorrection: z.boolean('Use true or false.').optional(),
+  })
+  .refine(({ payoutId, isCorrection }) => payoutId !== undefined || !isCorrection, {
+    path: ['payoutId'],
+    error: 'Name the payout whose finding was wrong.',
+  });
 export type DepositFinding = z.infer<typeof depositFinding>;
 
 export const hold = z.enum(['voidFileTaken', 'returned', 'noBankDetails', 'tooLarge']);

@@ -1,5 +1,13 @@
 import { ageSignIns, runSql } from '../../support/accounts';
-import { confirmedWork, entriesIn, receive, returnFile, skipMonths } from '../../support/billing';
+import {
+  confirmedWork,
+  entriesIn,
+  invoicesFor,
+  pay,
+  receive,
+  returnFile,
+  skipMonths,
+} from '../../support/billing';
 import { Client } from '../../support/client';
 import { failDeliveries } from '../../support/failedDeliveries';
 import { addFailedJobs } from '../../support/failedJobs';
@@ -30,8 +38,23 @@ export async function setScene({ url, databaseUrl }) {
   await (await Client.signIn(url, 'radiologist2@example.com')).delete('/me');
   const returns = entriesIn(content).map((entry) => ({ ...entry, code: 'R03' }));
   await operator.post('/bank/returns', { content: returnFile(returns) });
+  const facility2 = await Client.signIn(url, 'facility2@example.com');
+  const paidFor = await startWork(facility2, radiologist);
+  for (const agreement of [paidFor, await startWork(facility2, radiologist)])
+    await confirmedWork(facility2, radiologist, agreement);
   // Its open timesheets fall overdue.
   await skipMonths(operator, 3);
+
+  // A company is paid by a void file, which the bank took.
+  await radiologist.put('/me/paid-as', { companyName: 'Testwell Overnight Teleradiology, PLLC' });
+  await pay(operator, (await invoicesFor(facility2, paidFor))[0]);
+  const takenFile = await operator.post('/bank/files');
+  const [taken] = entriesIn((await operator.post(`/bank/files/${takenFile.id}/download`)).content);
+  await operator.post(`/bank/files/${takenFile.id}/void`);
+  const notice = { ...taken!, amountCents: 0, code: 'C01', corrected: '777000222' };
+  await operator.post('/bank/returns', { content: returnFile([notice]) });
+  const [{ payoutId }] = await operator.all(`/bank/files/${takenFile.id}/deposits`);
+  await operator.post(`/bank/files/${takenFile.id}/finding`, { finding: 'paid', payoutId });
   await runSql(databaseUrl, addFailedJobs);
 
   await unverified.post('/onboarding/radiologist', {
@@ -125,7 +148,7 @@ export async function setScene({ url, databaseUrl }) {
     working: working.id,
     placed: placed.id,
     claimed: claimed.id,
-    bankFile: bankFile.id,
+    bankFile: takenFile.id,
     invoice: (await facility.all('/invoices')).find(({ status }) => status === 'open').id,
     monthly: (await facility.all('/invoices')).find(
       (one) => one.periodMonth && one.status === 'open',

@@ -7,7 +7,7 @@ import { changedMeanwhile, refused } from '../../platform/problems';
 import { bankFiles, deposits, payouts } from '../payoutTables';
 import { tellPayees } from '../tellPayees';
 import { entryReader } from './fileContent';
-import { lockPayouts } from './lockPayouts';
+import { lockPayouts, scheduleAgain } from './lockPayouts';
 
 interface Filed {
   deposit: typeof deposits.$inferSelect;
@@ -108,12 +108,46 @@ async function requireBeyondRecall(ctx: Context, payoutIds: string[]): Promise<v
     throw refused('A later file, not yet downloaded, would pay this again. Void that file first.');
 }
 
+/** Puts a deposit back in doubt, if it was found to be the opposite of `finding`. */
+async function undoOpposite(
+  ctx: Context,
+  fileId: string,
+  payoutId: string,
+  finding: DepositFinding['finding'],
+): Promise<void> {
+  const isIt = eq(payouts.id, payoutId);
+  const [wrong] = await readFiled(
+    ctx,
+    and(
+      isIt,
+      eq(bankFiles.id, fileId),
+      isNotNull(bankFiles.foundTakenAt),
+      inArray(deposits.status, finding === 'paid' ? ['void'] : ['sent', 'duplicate']),
+    ),
+  );
+  if (!wrong) throw changedMeanwhile('This deposit has no such finding to correct.');
+  const { deposit, payout } = wrong;
+  await markDeposits(ctx, eq(deposits.serial, deposit.serial), 'doubtful');
+  if (deposit.status !== 'sent') return;
+  await scheduleAgain(ctx, isIt);
+  if (await fallBackOnDuplicates(ctx, isIt)) return;
+  await tellPayees(ctx, [
+    {
+      userId: payout.radiologistId,
+      title: `${formatMoney(payout.amountCents)} will be sent again`,
+      body: `We were wrong to say that your pay for ${formatMonth(payout.periodMonth)} had left our bank. You need do nothing.`,
+      opens: ['Payouts'],
+    },
+  ]);
+}
+
 export async function recordFinding(
   ctx: Context,
   fileId: string,
-  { finding, payoutId }: DepositFinding,
+  { finding, payoutId, isCorrection }: DepositFinding,
 ): Promise<void> {
   await lockPayouts(ctx);
+  if (isCorrection && payoutId) await undoOpposite(ctx, fileId, payoutId, finding);
   const inDoubt = and(
     eq(deposits.fileId, fileId),
     eq(deposits.status, 'doubtful'),

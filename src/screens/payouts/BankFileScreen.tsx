@@ -8,7 +8,7 @@ import { Row } from '@/components/primitives/Stack';
 import { formatCount, formatMoney } from '@/helpers/format/money';
 import { useBankFile, useDeposits, useRecordFinding } from '@/hooks/bank';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
-import { depositFinding, type Deposit, type DepositFinding } from '@/types/bank';
+import type { Deposit, DepositFinding, DepositStatus } from '@/types/bank';
 import { BankFileCard } from './BankFileCard';
 
 const title = 'Bank file';
@@ -32,8 +32,20 @@ const findings = {
   },
 };
 
+/** A finding that was made can be turned into the other. */
+const choices: Record<DepositStatus, DepositFinding['finding'][]> = {
+  doubtful: ['paid', 'notPaid'],
+  sent: ['notPaid'],
+  duplicate: ['notPaid'],
+  void: ['paid'],
+  returned: [],
+};
+
 const nameOf = ({ amountCents, radiologistName }: Deposit): string =>
   `${formatMoney(amountCents)} to ${radiologistName}`;
+
+const labelOf = (finding: DepositFinding['finding'], { status }: Deposit): string =>
+  `${findings[finding].label}${status === 'doubtful' ? '' : ' after all'}`;
 
 export default function BankFileScreen({ route }: ScreenProps<'BankFile'>): ReactNode {
   const go = useGo();
@@ -51,7 +63,8 @@ export default function BankFileScreen({ route }: ScreenProps<'BankFile'>): Reac
     const question = `The bank ${verb} ${one ? nameOf(one) : allInDoubt}?`;
     const isDestructive = finding === 'notPaid';
     if (!(await confirm({ title: question, message, confirmLabel, isDestructive }))) return;
-    const body = { finding, payoutId: one?.payoutId ?? undefined };
+    const isCorrection = one && one.status !== 'doubtful';
+    const body = { finding, isCorrection, payoutId: one?.payoutId ?? undefined };
     report(await recordFinding({ params, body }), success);
   }
 
@@ -69,14 +82,14 @@ export default function BankFileScreen({ route }: ScreenProps<'BankFile'>): Reac
       empty={null}
       renderItem={(deposit) => (
         <DepositCard deposit={deposit}>
-          {deposit.status === 'doubtful' && (
+          {file.foundTakenAt && deposit.payoutId && deposit.status !== 'returned' && (
             <Row gap="xl" wraps>
-              {depositFinding.shape.finding.options.map((finding) => (
+              {choices[deposit.status].map((finding) => (
                 <Button
                   key={finding}
                   kind="link"
-                  label={findings[finding].label}
-                  spokenLabel={`${findings[finding].label}: ${nameOf(deposit)}`}
+                  label={labelOf(finding, deposit)}
+                  spokenLabel={`${labelOf(finding, deposit)}: ${nameOf(deposit)}`}
                   onPress={() => record(finding, deposit)}
                   needsConnection
                 />
