@@ -193,6 +193,8 @@ test('a wrong file is refused, and correcting a pasted list replaces what it had
   await button(phone, 'Discard').click();
   await button(phone, 'Discard changes').click();
   await expect(sumRow(phone, '0 days')).toBeVisible();
+  await phone.setViewportSize({ width: 320, height: 640 });
+  await expect(shown(phone, 'Scroll sideways for all 5 rates.')).toBeVisible();
 });
 
 test('scheduled shifts fill the grid, slips are marked, and a confirmation is taken back', async ({

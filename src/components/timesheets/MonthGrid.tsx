@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatWeekdayAndDate } from '@/helpers/format/dates';
 import { formatAmount, formatMoney } from '@/helpers/format/money';
@@ -21,6 +21,7 @@ import { groupDigits } from '@/types/digits';
 import type { Rate } from '@/types/pay';
 import type { RateKind } from '@/types/vocabulary';
 import { CellInput } from '../primitives/CellInput';
+import { FactLine } from '../primitives/Fact';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useMaxTextScale } from '../theme/textSize';
@@ -73,6 +74,7 @@ export function MonthGrid({ terms, rows, refusedKeys, isLocked, onType }: Props)
   const styles = useStyles();
   const maxScale = useMaxTextScale();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), maxScale);
+  const [room, setRoom] = useState(0);
   const rates = loggableRates(terms);
   const hasRoomForPay = useIsWide() || (rates.length <= 2 && scale === 1);
   // The days, rates and pay are laid out apart, so each row has a set height.
@@ -85,98 +87,104 @@ export function MonthGrid({ terms, rows, refusedKeys, isLocked, onType }: Props)
   const columnWidth = (terms.rateUnit === 'read' ? 54 : 72) * scale;
 
   return (
-    <View style={styles.grid} testID="month grid">
-      <View style={{ paddingTop: headings.height }}>
-        {rows.map((row) => (
-          <View key={row.day} style={heightOf(row)}>
-            <Row style={line}>
-              <Text variant="label" color={isWorkDay(terms, row.day) ? 'text' : 'muted'}>
-                {formatWeekdayAndDate(row.day)}
-              </Text>
-            </Row>
-          </View>
-        ))}
-        <Row style={line}>
-          <Text variant="label">Total</Text>
-        </Row>
-      </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        style={styles.rates}
-        contentContainerStyle={styles.grows}
-      >
-        <View style={[styles.grows, { width: columnWidth * rates.length }]}>
-          <Row gap="xs" align="flex-end" style={[styles.headings, headings]}>
-            {rates.map((rate) => (
-              <Stack key={rate.rateKind} gap="none" grows>
-                <Text variant="tiny" isCentered>
-                  {headingOf(rate, terms)}
-                </Text>
-                <Text variant="tiny" weight={400} color="muted" isCentered>
-                  {formatAmount(rate.rateCents)}
-                </Text>
-              </Stack>
-            ))}
-          </Row>
-          {rows.map((row) => (
-            <View key={row.day} style={[styles.row, heightOf(row)]}>
-              {row.cells.map((cell) => {
-                const isInvalid = cell.problem !== null || refusedKeys.includes(cell.key);
-                const note = noteOn(cell);
-                return (
-                  <Stack key={cell.key} gap="none" grows>
-                    <CellInput
-                      label={nameOfCell(cell.logged, terms)}
-                      hint={cell.problem ?? note}
-                      value={cell.text}
-                      onChange={(text) => onType(cell.key, text)}
-                      height={line.height}
-                      isChanged={cell.isChanged}
-                      isInvalid={isInvalid}
-                      isLocked={isLocked}
-                    />
-                    {note && (
-                      <Text
-                        variant="tiny"
-                        weight={400}
-                        color="warning"
-                        isCentered
-                        numberOfLines={1}
-                        ellipsizeMode="tail"
-                      >
-                        {note}
-                      </Text>
-                    )}
-                  </Stack>
-                );
-              })}
-            </View>
-          ))}
-          <Row gap="xs" style={line} testID="grid totals">
-            {rates.map(({ rateKind }, at) => (
-              <Text key={rateKind} variant="label" isCentered grows>
-                {groupDigits(addQuantities(rows.map(({ cells }) => cells[at]?.quantity ?? 0)))}
-                {rateKind === 'extraWrvu' && ' extra'}
-              </Text>
-            ))}
-          </Row>
-        </View>
-      </ScrollView>
-      {hasRoomForPay && (
-        <View style={[styles.pay, { paddingTop: headings.height }]}>
+    <Stack gap="sm">
+      {room > 0 && room < columnWidth * rates.length - space.md && (
+        <FactLine icon="chevrons-right" text={`Scroll sideways for all ${rates.length} rates.`} />
+      )}
+      <View style={styles.grid} testID="month grid">
+        <View style={{ paddingTop: headings.height }}>
           {rows.map((row) => (
             <View key={row.day} style={heightOf(row)}>
               <Row style={line}>
-                <Text variant="small" color="muted" isTabular>
-                  {payFor(row, terms)}
+                <Text variant="label" color={isWorkDay(terms, row.day) ? 'text' : 'muted'}>
+                  {formatWeekdayAndDate(row.day)}
                 </Text>
               </Row>
             </View>
           ))}
+          <Row style={line}>
+            <Text variant="label">Total</Text>
+          </Row>
         </View>
-      )}
-    </View>
+        <ScrollView
+          horizontal
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+          keyboardShouldPersistTaps="handled"
+          style={styles.rates}
+          contentContainerStyle={styles.grows}
+        >
+          <View style={[styles.grows, { width: columnWidth * rates.length }]}>
+            <Row gap="xs" align="flex-end" style={[styles.headings, headings]}>
+              {rates.map((rate) => (
+                <Stack key={rate.rateKind} gap="none" grows>
+                  <Text variant="tiny" isCentered>
+                    {headingOf(rate, terms)}
+                  </Text>
+                  <Text variant="tiny" weight={400} color="muted" isCentered>
+                    {formatAmount(rate.rateCents)}
+                  </Text>
+                </Stack>
+              ))}
+            </Row>
+            {rows.map((row) => (
+              <View key={row.day} style={[styles.row, heightOf(row)]}>
+                {row.cells.map((cell) => {
+                  const isInvalid = cell.problem !== null || refusedKeys.includes(cell.key);
+                  const note = noteOn(cell);
+                  return (
+                    <Stack key={cell.key} gap="none" grows>
+                      <CellInput
+                        label={nameOfCell(cell.logged, terms)}
+                        hint={cell.problem ?? note}
+                        value={cell.text}
+                        onChange={(text) => onType(cell.key, text)}
+                        height={line.height}
+                        isChanged={cell.isChanged}
+                        isInvalid={isInvalid}
+                        isLocked={isLocked}
+                      />
+                      {note && (
+                        <Text
+                          variant="tiny"
+                          weight={400}
+                          color="warning"
+                          isCentered
+                          numberOfLines={1}
+                          ellipsizeMode="tail"
+                        >
+                          {note}
+                        </Text>
+                      )}
+                    </Stack>
+                  );
+                })}
+              </View>
+            ))}
+            <Row gap="xs" style={line} testID="grid totals">
+              {rates.map(({ rateKind }, at) => (
+                <Text key={rateKind} variant="label" isCentered grows>
+                  {groupDigits(addQuantities(rows.map(({ cells }) => cells[at]?.quantity ?? 0)))}
+                  {rateKind === 'extraWrvu' && ' extra'}
+                </Text>
+              ))}
+            </Row>
+          </View>
+        </ScrollView>
+        {hasRoomForPay && (
+          <View style={[styles.pay, { paddingTop: headings.height }]}>
+            {rows.map((row) => (
+              <View key={row.day} style={heightOf(row)}>
+                <Row style={line}>
+                  <Text variant="small" color="muted" isTabular>
+                    {payFor(row, terms)}
+                  </Text>
+                </Row>
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+    </Stack>
   );
 }
 
