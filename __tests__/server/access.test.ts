@@ -119,7 +119,7 @@ test.each([
       (id) => !published.includes(id),
     );
     for (const route of routes.filter((one) => one.method === 'GET' && !takesId(one))) {
-      const reply = JSON.stringify(await stranger.get(route.path));
+      const reply = JSON.stringify(await stranger.get(route.path + scene.queryOf(route)));
       expect(
         secrets.filter((id) => reply.includes(id)),
         nameOf(route),
