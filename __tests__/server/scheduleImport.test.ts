@@ -15,6 +15,7 @@ import { sampleSchedule } from '@/helpers/wording/scheduleImport';
 import {
   applyTo,
   dayFromNow,
+  hire,
   jobsByType,
   mondayNextMonth,
   offerTo,
@@ -270,4 +271,53 @@ test("ongoing work costs its month's estimate, and the CSV keeps text as text an
   expect(
     (await facility.call('GET', '/coverage?from=2027-01-01&until=2028-01-02')).body.detail,
   ).toContain('at most 366 days');
+});
+
+const officeHours = {
+  dailyStartTime: '08:00',
+  dailyEndTime: '16:00',
+  dailyStartZone: 'America/Los_Angeles',
+};
+
+test.for([
+  ['shifts of no stated number', jobsByType.partTime, 0],
+  ['hours of no stated number', { type: 'partTime', endOn: null, ...officeHours }, 0],
+  [
+    'twenty shifts a month beside a weekend rate',
+    {
+      ...jobsByType.partTime,
+      expectedQuantity: 20,
+      otherRates: [{ kind: 'weekend', rateCents: 400_000 }],
+    },
+    6_400_000,
+  ],
+] as const)(
+  'ongoing work with no set days is not costed as if worked daily: %s',
+  async ([, job, workCents]) => {
+    const { facility, shifts } = await importer();
+    const month = periodAround(await mondayNextMonth(facility), 'month');
+    await postJob(facility, { ...job, startOn: month.from });
+    const all = await shifts(month);
+    expect(totalOfShifts(all).workCents).toBe(workCents);
+    expect(all[0].portion === null).toBe(workCents === 0);
+  },
+);
+
+test('an ongoing hire costs what its open days did, and keeps its hours when the posting changes', async () => {
+  const { facility, shifts } = await importer();
+  const from = await mondayNextMonth(facility);
+  const week = { from, until: plusDays(from, 6) };
+  const job = { type: 'partTime', startOn: from, endOn: null, weekdays: [2, 4], ...officeHours };
+  const { posting } = await hire(facility, await server.newRadiologist(), job, { weekdays: [2] });
+  await facility.patch(`/postings/${posting.id}`, { dailyEndTime: '12:00' });
+  expect(
+    (await shifts(week)).map((one) => [
+      one.status,
+      one.hours.dailyEndTime,
+      totalOfShifts([one]).workCents,
+    ]),
+  ).toEqual([
+    ['hired', '16:00', 240_000],
+    ['open', '12:00', 120_000],
+  ]);
 });

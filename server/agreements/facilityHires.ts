@@ -14,10 +14,12 @@ export function readFacilityHires(
   const { id, applicationId, radiologistName, status, closedOn, isReleased } = agreements;
   const { startOn, endOn, weekdays, days, rateCents, rateUnit, otherRates, expectedQuantity } =
     agreements;
+  const { shiftHours, dailyStartTime, dailyEndTime, dailyStartZone } = agreements;
   return ctx.db
     .select({
       ...{ id, applicationId, radiologistName, status, closedOn, isReleased },
       ...{ startOn, endOn, weekdays, days, rateCents, rateUnit, otherRates, expectedQuantity },
+      ...{ shiftHours, dailyStartTime, dailyEndTime, dailyStartZone },
       postingId: sql<string>`coalesce(${postings.replacedBy}, ${postings.id})`,
     })
     .from(agreements)

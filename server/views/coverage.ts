@@ -4,7 +4,6 @@ import { nounsOf } from '@/helpers/format/rateKinds';
 import { shiftsIn } from '@/helpers/rules/coverageShifts';
 import { chargesOf, siteNameOf } from '@/helpers/rules/coverageTotals';
 import { endTimeOf } from '@/helpers/rules/dailyHours';
-import { rateOn } from '@/helpers/rules/pay';
 import { errorIn } from '@/helpers/rules/workErrors';
 import { shiftStatusLabels } from '@/helpers/wording/coverage';
 import {
@@ -119,18 +118,19 @@ export async function writeCoverageCsv(
     ({ posting }) => !query.site || siteNameOf(posting) === query.site,
   );
   const charges = chargesOf(shifts);
-  const rows = shifts.map(({ day, status, posting, holder, portion, isScheduled }, at) => {
-    const rate = rateOn(holder ?? posting, day);
-    const charge = charges[at];
-    return [
-      ...[day, shiftStatusLabels[status], posting.title, siteNameOf(posting)],
-      ...[posting.dailyStartTime, endTimeOf(posting), holder?.radiologistName],
-      ...[portion?.quantity, nounsOf(rate)[0], dollars(rate.rateCents)],
-      ...(charge
-        ? [charge.workCents, charge.feeCents, charge.workCents + charge.feeCents].map(dollars)
-        : ['', '', '']),
-      !charge ? 'No stated quantity' : isScheduled ? '' : "A day's share of ongoing work",
-    ];
-  });
+  const rows = shifts.map(
+    ({ day, status, posting, holder, hours, rate, portion, isScheduled }, at) => {
+      const charge = charges[at];
+      return [
+        ...[day, shiftStatusLabels[status], posting.title, siteNameOf(posting)],
+        ...[hours.dailyStartTime, endTimeOf(hours), holder?.radiologistName],
+        ...[portion?.quantity, nounsOf(rate)[0], dollars(rate.rateCents)],
+        ...(charge
+          ? [charge.workCents, charge.feeCents, charge.workCents + charge.feeCents].map(dollars)
+          : ['', '', '']),
+        !charge ? 'No stated quantity' : isScheduled ? '' : "A day's share of ongoing work",
+      ];
+    },
+  );
   return writeCsv(columns, rows);
 }

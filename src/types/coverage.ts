@@ -7,6 +7,13 @@ import { posting } from './postings';
 import { expectedQuantity, schedule } from './schedule';
 
 const pricedDays = schedule.extend({ id, ...pay.shape, expectedQuantity });
+const workingHours = posting.pick({
+  shiftHours: true,
+  dailyStartTime: true,
+  dailyEndTime: true,
+  dailyStartZone: true,
+});
+export type WorkingHours = z.infer<typeof workingHours>;
 
 export const coveragePosting = pricedDays.extend({
   ...posting.pick({
@@ -16,11 +23,8 @@ export const coveragePosting = pricedDays.extend({
     openings: true,
     siteName: true,
     workMode: true,
-    shiftHours: true,
-    dailyStartTime: true,
-    dailyEndTime: true,
-    dailyStartZone: true,
   }).shape,
+  ...workingHours.shape,
   unneeded: z.array(z.string()),
 });
 export type CoveragePosting = z.infer<typeof coveragePosting>;
@@ -32,9 +36,10 @@ export const coverageOffer = pricedDays.extend({
 });
 export type CoverageOffer = z.infer<typeof coverageOffer>;
 
-export const coverageHire = coverageOffer.extend(
-  hire.pick({ status: true, closedOn: true, isReleased: true }).shape,
-);
+export const coverageHire = coverageOffer.extend({
+  ...hire.pick({ status: true, closedOn: true, isReleased: true }).shape,
+  ...workingHours.shape,
+});
 export type CoverageHire = z.infer<typeof coverageHire>;
 
 export const coverage = z.object({

@@ -4,13 +4,15 @@ import type {
   CoverageOffer,
   CoveragePosting,
   DayRange,
+  WorkingHours,
 } from '@/types/coverage';
 import type { Day } from '@/types/fields';
+import type { Rate } from '@/types/pay';
 import { lastDayOf, monthsBetween } from '../calendar/months';
 import { placesLeft, slotOn, slotsFilledBy, type Slot } from './cover';
 import { portionsByDay, quantityOn, type PricedWork } from './estimate';
 import { groupedBy } from './groupedBy';
-import type { Portion } from './pay';
+import { rateOn, type Portion } from './pay';
 import { isWorkDay, workDays } from './schedule';
 
 export const shiftStatuses = ['open', 'offered', 'hired'] as const;
@@ -23,6 +25,9 @@ export interface Shift {
   posting: CoveragePosting;
   /** The agreement or live offer, which has its own rates. */
   holder: CoverageOffer | null;
+  /** A hire keeps the hours that were agreed, whatever the posting says since. */
+  hours: WorkingHours;
+  rate: Rate;
   /** Tells a posting's open places apart, since each would be billed by itself. */
   place: number;
   /** Null for work with no stated quantity. */
@@ -31,7 +36,7 @@ export interface Shift {
   isScheduled: boolean;
 }
 
-type WorkDay = Pick<Shift, 'day' | 'portion' | 'isScheduled'>;
+type WorkDay = Pick<Shift, 'day' | 'hours' | 'rate' | 'portion' | 'isScheduled'>;
 
 /** Ongoing work is priced by the month, so that no day's share depends on the range asked for. */
 function datedParts(work: PricedWork, { from, until }: DayRange): PricedWork[] {
@@ -47,13 +52,22 @@ function datedParts(work: PricedWork, { from, until }: DayRange): PricedWork[] {
   });
 }
 
-function daysOf(work: PricedWork, range: DayRange): WorkDay[] {
+function daysOf(work: PricedWork & WorkingHours, range: DayRange): WorkDay[] {
   const isScheduled = work.endOn !== null || work.weekdays !== null;
-  return datedParts(work, range)
+  // Work that names no days is not worked on each of them, so no quantity or rate follows from a day.
+  const pay = isScheduled ? work : { ...work, otherRates: [] };
+  const isCounted = isScheduled || work.expectedQuantity !== null;
+  return datedParts(pay, range)
     .flatMap((part) => {
       const days = workDays(part) ?? [];
-      const portions = portionsByDay(part, days);
-      return days.map((day, at) => ({ day, portion: portions?.[at] ?? null, isScheduled }));
+      const portions = isCounted ? portionsByDay(part, days) : null;
+      return days.map((day, at) => ({
+        day,
+        hours: work,
+        rate: rateOn(pay, day),
+        portion: portions?.[at] ?? null,
+        isScheduled,
+      }));
     })
     .filter(({ day }) => day >= range.from && day <= range.until);
 }
@@ -66,7 +80,13 @@ function shiftsOfPosting(
   today: Day,
 ): Shift[] {
   const held = (status: ShiftStatus, holder: CoverageOffer): Shift[] =>
-    daysOf(holder, range).map((day) => ({ ...day, status, posting, holder, place: 0 }));
+    daysOf({ ...posting, ...holder }, range).map((day) => ({
+      ...day,
+      status,
+      posting,
+      holder,
+      place: 0,
+    }));
   const hired = hires.flatMap((hire) =>
     held('hired', hire).filter(({ day }) => day <= (hire.closedOn ?? day)),
   );

@@ -10,7 +10,6 @@ import { formatMoney, formatRate } from '@/helpers/format/money';
 import type { Shift } from '@/helpers/rules/coverageShifts';
 import { totalOfShifts } from '@/helpers/rules/coverageTotals';
 import { groupedBy } from '@/helpers/rules/groupedBy';
-import { rateOn } from '@/helpers/rules/pay';
 import { formatDailyHours } from '@/helpers/wording/days';
 import { joinFacts } from '@/helpers/wording/job';
 import { useToday } from '@/hooks/account';
@@ -20,10 +19,14 @@ import type { Day } from '@/types/fields';
 /** One person's shift, or a posting's open places on a day. */
 function ShiftCard({ alike }: { alike: [Shift, ...Shift[]] }): ReactNode {
   const go = useGo();
-  const [{ day, status, posting, holder, portion }] = alike;
-  const rate = rateOn(holder ?? posting, day);
+  const [{ day, status, posting, holder, hours, rate, portion }] = alike;
   const { workCents, feeCents } = totalOfShifts(alike);
-  const where = joinFacts(posting.siteName, formatDailyHours(posting));
+  const where = joinFacts(posting.siteName, formatDailyHours(hours));
+  // Five shifts expected over ten days leave some days no share, and such a day is not free.
+  const cost =
+    workCents > 0
+      ? `${formatMoney(workCents + feeCents)} with the fee`
+      : 'Beyond the expected total';
 
   function open(): void {
     if (!holder) go.to('Applicants', { id: posting.id, day });
@@ -45,7 +48,7 @@ function ShiftCard({ alike }: { alike: [Shift, ...Shift[]] }): ReactNode {
       <Row spreads wraps>
         <Text>{formatRate(rate.rateCents, rate.rateUnit)}</Text>
         <Text variant="small" color="muted">
-          {portion ? `${formatMoney(workCents + feeCents)} with the fee` : 'No stated quantity'}
+          {portion ? cost : 'No stated quantity'}
         </Text>
       </Row>
       <Row gap="xs">
