@@ -221,6 +221,21 @@ test('an edit keeps hired days and their openings, and fills or reopens the post
   expect((await facility.post(`/postings/${posting.id}/close`)).status).toBe('closed');
 });
 
+test('a filled posting is reposted at a new rate once it has a day to fill', async () => {
+  const { facility, posting, days } = await postDays(3);
+  await hired(facility, posting, { days });
+  const path = `/postings/${posting.id}/repost`;
+  expect((await facility.call('POST', path, { rateCents: 340_000 })).body.detail).toContain(
+    'Add an opening or a day',
+  );
+  const endOn = plusDays(days[2], 1);
+  expect(await facility.post(path, { rateCents: 340_000, endOn })).toMatchObject({
+    rateCents: 340_000,
+    openDays: [endOn],
+    openingsTaken: 1,
+  });
+});
+
 test('a repost keeps the openings, counts the earlier hires and gets their cancelled days', async () => {
   const { facility, posting, days } = await postDays(3);
   const { agreement } = await hired(facility, posting, { days: [days[0]] });

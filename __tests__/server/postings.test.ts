@@ -61,12 +61,13 @@ test('the first application locks what sets the worth of the rate, and nothing e
   await facility.patch(`/postings/${id}`, { title: 'Renamed', rateCents: 1300 });
   expect(await subjectsTo(radiologist)).not.toContainEqual(expect.stringContaining('has changed'));
   const moved = await facility.patch(`/postings/${id}`, {
+    siteName: 'Annex',
     city: 'Clovis',
     endOn: plusDays(posting.endOn, 1),
   });
   expect(moved.termsVersion).toBe(2);
   expect((await server.mailTo(radiologist.user.email)).at(-1)?.text).toMatch(
-    /New dates: .*New place: Clovis, CA/s,
+    /New dates: .*New place: Annex, Clovis, CA/s,
   );
 });
 

@@ -33,7 +33,7 @@ function describeMove(before: PostingRow, after: PostingRow): string[] {
     touches('dailyStartTime', 'dailyEndTime', 'dailyStartZone') &&
       `New hours: ${formatDailyHours(after) ?? 'not stated'}.`,
     touches('siteName', 'city', 'state', 'workMode') &&
-      `New place: ${formatPlace(after)}, ${mode}.`,
+      `New place: ${[after.siteName, formatPlace(after), mode].filter(Boolean).join(', ')}.`,
   ].filter((sentence) => sentence !== false);
 }
 
@@ -68,7 +68,8 @@ export async function repostPosting(
   { revision, ...changes }: Correction,
   actorId: string,
 ): Promise<PostingRow> {
-  requireOpen(ctx, posting);
+  // A filled one can be reposted with more days or openings, as its locked form suggests.
+  if (posting.status !== 'filled') requireOpen(ctx, posting);
   requireRevision(posting, revision);
   const copy = await copyPosting(ctx, posting, {
     unneeded: posting.unneeded,
