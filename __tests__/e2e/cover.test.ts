@@ -179,6 +179,12 @@ test('a posting takes times, a rotation, further states and a site, which the ne
     ...{ startOn: monday, endOn: plusDays(monday, 4), workMode: 'onSite', otherStates: [] },
     ...{ siteName: 'North clinic', city: 'Madera', pacs: 'Mock PACS', credentialingWeeks: 3 },
   });
+
+  await button(page, 'Post a job').click();
+  const carried = page.getByTestId('carried over');
+  await expect(carried).toContainText('North clinic');
+  await field(page, 'City').fill('Clovis');
+  await expect(carried).toHaveText(/^On.site in Clovis/);
 });
 
 test('a facility invites those who worked for it, and is asked about a place that an ending leaves', async ({

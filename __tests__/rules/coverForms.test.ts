@@ -7,7 +7,13 @@ import { coverRuns } from '@/helpers/rules/coverRuns';
 import { outlookOf } from '@/helpers/rules/offerCover';
 import { dateModesOf, inRotation } from '@/helpers/rules/pickDates';
 import { blankPostingForm } from '@/helpers/rules/postingForm';
-import { quantityFollowing, withUnit } from '@/helpers/rules/postingFormChanges';
+import {
+  holidaysFollowing,
+  quantityFollowing,
+  withPlace,
+  withSite,
+  withUnit,
+} from '@/helpers/rules/postingFormChanges';
 import { withEndTime, withShiftLength, withStartTime } from '@/helpers/rules/postingFormTimes';
 import { formatRivals, formatUnpostedDays, formatWhatStaysOpen } from '@/helpers/wording/offerDays';
 import { demoFacility } from '../support/typedRates';
@@ -63,6 +69,30 @@ test("the form's quantity follows its dates", () => {
   const ongoing = { ...form, expectedQuantity: '64', schedule: range('2027-03-01', null) };
   expect(quantityFollowing(ongoing, range('2027-03-01', '2027-08-31'))).toBe('384');
   expect(dateModesOf.partTime[0]).toBe('range');
+});
+
+test('chosen holidays follow the dates, and an unticked one stays so', () => {
+  // Memorial Day is ticked, Juneteenth is not, and Jun 1 is the practice's own.
+  const form = {
+    ...blankPostingForm(demoFacility),
+    schedule: range('2027-05-24', '2027-06-30'),
+    holidays: ['2027-05-31', '2027-06-01'],
+  };
+  const later = range('2027-06-01', '2027-07-09');
+  expect(holidaysFollowing(form, later)).toEqual(['2027-06-01', '2027-07-04', '2027-07-05']);
+  expect(holidaysFollowing({ ...form, holidays: null }, later)).toBeNull();
+});
+
+test("an earlier site's name does not go along to another place", () => {
+  const blank = blankPostingForm(demoFacility);
+  const site: any = { siteName: 'North clinic', city: 'Madera', state: 'CA' };
+  const nameAfter = (form, place, sites = [site]) => withPlace(form, place, sites).siteName;
+  const atSite = withSite(blank, site);
+  expect(nameAfter(atSite, { city: 'Clovis' })).toBe('');
+  expect(nameAfter(atSite, { state: 'NV' })).toBe('');
+  expect(nameAfter(atSite, { city: 'madera ' })).toBe('North clinic');
+  expect(nameAfter(atSite, { city: 'Clovis' }, [{ ...site, city: null }])).toBe('North clinic');
+  expect(nameAfter({ ...blank, siteName: 'New wing' }, { city: 'Clovis' })).toBe('New wing');
 });
 
 test('an offer says what stays open, and warns only when places will not go round', () => {

@@ -1,13 +1,16 @@
+import type { Day } from '@/types/fields';
+import { maxHolidays } from '@/types/pay';
 import { postingForm, type PostingField, type PostingForm, type Site } from '@/types/postingDrafts';
 import type { Schedule } from '@/types/schedule';
 import type { JobType, RateUnit } from '@/types/vocabulary';
 import { formatAmount } from '../format/money';
 import { quantityOn } from './estimate';
 import { parseRate } from './parseRate';
-import { hasPriceList, payFields, readPayForm } from './payForm';
+import { hasPriceList, holidaysAmong, payFields, readPayForm } from './payForm';
 import { dateModeOf, dateModesOf } from './pickDates';
 import { withEndTime, withShiftLength } from './postingFormTimes';
 import { unitsOf } from './rates';
+import { isWorkDay } from './schedule';
 import { readTypedNumber } from './typedNumber';
 import { readTypedRate } from './typedRate';
 
@@ -86,6 +89,31 @@ export function withSite(form: PostingForm, site: Site): PostingForm {
     pacs: site.pacs ?? '',
     credentialingWeeks: String(site.credentialingWeeks ?? ''),
   };
+}
+
+/** A job that moves away from an earlier site loses its name, which would otherwise move the site too. */
+export function withPlace(
+  form: PostingForm,
+  place: Partial<Pick<PostingForm, 'city' | 'state'>>,
+  sites: Site[],
+): PostingForm {
+  const plain = (text: string): string => text.trim().toLowerCase();
+  const site = sites.find(({ siteName }) => plain(siteName) === plain(form.siteName));
+  const isAtSite = ({ city, state }: PostingForm): boolean =>
+    state === site?.state && plain(city) === plain(site.city ?? city);
+  const moved = { ...form, ...place };
+  return isAtSite(form) && !isAtSite(moved) ? { ...moved, siteName: '' } : moved;
+}
+
+/** The chosen holidays that other dates still work, and the federal ones that those dates add. */
+export function holidaysFollowing(chosenFor: PostingForm, dates: Schedule | null): Day[] | null {
+  const { holidays, schedule } = chosenFor;
+  if (!holidays || !dates) return holidays;
+  const offered = new Set(holidaysAmong(schedule).map(({ day }) => day));
+  const added = holidaysAmong(dates).flatMap(({ day }) => (offered.has(day) ? [] : day));
+  return [...new Set([...holidays.filter((day) => isWorkDay(dates, day)), ...added])]
+    .slice(0, maxHolidays)
+    .sort();
 }
 
 /** The expected quantity, as typed, at the same pace on other dates. */

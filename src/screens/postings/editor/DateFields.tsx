@@ -5,30 +5,38 @@ import { ScheduleField } from '@/components/jobs/ScheduleField';
 import { Bound } from '@/components/primitives/Bound';
 import { Row } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
-import { quantityFollowing } from '@/helpers/rules/postingFormChanges';
+import { holidaysFollowing, quantityFollowing } from '@/helpers/rules/postingFormChanges';
 import { withShiftLength } from '@/helpers/rules/postingFormTimes';
 import { useToday } from '@/hooks/account';
 import type { PostingForm } from '@/types/postingDrafts';
 import type { Schedule } from '@/types/schedule';
 import { changeForm, usePostingForm } from './formAccess';
 
+/** All that follows the dates, as text that can be compared. */
+function followersOf({ rateUnit, expectedQuantity, holidays }: PostingForm): string {
+  return JSON.stringify([rateUnit, expectedQuantity, holidays]);
+}
+
 export function DateFields({ isLocked }: { isLocked: boolean }): ReactNode {
   const form = usePostingForm();
   const { control } = form;
   const [type, rateUnit] = useWatch({ control, name: ['type', 'rateUnit'] });
   const today = useToday();
-  // Dates are picked tap by tap, so each step scales what was typed, and not the step before it.
-  const pace = useRef<{ typedFor: PostingForm; gave: string }>(undefined);
+  // Dates are picked tap by tap, so each step follows what was typed, and not the step before it.
+  const lastStep = useRef<{ typed: PostingForm; gave: string }>(undefined);
 
   function changeDates(schedule: Schedule | null): void {
     changeForm(form, (values) => {
-      const last = pace.current;
-      const isUntouched =
-        last?.gave === values.expectedQuantity && last.typedFor.rateUnit === values.rateUnit;
-      const typedFor = isUntouched ? last.typedFor : values;
-      const gave = quantityFollowing(typedFor, schedule);
-      pace.current = { typedFor, gave };
-      return { ...values, schedule, expectedQuantity: gave };
+      const last = lastStep.current;
+      const typed = last?.gave === followersOf(values) ? last.typed : values;
+      const changed = {
+        ...values,
+        schedule,
+        expectedQuantity: quantityFollowing(typed, schedule),
+        holidays: isLocked ? values.holidays : holidaysFollowing(typed, schedule),
+      };
+      lastStep.current = { typed, gave: followersOf(changed) };
+      return changed;
     });
   }
 

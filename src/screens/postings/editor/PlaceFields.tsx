@@ -9,12 +9,16 @@ import { TextField } from '@/components/primitives/TextField';
 import { space } from '@/components/theme/tokens';
 import { workModeLabels } from '@/helpers/format/labels';
 import { stateNames } from '@/helpers/format/stateNames';
-import { usePostingForm } from './formAccess';
+import { withPlace } from '@/helpers/rules/postingFormChanges';
+import { useFacilityFacts } from '@/hooks/postingDrafts';
+import { changeForm, usePostingForm } from './formAccess';
 import { lockedHint } from './RateField';
 
 /** One row on a desk, two on a phone. */
 export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
-  const { control } = usePostingForm();
+  const form = usePostingForm();
+  const { control } = form;
+  const sites = useFacilityFacts({}).data?.sites ?? [];
   const workMode = useWatch({ control, name: 'workMode' });
   return (
     <Row wraps align="flex-start" style={styles.rows}>
@@ -25,7 +29,15 @@ export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
         {workMode !== 'remote' && (
           <Bound control={control} name="city">
             {(field) => (
-              <TextField {...field} label="City" autoCapitalize="words" style={styles.half} />
+              <TextField
+                {...field}
+                onChange={(city) =>
+                  changeForm(form, (values) => withPlace(values, { city }, sites))
+                }
+                label="City"
+                autoCapitalize="words"
+                style={styles.half}
+              />
             )}
           </Bound>
         )}
@@ -33,6 +45,9 @@ export function PlaceFields({ isLocked }: { isLocked: boolean }): ReactNode {
           {(field) => (
             <SelectField
               {...field}
+              onChange={(state) =>
+                changeForm(form, (values) => withPlace(values, { state }, sites))
+              }
               label="State"
               options={stateNames}
               isDisabled={isLocked}
