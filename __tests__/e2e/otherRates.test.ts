@@ -78,6 +78,7 @@ test('four prices are posted in at most 16 taps, and hired with one offer and tw
   await button(radiologist, 'Accept offer').click();
   await button(radiologist, 'Accept').click();
   await button(page, 'Read and sign').click();
+  await expect(shown(page, /The main rate is the price of: X-ray\./)).toBeVisible();
   for (const signer of [radiologist, page]) {
     await button(signer, 'Sign agreement').click();
     await signer.getByRole('dialog').getByRole('textbox').fill('Some Signer');

@@ -29,6 +29,15 @@ test('7 on and 7 off', () => {
   expect(formatSchedule(dates, today)).toBe('Mon Apr 5 – Tue May 4 · 7 on, 7 off');
 });
 
+test('400 days less one are named as their stretches', () => {
+  const days = Array.from({ length: 400 }, (_, at) => plusDays(today, at)).filter(
+    (_, at) => at !== 1,
+  );
+  expect(formatSchedule({ ...range(today, days.at(-1)), days })).toBe(
+    'Mon Mar 1, 2027; Wed Mar 3, 2027 – Mon Apr 3, 2028',
+  );
+});
+
 test('days are only ever called a rotation that gives exactly those days', () => {
   const runs = fc.integer({ min: 1, max: 8 });
   fc.assert(

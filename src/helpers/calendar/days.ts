@@ -11,6 +11,17 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / dayLength;
 }
 
+/** Some days in order, as their unbroken stretches. */
+export function runsOf(days: Day[]): { startOn: Day; endOn: Day }[] {
+  const runs: { startOn: Day; endOn: Day }[] = [];
+  for (const day of days) {
+    const last = runs.at(-1);
+    if (last && plusDays(last.endOn, 1) === day) last.endOn = day;
+    else runs.push({ startOn: day, endOn: day });
+  }
+  return runs;
+}
+
 /** 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();

@@ -1,6 +1,6 @@
 import type { Day } from '@/types/fields';
 import type { Schedule } from '@/types/schedule';
-import { monthOf } from '../calendar/days';
+import { monthOf, runsOf } from '../calendar/days';
 import { rotationOf } from '../calendar/rotation';
 import { formatDay, formatShortDay } from './dates';
 import { formatCount } from './money';
@@ -16,7 +16,10 @@ export const weekdayNames = [
 ];
 
 /** "Mon Mar 8 – Fri Mar 12" */
-export function formatSpan({ startOn, endOn }: Schedule, today?: Day): string {
+export function formatSpan(
+  { startOn, endOn }: Pick<Schedule, 'startOn' | 'endOn'>,
+  today?: Day,
+): string {
   if (endOn === null) return `Starts ${formatDay(startOn, today)}`;
   if (endOn === startOn) return formatDay(startOn, today);
   return `${formatDay(startOn, endOn)} – ${formatDay(endOn, today)}`;
@@ -56,9 +59,11 @@ export function formatClockTime(time: string): string {
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** The dates in full, naming each single day. */
+/** The dates in full, naming each single day or unbroken stretch. */
 export function formatSchedule(schedule: Schedule, today?: Day): string {
   if (schedule.days && !rotationOf(schedule.days))
-    return schedule.days.map((day) => formatDay(day, today)).join('; ');
+    return runsOf(schedule.days)
+      .map((run) => formatSpan(run, today))
+      .join('; ');
   return formatDates(schedule, today);
 }

@@ -9,6 +9,7 @@ import { statesOf } from '../rules/postings';
 import { otherRateLines } from './agreedRates';
 import { formatDailyHours } from './days';
 import { formatExactFee, formatFeeLine } from './feeLine';
+import { mainPriceLabel } from './pay';
 import { formatUnbilled } from './pay';
 
 export type AgreedTerms = Schedule &
@@ -45,6 +46,7 @@ function feeSentences({ feeCents, rateCents, rateUnit }: AgreedTerms): string {
 function billedWorkClauses(terms: AgreedTerms): Clause[] {
   const { rateCents, rateUnit, shiftHours, modalities } = terms;
   const paysWrvus = ratesOf(terms).some((rate) => rate.rateUnit === 'wrvu');
+  const atMainRate = mainPriceLabel(terms);
   const studies = modalities.map((modality) => modalityLabels[modality]).join(', ');
   return [
     {
@@ -53,6 +55,7 @@ function billedWorkClauses(terms: AgreedTerms): Clause[] {
         sentences(
           `The Radiologist is paid ${formatRate(rateCents, rateUnit)}${terms.otherRates.length > 0 ? ' as the main rate, with the other rates below' : ''}.`,
           rateUnit === 'read' && `A read is one study (${studies}).`,
+          atMainRate && `The main rate is the price of: ${atMainRate}.`,
           rateUnit === 'shift' &&
             shiftHours !== null &&
             `A shift is ${formatCount(shiftHours, 'hour')}.`,

@@ -1,6 +1,6 @@
 import type { Day } from '@/types/fields';
 import type { TimeZone } from '@/types/vocabulary';
-import { plusDays } from '../calendar/days';
+import { runsOf } from '../calendar/days';
 import { formatDay } from '../format/dates';
 import { formatList, timeZoneLabels } from '../format/labels';
 import { formatCount } from '../format/money';
@@ -18,16 +18,6 @@ export function formatDailyHours(
 }
 
 const maxRunsNamed = 4;
-
-function runsOf(days: Day[]): { startOn: Day; endOn: Day }[] {
-  const runs: { startOn: Day; endOn: Day }[] = [];
-  for (const day of days) {
-    const last = runs.at(-1);
-    if (last && plusDays(last.endOn, 1) === day) last.endOn = day;
-    else runs.push({ startOn: day, endOn: day });
-  }
-  return runs;
-}
 
 /** "Worked Apr 5 – 7 and Apr 10": every day, however many, of a month that is named beside it. */
 export function formatDaysWorked(days: Day[]): string {

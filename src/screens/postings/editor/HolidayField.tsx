@@ -36,7 +36,7 @@ export function HolidayField({ isLocked }: { isLocked: boolean }): ReactNode {
         isDisabled={isLocked}
         hint={
           schedule
-            ? `The dates include ${names || 'no federal holiday'}.`
+            ? `The dates include ${names.replace(/\.$/, '') || 'no federal holiday'}.`
             : 'Choose the dates first.'
         }
       />
