@@ -117,6 +117,26 @@ test('shift work takes further rates, which its draft keeps', async ({ open, api
   ]);
 });
 
+test('with every rate at once, the pinned fee leaves a small phone room for the form', async ({
+  open,
+  api,
+}) => {
+  const kinds = ['weekend', 'extraHour', 'call', 'callBack'];
+  const posting = await postJob(await api(email), {
+    ...{ rateUnit: 'shift', shiftHours: 10, rateCents: 320_033 },
+    otherRates: [
+      ...kinds.map((kind) => ({ kind, rateCents: 35_033 })),
+      { kind: 'extraWrvu', rateCents: 4255, included: 60 },
+    ],
+  });
+  const { id } = await applyTo(await api(doctor), posting);
+  const page = await open(email, `/applications/${id}/offer`, {
+    viewport: { width: 320, height: 568 },
+  });
+  expect((await page.getByTestId('fee line').boundingBox())?.y).toBeGreaterThan(400);
+  await expect(shown(page, '$6.38 per extra wRVU (exactly $6.3825)')).toBeVisible();
+});
+
 test('every published case reads the same on the offer, the invoice and the payouts', async ({
   open,
   api,

@@ -52,8 +52,13 @@ export function FeeLine({ pay, isFreeReplacement, isBrief }: Props): ReactNode {
 export function OtherFees({ pay }: Pick<Props, 'pay'>): ReactNode {
   if (!pay?.otherRates.length) return null;
   return (
-    <Text variant="small" color="muted">
-      {`Fees on the other rates: ${joinFacts(...formatOtherFees(pay))}`}
-    </Text>
+    <Stack gap="xs">
+      <Text variant="label">Fees on the other rates</Text>
+      {formatOtherFees(pay).map((line) => (
+        <Text key={line} variant="small" color="muted">
+          {line}
+        </Text>
+      ))}
+    </Stack>
   );
 }

@@ -36,10 +36,13 @@ import { useSeen } from '@/hooks/seen';
 import { useStoredForm } from '@/hooks/storedForm';
 import type { ApplicationDetail } from '@/types/applications';
 
+/** More fee lines than this would take half of a small phone. */
+const maxPinnedOtherFees = 4;
+
 function OfferEditor({ application }: { application: ApplicationDetail }): ReactNode {
   const { id, job } = application;
   const go = useGo();
-  const isLargeText = useIsLargeText();
+  const isFeeBrief = useIsLargeText() || job.otherRates.length > maxPinnedOtherFees;
   const showApplicant = useReturnTo('Application', { id });
   const today = useToday();
   const { confirm, toast } = useFeedback();
@@ -104,7 +107,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
           </>
         ) : (
           <IfUnchanged seen={seen} onContinue={() => form.clearErrors('root')}>
-            <TypedFeeLine control={control} application={application} isBrief={isLargeText} />
+            <TypedFeeLine control={control} application={application} isBrief={isFeeBrief} />
             <SubmitButton
               control={control}
               label={revised ? 'Send revised offer' : 'Send offer'}
@@ -141,7 +144,7 @@ function OfferEditor({ application }: { application: ApplicationDetail }): React
       ))}
       <OfferFields form={form} application={application} cover={cover} today={today} />
       {/* In the footer, they would leave no room to type above the keyboard. */}
-      {isLargeText && <TypedOtherFees control={control} application={application} />}
+      {isFeeBrief && <TypedOtherFees control={control} application={application} />}
     </Screen>
   );
 }
