@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
+import type { Charge } from '@/helpers/rules/fees';
 import type { Reading } from '@/helpers/rules/formReading';
 import {
+  costOfPostings,
   postingsOf,
   suggestedForm,
   type GroupForm,
@@ -21,6 +23,8 @@ export interface PlannedGroup {
   suggested: GroupForm;
   form: GroupForm;
   postings: Reading<ImportedTerms[]>;
+  /** If every place fills. Nothing while an answer is missing. */
+  cost: Charge;
   change(changes: Partial<GroupForm>): void;
 }
 
@@ -36,9 +40,18 @@ export interface ImportPlan {
   hasAnswers: boolean;
 }
 
+function outcomeOf(
+  group: ShiftGroup,
+  form: GroupForm,
+  setting: ImportSetting,
+): Pick<PlannedGroup, 'form' | 'postings' | 'cost'> {
+  const postings = postingsOf(group, form, setting);
+  return { form, postings, cost: costOfPostings(postings.value ?? []) };
+}
+
 /** What importing a schedule would do, given the answers so far. */
 export function useImportPlan(rota: Rota, setting: ImportSetting): ImportPlan {
-  const { posted, today } = setting;
+  const { facility, sites, posted, today } = setting;
   const [answers, setAnswers] = useState<Record<string, Partial<GroupForm>>>({});
   const [sharedUnit, setSharedUnit] = useState<GroupForm['rateUnit']>(null);
   const [removedIds, setRemovedIds] = useState<string[]>([]);
@@ -52,15 +65,23 @@ export function useImportPlan(rota: Rota, setting: ImportSetting): ImportPlan {
     };
   }, [rota, posted, removedIds, today]);
 
-  const groups = shifts.groups.map((group): PlannedGroup => {
-    const suggested = suggestedForm(group, setting);
-    const form = { ...suggested, rateUnit: suggested.rateUnit ?? sharedUnit, ...answers[group.id] };
-    return {
-      ...{ group, suggested, form },
-      postings: postingsOf(group, form, setting),
-      change: (changes) =>
-        setAnswers((all) => ({ ...all, [group.id]: { ...all[group.id], ...changes } })),
-    };
+  // Kept apart from the answers, so that a keystroke does not work out and redraw the whole file.
+  const asRead = useMemo(() => {
+    const known = { facility, sites, posted, today };
+    return shifts.groups.map((group): PlannedGroup => {
+      const suggested = suggestedForm(group, known);
+      return {
+        ...{ group, suggested },
+        ...outcomeOf(group, { ...suggested, rateUnit: suggested.rateUnit ?? sharedUnit }, known),
+        change: (changes) =>
+          setAnswers((all) => ({ ...all, [group.id]: { ...all[group.id], ...changes } })),
+      };
+    });
+  }, [shifts, sharedUnit, facility, sites, posted, today]);
+  const groups = asRead.map((planned) => {
+    const { group, form } = planned;
+    const answer = answers[group.id];
+    return answer ? { ...planned, ...outcomeOf(group, { ...form, ...answer }, setting) } : planned;
   });
   const hasAnswers = Object.keys(answers).length > 0;
   return {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { SubspecialtyBadges } from '@/components/jobs/JobBadges';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Badge } from '@/components/primitives/Badge';
@@ -22,7 +22,7 @@ export function nameOf({ form }: PlannedGroup): string {
 }
 
 /** One kind of shift: what is still to be asked of it, then its postings as radiologists will see them. */
-export function GroupCard({
+export const GroupCard = memo(function GroupCard({
   planned,
   showsErrors,
 }: {
@@ -101,4 +101,4 @@ export function GroupCard({
       )}
     </Stack>
   );
-}
+});

@@ -10,8 +10,8 @@ import { useIsWide } from '@/components/theme/useTheme';
 import { formatList } from '@/helpers/format/labels';
 import { formatCount, formatMoney } from '@/helpers/format/money';
 import { formatNamedRate } from '@/helpers/format/rateKinds';
-import { feePercent } from '@/helpers/rules/fees';
-import { costOfPostings, type ImportSetting } from '@/helpers/rules/groupPostings';
+import { addCharges, feePercent } from '@/helpers/rules/fees';
+import type { ImportSetting } from '@/helpers/rules/groupPostings';
 import { unusualRates } from '@/helpers/rules/rates';
 import { summariseImport } from '@/helpers/wording/scheduleImport';
 import { rotaRoleLabels } from '@/helpers/wording/tables';
@@ -56,7 +56,7 @@ export function ImportPreview({ file, rota, setting, version }: Props): ReactNod
   const included = groups.filter(({ form }) => form.isIncluded);
   const unready = included.find(({ postings }) => postings.errors);
   const postings = included.flatMap((group) => group.postings.value ?? []);
-  const cost = costOfPostings(postings);
+  const cost = addCharges(included.map((group) => group.cost));
   const removedDays = removals.flatMap(({ days }) => days);
   const postingCount = postings.length + included.filter((group) => group.postings.errors).length;
   const steps = (publish: string, remove: string): string =>

@@ -11,15 +11,18 @@ import { usePostedSchedule } from '@/hooks/cover';
 import { useGo } from '@/hooks/navigation';
 import { useFacilityFacts } from '@/hooks/postingDrafts';
 import { useTableFile } from '@/hooks/tableFile';
+import type { Site } from '@/types/postingDrafts';
 import type { Rota, RotaRole } from '@/types/tables';
 import { ImportPreview, title } from './ImportPreview';
+
+const noSites: Site[] = [];
 
 export default function ImportScreen(): ReactNode {
   const go = useGo();
   const today = useToday();
   const facility = useFacility();
   const posted = usePostedSchedule({});
-  const sites = useFacilityFacts({}).data?.sites ?? [];
+  const sites = useFacilityFacts({}).data?.sites ?? noSites;
   const file = useTableFile<RotaRole, Rota>({
     name: 'schedule',
     limits: rotaLimits,
