@@ -141,3 +141,19 @@ test('a corrected column is remembered for that layout', async ({ open, api }) =
   await paste(page, rows);
   await expect(page.getByTestId('shift group')).toContainText('Annex');
 });
+
+test('what was typed stays when a corrected file is chosen', async ({ open, api }) => {
+  const monday = await mondayNextMonth(await api(email));
+  const rowsWith = (day) => [
+    ['Date', 'Shift'],
+    [monday, 'Neuro'],
+    [day, 'Neuro'],
+  ];
+  const page = await open(email, '/import');
+  await paste(page, rowsWith('2/31/2030'));
+  await field(page, 'Rate').fill('3200/shift');
+  await field(page, 'Hours in a shift').fill('8');
+  await button(page, 'Use another file').click();
+  await paste(page, rowsWith(plusDays(monday, 1)));
+  await expect(sumRow(page, 'If 2 shifts fill')).toContainText('$7,360.00');
+});

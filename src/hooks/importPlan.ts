@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import type { Charge } from '@/helpers/rules/fees';
 import type { Reading } from '@/helpers/rules/formReading';
 import {
@@ -28,6 +28,10 @@ export interface PlannedGroup {
   change(changes: Partial<GroupForm>): void;
 }
 
+/** What was typed for each group, by its id. */
+export type Answers = Record<string, Partial<GroupForm>>;
+export type AnswerState = [Answers, Dispatch<SetStateAction<Answers>>];
+
 export interface ImportPlan {
   shifts: NewShifts;
   groups: PlannedGroup[];
@@ -50,9 +54,12 @@ function outcomeOf(
 }
 
 /** What importing a schedule would do, given the answers so far. */
-export function useImportPlan(rota: Rota, setting: ImportSetting): ImportPlan {
+export function useImportPlan(
+  rota: Rota,
+  setting: ImportSetting,
+  [answers, setAnswers]: AnswerState,
+): ImportPlan {
   const { facility, sites, posted, today } = setting;
-  const [answers, setAnswers] = useState<Record<string, Partial<GroupForm>>>({});
   const [sharedUnit, setSharedUnit] = useState<GroupForm['rateUnit']>(null);
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const { removable, removals, shifts } = useMemo(() => {
@@ -77,7 +84,7 @@ export function useImportPlan(rota: Rota, setting: ImportSetting): ImportPlan {
           setAnswers((all) => ({ ...all, [group.id]: { ...all[group.id], ...changes } })),
       };
     });
-  }, [shifts, sharedUnit, facility, sites, posted, today]);
+  }, [shifts, sharedUnit, facility, sites, posted, today, setAnswers]);
   const groups = asRead.map((planned) => {
     const { group, form } = planned;
     const answer = answers[group.id];

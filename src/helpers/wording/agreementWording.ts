@@ -9,8 +9,7 @@ import { statesOf } from '../rules/postings';
 import { otherRateLines } from './agreedRates';
 import { formatDailyHours } from './days';
 import { formatExactFee, formatFeeLine } from './feeLine';
-import { mainPriceLabel } from './pay';
-import { formatUnbilled } from './pay';
+import { formatUnbilled, mainPriceLabel } from './pay';
 
 export type AgreedTerms = Schedule &
   Pick<

@@ -16,7 +16,7 @@ import { unusualRates } from '@/helpers/rules/rates';
 import { summariseImport } from '@/helpers/wording/scheduleImport';
 import { rotaRoleLabels } from '@/helpers/wording/tables';
 import { useImportSchedule } from '@/hooks/cover';
-import { useImportPlan } from '@/hooks/importPlan';
+import { useImportPlan, type AnswerState } from '@/hooks/importPlan';
 import { useGo } from '@/hooks/navigation';
 import { maxImportedPostings } from '@/types/scheduleImports';
 import type { Rota, RotaRole, TableFile } from '@/types/tables';
@@ -34,14 +34,15 @@ interface Props {
   rota: Rota;
   setting: ImportSetting;
   version: string;
+  answers: AnswerState;
 }
 
-export function ImportPreview({ file, rota, setting, version }: Props): ReactNode {
+export function ImportPreview({ file, rota, setting, version, answers }: Props): ReactNode {
   const go = useGo();
   const isWide = useIsWide();
   const { confirm, toast } = useFeedback();
   const importSchedule = useImportSchedule();
-  const plan = useImportPlan(rota, setting);
+  const plan = useImportPlan(rota, setting, answers);
   const [groupCount, setGroupCount] = useState(groupsAtATime);
   const [hasTried, setHasTried] = useState(false);
   const [refusal, setRefusal] = useState<string>();

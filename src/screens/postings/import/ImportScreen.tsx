@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/primitives/Button';
 import { PendingScreen, Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
@@ -8,6 +8,7 @@ import { rotaLimits } from '@/helpers/tables/limits';
 import { sampleSchedule } from '@/helpers/wording/scheduleImport';
 import { useFacility, useToday } from '@/hooks/account';
 import { usePostedSchedule } from '@/hooks/cover';
+import type { Answers } from '@/hooks/importPlan';
 import { useGo } from '@/hooks/navigation';
 import { useFacilityFacts } from '@/hooks/postingDrafts';
 import { useTableFile } from '@/hooks/tableFile';
@@ -23,6 +24,8 @@ export default function ImportScreen(): ReactNode {
   const facility = useFacility();
   const posted = usePostedSchedule({});
   const sites = useFacilityFacts({}).data?.sites ?? noSites;
+  // They outlive the file, since mending one of its rows means choosing it again.
+  const answers = useState<Answers>({});
   const file = useTableFile<RotaRole, Rota>({
     name: 'schedule',
     limits: rotaLimits,
@@ -40,6 +43,7 @@ export default function ImportScreen(): ReactNode {
         file={file}
         rota={file.result}
         setting={setting}
+        answers={answers}
         version={posted.data.version}
       />
     );
