@@ -25,6 +25,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/__tests__/support/phoneEnvironment.cjs',
   roots: ['<rootDir>/src', '<rootDir>/__tests__'],
   testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
   testPathIgnorePatterns: process.env.EVERY_PRESET

@@ -1,13 +1,10 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { Provider } from 'react-redux';
 import type { ServerProcess } from '../../scripts/serverProcess';
 import { startCopyOfDemo } from './demoTemplate';
 import { switchOff } from './nativeNetworking';
 
 configure({ asyncUtilTimeout: 60_000 });
-
-const stores: { dispatch(action: unknown): void }[] = [];
 
 /** Runs the built demo for a test file, and points the app at it. */
 export function runDemoServer() {
@@ -21,9 +18,6 @@ export function runDemoServer() {
   afterAll(async () => {
     switchOff();
     await demo.stop('SIGKILL');
-    // A cache keeps each reply on a ten-minute timer, which on a phone ends with the process.
-    for (const store of stores)
-      store.dispatch(jest.requireActual('@/hooks/store/api').api.util.resetApiState());
   });
   return () => demo;
 }
@@ -31,9 +25,7 @@ export function runDemoServer() {
 /** Loaded only now, because the app reads the server's address as it loads. */
 export function launchApp() {
   const { App } = jest.requireActual('../../App');
-  const app = render(<App />);
-  stores.push(app.UNSAFE_getByType(Provider).props.store);
-  return app;
+  return render(<App />);
 }
 
 /** As a tap on a link in another app does, while this one runs. */
