@@ -39,11 +39,16 @@ export async function pressBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+const isMounted = (node): boolean =>
+  node.parent ? isMounted(node.parent) : node === screen.UNSAFE_root;
+
 export async function tap(name: string | RegExp, role = 'button') {
   // Looking by role walks the whole tree, so it is not repeated at the usual pace.
   const target = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)!, {
     interval: 150,
   });
+  // A page that has just loaded replaces its Back button, and pressing the old one does nothing.
+  if (!isMounted(target)) return tap(name, role);
   await act(async () => void fireEvent.press(target));
 }
 
