@@ -105,6 +105,19 @@ test('so is one that release 1.0.0 queued; dismissing it or deleting its reader 
   expect(await mailed(radiologist, 'Old')).toEqual([]);
 });
 
+test("a team's notice that never reached a member's phone goes with that member's account", async () => {
+  const { ctx } = server;
+  const leaver = await server.newFacility();
+  await ctx.db.execute(sql`
+    insert into failed_jobs (queue, name, data, cause, failed_at)
+    select 'push', 'push notice', jsonb_build_object('sessionId', sessions.id, 'notice',
+      jsonb_build_object('to', jsonb_build_object('facilityId', facility_id))), 'Push is down.', now()
+    from sessions join users on users.id = user_id where user_id = ${leaver.user.id}`);
+  expect(await failed()).toMatchObject([{ subject: leaver.user.email }]);
+  await leaver.delete('/me');
+  expect(await failed()).toEqual([]);
+});
+
 test('missing PDFs are queued again once, listed once, and Retry does not wait for their backoff', async () => {
   const { ctx, operator } = server;
   const put = breakStorage('put');

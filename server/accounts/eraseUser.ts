@@ -10,6 +10,7 @@ import {
   passkeyChallenges,
   passkeys,
   radiologists,
+  sessions,
   signInCodes,
   users,
 } from './tables';
@@ -32,9 +33,11 @@ export async function shutOutUser(ctx: Context, userId: string): Promise<void> {
 /** The user's and the profile's rows stay, naming nobody, for the records that point to them. */
 export async function eraseUser(ctx: Context, user: User): Promise<void> {
   const { id, email } = user;
+  const devices = await ctx.db.select().from(sessions).where(eq(sessions.userId, id));
+  const sessionIds = devices.map((session) => session.id);
   await endAllSessions(ctx, id);
   await eraseStoredReplies(ctx, user);
-  await eraseFailedMessagesTo(ctx, id, email);
+  await eraseFailedMessagesTo(ctx, id, email, sessionIds);
   if (!(await readKeptEmail(ctx, id))) await erasePayees(ctx, [id]);
   await ctx.db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
   await ctx.db.delete(signInCodes).where(eq(signInCodes.email, email));

@@ -48,7 +48,7 @@ export const refunds = pgTable(
       .references(() => invoices.id),
     amountCents: cents().notNull(),
     cause: text().$type<RefundCause>().notNull(),
-    /** Release 1.0.0 recorded refunds, but not whether they were sent. */
+    /** Release 1.0.0 did not record whether a refund was sent, and a restore can forget it. */
     mayHaveBeenSent: boolean().notNull().default(false),
     sentOn: date(),
     reference: text(),

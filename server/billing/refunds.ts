@@ -113,7 +113,7 @@ export async function unmarkRefundSent(
   const refund = await lockRefund(ctx, id);
   const { amountCents, sentOn, reference } = refund;
   if (!sentOn) throw changedMeanwhile('This refund is not marked as sent.');
-  const waiting = { sentOn: null, reference: null };
+  const waiting = { sentOn: null, reference: null, mayHaveBeenSent: false };
   await ctx.db.update(refunds).set(waiting).where(eq(refunds.id, id));
   await audit(ctx, {
     actorId: operator.userId,

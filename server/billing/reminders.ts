@@ -11,6 +11,7 @@ import { onJob, type JobKind } from '../platform/jobs';
 import { daysOverdue, facilityToday, isOpenInvoice, withItsFacility } from './invoiceFilters';
 import { sendInvoice } from './mailInvoice';
 import { readInvoice } from './readInvoices';
+import { awaitsRestoreCheck } from './restores';
 import { invoices } from './tables';
 
 const reminderJob: JobKind<{ id: string; remindedOn: Day | null }> = {
@@ -21,6 +22,8 @@ const reminderJob: JobKind<{ id: string; remindedOn: Day | null }> = {
 
 /** On the due date and each seventh day after. Days that were missed make one reminder. */
 export async function remindToPay(ctx: Context): Promise<void> {
+  // A restore has forgotten payments, so their invoices only look overdue.
+  if (await awaitsRestoreCheck(ctx)) return;
   const [today, late] = [facilityToday(ctx), daysOverdue(ctx)];
   await ctx.transaction(async () => {
     const due = ctx.db

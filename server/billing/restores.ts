@@ -1,4 +1,4 @@
-import { desc } from 'drizzle-orm';
+import { desc, isNull } from 'drizzle-orm';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
 import { readDatabaseIdentity } from '../platform/databaseIdentity';
@@ -6,11 +6,17 @@ import { readFact, writeFact } from '../platform/installation';
 import { lockName } from '../platform/lockName';
 import { refreshScreens } from '../platform/notify';
 import { refused } from '../platform/problems';
+import { refunds } from './ledgerTables';
 import { restores } from './payoutTables';
 
 export type Restore = typeof restores.$inferSelect;
 
 export const identityFact = 'database identity';
+
+/** Refunds are sent by hand, so only a warning can keep one from being sent again. */
+export async function doubtWaitingRefunds(ctx: Context): Promise<void> {
+  await ctx.db.update(refunds).set({ mayHaveBeenSent: true }).where(isNull(refunds.sentOn));
+}
 
 /** Also for a restore that leaves no sign in the database, such as that of a disk's snapshot. */
 export async function recordRestore(ctx: Context): Promise<void> {
@@ -19,6 +25,7 @@ export async function recordRestore(ctx: Context): Promise<void> {
   await ctx.db
     .insert(restores)
     .values({ noticedAt: ctx.clock.now(), invoiceSeries: seconds.toString(36).toUpperCase() });
+  await doubtWaitingRefunds(ctx);
   await audit(ctx, { actorId: null, action: 'restore noticed', subjectId: null });
   await refreshScreens(ctx, ['billing']);
 }

@@ -59,10 +59,11 @@ export async function eraseFailedMessagesTo(
   ctx: Context,
   userId: string,
   email: string,
+  sessionIds: string[],
 ): Promise<void> {
   const { data } = failedJobs;
   await ctx.db.delete(failedJobs).where(
-    sql`${data}->>'email' = ${email}
+    sql`${data}->>'email' = ${email} or ${inArray(sql`${data}->>'sessionId'`, sessionIds)}
       or (${data} ? 'notice' and ${userId} in (${data}->>'userId', ${data}#>>'{notice,to,userId}'))`,
   );
 }

@@ -31,7 +31,7 @@ const refund = z.object({
   id,
   amountCents: cents,
   cause: refundCause,
-  /** Recorded before the product tracked sending, so the bank's records must be checked first. */
+  /** Dates from release 1.0.0 or from before a restore, so the bank's records must be checked first. */
   mayHaveBeenSent: z.boolean(),
   sentOn: day.nullable(),
   reference: z.string().nullable(),

@@ -10,6 +10,7 @@ import { isSameAccount } from '../nacha/records';
 import { markedDeposits, payouts } from '../payoutTables';
 import { invoiceLines } from '../tables';
 import { returnWindowDays } from './bankFiles';
+import { fallBackOnDuplicates } from './doubtfulDeposits';
 import { failPayout, lockPayouts, scheduleAgain } from './lockPayouts';
 import { readRestoreCheck } from './restoreCheck';
 
@@ -47,7 +48,7 @@ export async function undoAlreadySent(ctx: Context, id: string): Promise<void> {
     .returning();
   if (!mark) throw changedMeanwhile('This payout is not marked as already sent.');
   await scheduleAgain(ctx, eq(payouts.id, id));
-  if (!mark.earlierReturnCode) return;
+  if ((await fallBackOnDuplicates(ctx, eq(payouts.id, id))) || !mark.earlierReturnCode) return;
   const [account] = await ctx.db
     .select()
     .from(payoutAccounts)
@@ -92,6 +93,8 @@ export async function returnMarkedDeposit(
     .update(markedDeposits)
     .set({ returnedTrace: trace })
     .where(eq(markedDeposits.id, row.mark.id));
+  if (await fallBackOnDuplicates(ctx, eq(payouts.id, row.payout.id)))
+    return { ...row, outcome: 'paidByAnother' };
   await failPayout(ctx, row.payout.id, code, accounts.get(row.payout.radiologistId)?.accountNumber);
   return { ...row, outcome: 'failed' };
 }

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { only } from '../../platform/database';
 import { changedMeanwhile, invalid } from '../../platform/problems';
 import { markedDeposits, payouts, restores } from '../payoutTables';
-import { latestRestore } from '../restores';
+import { doubtWaitingRefunds, latestRestore } from '../restores';
 import { returnWindowDays } from './bankFiles';
 import { lockPayouts } from './lockPayouts';
 import { lastSerial } from './traces';
@@ -59,4 +59,6 @@ export async function finishRestoreCheck(ctx: Context, lastTrace = ''): Promise<
       tracesResumeAfter: Math.max(known, given) + tracesSkipped + randomInt(tracesSkipped),
     })
     .where(isNull(restores.checkedAt));
+  // Payments that were recorded again have brought their refunds back.
+  await doubtWaitingRefunds(ctx);
 }

@@ -112,7 +112,7 @@ export function RefundCard({ refund }: { refund: RefundCase }): ReactNode {
         message={
           refund.mayHaveBeenSent &&
           !sentOn &&
-          "This was recorded before refunds were tracked. Check your bank's records before you send it."
+          "This may have been sent with no record here. Check your bank's records before you send it."
         }
       />
       <Row spreads wraps>
