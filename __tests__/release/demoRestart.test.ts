@@ -20,7 +20,7 @@ test('the demo keeps its data and clock over a restart, and refuses a second pro
     expect(
       (await facility.call('POST', '/demo/clock', { now: new Date().toISOString() })).body.detail,
     ).toContain('only moves forward');
-    posting = await postJob(facility);
+    posting = await facility.get(`/postings/${(await postJob(facility)).id}`);
     file = await upload(facility);
     await expect(startServerProcess(command)).rejects.toThrow('Another demo is using');
   } finally {

@@ -47,40 +47,48 @@ async function newcomer(name: string) {
   return client;
 }
 
-test('an S3 that hangs holds no invoice or agreement, and no mail or check', async () => {
-  const { ctx, operator } = server;
-  const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
-  const { agreement } = await hire(facility, radiologist, jobsByType.permanent);
-  const s3 = await startHangingServer();
-  const hung = s3Storage({
-    endpoint: s3.url,
-    bucket: 'files',
-    region: 'us-east-1',
-    accessKeyId: 'key',
-    secretAccessKey: 'secret',
-  });
-  const put = vi
-    .spyOn(ctx.storage, 'put')
-    .mockImplementation((key, content) => hung.put(key, content));
-  await signBoth(facility, radiologist, agreement);
-  await expect.poll(s3.waiting, soon).toBe(2);
+test.each(['invoice', 'agreement'])(
+  'an S3 that hangs on its PDF holds no %s, and no mail or check',
+  async (kind) => {
+    const { ctx, operator } = server;
+    const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
+    const s3 = await startHangingServer();
+    const hung = s3Storage({
+      endpoint: s3.url,
+      bucket: 'files',
+      region: 'us-east-1',
+      accessKeyId: 'key',
+      secretAccessKey: 'secret',
+    });
+    const put = vi.spyOn(ctx.storage, 'put');
+    const hang = async () => {
+      await ctx.jobs.drain();
+      put.mockImplementation((key, content) => hung.put(key, content));
+    };
+    if (kind === 'invoice') await hang();
+    const { agreement } = await hire(facility, radiologist, jobsByType.permanent);
+    if (kind === 'agreement') await hang().then(() => signBoth(facility, radiologist, agreement));
+    await expect.poll(s3.waiting, soon).toBe(1);
 
-  const [invoice] = await facility.all('/invoices');
-  expect((await pay(operator, invoice)).status).toBe('paid');
-  await ctx.db.execute(sql`select from agreements where id = ${agreement.id} for update nowait`);
-  const reader = await newcomer('meanwhile');
-  await expect.poll(() => itemOf(reader, 'exclusion'), soon).toMatchObject({ status: 'verified' });
-  await expect
-    .poll(() => server.mailbox.map(({ subject }) => subject), soon)
-    .toContain(`New invoice ${invoice.number}`);
-  expect(s3.waiting()).toBe(2);
+    const [invoice] = await facility.all('/invoices');
+    expect((await pay(operator, invoice)).status).toBe('paid');
+    await ctx.db.execute(sql`select from agreements where id = ${agreement.id} for update nowait`);
+    const reader = await newcomer(`beside.${kind}`);
+    await expect
+      .poll(() => itemOf(reader, 'exclusion'), soon)
+      .toMatchObject({ status: 'verified' });
+    await expect
+      .poll(() => server.mailbox.map(({ subject }) => subject), soon)
+      .toContain(`New invoice ${invoice.number}`);
+    expect(s3.waiting()).toBe(1);
 
-  put.mockRestore();
-  s3.stop();
-  await useUpTries(ctx);
-  for (const path of [`/invoices/${invoice.id}`, `/agreements/${agreement.id}`])
+    put.mockRestore();
+    s3.stop();
+    await useUpTries(ctx);
+    const path = kind === 'invoice' ? `/invoices/${invoice.id}` : `/agreements/${agreement.id}`;
     expect(await facility.get(path)).toMatchObject({ pdfRef: expect.any(String) });
-});
+  },
+);
 
 test('a registry that hangs gains no jobs with time, and the exclusion list is still fetched', async () => {
   const { ctx } = server;

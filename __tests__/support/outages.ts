@@ -19,7 +19,7 @@ export async function countJobs(ctx: Context, kind: string) {
 export async function useUpTries(ctx: Context) {
   await ctx.jobs.drain();
   await ctx.db.execute(
-    sql`update pgboss.job set retry_limit = 0, start_after = now() where state = 'retry'`,
+    sql`update pgboss.job set retry_limit = 0, start_after = now() where state in ('retry', 'active')`,
   );
   await ctx.jobs.drain();
 }
