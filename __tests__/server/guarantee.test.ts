@@ -86,6 +86,11 @@ test.each([
   );
   expect(await facility.all('/invoices')).toMatchObject([{ status: 'credited' }]);
   expect((await readPosting()).status).toBe('filled');
+
+  const late = { amountCents: 500, reference: 'Wire 2', confirmDifferentAmount: true };
+  await server.operator.post(`/invoices/${invoice.id}/payment`, late);
+  const guarantee = await facility.get(`/agreements/${opened.agreementId}/guarantee`);
+  expect(guarantee.claim).toMatchObject({ refundCents: refundCents + 500 });
 });
 
 test('a free replacement bills $0.00 at any salary, once, whatever other offers showed it', async () => {

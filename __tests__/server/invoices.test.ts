@@ -153,6 +153,7 @@ test("an invoice's PDF is made once, mailed once, and open to its facility alone
     canTakeBackPayment: false,
     reversiblePaymentIds: [],
     canTakeBackWriteOff: false,
+    remindedOn: null,
     cancellation: null,
   });
   const pdf = await facility.get(`/files/${invoice.pdfRef}`);

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { smtpMail } from '../../server/notifications/smtp';
 import { recordingFault } from '../../server/platform/deliveryFaults';
 import { runSql } from '../support/accounts';
-import { confirmedWork, skipMonths } from '../support/billing';
+import { confirmedWork, pay, skipMonths } from '../support/billing';
 import { postJob, skipDays } from '../support/hiring';
 import { startMailServer } from '../support/realService';
 import { useTestServer } from '../support/testServer';
@@ -103,6 +103,13 @@ test('a billing contact that bounces is shown to the operator and the team, and 
   await skipDays(facility, 0.01);
   expect(mailTo(billingEmail)).toEqual([expect.stringContaining(`${number}.pdf`)]);
   expect([await mailing(), await badge()]).toEqual(['sent', 0]);
+
+  // The contact has left by the due date, so the reminder bounces.
+  mail.answers.set(billingEmail, '550 5.1.1 Unknown');
+  await skipDays(facility, 30);
+  expect([await mailing(), await badge()]).toEqual(['bounced', 1]);
+  await pay(server.operator, await facility.get(`/invoices/${id}`));
+  expect(await badge()).toBe(0);
 });
 
 test('a retried job leaves alone a code that was delivered meanwhile', async () => {

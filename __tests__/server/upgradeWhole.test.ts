@@ -14,6 +14,7 @@ import { useUpgradedServer } from '../upgrade/upgradedServer';
 const reshaped: Record<string, string> = {
   'invoices.payment_reference': "It is the reference of the invoice's row in `payments`.",
   'invoices.refund_cents': "It is the amount of the invoice's row in `refunds`.",
+  'guarantee_claims.refund_cents': 'It only repeated the refund of the credited invoice.',
   'postings.last_day': 'It only repeated end_on, for the feed.',
   'offers.leftover_posting_id': "The days that were posted again are their posting's `unneeded`.",
 };

@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { FeeStanding } from '@/helpers/rules/guarantee';
+import { addAmounts } from '@/helpers/rules/ledger';
 import type { EarlierInvoice } from '@/types/applications';
 import type { InvoiceStatus } from '@/types/invoices';
 import { listOperators } from '../../accounts/users';
@@ -9,6 +10,7 @@ import type { Context } from '../../platform/context';
 import { notify, type Notice } from '../../platform/notify';
 import { freeReplacements } from '../../postings/replacementTables';
 import { reviewCancelledPlacement } from '../cancelledPlacements';
+import { refunds } from '../ledgerTables';
 import { numberOf, type InvoiceRow } from '../readInvoices';
 import { invoiceLines, invoices } from '../tables';
 import { guaranteeClaims as claims } from './tables';
@@ -38,6 +40,23 @@ export async function readFeeStanding(ctx: Context, agreementId: string): Promis
   const [billed] = await selectBilled(ctx, eq(agreements.id, agreementId));
   if (!billed || !standing.includes(billed.invoice.status)) return 'forgiven';
   return billed.invoice.underReviewSince ? 'underReview' : 'stands';
+}
+
+/** Payments on a credited invoice can still be recorded or taken back, and its refund follows. */
+export async function readCreditRefund(ctx: Context, agreementId: string): Promise<number> {
+  return addAmounts(
+    await ctx.db
+      .select({ amountCents: refunds.amountCents })
+      .from(refunds)
+      .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, refunds.invoiceId))
+      .where(
+        and(
+          eq(invoiceLines.agreementId, agreementId),
+          isNull(invoiceLines.workMonth),
+          eq(refunds.cause, 'credited'),
+        ),
+      ),
+  );
 }
 
 /** The placement itself, or for a free one the placement that it stands in for, however far back. */

@@ -14,7 +14,7 @@ import { found } from '../../platform/problems';
 import { freeReplacements } from '../../postings/replacementTables';
 import { isOfSameJob } from '../../postings/sameJob';
 import { postings } from '../../postings/tables';
-import { firstCharged, readFeeStanding } from './placementFees';
+import { firstCharged, readCreditRefund, readFeeStanding } from './placementFees';
 import { guaranteeClaims as claims } from './tables';
 
 export type ClaimRow = typeof claims.$inferSelect &
@@ -65,6 +65,10 @@ async function selectClaims(ctx: Context, which: SQL | undefined, limit = 1): Pr
     read.push({
       ...claim,
       placement: await placementOf(ctx, placed),
+      refundCents:
+        claim.status === 'refunded'
+          ? await readCreditRefund(ctx, (await firstCharged(ctx, placed)).id)
+          : 0,
       replacement: status && holder && { postingId: holder.id, status },
       needsPosting: status === 'unused' && holder?.status !== 'open',
     });

@@ -55,7 +55,8 @@ async function credit(ctx: Context, claim: ClaimRow, leaver: LockedAgreement): P
       throw changedMeanwhile('The free replacement has been used, so it cannot become a credit.');
     await alignOfferFees(ctx, { id: replacement.postingId, facilityId });
   }
-  return creditPlacement(ctx, (await firstCharged(ctx, leaver.agreement)).id);
+  await creditPlacement(ctx, (await firstCharged(ctx, leaver.agreement)).id);
+  return {};
 }
 
 async function grant(ctx: Context, claim: ClaimRow, remedy: typeof credit): Promise<Changes> {

@@ -1,7 +1,7 @@
 import { boolean, date, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { ClaimStatus } from '@/types/guarantee';
 import { agreements } from '../../agreements/tables';
-import { cents, instant, position, primaryId } from '../../platform/columns';
+import { instant, position, primaryId } from '../../platform/columns';
 import { freeReplacements } from '../../postings/replacementTables';
 
 export const guaranteeClaims = pgTable('guarantee_claims', {
@@ -16,7 +16,6 @@ export const guaranteeClaims = pgTable('guarantee_claims', {
   wantsCredit: boolean().notNull(),
   status: text().$type<ClaimStatus>().notNull(),
   replacementId: uuid().references(() => freeReplacements.id),
-  refundCents: cents().notNull().default(0),
   refusalReason: text(),
   openedAt: instant().notNull(),
 });

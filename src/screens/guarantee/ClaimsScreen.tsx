@@ -30,7 +30,7 @@ function ClaimToSettle({ claim }: { claim: Claim }): ReactNode {
     },
     refunded: {
       title: `Credit ${formatMoney(creditCentsOf(placement))}?`,
-      message: `Nothing is due if the invoice is unpaid. If it is paid, a refund is recorded for you to send.${replacement ? ' The free replacement ends.' : ' The agreement ends on the last day.'}`,
+      message: `Nothing more is due. What was received becomes a refund, which waits under Cases for you to send.${replacement ? ' The free replacement ends.' : ' The agreement ends on the last day.'}`,
       confirmLabel: 'Credit the fee',
     },
   };

@@ -1,0 +1,1 @@
+ALTER TABLE "guarantee_claims" DROP COLUMN "refund_cents";
