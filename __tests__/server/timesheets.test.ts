@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { dayAt, monthOf, plusDays } from '@/helpers/calendar/days';
-import { lastDayOfMonth } from '@/helpers/rules/timesheets';
+import { lastDayOf } from '@/helpers/calendar/months';
 import { endOfDayIn } from '../../server/platform/clock';
 import type { Client } from '../support/client';
 import { dayFromNow, hire, jobsByType, skipDays } from '../support/hiring';
@@ -18,7 +18,7 @@ function moveTo(day: string, minutes: number) {
 
 // An evening on the 5th of next month, when it is already the 6th in UTC.
 beforeAll(async () => {
-  await moveTo(plusDays(lastDayOfMonth(await dayFromNow(server.operator, 0)), 5), -120);
+  await moveTo(plusDays(lastDayOf(monthOf(await dayFromNow(server.operator, 0))), 5), -120);
 });
 
 async function newWork(job = {}) {
@@ -168,7 +168,7 @@ test('open entries are flagged after 7 days, and decided by the operator after 3
   const disputed = await logWork(radiologist, agreement);
   await act(facility, disputed, 'dispute', { reason: 'Not on the rota.' });
 
-  const monthEnd = lastDayOfMonth(agreement.startOn);
+  const monthEnd = lastDayOf(monthOf(agreement.startOn));
   const mailCount = async ({ user }: Client, start: string) =>
     (await server.mailTo(user.email)).filter(({ subject }) => subject.startsWith(start)).length;
   async function standingAt(days: number, minutes: number) {

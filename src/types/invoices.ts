@@ -142,7 +142,6 @@ export const invoiceFilter = z.object({
 export type InvoiceFilter = z.infer<typeof invoiceFilter>;
 
 const invoiceQuery = pageQuery.extend(invoiceFilter.shape);
-export type InvoiceQuery = z.output<typeof invoiceQuery>;
 
 export const invoiceRoutes = {
   list: route({

@@ -22,7 +22,6 @@ const recordedPayment = z.object({
   receivedOn: day,
   reference: z.string(),
 });
-export type RecordedPayment = z.infer<typeof recordedPayment>;
 
 const refundCause = z.enum(['overpaid', 'credited', 'void']);
 export type RefundCause = z.infer<typeof refundCause>;

@@ -26,7 +26,6 @@ export type ItemStatus = (typeof itemStatuses)[number];
 
 /** How a radiologist's licences stand in the states of a job, taken together. */
 export const licenceFit = z.enum(['licensed', 'expired', 'none']);
-export type LicenceFit = z.infer<typeof licenceFit>;
 
 export const licenceStanding = z.object({
   licenceFit,

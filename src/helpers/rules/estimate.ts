@@ -2,8 +2,8 @@ import type { Day } from '@/types/fields';
 import type { Pay, Rate } from '@/types/pay';
 import type { Schedule } from '@/types/schedule';
 import type { RateUnit } from '@/types/vocabulary';
-import { monthOf, plusDays } from '../calendar/days';
-import { closingDay } from '../calendar/months';
+import { monthOf } from '../calendar/days';
+import { lastDayOf } from '../calendar/months';
 import { formatCount } from '../format/money';
 import { timedHours, type DailyHours } from './dailyHours';
 import { addCharges, type Charge } from './fees';
@@ -115,7 +115,7 @@ function monthsIn(days: Day[], weekdays: number[] | null): number {
   const months = [...new Set(days.map(monthOf))].map((month) => {
     const whole = {
       startOn: `${month}-01`,
-      endOn: plusDays(closingDay(month), -1),
+      endOn: lastDayOf(month),
       weekdays,
       days: null,
     };

@@ -2,7 +2,7 @@ import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import type { EntryStatus } from '@/types/timesheets';
 import { monthOf, plusDays } from '../calendar/days';
-import { plusMonths } from '../calendar/months';
+import { lastDayOf, plusMonths } from '../calendar/months';
 import { formatDay } from '../format/dates';
 import { wasSigned } from './agreements';
 import type { Transitions } from './transitions';
@@ -60,14 +60,9 @@ export function loggableMonths(period: WorkPeriod, today: Day): string[] {
   return months;
 }
 
-export function lastDayOfMonth(day: Day): Day {
-  const inNextMonth = plusDays(`${monthOf(day)}-01`, 31);
-  return plusDays(`${monthOf(inNextMonth)}-01`, -1);
-}
-
 /** The last days that an entry may stay open before it is flagged, and before the operator decides. */
 export function entryDeadlines(workDate: Day): { flagAfter: Day; escalateAfter: Day } {
-  const monthEnd = lastDayOfMonth(workDate);
+  const monthEnd = lastDayOf(monthOf(workDate));
   return { flagAfter: plusDays(monthEnd, 7), escalateAfter: plusDays(monthEnd, 30) };
 }
 
