@@ -10,6 +10,7 @@ import { addCharges } from '@/helpers/rules/fees';
 import { costOfPostings } from '@/helpers/rules/groupPostings';
 import { workOn } from '@/helpers/rules/openDays';
 import { workDays } from '@/helpers/rules/schedule';
+import { newShifts } from '@/helpers/rules/shiftGroups';
 import { readRota } from '@/helpers/tables/readRota';
 import { sampleSchedule } from '@/helpers/wording/scheduleImport';
 import {
@@ -225,6 +226,8 @@ test('a renamed, reposted or hired shift still counts as posted, and only unhire
   await radiologist.post(`/offers/${(await offerTo(facility, application)).id}/accept`);
 
   expect(await plan(rota)).toMatchObject({ postings: [], removals: [] });
+  const { postings } = await facility.get('/posted-schedule');
+  expect(newShifts(rota.shifts, postings, [], today).hiredDays).toEqual([rota.shifts[0].day]);
   expect((await plan({ shifts: [], months: [] })).removals).toEqual([]);
   const emptied = await plan({ ...rota, shifts: [] });
   expect(emptied.removals).toMatchObject([

@@ -66,6 +66,8 @@ export interface NewShifts {
   postedCount: number;
   /** Of those already posted, how many the file now prices differently. */
   repricedCount: number;
+  /** Days that the file has open and a hire here already holds. The file may lag, or mean a further place. */
+  hiredDays: Day[];
 }
 
 /** A file's shifts, less those that are past or that stay posted once `removals` are made. */
@@ -103,7 +105,15 @@ export function newShifts(
     add(group.needs, day, 1);
     groups.set(id, group);
   }
+  const openLeft = new Map<string, number>();
+  for (const { importKey, days } of posted)
+    for (const { day, open } of days) add(openLeft, day + importKey, open);
+  const unposted = new Set(fresh);
+  const hired = coming.filter(
+    (shift) => !unposted.has(shift) && add(openLeft, shift.day + importKeyOf(shift), -1) < 0,
+  );
   return {
+    hiredDays: [...new Set(hired.map(({ day }) => day))].sort(),
     groups: [...groups.values()],
     pastCount: shifts.length - coming.length,
     postedCount: coming.length - fresh.length,

@@ -13,6 +13,7 @@ import { formatNamedRate } from '@/helpers/format/rateKinds';
 import { addCharges, feePercent } from '@/helpers/rules/fees';
 import type { ImportSetting } from '@/helpers/rules/groupPostings';
 import { unusualRates } from '@/helpers/rules/rates';
+import { formatDayRuns } from '@/helpers/wording/days';
 import { summariseImport } from '@/helpers/wording/scheduleImport';
 import { rotaRoleLabels } from '@/helpers/wording/tables';
 import { useImportSchedule } from '@/hooks/cover';
@@ -132,6 +133,12 @@ export function ImportPreview({ file, rota, setting, version, answers }: Props):
         message={
           shifts.repricedCount > 0 &&
           `The file gives another rate for ${formatCount(shifts.repricedCount, 'shift')} already posted. The posted rate stands until you edit or repost it.`
+        }
+      />
+      <Notice
+        message={
+          shifts.hiredDays.length > 0 &&
+          `Open in the file, but already hired here: ${formatDayRuns(shifts.hiredDays, setting.today)}. If you need someone more then, duplicate that posting.`
         }
       />
       {groups.some(({ group }) => group.rateUnit === null) && (
