@@ -91,6 +91,7 @@ test("metrics need their own token, and count requests, queues, the disks and th
     'queued_jobs{queue="push"}': 0,
     database_ready: 1,
     service_faults: 0,
+    failed_jobs: 0,
     exclusion_list_age_seconds: Infinity,
   });
   for (const name of [
@@ -104,6 +105,7 @@ test("metrics need their own token, and count requests, queues, the disks and th
 test('storage that fails shows to the uploader, in the log, in the metrics and under Cases', async () => {
   const radiologist = await mail.signIn(server.url, 'reader@example.com');
   await onboard(radiologist);
+  const { fileRef } = await upload(radiologist);
   renameSync(env.FILES_DIR, `${env.FILES_DIR}.away`);
   writeFileSync(env.FILES_DIR, '');
   const reqId = 'id-from-the-proxy';
@@ -123,6 +125,7 @@ test('storage that fails shows to the uploader, in the log, in the metrics and u
     { channel: 'storage', cause, count: 1 },
   ]);
   expect((await scrape()).service_faults).toBe(1);
+  expect((await radiologist.call('GET', `/files/${fileRef}`)).status).toBe(503);
   await expect(runCommand([...builtCommand, 'serve'], env)).rejects.toThrow(
     'FILES_DIR cannot be written',
   );

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { demoExclusions, leieFile } from '../../server/demo/standIns/leieSample';
 import { nppesReplies } from '../../server/demo/standIns/nppesReplies';
+import { listAge } from '../../server/verification/exclusions/listAge';
 import { replaceList } from '../../server/verification/exclusions/replaceList';
 import { screenDuePackets } from '../../server/verification/exclusions/screening';
 import { exclusionRows } from '../../server/verification/tables';
@@ -335,6 +336,7 @@ describe('the exclusion check', () => {
     const waiting = await newcomer();
     expect(await statusOf(waiting, 'exclusion')).toBe('pending');
     await publish([{ BUSNAME: 'ANOTHER OLD EDITION' }], 45);
+    expect(Number(await listAge.read(server.ctx)) / 86_400).toBeCloseTo(46, 1);
     expect(await statusOf(waiting, 'exclusion')).toBe('pending');
     await publish([], 0);
     expect(await statusOf(waiting, 'exclusion')).toBe('verified');
