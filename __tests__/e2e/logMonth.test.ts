@@ -238,3 +238,33 @@ test('scheduled shifts fill the grid, slips are marked, and a confirmation is ta
   await expect(sumRow(desk, 'Confirmed, 4 shifts')).toContainText('$12,800.00');
   await inspect(desk, 'month-review');
 });
+
+test('a wrong export leaves nothing behind, and one of two months asks only for what is new', async ({
+  api,
+  open,
+}) => {
+  const { facility, agreement, day, cell } = await aMonthLater(api, priceList);
+  const today = await dayFromNow(facility, 0);
+  const phone = await open(doctor, `/agreements/${agreement.id}/timesheet/month`);
+  const pickTotals = (...rows: string[][]) =>
+    pick(phone, 'totals.csv', textOf([['Date', 'CT', 'MRI'], ...rows]));
+  await cell(phone, 2, 'CT reads').fill('4');
+  await pickTotals([day(2), '50', '60'], [day(3), '70', '80']);
+  await expect(phone.getByTestId('worklist')).toContainText('replaced 1 figure');
+  await button(phone, 'Use another file').click();
+  await expect(sumRow(phone, '1 day')).toContainText('$180.00');
+
+  await pickTotals([day(2), '4', '1'], [today, '2', '0']);
+  await expect(shown(phone, /also has work that is not submitted/)).toBeVisible();
+  await button(phone, 'Submit').click();
+  await expect(sumRow(phone, '1 day')).toContainText('$90.00');
+  await button(phone, 'Use another file').click();
+  await pickTotals([day(2), '4', '1'], [today, '3', '0']);
+  await expect(sumRow(phone, '1 day')).toContainText('$135.00');
+  await expect(shown(phone, /also has work that is not submitted/)).toBeHidden();
+
+  await button(phone, 'Use another file').click();
+  await pickTotals([day(2), '3', '1']);
+  await expect(shown(phone, /^Less than you submitted before/)).toBeVisible();
+  await inspect(phone, 'month-shorter');
+});

@@ -168,3 +168,28 @@ test('whatever a cell held, it ends at the quantity set, and confirmed work is u
     expect(total(confirmedIn(after))).toBe(total(confirmedIn(before)));
   }
 });
+
+test('more work leaves a dispute standing, and a cut answers it and tells the facility', async () => {
+  const { facility, radiologist, agreement, set, entries } = scenes.hourly;
+  for (const disputedAt of [0, 1]) {
+    const workDate = day(30 + disputedAt);
+    const log = () => logWork(radiologist, agreement, { workDate, hours: 4 });
+    const pair = [await log(), await log()];
+    await facility.post(`/timesheet-entries/${pair[disputedAt].id}/dispute`, {
+      reason: 'Too long.',
+    });
+    async function disputedOneAfter(quantity: number) {
+      expect((await set([{ workDate, quantity }])).body).toEqual({
+        added: 0,
+        corrected: 1,
+        deleted: 0,
+      });
+      return (await entries()).find(({ id }) => id === pair[disputedAt].id);
+    }
+    expect(await disputedOneAfter(9)).toMatchObject({ status: 'disputed', quantity: 4 });
+    expect(await disputedOneAfter(7)).toMatchObject({ status: 'submitted', quantity: 2 });
+  }
+  expect(JSON.stringify(await server.mailTo(facility.user.email))).toContain(
+    'resubmitted 1 disputed entry',
+  );
+});

@@ -67,20 +67,30 @@ function stepsFor(agreement: LoggableAgreement, changes: CellChange[], logged: E
     if (taken.has(key)) throw invalid(errorOf('Give each day and rate once, as one sum.'));
     taken.add(key);
     const entries = logged.filter((entry) => cellKey(entry) === key);
+    const cell = cellsOf(entries)[0] ?? emptyCell(place);
+    const open = entries.filter(({ status }) => allows(entryTransitions.correct, status));
     return {
-      ...{ quantity, shownQuantity, errorOf },
-      cell: cellsOf(entries)[0] ?? emptyCell(place),
-      open: entries.filter(({ status }) => allows(entryTransitions.correct, status)),
+      ...{ quantity, shownQuantity, errorOf, cell },
+      open: inOrderOfKeeping(open, quantity < cell.quantity),
     };
   });
 }
 
-/** More work goes to the cell's latest open entry. Less comes off its latest entries first. */
+/**
+ * The last is the first to change. A cut answers a dispute before it touches other work, and more
+ * work leaves a dispute standing if it can.
+ */
+function inOrderOfKeeping(open: EntryRow[], isCut: boolean): EntryRow[] {
+  const changesFirst = ({ status }: EntryRow): number => Number((status === 'disputed') === isCut);
+  return [...open].sort((one, other) => changesFirst(one) - changesFirst(other));
+}
+
+/** More work goes to the last of the cell's open entries. Less comes off the last ones first. */
 async function take(
   ctx: Context,
   agreement: LoggableAgreement,
   { cell, open, quantity }: Step,
-  counts: CellsSet,
+  counts: CellsSet & { resubmitted: number },
 ): Promise<void> {
   let left = addQuantities([quantity, -cell.confirmedQuantity]);
   if (open.length === 0) {
@@ -102,6 +112,7 @@ async function take(
       const values = await checkedEntry(ctx, agreement, input, entry);
       await ctx.db.update(timesheetEntries).set(values).where(isIt);
       counts.corrected++;
+      if (entry.status === 'disputed') counts.resubmitted++;
     }
   }
 }
@@ -139,7 +150,7 @@ export async function setCells(
     steps.flatMap((step) => step.errorOf(cellProblem(step.cell, step.quantity, agreement, today))),
   );
 
-  const counts = { added: 0, corrected: 0, deleted: 0 };
+  const counts = { added: 0, corrected: 0, deleted: 0, resubmitted: 0 };
   // What shrinks goes first, to make room in its day.
   const grows = ({ cell, quantity }: Step): number => Number(quantity > cell.quantity);
   for (const step of steps.sort((one, other) => grows(one) - grows(other))) {
@@ -151,7 +162,9 @@ export async function setCells(
 
   if (counts.added + counts.corrected > 0) {
     const { size } = new Set(steps.map(({ cell }) => cell.workDate));
-    const body = `${agreement.radiologistName} logged work on ${formatCount(size, 'day')}.`;
+    const disputed = formatCount(counts.resubmitted, 'disputed entry', 'disputed entries');
+    const also = counts.resubmitted > 0 ? `, and resubmitted ${disputed}` : '';
+    const body = `${agreement.radiologistName} logged work on ${formatCount(size, 'day')}${also}.`;
     await notify(
       ctx,
       noticeAbout({ ...agreement, agreementId }, 'facility', 'Work to confirm', body),

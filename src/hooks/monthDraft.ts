@@ -1,14 +1,22 @@
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import * as z from 'zod';
 import type { EntryTerms } from '@/helpers/rules/entryErrors';
-import { monthsIn, without, type GridDraft } from '@/helpers/rules/monthDraft';
-import { draftOfWorklist, type WorklistDraft } from '@/helpers/rules/worklistDraft';
+import { gridOf, monthsIn, withoutMonth, type GridDraft } from '@/helpers/rules/monthDraft';
+import {
+  countReplaced,
+  draftOfWorklist,
+  noFilling,
+  refill,
+  type WorklistDraft,
+} from '@/helpers/rules/worklistDraft';
 import { worklistLimits } from '@/helpers/tables/limits';
+import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
 import type { Worklist, WorklistOptions, WorklistRole } from '@/types/tables';
 import { modalities } from '@/types/vocabulary';
 import { useRemembered } from './remembered';
 import { useTableFile } from './tableFile';
+import { useCells } from './timesheets';
 
 const storedDraft = z.record(z.string(), z.string());
 
@@ -23,11 +31,32 @@ export function useGridDraft(
   ];
 }
 
+/** Another month with unsent work. One that only repeats the timesheet leaves the draft. */
+export function useOtherUnsentMonth(
+  agreement: Agreement & { today: Day },
+  openMonth: string,
+  draft: GridDraft,
+  keep: (draft: GridDraft) => void,
+): string | undefined {
+  const month = monthsIn(draft).find((other) => other !== openMonth);
+  const { data } = useCells(month ? { params: { id: agreement.id }, query: { month } } : null);
+  useEffect(() => {
+    if (!month || !data) return;
+    const rows = gridOf(agreement, agreement.today, month, data.cells, draft);
+    if (!rows.some(({ cells }) => cells.some(({ isChanged }) => isChanged)))
+      keep(withoutMonth(draft, month));
+  });
+  return month;
+}
+
 type Choices = Pick<WorklistOptions, 'radiologist'>;
 
 export interface WorklistFile {
   file: ReturnType<typeof useTableFile<WorklistRole, Worklist, Choices>>;
   filled: WorklistDraft | undefined;
+  replacedCount: number;
+  /** Leaves the file's counts in the draft, whereas `file.clear` takes them out. */
+  close: () => void;
 }
 
 /** Reads a worklist, and gives `onFill` the draft with the file's counts in it. */
@@ -51,16 +80,23 @@ export function useWorklist(
     () => result && draftOfWorklist(result.counts, terms, today),
     [result, terms, today],
   );
-  const last = useRef<{ keys: string[]; before: GridDraft }>(undefined);
+  const [filling, setFilling] = useState(noFilling);
 
   const fill = useEffectEvent(() => {
-    // Correcting a column reads the file again, and what the earlier reading put in must go.
-    const { keys = [], before = {} } = last.current ?? {};
-    const restored = Object.entries(before).filter(([key]) => keys.includes(key));
-    const rest = { ...without(draft, keys), ...Object.fromEntries(restored) };
-    last.current = filled && { keys: Object.keys(filled.draft), before: rest };
-    if (filled) onFill({ ...rest, ...filled.draft }, monthsIn(filled.draft));
+    if (!filled && filling === noFilling) return;
+    const next = refill(draft, filling, filled?.draft ?? {});
+    setFilling(next.filling);
+    onFill(next.draft, monthsIn(next.filling.figures));
   });
+  // oxlint-disable-next-line react/set-state-in-effect -- Once a reading, with the stored draft that it changes.
   useEffect(() => fill(), [result]);
-  return { file, filled };
+  return {
+    file,
+    filled,
+    replacedCount: countReplaced(draft, filling),
+    close() {
+      setFilling(noFilling);
+      file.clear();
+    },
+  };
 }

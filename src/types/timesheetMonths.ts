@@ -16,6 +16,8 @@ export const timesheetCell = z.object({
   quantity: z.number(),
   confirmedQuantity: z.number(),
   isDisputed: z.boolean(),
+  /** The operator rejected an entry here, or part of one. */
+  hasRejection: z.boolean(),
 });
 export type TimesheetCell = z.infer<typeof timesheetCell>;
 

@@ -60,7 +60,7 @@ export function EntryCard({ entry, today, context, children }: Props): ReactNode
       {context ? <ExclusionNotice about={entry} /> : null}
       {note ? <FactLine icon="message-square" text={`Radiologist's note: ${note}`} /> : null}
       {status === 'disputed' ? (
-        <Notice tone="warning" message={`Facility's reason: ${disputeReason}`} />
+        <Notice tone="warning" message={`Reason for the dispute: ${disputeReason}`} />
       ) : (
         disputeReason && <FactLine icon="corner-up-left" text={`Was disputed: ${disputeReason}`} />
       )}
@@ -68,7 +68,7 @@ export function EntryCard({ entry, today, context, children }: Props): ReactNode
       {claimedQuantity !== null && (
         <FactLine
           icon="scissors"
-          text={`Logged as ${formatQuantityOf({ ...entry, quantity: claimedQuantity })}, and confirmed in part`}
+          text={`Logged as ${formatQuantityOf({ ...entry, quantity: claimedQuantity })}, and reduced by the operator`}
         />
       )}
       <Notice

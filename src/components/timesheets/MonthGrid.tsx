@@ -56,8 +56,9 @@ function payFor({ cells }: GridRow, terms: GridTerms): string {
 }
 
 function noteOn({ isChanged, loggedText, logged }: GridCell): string | null {
-  if (isChanged) return loggedText ? `was ${loggedText}` : null;
-  return logged.isDisputed ? 'disputed' : null;
+  if (isChanged && loggedText) return `was ${loggedText}`;
+  if (logged.isDisputed) return 'disputed';
+  return logged.hasRejection && !loggedText ? 'rejected' : null;
 }
 
 interface Props {

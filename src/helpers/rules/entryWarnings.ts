@@ -8,6 +8,7 @@ import { estimateOf, type PricedWork } from './estimate';
 import { addCharges, addQuantities } from './fees';
 import { totalsByRate, type Portion } from './pay';
 import { isWorkDay } from './schedule';
+import { hasRejection } from './timesheets';
 
 export type Marks = Pick<TimesheetEntry, 'warnings' | 'earlierRejection'>;
 
@@ -41,8 +42,7 @@ export function withMarks<Entry extends Logged>(
     const slot = `${workDate} ${rateKind}`;
     const marks: Marks = { warnings: [], earlierRejection: rejections.get(slot) ?? null };
     if (rejections.has(slot)) marks.warnings.push('repeat');
-    const wasRefused = status === 'rejected' || entry.claimedQuantity !== null;
-    rejections.set(slot, wasRefused ? entry.decisionReason : marks.earlierRejection);
+    rejections.set(slot, hasRejection(entry) ? entry.decisionReason : marks.earlierRejection);
 
     if (isUnscheduled(entry, agreement)) marks.warnings.push('unscheduled');
     if (estimate && status !== 'rejected' && isExpected(rateKind)) {

@@ -45,6 +45,10 @@ export function without(draft: GridDraft, keys: string[]): GridDraft {
   return Object.fromEntries(Object.entries(draft).filter(([key]) => !dropped.has(key)));
 }
 
+export function withoutMonth(draft: GridDraft, month: string): GridDraft {
+  return Object.fromEntries(Object.entries(draft).filter(([key]) => monthOf(key) !== month));
+}
+
 /** As in the single entry's form, extra wRVUs are typed as the day's total. */
 function readCell(logged: TimesheetCell, draft: GridDraft, terms: GridTerms, today: Day): GridCell {
   const key = cellKey(logged);
@@ -116,14 +120,16 @@ function scheduledHours(terms: GridTerms): number | null {
   );
 }
 
-/** A shift, or a day's hours, on each scheduled day that is still empty. */
+/** A shift, or a day's hours, on each scheduled day that is still empty and was not rejected. */
 export function scheduledWork(rows: GridRow[], terms: GridTerms): GridDraft {
   const perDay =
     terms.rateUnit === 'shift' ? 1 : terms.rateUnit === 'hour' && scheduledHours(terms);
   if (!perDay || countedBy(terms) === 'whole') return {};
   return Object.fromEntries(
     rows.flatMap(({ day, cells: [main] }) =>
-      main?.text === '' && isWorkDay(terms, day) ? [[main.key, String(perDay)]] : [],
+      main?.text === '' && !main.logged.hasRejection && isWorkDay(terms, day)
+        ? [[main.key, String(perDay)]]
+        : [],
     ),
   );
 }

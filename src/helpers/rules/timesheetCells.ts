@@ -13,6 +13,7 @@ import {
   type EntryTerms,
 } from './entryErrors';
 import { addQuantities } from './fees';
+import { hasRejection } from './timesheets';
 
 export type CellPlace = Pick<TimesheetCell, 'workDate' | 'rateKind'>;
 
@@ -33,20 +34,21 @@ export function emptyCell({ workDate, rateKind }: CellPlace): TimesheetCell {
     quantity: 0,
     confirmedQuantity: 0,
     isDisputed: false,
+    hasRejection: false,
   };
 }
 
 export function cellsOf(
-  entries: readonly (CellPlace & Pick<TimesheetEntry, 'quantity' | 'status'>)[],
+  entries: readonly (CellPlace & Pick<TimesheetEntry, 'quantity' | 'claimedQuantity' | 'status'>)[],
 ): TimesheetCell[] {
   const cells = new Map<string, TimesheetCell>();
   for (const entry of entries) {
-    if (entry.status === 'rejected') continue;
     const cell = cells.get(cellKey(entry)) ?? emptyCell(entry);
-    cell.quantity = addQuantities([cell.quantity, entry.quantity]);
+    if (entry.status !== 'rejected') cell.quantity = addQuantities([cell.quantity, entry.quantity]);
     if (entry.status === 'confirmed')
       cell.confirmedQuantity = addQuantities([cell.confirmedQuantity, entry.quantity]);
     cell.isDisputed ||= entry.status === 'disputed';
+    cell.hasRejection ||= hasRejection(entry);
     cells.set(cellKey(entry), cell);
   }
   return [...cells.values()];

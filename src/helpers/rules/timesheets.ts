@@ -1,6 +1,6 @@
 import type { Agreement } from '@/types/agreements';
 import type { Day } from '@/types/fields';
-import type { EntryStatus } from '@/types/timesheets';
+import type { EntryStatus, TimesheetEntry } from '@/types/timesheets';
 import { monthOf, plusDays } from '../calendar/days';
 import { lastDayOf, plusMonths } from '../calendar/months';
 import { formatDay } from '../format/dates';
@@ -19,6 +19,11 @@ export const entryTransitions = {
   reject: { from: openStatuses, to: 'rejected' },
 } as const satisfies Transitions<EntryStatus>;
 export type EntryAction = keyof typeof entryTransitions;
+
+/** Whether the operator rejected the entry, or part of it. */
+export function hasRejection(entry: Pick<TimesheetEntry, 'status' | 'claimedQuantity'>): boolean {
+  return entry.status === 'rejected' || entry.claimedQuantity !== null;
+}
 
 export type WorkPeriod = Pick<Agreement, 'startOn' | 'endOn' | 'closedOn'>;
 

@@ -5,7 +5,7 @@ import { formatCount, unitNames } from '../format/money';
 import { isModality, modalityName } from '../format/rateKinds';
 import type { EntryTerms } from './entryErrors';
 import { addQuantities } from './fees';
-import type { GridDraft } from './monthDraft';
+import { without, type GridDraft } from './monthDraft';
 import { otherRateOf, rateOf, ratesOf } from './pay';
 import { cellKey } from './timesheetCells';
 import { lastLoggableDay } from './timesheets';
@@ -64,6 +64,48 @@ export function draftOfWorklist(counts: WorkCount[], terms: EntryTerms, today: D
     counted: formatCount(addQuantities(taken), noun),
     leftOut: [...leftOut].map(([reason, quantity]) => `${formatCount(quantity, noun)} ${reason}`),
   };
+}
+
+/** The figures of the open file, and the unsent ones that they took the place of. */
+export interface Filling {
+  figures: GridDraft;
+  replaced: GridDraft;
+}
+
+export const noFilling: Filling = { figures: {}, replaced: {} };
+
+/**
+ * Takes one reading of a file out of the draft and puts another in. What was typed over a figure
+ * stays, unless the new reading has a different one for that cell.
+ */
+export function refill(
+  draft: GridDraft,
+  last: Filling,
+  figures: GridDraft,
+): { draft: GridDraft; filling: Filling } {
+  const differs = (key: string): boolean => figures[key] !== last.figures[key];
+  const outdated = Object.keys(last.figures).filter(differs);
+  const untouched = outdated.filter((key) => draft[key] === last.figures[key]);
+  const next = without(draft, untouched);
+  for (const key of untouched) {
+    const typed = last.replaced[key];
+    if (typed !== undefined) next[key] = typed;
+  }
+  const replaced = without(last.replaced, outdated);
+  for (const [key, figure] of Object.entries(figures)) {
+    if (!differs(key)) continue;
+    const typed = next[key];
+    if (typed !== undefined) replaced[key] = typed;
+    next[key] = figure;
+  }
+  return { draft: next, filling: { figures, replaced } };
+}
+
+/** How many unsent figures lie under a different one from the file. */
+export function countReplaced(draft: GridDraft, { figures, replaced }: Filling): number {
+  return Object.entries(replaced).filter(
+    ([key, typed]) => draft[key] === figures[key] && typed !== figures[key],
+  ).length;
 }
 
 /** What the agreement pays for and the file does not say. */

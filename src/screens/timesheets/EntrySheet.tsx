@@ -108,7 +108,7 @@ export function EntrySheet({
     >
       <Notice
         tone="warning"
-        message={entry?.status === 'disputed' && `Facility's reason: ${entry.disputeReason}`}
+        message={entry?.status === 'disputed' && `Reason for the dispute: ${entry.disputeReason}`}
       />
       <Bound control={control} name="workDate">
         {(field) => (

@@ -10,7 +10,7 @@ import { monthsIn, type GridDraft } from '@/helpers/rules/monthDraft';
 import { loggableMonths, whyNothingCanBeLogged } from '@/helpers/rules/timesheets';
 import { takesWorklist } from '@/helpers/rules/worklistDraft';
 import { useAgreement } from '@/hooks/agreements';
-import { useGridDraft, useWorklist } from '@/hooks/monthDraft';
+import { useGridDraft, useOtherUnsentMonth, useWorklist } from '@/hooks/monthDraft';
 import { useGo, type ScreenProps } from '@/hooks/navigation';
 import { useMonthTotals } from '@/hooks/timesheets';
 import type { Agreement } from '@/types/agreements';
@@ -33,20 +33,19 @@ function LogMonth({ agreement, totals, askedMonth, draft, keep }: Props): ReactN
   const go = useGo();
   const { today } = agreement;
   const months = loggableMonths(agreement, today);
-  const unsent = monthsIn(draft);
   const [month, setMonth] = useState(() => {
     const [latest = monthOf(today), previous] = months;
     const isPreviousEmpty = !totals.some(
       (total) => total.month === previous || total.month === latest,
     );
-    const likely = [askedMonth, unsent[0], isPreviousEmpty ? previous : undefined];
+    const likely = [askedMonth, monthsIn(draft)[0], isPreviousEmpty ? previous : undefined];
     return likely.find((one) => one && months.includes(one)) ?? latest;
   });
   const worklist = useWorklist(agreement, today, draft, (filled, inFile) => {
     keep(filled);
     if (!inFile.includes(month)) setMonth(inFile[0] ?? month);
   });
-  const next = unsent.find((other) => other !== month);
+  const next = useOtherUnsentMonth(agreement, month, draft, keep);
 
   return (
     <MonthForm
@@ -56,7 +55,7 @@ function LogMonth({ agreement, totals, askedMonth, draft, keep }: Props): ReactN
       draft={draft}
       keep={keep}
       fromFile={worklist.filled?.draft}
-      onDiscarded={worklist.file.clear}
+      onDiscarded={worklist.close}
       onSubmitted={() => (next ? setMonth(next) : go.back())}
     >
       {months.length > 1 && (

@@ -11,11 +11,9 @@ import { SumRow } from '@/components/primitives/SumRow';
 import { AgainstEstimate } from '@/components/timesheets/AgainstEstimate';
 import { MonthGrid } from '@/components/timesheets/MonthGrid';
 import { RateSums } from '@/components/timesheets/RateSums';
-import { monthOf } from '@/helpers/calendar/days';
-import { formatMonth, formatShortDay } from '@/helpers/format/dates';
-import { formatList } from '@/helpers/format/labels';
+import { formatMonth } from '@/helpers/format/dates';
 import { formatCount } from '@/helpers/format/money';
-import { isUnscheduled, loggedPortions, runningTotalOf } from '@/helpers/rules/entryWarnings';
+import { loggedPortions, runningTotalOf } from '@/helpers/rules/entryWarnings';
 import { addCharges } from '@/helpers/rules/fees';
 import {
   gridOf,
@@ -23,11 +21,13 @@ import {
   portionsIn,
   scheduledWork,
   without,
+  withoutMonth,
   type GridDraft,
 } from '@/helpers/rules/monthDraft';
 import { totalsByRate } from '@/helpers/rules/pay';
 import { isWorkDay } from '@/helpers/rules/schedule';
 import { nameOfCell } from '@/helpers/rules/timesheetCells';
+import { gridCautions } from '@/helpers/wording/gridCautions';
 import { cellChanges } from '@/helpers/wording/timesheets';
 import { useGo } from '@/hooks/navigation';
 import { useSeen } from '@/hooks/seen';
@@ -99,11 +99,6 @@ export function MonthForm({
       row.cells.some(({ key, text, loggedText }) => text || loggedText || typedIn[key]),
   );
   const scheduled = scheduledWork(rows, agreement);
-  const unscheduled = rows.filter((row) =>
-    row.cells.some(
-      (cell) => cell.isChanged && cell.quantity > 0 && isUnscheduled(cell.logged, agreement),
-    ),
-  );
   const portions = portionsIn(cells, agreement);
   const byRate = totalsByRate(agreement, portions);
   const otherMonths = loggedPortions(props.totals.filter((total) => total.month !== month));
@@ -114,12 +109,6 @@ export function MonthForm({
     runningTotal.logged.quantity > runningTotal.estimated.quantity;
   const dayCount = rows.filter((row) => row.cells.some(({ quantity }) => quantity > 0)).length;
 
-  const restOfDraft = (): GridDraft =>
-    without(
-      draft,
-      Object.keys(draft).filter((key) => monthOf(key) === month),
-    );
-
   async function discard(): Promise<void> {
     const question = {
       title: `Discard the changes to ${formatMonth(month)}?`,
@@ -128,7 +117,7 @@ export function MonthForm({
       isDestructive: true,
     };
     if (!(await confirm(question))) return;
-    keep(restOfDraft());
+    keep(withoutMonth(draft, month));
     props.onDiscarded();
   }
 
@@ -142,7 +131,7 @@ export function MonthForm({
       }),
     );
     setIsSending(true);
-    const { error } = await setCells({ params: { id }, body: { cells: changes } });
+    const { data, error } = await setCells({ params: { id }, body: { cells: changes } });
     setIsSending(false);
     if (error) {
       const keys = changed.flatMap(({ key }, at) =>
@@ -150,8 +139,12 @@ export function MonthForm({
       );
       return setRefusal({ of: draft, message: error.message, keys });
     }
-    keep(restOfDraft());
-    toast(`Sent to ${agreement.facilityName} to confirm`);
+    keep(withoutMonth(draft, month));
+    toast(
+      data.added + data.corrected > 0
+        ? `Sent to ${agreement.facilityName} to confirm`
+        : 'Timesheet updated',
+    );
     props.onSubmitted();
   }
 
@@ -173,13 +166,9 @@ export function MonthForm({
               </RateSums>
               <AgainstEstimate total={runningTotal} rateUnit={rateUnit} reader="radiologist" />
             </Card>
-            <Notice
-              tone="warning"
-              message={
-                unscheduled.length > 0 &&
-                `Not scheduled, so marked for the facility: ${formatList(unscheduled.map(({ day }) => formatShortDay(day, day)))}.`
-              }
-            />
+            {gridCautions(rows, agreement).map((caution) => (
+              <Notice key={caution} tone="warning" message={caution} />
+            ))}
             <Notice
               tone="warning"
               message={isOver && 'Work past what the offer estimated is marked for the facility.'}

@@ -6,6 +6,7 @@ import { Section } from '@/components/primitives/Section';
 import { SelectField } from '@/components/primitives/Select';
 import { TableHeading } from '@/components/tables/TableHeading';
 import { TableSource } from '@/components/tables/TableSource';
+import { formatCount } from '@/helpers/format/money';
 import { gapIn } from '@/helpers/rules/worklistDraft';
 import { worklistRoleLabels } from '@/helpers/wording/tables';
 import type { WorklistFile } from '@/hooks/monthDraft';
@@ -20,7 +21,12 @@ function withRows({ message, rows }: LeftOut<string>): string {
 }
 
 /** The way to a worklist, and then what was made of it. */
-export function WorklistImport({ file, filled, pay }: WorklistFile & { pay: Pay }): ReactNode {
+export function WorklistImport({
+  file,
+  filled,
+  replacedCount,
+  pay,
+}: WorklistFile & { pay: Pay }): ReactNode {
   const { result } = file;
   if (!result || !filled) {
     return (
@@ -48,6 +54,13 @@ export function WorklistImport({ file, filled, pay }: WorklistFile & { pay: Pay 
         />
       )}
       <Notice tone="warning" message={gapIn(result, pay)} />
+      <Notice
+        tone="warning"
+        message={
+          replacedCount > 0 &&
+          `This file replaced ${formatCount(replacedCount, 'figure')} that you had not submitted. “Use another file” undoes that.`
+        }
+      />
       {leftOut.map((what) => (
         <FactLine key={what} icon="minus-circle" text={`Left out: ${what}`} />
       ))}
