@@ -221,6 +221,7 @@ test('scheduled shifts fill the grid, slips are marked, and a confirmation is ta
   await expect(sumRow(phone, '5 days')).toContainText('$16,000.00');
   await inspect(phone, 'month-shifts');
   await button(phone, 'Submit').click();
+  await button(phone, 'Submit anyway').click();
   await expectToast(phone, /to confirm$/);
 
   await logWork(radiologist, agreement, { workDate: day(9), shifts: 1 });
@@ -265,6 +266,7 @@ test('a wrong export leaves nothing behind, and one of two months asks only for 
 
   await button(phone, 'Use another file').click();
   await pickTotals([day(2), '3', '1']);
-  await expect(shown(phone, /^Less than you submitted before/)).toBeVisible();
+  await button(phone, 'Submit').click();
+  await expect(phone.getByRole('dialog')).toContainText('Less than you submitted before');
   await inspect(phone, 'month-shorter');
 });

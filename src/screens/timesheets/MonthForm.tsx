@@ -99,6 +99,7 @@ export function MonthForm({
       row.cells.some(({ key, text, loggedText }) => text || loggedText || typedIn[key]),
   );
   const scheduled = scheduledWork(rows, agreement);
+  const cautions = gridCautions(rows, agreement);
   const portions = portionsIn(cells, agreement);
   const byRate = totalsByRate(agreement, portions);
   const otherMonths = loggedPortions(props.totals.filter((total) => total.month !== month));
@@ -122,6 +123,13 @@ export function MonthForm({
   }
 
   async function submit(): Promise<void> {
+    // On a phone the cautions are under the grid, out of view.
+    const question = {
+      title: `Submit ${formatMonth(month)} as it is?`,
+      message: cautions.join('\n\n'),
+      confirmLabel: 'Submit anyway',
+    };
+    if (cautions.length > 0 && !(await confirm(question))) return;
     const changes = changed.map(
       ({ logged: { workDate, rateKind, quantity: shownQuantity }, quantity }) => ({
         workDate,
@@ -166,7 +174,7 @@ export function MonthForm({
               </RateSums>
               <AgainstEstimate total={runningTotal} rateUnit={rateUnit} reader="radiologist" />
             </Card>
-            {gridCautions(rows, agreement).map((caution) => (
+            {cautions.map((caution) => (
               <Notice key={caution} tone="warning" message={caution} />
             ))}
             <Notice
