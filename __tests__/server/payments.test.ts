@@ -143,6 +143,21 @@ test('a sum recorded twice can be taken back after the payouts have gone, and th
   expect(await radiologist.all('/payouts')).toMatchObject([{ status: 'sent' }]);
 });
 
+test('an invoice that stays paid takes its day from the money that still stands', async () => {
+  const { operator } = server;
+  const { invoice, id } = await invoiced();
+  const [wrongDay, firstDay, lastDay] = await Promise.all(
+    [-367, -3, -2].map((days) => dayFromNow(operator, days)),
+  );
+  const { payments } = await receive(operator, invoice, 345_000, { receivedOn: wrongDay });
+  await operator.post('/bank/files');
+  await receive(operator, invoice, 45_000, { receivedOn: lastDay });
+  await receive(operator, invoice, 300_000, { receivedOn: firstDay });
+  expect(
+    await operator.delete(`/invoices/${id}/payment?paymentId=${payments[0].id}`),
+  ).toMatchObject({ status: 'paid', paidOn: lastDay, refundCents: 0 });
+});
+
 test('a credit refunds only what was received, and the billing contact hears of it', async () => {
   const { operator, ctx } = server;
   const { agreement, invoice, id, contactMail } = await placed();

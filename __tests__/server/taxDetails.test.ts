@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { readCompanyName } from '../../server/billing/tax/companies';
 import { readFileBytes } from '../../server/files/files';
 import {
   bankAccount,
@@ -116,4 +117,24 @@ test('totals follow the year of the deposit and the payee, and a W-9 outlives it
     { companyName, totalCents: 75_003, email: null, w9: { fileRef } },
     { companyName: '', radiologistName: 'Zoë Reader', w9: { kind: 'pdf' } },
   ]);
+});
+
+test('pay sent after a deletion counts toward the company, whose name is then forgotten', async () => {
+  const { operator, ctx } = server;
+  const [facility, radiologist] = [await server.newFacility(), await server.newRadiologist()];
+  await radiologist.put('/me/payout-details', { ...bankAccount, isBusiness: true });
+  await radiologist.put('/me/paid-as', { companyName });
+  const fileRef = await sendW9(radiologist);
+  await confirmedWork(facility, radiologist, await startWork(facility, radiologist), { hours: 10 });
+  await radiologist.delete('/me');
+  await skipMonths(operator);
+  await pay(operator, (await facility.all('/invoices'))[0]);
+  const { effectiveOn } = await operator.post('/bank/files');
+
+  await skipMonths(operator, 3);
+  const totals = await operator.all(`/bank/yearly-totals?year=${effectiveOn.slice(0, 4)}`);
+  expect(totals.filter((one) => one.radiologistId === radiologist.user.id)).toMatchObject([
+    { companyName, totalCents: 300_000, w9: { fileRef } },
+  ]);
+  expect(await readCompanyName(ctx, radiologist.user.id)).toBe('');
 });

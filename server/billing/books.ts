@@ -68,10 +68,9 @@ export async function sumInvoices(ctx: Context, which: SQL | undefined): Promise
 
 export type PaySums = { comingCents: number; sentCents: number; failedCents: number };
 
-/** Reads the pay of these radiologists, and gives a way to look each one's up. */
-export async function readPaySums(ctx: Context, ids: string[]): Promise<(id: string) => PaySums> {
+/** Reads the invoiced pay of these radiologists, and gives a way to look each one's up. */
+export async function readBilledPay(ctx: Context, ids: string[]): Promise<(id: string) => PaySums> {
   const { radiologistId, lineTotalCents } = invoiceLines;
-  const unbilled = await unbilledLines(ctx, inArray(agreements.radiologistId, ids));
   const billed = await ctx.db
     .select({
       radiologistId,
@@ -89,9 +88,19 @@ export async function readPaySums(ctx: Context, ids: string[]): Promise<(id: str
       sentCents = 0,
       failedCents = 0,
     } = billed.find((one) => one.radiologistId === id) ?? {};
+    return { comingCents: billedCents - sentCents, sentCents, failedCents };
+  };
+}
+
+/** The same, with confirmed work that is on no invoice yet. */
+export async function readPaySums(ctx: Context, ids: string[]): Promise<(id: string) => PaySums> {
+  const unbilled = await unbilledLines(ctx, inArray(agreements.radiologistId, ids));
+  const billedOf = await readBilledPay(ctx, ids);
+  return (id) => {
+    const billed = billedOf(id);
     const own = unbilled.filter(({ agreement }) => agreement.radiologistId === id);
     const { workCents } = addCharges(own.map(({ charge }) => charge));
-    return { comingCents: workCents + billedCents - sentCents, sentCents, failedCents };
+    return { ...billed, comingCents: billed.comingCents + workCents };
   };
 }
 

@@ -9,10 +9,10 @@ import { agreements } from '../agreements/tables';
 import type { Operator, Radiologist } from '../platform/actor';
 import { todayIn } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { only } from '../platform/database';
 import { olderThan, toPage } from '../platform/paging';
 import { workMonth } from '../timesheets/ledgers';
 import { timesheetEntries } from '../timesheets/tables';
+import { readBilledPay } from './books';
 import { isUnbilled, rateOrder, totalQuantity } from './closeMonths';
 import { earnsPay } from './earnedLines';
 import { expectedOn } from './expectedOn';
@@ -109,26 +109,12 @@ export async function summariseEarnings(
   { userId }: Radiologist,
 ): Promise<EarningsSummary> {
   const unbilled = await unbilledEarnings(ctx, userId);
-  const amount = invoiceLines.lineTotalCents;
-  const { billedCents, sentCents, hasFailed } = only(
-    await ctx.db
-      .select({
-        billedCents: sql`coalesce(sum(${amount}), 0)`.mapWith(Number),
-        sentCents:
-          sql`coalesce(sum(${amount}) filter (where ${payouts.status} = 'sent'), 0)`.mapWith(
-            Number,
-          ),
-        hasFailed: sql<boolean | null>`bool_or(${payouts.status} = 'failed')`,
-      })
-      .from(invoiceLines)
-      .leftJoin(payouts, eq(payouts.lineId, invoiceLines.id))
-      .where(and(eq(invoiceLines.radiologistId, userId), earnsPay)),
-  );
+  const { comingCents, sentCents, failedCents } = (await readBilledPay(ctx, [userId]))(userId);
   const hasAccount = (await ctx.db.$count(payoutAccounts, eq(payoutAccounts.userId, userId))) > 0;
   return {
     unbilled,
     sentCents,
-    comingCents: unbilled.reduce((sum, one) => sum + one.amountCents, billedCents - sentCents),
-    needs: hasFailed ? 'correctedBankDetails' : hasAccount ? null : 'bankDetails',
+    comingCents: unbilled.reduce((sum, one) => sum + one.amountCents, comingCents),
+    needs: failedCents > 0 ? 'correctedBankDetails' : hasAccount ? null : 'bankDetails',
   };
 }

@@ -28,6 +28,7 @@ import { isUnbilled } from './closeMonths';
 import { earnsPay } from './earnedLines';
 import { markedDeposits, payouts } from './payoutTables';
 import { invoiceLines } from './tables';
+import { forgetTaxDetails } from './tax/taxDetails';
 
 /** Work may yet be paid, or a deposit may yet come back. */
 function mayBeOwed(ctx: Context, userId: Column): SQL {
@@ -69,7 +70,10 @@ export async function eraseSettledPayees(ctx: Context): Promise<void> {
     .where(sql`not ${mayBeOwed(ctx, keptPayees.userId)}`);
   if (settled.length === 0) return;
   const userIds = settled.map(({ userId }) => userId);
-  await ctx.transaction(() => erasePayees(ctx, userIds));
+  await ctx.transaction(async () => {
+    await erasePayees(ctx, userIds);
+    for (const userId of userIds) await forgetTaxDetails(ctx, { userId, role: 'radiologist' });
+  });
 }
 
 /** Anyone who can still sign in changes their own details, so an operator never may. */

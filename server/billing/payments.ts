@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { formatMoney } from '@/helpers/format/money';
-import { canWriteOff } from '@/helpers/rules/ledger';
+import { canWriteOff, coveredOn } from '@/helpers/rules/ledger';
 import { describeDifference } from '@/helpers/wording/ledger';
-import type { Day } from '@/types/fields';
 import type { Payment } from '@/types/ledger';
 import type { Context } from '../platform/context';
 import { changedMeanwhile, invalid, refused } from '../platform/problems';
@@ -15,13 +14,9 @@ import { alignRefunds } from './refunds';
 import { invoices } from './tables';
 import { tellTeam } from './tellFacility';
 
-async function settle(ctx: Context, invoice: InvoiceAccount, day: Day): Promise<void> {
-  // Parts can be recorded in any order, and the invoice was not paid before the last arrived.
-  const paidOn = invoice.payments.reduce(
-    (last, { receivedOn }) => (receivedOn > last ? receivedOn : last),
-    day,
-  );
-  await moveInvoice(ctx, invoice, 'pay', { paidOn });
+async function settle(ctx: Context, id: string): Promise<void> {
+  const invoice = await lockInvoice(ctx, eq(invoices.id, id));
+  await moveInvoice(ctx, invoice, 'pay', { paidOn: coveredOn(invoice) });
   await schedulePayouts(ctx, invoice);
 }
 
@@ -52,7 +47,7 @@ export async function recordPayment(ctx: Context, id: string, payment: Payment):
     .insert(payments)
     .values({ invoiceId: invoice.id, amountCents, receivedOn, reference });
   const settles = invoice.status === 'open' && amountCents >= balanceCents;
-  if (settles) await settle(ctx, invoice, receivedOn);
+  if (settles) await settle(ctx, invoice.id);
   const refundCents = await alignRefunds(ctx, invoice.id);
 
   const sentences = [`We received your payment of ${formatMoney(amountCents)}. Thank you.`];
@@ -78,7 +73,7 @@ export async function writeOffBalance(ctx: Context, id: string, reason: string):
   await ctx.db
     .insert(writeOffs)
     .values({ invoiceId: id, amountCents: invoice.balanceCents, writtenOffOn, reason });
-  await settle(ctx, invoice, writtenOffOn);
+  await settle(ctx, id);
   await tellTeam(
     ctx,
     invoice,

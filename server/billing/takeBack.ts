@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { formatMoney } from '@/helpers/format/money';
-import { balanceOf, cannotGoBackBecause, withoutPayment } from '@/helpers/rules/ledger';
+import { balanceOf, cannotGoBackBecause, coveredOn, withoutPayment } from '@/helpers/rules/ledger';
 import type { Operator } from '../platform/actor';
 import { audit } from '../platform/audit';
 import type { Context } from '../platform/context';
@@ -25,6 +25,8 @@ async function goBackTo(ctx: Context, rest: InvoiceAccount, what: string): Promi
   if (reopens) {
     await moveInvoice(ctx, rest, 'takeBack', { paidOn: null });
     await dropPayouts(ctx, rest);
+  } else if (rest.status === 'paid') {
+    await ctx.db.update(invoices).set({ paidOn: coveredOn(rest) }).where(eq(invoices.id, id));
   }
   const lostRefundCents = -(await alignRefunds(ctx, id));
 

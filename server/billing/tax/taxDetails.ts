@@ -72,19 +72,22 @@ export function mayReadW9(_ctx: Context, actor: Actor, userId: string): Promise<
   return Promise.resolve(actor.role === 'operator' || actor.userId === userId);
 }
 
-/** Follows `keepIfOwed`. The W-9 of someone who was never billed for, and will not be, is no record. */
+/**
+ * Follows `keepIfOwed`, and runs again when a kept payee is erased: until then, pay still counts
+ * toward their company. The W-9 of someone who was never billed for is no record.
+ */
 export async function forgetTaxDetails(
   ctx: Context,
-  { userId, role }: DeletedAccount,
+  { userId, role }: Pick<DeletedAccount, 'userId' | 'role'>,
 ): Promise<void> {
   if (role !== 'radiologist') return;
+  if (await ctx.db.$count(keptPayees, eq(keptPayees.userId, userId))) return;
   await setCompanyName(ctx, userId, '');
   const isTheirWork = and(
     eq(invoiceLines.radiologistId, userId),
     gt(invoiceLines.lineTotalCents, 0),
   );
   if (await ctx.db.$count(invoiceLines, isTheirWork)) return;
-  if (await ctx.db.$count(keptPayees, eq(keptPayees.userId, userId))) return;
   const forms = await ctx.db.delete(taxForms).where(eq(taxForms.userId, userId)).returning();
   await eraseFiles(
     ctx,

@@ -1,3 +1,4 @@
+import type { Day } from '@/types/fields';
 import type { Invoice, InvoiceEntry } from '@/types/invoices';
 import type { Ledger, Refund } from '@/types/ledger';
 import { addCharges, addQuantities, chargeFor } from './fees';
@@ -26,6 +27,14 @@ export function balanceOf(account: Account): number {
 /** What the invoice's refunds must add up to. */
 export function excessOf(account: Account): number {
   return Math.max(0, -shortfallOf(account));
+}
+
+/** The first day by which its total was covered, in whatever order the sums were recorded. */
+export function coveredOn({ payments, writeOff, totalCents }: Account): Day | null {
+  const sums = payments.map(({ amountCents, receivedOn }) => ({ amountCents, day: receivedOn }));
+  if (writeOff) sums.push({ amountCents: writeOff.amountCents, day: writeOff.writtenOffOn });
+  const days = sums.map(({ day }) => day).sort();
+  return days.find((by) => addAmounts(sums.filter(({ day }) => day <= by)) >= totalCents) ?? null;
 }
 
 /** A write-off comes out of the fee, never out of a radiologist's pay. */
