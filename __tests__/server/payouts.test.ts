@@ -311,7 +311,7 @@ async function dueTo(...accounts: object[]) {
 
 test('a return from a void file holds its other payouts, and stops the file that repeats them', async () => {
   const { operator } = server;
-  const [, paid, refused] = await dueTo(bankAccount, otherAccount, otherAccount);
+  const [closed, paid, refused] = await dueTo(bankAccount, otherAccount, otherAccount);
   const { file, entries } = await sendFile();
   await operator.post(`/bank/files/${file.id}/void`);
   const next = await operator.post('/bank/files');
@@ -327,7 +327,11 @@ test('a return from a void file holds its other payouts, and stops the file that
   await expect(find({ finding: 'paid' })).rejects.toThrow(/403.*Void that file first/);
   await operator.post(`/bank/files/${next.id}/void`);
   const held = { hold: 'voidFileTaken', takenFileId: file.id };
-  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([held, held]);
+  expect(await operator.all('/bank/payouts?show=held')).toMatchObject([
+    held,
+    held,
+    { hold: 'returned' },
+  ]);
 
   await find({ finding: 'notPaid', payoutId: (await refused.all('/payouts'))[0].id });
   await find({ finding: 'paid' });
@@ -342,7 +346,13 @@ test('a return from a void file holds its other payouts, and stops the file that
   expect((await server.mailTo(paid.user.email)).map(({ subject }) => subject)).toContain(
     '$3,000.00 was sent after all',
   );
-  expect((await sendFile()).entries).toHaveLength(2);
+  expect((await sendFile()).entries).toMatchObject([{ accountNumber: otherAccount.accountNumber }]);
+
+  expect(await closed.all('/payouts')).toMatchObject([{ status: 'failed', returnCode: 'R02' }]);
+  const subjects = (await server.mailTo(closed.user.email)).map(({ subject }) => subject);
+  expect(subjects.filter((subject) => subject.includes('failed'))).toHaveLength(1);
+  await closed.put('/me/payout-details', otherAccount);
+  expect((await sendFile()).entries).toHaveLength(1);
 });
 
 test('two returns make one mail that names both, and the closed account does not release them', async () => {

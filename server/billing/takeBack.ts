@@ -26,7 +26,10 @@ async function goBackTo(ctx: Context, rest: InvoiceAccount, what: string): Promi
     await moveInvoice(ctx, rest, 'takeBack', { paidOn: null });
     await dropPayouts(ctx, rest);
   } else if (rest.status === 'paid') {
-    await ctx.db.update(invoices).set({ paidOn: coveredOn(rest) }).where(eq(invoices.id, id));
+    await ctx.db
+      .update(invoices)
+      .set({ paidOn: coveredOn(rest) })
+      .where(eq(invoices.id, id));
   }
   const lostRefundCents = -(await alignRefunds(ctx, id));
 

@@ -2,12 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { bankRoutes } from '@/types/bank';
 import { payoutRoutes } from '@/types/payouts';
 import { accountDeleted, payoutDetailsChanged } from '../accounts/events';
-import {
-  downloadBankFile,
-  listBankFiles,
-  readBankFile,
-  voidBankFile,
-} from '../billing/bank/bankFiles';
+import { downloadBankFile, listBankFiles, readBankFile } from '../billing/bank/bankFiles';
 import { recordFinding } from '../billing/bank/doubtfulDeposits';
 import { resealBankFiles } from '../billing/bank/fileContent';
 import { importReturns } from '../billing/bank/importReturns';
@@ -17,6 +12,7 @@ import { markAlreadySent, undoAlreadySent } from '../billing/bank/markedDeposits
 import { finishRestoreCheck, readRestoreCheck } from '../billing/bank/restoreCheck';
 import { retryFailedPayouts } from '../billing/bank/retryFailedPayouts';
 import { isDue, listUnsentPayouts, summariseBank } from '../billing/bank/unsentPayouts';
+import { voidBankFile } from '../billing/bank/voidBankFile';
 import { listEarnings, listPayouts, summariseEarnings } from '../billing/earnings';
 import { eraseSettledPayees, keepIfOwed, setPayeeDetails } from '../billing/payees';
 import { bankFiles, deposits, payouts as payoutRows } from '../billing/payoutTables';

@@ -18,6 +18,7 @@ export const payout = z.object({
   effectiveOn: day.nullable(),
   accountLast4: z.string().nullable(),
   /** The bank's reason for a failure, such as R03. */
+  /** Why it failed. On a sent payout that was in two files, why the other deposit came back. */
   returnCode: z.string().nullable(),
 });
 export type Payout = z.infer<typeof payout>;

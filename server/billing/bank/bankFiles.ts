@@ -1,17 +1,5 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  not,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { daysBetween } from '@/helpers/calendar/days';
-import { formatDay } from '@/helpers/format/dates';
 import { lateFileWarning, repeatWarning } from '@/helpers/wording/bankFiles';
 import type { BankFile } from '@/types/bank';
 import type { Page, PageQuery } from '@/types/contract';
@@ -20,13 +8,12 @@ import { audit } from '../../platform/audit';
 import { todayIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { olderThan, toPage } from '../../platform/paging';
-import { changedMeanwhile, found, refused } from '../../platform/problems';
-import { bankFiles, deposits, payouts } from '../payoutTables';
+import { found, refused } from '../../platform/problems';
+import { bankFiles, deposits } from '../payoutTables';
 import { requireRestoreChecked } from '../restores';
-import { tellPayees } from '../tellPayees';
-import { fallBackOnDuplicates, isInDoubt } from './doubtfulDeposits';
+import { isInDoubt } from './doubtfulDeposits';
 import { readContent } from './fileContent';
-import { lockPayouts, scheduleAgain } from './lockPayouts';
+import { lockPayouts } from './lockPayouts';
 
 /** The Federal Reserve's, in which files are dated. */
 export const bankTimeZone = 'America/New_York';
@@ -100,36 +87,4 @@ export async function downloadBankFile(
   await audit(ctx, { actorId: operator.userId, action: 'bank file downloaded', subjectId: id });
   const warning = lateFileWarning(file, todayIn(ctx.clock, bankTimeZone));
   return { name: file.name, content: await readContent(ctx, id), warning };
-}
-
-export async function voidBankFile(ctx: Context, id: string): Promise<void> {
-  await lockPayouts(ctx);
-  const file = await readBankFile(ctx, id);
-  if (file.voidedAt) throw changedMeanwhile('This file is already void.');
-  if (!file.canBeVoided) {
-    throw refused(
-      `The bank has answered on this file, or it is over ${returnWindowDays} days old. Voiding it would pay its payouts twice.`,
-    );
-  }
-  await ctx.db.update(bankFiles).set({ voidedAt: ctx.clock.now() }).where(eq(bankFiles.id, id));
-  await ctx.db.update(deposits).set({ status: 'void' }).where(eq(deposits.fileId, id));
-  const inFile = inArray(
-    payouts.id,
-    ctx.db.select({ id: deposits.payoutId }).from(deposits).where(eq(deposits.fileId, id)),
-  );
-  await scheduleAgain(ctx, inFile);
-  await fallBackOnDuplicates(ctx, inFile);
-  const payees = await ctx.db
-    .selectDistinct({ userId: payouts.radiologistId })
-    .from(payouts)
-    .where(and(inFile, eq(payouts.status, 'scheduled'), not(isInDoubt(payouts.id))));
-  await tellPayees(
-    ctx,
-    payees.map(({ userId }) => ({
-      userId,
-      title: 'Your payout is delayed',
-      body: `The deposit for ${formatDay(file.effectiveOn)} did not leave our bank. It will be sent again, and you need do nothing.`,
-      opens: ['Payouts'],
-    })),
-  );
 }

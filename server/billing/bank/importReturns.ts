@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { formatMonth } from '@/helpers/format/dates';
 import { formatMoney } from '@/helpers/format/money';
 import { formatReturnReason } from '@/helpers/format/returnReasons';
@@ -57,7 +57,12 @@ async function applyReturn(
     deposit.status === 'sent'
       ? await fallBackOnDuplicates(ctx, eq(payouts.id, payout.id))
       : payout.status === 'sent';
-  if (isStillPaid) return 'paidByAnother';
+  if (isStillPaid) {
+    // Kept for the case that the other deposit's file is voided.
+    if (deposit.status !== 'sent')
+      await ctx.db.update(payouts).set({ returnCode: code }).where(eq(payouts.id, payout.id));
+    return 'paidByAnother';
+  }
   if (!(await holdsDetails(ctx, payout.radiologistId, paidTo))) {
     // A later deposit has come back from the present account too.
     if (payout.status === 'failed') return 'failed';
@@ -86,7 +91,7 @@ async function applyChange(
   return isApplied ? 'corrected' : 'notCorrected';
 }
 
-type Told = Applied & { code: string };
+type Told = Omit<Applied, 'name'> & { code: string };
 
 /** One notice for all of a person's deposits that had the same outcome. */
 function noticeOf(all: [Told, ...Told[]]): PayeeNotice | null {
@@ -129,6 +134,50 @@ function noticeOf(all: [Told, ...Told[]]): PayeeNotice | null {
     default:
       return null;
   }
+}
+
+/** By person and outcome, so that several returns make one prompt. */
+function tellOfReplies(ctx: Context, all: Told[]): Promise<void> {
+  const groups = new Map<string, [Told, ...Told[]]>();
+  for (const told of all) {
+    const key = `${told.payout.radiologistId} ${told.outcome}`;
+    const earlier = groups.get(key);
+    groups.set(key, earlier ? [...earlier, told] : [told]);
+  }
+  return tellPayees(
+    ctx,
+    [...groups.values()].flatMap((group) => noticeOf(group) ?? []),
+  );
+}
+
+type CoveredReturn = Omit<Match, 'paidTo'>;
+
+/** Returns that failed none of these sent payouts, because a later file paid them again. */
+export function readCoveredReturns(ctx: Context, whichPayouts: SQL): Promise<CoveredReturn[]> {
+  return ctx.db
+    .selectDistinctOn([payouts.id], { deposit: deposits, payout: payouts })
+    .from(payouts)
+    .innerJoin(deposits, and(eq(deposits.payoutId, payouts.id), eq(deposits.status, 'returned')))
+    .where(and(whichPayouts, isNotNull(payouts.returnCode)))
+    .orderBy(payouts.id, desc(deposits.serial));
+}
+
+/** Once that later file is void, the next must not go to the same closed account. */
+export async function failUncovered(ctx: Context, returns: CoveredReturn[]): Promise<void> {
+  const entryOf = entryReader(ctx);
+  const failed: Told[] = [];
+  for (const { deposit, payout } of returns) {
+    const { id, radiologistId, returnCode: code } = payout;
+    const isPaid = await ctx.db.$count(
+      payouts,
+      and(eq(payouts.id, id), eq(payouts.status, 'sent')),
+    );
+    const { paidTo } = await entryOf(deposit);
+    if (isPaid || !code || !(await holdsDetails(ctx, radiologistId, paidTo))) continue;
+    await failPayout(ctx, id, code, paidTo.accountNumber);
+    failed.push({ outcome: 'failed', payout, code });
+  }
+  if (failed.length > 0) await tellOfReplies(ctx, failed);
 }
 
 function readReplies(content: string): BankReply[] {
@@ -177,8 +226,7 @@ export async function importReturns(ctx: Context, content: string): Promise<Retu
   const entryOf = entryReader(ctx);
   const takenIds: string[] = [];
   const results: ReturnResult[] = [];
-  // By person and outcome, so that several returns in one file make one prompt.
-  const toTell = new Map<string, [Told, ...Told[]]>();
+  const toTell: Told[] = [];
 
   for (const reply of replies) {
     const applied = await applyReply(ctx, reply, entryOf, takenIds);
@@ -190,16 +238,9 @@ export async function importReturns(ctx: Context, content: string): Promise<Retu
       outcome,
       radiologistName: applied?.name ?? null,
     });
-    if (!applied) continue;
-    const key = `${applied.payout.radiologistId} ${outcome}`;
-    const told = { ...applied, code: reply.code };
-    const earlier = toTell.get(key);
-    toTell.set(key, earlier ? [...earlier, told] : [told]);
+    if (applied) toTell.push({ ...applied, code: reply.code });
   }
-  await tellPayees(
-    ctx,
-    [...toTell.values()].flatMap((all) => noticeOf(all) ?? []),
-  );
+  await tellOfReplies(ctx, toTell);
   const takenFiles: BankFile[] = [];
   for (const id of takenIds) takenFiles.push(await readBankFile(ctx, id));
   return { results, takenFiles };
