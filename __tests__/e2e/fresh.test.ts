@@ -169,7 +169,7 @@ test("the operator's screens and Welcome need no reload", async ({ api, open }) 
   await openTab(page, 'Billing');
   await page.waitForLoadState('networkidle');
   await hire(facility, reader, { ...jobsByType.permanent, rateCents: 51_234_000 });
-  await expect(shown(page, '$76,851.00')).toBeVisible();
+  await expect(page.getByRole('row', { name: '$76,851.00' })).toBeVisible();
 
   const welcome = await open('colleague-to-be@example.com');
   await expect(welcome.getByRole('heading', { name: 'Welcome' })).toBeVisible();

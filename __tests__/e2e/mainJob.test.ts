@@ -66,6 +66,6 @@ test('a $500,000 permanent offer, accepted, creates a $75,000 invoice', async ({
   await accept(radiologist, title);
 
   await openTab(facility, 'Billing');
-  await expect(facility.getByTestId('invoice').first()).toContainText('$75,000.00');
+  await expect(facility.getByRole('row').nth(1)).toContainText('$75,000.00');
   await inspect(facility, 'billing');
 });

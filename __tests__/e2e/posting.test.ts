@@ -254,8 +254,8 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   });
   await button(page, 'Search postings').click();
   await page.getByRole('searchbox').fill('zebra ct');
-  await expect(page.getByTestId('job card').filter({ visible: true })).toHaveCount(1);
-  await button(page, /Zebra.*1 applicant.*1 new/).click();
+  await expect(page.getByTestId('totals')).toContainText('1 posting');
+  await page.getByRole('row', { name: /Zebra.*1 new/ }).getByRole('link').click();
   await expect(page.getByTestId('applicant').getByText('New', { exact: true })).toBeVisible();
   await inspect(page, 'posting-header');
 
@@ -302,5 +302,5 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await visitor.goto(link);
   await expect(visitor.getByRole('heading')).toHaveText('This job is not open');
   await button(page, 'Back').click();
-  await expect(button(page, /Zebra.*Closed/)).not.toContainText('new');
+  await expect(page.getByRole('row', { name: /Zebra.*Closed/ })).not.toContainText('new');
 });

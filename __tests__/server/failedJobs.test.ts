@@ -1,14 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { notify } from '../../server/platform/notify';
 import { sweep } from '../../server/service';
 import type { Client } from '../support/client';
-import { hire, jobsByType } from '../support/hiring';
+import { hire, jobsByType, skipDays } from '../support/hiring';
 import { countJobs, useUpTries } from '../support/outages';
 import { useTestServer } from '../support/testServer';
 import { signBoth } from '../support/work';
 
 const server = useTestServer();
+// The demo's own reminders must not fall due while mail is broken.
+beforeAll(() => skipDays(server.operator, 10));
 beforeEach(() => void vi.spyOn(server.ctx.log, 'error').mockReturnValue());
 afterEach(() => vi.restoreAllMocks());
 

@@ -89,7 +89,7 @@ function giveSubspecialties(own) {
 }
 
 const sometimes = (value) => fc.option(value, { freq: 2, nil: undefined });
-const usualCents = { hour: 38_000, read: 4000, shift: 320_000, salary: 54_000_000 };
+const usualCents = { hour: 38_000, read: 4000, wrvu: 4850, shift: 320_000, salary: 54_000_000 };
 const anyFilters = fc.record({
   type: sometimes(fc.subarray([...jobTypes], { minLength: 1 })),
   state: sometimes(fc.subarray(['CA', 'NY', 'FL', 'GU', 'WY'], { minLength: 1 })),

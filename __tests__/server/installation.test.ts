@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { builtCommand, startServerProcess } from '../../scripts/serverProcess';
 import { keepPayee, readBankDetails, readKeptEmail } from '../../server/accounts/payoutAccounts';
-import { readContent } from '../../server/billing/bank/bankFiles';
+import { readContent } from '../../server/billing/bank/fileContent';
 import { demoSettings } from '../../server/demo/settings';
 import { s3Storage } from '../../server/files/s3Storage';
 import { runSql } from '../support/accounts';

@@ -311,6 +311,8 @@ describe('licences', () => {
   });
 
   test("of the demo's radiologists are still good in two years", async () => {
+    // Packets are screened again only when the list has a new edition.
+    server.standIns.exclusionList.body += '\r\n';
     await skipDays(server.operator, 730);
     expect(await packetStatusOf(server.radiologist)).toBe('verified');
     const { now } = await server.operator.get('/demo/clock');
