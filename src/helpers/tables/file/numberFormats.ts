@@ -42,10 +42,14 @@ export async function readNumberKinds(readPart: ReadPart, path: string): Promise
   return kinds;
 }
 
+const twoDigits = (part: number): string => (part < 10 ? `0${part}` : `${part}`);
+
 /** "2027-04-05 08:01:00" for a count of days since 1900. No time zone comes into it. */
 export function serialToText(serial: number): string {
   const moment = new Date(Math.round((serial - unixEpoch) * millisecondsInADay));
-  return moment.toISOString().slice(0, 19).replace('T', ' ');
+  // `toISOString` takes several times as long, and a worklist has dates by the hundred thousand.
+  const day = `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
+  return `${day} ${twoDigits(moment.getUTCHours())}:${twoDigits(moment.getUTCMinutes())}:${twoDigits(moment.getUTCSeconds())}`;
 }
 
 /** A number cell as a CSV would have it, so that both are interpreted alike. */

@@ -67,14 +67,11 @@ function mergeOf(range: string): Merge {
 }
 
 function cellText(
-  stored: string,
-  { t: type = 'n', s: style }: Record<string, string>,
-  lookups: Lookups,
-): string {
+lookups: Lookups, stored: string, type = 'n', style = '0'): string {
   if (type === 's') return lookups.strings[Number(stored)] ?? '';
   if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
   if (type !== 'n') return stored;
-  return numberText(stored, lookups.kinds[Number(style ?? 0)] ?? 'number', lookups.epochDays);
+  return numberText(stored, lookups.kinds[Number(style)] ?? 'number', lookups.epochDays);
 }
 
 export function sheetListener(
@@ -87,13 +84,12 @@ export function sheetListener(
   let cell: Record<string, string> = {};
   let column = -1;
 
-  function endCell(): void {
-    const stored = value.take();
+  function put(stored = '', type?: string, style?: string): void {
     if (stored === '') return;
     if (column < 0) throw damaged();
     if (column >= maxColumns) throw tooWide();
     while (row.cells.length < column) row.cells.push('');
-    row.cells[column] = cellText(stored, cell, lookups);
+    row.cells[column] = cellText(lookups, stored, type, style);
   }
 
   return {
@@ -108,8 +104,16 @@ export function sheetListener(
       else value.open(tag);
     },
     text: value.text,
+    // Nearly every cell is written so, and parsing millions of them would take half the time.
+    plain: {
+      pattern: /<c r="([A-Z]{1,3})\d+"(?: s="(\d+)")?(?: t="([sn])")?><v>([-\d.]+)<\/v><\/c>/g,
+      take(match) {
+        column = columnIndex(match[1] ?? '');
+        put(match[4], match[3], match[2]);
+      },
+    },
     close(tag) {
-      if (tag === 'c') endCell();
+      if (tag === 'c') put(value.take(), cell.t, cell.s);
       else if (tag === 'row') onRow(row);
       else value.close(tag);
     },

@@ -15,6 +15,8 @@ export interface XmlListener {
   ): void;
   text?(text: string): void;
   close?(tag: string): void;
+  /** Whole elements of one plain form, which are taken in their turn without the parser. */
+  plain?: { pattern: RegExp; take(match: RegExpExecArray): void };
 }
 
 export type ReadPart = (path: string, listener: XmlListener) => Promise<void>;
@@ -45,10 +47,20 @@ function xmlSink(
   parser.on('error', () => {
     throw damaged();
   });
+  function write(text: string): void {
+    const { plain } = listener;
+    let from = 0;
+    for (let match; plain && (match = plain.pattern.exec(text)); from = plain.pattern.lastIndex) {
+      if (match.index > from) parser.write(text.slice(from, match.index));
+      plain.take(match);
+      lastTagAt = taken;
+    }
+    parser.write(text.slice(from));
+  }
   return (piece, isLast) => {
     taken += piece.length;
     if (taken > size || (isLast && taken < size)) throw damaged();
-    parser.write(decodeUtf8(piece));
+    write(decodeUtf8(piece));
     // A cell holds 32,767 characters at most, and the parser keeps all since the last tag.
     if (taken - lastTagAt > megabyte) throw damaged();
     if (isLast) parser.end();
