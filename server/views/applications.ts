@@ -63,6 +63,8 @@ async function selectApplications(
   const rows = await ctx.db
     .select({
       ...getTableColumns(applications),
+      // JSON is read far faster than an array's own text.
+      days: sql<Day[] | null>`to_json(${applications.days})`,
       conversationId: conversations.id,
       job: jobSummaryJson,
       isPacketOpen,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { agreement } from './agreements';
 import { byId, pageOf, pageQuery, route } from './contract';
 import { hire } from './cover';
-import { day, id, instant, subspecialty, text } from './fields';
+import { day, id, instant, storedDays, subspecialty, text } from './fields';
 import { offer, shownOffer } from './offers';
 import { licenceStanding, packetStatus } from './packets';
 import { jobSummary, shownJob } from './postings';
@@ -26,6 +26,7 @@ export const application = z.object({
   note: z.string(),
   status: applicationStatus,
   ...chosenDays.shape,
+  days: storedDays.nullable(),
   /** True while any of its agreements is not cancelled. */
   isHired: z.boolean(),
   createdAt: instant,

@@ -36,6 +36,8 @@ export const instant = z.string().meta({ format: 'date-time' });
 export const day = z.iso
   .date('Choose a date, written as YYYY-MM-DD.')
   .refine((value) => value >= '2000' && value < '2100', 'Choose a date from 2000 to 2099.');
+/** For replies, in which checking each of a page's thousands of days would cost more than reading them. */
+export const storedDays = z.array(z.string().meta({ format: 'date' }));
 export const cents = z.int('Give the amount in whole cents.');
 
 export const email = z

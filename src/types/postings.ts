@@ -2,12 +2,12 @@ import * as z from 'zod';
 import { byId, done, pageOf, pageQuery, route } from './contract';
 import {
   choices,
-  day,
   id,
   instant,
   line,
   modality,
   state,
+  storedDays,
   subspecialty,
   text,
   timeZone,
@@ -155,9 +155,9 @@ export const posting = postingTerms.extend({
   /** How many hires stand, those on the postings that it replaced included. */
   openingsTaken: z.int(),
   /** A dated job's days that are full or not needed. */
-  takenDays: z.array(day),
+  takenDays: storedDays,
   /** A dated job's days that can still be applied for. */
-  openDays: z.array(day).nullable(),
+  openDays: storedDays.nullable(),
   /** The same for an ongoing job that names weekdays. */
   openWeekdays: z.array(z.int()).nullable(),
   /** The facility's, which decides when a day has passed. */
