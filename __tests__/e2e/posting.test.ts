@@ -255,7 +255,10 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
   await button(page, 'Search postings').click();
   await page.getByRole('searchbox').fill('zebra ct');
   await expect(page.getByTestId('totals')).toContainText('1 posting');
-  await page.getByRole('row', { name: /Zebra.*1 new/ }).getByRole('link').click();
+  await page
+    .getByRole('row', { name: /Zebra.*1 new/ })
+    .getByRole('link')
+    .click();
   await expect(page.getByTestId('applicant').getByText('New', { exact: true })).toBeVisible();
   await inspect(page, 'posting-header');
 

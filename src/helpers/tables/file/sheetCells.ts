@@ -66,8 +66,7 @@ function mergeOf(range: string): Merge {
   return { top: rowOf(from), bottom: rowOf(to), left: columnIndex(from), right: columnIndex(to) };
 }
 
-function cellText(
-lookups: Lookups, stored: string, type = 'n', style = '0'): string {
+function cellText(lookups: Lookups, stored: string, type = 'n', style = '0'): string {
   if (type === 's') return lookups.strings[Number(stored)] ?? '';
   if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
   if (type !== 'n') return stored;
