@@ -125,7 +125,7 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await expect(shown(operator, 'Entry confirmed')).toBeVisible();
     await phone.reload();
     await expect(entry(phone, '41 reads')).toContainText(
-      /30 reads.*did not answer.*in part.*Confirmed/,
+      /30 reads.*did not answer.*reduced by the operator.*Confirmed/,
     );
   });
 });
