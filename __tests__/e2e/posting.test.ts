@@ -259,7 +259,9 @@ test('a published job is found, edited by keyboard, shared and closed', async ({
     .getByRole('row', { name: /Zebra.*1 new/ })
     .getByRole('link')
     .click();
-  await expect(page.getByRole('row', { name: 'Dana' }).getByText('New', { exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('row', { name: 'Dana' }).getByText('New', { exact: true }),
+  ).toBeVisible();
   await inspect(page, 'posting-header');
 
   await button(page, 'Edit').click();

@@ -66,6 +66,9 @@ test('work is logged, disputed, corrected and confirmed, and the operator decide
     await button(phone, /^Correct 1,000 reads/).click();
     await field(phone, 'Reads').fill('100');
     await button(phone, 'Resubmit').click();
+    // The list moves when the correction arrives, which would split a click in two.
+    await expect(button(phone, /^Delete 100 reads/)).toBeVisible();
+    await expect(shown(phone, /1,0\d\d reads/)).toHaveCount(0);
     await button(phone, /^Delete 25 reads/).click();
     await button(phone, 'Delete entry').click();
     await expect(entry(phone, '25 reads')).toHaveCount(0);
