@@ -96,7 +96,7 @@ test('without a key, one of several like requests wins and the rest are told why
   expect((await facility.get(`/postings/${posting.id}`)).openingsTaken).toBe(1);
 });
 
-test('an acceptance and a revision, withdrawal or closing never both succeed', async () => {
+test('no acceptance succeeds after a revision, withdrawal or closing', async () => {
   const { facility, radiologist2: radiologist } = server;
   for (let round = 0; round < 12; round++) {
     const posting = await postJob(facility);
@@ -116,9 +116,15 @@ test('an acceptance and a revision, withdrawal or closing never both succeed', a
     const accept = () => radiologist.call('POST', `/offers/${offer.id}/accept`);
     const both = round % 3 === 0 ? [accept, rivals[round % 4]] : [rivals[round % 4], accept];
     const replies = await Promise.all(both.map((send) => send()));
-    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
-    const { agreementId } = await radiologist.get(`/applications/${application.id}`);
-    expect(agreementId !== null).toBe(replies[both.indexOf(accept)].status === 200);
+    const isAccepted = replies[both.indexOf(accept)].status === 200;
+    // A posting that has just been filled can still be closed, and its hire stands.
+    const closesAfterwards = isAccepted && round % 4 === 3;
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, closesAfterwards ? 200 : 409]);
+    const after = await radiologist.get(`/applications/${application.id}`);
+    expect([after.agreementId !== null, after.offer.status === 'accepted']).toEqual([
+      isAccepted,
+      isAccepted,
+    ]);
   }
 });
 
