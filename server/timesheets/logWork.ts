@@ -12,7 +12,7 @@ import { notify } from '../platform/notify';
 import { refused, requireValid } from '../platform/problems';
 import { lockEntryFor, moveEntry, readEntry, type EntryRow, type EntryView } from './entries';
 import { noticeAbout, refreshBothSides } from './notices';
-import { requireRoomInDay } from './roomInDay';
+import { lockDay, requireRoomInDay } from './roomInDay';
 import { timesheetEntries } from './tables';
 
 export type LoggableAgreement = Awaited<ReturnType<typeof readAgreement>>;
@@ -39,6 +39,8 @@ export async function checkedEntry(
   requireValid(entryErrors(input, agreement, todayIn(ctx.clock, timeZone)));
 
   const { flagAfter, escalateAfter } = entryDeadlines(input.workDate);
+  // Repeats are marked in the order of this moment, so it is taken under the day's lock.
+  await lockDay(ctx, agreement.radiologistId, input.workDate);
   const submittedAt = ctx.clock.now();
   const byMonth = endOfDayIn(escalateAfter, timeZone);
   const bySubmission = after(submittedAt, { days: daysToAnswer });

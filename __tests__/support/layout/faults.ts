@@ -34,7 +34,9 @@ function* textFaults(box: Box, screen: Box): Generator<Fault> {
   const hasRoom = width >= widthOf(screen) * 0.4;
   // Naming where the dots go is how a screen says that this text may be cut short.
   const mayBeCut = ellipsizeMode !== undefined && hasRoom;
-  const word = broken.find((each) => !(hasRoom && isEndless(each)) && !mayBeCut);
+  // A link's random id wraps at its hyphens, into pieces of any width.
+  const mayBreak = (each: string) => isEndless(each) || /[\da-f]{4}-[\da-f]{4}/.test(each);
+  const word = broken.find((each) => !(hasRoom && mayBreak(each)) && !mayBeCut);
   const needed = depthOf(lines.slice(0, numberOfLines));
   if (word) yield { kind: 'collapsed', box, detail: `"${word}" breaks in ${points(width)}` };
   else if (lines.length > numberOfLines && !mayBeCut)
